@@ -1,0 +1,60 @@
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Top to bottom. A layer may import from those below it, never from those above.
+const layers = [
+  ['App.js', 'screens'],
+  ['components', 'hooks', 'theme'],
+  ['stores'],
+  ['services'],
+  ['play'],
+  ['puzzles'],
+  ['engine'],
+];
+const nodeOnly = ['cli', 'server', 'scripts', 'bench', 'e2e'];
+const paths = (names) => names.map((name) => `./${name}`);
+const zones = [
+  ...layers.slice(1).map((layer, above) => ({ target: paths(layer), from: paths(layers.slice(0, above + 1).flat()) })),
+  { target: paths(layers.flat()), from: paths(nodeOnly) },
+  { target: paths(['cli', 'server']), from: paths(layers.slice(0, 4).flat()) },
+];
+
+module.exports = [
+  { ignores: ['dist/', 'out/', '.expo/', 'test-results/', 'playwright-report/', '**/node_modules/'] },
+  ...expo,
+  {
+    rules: {
+      'import/named': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['play/**', 'puzzles/**', 'engine/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', '@react-*'] }] },
+  },
+  {
+    files: ['services/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: ['react'] }] },
+  },
+  {
+    // A puzzle comes from its seed alone, on every JavaScript engine.
+    files: ['puzzles/**', 'engine/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['random', 'exp', 'log', 'pow'].map((property) => ({ object: 'Math', property })),
+        { object: 'Date', property: 'now' },
+      ],
+    },
+  },
+  {
+    files: ['**/*.cjs', ...nodeOnly.map((folder) => `${folder}/**`)],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['**/__tests__/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { 'import/no-restricted-paths': 'off' },
+  },
+];
