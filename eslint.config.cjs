@@ -4,7 +4,7 @@ const globals = require('globals');
 // Top to bottom. A layer may import from those below it, never from those above.
 const layers = [
   ['App.js', 'screens'],
-  ['components', 'hooks', 'theme'],
+  ['components', 'hooks', 'theme', 'i18n'],
   ['stores'],
   ['services'],
   ['play'],
@@ -53,7 +53,7 @@ module.exports = [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['**/__tests__/**'],
+    files: ['**/__tests__/**', 'testing/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { 'import/no-restricted-paths': 'off' },
   },

@@ -7,4 +7,13 @@ const logic = {
   sandboxInjectedGlobals: ['Math'],
 };
 
-module.exports = { projects: [logic], testTimeout: 120000 };
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/{screens,components,hooks,theme,i18n,stores,services}/**/__tests__/**/*.test.js'],
+  setupFiles: ['<rootDir>/testing/setup.js'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|out)/'],
+});
+
+module.exports = { projects: [logic, phone('ios'), phone('android')], testTimeout: 120000 };

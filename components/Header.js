@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '../theme/index.js';
+import { IconButton } from './Button.js';
+import { Text } from './Text.js';
+
+function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />;
+}
+
+/** A centred title between two controls. `left` is the Back button unless given. */
+export function Header({ title, subtitle, left = <BackButton />, right, style }) {
+  return (
+    <View style={[styles.header, style]}>
+      <View style={styles.side}>{left}</View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" center maxScale={1.4}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="tag" tone="muted" center maxScale={1.4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.side}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8 },
+  side: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, flexDirection: 'row', gap: 8 },
+  titles: { flex: 1 },
+});

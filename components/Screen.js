@@ -1,0 +1,39 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, PAGE_PADDING, useTheme } from '../theme/index.js';
+import { Header } from './Header.js';
+
+/** The whole window in the page colour, with its content clear of notches and system bars. */
+export function Page({ style, ...rest }) {
+  const { colors } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clear = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return <View role="main" style={[styles.fill, clear, { backgroundColor: colors.page }, style]} {...rest} />;
+}
+
+/** The centred column that screens are laid out in. */
+export function Column({ style, ...rest }) {
+  return <View style={[styles.column, style]} {...rest} />;
+}
+
+/** A page with a header, a scrolling column, and an optional `footer` that stays in view. */
+export function Screen({ children, footer, scrollRef, testID, ...header }) {
+  return (
+    <Page testID={testID}>
+      <Column>
+        <Header {...header} />
+      </Column>
+      <ScrollView ref={scrollRef} automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
+        <Column style={styles.content}>{children}</Column>
+      </ScrollView>
+      {footer && <Column style={styles.footer}>{footer}</Column>}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: PAGE_PADDING },
+  content: { gap: 12, paddingTop: 8, paddingBottom: PAGE_PADDING },
+  footer: { paddingVertical: 12 },
+});

@@ -1,0 +1,90 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Modal, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../hooks/useReducedMotion.js';
+import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, useTheme } from '../theme/index.js';
+
+const SLIDE = { duration: 220 };
+
+// The library's own background and handle are spoken as sliders.
+function Background({ style }) {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.page, borderColor: colors.border }]} />;
+}
+
+function Panel({ height, onClose, children, contentStyle, ...contentProps }) {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={Background}
+      handleComponent={null}
+      animationConfigs={SLIDE}
+      overrideReduceMotion={reducedMotion ? ReduceMotion.Always : ReduceMotion.Never}
+      enableDynamicSizing={!height}
+      snapPoints={height ? [height] : undefined}
+      enableOverDrag={false}
+      enablePanDownToClose
+      topInset={insets.top}
+      onClose={onClose}
+      style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.content, { paddingBottom: insets.bottom + PAGE_PADDING }, contentStyle]} {...contentProps}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+/**
+ * A bottom sheet, as tall as its content or `height`. Render it only while it is open: `onClose` asks the owner to stop.
+ * It dims the screen, keeps the focus and closes on Escape or Back, with `overlay` drawn above it all.
+ * With `modal={false}` it only lies over the bottom of its parent, and the screen stays in use.
+ */
+export function Sheet({ label, modal = true, overlay, ...panel }) {
+  const { colors } = useTheme();
+  if (!modal) return <Panel role="dialog" aria-label={label} {...panel} />;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={panel.onClose}
+    >
+      <GestureHandlerRootView>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          tabIndex={-1}
+          onPress={panel.onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
+        <Panel onAccessibilityEscape={panel.onClose} {...panel} />
+        {overlay}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    pointerEvents: 'none',
+  },
+  content: { gap: 12, padding: PAGE_PADDING },
+});

@@ -1,0 +1,35 @@
+import { Text as NativeText } from 'react-native';
+import { MAX_TEXT_SCALE, TEXT_STYLES, useTheme } from '../theme/index.js';
+import { pageTextScale, typeface } from '../theme/typeface';
+
+/**
+ * All text. `variant` is a key of TEXT_STYLES and `tone` a key of the theme's `colors`. `maxScale` caps the player's
+ * text size where the room is fixed, and `tabular` keeps a clock's digits from shifting.
+ */
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  weight,
+  center,
+  tabular,
+  maxScale = MAX_TEXT_SCALE,
+  style,
+  ...rest
+}) {
+  const { colors } = useTheme();
+  const { size, line, weight: usualWeight } = TEXT_STYLES[variant];
+  const scale = Math.min(pageTextScale, maxScale);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        typeface(weight ?? usualWeight),
+        { color: colors[tone], fontSize: size * scale, lineHeight: line * scale },
+        center && { textAlign: 'center' },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

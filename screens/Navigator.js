@@ -1,0 +1,35 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from '../hooks/useReducedMotion.js';
+import { useTheme } from '../theme/index.js';
+import { ROUTES } from './routes.js';
+
+const Stack = createNativeStackNavigator();
+
+export function Navigator() {
+  const { t } = useTranslation();
+  const { dark, colors } = useTheme();
+  const reducedMotion = useReducedMotion();
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      documentTitle={{ formatter: () => t('title') }}
+    >
+      <Stack.Navigator
+        initialRouteName="Home"
+        screenOptions={{
+          headerShown: false,
+          animation: reducedMotion ? 'fade' : 'default',
+          // From iOS 26 a swipe anywhere goes back, which would take strokes from the board.
+          fullScreenGestureEnabled: false,
+        }}
+      >
+        {Object.entries(ROUTES).map(([name, load]) => (
+          <Stack.Screen key={name} name={name} getComponent={load} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

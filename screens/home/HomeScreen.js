@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen.js';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  return <Screen title={t('title')} left={null} />;
+}

@@ -1,0 +1,17 @@
+export const FONTS = { regular: 'Inter_400Regular', medium: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
+
+export const TEXT_STYLES = {
+  display: { size: 32, line: 40, weight: 'bold' },
+  title: { size: 20, line: 26, weight: 'bold' },
+  heading: { size: 16, line: 22, weight: 'medium' },
+  body: { size: 15, line: 22, weight: 'regular' },
+  label: { size: 14, line: 18, weight: 'medium' },
+  caption: { size: 13, line: 18, weight: 'regular' },
+  tag: { size: 12, line: 16, weight: 'medium' },
+};
+
+export const MAX_TEXT_SCALE = 2;
+export const COLUMN_WIDTH = 600;
+export const PAGE_PADDING = 20;
+export const TOUCH_SIZE = 46;
+export const RADIUS = { control: 10, card: 12, sheet: 20 };
