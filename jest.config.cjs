@@ -3,7 +3,7 @@ const logic = {
   displayName: 'logic',
   testEnvironment: 'node',
   transform: {},
-  testMatch: ['<rootDir>/{engine,puzzles,play,cli,locales,scripts,bench}/**/__tests__/**/*.test.js'],
+  testMatch: ['<rootDir>/{engine,puzzles,play,stores,cli,locales,scripts,bench}/**/__tests__/**/*.test.js'],
   sandboxInjectedGlobals: ['Math'],
 };
 
@@ -11,7 +11,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
-  testMatch: ['<rootDir>/{screens,components,hooks,theme,i18n,stores,services}/**/__tests__/**/*.test.js'],
+  testMatch: ['<rootDir>/{screens,components,hooks,theme,i18n,services}/**/__tests__/**/*.test.js'],
   setupFiles: ['<rootDir>/testing/setup.js'],
   modulePathIgnorePatterns: ['<rootDir>/(dist|out)/'],
 });

@@ -1,0 +1,17 @@
+import { MINUTE_MS } from './dates.js';
+
+/** @typedef {{date: string, playedMs: number, extensionsMs: number}} PlayClock */
+
+export const EXTENSION_MIN = 15;
+
+export const playClockOn = (clock, date) => (clock?.date === date ? clock : { date, playedMs: 0, extensionsMs: 0 });
+
+/** Null when there is no limit. */
+export const playLeftMs = (clock, limitMin) =>
+  limitMin === null ? null : Math.max(0, limitMin * MINUTE_MS + clock.extensionsMs - clock.playedMs);
+
+/** Gives the whole extension, even when the limit was set below the time already played. */
+export function extendPlayClock(clock, limitMin) {
+  const overrun = clock.playedMs - limitMin * MINUTE_MS;
+  return { ...clock, extensionsMs: Math.max(clock.extensionsMs, overrun) + EXTENSION_MIN * MINUTE_MS };
+}

@@ -1,0 +1,19 @@
+export const ladderId = (type, level) => `ladder-${type}-${level}`;
+export const dailyId = (date, slot) => `daily-${date}-${slot}`;
+export const freeId = (type, difficulty, seed) => `free-${type}-${difficulty}-${seed}`;
+
+const LADDER = /^ladder-([a-z]{1,24})-([1-9]\d?|[12]\d\d|300)$/;
+const DAILY = /^daily-(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))-([1-5])$/;
+const FREE = /^free-([a-z]{1,24})-(easy|medium|hard|expert|extreme)-([!-~]{1,64})$/;
+
+/**
+ * @returns {{source: 'ladder', type, level} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, seed} | null}
+ */
+export function parsePuzzleId(id) {
+  const ladder = LADDER.exec(id);
+  if (ladder) return { source: 'ladder', type: ladder[1], level: Number(ladder[2]) };
+  const daily = DAILY.exec(id);
+  if (daily) return { source: 'daily', date: daily[1], slot: Number(daily[2]) };
+  const free = FREE.exec(id);
+  return free && { source: 'free', type: free[1], difficulty: free[2], seed: free[3] };
+}

@@ -1,0 +1,59 @@
+import { mergeProgress } from './merge.js';
+import { parsePuzzleId } from './puzzleIds.js';
+import { streakOn } from './streak.js';
+import { hintRefund } from './wallet.js';
+
+/**
+ * All that outlives a game. `aided` says that a hint was taken before the puzzle was known to be solved. It needs no
+ * clock, so a hint that arrives late from another device still takes the rank away.
+ * @typedef {{hints?: number, aided?: true, bestMs?: number, closedAt?: number}} PuzzleRecord
+ */
+
+export const isSolved = (record) => record?.bestMs !== undefined;
+export const isRanked = (record) => isSolved(record) && !record.aided;
+export const hintsUsedOn = (record) => record?.hints ?? 0;
+export const bestKey = (type, difficulty) => `${type}-${difficulty}`;
+
+/** The change that says that `hints` hints have been used on a puzzle in all. */
+export function hintCount(progress, id, hints) {
+  if (hints === 0) return {};
+  return { puzzles: { [id]: { hints, ...(!isSolved(progress.puzzles[id]) && { aided: true }) } } };
+}
+
+/** The changes that a win on local `date` makes, and what the result sheet shows. */
+export function settleWin(progress, game, date, now) {
+  const { id, puzzle } = game;
+  const { source } = parsePuzzleId(id);
+  const timeMs = Math.max(1, Math.round(game.elapsedMs));
+  const hintsUsed = Math.max(game.hintsUsed, hintsUsedOn(progress.puzzles[id]));
+  const firstSolve = !isSolved(progress.puzzles[id]);
+  const ranked = firstSolve && hintsUsed === 0;
+  const key = bestKey(puzzle.type, puzzle.difficulty);
+  const refund = firstSolve && source !== 'free' && hintRefund(progress, date, id);
+  const changes = [
+    hintCount(progress, id, hintsUsed),
+    { puzzles: { [id]: { bestMs: timeMs } } },
+    ranked && { bests: { [key]: timeMs } },
+    firstSolve && source === 'daily' && { streakDays: { [date]: true } },
+    refund,
+  ];
+  const change = changes.filter(Boolean).reduce(mergeProgress, {});
+  const previousBestMs = progress.bests[key] ?? Infinity;
+  const newBest = ranked && timeMs < previousBestMs;
+  const result = {
+    puzzleId: id,
+    source,
+    type: puzzle.type,
+    difficulty: puzzle.difficulty,
+    timeMs,
+    hintsUsed,
+    firstSolve,
+    ranked,
+    solvedAt: now,
+    bestMs: newBest ? timeMs : (progress.bests[key] ?? null),
+    newBest,
+    hintRefunded: Boolean(refund),
+    streak: streakOn({ ...progress.streakDays, ...change.streakDays }, date).current,
+  };
+  return { change, result };
+}

@@ -1,0 +1,92 @@
+// The shapes of all that is saved or synced. The app checks what it loads against them, and the server what it is sent.
+import * as z from 'zod/mini';
+import { isDate } from './dates.js';
+import { parsePuzzleId } from './puzzleIds.js';
+
+const upTo = (most) => z.int().check(z.gte(0), z.lte(most));
+const text = (pattern) => z.string().check(z.regex(pattern));
+
+export const count = upTo(1e9);
+export const milliseconds = upTo(Number.MAX_SAFE_INTEGER);
+export const date = z.string().check(z.refine(isDate, 'Not a date'));
+export const puzzleId = z.string().check(z.refine((id) => parsePuzzleId(id) !== null, 'Not a puzzle id'));
+export const deviceId = text(/^[0-9a-f]{8,32}$/);
+const typeId = text(/^[a-z]{1,24}$/);
+const difficulty = z.enum(['easy', 'medium', 'hard', 'expert', 'extreme']);
+const name = text(/^[a-z][\w-]{0,47}$/);
+
+const purse = z.partial(
+  z.strictObject({
+    credits: z.array(text(/^[!-~]{1,200}$/)),
+    spent: z.record(deviceId, count),
+    forgiven: count,
+    lapsed: count,
+  }),
+);
+
+const record = z.partial(
+  z.strictObject({ hints: count, aided: z.literal(true), bestMs: milliseconds, closedAt: milliseconds }),
+);
+
+const setting = z.strictObject({
+  value: z.union([z.string().check(z.maxLength(64)), z.number(), z.boolean(), z.null()]),
+  updatedAt: milliseconds,
+  device: deviceId,
+});
+
+export const progressSchema = z.partial(
+  z.strictObject({
+    puzzles: z.record(puzzleId, record),
+    bests: z.record(name, milliseconds),
+    streakDays: z.record(date, z.literal(true)),
+    freeHints: z.record(date, purse),
+    purchases: z.record(name, purse),
+    tutorials: z.record(typeId, z.literal(true)),
+    settings: z.record(name, setting),
+  }),
+);
+
+const integers = z.array(z.int());
+const side = z.int().check(z.gte(1), z.lte(30));
+const anyObject = z.looseObject({});
+
+export const gameSchema = z.looseObject({
+  id: puzzleId,
+  puzzle: z.looseObject({
+    type: typeId,
+    difficulty,
+    width: side,
+    height: side,
+    givens: anyObject,
+    solution: anyObject,
+  }),
+  cells: z.looseObject({ marks: integers, notes: integers, proven: integers }),
+  undoStack: z.array(integers),
+  redoStack: z.array(integers),
+  elapsedMs: z.number().check(z.gte(0)),
+  timerLimitMs: z.nullable(z.number()),
+  hintsUsed: count,
+  status: z.enum(['in_progress', 'solved', 'abandoned']),
+  updatedAt: milliseconds,
+  device: deviceId,
+});
+
+/** What the list of open games says of each. */
+export const gameSummarySchema = z.object({
+  type: typeId,
+  difficulty,
+  updatedAt: milliseconds,
+  device: deviceId,
+  size: count,
+});
+
+/** A ranked result, as it is queued and submitted. */
+export const resultSchema = z.strictObject({
+  puzzleId,
+  type: typeId,
+  difficulty,
+  timeMs: z.int().check(z.gte(1), z.lte(2e9)),
+  hintsUsed: z.literal(0),
+  firstSolve: z.literal(true),
+  streak: upTo(1e5),
+});

@@ -1,0 +1,28 @@
+import * as z from 'zod/mini';
+
+export const COLOR_BLIND_MODES = ['off', 'deuteranopia', 'protanopia', 'tritanopia'];
+
+const FIELDS = {
+  theme: [z.string(), 'system'],
+  sounds: [z.boolean(), true],
+  volume: [z.number().check(z.gte(0), z.lte(1)), 0.6],
+  haptics: [z.boolean(), true],
+  leftHanded: [z.boolean(), false],
+  language: [z.nullable(z.string()), null],
+  showMistakes: [z.boolean(), true],
+  nudges: [z.boolean(), true],
+  dailyLimitMin: [z.nullable(z.int().check(z.gte(15), z.lte(240))), null],
+  colorBlindMode: [z.enum(COLOR_BLIND_MODES), 'off'],
+  gameCenter: [z.boolean(), false],
+};
+
+export const isValidSetting = (name, value) => Object.hasOwn(FIELDS, name) && FIELDS[name][0].safeParse(value).success;
+
+/** A value that only a newer version understands reads as the default, and stays in the document. */
+export const settingsOf = ({ settings }) =>
+  Object.fromEntries(
+    Object.entries(FIELDS).map(([name, [, fallback]]) => {
+      const value = settings[name]?.value;
+      return [name, isValidSetting(name, value) ? value : fallback];
+    }),
+  );

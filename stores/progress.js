@@ -1,0 +1,78 @@
+import * as z from 'zod/mini';
+import { create } from 'zustand';
+import { extendPlayClock, playClockOn, playLeftMs } from '../play/playLimit.js';
+import { hintCount, hintsUsedOn, settleWin } from '../play/records.js';
+import { date, milliseconds } from '../play/schemas.js';
+import { streakOn } from '../play/streak.js';
+import { entitlementsOf, hintSpending, walletOn } from '../play/wallet.js';
+
+const CLOCK_KEY = 'play-clock';
+const clockSchema = z.object({ date, playedMs: milliseconds, extensionsMs: milliseconds });
+
+export function createProgress({ vault, ledger, today, useSettings, games, device, now, onWin }) {
+  let savedClock;
+  const localDate = () => today.refresh().localDate;
+  const limitMin = () => useSettings.getState().dailyLimitMin;
+
+  function documentView() {
+    const progress = ledger.get();
+    const day = today.useToday.getState().localDate;
+    return {
+      records: progress.puzzles,
+      bests: progress.bests,
+      tutorialsSeen: progress.tutorials,
+      wallet: walletOn(progress, day),
+      streak: streakOn(progress.streakDays, day),
+      entitlements: entitlementsOf(progress),
+    };
+  }
+
+  function clockView() {
+    const playClock = playClockOn(savedClock, today.useToday.getState().localDate);
+    return { playClock, playLeftMs: playLeftMs(playClock, limitMin()) };
+  }
+
+  function changeClock(change) {
+    savedClock = change(playClockOn(savedClock, localDate()));
+    vault.write(CLOCK_KEY, () => savedClock);
+    useProgress.setState(clockView());
+  }
+
+  const useProgress = create(() => ({
+    ...documentView(),
+    ...clockView(),
+
+    /** Checks and spends in one step, and counts the hint against the puzzle. False when the wallet is empty. */
+    spendHint(puzzleId) {
+      const progress = ledger.get();
+      const spending = hintSpending(progress, localDate(), device.id);
+      if (!spending) return false;
+      ledger.change({ ...spending, ...hintCount(progress, puzzleId, hintsUsedOn(progress.puzzles[puzzleId]) + 1) });
+      return true;
+    },
+
+    /** Records a win and drops the saved game. Returns what the result sheet shows (see `settleWin`). */
+    finish(game) {
+      const { change, result } = settleWin(ledger.get(), game, localDate(), now());
+      ledger.change(change);
+      games.close(game.id);
+      onWin(result);
+      return result;
+    },
+
+    markTutorialSeen: (type) => ledger.change({ tutorials: { [type]: true } }),
+    addPlayTime: (ms) => changeClock((clock) => ({ ...clock, playedMs: clock.playedMs + Math.max(0, Math.round(ms)) })),
+    extendPlay: () => changeClock((clock) => extendPlayClock(clock, limitMin())),
+  }));
+
+  const derive = () => useProgress.setState({ ...documentView(), ...clockView() });
+  ledger.subscribe(derive);
+  today.useToday.subscribe(derive);
+
+  async function load() {
+    savedClock = await vault.read(CLOCK_KEY, clockSchema);
+    derive();
+  }
+
+  return { useProgress, load };
+}
