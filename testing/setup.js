@@ -21,3 +21,8 @@ jest.mock('../i18n/files.js', () => {
     translatedFiles: context(async (file) => ({ default: read(file) }), false),
   };
 });
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(async () => {}), play: jest.fn() })),
+}));

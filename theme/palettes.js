@@ -84,3 +84,6 @@ export const ACCENTS = {
   plum: '#8c4590',
   forest: '#3d6b4f',
 };
+
+/** The colours of the app's icon. */
+export const BRAND = { ground: '#0057b8', ink: '#ffffff', spark: '#ffc845' };

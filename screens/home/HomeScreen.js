@@ -3,5 +3,5 @@ import { Screen } from '../../components/Screen.js';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('title')} left={null} />;
+  return <Screen testID="home" title={t('title')} left={null} />;
 }

@@ -1,0 +1,3 @@
+import { expo } from './expo.js';
+
+expo(['start', ...process.argv.slice(2)]);
