@@ -3,24 +3,75 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Button } from './components/Button.js';
+import { Message } from './components/Message.js';
+import { SaveNotice } from './components/SaveNotice.js';
 import { ToastHost } from './components/Toast.js';
+import { useLanguage } from './hooks/useLanguage.js';
 import './i18n/index.js';
 import { Navigator } from './screens/Navigator.js';
+import { setFeedback } from './services/feedback.js';
+import { loadStores, useSettings } from './stores/index.js';
+import { ThemeProvider } from './theme/ThemeProvider.js';
 
 const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 
+SplashScreen.preventAutoHideAsync();
+setFeedback(useSettings.getState());
+useSettings.subscribe(setFeedback);
+
+/** Reads what was saved. Returns 'loading', 'ready' or 'failed', and a way to try again. */
+function useSavedData() {
+  const [status, setStatus] = useState('loading');
+  useEffect(() => {
+    if (status !== 'loading') return;
+    loadStores().then(
+      () => setStatus('ready'),
+      () => setStatus('failed'),
+    );
+  }, [status]);
+  return [status, () => setStatus('loading')];
+}
+
+function Content({ storageFailed, onRetry }) {
+  const { t } = useTranslation();
+  const ready = useLanguage();
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (storageFailed) {
+    return (
+      <Message icon="database-alert-outline" title={t('storage.title')} body={t('storage.body')}>
+        <Button kind="primary" label={t('common.retry')} onPress={onRetry} />
+      </Message>
+    );
+  }
+  return (
+    <>
+      <Navigator />
+      <SaveNotice />
+      <ToastHost />
+    </>
+  );
+}
+
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  if (!fontsLoaded && !fontError) return null;
+  const [status, retry] = useSavedData();
+  if (status === 'loading' || !(fontsLoaded || fontError)) return null;
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StatusBar />
-        <Navigator />
-        <ToastHost />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <Content storageFailed={status === 'failed'} onRetry={retry} />
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Modal, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -63,12 +63,9 @@ export function Sheet({ label, modal = true, overlay, ...panel }) {
       onRequestClose={panel.onClose}
     >
       <GestureHandlerRootView>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          focusable={false}
-          tabIndex={-1}
-          onPress={panel.onClose}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={panel.onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
         <Panel onAccessibilityEscape={panel.onClose} {...panel} />

@@ -1,11 +1,16 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useTheme } from '../theme/index.js';
 import { ROUTES } from './routes.js';
 
 const Stack = createNativeStackNavigator();
+
+const ScreenFrame = ({ navigation, children }) => (
+  <ErrorBoundary onHome={() => navigation.reset({ routes: [{ name: 'Home' }] })}>{children}</ErrorBoundary>
+);
 
 export function Navigator() {
   const { t } = useTranslation();
@@ -19,6 +24,7 @@ export function Navigator() {
     >
       <Stack.Navigator
         initialRouteName="Home"
+        screenLayout={ScreenFrame}
         screenOptions={{
           headerShown: false,
           animation: reducedMotion ? 'fade' : 'default',

@@ -1,4 +1,7 @@
 /** Every screen, by route name. Each is loaded when it is first opened, which keeps the start quick. */
 export const ROUTES = {
   Home: () => require('./home/HomeScreen.js').HomeScreen,
+  Settings: () => require('./settings/SettingsScreen.js').SettingsScreen,
+  Store: () => require('./StoreScreen.js').StoreScreen,
+  LimitReached: () => require('./LimitReachedScreen.js').LimitReachedScreen,
 };

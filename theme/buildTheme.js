@@ -5,46 +5,64 @@ const WHITE = '#ffffff';
 const BLACK = '#000000';
 // The one grey that stands out from dark paper and that both white and black text read on.
 const MIDDLE_GREY = '#767676';
+const TEXT_CONTRAST = 4.5;
+const FILL_CONTRAST = 1.33;
 
 const blend = (base, added, share) => Color(base).mix(Color(added), share).hex();
 const numbered = (prefix, values) => Object.fromEntries(values.map((value, index) => [prefix + index, value]));
 
-function boardTokens({ dark, strong, paper, ink, pen }, { error, hint, evidence }) {
+/** The blend of `base` towards `added` that goes furthest, up to `most`, while `holds` is true of it. */
+function furthestBlend(base, added, most, holds) {
+  let share = most;
+  while (share > 0 && !holds(Color(blend(base, added, share)))) share -= 0.02;
+  return blend(base, added, share);
+}
+
+/** What a cell can be filled with. All stay close to the paper in lightness, so that every mark reads on each. */
+function cellFills({ dark, paper, pen }, { error, hint, evidence }) {
+  const wash = (color, most) =>
+    furthestBlend(paper, color, most, (fill) => fill.contrast(Color(paper)) <= FILL_CONTRAST);
+  const vivid = (color) => Color(color).lightness(dark ? 34 : 52);
+  const tint = (color, share) => wash(vivid(color), dark ? 2 * share : share);
+  return {
+    selection: tint(pen, 0.3),
+    peer: blend(paper, pen, 0.06),
+    same: tint(pen, 0.14),
+    errorTint: tint(error, 0.18),
+    hintTint: tint(hint, 0.2),
+    evidenceTint: tint(evidence, 0.22),
+    light: wash('#ffd900', 0.34),
+    ...numbered(
+      'tint',
+      REGION_HUES.map((hue) => wash(hue, 0.26)),
+    ),
+  };
+}
+
+function boardTokens(palette, signals) {
+  const { dark, strong, paper, ink, pen } = palette;
   const pick = (onLight, onDark) => (dark ? onDark : onLight);
-  // On dark paper a fill takes its hue from a darkened colour, so that light ink still reads on it.
-  const tint = (color, share) =>
-    dark ? blend(paper, Color(color).saturationl(85).lightness(26), share * 2.2) : blend(paper, color, share);
+  const fills = cellFills(palette, signals);
+  const fillColors = Object.values(fills).map((fill) => Color(fill));
   return {
     paper,
-    gridLine: blend(paper, ink, strong ? 0.6 : 0.28),
     ink,
-    dimInk: blend(paper, ink, strong ? 0.62 : pick(0.72, 0.62)),
     pen,
+    ...signals,
+    ...fills,
+    gridLine: blend(paper, ink, strong ? 0.6 : 0.28),
+    dimInk: furthestBlend(ink, paper, 0.44, (dim) => fillColors.every((fill) => dim.contrast(fill) >= TEXT_CONTRAST)),
     helper: blend(blend(paper, ink, 0.8), pen, 0.2),
     shade: pick(blend(ink, pen, 0.25), blend(paper, blend(ink, pen, 0.45), 0.72)),
     onShade: pick(WHITE, BLACK),
     wall: pick(ink, MIDDLE_GREY),
     onWall: WHITE,
     dimOnWall: pick(blend(ink, WHITE, 0.56), BLACK),
-    light: pick('#fff0a8', '#4d4416'),
     bulb: pick('#9c6500', '#ffd84d'),
     pearlWhite: WHITE,
     pearlBlack: pick(ink, BLACK),
-    selection: tint(pen, 0.2),
-    peer: blend(paper, pen, 0.07),
-    same: tint(pen, 0.14),
-    error,
-    errorTint: tint(error, 0.14),
-    hint,
-    hintTint: tint(hint, 0.16),
-    evidence,
-    evidenceTint: pick(blend(paper, Color(evidence).lightness(55), 0.24), blend(paper, evidence, 0.16)),
     whatIf: pick('#7a35b5', '#e0b0ff'),
     nudge: pick('#f5a800', '#ffd24d'),
-    ...numbered(
-      'tint',
-      REGION_HUES.map((hue) => blend(paper, hue, pick(0.24, 0.17))),
-    ),
     ...numbered(
       'hue',
       PATH_HUES.map((pair) => pick(...pair)),

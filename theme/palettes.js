@@ -12,9 +12,9 @@ export const PALETTES = {
     ink: '#ffffff',
     pen: '#8fd0ff',
   },
-  parchment: { premium: true, page: '#f7efdf', card: '#f1e6cf', paper: '#fffaf0', ink: '#3a2c1c', pen: '#1f4e8c' },
-  moss: { premium: true, page: '#eff4ec', card: '#e4ecdf', paper: '#fcfefa', ink: '#22321f', pen: '#165f3a' },
-  harbour: {
+  linen: { premium: true, page: '#f7efdf', card: '#f1e6cf', paper: '#fffaf0', ink: '#3a2c1c', pen: '#1f4e8c' },
+  moss: { premium: true, page: '#eff4ec', card: '#e4ecdf', paper: '#fcfefa', ink: '#22321f', pen: '#0b5a66' },
+  harbor: {
     premium: true,
     dark: true,
     page: '#0a1a26',
@@ -35,7 +35,7 @@ export const PALETTES = {
 };
 
 /** The themes a player can pick, in the order shown. `system` and `contrast` follow the device's light or dark mode. */
-export const THEME_CHOICES = ['system', 'light', 'dark', 'contrast', 'parchment', 'moss', 'harbour', 'nocturne'];
+export const THEME_CHOICES = ['system', 'light', 'dark', 'contrast', 'linen', 'moss', 'harbor', 'nocturne'];
 export const isPremiumTheme = (choice) => Boolean(PALETTES[choice]?.premium);
 
 /** Colours that carry a meaning, as [on light, on dark], chosen to stay apart for each kind of colour vision. */
@@ -45,7 +45,6 @@ export const SIGNALS = {
   protanopia: { error: ['#7d5200', '#ffd230'], hint: ['#2b3fd4', '#a8bcff'], evidence: ['#5d6b70', '#d5dcdc'] },
   tritanopia: { error: ['#b8102e', '#ff9ea8'], hint: ['#00666e', '#4fe3e3'], evidence: ['#666666', '#d9d9d9'] },
 };
-export const COLOR_BLIND_MODES = Object.keys(SIGNALS);
 
 /** Okabe and Ito's eight colours, with grey for their black. Regions are filled with tints of them. */
 export const REGION_HUES = ['#e69f00', '#56b4e9', '#009e73', '#f0e442', '#0072b2', '#d55e00', '#cc79a7', '#999999'];

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button.js';
+import { Message } from '../components/Message.js';
+import { useTimeUntil } from '../hooks/useTimeUntil.js';
+import { useProgress, useToday } from '../stores/index.js';
+
+export function LimitReachedScreen({ navigation }) {
+  const { t } = useTranslation();
+  const time = useTimeUntil(useToday((today) => today.nextResetAt));
+  const extendPlay = useProgress((progress) => progress.extendPlay);
+
+  // While no time is left, going back leads home instead of to the puzzle.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return navigation.addListener('beforeRemove', (event) => {
+      if (event.data.action.type !== 'GO_BACK' || useProgress.getState().playLeftMs !== 0) return;
+      event.preventDefault();
+      navigation.popToTop();
+    });
+  }, [navigation]);
+
+  const blocked = useProgress((progress) => progress.playLeftMs === 0);
+  useEffect(() => {
+    if (!blocked) navigation.goBack();
+  }, [blocked, navigation]);
+
+  return (
+    <Message
+      testID="limit-reached"
+      icon="timer-sand-complete"
+      title={t('limit.title')}
+      body={t('limit.body', { time })}
+    >
+      <Button kind="primary" label={t('limit.leave')} onPress={() => navigation.popToTop()} />
+      <Button label={t('limit.extend')} onPress={() => extendPlay()} />
+    </Message>
+  );
+}
