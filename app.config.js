@@ -1,3 +1,4 @@
+import { LANGUAGES } from './i18n/languages.js';
 import { BRAND, PALETTES } from './theme/palettes.js';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.logicpuzzles';
@@ -14,7 +15,7 @@ export default {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false, NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APP_ID,
@@ -39,7 +40,7 @@ export default {
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withBackupRules.cjs',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(LANGUAGES) }],
     [
       'expo-splash-screen',
       {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../theme/index.js';
-import { isFocusVisible } from './focusVisible';
+import { isFocusVisible } from './focus';
 
 /** The base of every control: it dims when pressed or disabled, and wears a ring while keys or a remote focus it. */
 export function Touchable({ style, disabled, ringInside, onFocus, onBlur, ...rest }) {
@@ -12,7 +12,7 @@ export function Touchable({ style, disabled, ringInside, onFocus, onBlur, ...res
       role="button"
       disabled={disabled}
       onFocus={(event) => {
-        setRinged(isFocusVisible(event));
+        setRinged(isFocusVisible());
         onFocus?.(event);
       }}
       onBlur={(event) => {

@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* Controls draw their own focus ring, and need room for it when scrolled into view. */
+      [tabindex] {
+        scroll-margin: 24px;
+      }
       #announcer {
         position: absolute;
         top: 0;

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary.js';
+import { recoverFocus } from '../components/focus';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useTheme } from '../theme/index.js';
 import { ROUTES } from './routes.js';
@@ -20,6 +21,7 @@ export function Navigator() {
   return (
     <NavigationContainer
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      onStateChange={recoverFocus}
       documentTitle={{ formatter: () => t('title') }}
     >
       <Stack.Navigator

@@ -31,10 +31,10 @@ function cellFills({ dark, paper, pen }, { error, hint, evidence }) {
     errorTint: tint(error, 0.18),
     hintTint: tint(hint, 0.2),
     evidenceTint: tint(evidence, 0.22),
-    light: wash('#ffd900', 0.34),
+    light: tint('#ffd900', 0.34),
     ...numbered(
       'tint',
-      REGION_HUES.map((hue) => wash(hue, 0.26)),
+      REGION_HUES.map((hue) => (dark ? tint(hue, 0.2) : wash(hue, 0.26))),
     ),
   };
 }
