@@ -53,6 +53,13 @@ module.exports = [
     languageOptions: { globals: globals.node },
   },
   {
+    // The server's own packages are installed when it is first run, which may be after linting.
+    files: ['server/**'],
+    rules: {
+      'import/no-unresolved': ['error', { ignore: Object.keys(require('./server/package.json').dependencies) }],
+    },
+  },
+  {
     files: ['**/__tests__/**', 'testing/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { 'import/no-restricted-paths': 'off' },

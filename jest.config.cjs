@@ -7,6 +7,14 @@ const logic = {
   sandboxInjectedGlobals: ['Math'],
 };
 
+const server = {
+  ...logic,
+  displayName: 'server',
+  testMatch: ['<rootDir>/server/__tests__/*.test.js'],
+  globalSetup: '<rootDir>/server/testing/startPostgres.js',
+  globalTeardown: '<rootDir>/server/testing/stopPostgres.js',
+};
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -16,4 +24,4 @@ const phone = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/(dist|out)/'],
 });
 
-module.exports = { projects: [logic, phone('ios'), phone('android')], testTimeout: 120000 };
+module.exports = { projects: [logic, server, phone('ios'), phone('android')], testTimeout: 120000 };

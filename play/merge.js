@@ -5,12 +5,13 @@ export const own = (map, key) => (map && Object.hasOwn(map, key) ? map[key] : un
 
 const either = (a, b) => a || b;
 const union = (a, b) => [...new Set([...a, ...b])].sort();
-const orOther = (rule, a, b) => (a === undefined || b === undefined ? (a ?? b) : rule(a, b));
+// A value that only one side has is merged with itself, which tidies it.
+const combine = (rule, a, b) => rule(a ?? b, b ?? a);
 
 // Keys come out sorted, so that equal values have equal JSON.
 const byKey = (ruleFor) => (a, b) =>
   Object.fromEntries(
-    union(Object.keys(a), Object.keys(b)).map((key) => [key, orOther(ruleFor(key), own(a, key), own(b, key))]),
+    union(Object.keys(a), Object.keys(b)).map((key) => [key, combine(ruleFor(key), own(a, key), own(b, key))]),
   );
 const byField = (rules) => byKey((field) => rules[field]);
 
@@ -60,7 +61,7 @@ export function alteredBy(progress, change) {
   return entriesOf(change).flatMap(([section, key, value]) => {
     const rule = RULES[section];
     const held = own(progress[section], key);
-    const merged = rule(held ?? value, value);
+    const merged = combine(rule, held, value);
     return held !== undefined && JSON.stringify(rule(held, held)) === JSON.stringify(merged)
       ? []
       : [[section, key, merged]];

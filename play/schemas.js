@@ -6,6 +6,8 @@ import { parsePuzzleId } from './puzzleIds.js';
 const upTo = (most) => z.int().check(z.gte(0), z.lte(most));
 const text = (pattern) => z.string().check(z.regex(pattern));
 
+export const MAX_ENTRIES_A_CALL = 500;
+
 export const count = upTo(1e9);
 export const milliseconds = upTo(Number.MAX_SAFE_INTEGER);
 export const date = z.string().check(z.refine(isDate, 'Not a date'));
@@ -49,27 +51,34 @@ export const progressSchema = z.partial(
 const integers = z.array(z.int());
 const side = z.int().check(z.gte(1), z.lte(30));
 const anyObject = z.looseObject({});
+// A game carries JSON that only its puzzle type understands. Nested without bound, it could not be written out again.
+const isShallow = (value, depth = 16) =>
+  typeof value !== 'object' ||
+  value === null ||
+  (depth > 0 && Object.values(value).every((part) => isShallow(part, depth - 1)));
 
-export const gameSchema = z.looseObject({
-  id: puzzleId,
-  puzzle: z.looseObject({
-    type: typeId,
-    difficulty,
-    width: side,
-    height: side,
-    givens: anyObject,
-    solution: anyObject,
-  }),
-  cells: z.looseObject({ marks: integers, notes: integers, proven: integers }),
-  undoStack: z.array(integers),
-  redoStack: z.array(integers),
-  elapsedMs: z.number().check(z.gte(0)),
-  timerLimitMs: z.nullable(z.number()),
-  hintsUsed: count,
-  status: z.enum(['in_progress', 'solved', 'abandoned']),
-  updatedAt: milliseconds,
-  device: deviceId,
-});
+export const gameSchema = z
+  .looseObject({
+    id: puzzleId,
+    puzzle: z.looseObject({
+      type: typeId,
+      difficulty,
+      width: side,
+      height: side,
+      givens: anyObject,
+      solution: anyObject,
+    }),
+    cells: z.looseObject({ marks: integers, notes: integers, proven: integers }),
+    undoStack: z.array(integers),
+    redoStack: z.array(integers),
+    elapsedMs: z.number().check(z.gte(0)),
+    timerLimitMs: z.nullable(z.number()),
+    hintsUsed: count,
+    status: z.enum(['in_progress', 'solved', 'abandoned']),
+    updatedAt: milliseconds,
+    device: deviceId,
+  })
+  .check(z.refine((game) => isShallow(game), 'Nested too deeply'));
 
 /** What the list of open games says of each. */
 export const gameSummarySchema = z.object({
@@ -80,13 +89,20 @@ export const gameSummarySchema = z.object({
   size: count,
 });
 
+function agreesWithId(result) {
+  const { type = result.type, difficulty = result.difficulty } = parsePuzzleId(result.puzzleId) ?? {};
+  return type === result.type && difficulty === result.difficulty;
+}
+
 /** A ranked result, as it is queued and submitted. */
-export const resultSchema = z.strictObject({
-  puzzleId,
-  type: typeId,
-  difficulty,
-  timeMs: z.int().check(z.gte(1), z.lte(2e9)),
-  hintsUsed: z.literal(0),
-  firstSolve: z.literal(true),
-  streak: upTo(1e5),
-});
+export const resultSchema = z
+  .strictObject({
+    puzzleId,
+    type: typeId,
+    difficulty,
+    timeMs: z.int().check(z.gte(1), z.lte(2e9)),
+    hintsUsed: z.literal(0),
+    firstSolve: z.literal(true),
+    streak: upTo(1e5),
+  })
+  .check(z.refine(agreesWithId, 'The type and difficulty must be those that the puzzle id names'));

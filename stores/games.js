@@ -4,6 +4,7 @@ import { isClosed, isNewer, stampAfter } from '../play/merge.js';
 import { parsePuzzleId } from '../play/puzzleIds.js';
 import { hintCount, hintsUsedOn } from '../play/records.js';
 import { gameSchema, gameSummarySchema, puzzleId } from '../play/schemas.js';
+import { decode } from './vault.js';
 
 const PREFIX = 'game/';
 const INDEX_KEY = 'games';
@@ -20,7 +21,9 @@ const summaryOf = ({ puzzle, updatedAt, device }, size) => ({
   size,
 });
 const sizeOf = (game) => JSON.stringify(game).length;
-const isUntouched = (game) => game.undoStack.length + game.redoStack.length === 0 && !game.hint;
+
+const hasMoved = (game, before) =>
+  before?.id === game.id ? game.cells !== before.cells || game.hint !== before.hint : game.undoStack.length > 0;
 
 /** The ids of the open Free Play games of a type and difficulty. */
 const freeGamesIn = (index, type, difficulty) =>
@@ -88,9 +91,10 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
     const { id, puzzle } = game;
     if (game.hintsUsed > hintsUsedOn(recordOf(id))) ledger.change(hintCount(ledger.get(), id, game.hintsUsed));
     const isNew = !index()[id];
-    if (useGames.getState().current?.id !== id) measureCurrent();
-    // Merely opening a puzzle must not beat another device's moves on it.
-    const updatedAt = stampAfter(lastStamp(id), isUntouched(game) ? 0 : now());
+    const { current } = useGames.getState();
+    if (current?.id !== id) measureCurrent();
+    // Merely looking at a puzzle must not beat another device's moves on it.
+    const updatedAt = stampAfter(lastStamp(id), hasMoved(game, current) ? now() : 0);
     const stamped = { ...game, hintsUsed: hintsUsedOn(recordOf(id)), updatedAt, device: device.id };
     if (game.status !== 'in_progress') {
       if (!isNew) close(id);
@@ -138,6 +142,12 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
     if (current?.id === game.id && current.status === 'in_progress') useGames.setState({ current: game });
   }
 
+  /** A record that another tab saved. */
+  function adopt(key, text) {
+    const game = key.startsWith(PREFIX) && decode(text, gameSchema);
+    if (game) receive(game);
+  }
+
   // The games themselves are the truth: the index is mended from them.
   async function load(keys) {
     const saved = (await vault.read(INDEX_KEY, indexSchema)) ?? {};
@@ -150,5 +160,5 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
     dropClosed();
   }
 
-  return { useGames, load, read, receive, close, measureCurrent };
+  return { useGames, load, read, receive, adopt, close, measureCurrent };
 }

@@ -3,18 +3,30 @@ import { hex } from '@scure/base';
 import { getRandomBytes } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { createLocalBilling } from '../services/billing.js';
+import { onReconnect } from '../services/connection.js';
+import { createLocalGameCenter } from '../services/gameCenter.js';
+import { secretStore } from '../services/secretStore';
+import { createSyncApi } from '../services/syncApi.js';
 import { createStores } from './createStores.js';
+import { onSavedElsewhere } from './otherWindows';
 
+const API_URL = process.env.EXPO_PUBLIC_API_URL || 'http://127.0.0.1:8787';
+
+const now = () => Date.now();
 const randomId = () => hex.encode(getRandomBytes(16));
+
+export const gameCenter = createLocalGameCenter(console.info);
 
 const stores = createStores({
   storage: AsyncStorage,
   billing: createLocalBilling({ storage: AsyncStorage, randomId }),
   randomId,
-  now: () => Date.now(),
+  api: createSyncApi({ baseURL: API_URL, secretStore, now }),
+  gameCenter,
+  now,
 });
 
-export const { useSettings, useProgress, useGames, useToday, useShop, useSaveStatus } = stores;
+export const { useSettings, useProgress, useGames, useToday, useShop, useSync, useSaveStatus } = stores;
 export { openFreeGameId } from './games.js';
 
 let loading = null;
@@ -22,6 +34,8 @@ let loading = null;
 async function start() {
   await stores.load();
   stores.resume();
+  onReconnect(useSync.getState().syncNow);
+  onSavedElsewhere(stores.adopt);
   AppState.addEventListener('change', (state) => (state === 'active' ? stores.resume() : stores.suspend()));
 }
 

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { alteredBy, emptyProgress, entriesOf, progressOf, withEntries } from '../play/merge.js';
 import { parsePuzzleId } from '../play/puzzleIds.js';
 import { progressSchema } from '../play/schemas.js';
+import { decode } from './vault.js';
 
 const PREFIX = 'progress/';
 
@@ -45,5 +46,7 @@ export function createLedger({ vault, outbox }) {
     change: (change) => merge(progressSchema.parse(change), outbox.addEntries),
     /** A change from another device. */
     receive: (change) => merge(change),
+    /** A record that another tab saved. Merging it keeps this tab from writing over it. */
+    adopt: (key, text) => key.startsWith(PREFIX) && merge(decode(text, progressSchema) ?? {}, outbox.addEntries),
   };
 }

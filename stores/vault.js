@@ -6,7 +6,8 @@ const ASIDE = 'aside/';
 const WRITE_DELAY_MS = 60;
 const RETRY_DELAY_MS = 5000;
 
-function decode(text, schema) {
+/** Undefined when the text is damaged or of another version. */
+export function decode(text, schema) {
   try {
     const { version, data } = JSON.parse(text);
     return version === FORMAT_VERSION ? schema.parse(data) : undefined;

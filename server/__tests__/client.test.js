@@ -1,0 +1,94 @@
+// The app's own stores and HTTP client against the real server.
+import * as fc from 'fast-check';
+import { DAY_MS } from '../../play/dates.js';
+import { createSyncApi } from '../../services/syncApi.js';
+import { launchDevice } from '../../testing/device.js';
+import { checkStory, stories } from '../../testing/threeDevices.js';
+import { createSite, DATABASES } from '../testing/harness.js';
+
+function memorySecretStore() {
+  const store = {
+    secret: null,
+    reads: 0,
+    read: async () => (store.reads++, store.secret),
+    write: async (secret) => (store.secret = secret),
+    clear: async () => (store.secret = null),
+  };
+  return store;
+}
+
+describe.each(DATABASES)('on %s', (database) => {
+  let site, server;
+  const makeApi = (now = Date.now, secretStore = memorySecretStore()) =>
+    createSyncApi({ baseURL: server.url, secretStore, now });
+  const solvedOn = (device) => Object.keys(device.progress.records).sort();
+
+  async function linkedPair() {
+    const pair = [await launchDevice({ api: makeApi() }), await launchDevice({ api: makeApi() })];
+    pair[0].solve('ladder-akari-1');
+    await pair[1].sync.join((await pair[0].sync.createCode()).code);
+    for (const device of pair) await device.sync.syncNow();
+    return pair;
+  }
+
+  async function replaceServer(by, settings) {
+    await server.stop('SIGTERM');
+    server = await by.start({ PORT: new URL(server.url).port, ...settings });
+  }
+
+  beforeEach(async () => {
+    site = await createSite(database);
+    server = await site.start();
+  });
+  afterEach(() => site.remove());
+
+  test('three devices on a bad network, with wrong clocks, end the same and lose nothing', () =>
+    fc.assert(
+      fc.asyncProperty(stories, (story) => checkStory(story, makeApi)),
+      { seed: 4, numRuns: 15 },
+    ));
+
+  test('after a 401 a device registers again, silently, and stays in its group', async () => {
+    const [one, two] = await linkedPair();
+    await replaceServer(site, { TOKEN_SECRET: 'a new secret, which ends every token' });
+    two.solve('ladder-akari-2');
+    for (const device of [two, one]) await device.sync.syncNow();
+    expect(one.sync).toMatchObject({ problem: null, devices: 2 });
+    expect(solvedOn(one)).toEqual(['ladder-akari-1', 'ladder-akari-2']);
+  });
+
+  test('a token is renewed when it is about to expire, not before, whatever the clock says', async () => {
+    let time = Date.now() + 900 * DAY_MS;
+    const secretStore = memorySecretStore();
+    const api = makeApi(() => time, secretStore);
+    await Promise.all([api.pull(null), api.pull(null)]);
+    time += 29 * DAY_MS;
+    await api.pull(null);
+    expect(secretStore.reads).toBe(1);
+    time += DAY_MS;
+    await api.pull(null);
+    expect(secretStore.reads).toBe(2);
+  });
+
+  test('a server that has lost its database is given everything again', async () => {
+    const [one] = await linkedPair();
+    const emptySite = await createSite(database);
+    await replaceServer(emptySite);
+    await one.sync.syncNow();
+    const { progress } = await one.api.pull(null);
+    await emptySite.remove();
+    expect(Object.keys(progress.puzzles)).toEqual(['ladder-akari-1']);
+  });
+
+  test('once one device deletes the data, the others stop sending and keep their progress', async () => {
+    const [one, two] = await linkedPair();
+    two.settings.update({ gameCenter: true });
+    two.solve('ladder-akari-2');
+    expect(await one.sync.deleteData()).toEqual({});
+    await two.sync.syncNow();
+    expect(two.sync).toMatchObject({ linked: false, waiting: 0, problem: 'deleted' });
+    expect([two.settings.gameCenter, await two.api.isRegistered(), solvedOn(two).length]).toEqual([false, false, 2]);
+    expect(await two.sync.createCode()).toHaveProperty('code');
+    await two.sync.syncNow();
+  });
+});
