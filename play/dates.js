@@ -20,3 +20,11 @@ export function nextLocalMidnight(time) {
   const now = new Date(time);
   return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1).getTime();
 }
+
+/** A length of time as a clock shows it: '4:07', or '1:04:07'. */
+export function clockText(ms) {
+  const seconds = Math.floor(ms / 1000);
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  const parts = hours > 0 ? [hours, minutes, seconds % 60] : [minutes, seconds % 60];
+  return parts.map((part, index) => String(part).padStart(index > 0 ? 2 : 1, '0')).join(':');
+}

@@ -4,4 +4,5 @@ export const ROUTES = {
   Settings: () => require('./settings/SettingsScreen.js').SettingsScreen,
   Store: () => require('./StoreScreen.js').StoreScreen,
   LimitReached: () => require('./LimitReachedScreen.js').LimitReachedScreen,
+  Devices: () => require('./sync/DevicesScreen.js').DevicesScreen,
 };

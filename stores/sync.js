@@ -14,7 +14,7 @@ const countWaiting = ({ entries, games, results, scores }) =>
   entries.length + games.length + results.length + scores.length;
 
 /** Decides when to talk to the server, and links and unlinks devices. Play never waits for any of it. */
-export function createSync({ api, outbox, useSettings, now, ...parts }) {
+export function createSync({ api, outbox, useSettings, ...parts }) {
   const onDevices = (devices) => useSync.setState({ devices });
   const { exchange, queueEverything } = createExchange({ api, outbox, onDevices, ...parts });
   let timer = null;
@@ -57,7 +57,7 @@ export function createSync({ api, outbox, useSettings, now, ...parts }) {
 
   function stopSharing() {
     outbox.set({ linked: false, cursor: null, entries: [], games: [] });
-    useSync.setState({ devices: null, syncedAt: null, problem: null });
+    useSync.setState({ devices: null, problem: null });
   }
 
   function stopEverything() {
@@ -67,17 +67,15 @@ export function createSync({ api, outbox, useSettings, now, ...parts }) {
 
   async function round() {
     nextRound = null;
-    useSync.setState({ syncing: true });
     try {
       await exchange();
       failures = 0;
-      useSync.setState({ problem: null, syncedAt: now() });
+      useSync.setState({ problem: null });
     } catch (error) {
       failures++;
       if (isGone(error)) stopEverything();
       useSync.setState({ problem: problemOf(error) });
     }
-    useSync.setState({ syncing: false });
     cancelTimer();
     planNextRound();
   }
@@ -122,8 +120,6 @@ export function createSync({ api, outbox, useSettings, now, ...parts }) {
     /** How many devices share this progress; null until the server has said. */
     devices: null,
     waiting: 0,
-    syncing: false,
-    syncedAt: null,
     /** Why the last round failed, as a key of `problems` in the `sync` strings. */
     problem: null,
     syncNow,

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { addDays, isDate } from '../dates.js';
+import { addDays, clockText, isDate } from '../dates.js';
 
 // A process keeps the time zone that it started with.
 function inZone(zone, time) {
@@ -33,4 +33,8 @@ test('dates follow the calendar', () => {
     false,
     false,
   ]);
+});
+
+test('a clock shows hours only when there are some', () => {
+  expect([0, 59999, 247000, 3600000, 36247000].map(clockText)).toEqual(['0:00', '0:59', '4:07', '1:00:00', '10:04:07']);
 });
