@@ -1,0 +1,47 @@
+import { advance, isContradictory, TOP_TIER } from './solve.js';
+import { explainPending } from './steps.js';
+
+// More moves than this on offer make a step no easier to spot. Hard ones are costly to count, and seldom many.
+const mostOffersCounted = (tier) => (tier <= 2 ? 24 : 4);
+// The effort that earns half of the 1,000 points between two tiers.
+const MIDDLING_EFFORT = 1000;
+// Bounds the what-if search on huge boards, in suppositions times slots.
+const SEARCH_BUDGET = 2e7;
+
+/** How many moves of a tier are on offer, each counted by how easily a person sees it. Keeps the pending step. */
+function movesOnOffer(board, tier) {
+  const easeBySlot = new Map();
+  const count = () => {
+    const slot = board.pendingSlots[0];
+    easeBySlot.set(slot, Math.max(easeBySlot.get(slot) ?? 0, board.technique.ease ?? 1));
+    return easeBySlot.size >= mostOffersCounted(tier);
+  };
+  const { pendingSlots, pendingMasks, pendingCount } = board;
+  Object.assign(board, { pendingSlots: [], pendingMasks: [], pendingCount: 0 });
+  board.stages.some((stage) => stage.tier === tier && stage.survey(board, count));
+  Object.assign(board, { pendingSlots, pendingMasks, pendingCount });
+  let moves = 0;
+  for (const ease of easeBySlot.values()) moves += ease;
+  return moves || 1;
+}
+
+/**
+ * Solves a started board blind, explaining every step. The score is 1,000 a tier, plus up to 999 for the effort: each
+ * step costs the open slots that must be scanned, divided by the moves on offer among them.
+ * @returns {{status: 'solved' | 'stuck' | 'contradiction', tier: number, score: number, steps: import('./steps.js').Step[]}}
+ */
+export function grade(board) {
+  const steps = [];
+  let effort = 0;
+  const observe = (whatIf) => {
+    const step = whatIf ?? explainPending(board);
+    steps.push(step);
+    effort += board.open / (whatIf ? 1 : movesOnOffer(board, step.tier));
+  };
+  const whatIfLimit = () => (board.probeCount * board.slotCount < SEARCH_BUDGET ? Infinity : 0);
+  while (!isContradictory(board) && board.open > 0 && advance(board, TOP_TIER, whatIfLimit(), observe));
+
+  const tier = Math.max(board.hardest, 1);
+  const status = isContradictory(board) ? 'contradiction' : board.open === 0 ? 'solved' : 'stuck';
+  return { status, tier, score: tier * 1000 + Math.round((999 * effort) / (effort + MIDDLING_EFFORT)), steps };
+}

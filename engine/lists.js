@@ -1,0 +1,36 @@
+export function times(count, make) {
+  const items = [];
+  for (let i = 0; i < count; i++) items.push(make(i));
+  return items;
+}
+
+/** 0 to count - 1. */
+export const range = (count) => times(count, (i) => i);
+
+/** Rows of `valueAt(index)`, for indexes in reading order. */
+export const toRows = (width, height, valueAt) => times(height, (y) => times(width, (x) => valueAt(y * width + x)));
+
+export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+export const unique = (items) => [...new Set(items)];
+
+/** The first item with the lowest cost. */
+export function cheapest(items, costOf) {
+  let best;
+  let lowest = Infinity;
+  for (const item of items) {
+    const cost = costOf(item);
+    if (cost < lowest) [best, lowest] = [item, cost];
+  }
+  return best;
+}
+
+/** Remembers what `build(width, height)` gave for each size. */
+export function perSize(build) {
+  const built = new Map();
+  return (width, height) => {
+    const key = width * 1000 + height;
+    if (!built.has(key)) built.set(key, build(width, height));
+    return built.get(key);
+  };
+}

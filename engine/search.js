@@ -1,0 +1,32 @@
+import { isContradictory, solve } from './solve.js';
+
+/**
+ * @typedef {object} Job One request to a type's generator.
+ * @property {import('./board.js').Board} board A board of the size asked for, to solve on.
+ * @property {import('./random.js').Random} random
+ * @property {number} tier
+ * @property {number} whatIfLimit The most what-ifs that the puzzle may need.
+ * @property {number} attempt How many attempts came before this one.
+ */
+
+const LEAST_OPEN_SHARE = 1 / 5;
+
+/** Whether the solve that just ended needed `tier`, and did so while a good part of the board was open. */
+export const neededTier = (board, tier) => board.hardest === tier && board.openAtHardest >= LEAST_OPEN_SHARE;
+
+/** The one gate for every puzzle: solved blind, within the rules, at exactly its tier. Leaves the solution on the board. */
+export function isAcceptable({ board, tier, whatIfLimit }, clues) {
+  board.truth = null;
+  return solve(board.start(clues), tier, whatIfLimit) && neededTier(board, tier) && !isContradictory(board);
+}
+
+/** Yields between solves, so that a caller can slice the work. Returns the clues, or null after `attempts` failures. */
+export function* searchForPuzzle(job, attemptOnce, attempts) {
+  for (job.attempt = 0; job.attempt < attempts; job.attempt++) {
+    job.board.truth = null;
+    const clues = yield* attemptOnce(job);
+    yield;
+    if (clues && isAcceptable(job, clues)) return clues;
+  }
+  return null;
+}

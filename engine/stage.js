@@ -1,0 +1,132 @@
+/**
+ * @typedef {object} Scope The sites (cells, clues, lines...) at which techniques look.
+ * @property {(board) => number} count
+ * @property {(board, slot: number, stage: Stage) => void} [wake] Calls `stage.add` for each site that reads the slot.
+ * @property {(board, clue: number, stage: Stage) => void} [wakeClue] The same for an added clue. Without one, a change wakes every site.
+ */
+
+/** Techniques that share a scope, with the queue of sites that have changed since they last looked. */
+export class Stage {
+  constructor(first) {
+    this.techniques = [first];
+    this.scope = first.scope;
+    this.tier = first.tier;
+    this.simple = isSimple(first);
+    this.ring = new Int32Array(0);
+    this.queued = new Uint8Array(0);
+    this.wrap = -1;
+    this.head = 0;
+    this.tail = 0;
+    // How much of the board's trail has been read. Hard stages catch up only when they are reached.
+    this.cursor = 0;
+    this.stale = true;
+  }
+
+  add(site) {
+    if (site < 0 || this.queued[site] === 1) return;
+    this.queued[site] = 1;
+    this.ring[this.tail++ & this.wrap] = site;
+  }
+
+  /** Empties the queue. If `stale`, every site is looked at next time. */
+  reset(cursor, stale) {
+    while (this.head < this.tail) this.queued[this.ring[this.head++ & this.wrap]] = 0;
+    this.head = 0;
+    this.tail = 0;
+    this.cursor = cursor;
+    this.stale = stale;
+  }
+
+  isDrained(board) {
+    return !this.stale && this.head === this.tail && this.cursor === board.trailLength;
+  }
+
+  catchUp(board) {
+    const { trail, trailLength } = board;
+    const { wake, wakeClue } = this.scope;
+    let stale = this.stale;
+    for (let i = this.cursor; i < trailLength && !stale; i++) {
+      const changed = trail[i];
+      if (changed >= 0 && wake !== undefined) wake(board, changed, this);
+      else if (changed < 0 && wakeClue !== undefined) wakeClue(board, ~changed, this);
+      else stale = true;
+    }
+    this.cursor = trailLength;
+    if (stale) this.addAll(this.scope.count(board));
+  }
+
+  addAll(count) {
+    if (count > this.wrap) {
+      const capacity = 1 << (32 - Math.clz32(count));
+      this.ring = new Int32Array(capacity);
+      this.queued = new Uint8Array(capacity);
+      this.wrap = capacity - 1;
+    }
+    const { ring, queued } = this;
+    for (let site = 0; site < count; site++) {
+      ring[site] = site;
+      queued[site] = 1;
+    }
+    this.head = 0;
+    this.tail = count;
+    this.stale = false;
+  }
+
+  /** Looks until a technique finds something, which is left pending on the board. That site stays first in line. */
+  next(board) {
+    if (this.stale || this.cursor !== board.trailLength) this.catchUp(board);
+    const { ring, queued, wrap, tail, techniques } = this;
+    const count = techniques.length;
+    for (let head = this.head; head < tail; head++) {
+      const site = ring[head & wrap];
+      for (let i = 0; i < count; i++) {
+        if (!techniques[i].find(board, site)) continue;
+        board.technique = techniques[i];
+        board.site = site;
+        this.head = head;
+        return true;
+      }
+      queued[site] = 0;
+    }
+    this.head = tail;
+    return false;
+  }
+
+  /** Calls `listener` on everything that is on offer, until it returns true. Changes neither the board nor the queue's order. */
+  survey(board, listener) {
+    this.catchUp(board);
+    const { ring, wrap, tail, techniques } = this;
+    let stopped = false;
+    board.listener = listener;
+    for (let head = this.head; head < tail && !stopped; head++) {
+      board.site = ring[head & wrap];
+      for (let i = 0; i < techniques.length && !stopped; i++) {
+        board.technique = techniques[i];
+        stopped = techniques[i].find(board, board.site);
+      }
+    }
+    board.listener = null;
+    return stopped;
+  }
+}
+
+/** Simple techniques are those that a what-if follows. */
+const isSimple = (technique) => technique.simple ?? technique.tier <= 2;
+
+/** Neighbours in the list share a stage when they can. */
+export function stagesOf(techniques) {
+  const stages = [];
+  for (const technique of techniques) {
+    const last = stages[stages.length - 1];
+    const fits = last?.scope === technique.scope && last.tier === technique.tier && last.simple === isSimple(technique);
+    if (fits) last.techniques.push(technique);
+    else stages.push(new Stage(technique));
+  }
+  return stages;
+}
+
+/** One site, looked at again after any change. */
+export const wholeBoard = { count: () => 1 };
+
+/** Every cell, looked at again after any change. */
+export const everyCell = { count: (board) => board.grid.size };

@@ -1,0 +1,113 @@
+/**
+ * @typedef {object} Step A deduction with its evidence. A broken rule has the same shape and no conclusions.
+ * @property {string} technique
+ * @property {number} tier
+ * @property {boolean} routine
+ * @property {string} key Which of the technique's sentences to show.
+ * @property {object} values The numbers in that sentence.
+ * @property {import('./board.js').Fact[]} conclusions
+ * @property {import('./board.js').Fact[]} premises
+ * @property {number[]} clues
+ * @property {import('./grid.js').Place[]} area
+ * @property {(sketch) => void} [draw]
+ * @property {import('./board.js').Fact[]} [removed] Once applied: the values that it took from each slot, implied ones too.
+ * @property {{supposition: Fact, chain: Step[], broken: Step}} [walk] For a what-if.
+ */
+
+/** Explains the step or broken rule that was just found, before the board changes. */
+export function explainPending(board) {
+  const { technique, site, witnessA, witnessB, witnessC, witnessD } = board;
+  const conclusions = [];
+  for (let i = 0; i < board.pendingCount; i++) {
+    const slot = board.pendingSlots[i];
+    const earlier = conclusions.find((fact) => fact[0] === slot);
+    if (earlier) earlier[1] &= board.pendingMasks[i];
+    else conclusions.push([slot, board.pendingMasks[i]]);
+  }
+  const told = technique.explain(board, site, witnessA, witnessB, witnessC, witnessD);
+  const premises = [];
+  for (const premise of told.premises ?? []) {
+    if (typeof premise !== 'number') premises.push(premise);
+    else if (premise >= 0 && board.slots[premise] !== board.openMask) premises.push([premise, board.slots[premise]]);
+  }
+  return {
+    technique: technique.id,
+    tier: technique.tier,
+    routine: technique.routine === true,
+    key: told.key ?? 'text',
+    values: told.values ?? {},
+    conclusions,
+    premises,
+    clues: told.clues ?? [],
+    area: told.area ?? [],
+    draw: told.draw,
+  };
+}
+
+/** Applies an explained step and records what it removed. */
+export function applyStep(board, step) {
+  const start = board.trailLength;
+  board.pendingCount = 0;
+  for (const [slot, mask] of step.conclusions) board.narrow(slot, mask);
+  step.removed = [];
+  for (let i = start; i < board.trailLength; i++) step.removed.push([board.trail[i], board.trailRemoved[i]]);
+  return step;
+}
+
+/** The applied steps of a solve, indexed to tell which of them a later step rests on. */
+export class History {
+  constructor() {
+    this.steps = [];
+    this.changesBySlot = new Map();
+  }
+
+  add(step) {
+    for (const [slot, values] of step.removed) {
+      if (!this.changesBySlot.has(slot)) this.changesBySlot.set(slot, []);
+      this.changesBySlot.get(slot).push({ index: this.steps.length, values });
+    }
+    this.steps.push(step);
+  }
+
+  /** The indexes, below `limit`, of the steps that made a fact true. */
+  sourcesOf([slot, mask], limit) {
+    const changes = this.changesBySlot.get(slot) ?? [];
+    const sources = changes.filter((change) => change.index < limit && (change.values & ~mask) !== 0);
+    const indexes = sources.map((change) => change.index);
+    // A step that concluded the whole fact needs none of the earlier, partial ones.
+    const last = indexes[indexes.length - 1];
+    const concludes = ([target, kept]) => target === slot && (kept & ~mask) === 0;
+    return indexes.length > 1 && this.steps[last].conclusions.some(concludes) ? [last] : indexes;
+  }
+
+  /** Every step that `step` depends on, directly or not, in order. */
+  supportOf(step) {
+    const known = this.steps.indexOf(step);
+    const needed = new Set();
+    const visit = (dependent, limit) => {
+      for (const premise of dependent.premises) {
+        for (const index of this.sourcesOf(premise, limit)) {
+          if (needed.has(index)) continue;
+          needed.add(index);
+          visit(this.steps[index], index);
+        }
+      }
+    };
+    visit(step, known < 0 ? this.steps.length : known);
+    return [...needed].sort((a, b) => a - b).map((index) => this.steps[index]);
+  }
+}
+
+/** Every step that `stages` offer, up to `limit`, explained. */
+export function offersOf(board, stages, limit = Infinity) {
+  const offers = [];
+  stages.some((stage) => stage.survey(board, () => offers.push(explainPending(board)) >= limit));
+  return offers;
+}
+
+/** Leaves the first broken rule pending, if there is one. */
+export function breaksRule(board) {
+  const { ruleStages } = board;
+  for (let i = 0; i < ruleStages.length; i++) if (ruleStages[i].next(board)) return true;
+  return false;
+}

@@ -1,0 +1,124 @@
+import { EITHER } from './board.js';
+import { unique } from './lists.js';
+import { applyStep, breaksRule, explainPending, History } from './steps.js';
+
+export const WHAT_IF = 'what-if';
+/** The most forced steps that a what-if may show, by tier. */
+export const LONGEST_WALK = { 4: 4, 5: 10 };
+// A supposition also forces steps that have no part in its contradiction, so the search follows more than it shows.
+const FOLLOWED_STEPS = 48;
+
+function findSimpleStep(board) {
+  const { stages } = board;
+  for (let i = 0; i < stages.length; i++) if (stages[i].simple && stages[i].next(board)) return true;
+  return false;
+}
+
+/** Follows a supposition without explaining. If it ends quietly, what it forced is added to `harmless`. */
+function leadsToContradiction(board, slot, bit, harmless) {
+  const start = board.trailLength;
+  board.probeCount++;
+  board.narrow(slot, bit);
+  let followed = 0;
+  while (board.clash < 0 && followed < FOLLOWED_STEPS && findSimpleStep(board)) {
+    board.applyPending();
+    followed++;
+  }
+  if (board.clash >= 0 || breaksRule(board)) return true;
+  if (followed === FOLLOWED_STEPS) return false;
+  for (let i = start; i < board.trailLength; i++) {
+    const forced = board.trail[i];
+    if (board.isDecided(forced)) harmless[forced] |= board.slots[forced];
+  }
+  return false;
+}
+
+/** The ending in which a step needs a value that its slot can no longer take. */
+const clashAt = (board, slot) => ({
+  technique: null,
+  key: 'clash',
+  values: {},
+  conclusions: [],
+  premises: [[slot, board.slots[slot]]],
+  clues: [],
+  area: [],
+});
+
+/** Follows the supposition again, explaining as it goes, and keeps the steps that the contradiction rests on. */
+function walkToContradiction(board, slot, bit) {
+  const history = new History();
+  const supposed = applyStep(board, { conclusions: [[slot, bit]], premises: [] });
+  history.add(supposed);
+  let last = supposed;
+  while (board.clash < 0 && !breaksRule(board)) {
+    if (history.steps.length > FOLLOWED_STEPS || !findSimpleStep(board)) return null;
+    last = applyStep(board, explainPending(board));
+    history.add(last);
+  }
+  const clashed = board.clash >= 0 && !breaksRule(board);
+  const broken = clashed ? clashAt(board, board.clash) : explainPending(board);
+  const support = history.supportOf(clashed ? { premises: [...last.premises, ...broken.premises] } : broken);
+  const chain = unique(clashed ? [...support, last] : support).filter((step) => step !== supposed);
+  return { supposition: [slot, bit], chain, broken };
+}
+
+function stepOfWalk(board, walk) {
+  const [slot, bit] = walk.supposition;
+  const parts = [...walk.chain, walk.broken];
+  const { key, values } = board.explainSupposition(slot, bit);
+  const twoValued = board.slots[slot] === EITHER && board.unwritten === 0;
+  // Of each premise, only the part that held before the supposition comes from the board.
+  const premises = parts
+    .flatMap((part) => part.premises)
+    .map(([premise, mask]) => [premise, mask | board.slots[premise]])
+    .filter(([, mask]) => (board.openMask & ~mask) !== 0);
+  return {
+    technique: WHAT_IF,
+    tier: walk.chain.length <= LONGEST_WALK[4] ? 4 : 5,
+    routine: false,
+    key,
+    values: { ...values, count: walk.chain.length + 1 },
+    conclusions: [[slot, twoValued ? EITHER ^ bit : ~bit]],
+    premises,
+    clues: unique(parts.flatMap((part) => part.clues)),
+    area: [],
+    walk,
+  };
+}
+
+/** The what-if that refutes one given supposition, or null if simple steps do not. Leaves the board as it was. */
+export function refute(board, slot, bit) {
+  if (breaksRule(board)) return null;
+  board.save(0);
+  const walk = walkToContradiction(board, slot, bit);
+  board.restore(0);
+  return walk && stepOfWalk(board, walk);
+}
+
+/** The first what-if of tier 4, or else the shortest one within `maxTier`, or null. Leaves the board as it was. */
+export function findWhatIf(board, maxTier) {
+  if (breaksRule(board)) return null;
+  const { slotCount, truth, nextProbe } = board;
+  const harmless = new Int32Array(slotCount);
+  let best = null;
+  let longest = LONGEST_WALK[maxTier];
+  board.save(0);
+  for (let i = 0; i < slotCount && (best === null || best.chain.length > LONGEST_WALK[4]); i++) {
+    const slot = (nextProbe + i) % slotCount;
+    for (let rest = board.supposable(slot) & ~(truth ? truth[slot] : 0); rest !== 0; rest &= rest - 1) {
+      const bit = rest & -rest;
+      if ((harmless[slot] & bit) !== 0) continue;
+      const contradicts = leadsToContradiction(board, slot, bit, harmless);
+      board.restore(0);
+      if (!contradicts) continue;
+      const walk = walkToContradiction(board, slot, bit);
+      board.restore(0);
+      if (walk === null || walk.chain.length > longest) continue;
+      best = walk;
+      longest = walk.chain.length - 1;
+    }
+  }
+  if (best === null) return null;
+  board.nextProbe = best.supposition[0];
+  return stepOfWalk(board, best);
+}

@@ -1,0 +1,92 @@
+import { drawPlace, uniquePlaces } from '../../puzzles/common/places.js';
+import { OVERLAY, TINT } from '../../puzzles/common/sketch.js';
+import { evidenceOf } from '../judge.js';
+
+const AREA = { layer: TINT, fill: 'evidenceTint' };
+const EVIDENCE = { layer: OVERLAY, stroke: 'evidence', width: 0.03 };
+const TARGET_TINT = { layer: TINT, fill: 'hintTint' };
+const TARGET = { layer: OVERLAY, stroke: 'hint', width: 0.06, dash: 0.13, square: true };
+const BROKEN_TINT = { layer: TINT, fill: 'errorTint' };
+const BROKEN = { layer: OVERLAY, stroke: 'error', width: 0.06 };
+const BADGE = { layer: OVERLAY + 1, fill: 'whatIf' };
+const BADGE_TEXT = { layer: OVERLAY + 1, fill: 'paper', size: 0.3, weight: 'bold' };
+const BADGE_RADIUS = 0.19;
+
+const UNMARKED = { colour: 'evidence', opacity: 0.6, role: 'premise' };
+const CONCLUDED = { colour: 'hint', opacity: 0.85, role: 'conclusion' };
+const SUPPOSED = { colour: 'whatIf', opacity: 0.65, role: 'supposed' };
+
+export const targetsOf = (board, page) =>
+  page.target ? [page.target] : uniquePlaces(page.conclusions.map(([slot]) => board.placeOfSlot(slot)));
+
+function isMarked({ board, marks, locked }, fact) {
+  const mark = board.markOfFact(...fact);
+  return mark !== null && (locked[mark[0]] || marks[mark[0]] === mark[1]);
+}
+
+/** Facts about one slot are drawn as one. */
+function drawFacts(sketch, view, facts, style) {
+  const merged = new Map();
+  for (const [slot, mask] of facts) merged.set(slot, (merged.get(slot) ?? ~0) & mask);
+  for (const fact of merged) if (!isMarked(view, fact)) view.type.look.drawFact(sketch, view, fact, style);
+}
+
+function drawEvidence(sketch, view, step, drawnElsewhere) {
+  const places = uniquePlaces(evidenceOf(view.board, step));
+  for (const place of [...step.area, ...places]) drawPlace(sketch, place, AREA, 0);
+  for (const place of places) drawPlace(sketch, place, EVIDENCE);
+  const premises = step.premises.filter(([slot]) => !drawnElsewhere.some(([other]) => other === slot));
+  drawFacts(sketch, view, premises, UNMARKED);
+  step.draw?.(sketch);
+}
+
+/** Outlines and tints the places of broken rules. */
+export function drawBroken(sketch, places) {
+  for (const place of uniquePlaces(places)) {
+    drawPlace(sketch, place, BROKEN_TINT, 0);
+    drawPlace(sketch, place, BROKEN);
+  }
+}
+
+function drawBadge(sketch, { x, y, w, h }, number) {
+  const isEdge = w === 0 || h === 0;
+  const at = isEdge ? [x + w / 2 + (w ? 0 : 0.24), y + h / 2 - (h ? 0 : 0.24)] : [x + w - 0.17, y + 0.17];
+  sketch.circle(...at, BADGE_RADIUS, BADGE);
+  sketch.text(...at, number, BADGE_TEXT);
+}
+
+/** The parts of a walk are numbered from 0 as `walkSentences` lists them. Without `part`, all of it is shown. */
+function drawWalk(sketch, view, page, part) {
+  const { supposition, chain, broken } = page.walk;
+  const forced = [{ conclusions: [supposition] }, ...chain];
+  const shown = part === undefined ? forced : forced.slice(0, part + 1);
+  const supposed = shown.flatMap((step) => step.conclusions);
+  const focus = part === undefined ? page : [null, ...chain, broken][part];
+  if (focus) drawEvidence(sketch, view, focus, supposed);
+  drawFacts(sketch, view, supposed, SUPPOSED);
+  shown.forEach((step, index) => {
+    // A step may conclude several things. Its number goes on one that the walk goes on to use.
+    const later = [...chain.slice(index), broken].flatMap(({ premises }) => premises.map(([slot]) => slot));
+    const [slot] = step.conclusions.find(([target]) => later.includes(target)) ?? step.conclusions[0];
+    drawBadge(sketch, view.board.placeOfSlot(slot), index + 1);
+  });
+  if (part === undefined || part >= forced.length) drawBroken(sketch, placesOfBroken(view.board, broken));
+}
+
+const placesOfBroken = (board, broken) => {
+  const places = evidenceOf(board, broken);
+  return places.length > 0 ? places : broken.area;
+};
+
+/** Draws a hint page over a board: evidence tinted and thinly outlined, unmarked premises faint, and the target dashed. */
+export function drawPage(sketch, view, page, part) {
+  if (page.walk) drawWalk(sketch, view, page, part);
+  else {
+    drawEvidence(sketch, view, page, page.conclusions);
+    drawFacts(sketch, view, page.conclusions, CONCLUDED);
+  }
+  for (const place of targetsOf(view.board, page)) {
+    drawPlace(sketch, place, TARGET_TINT, 0);
+    drawPlace(sketch, place, TARGET);
+  }
+}

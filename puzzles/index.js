@@ -1,0 +1,22 @@
+import { slant } from './slant/index.js';
+
+/** Every puzzle type, in the order of the app's lists. */
+export const TYPES = [
+  // sudoku
+  // nonogram
+  // akari
+  // hitori
+  // fillomino
+  // nurikabe
+  // slitherlink
+  // numberlink
+  // shikaku
+  // lits
+  // hakyuu
+  // masyu
+  slant,
+  // skyscrapers
+  // kakuro
+];
+
+export const typeById = (id) => TYPES.find((type) => type.id === id);

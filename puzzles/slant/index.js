@@ -1,0 +1,52 @@
+import { toRows } from '../../engine/lists.js';
+import { readClueRows, writeClueRows } from '../common/format.js';
+import { diagonalInput, FALLING, RISING } from '../common/inputs.js';
+import { SlantBoard } from './board.js';
+import {
+  adjacentOnes,
+  adjacentThrees,
+  clueFull,
+  clueNeedsAll,
+  edgeClue,
+  fullOrEmpty,
+  runOfClues,
+  sharedPair,
+} from './counting.js';
+import { generator } from './generator.js';
+import { linkedCells } from './links.js';
+import { look } from './look.js';
+import { deadEnds, diagonalOnes, diamond, noLoop } from './loops.js';
+import { rules } from './rules.js';
+
+const SYMBOLS = { [FALLING]: '\\', [RISING]: '/' };
+
+export const slant = {
+  id: 'slant',
+  Board: SlantBoard,
+  input: diagonalInput(),
+  rules,
+  techniques: [
+    fullOrEmpty,
+    edgeClue,
+    clueFull,
+    clueNeedsAll,
+    diamond,
+    diagonalOnes,
+    adjacentOnes,
+    adjacentThrees,
+    sharedPair,
+    noLoop,
+    runOfClues,
+    deadEnds,
+    linkedCells,
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole, width, height }) =>
+    z.object({ points: rows(whole(0, 4).nullable(), width + 1, height + 1) }),
+  readGivens: ({ points }) => readClueRows(points),
+  writeGivens: ({ clues, width, height }) => ({ points: writeClueRows(clues, width + 1, height + 1) }),
+  writeSolution: ({ slots, width, height }) => ({
+    cells: toRows(width, height, (cell) => SYMBOLS[slots[cell]] ?? null),
+  }),
+};

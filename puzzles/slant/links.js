@@ -1,0 +1,89 @@
+import { unique } from '../../engine/lists.js';
+import { centreOf } from '../common/places.js';
+import { OVERLAY } from '../common/sketch.js';
+import { away, cluePoints, toward } from './board.js';
+
+/** A clue that needs one of its last two cells links them: either one's diagonal fixes the other's. */
+
+const MOST_LINKS = 6;
+
+const isLink = (board, point) => board.hasClue(point) && board.openAt[point] === 2 && board.needs(point) === 1;
+
+const openCornerBesides = (board, point, corner) => {
+  let other = 0;
+  while (other === corner || !board.isOpen(board.cellsAt[point * 4 + other])) other++;
+  return other;
+};
+
+/**
+ * The shortest chain of links from the cell at a corner of `point` to a later cell of the same point.
+ * `flipped` tells whether its two ends slant differently.
+ */
+function chainFrom(board, point, corner) {
+  const reached = [{ cell: board.cellsAt[point * 4 + corner], flipped: false, length: 0, link: -1, previous: null }];
+  for (let i = 0; i < reached.length; i++) {
+    const here = reached[i];
+    for (let side = 0; side < 4; side++) {
+      const link = board.pointsOf[here.cell * 4 + side];
+      if (link === point && side > corner && here.length > 1) return { ...here, corner: side };
+      if (link === point || here.length === MOST_LINKS || !isLink(board, link)) continue;
+      const otherSide = openCornerBesides(board, link, side);
+      const cell = board.cellsAt[link * 4 + otherSide];
+      if (reached.some((earlier) => earlier.cell === cell)) continue;
+      // Side by side, exactly one touches when they are parallel. Facing each other, when they are not.
+      const flipped = here.flipped !== ((side ^ otherSide) === 2);
+      reached.push({ cell, flipped, length: here.length + 1, link, previous: here });
+    }
+  }
+  return null;
+}
+
+function followChain(board, point, corner, chain) {
+  const together = chain.flipped !== ((corner ^ chain.corner) === 2);
+  const needs = board.needs(point);
+  const others = board.openAt[point] - 2;
+  let key;
+  if (together) key = needs < 2 ? 'neither' : needs > others ? 'both' : null;
+  else key = needs === 1 ? 'oneEnough' : needs === others + 1 ? 'oneShort' : null;
+  if (key === null) return false;
+  const diagonalOf = key === 'neither' || key === 'oneEnough' ? away : toward;
+  for (let side = 0; side < 4; side++) {
+    const cell = board.cellsAt[point * 4 + side];
+    const linked = side === corner || side === chain.corner;
+    if (board.isOpen(cell) && linked === together) board.conclude(cell, diagonalOf(side));
+  }
+  return board.step(chain, key);
+}
+
+const LINK_LINE = { layer: OVERLAY, stroke: 'evidence', width: 0.05, dash: 0.12 };
+
+export const linkedCells = {
+  id: 'linked-cells',
+  tier: 4,
+  scope: { count: cluePoints.count },
+  find(board, point) {
+    if (!board.hasClue(point) || board.openAt[point] < 2) return false;
+    for (let corner = 0; corner < 3; corner++) {
+      if (!board.isOpen(board.cellsAt[point * 4 + corner])) continue;
+      const chain = chainFrom(board, point, corner);
+      if (chain && followChain(board, point, corner, chain)) return true;
+    }
+    return false;
+  },
+  explain(board, point, chain, key) {
+    const clues = [point];
+    const area = [];
+    for (let at = chain; at; at = at.previous) {
+      area.push(board.grid.placeOf(at.cell));
+      if (at.previous) clues.push(at.link);
+    }
+    return {
+      key,
+      values: { clue: board.clues[point], needs: board.needs(point), links: chain.length, count: board.pendingCount },
+      clues,
+      premises: unique(clues.flatMap((clue) => board.cellsRound(clue))),
+      area,
+      draw: (sketch) => sketch.polyline(area.map(centreOf), LINK_LINE),
+    };
+  },
+};
