@@ -23,9 +23,12 @@ function postgres(connectionString) {
   return new PostgresDialect({ pool });
 }
 
-export async function openDatabase({ databaseUrl, sqliteFile }) {
+/** Connects, and migrates up to `migration`. */
+export async function openDatabase({ databaseUrl, sqliteFile }, migration = Object.keys(migrations).at(-1)) {
   const db = new Kysely({ dialect: databaseUrl ? postgres(databaseUrl) : sqlite(sqliteFile) });
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateTo(
+    migration,
+  );
   if (error) throw error;
   return db;
 }

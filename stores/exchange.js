@@ -56,12 +56,23 @@ export function createExchange({ api, gameCenter, vault, ledger, outbox, games, 
     if (game) await api.push('games', [game]).catch(dropIfRefused);
   }
 
+  // What the platform refuses stays queued for the next round, and is no reason to hold back from the server.
+  async function reportScores() {
+    for (const item of outbox.get().scores) {
+      if (!outbox.get().scores.includes(item)) continue;
+      await gameCenter.submit(item.board, item.score).then(
+        () => outbox.settle('scores', [item]),
+        () => {},
+      );
+    }
+  }
+
   const steps = [
     pull,
     pushProgress,
     () => drain('games', pushGame),
     () => drain('results', (result) => api.submit(result).catch(dropIfRefused)),
-    () => drain('scores', ({ board, score }) => gameCenter.submit(board, score)),
+    reportScores,
   ];
 
   /** A step that fails does not hold up the others. Rejects with the first error. */

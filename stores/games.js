@@ -87,24 +87,28 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
     if (summary) setIndex({ ...index(), [current.id]: { ...summary, size: sizeOf(current) } });
   }
 
-  function save(game) {
+  function keep(game) {
     const { id, puzzle } = game;
-    if (game.hintsUsed > hintsUsedOn(recordOf(id))) ledger.change(hintCount(ledger.get(), id, game.hintsUsed));
-    const isNew = !index()[id];
+    if (!index()[id]) {
+      if (parsePuzzleId(id).source === 'free') freeGamesIn(index(), puzzle.type, puzzle.difficulty).forEach(close);
+      makeRoom();
+    }
+    outbox.addGame(id);
+    put(game, index()[id]?.size ?? sizeOf(game));
+  }
+
+  function save(game) {
+    const { id } = game;
     const { current } = useGames.getState();
     if (current?.id !== id) measureCurrent();
-    // Merely looking at a puzzle must not beat another device's moves on it.
-    const updatedAt = stampAfter(lastStamp(id), hasMoved(game, current) ? now() : 0);
+    if (game.hintsUsed > hintsUsedOn(recordOf(id))) ledger.change(hintCount(ledger.get(), id, game.hintsUsed));
+    // A running clock alone neither beats another device's moves nor reopens a game that has been closed.
+    const moved = hasMoved(game, current);
+    const updatedAt = stampAfter(lastStamp(id), moved ? now() : 0);
     const stamped = { ...game, hintsUsed: hintsUsedOn(recordOf(id)), updatedAt, device: device.id };
     if (game.status !== 'in_progress') {
-      if (!isNew) close(id);
-    } else {
-      if (isNew && parsePuzzleId(id).source === 'free')
-        freeGamesIn(index(), puzzle.type, puzzle.difficulty).forEach(close);
-      if (isNew) makeRoom();
-      outbox.addGame(id);
-      put(stamped, index()[id]?.size ?? sizeOf(stamped));
-    }
+      if (index()[id]) close(id);
+    } else if (moved || index()[id] || current?.id !== id) keep(stamped);
     useGames.setState({ current: stamped });
     return stamped;
   }

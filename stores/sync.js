@@ -10,8 +10,8 @@ const LAST_RETRY_MS = 5 * 60000;
 
 const PROBLEMS = { 404: 'unknownCode', 409: 'ownCode', 410: 'deleted', 413: 'full', 429: 'tooMany' };
 const problemOf = (error) => PROBLEMS[statusOf(error)] ?? 'unreachable';
-const countWaiting = ({ entries, games, results, scores }) =>
-  entries.length + games.length + results.length + scores.length;
+const countWaiting = ({ entries, games, results }) => entries.length + games.length + results.length;
+const isEmpty = (queues) => countWaiting(queues) + queues.scores.length === 0;
 
 /** Decides when to talk to the server, and links and unlinks devices. Play never waits for any of it. */
 export function createSync({ api, outbox, useSettings, ...parts }) {
@@ -46,7 +46,7 @@ export function createSync({ api, outbox, useSettings, ...parts }) {
     const backoff = Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1));
     if (failures > 0) syncIn(backoff * (1 + Math.random() / 4));
     else if (countWaiting(outbox.get()) > 0) syncIn(SEND_DELAY_MS);
-    else if (outbox.get().linked) syncIn(POLL_MS);
+    else if (outbox.get().linked || !isEmpty(outbox.get())) syncIn(POLL_MS);
   }
 
   function startSharing() {
@@ -82,7 +82,11 @@ export function createSync({ api, outbox, useSettings, ...parts }) {
 
   /** Resolves, and never rejects, after a round that starts after this call. */
   function syncNow() {
-    if (!outbox.get().linked && countWaiting(outbox.get()) === 0) return Promise.resolve(cancelTimer());
+    if (!outbox.get().linked && isEmpty(outbox.get())) {
+      failures = 0;
+      cancelTimer();
+      return Promise.resolve();
+    }
     nextRound ??= inTurn(round);
     return nextRound;
   }
@@ -130,15 +134,15 @@ export function createSync({ api, outbox, useSettings, ...parts }) {
     unlink: () => inTurn(() => ask(() => api.unlink().then(stopSharing))),
     deleteData: () => inTurn(() => ask(deleteData)),
     /** Sends what is waiting first, so that the player's own results are on the board. */
-    readBoard: (board) =>
-      syncNow().then(() =>
-        useSettings.getState().gameCenter ? ask(() => api.leaderboard(board)) : { problem: 'deleted' },
-      ),
+    async readBoard(board) {
+      await syncNow();
+      return useSettings.getState().gameCenter ? ask(() => api.leaderboard(board)) : { problem: 'deleted' };
+    },
   }));
 
   outbox.subscribe((state) => {
     useSync.setState({ linked: state.linked, waiting: countWaiting(state) });
-    if (failures === 0 && countWaiting(state) > 0) syncIn(SEND_DELAY_MS);
+    if (failures === 0 && !isEmpty(state)) syncIn(SEND_DELAY_MS);
   });
 
   return {
@@ -150,7 +154,7 @@ export function createSync({ api, outbox, useSettings, ...parts }) {
     sleep() {
       awake = false;
       cancelTimer();
-      if (countWaiting(outbox.get()) > 0) syncNow();
+      if (!isEmpty(outbox.get())) syncNow();
     },
   };
 }

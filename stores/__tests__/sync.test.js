@@ -98,6 +98,17 @@ describe('with a stopped clock', () => {
     expect([device.games.current.cells.marks[0], other.games.current.cells.marks[0]]).toEqual([2, 2]);
   });
 
+  test('a clock still running on one device does not bring back a game that the other has replaced', async () => {
+    const other = await linkAnother();
+    await other.move('free-lits-easy-old', 1);
+    await syncAll(other, device);
+    await device.move('free-lits-easy-new', 1);
+    await syncAll(device, other);
+    other.games.save({ ...other.games.current, elapsedMs: 999 });
+    await syncAll(other, device);
+    expect(Object.keys(device.games.index)).toEqual(['free-lits-easy-new']);
+  });
+
   test('a hint that arrives late takes the rank away', async () => {
     const other = await linkAnother();
     other.progress.spendHint(LEVEL);
@@ -203,7 +214,7 @@ describe('with a stopped clock', () => {
       device.solve(LEVEL, { elapsedMs: 5000 });
       device.solve('ladder-akari-2', { elapsedMs: 9000 });
       await pass(5);
-      expect(submitted()).toHaveLength(2);
+      expect([submitted().length, device.sync.problem]).toEqual([2, null]);
       gameCenter.submit.mockReset();
       gameCenter.submit.mockResolvedValue();
       await pass(60);
@@ -211,6 +222,19 @@ describe('with a stopped clock', () => {
         ['time-akari-easy', 5000],
         ['ladder-akari', 2],
       ]);
+    });
+
+    test('an old failure does not hold back results after it is turned off and on', async () => {
+      api.failWith = unreachable;
+      device.solve(LEVEL);
+      await pass(4);
+      device.settings.update({ gameCenter: false });
+      await pass(60);
+      api.failWith = () => {};
+      device.settings.update({ gameCenter: true });
+      device.solve('ladder-akari-2');
+      await pass(4);
+      expect(submitted()).toEqual(['ladder-akari-2']);
     });
 
     test('turning it off empties its queue', async () => {
