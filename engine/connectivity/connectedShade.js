@@ -1,0 +1,167 @@
+import { Board, EITHER, NO, YES } from '../board.js';
+import { cheapest, range } from '../lists.js';
+import { wholeBoard } from '../stage.js';
+import { Bottlenecks } from './bottlenecks.js';
+import { Flood, rimOf } from './flood.js';
+
+/** A board whose first slots are its cells, and whose shaded cells must all connect. */
+export class ConnectedShadeBoard extends Board {
+  constructor(type, width, height) {
+    super(type, width, height, { slotCount: width * height, clueCount: width * height });
+    this.flood = new Flood(this.grid);
+    this.bottlenecks = new Bottlenecks(this.grid);
+    this.shading = this.track(2);
+  }
+
+  setUp() {
+    this.shading[0] = 0;
+    this.shading[1] = -1;
+  }
+
+  onNarrow(cell, before, after) {
+    if (after === YES && this.shading[0]++ === 0) this.shading[1] = cell;
+  }
+
+  shadedCount() {
+    return this.shading[0];
+  }
+
+  /** The cell that was shaded first, or -1. */
+  firstShaded() {
+    return this.shading[1];
+  }
+
+  explainSupposition(cell, bit) {
+    return { key: bit === YES ? 'yes' : 'no', values: this.grid.addressOf(cell) };
+  }
+}
+
+/** The cells that shading could reach from `cell` without passing `blocked`. */
+function roomAround({ flood, slots }, cell, blocked = -1) {
+  flood.clear().add(cell);
+  if (blocked >= 0) flood.block(blocked);
+  flood.spread(slots, YES);
+  return flood.list();
+}
+
+/** The evidence that a room is walled in while shading lies outside it. */
+export function explainRoom({ grid, slots }, room) {
+  const inside = new Set(room);
+  const { rowOf, columnOf } = grid;
+  const distanceOf = (cell) => Math.abs(rowOf[cell] - rowOf[room[0]]) + Math.abs(columnOf[cell] - columnOf[room[0]]);
+  const elsewhere = range(grid.size).filter((cell) => slots[cell] === YES && !inside.has(cell));
+  return {
+    premises: [
+      ...room.filter((cell) => slots[cell] === YES),
+      ...rimOf(grid, room).filter((cell) => slots[cell] === NO),
+      cheapest(elsewhere, distanceOf) ?? -1,
+    ],
+    area: room.map(grid.placeOf),
+  };
+}
+
+const explainSmallerRoom = (board, first, second, blocked) =>
+  explainRoom(
+    board,
+    cheapest([roomAround(board, first, blocked), roomAround(board, second, blocked)], (room) => room.length),
+  );
+
+const shadedGroups = {
+  count: (board) => board.grid.size,
+  wake(board, cell, stage) {
+    const { slots, grid } = board;
+    if (slots[cell] === YES) {
+      stage.add(cell);
+      // While the first group was the only one, it needed no exit.
+      stage.add(board.firstShaded());
+      return;
+    }
+    for (let side = cell * 4; side < cell * 4 + 4; side++) {
+      const next = grid.beside[side];
+      if (next >= 0 && slots[next] === YES) stage.add(next);
+    }
+  },
+};
+
+/** The one undecided cell beside a shaded group, or -1. If there is one, the group is left in the flood. */
+function soleExit({ flood, slots, grid }, start) {
+  const { beside } = grid;
+  const { cells } = flood.clear().add(start);
+  let exit = -1;
+  for (let i = 0; i < flood.count; i++) {
+    for (let side = cells[i] * 4; side < cells[i] * 4 + 4; side++) {
+      const next = beside[side];
+      if (next < 0 || next === exit) continue;
+      if (slots[next] === YES) flood.add(next);
+      else if (slots[next] === EITHER) {
+        if (exit >= 0) return -1;
+        exit = next;
+      }
+    }
+  }
+  return exit;
+}
+
+/** Each type gives these techniques its own `id` and `tier`. */
+export const onlyExit = {
+  sweeping: true,
+  scope: shadedGroups,
+  find(board, cell) {
+    const exit = board.slots[cell] === YES ? soleExit(board, cell) : -1;
+    if (exit < 0 || board.flood.count === board.shadedCount()) return false;
+    board.conclude(exit, YES);
+    return board.step(exit);
+  },
+  explain: (board, cell, exit) => explainRoom(board, roomAround(board, cell, exit)),
+};
+
+export const bottleneck = {
+  sweeping: true,
+  scope: wholeBoard,
+  find(board) {
+    if (board.shadedCount() < 2) return false;
+    const { bottlenecks, slots, grid } = board;
+    const { order, farSide } = bottlenecks;
+    bottlenecks.search(board.firstShaded(), slots, YES);
+    for (let cell = 0; cell < grid.size; cell++) {
+      if (slots[cell] !== EITHER || order[cell] === 0 || farSide[cell] < 0) continue;
+      board.conclude(cell, YES);
+      if (board.step(cell, farSide[cell])) return true;
+    }
+    return false;
+  },
+  explain: (board, site, cell, beyond) => explainSmallerRoom(board, beyond, board.firstShaded(), cell),
+};
+
+/** The first cell that holds `mask` and that the first shaded cell cannot reach, or -1. */
+function firstOutOfReach(board, mask) {
+  const { flood, slots, grid } = board;
+  if (board.shadedCount() === 0) return -1;
+  flood.clear().add(board.firstShaded()).spread(slots, YES);
+  for (let cell = 0; cell < grid.size; cell++) if (slots[cell] === mask && !flood.has(cell)) return cell;
+  return -1;
+}
+
+export const walledOff = {
+  sweeping: true,
+  scope: wholeBoard,
+  find(board) {
+    const start = firstOutOfReach(board, EITHER);
+    if (start < 0) return false;
+    const { flood, slots } = board;
+    flood.clear().add(start).spread(slots, YES);
+    for (let i = 0; i < flood.count; i++) if (slots[flood.cells[i]] === EITHER) board.conclude(flood.cells[i], NO);
+    return board.step(start);
+  },
+  explain: (board, site, start) => explainRoom(board, roomAround(board, start)),
+};
+
+export const cutOffRule = {
+  id: 'cut-off',
+  scope: wholeBoard,
+  find(board) {
+    const cell = firstOutOfReach(board, YES);
+    return cell >= 0 && board.fail(cell);
+  },
+  explain: (board, site, cell) => explainSmallerRoom(board, cell, board.firstShaded()),
+};
