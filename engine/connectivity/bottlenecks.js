@@ -26,7 +26,7 @@ export class Bottlenecks {
       const cell = path[depth];
       if (sidesTried[depth] < 4) {
         const next = beside[cell * 4 + sidesTried[depth]++];
-        if (next < 0 || (values[next] & mask) === 0) continue;
+        if (next < 0 || ((values[next] & mask) === 0 && next !== root)) continue;
         if (order[next] === 0) this.enter(next, ++depth, values[next] === mask ? 1 : 0);
         else if (order[next] < earliest[cell]) earliest[cell] = order[next];
       } else if (--depth >= 0) {
