@@ -20,7 +20,9 @@ const zones = [
 ];
 
 module.exports = [
-  { ignores: ['dist/', 'out/', '.expo/', 'test-results/', 'playwright-report/', '**/node_modules/'] },
+  {
+    ignores: ['puzzles/packed/', 'dist/', 'out/', '.expo/', 'test-results/', 'playwright-report/', '**/node_modules/'],
+  },
   ...expo,
   {
     rules: {

@@ -1,13 +1,14 @@
 import { drawPlace, uniquePlaces } from '../../puzzles/common/places.js';
-import { OVERLAY, TINT } from '../../puzzles/common/sketch.js';
+import { MARK, OVERLAY, TINT } from '../../puzzles/common/sketch.js';
 import { evidenceOf } from '../judge.js';
 
 const AREA = { layer: TINT, fill: 'evidenceTint' };
-const EVIDENCE = { layer: OVERLAY, stroke: 'evidence', width: 0.03 };
+// Outlines pass under the clues, which must stay readable.
+const EVIDENCE = { layer: MARK, stroke: 'evidence', width: 0.03 };
 const TARGET_TINT = { layer: TINT, fill: 'hintTint' };
-const TARGET = { layer: OVERLAY, stroke: 'hint', width: 0.06, dash: 0.13, square: true };
+const TARGET = { layer: MARK, stroke: 'hint', width: 0.06, dash: 0.13, square: true };
 const BROKEN_TINT = { layer: TINT, fill: 'errorTint' };
-const BROKEN = { layer: OVERLAY, stroke: 'error', width: 0.06 };
+const BROKEN = { layer: MARK, stroke: 'error', width: 0.06 };
 const BADGE = { layer: OVERLAY + 1, fill: 'whatIf' };
 const BADGE_TEXT = { layer: OVERLAY + 1, fill: 'paper', size: 0.3, weight: 'bold' };
 const BADGE_RADIUS = 0.19;
@@ -55,21 +56,24 @@ function drawBadge(sketch, { x, y, w, h }, number) {
   sketch.text(...at, number, BADGE_TEXT);
 }
 
+/** A forced step may conclude several things. These are the ones that the walk goes on to use. */
+function usedConclusions({ chain, broken }, step) {
+  const later = [...chain.slice(chain.indexOf(step) + 1), broken].flatMap(({ premises }) =>
+    premises.map(([slot]) => slot),
+  );
+  const used = step.conclusions.filter(([slot]) => later.includes(slot));
+  return used.length > 0 ? used : step.conclusions;
+}
+
 /** The parts of a walk are numbered from 0 as `walkSentences` lists them. Without `part`, all of it is shown. */
 function drawWalk(sketch, view, page, part) {
   const { supposition, chain, broken } = page.walk;
-  const forced = [{ conclusions: [supposition] }, ...chain];
+  const forced = [[supposition], ...chain.map((step) => usedConclusions(page.walk, step))];
   const shown = part === undefined ? forced : forced.slice(0, part + 1);
-  const supposed = shown.flatMap((step) => step.conclusions);
   const focus = part === undefined ? page : [null, ...chain, broken][part];
-  if (focus) drawEvidence(sketch, view, focus, supposed);
-  drawFacts(sketch, view, supposed, SUPPOSED);
-  shown.forEach((step, index) => {
-    // A step may conclude several things. Its number goes on one that the walk goes on to use.
-    const later = [...chain.slice(index), broken].flatMap(({ premises }) => premises.map(([slot]) => slot));
-    const [slot] = step.conclusions.find(([target]) => later.includes(target)) ?? step.conclusions[0];
-    drawBadge(sketch, view.board.placeOfSlot(slot), index + 1);
-  });
+  if (focus) drawEvidence(sketch, view, focus, shown.flat());
+  drawFacts(sketch, view, shown.flat(), SUPPOSED);
+  shown.forEach(([[slot]], index) => drawBadge(sketch, view.board.placeOfSlot(slot), index + 1));
   if (part === undefined || part >= forced.length) drawBroken(sketch, placesOfBroken(view.board, broken));
 }
 
@@ -85,7 +89,8 @@ export function drawPage(sketch, view, page, part) {
     drawEvidence(sketch, view, page, page.conclusions);
     drawFacts(sketch, view, page.conclusions, CONCLUDED);
   }
-  for (const place of targetsOf(view.board, page)) {
+  const inFocus = page.walk?.chain[part - 1] ?? page;
+  for (const place of targetsOf(view.board, inFocus)) {
     drawPlace(sketch, place, TARGET_TINT, 0);
     drawPlace(sketch, place, TARGET);
   }

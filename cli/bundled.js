@@ -1,0 +1,16 @@
+import { times } from '../engine/lists.js';
+import { bundledDaily, dailyInSlices, dailyPlan } from '../play/daily.js';
+import { LADDER_LEVELS, ladderPuzzle } from '../play/ladder.js';
+import { finish } from '../puzzles/common/puzzle.js';
+import { printPuzzle } from './output.js';
+
+export async function printLadder(options) {
+  const levels = options.level ? [options.level] : times(LADDER_LEVELS, (index) => index + 1);
+  for (const level of levels) await printPuzzle(ladderPuzzle(options.type, level), options);
+}
+
+export async function printDaily(options) {
+  const { date } = options;
+  for (const { slot } of dailyPlan(date))
+    await printPuzzle(bundledDaily(date, slot) ?? finish(dailyInSlices(date, slot)), options);
+}

@@ -1,0 +1,57 @@
+#!/usr/bin/env node
+import { writeFileSync } from 'node:fs';
+import { program } from 'commander';
+import { DIFFICULTIES } from '../engine/solve.js';
+import { shelfOf } from '../play/daily.js';
+import { parsePuzzleId } from '../play/puzzleIds.js';
+import { entryOf, packBlock, puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
+import { TYPES } from '../puzzles/index.js';
+import { DAILIES } from '../puzzles/packed/dailies.js';
+import { LADDERS } from '../puzzles/packed/ladders.js';
+import { DAILY_YEARS, datesOf } from './packing/bundled.js';
+import { BATCHES_PER_DIFFICULTY, buildLadder } from './packing/ladder.js';
+import { digestOf } from './packing/worker.js';
+import { onAllCores } from './pool.js';
+
+program
+  .description(
+    'Builds the bundled Dailies and Ladders from their seeds. Released ones must not change, so by default it only adds what is missing.',
+  )
+  .option('--rebuild [names...]', 'build these types and years again, or everything')
+  .option('--only <names...>', 'leave all other types and years as they are')
+  .parse();
+
+const { rebuild = [], only } = program.opts();
+const isToBuild = (packed, name) =>
+  (!only || only.includes(name)) && (!packed[name] || rebuild === true || rebuild.includes(name));
+const years = DAILY_YEARS.filter((year) => isToBuild(DAILIES, String(year)));
+const types = TYPES.filter(({ id }) => isToBuild(LADDERS, id));
+
+function save(file, name, packed) {
+  const text = `// Built by scripts/packPuzzles.js.\nexport const ${name} = ${JSON.stringify(packed, null, 1)};\n`;
+  writeFileSync(new URL(`../puzzles/packed/${file}`, import.meta.url), text);
+  console.log(`${file}: ${Math.round(text.length / 1000)} KB`);
+}
+
+async function buildYear(year, run) {
+  const shelves = {};
+  for (const puzzle of (await Promise.all(datesOf(year).map((date) => run('dailiesOf', date)))).flat()) {
+    shelves[puzzle.type] ??= {};
+    shelves[puzzle.type][shelfOf(parsePuzzleId(puzzle.id).date).day] = entryOf(puzzle);
+  }
+  return Object.fromEntries(Object.entries(shelves).map(([type, shelf]) => [type, packBlock(shelf)]));
+}
+
+const digestsOfDailies = (type) =>
+  Object.values(DAILIES)
+    .flatMap((blocks) => (blocks[type] ? Object.values(unpackBlock(blocks[type])) : []))
+    .map((entry) => digestOf(puzzleOf({ type }, entry)));
+
+const tasks = years.flatMap(datesOf).length + types.length * (DIFFICULTIES.length * BATCHES_PER_DIFFICULTY + 1);
+await onAllCores(new URL('./packing/worker.js', import.meta.url), { label: 'Packing', tasks }, async (run) => {
+  for (const year of years) DAILIES[year] = await buildYear(year, run);
+  save('dailies.js', 'DAILIES', DAILIES);
+  const ladders = await Promise.all(types.map((type) => buildLadder(type, run, new Set(digestsOfDailies(type.id)))));
+  types.forEach(({ id }, index) => (LADDERS[id] = ladders[index]));
+  save('ladders.js', 'LADDERS', LADDERS);
+});

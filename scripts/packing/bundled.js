@@ -1,0 +1,16 @@
+import { times } from '../../engine/lists.js';
+import { addDays, dayNumberOf } from '../../play/dates.js';
+import { bundledDaily, dailyPlan } from '../../play/daily.js';
+import { LADDER_LEVELS, ladderPuzzle } from '../../play/ladder.js';
+
+export const DAILY_YEARS = [2027, 2028, 2029];
+
+export const datesOf = (year) =>
+  times(dayNumberOf(`${year + 1}-01-01`) - dayNumberOf(`${year}-01-01`), (day) => addDays(`${year}-01-01`, day));
+
+export const levelsOf = (type) => times(LADDER_LEVELS, (index) => ladderPuzzle(type, index + 1));
+
+export const dailiesOfType = (type, years = DAILY_YEARS) =>
+  years
+    .flatMap(datesOf)
+    .flatMap((date) => dailyPlan(date).flatMap((plan) => (plan.type === type ? [bundledDaily(date, plan.slot)] : [])));

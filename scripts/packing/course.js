@@ -1,0 +1,86 @@
+import { times } from '../../engine/lists.js';
+import { LEVELS_PER_DIFFICULTY } from '../../play/ladder.js';
+
+/**
+ * @typedef {object} Candidate
+ * @property {number} number Its seed.
+ * @property {import('../../puzzles/common/puzzle.js').PuzzleDef} puzzle
+ * @property {number} score
+ * @property {Record<string, number>} clutter For each technique that it needs, how much there is to see at its first use.
+ */
+
+const BEAM_WIDTH = 150;
+const PRACTICE_LEVELS = 3;
+// The hardest few of a tier would be a cliff just before the next tier's gentle start.
+const KEPT_SHARE = 0.98;
+const COST = {
+  extraNewTechnique: 40,
+  introducedTooSoon: 8,
+  noPractice: 3,
+  smallerBoard: 2,
+  overdue: 2,
+  neverUsed: 1000,
+};
+
+const areaOf = ({ puzzle }) => puzzle.width * puzzle.height;
+
+/** Sorted by score and cut into one shelf a level, so that any choice of one from each shelf rises. */
+function shelvesOf(candidates, mustKeep) {
+  const sorted = [...candidates].sort((a, b) => a.score - b.score || a.number - b.number);
+  const kept = sorted.filter((candidate, rank) => rank < sorted.length * KEPT_SHARE || mustKeep(candidate));
+  const edge = (level) => Math.floor((kept.length * level) / LEVELS_PER_DIFFICULTY);
+  return times(LEVELS_PER_DIFFICULTY, (level) => kept.slice(edge(level), edge(level + 1)));
+}
+
+function extend(course, candidate, due) {
+  const needed = Object.keys(candidate.clutter);
+  const fresh = needed.filter((id) => !course.known.includes(id));
+  const known = fresh.length > 0 ? [...course.known, ...fresh].sort() : course.known;
+  const practising = course.sinceNew < PRACTICE_LEVELS;
+  const cost =
+    course.cost +
+    COST.extraNewTechnique * Math.max(0, fresh.length - 1) +
+    COST.introducedTooSoon * (fresh.length > 0 ? Math.max(0, PRACTICE_LEVELS - course.sinceNew) : 0) +
+    COST.noPractice * Number(practising && !course.newest.some((id) => needed.includes(id))) +
+    COST.smallerBoard * Number(course.last !== null && areaOf(candidate) < areaOf(course.last)) +
+    COST.overdue * due.filter((id) => !known.includes(id)).length;
+  const newest = fresh.length > 0 ? fresh : course.newest;
+  const sinceNew = fresh.length > 0 ? 0 : Math.min(course.sinceNew + 1, PRACTICE_LEVELS);
+  return { previous: course, last: candidate, known, newest, sinceNew, cost };
+}
+
+/**
+ * Chooses a Ladder from each tier's candidates by beam search. It rises in score, brings in one technique at a time with a few
+ * levels to practise it, seldom shrinks the board, and uses every technique that the candidates do.
+ */
+export function chooseCourse(candidatesByTier) {
+  const usesOf = (id) => candidatesByTier.flat().filter(({ clutter }) => id in clutter).length;
+  const all = [...new Set(candidatesByTier.flat().flatMap(({ clutter }) => Object.keys(clutter)))];
+  const rare = all.filter((id) => usesOf(id) < 10);
+  const shelves = candidatesByTier.flatMap((candidates) =>
+    shelvesOf(candidates, ({ clutter }) => rare.some((id) => id in clutter)),
+  );
+  const shelvesWith = (id) =>
+    shelves.flatMap((shelf, level) => (shelf.some(({ clutter }) => id in clutter) ? [level] : []));
+  const spans = all.map((id) => ({ id, first: shelvesWith(id)[0], last: shelvesWith(id).pop() }));
+
+  let beam = [{ previous: null, last: null, known: [], newest: [], sinceNew: PRACTICE_LEVELS, cost: 0 }];
+  shelves.forEach((shelf, level) => {
+    const due = spans.filter(({ first }) => level > first + LEVELS_PER_DIFFICULTY / 2).map(({ id }) => id);
+    const lastChances = spans.filter(({ last }) => last === level);
+    const bestByState = new Map();
+    for (const course of beam) {
+      for (const candidate of shelf) {
+        const next = extend(course, candidate, due);
+        next.cost += COST.neverUsed * lastChances.filter(({ id }) => !next.known.includes(id)).length;
+        const state = `${next.known} ${next.sinceNew < PRACTICE_LEVELS && next.newest} ${next.sinceNew} ${areaOf(candidate)}`;
+        if (!(bestByState.get(state)?.cost <= next.cost)) bestByState.set(state, next);
+      }
+    }
+    beam = [...bestByState.values()].sort((a, b) => a.cost - b.cost).slice(0, BEAM_WIDTH);
+  });
+
+  const levels = [];
+  for (let course = beam[0]; course.last !== null; course = course.previous) levels.unshift(course.last);
+  return levels;
+}
