@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { Path, Text } from 'react-native-svg';
+import { FONTS } from '../../theme/index.js';
+
+const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' };
+
+function ShapeElement({ shape, colours }) {
+  const { d, text, x, y, fontSize, weight, strokeWidth, square, dash, opacity } = shape;
+  const fill = colours[shape.fill] ?? 'none';
+  if (d === undefined) {
+    return (
+      <Text {...{ x, y, fontSize, fill, opacity }} fontFamily={FONTS[weight]} textAnchor="middle">
+        {text}
+      </Text>
+    );
+  }
+  const stroke = shape.stroke && {
+    stroke: colours[shape.stroke],
+    strokeWidth,
+    strokeDasharray: dash ? [dash, dash] : undefined,
+    ...(square ? { strokeLinecap: dash ? 'butt' : 'square' } : ROUND),
+  };
+  return <Path d={d} fill={fill} opacity={opacity} {...stroke} />;
+}
+
+const looksTheSame = ({ shape: a, colours }, { shape: b, colours: nextColours }) =>
+  colours === nextColours &&
+  a.d === b.d &&
+  a.text === b.text &&
+  a.fill === b.fill &&
+  a.opacity === b.opacity &&
+  a.weight === b.weight &&
+  a.x === b.x &&
+  a.y === b.y &&
+  a.fontSize === b.fontSize &&
+  a.strokeWidth === b.strokeWidth;
+
+const Shape = memo(ShapeElement, looksTheSame);
+
+/** A sketch's shapes, for inside an `Svg`. Only those that changed are drawn again. */
+export const Shapes = memo(function Shapes({ shapes, colours }) {
+  return shapes.map((shape) => <Shape key={shape.key} shape={shape} colours={colours} />);
+});
