@@ -67,8 +67,9 @@ export function DevicesScreen() {
   return (
     <Screen testID="devices" title={t('devices.title')}>
       {linked ? <Status /> : <Text tone="muted">{t(wasDeleted ? 'problems.deleted' : 'devices.intro')}</Text>}
-      <ShowCode />
+      {/* First, so that the keyboard does not cover its field. */}
       <EnterCode />
+      <ShowCode />
       {linked && <ConfirmedAction action="unlink" />}
       <ConfirmedAction action="deleteData" kind="danger" />
     </Screen>
