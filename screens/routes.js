@@ -5,4 +5,5 @@ export const ROUTES = {
   Store: () => require('./StoreScreen.js').StoreScreen,
   LimitReached: () => require('./LimitReachedScreen.js').LimitReachedScreen,
   Devices: () => require('./sync/DevicesScreen.js').DevicesScreen,
+  GameCenter: () => require('./sync/GameCenterScreen.js').GameCenterScreen,
 };
