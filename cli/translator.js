@@ -5,6 +5,13 @@ import { stringsOf } from './languages.js';
 export function translator(language = 'en', options = {}) {
   const i18n = createInstance();
   const resources = { [language]: stringsOf(language) };
-  i18n.init({ lng: language, resources, initAsync: false, interpolation: { escapeValue: false }, ...options });
+  i18n.init({
+    lng: language,
+    resources,
+    fallbackNS: 'candidates',
+    initAsync: false,
+    interpolation: { escapeValue: false },
+    ...options,
+  });
   return i18n.t;
 }

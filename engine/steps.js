@@ -9,6 +9,7 @@
  * @property {import('./board.js').Fact[]} premises
  * @property {number[]} clues
  * @property {import('./grid.js').Place[]} area
+ * @property {number[]} [focus] The slots to outline, if not all the premises. The other premises are only tinted.
  * @property {(sketch) => void} [draw]
  * @property {import('./board.js').Fact[]} [removed] Once applied: the values that it took from each slot, implied ones too.
  * @property {{supposition: Fact, chain: Step[], broken: Step}} [walk] For a what-if.
@@ -40,6 +41,7 @@ export function explainPending(board) {
     premises,
     clues: told.clues ?? [],
     area: told.area ?? [],
+    focus: told.focus,
     draw: told.draw,
   };
 }

@@ -12,6 +12,8 @@ i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   load: 'currentOnly',
   defaultNS: 'app',
+  // The sentences that the digit types share.
+  fallbackNS: 'candidates',
   resources: { en: Object.fromEntries(englishFiles.keys().map((file) => [namespaceOf(file), englishFiles(file)])) },
   initAsync: false,
   interpolation: { escapeValue: false },

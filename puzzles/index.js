@@ -1,8 +1,9 @@
 import { slant } from './slant/index.js';
+import { sudoku } from './sudoku/index.js';
 
 /** Every puzzle type, in the order of the app's lists. */
 export const TYPES = [
-  // sudoku
+  sudoku,
   // nonogram
   // akari
   // hitori

@@ -35,8 +35,11 @@ function drawFacts(sketch, view, facts, style) {
 function drawEvidence(sketch, view, step, drawnElsewhere) {
   const places = uniquePlaces(evidenceOf(view.board, step));
   for (const place of [...step.area, ...places]) drawPlace(sketch, place, AREA, 0);
-  for (const place of places) drawPlace(sketch, place, EVIDENCE);
-  const premises = step.premises.filter(([slot]) => !drawnElsewhere.some(([other]) => other === slot));
+  const { focus = step.premises.map(([slot]) => slot), clues } = step;
+  const outlined = evidenceOf(view.board, { premises: focus.map((slot) => [slot]), clues });
+  for (const place of uniquePlaces(outlined)) drawPlace(sketch, place, EVIDENCE);
+  const isShown = ([slot]) => focus.includes(slot) && !drawnElsewhere.some(([other]) => other === slot);
+  const premises = step.premises.filter(isShown);
   drawFacts(sketch, view, premises, UNMARKED);
   step.draw?.(sketch);
 }

@@ -1,0 +1,196 @@
+import { lowestBitIndex } from '../bits.js';
+import { Board } from '../board.js';
+
+/** Bit 0 stays in a cell until its digit is written. Bit `d` is the candidate `d`. */
+export const UNWRITTEN = 1;
+export const HIGHEST_DIGIT = 30;
+/** The length of one unit's or cell's row in tables that are indexed by digit. */
+export const STRIDE = 32;
+
+export const digitsUpTo = (highest) => ((1 << highest) - 1) << 1;
+
+/**
+ * One slot a cell, holding its candidates. Writing a digit takes it from the cells that see it.
+ * A type gives `layOut()`, which returns a `layoutOf` for its clues. The first clues are the cells' givens.
+ */
+export class DigitBoard extends Board {
+  constructor(type, width, height, { highest, mostUnits, clueCount = width * height, slotCount = width * height }) {
+    const openMask = digitsUpTo(highest) | UNWRITTEN;
+    super(type, width, height, { slotCount, clueCount, answerCount: width * height, openMask, unwritten: UNWRITTEN });
+    this.highest = highest;
+    this.units = [];
+    this.unitsOf = [];
+    this.peers = [];
+    // For each unit, the digits written in it and those that it must hold. A type may add to `required` as it learns.
+    this.placed = this.track(mostUnits);
+    this.required = this.track(mostUnits);
+    this.placeTable = new Int32Array(mostUnits * STRIDE);
+    this.placesVersion = -1;
+    this.links = null;
+  }
+
+  setUp() {
+    const { units, unitsOf, peers } = this.layOut();
+    this.units = units;
+    this.unitsOf = unitsOf;
+    this.peers = peers;
+    const { slots, answerCount } = this;
+    this.placed.fill(0);
+    for (let unit = 0; unit < units.length; unit++) this.required[unit] = this.digitsRequiredIn(unit);
+    for (let cell = 0; cell < answerCount; cell++) {
+      const given = this.givenAt(cell);
+      const digits = this.digitsOf(cell);
+      slots[cell] = given > 0 ? 1 << given : digits && digits | UNWRITTEN;
+      if ((slots[cell] & UNWRITTEN) === 0) this.open--;
+    }
+    for (let cell = 0; cell < answerCount; cell++) {
+      if (this.givenAt(cell) > 0) this.onNarrow(cell, this.openMask, slots[cell]);
+    }
+  }
+
+  onNarrow(cell, before, after) {
+    if ((after & UNWRITTEN) !== 0 || cell >= this.answerCount) return;
+    const { slots, placed } = this;
+    const own = this.unitsOf[cell];
+    for (let i = 0; i < own.length; i++) placed[own[i]] |= after;
+    const peers = this.peersOf(cell, lowestBitIndex(after));
+    const openWithDigit = after | UNWRITTEN;
+    for (let i = 0; i < peers.length; i++) {
+      if ((slots[peers[i]] & openWithDigit) === openWithDigit) this.narrow(peers[i], ~after);
+    }
+  }
+
+  onClue(cell) {
+    this.narrow(cell, 1 << this.clues[cell]);
+  }
+
+  /** The given digit, or less than 1. */
+  givenAt(cell) {
+    return this.clues[cell];
+  }
+
+  /** The digits that a cell could hold on a blank board. With none, it is a wall. */
+  digitsOf() {
+    return this.openMask & ~UNWRITTEN;
+  }
+
+  digitsRequiredIn(unit) {
+    return digitsUpTo(this.units[unit].cells.length);
+  }
+
+  /** The premises and clues that show why a unit must hold `digits`, where the rules alone do not say so. */
+  explainRequired() {
+    return { premises: [], clues: [] };
+  }
+
+  /** The cells that cannot hold `digit` if this one does. A type that overrides it overrides `sees` too. */
+  peersOf(cell) {
+    return this.peers[cell];
+  }
+
+  sees(cell, other) {
+    return cell !== other && this.sharedUnit(cell, other, -1) >= 0;
+  }
+
+  /** A unit of both cells other than `except`, or -1. */
+  sharedUnit(cell, other, except) {
+    const own = this.unitsOf[cell];
+    const theirs = this.unitsOf[other];
+    for (let i = 0; i < own.length; i++) {
+      for (let j = 0; j < theirs.length; j++) if (own[i] === theirs[j] && own[i] !== except) return own[i];
+    }
+    return -1;
+  }
+
+  /** The written digit, or 0. */
+  digitAt(cell) {
+    const mask = this.slots[cell];
+    return mask === 0 || (mask & UNWRITTEN) !== 0 ? 0 : lowestBitIndex(mask);
+  }
+
+  /** 0 in a written cell. */
+  candidatesAt(cell) {
+    const mask = this.slots[cell];
+    return (mask & UNWRITTEN) === 0 ? 0 : mask ^ UNWRITTEN;
+  }
+
+  /** The digits that a unit must hold and does not yet. */
+  missingFrom(unit) {
+    return this.required[unit] & ~this.placed[unit];
+  }
+
+  /** At `unit * STRIDE + digit`, the empty cells that can take a missing digit, as bits by their order in the unit. */
+  places() {
+    const { placeTable, units, slots } = this;
+    if (this.placesVersion === this.version) return placeTable;
+    this.placesVersion = this.version;
+    placeTable.fill(0, 0, units.length * STRIDE);
+    for (let unit = 0; unit < units.length; unit++) {
+      const { cells } = units[unit];
+      const missing = this.missingFrom(unit);
+      for (let i = 0; i < cells.length && missing !== 0; i++) {
+        for (let rest = slots[cells[i]] & missing; rest !== 0; rest &= rest - 1) {
+          placeTable[unit * STRIDE + lowestBitIndex(rest)] |= 1 << i;
+        }
+      }
+    }
+    return placeTable;
+  }
+
+  /** Concludes that an empty cell holds none of `digits`. Only those that it still has are named, for the hint to strike. */
+  strike(cell, digits) {
+    const struck = this.candidatesAt(cell) & digits;
+    if (struck !== 0) this.conclude(cell, ~struck);
+  }
+
+  cellsRuledOutBy(cell, digit) {
+    return this.peersOf(cell, digit);
+  }
+
+  canDropClue() {
+    return true;
+  }
+
+  isClueSettled(cell) {
+    return (this.slots[cell] & UNWRITTEN) === 0;
+  }
+
+  explainSupposition(cell, bit) {
+    return { key: 'text', values: { ...this.grid.addressOf(cell), digit: lowestBitIndex(bit) } };
+  }
+
+  factOfMark(cell, digit) {
+    return [cell, 1 << digit];
+  }
+
+  markOfFact(cell, mask) {
+    const isDigit = cell < this.answerCount && mask > UNWRITTEN && (mask & (mask - 1)) === 0;
+    return isDigit ? [cell, lowestBitIndex(mask)] : null;
+  }
+}
+
+const ignore = () => {};
+
+/** Every unit, woken by a change in one of its cells. */
+export const everyUnit = {
+  count: (board) => board.units.length,
+  wake(board, cell, stage) {
+    if (cell >= board.answerCount) return;
+    const own = board.unitsOf[cell];
+    for (let i = 0; i < own.length; i++) stage.add(own[i]);
+  },
+  wakeClue: ignore,
+};
+
+/** Every cell, woken when it is down to one candidate or none. */
+export const tightCells = {
+  count: (board) => board.answerCount,
+  wake(board, cell, stage) {
+    if (cell >= board.answerCount) return;
+    const candidates = board.slots[cell] ^ UNWRITTEN;
+    if ((candidates & (candidates - 1)) === 0) stage.add(cell);
+  },
+  wakeClue: ignore,
+};
+
+export const isKind = (board, unit, kinds) => (board.units[unit].kind & kinds) !== 0;

@@ -1,0 +1,145 @@
+import { lowestBitIndex } from '../bits.js';
+import { times } from '../lists.js';
+import { everyCell } from '../stage.js';
+import { candidatesFact, confinedFacts, drawingOf, struckDigits } from './evidence.js';
+import { ANY_UNIT } from './layout.js';
+import { CELL, cellOf, digitOf, linksOf, nodeOf } from './links.js';
+
+/**
+ * @typedef {object} Shape The chains that a technique accepts. Wings are short chains of a fixed shape.
+ * @property {number[]} links The kinds that each strong link may be, in order.
+ * @property {boolean} [mayStopShort] Fewer links will do.
+ * @property {boolean} [mixed] The chain may change digit inside any cell, and its ends may differ.
+ */
+
+/** One of the two ends is true, so whatever clashes with both is false. */
+function strikeBetween(board, start, end, mixed) {
+  const first = cellOf(start);
+  const last = cellOf(end);
+  const digit = digitOf(start);
+  const lastDigit = digitOf(end);
+  if (digit === lastDigit) {
+    const peers = board.peersOf(first, digit);
+    for (let i = 0; i < peers.length; i++) {
+      const hasDigit = ((board.slots[peers[i]] >> digit) & 1) === 1;
+      if (hasDigit && board.sees(peers[i], last, digit)) board.strike(peers[i], 1 << digit);
+    }
+  } else if (mixed && first === last) board.strike(first, ~((1 << digit) | (1 << lastDigit)));
+  else if (mixed) {
+    if (board.sees(first, last, digit)) board.strike(last, 1 << digit);
+    if (board.sees(first, last, lastDigit)) board.strike(first, 1 << lastDigit);
+  }
+  return board.step(start, end);
+}
+
+/** Takes `node` as false because `cause` is true, and queues what that makes true. Returns the queue's new length. */
+function crossLinks(links, node, cause, kinds, queued) {
+  const { searches, trueIn } = links;
+  if (links.falseIn[node] === searches) return queued;
+  links.falseIn[node] = searches;
+  links.falseFrom[node] = cause;
+  let length = queued;
+  for (let rest = links.kinds[node] & kinds; rest !== 0; rest &= rest - 1) {
+    const partner = links.partnerOf(node, rest & -rest);
+    if (trueIn[partner] === searches || links.falseIn[partner] === searches) continue;
+    trueIn[partner] = searches;
+    links.trueFrom[partner] = node;
+    links.trueBy[partner] = rest & -rest;
+    links.queue[length++] = partner;
+  }
+  return length;
+}
+
+function crossFrom(board, links, node, kinds, mixed, queued) {
+  const cell = cellOf(node);
+  const digit = digitOf(node);
+  const peers = board.peersOf(cell, digit);
+  let length = queued;
+  for (let i = 0; i < peers.length; i++) {
+    const next = nodeOf(peers[i], digit);
+    if ((links.kinds[next] & kinds) !== 0) length = crossLinks(links, next, node, kinds, length);
+  }
+  for (let rest = mixed ? board.candidatesAt(cell) ^ (1 << digit) : 0; rest !== 0; rest &= rest - 1) {
+    length = crossLinks(links, nodeOf(cell, lowestBitIndex(rest)), node, kinds, length);
+  }
+  return length;
+}
+
+/** Breadth first from "start is false", so each end is reached by its shortest chain. */
+function searchFrom(board, links, start, shape) {
+  const { queue } = links;
+  const mixed = shape.mixed === true;
+  links.searches++;
+  let from = 0;
+  let length = crossLinks(links, start, -1, shape.links[0], 0);
+  for (let depth = 1; from < length; depth++) {
+    const isLast = depth === shape.links.length;
+    const mayEnd = isLast || (shape.mayStopShort === true && depth > 1);
+    for (const to = length; from < to; from++) {
+      if (mayEnd && strikeBetween(board, start, queue[from], mixed)) return true;
+      if (!isLast) length = crossFrom(board, links, queue[from], shape.links[depth], mixed, length);
+    }
+  }
+  return false;
+}
+
+function explainChain(board, site, start, end) {
+  const { trueFrom, trueBy, falseFrom } = board.links;
+  const nodes = [];
+  for (let node = end; node >= 0; node = falseFrom[trueFrom[node]]) nodes.unshift(trueFrom[node], node);
+  const spots = nodes.map((node) => [cellOf(node), digitOf(node)]);
+  const told = { premises: [], clues: [], focus: [], area: [] };
+  for (let i = 1; i < nodes.length; i += 2) {
+    const [cell, digit] = spots[i];
+    const unit = board.unitsOf[cell].find((own) => board.units[own].kind === trueBy[nodes[i]]);
+    if (unit === undefined) {
+      told.premises.push(candidatesFact(board, cell));
+      told.focus.push(cell);
+    } else {
+      const why = board.explainRequired(unit, 1 << digit);
+      told.premises.push(...confinedFacts(board, unit, digit), ...why.premises);
+      told.clues.push(...why.clues);
+      told.area.push(...board.units[unit].area);
+    }
+  }
+  const links = times(spots.length - 1, (i) => ({ from: spots[i], to: spots[i + 1], strong: i % 2 === 0 }));
+  const [digit, second, , third] = nodes.map(digitOf);
+  const last = digitOf(end);
+  return {
+    ...told,
+    key: digit === last ? 'text' : cellOf(start) === cellOf(end) ? 'oneCell' : 'twoDigits',
+    values: { ...board.grid.addressOf(cellOf(start)), digit, second, third, last, struck: struckDigits(board) },
+    draw: drawingOf(board, { spots, links }),
+  };
+}
+
+/** @param {{shapes: Shape[]}} fields */
+export const chain = ({ shapes, ...fields }) => ({
+  scope: everyCell,
+  find(board, cell) {
+    for (let rest = board.candidatesAt(cell); rest !== 0; rest &= rest - 1) {
+      const links = linksOf(board);
+      const start = nodeOf(cell, lowestBitIndex(rest));
+      for (let i = 0; i < shapes.length; i++) {
+        if ((links.kinds[start] & shapes[i].links[0]) !== 0 && searchFrom(board, links, start, shapes[i])) return true;
+      }
+    }
+    return false;
+  },
+  explain: explainChain,
+  ...fields,
+});
+
+const upTo = (longest, kinds, mixed) => [{ links: times(longest, () => kinds), mayStopShort: true, mixed }];
+
+export const xyWing = (fields) => chain({ id: 'xy-wing', shapes: [{ links: [CELL, CELL, CELL] }], ...fields });
+
+export const wWing = (fields) => chain({ id: 'w-wing', shapes: [{ links: [CELL, ANY_UNIT, CELL] }], ...fields });
+
+/** `longest` counts strong links. */
+export const xChain = ({ longest, ...fields }) => chain({ id: 'x-chain', shapes: upTo(longest, ANY_UNIT), ...fields });
+
+export const xyChain = ({ longest, ...fields }) => chain({ id: 'xy-chain', shapes: upTo(longest, CELL), ...fields });
+
+export const alternatingChain = ({ longest, ...fields }) =>
+  chain({ id: 'alternating-chain', shapes: upTo(longest, ANY_UNIT | CELL, true), ...fields });

@@ -1,0 +1,74 @@
+import { bitIndexes } from '../bits.js';
+import { cheapest, unique } from '../lists.js';
+import { STRIDE } from './board.js';
+
+/**
+ * @typedef {object} Pattern What a hint draws besides its facts, through the look's `drawPattern`.
+ * @property {[cell: number, digit: number][]} [spots] Circled candidates.
+ * @property {{from: number[], to: number[], strong: boolean}[]} [links] Between spots.
+ * @property {[from: number, to: number][]} [beams] From a written digit to an empty cell that it rules out.
+ */
+
+export function drawingOf({ type, grid, highest }, pattern) {
+  return (sketch) => type.look.drawPattern(sketch, { grid, highest }, pattern);
+}
+
+/** The cells of a unit whose bits are set in `positions`. */
+export const cellsAt = (board, unit, positions) => board.units[unit].cells.filter((_, i) => (positions >> i) & 1);
+
+export const placesOf = (board, unit, digit) => cellsAt(board, unit, board.places()[unit * STRIDE + digit]);
+
+/** The digits that the pending step strikes. */
+export function struckDigits({ pendingMasks, pendingCount }) {
+  return bitIndexes(pendingMasks.slice(0, pendingCount).reduce((digits, mask) => digits | ~mask, 0));
+}
+
+/** The premise that a cell holds one of its candidates. */
+export const candidatesFact = (board, cell) => [cell, board.slots[cell]];
+
+/** The premises that a digit fits nowhere in a unit but where it is a candidate. */
+export const confinedFacts = (board, unit, digit) =>
+  board.units[unit].cells
+    .filter((cell) => ((board.slots[cell] >> digit) & 1) === 0)
+    .map((cell) => [cell, ~(1 << digit)]);
+
+/**
+ * Why none of `cells` holds any of `digits`: it is full, one of as few written digits as possible sees it, or an earlier
+ * step struck the candidate. `focus` leaves out the full cells, which speak for themselves.
+ */
+export function reasonsAgainst(board, cells, digits) {
+  const reasons = { premises: [], focus: [], beams: [], struckEarlier: false };
+  const cite = (fact) => {
+    reasons.premises.push(fact);
+    reasons.focus.push(fact[0]);
+  };
+  for (const cell of cells) if (board.isDecided(cell)) reasons.premises.push([cell, ~digits]);
+  for (const digit of bitIndexes(digits)) {
+    const bit = 1 << digit;
+    let left = cells.filter((cell) => !board.isDecided(cell) && (board.digitsOf(cell) & bit) !== 0);
+    let blockers = unique(
+      left.flatMap((cell) => board.peersOf(cell, digit).filter((peer) => board.slots[peer] === bit)),
+    );
+    const seenBy = (blocker) => left.filter((cell) => board.sees(blocker, cell, digit));
+    while (blockers.length > 0) {
+      const blocker = cheapest(blockers, (other) => -seenBy(other).length);
+      const seen = seenBy(blocker);
+      cite([blocker, bit]);
+      for (const cell of seen) reasons.beams.push([blocker, cell]);
+      left = left.filter((cell) => !seen.includes(cell));
+      blockers = blockers.filter((other) => seenBy(other).length > 0);
+    }
+    for (const cell of left) cite([cell, ~bit]);
+    if (left.length > 0) reasons.struckEarlier = true;
+  }
+  return reasons;
+}
+
+/** The evidence that, in a unit, `digits` fit only in `kept`. */
+export function confinement(board, unit, digits, kept) {
+  const { cells, area } = board.units[unit];
+  const others = cells.filter((cell) => !kept.includes(cell));
+  const { premises, ...reasons } = reasonsAgainst(board, others, digits);
+  const why = board.explainRequired(unit, digits);
+  return { ...reasons, premises: [...premises, ...why.premises], clues: why.clues, area };
+}

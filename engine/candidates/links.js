@@ -1,0 +1,71 @@
+import { highestBitIndex, lowestBitIndex } from '../bits.js';
+import { STRIDE } from './board.js';
+import { BOX } from './layout.js';
+
+/** A node is one candidate of one cell. */
+export const nodeOf = (cell, digit) => cell * STRIDE + digit;
+export const cellOf = (node) => node >> 5;
+export const digitOf = (node) => node & (STRIDE - 1);
+
+/** The kind of strong link that joins the last two candidates of a cell. The others are the kinds of unit. */
+export const CELL = BOX << 1;
+const KIND_COUNT = 4;
+
+const isPair = (mask) => {
+  const rest = mask & (mask - 1);
+  return rest !== 0 && (rest & (rest - 1)) === 0;
+};
+
+/** A board's strong links: pairs of candidates of which at least one is true. */
+class StrongLinks {
+  constructor(cellCount) {
+    this.version = -1;
+    // For each node, the kinds of link that it has, and its partner in each.
+    this.kinds = new Uint8Array(cellCount * STRIDE);
+    this.partners = new Int32Array(cellCount * STRIDE * KIND_COUNT);
+    // Room for a search: the true nodes in the order reached, and for each node when and from where it was reached.
+    this.queue = new Int32Array(cellCount * STRIDE);
+    this.searches = 0;
+    this.trueIn = new Int32Array(cellCount * STRIDE);
+    this.falseIn = new Int32Array(cellCount * STRIDE);
+    this.trueFrom = new Int32Array(cellCount * STRIDE);
+    this.trueBy = new Uint8Array(cellCount * STRIDE);
+    this.falseFrom = new Int32Array(cellCount * STRIDE);
+  }
+
+  partnerOf(node, kind) {
+    return this.partners[node * KIND_COUNT + lowestBitIndex(kind)];
+  }
+
+  join(first, second, kind) {
+    this.kinds[first] |= kind;
+    this.kinds[second] |= kind;
+    this.partners[first * KIND_COUNT + lowestBitIndex(kind)] = second;
+    this.partners[second * KIND_COUNT + lowestBitIndex(kind)] = first;
+  }
+
+  gather(board) {
+    const places = board.places();
+    this.version = board.version;
+    this.kinds.fill(0);
+    for (let cell = 0; cell < board.answerCount; cell++) {
+      const digits = board.candidatesAt(cell);
+      if (isPair(digits)) this.join(nodeOf(cell, lowestBitIndex(digits)), nodeOf(cell, highestBitIndex(digits)), CELL);
+    }
+    for (let unit = 0; unit < board.units.length; unit++) {
+      const { cells, kind } = board.units[unit];
+      for (let rest = board.missingFrom(unit); rest !== 0; rest &= rest - 1) {
+        const digit = lowestBitIndex(rest);
+        const pair = places[unit * STRIDE + digit];
+        if (!isPair(pair)) continue;
+        this.join(nodeOf(cells[lowestBitIndex(pair)], digit), nodeOf(cells[highestBitIndex(pair)], digit), kind);
+      }
+    }
+  }
+}
+
+export function linksOf(board) {
+  if (board.links === null) board.links = new StrongLinks(board.answerCount);
+  if (board.links.version !== board.version) board.links.gather(board);
+  return board.links;
+}

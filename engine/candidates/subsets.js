@@ -1,0 +1,101 @@
+import { bitCount, bitIndexes, lowestBitIndex } from '../bits.js';
+import { everyUnit, STRIDE } from './board.js';
+import { candidatesFact, cellsAt, confinement, drawingOf, placesOf, struckDigits } from './evidence.js';
+
+/** Finds `size` items whose masks have at most `width` bits between them: the search behind subsets and fish. */
+export class SubsetSearch {
+  /** `onFound(board, site, items, union)` gets the items as bits, and returns true to stop. */
+  constructor(size, width, onFound) {
+    this.size = size;
+    this.width = width;
+    this.onFound = onFound;
+    this.items = new Int32Array(STRIDE);
+    this.masks = new Int32Array(STRIDE);
+    this.count = 0;
+  }
+
+  offer(item, mask) {
+    if (mask === 0 || bitCount(mask) > this.width) return;
+    this.items[this.count] = item;
+    this.masks[this.count++] = mask;
+  }
+
+  /** Searches what has been offered since the last run. */
+  run(board, site) {
+    const stopped = this.extend(board, site, 0, this.size, 0, 0);
+    this.count = 0;
+    return stopped;
+  }
+
+  extend(board, site, from, left, items, union) {
+    if (left === 0) return this.onFound(board, site, items, union);
+    for (let i = from; i + left <= this.count; i++) {
+      const wider = union | this.masks[i];
+      if (bitCount(wider) > this.width) continue;
+      if (this.extend(board, site, i + 1, left - 1, items | (1 << this.items[i]), wider)) return true;
+    }
+    return false;
+  }
+}
+
+const SIZE_NAMES = { 2: 'pair', 3: 'triple', 4: 'quad' };
+
+function strikeOutside(board, unit, positions, digits) {
+  const { cells } = board.units[unit];
+  for (let i = 0; i < cells.length; i++) if (((positions >> i) & 1) === 0) board.strike(cells[i], digits);
+  return board.step(positions, digits);
+}
+
+function strikeInside(board, unit, digits, positions) {
+  const { cells } = board.units[unit];
+  for (let rest = positions; rest !== 0; rest &= rest - 1) board.strike(cells[lowestBitIndex(rest)], ~digits);
+  return board.step(positions, digits);
+}
+
+function valuesOf(board, digits) {
+  const [first, second] = bitIndexes(digits);
+  return { first, second, digits: bitIndexes(digits), struck: struckDigits(board) };
+}
+
+/** `size` cells of a unit have only `size` digits between them. */
+export function nakedSubset({ size, ...fields }) {
+  const search = new SubsetSearch(size, size, strikeOutside);
+  return {
+    id: `naked-${SIZE_NAMES[size]}`,
+    scope: everyUnit,
+    find(board, unit) {
+      const { cells } = board.units[unit];
+      if (cells.length - bitCount(board.placed[unit]) <= size) return false;
+      for (let i = 0; i < cells.length; i++) search.offer(i, board.candidatesAt(cells[i]));
+      return search.run(board, unit);
+    },
+    explain: (board, unit, positions, digits) => ({
+      values: valuesOf(board, digits),
+      premises: cellsAt(board, unit, positions).map((cell) => candidatesFact(board, cell)),
+      area: board.units[unit].area,
+    }),
+    ...fields,
+  };
+}
+
+/** `size` digits that a unit must hold have only `size` cells between them. */
+export function hiddenSubset({ size, ...fields }) {
+  const search = new SubsetSearch(size, size, strikeInside);
+  return {
+    id: `hidden-${SIZE_NAMES[size]}`,
+    scope: everyUnit,
+    find(board, unit) {
+      for (let rest = board.missingFrom(unit); rest !== 0; rest &= rest - 1) {
+        const digit = lowestBitIndex(rest);
+        search.offer(digit, board.places()[unit * STRIDE + digit]);
+      }
+      return search.run(board, unit);
+    },
+    explain(board, unit, positions, digits) {
+      const { premises, clues, focus, area } = confinement(board, unit, digits, cellsAt(board, unit, positions));
+      const spots = bitIndexes(digits).flatMap((digit) => placesOf(board, unit, digit).map((cell) => [cell, digit]));
+      return { values: valuesOf(board, digits), premises, clues, focus, area, draw: drawingOf(board, { spots }) };
+    },
+    ...fields,
+  };
+}

@@ -1,0 +1,63 @@
+import { alternatingChain, chain, wWing, xChain, xyChain, xyWing } from '../../engine/candidates/chains.js';
+import { fish } from '../../engine/candidates/fish.js';
+import { BOX, COLUMN, LINE, ROW } from '../../engine/candidates/layout.js';
+import { lockedCandidates } from '../../engine/candidates/locked.js';
+import { duplicate, noCandidate, noPlace } from '../../engine/candidates/rules.js';
+import { hiddenSingle, lastCell, nakedSingle } from '../../engine/candidates/singles.js';
+import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
+import { writeDigits } from '../common/digitLook.js';
+import { readClueRows, writeClueRows } from '../common/format.js';
+import { digitInput } from '../common/inputs.js';
+import { SudokuBoard } from './board.js';
+import { generator } from './generator.js';
+import { look } from './look.js';
+import { finnedFish, xyzWing } from './patterns.js';
+
+const LONGEST_SIDE = 9;
+
+export const sudoku = {
+  id: 'sudoku',
+  Board: SudokuBoard,
+  input: digitInput({ highestDigit: ({ width }) => width, copiesOfDigit: ({ width }) => width }),
+  rules: [duplicate, noCandidate, noPlace],
+  techniques: [
+    lastCell({ tier: 1 }),
+    hiddenSingle({ id: 'box-single', tier: 1, kinds: BOX }),
+    hiddenSingle({ tier: 1, kinds: LINE, ease: 0.3 }),
+    nakedSingle({ tier: 1, ease: 0.3 }),
+    lockedCandidates({ id: 'pointing', tier: 2, kinds: BOX }),
+    lockedCandidates({ id: 'claiming', tier: 2, kinds: LINE }),
+    nakedSubset({ tier: 2, size: 2 }),
+    hiddenSubset({ tier: 2, size: 2 }),
+    nakedSubset({ tier: 3, size: 3 }),
+    hiddenSubset({ tier: 3, size: 3 }),
+    fish({ tier: 3, size: 2 }),
+    chain({ id: 'skyscraper', tier: 3, shapes: [{ links: [ROW, ROW] }, { links: [COLUMN, COLUMN] }] }),
+    chain({ id: 'two-string-kite', tier: 3, shapes: [{ links: [ROW, COLUMN] }] }),
+    nakedSubset({ tier: 4, size: 4 }),
+    fish({ tier: 4, size: 3 }),
+    chain({ id: 'turbot-fish', tier: 4, shapes: [{ links: [BOX, LINE] }] }),
+    xyWing({ tier: 4 }),
+    xyzWing,
+    wWing({ tier: 4 }),
+    finnedFish({ id: 'finned-x-wing', tier: 4, size: 2 }),
+    finnedFish({ id: 'finned-swordfish', tier: 5, size: 3 }),
+    xChain({ tier: 5, longest: 4 }),
+    xyChain({ tier: 5, longest: 6 }),
+    alternatingChain({ tier: 5, longest: 5 }),
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole, width, height }) =>
+    z
+      .object({ cells: rows(whole(1, width).nullable()), boxWidth: whole(1, width), boxHeight: whole(1, width) })
+      .refine(() => width === height && width <= LONGEST_SIDE, `a Sudoku is a square of side ${LONGEST_SIDE} or less`)
+      .refine(({ boxWidth, boxHeight }) => boxWidth * boxHeight === width, 'a box must have as many cells as a row'),
+  readGivens: ({ cells, boxWidth }) => readClueRows([...cells, [boxWidth]]),
+  writeGivens: (board) => ({
+    cells: writeClueRows(board.clues, board.width, board.height),
+    boxWidth: board.boxWidth(),
+    boxHeight: board.boxHeight(),
+  }),
+  writeSolution: writeDigits,
+};

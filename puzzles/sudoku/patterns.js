@@ -1,0 +1,97 @@
+import { bitCount, bitIndexes, lowestBitIndex } from '../../engine/bits.js';
+import { STRIDE } from '../../engine/candidates/board.js';
+import { candidatesFact, drawingOf, placesOf } from '../../engine/candidates/evidence.js';
+import { digitOfSite, digitsByDirection, explainLines, firstLineOfSite } from '../../engine/candidates/fish.js';
+import { SubsetSearch } from '../../engine/candidates/subsets.js';
+import { everyCell } from '../../engine/stage.js';
+
+/** The patterns that need boxes as well as lines. */
+
+const isWingOf = (board, pivot, cell) => {
+  const digits = board.candidatesAt(cell);
+  return (digits & ~board.slots[pivot]) === 0 && bitCount(digits) === 2;
+};
+
+export const xyzWing = {
+  id: 'xyz-wing',
+  tier: 4,
+  scope: everyCell,
+  find(board, pivot) {
+    if (bitCount(board.candidatesAt(pivot)) !== 3) return false;
+    const peers = board.peers[pivot];
+    for (let i = 0; i < peers.length; i++) {
+      if (!isWingOf(board, pivot, peers[i])) continue;
+      for (let j = i + 1; j < peers.length; j++) {
+        if (!isWingOf(board, pivot, peers[j]) || board.slots[peers[i]] === board.slots[peers[j]]) continue;
+        const shared = board.candidatesAt(peers[i]) & board.slots[peers[j]];
+        for (let k = 0; k < peers.length; k++) {
+          if (board.sees(peers[k], peers[i]) && board.sees(peers[k], peers[j])) board.strike(peers[k], shared);
+        }
+        if (board.step(peers[i], peers[j], shared)) return true;
+      }
+    }
+    return false;
+  },
+  explain(board, pivot, wing, otherWing, shared) {
+    const digit = lowestBitIndex(shared);
+    const [first, second] = bitIndexes(board.candidatesAt(pivot) ^ shared);
+    const cells = [pivot, wing, otherWing];
+    const links = [wing, otherWing].map((cell) => {
+      const other = lowestBitIndex(board.candidatesAt(cell) ^ shared);
+      return { from: [pivot, other], to: [cell, other], strong: false };
+    });
+    return {
+      values: { digit, first, second },
+      premises: cells.map((cell) => candidatesFact(board, cell)),
+      draw: drawingOf(board, { spots: cells.map((cell) => [cell, digit]), links }),
+    };
+  },
+};
+
+/** The positions along a line that lie in the same box as position `index`. */
+const spanAt = (index, length) => ((1 << length) - 1) << (index - (index % length));
+
+/**
+ * A fish with extra places, its fin, in one box. Seen from a target in that box: without the target's box and crossing
+ * line, `size` lines have too few crossings left. A search's site is `site + SITE_SPAN * target`.
+ */
+const SITE_SPAN = 32;
+
+function strikeTarget(board, siteAndTarget, lines, crossings) {
+  const target = Math.floor(siteAndTarget / SITE_SPAN);
+  board.strike(target, 1 << digitOfSite(siteAndTarget % SITE_SPAN));
+  return board.step(lines, crossings, target);
+}
+
+export function finnedFish({ size, ...fields }) {
+  const search = new SubsetSearch(size, size - 1, strikeTarget);
+  return {
+    scope: digitsByDirection,
+    find(board, site) {
+      const places = board.places();
+      const first = firstLineOfSite(board, site);
+      const start = first * STRIDE + digitOfSite(site);
+      const along = site & 1 ? board.boxHeight() : board.boxWidth();
+      for (let line = 0; line < board.width; line++) {
+        const band = spanAt(line, board.width / along);
+        for (let rest = places[start + line * STRIDE]; rest !== 0; rest &= rest - 1) {
+          const index = lowestBitIndex(rest);
+          for (let base = 0; base < board.width; base++) {
+            const seen = (band >> base) & 1 ? spanAt(index, along) : 1 << index;
+            if (base !== line) search.offer(base, places[start + base * STRIDE] & ~seen);
+          }
+          if (search.run(board, site + SITE_SPAN * board.units[first + line].cells[index])) return true;
+        }
+      }
+      return false;
+    },
+    explain(board, site, lines, crossings, target) {
+      const crossing = board.unitsOf[target][1 - (site & 1)];
+      const fins = bitIndexes(lines)
+        .flatMap((line) => placesOf(board, firstLineOfSite(board, site) + line, digitOfSite(site)))
+        .filter((cell) => board.boxOf(cell) === board.boxOf(target) && !board.unitsOf[cell].includes(crossing));
+      return { ...explainLines(board, site, lines), focus: fins };
+    },
+    ...fields,
+  };
+}
