@@ -92,7 +92,9 @@ export function deviceRoutes(app, { db, perMinute, hash }) {
     }),
   );
 
-  const board = z.object({ board: z.string().refine(isBoard, 'Not a board') });
+  const board = z.object({
+    board: z.string().refine(isBoard, 'Not a board. Try streak, ladder-akari, time-akari-easy or daily-2027-01-06-1'),
+  });
   app.get('/leaderboards/:board', { schema: { params: board } }, ({ params, device }) =>
     readBoard(db, params.board, device.groupId),
   );
