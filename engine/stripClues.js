@@ -64,7 +64,7 @@ export function* stripClues(job, clues, groups) {
   return clues;
 }
 
-/** Strips clues. If that leaves the puzzle too easy and the tier may use what-ifs, takes more away until it needs one. */
+/** Strips clues. If that leaves the puzzle too easy and the tier may use what-ifs, looks for one more group whose loss needs the tier. */
 export function* stripToTier(job, clues, groups) {
   const { board, tier, whatIfLimit } = job;
   yield* stripClues(job, clues, groups);
@@ -74,8 +74,8 @@ export function* stripToTier(job, clues, groups) {
     if (values.every((value) => value === NO_CLUE)) continue;
     for (const clue of group) clues[clue] = NO_CLUE;
     yield;
-    if (!solve(board.start(clues), tier, whatIfLimit)) group.forEach((clue, i) => (clues[clue] = values[i]));
-    else if (neededTier(board, tier)) return clues;
+    if (solve(board.start(clues), tier, whatIfLimit) && neededTier(board, tier)) return clues;
+    group.forEach((clue, i) => (clues[clue] = values[i]));
   }
   return null;
 }

@@ -80,9 +80,9 @@ export class SlantBoard extends Board {
   }
 
   /** The cells round a point whose diagonal is `diagonalOf(corner)`. */
-  cellsSlanting(point, diagonalOf) {
+  cellsSlanting(point, diagonalOf, slots = this.slots) {
     const cells = Array.from(this.cellsAt.subarray(point * 4, point * 4 + 4));
-    return cells.filter((cell, corner) => cell >= 0 && this.slots[cell] === diagonalOf(corner));
+    return cells.filter((cell, corner) => cell >= 0 && slots[cell] === diagonalOf(corner));
   }
 
   hasClue(point) {

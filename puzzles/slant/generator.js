@@ -1,7 +1,7 @@
 import { EITHER } from '../../engine/board.js';
 import { rootOf } from '../../engine/groups.js';
 import { solve } from '../../engine/solve.js';
-import { stripToTier } from '../../engine/stripClues.js';
+import { stripClues } from '../../engine/stripClues.js';
 import { FALLING, RISING } from '../common/inputs.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 
@@ -16,6 +16,19 @@ function plantDiagonals(board, random) {
   }
 }
 
+/** How much a clue gives away: 2 if it fixes all its cells, 0 for an inner 2, and otherwise 1. */
+function strengthOf(board, point, clue) {
+  const cells = board.cellCountAt[point];
+  return clue === 0 || clue === cells ? 2 : clue === 2 ? 0 : 1;
+}
+
+/** Harder puzzles lose their strongest clues first, which leaves the weak ones to be combined. */
+function strippingOrder({ board, random, tier }, clues) {
+  const points = random.order(clues.length);
+  if (tier < 3) return points;
+  return [2, 1, 0].flatMap((strength) => points.filter((point) => strengthOf(board, point, clues[point]) === strength));
+}
+
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [
@@ -25,7 +38,7 @@ export const generator = {
     squares(7, 8, 9, 10),
     squares(8, 9, 10),
   ],
-  whatIfLimits: [0, 0, 0, 2, 4],
+  whatIfLimits: [0, 0, 0, 0, 0],
   refuse: refuseSidesOutside([2, 3, 4, 4, 5], 20),
   *attempt(job) {
     const { board, random, tier } = job;
@@ -33,7 +46,7 @@ export const generator = {
     const clues = board.touching.slice();
     board.truth = board.slots.slice();
     if (!solve(board.start(clues), tier)) return null;
-    const groups = random.order(clues.length).map((point) => [point]);
-    return yield* stripToTier(job, clues, groups);
+    const groups = strippingOrder(job, clues).map((point) => [point]);
+    return yield* stripClues(job, clues, groups);
   },
 };

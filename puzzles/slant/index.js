@@ -2,6 +2,7 @@ import { toRows } from '../../engine/lists.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { diagonalInput, FALLING, RISING } from '../common/inputs.js';
 import { SlantBoard } from './board.js';
+import { loopChain } from './clueLoops.js';
 import {
   adjacentOnes,
   adjacentThrees,
@@ -39,6 +40,7 @@ export const slant = {
     runOfClues,
     deadEnds,
     linkedCells,
+    loopChain,
   ],
   generator,
   look,

@@ -8,13 +8,13 @@ import { toward } from './board.js';
 /** Techniques from the rule against loops. A network that cannot reach the border would have a loop round it. */
 
 /** The cells of the shortest way along drawn diagonals between the two ends of a diagonal in `cell`. */
-export function wayRound(board, cell, diagonal) {
+export function wayRound(board, cell, diagonal, slots = board.slots) {
   const goal = board.endOf(cell, diagonal, 1);
   const ways = new Map([[board.endOf(cell, diagonal, 0), []]]);
   for (const [point, way] of ways) {
     if (point === goal) return way;
-    for (const next of board.cellsSlanting(point, toward)) {
-      const other = board.endOf(next, board.slots[next], 0) + board.endOf(next, board.slots[next], 1) - point;
+    for (const next of board.cellsSlanting(point, toward, slots)) {
+      const other = board.endOf(next, slots[next], 0) + board.endOf(next, slots[next], 1) - point;
       if (next !== cell && !ways.has(other)) ways.set(other, [...way, next]);
     }
   }
@@ -110,7 +110,7 @@ const hasOneExit = (board, point) => roomOfNetworks(board)[rootOf(board.networks
 export const deadEnds = {
   id: 'dead-ends',
   sweeping: true,
-  tier: 3,
+  tier: 4,
   scope: everyCell,
   find: byEnds((board, first, second) => hasOneExit(board, first) && hasOneExit(board, second)),
   explain(board, cell, diagonal) {

@@ -1,0 +1,80 @@
+import { EITHER } from '../../engine/board.js';
+import { rootOf } from '../../engine/groups.js';
+import { unique } from '../../engine/lists.js';
+import { centreOf } from '../common/places.js';
+import { MARK } from '../common/sketch.js';
+import { away, toward } from './board.js';
+import { wayRound } from './loops.js';
+
+/** A clue with one diagonal to give, or one to spare, has a way for each open cell. One of those ways may close a loop. */
+
+// The networks that the diagonals tried so far have joined, as pairs of an old root and its new one.
+const merges = new Int32Array(8);
+
+/** The first corner whose diagonal closes a loop when one open cell takes `oddOne` and the others its opposite, or -1. */
+function cornerClosingLoop(board, point, odd, oddOne) {
+  let count = 0;
+  for (let corner = 0; corner < 4; corner++) {
+    const cell = board.cellsAt[point * 4 + corner];
+    if (!board.isOpen(cell)) continue;
+    const diagonal = corner === odd ? oddOne(corner) : EITHER ^ oddOne(corner);
+    let first = rootOf(board.networks, board.endOf(cell, diagonal, 0));
+    let second = rootOf(board.networks, board.endOf(cell, diagonal, 1));
+    for (let i = 0; i < count; i += 2) {
+      if (first === merges[i]) first = merges[i + 1];
+      if (second === merges[i]) second = merges[i + 1];
+    }
+    if (first === second) return corner;
+    merges[count++] = first;
+    merges[count++] = second;
+  }
+  return -1;
+}
+
+const LOOP_LINE = { layer: MARK, stroke: 'whatIf', width: 0.08, dash: 0.16 };
+
+/** The board's diagonals with one way tried, the cells that it fills, and the loop that it closes. */
+function tryWay(board, point, odd, oddOne, closing) {
+  const slots = board.slots.slice();
+  const filled = [];
+  for (let corner = 0; corner < 4; corner++) {
+    const cell = board.cellsAt[point * 4 + corner];
+    if (!board.isOpen(cell)) continue;
+    slots[cell] = corner === odd ? oddOne(corner) : EITHER ^ oddOne(corner);
+    filled.push(cell);
+  }
+  const last = board.cellsAt[point * 4 + closing];
+  return { slots, filled, loop: [last, ...wayRound(board, last, slots[last], slots)] };
+}
+
+export const loopChain = {
+  id: 'loop-chain',
+  tier: 5,
+  sweeping: true,
+  scope: { count: (board) => board.points.size },
+  find(board, point) {
+    if (!board.hasClue(point) || board.openAt[point] < 2) return false;
+    const needs = board.needs(point);
+    const oddOne = needs === board.openAt[point] - 1 ? away : needs === 1 ? toward : null;
+    for (let odd = 0; odd < 4 && oddOne !== null; odd++) {
+      const cell = board.cellsAt[point * 4 + odd];
+      const closing = board.isOpen(cell) ? cornerClosingLoop(board, point, odd, oddOne) : -1;
+      if (closing < 0) continue;
+      board.conclude(cell, EITHER ^ oddOne(odd));
+      if (board.step(odd, oddOne, closing)) return true;
+    }
+    return false;
+  },
+  explain(board, point, odd, oddOne, closing) {
+    const { slots, filled, loop } = tryWay(board, point, odd, oddOne, closing);
+    const endsOf = (cell) => [0, 1].map((end) => centreOf(board.placeOfClue(board.endOf(cell, slots[cell], end))));
+    const segments = filled.map(endsOf);
+    return {
+      key: oddOne === away ? 'spare' : 'give',
+      values: { clue: board.clues[point], length: loop.length },
+      clues: [point],
+      premises: unique([...board.cellsRound(point), ...loop]),
+      draw: (sketch) => segments.forEach((segment) => sketch.polyline(segment, LOOP_LINE)),
+    };
+  },
+};
