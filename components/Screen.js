@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, PAGE_PADDING, useTheme } from '../theme/index.js';
@@ -16,6 +17,22 @@ export function Column({ style, ...rest }) {
   return <View style={[styles.column, style]} {...rest} />;
 }
 
+/** Buttons that stay in view under the content. They share a line while they fit. */
+export function Footer({ children }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.footer, { borderColor: colors.divider }]}>
+      <Column style={styles.actions}>
+        {Children.toArray(children).map((action) => (
+          <View key={action.key} style={styles.action}>
+            {action}
+          </View>
+        ))}
+      </Column>
+    </View>
+  );
+}
+
 /** A page with a header, a scrolling column, and an optional `footer` that stays in view. */
 export function Screen({ children, footer, scrollRef, testID, ...header }) {
   return (
@@ -26,7 +43,7 @@ export function Screen({ children, footer, scrollRef, testID, ...header }) {
       <ScrollView ref={scrollRef} automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
         <Column style={styles.content}>{children}</Column>
       </ScrollView>
-      {footer && <Column style={styles.footer}>{footer}</Column>}
+      {footer && <Footer>{footer}</Footer>}
     </Page>
   );
 }
@@ -35,5 +52,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: PAGE_PADDING },
   content: { gap: 12, paddingTop: 8, paddingBottom: PAGE_PADDING },
-  footer: { paddingVertical: 12 },
+  footer: { paddingVertical: 10, borderTopWidth: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,10 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Modal, Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useActions } from '../hooks/useActions.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, useTheme } from '../theme/index.js';
+import { steerFocus } from './focus';
 
 const SLIDE = { duration: 220 };
 
@@ -51,6 +53,10 @@ function Panel({ height, onClose, children, contentStyle, ...contentProps }) {
  */
 export function Sheet({ label, modal = true, overlay, ...panel }) {
   const { colors } = useTheme();
+  useActions((action) => {
+    if (action === 'back') panel.onClose();
+    else steerFocus(action);
+  }, modal);
   if (!modal) return <Panel role="dialog" aria-label={label} {...panel} />;
   return (
     <Modal
@@ -60,7 +66,8 @@ export function Sheet({ label, modal = true, overlay, ...panel }) {
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      onRequestClose={panel.onClose}
+      // A browser would close it on the release of an Escape that has already been acted on.
+      onRequestClose={Platform.OS === 'web' ? undefined : panel.onClose}
     >
       <GestureHandlerRootView>
         <View

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColumnWidth } from '../hooks/useColumnWidth.js';
 import { useTextScale } from '../hooks/useTextScale.js';
 import { RADIUS, useTheme } from '../theme/index.js';
+import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -19,8 +20,8 @@ export function TileGroup({ label, minTileWidth, columnChoices, children }) {
   );
 }
 
-/** A picture over its name. The chosen one has a heavy frame. */
-export function Tile({ label, chosen, children, ...rest }) {
+/** A picture over its name, with the icon `badge` on its corner. The chosen one has a heavy frame. */
+export function Tile({ label, chosen, badge, children, ...rest }) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -29,7 +30,14 @@ export function Tile({ label, chosen, children, ...rest }) {
       style={[styles.tile, chosen && { borderColor: colors.primary, backgroundColor: colors.primaryTint }]}
       {...rest}
     >
-      <View>{children}</View>
+      <View>
+        {children}
+        {badge && (
+          <View style={[styles.badge, { backgroundColor: colors.text }]}>
+            <Icon name={badge} size={12} tone="page" />
+          </View>
+        )}
+      </View>
       <Text variant="tag" center style={styles.name}>
         {label}
       </Text>
@@ -50,5 +58,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.card,
   },
+  badge: { position: 'absolute', top: -4, right: -6, padding: 4, borderRadius: 10 },
   name: { maxWidth: '100%' },
 });

@@ -3,28 +3,32 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../theme/index.js';
 import { isFocusVisible } from './focus';
 
-/** The base of every control: it dims when pressed or disabled, and wears a ring while keys or a remote focus it. */
-export function Touchable({ style, disabled, ringInside, onFocus, onBlur, ...rest }) {
+/** Focus handlers, and the `ring` style to wear while keys or a remote hold the focus. */
+export function useFocusRing({ onFocus, onBlur, inside } = {}) {
   const { colors } = useTheme();
   const [ringed, setRinged] = useState(false);
+  return {
+    ring: ringed && [styles.ring, { outlineColor: colors.focus, outlineOffset: inside ? -3 : 2 }],
+    onFocus(event) {
+      setRinged(isFocusVisible());
+      onFocus?.(event);
+    },
+    onBlur(event) {
+      setRinged(false);
+      onBlur?.(event);
+    },
+  };
+}
+
+/** The base of every control: it dims when pressed or disabled, and shows the focus. */
+export function Touchable({ style, disabled, ringInside, onFocus, onBlur, ...rest }) {
+  const { ring, ...focusProps } = useFocusRing({ onFocus, onBlur, inside: ringInside });
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onFocus={(event) => {
-        setRinged(isFocusVisible());
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setRinged(false);
-        onBlur?.(event);
-      }}
-      style={({ pressed }) => [
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-        ringed && [styles.ring, { outlineColor: colors.focus, outlineOffset: ringInside ? -3 : 2 }],
-      ]}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled, ring]}
+      {...focusProps}
       {...rest}
     />
   );

@@ -52,3 +52,20 @@ export async function launch(page) {
   await page.goto('./');
   await expect(page.getByTestId('home')).toBeVisible();
 }
+
+/** Gives a fresh install saved records, by storage key. What the app saves later is left alone on a relaunch. */
+export const seed = (page, records) =>
+  page.addInitScript((entries) => {
+    for (const [key, data] of entries) localStorage[key] ??= JSON.stringify({ version: 1, data });
+  }, Object.entries(records));
+
+/** The record for `seed` that holds these settings. */
+export const settings = (values) => ({
+  'progress/settings': {
+    settings: Object.fromEntries(
+      Object.entries(values).map(([name, value]) => [name, { value, updatedAt: 1, device: '00000000' }]),
+    ),
+  },
+});
+
+export const button = (page, name) => page.getByRole('button', { name });

@@ -1,8 +1,9 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { recoverFocus } from '../components/focus';
+import { useAppActions } from '../hooks/useAppActions.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useTheme } from '../theme/index.js';
 import { ROUTES } from './routes.js';
@@ -17,9 +18,12 @@ export function Navigator() {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
   const reducedMotion = useReducedMotion();
+  const navigation = useNavigationContainerRef();
+  useAppActions(navigation);
   const base = dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
+      ref={navigation}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       onStateChange={recoverFocus}
       documentTitle={{ formatter: () => t('title') }}

@@ -2,6 +2,7 @@
 export const isFocusVisible = () => true;
 export const moveFocus = () => false;
 export const pressFocused = () => false;
+export const steerFocus = () => false;
 export const recoverFocus = () => {};
 
 /** Props for the control that takes the focus when its screen opens. */

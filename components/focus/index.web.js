@@ -1,3 +1,4 @@
+import { DIRECTIONS } from '../../play/input/actions.js';
 import { nearestToward } from './nearestToward.js';
 
 const CONTROLS = ':is(button, input, [tabindex="0"]):not([disabled], [role="none"], [aria-hidden="true"] *)';
@@ -78,6 +79,12 @@ export function pressFocused() {
   if (controls.includes(document.activeElement)) document.activeElement.click();
   else focusLastOrFirst(controls);
   return true;
+}
+
+/** Answers the directions and Select. Returns false for any other action. */
+export function steerFocus(action) {
+  if (action === 'select') return pressFocused();
+  return DIRECTIONS.includes(action) && moveFocus(action);
 }
 
 /** After a change of screen, puts the focus back where it last was on this one, or on its main action. */

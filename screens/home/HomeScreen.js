@@ -1,17 +1,87 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button.js';
-import { Screen } from '../../components/Screen.js';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button.js';
+import { Icon } from '../../components/Icon.js';
+import { Column, Page } from '../../components/Screen.js';
+import { SegmentedButtons } from '../../components/SegmentedButtons.js';
+import { Text } from '../../components/Text.js';
+import { useProgress } from '../../stores/index.js';
+import { PAGE_PADDING } from '../../theme/index.js';
+import { DailyTab } from './DailyTab.js';
+import { FreePlayActions, FreePlayTab, useFreePlayChoice } from './FreePlayTab.js';
+import { LaddersTab } from './LaddersTab.js';
+
+const TABS = ['daily', 'ladders', 'free'];
+
+function Streak() {
+  const { t } = useTranslation();
+  const { current, best } = useProgress((progress) => progress.streak);
+  return (
+    <View testID="streak" style={styles.streak}>
+      <Icon name="fire" size={26} tone={current > 0 ? 'primary' : 'muted'} />
+      <View style={styles.shrink}>
+        <Text variant="label">{current > 0 ? t('home.streak', { count: current }) : t('home.noStreak')}</Text>
+        <Text variant="caption" tone="muted">
+          {best > 0 ? t('home.bestStreak', { count: best }) : t('home.startStreak')}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const [tab, setTab] = useState(TABS[0]);
+  const [choice, setChoice] = useFreePlayChoice();
+  const hints = t('home.hints', { count: useProgress((progress) => progress.wallet.total) });
+
   return (
-    <Screen
-      testID="home"
-      title={t('title')}
-      left={null}
-      right={
-        <IconButton icon="cog-outline" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
-      }
-    />
+    <Page testID="home">
+      <ScrollView>
+        <Column style={styles.column}>
+          <View style={styles.line}>
+            <Text role="heading" variant="display" maxScale={1.25} style={styles.title}>
+              {t('title')}
+            </Text>
+            <IconButton
+              icon="cog-outline"
+              label={t('settings.title')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </View>
+          <View style={[styles.line, styles.wrap]}>
+            <Streak />
+            <Button
+              testID="hint-balance"
+              icon="lightbulb-on-outline"
+              label={hints}
+              accessibilityHint={t('home.opensStore')}
+              onPress={() => navigation.navigate('Store')}
+            />
+          </View>
+          <SegmentedButtons
+            tabs
+            label={t('home.modes')}
+            options={TABS.map((value) => ({ value, label: t(`home.tabs.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+          {tab === 'daily' && <DailyTab />}
+          {tab === 'ladders' && <LaddersTab />}
+          {tab === 'free' && <FreePlayTab choice={choice} onChange={setChoice} />}
+        </Column>
+      </ScrollView>
+      {tab === 'free' && <FreePlayActions choice={choice} />}
+    </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { gap: 10, paddingTop: 14, paddingBottom: PAGE_PADDING },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  wrap: { flexWrap: 'wrap' },
+  title: { flex: 1 },
+  streak: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../hooks/useTextScale.js';
+import { useTheme } from '../theme/index.js';
+import { Card } from './Card.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { TypeIcon } from './TypeIcon.js';
+
+/** A puzzle type's card: its tile and name, its children beneath, and a chevron or a tick once `done`. */
+export function TypeCard({ type, done, children, ...rest }) {
+  const { t } = useTranslation(type.id);
+  const stacked = useTextScale() >= 1.5;
+  const mark = (
+    <Icon
+      name={done ? 'check-circle' : 'chevron-right'}
+      size={24}
+      tone={done ? 'success' : 'text'}
+      style={stacked && styles.corner}
+    />
+  );
+  return (
+    <Card style={stacked ? styles.stack : styles.row} {...rest}>
+      <TypeIcon type={type.id} />
+      <View style={[styles.words, !stacked && styles.grow]}>
+        <Text variant="title">{t('name')}</Text>
+        {children}
+      </View>
+      {mark}
+    </Card>
+  );
+}
+
+/** The next action in the type's accent, if there is one, and a line of progress beside it. */
+export function CardStatus({ type, action, detail }) {
+  const { accents } = useTheme();
+  return (
+    <View style={styles.status}>
+      {action && (
+        <View style={[styles.pill, { backgroundColor: accents[type.look.accent] }]}>
+          <Icon name="play" size={13} tone="onAccent" />
+          <Text variant="tag" tone="onAccent" style={styles.shrink}>
+            {action}
+          </Text>
+        </View>
+      )}
+      <Text variant="caption" tone="muted" tabular style={styles.shrink}>
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stack: { gap: 8 },
+  corner: { position: 'absolute', top: 28, right: 14 },
+  words: { gap: 3 },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: 6,
+    paddingRight: 9,
+    paddingVertical: 2,
+    borderRadius: 20,
+  },
+});

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../components/Button.js';
+import { FIRST_FOCUS } from '../../components/focus';
+import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/LessonBoard.js';
+import { Passage, Sentences } from '../../components/Passage.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useTimeline } from '../../hooks/useTimeline.js';
+import { stepSentence, techniqueName, walkSentences } from '../../play/hints/words.js';
+import { lessonIds, techniqueLesson } from '../../play/lessons.js';
+
+/** The bare position, then the evidence or each part of a what-if, then the conclusion, then the marks made. */
+function framesOf({ before, page, after }) {
+  const reasoning = page.walk
+    ? [page.walk.supposition, ...page.walk.chain, page.walk.broken].map((_, part) => ({
+        cells: before,
+        page,
+        part,
+        ms: 1600,
+      }))
+    : [
+        { cells: before, page: { ...page, conclusions: [] }, ms: 1100 },
+        { cells: before, page, ms: 1100 },
+      ];
+  return [{ cells: before, ms: 600 }, ...reasoning, { cells: page.walk ? before : after, page }];
+}
+
+function Example({ type, technique }) {
+  const { t } = useTranslation();
+  const { beside, room } = useLessonRoom();
+  const { puzzle, page, frames } = useMemo(() => {
+    const lesson = techniqueLesson(type, technique);
+    return { puzzle: lesson.puzzle, page: lesson.steps[0].page, frames: framesOf(lesson.steps[0]) };
+  }, [type, technique]);
+  const [index, replay] = useTimeline(frames);
+  const board = (
+    <LessonBoard puzzle={puzzle} frames={frames} index={index} room={room} label={t('guide.exampleBoard')} />
+  );
+  return (
+    <LessonLayout beside={beside} board={board}>
+      <Passage testID="example">
+        <Text>{stepSentence(t, type, page)}</Text>
+      </Passage>
+      <Sentences numbered items={walkSentences(t, type, page)} current={frames[index].part} />
+      <Button kind="link" icon="replay" label={t('guide.replay')} onPress={replay} />
+    </LessonLayout>
+  );
+}
+
+/** One technique: what it is, and a position where it runs. */
+export function TechniqueLesson({ type, technique }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ids = lessonIds(type);
+  const place = ids.indexOf(technique);
+  const turn = (by) => navigation.setParams({ technique: ids.at((place + by) % ids.length) });
+  return (
+    <Screen
+      testID="technique"
+      title={techniqueName(t, type, technique)}
+      subtitle={t(`${type}:name`)}
+      right={
+        <IconButton
+          icon="book-open-variant"
+          label={t('guide.title')}
+          onPress={() => navigation.setParams({ technique: undefined })}
+        />
+      }
+      footer={[
+        <Button key="previous" label={t('guide.previous')} onPress={() => turn(-1)} />,
+        <Button key="next" label={t('common.next')} onPress={() => turn(1)} {...FIRST_FOCUS} />,
+      ]}
+    >
+      <Passage>
+        <Text weight="medium">{t(`${type}:techniques.${technique}.about`)}</Text>
+      </Passage>
+      {place >= 0 && <Example type={type} technique={technique} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BoardPicture } from '../../components/board/BoardPicture.js';
+import { Button } from '../../components/Button.js';
+import { Icon } from '../../components/Icon.js';
+import { Sentences } from '../../components/Passage.js';
+import { LinkRow } from '../../components/Row.js';
+import { Screen } from '../../components/Screen.js';
+import { Section, SectionTitle } from '../../components/Section.js';
+import { SegmentedButtons } from '../../components/SegmentedButtons.js';
+import { DIFFICULTIES } from '../../engine/solve.js';
+import { useColumnWidth } from '../../hooks/useColumnWidth.js';
+import { lessonIds, tutorialOf } from '../../play/lessons.js';
+import { typeById } from '../../puzzles/index.js';
+
+const FIRST_WHAT_IF_TIER = 4;
+const TABS = ['rules', 'techniques'];
+const ARROW_ROOM = 32;
+
+function Rules({ type }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { puzzle, solved } = useMemo(() => tutorialOf(type), [type]);
+  const room = { width: (useColumnWidth() - ARROW_ROOM) / 2, largestCell: 44 };
+  return (
+    <>
+      <View accessible role="img" aria-label={t('guide.beforeAndAfter')} style={styles.pictures}>
+        <BoardPicture puzzle={puzzle} {...room} />
+        <Icon name="arrow-right" tone="muted" />
+        <BoardPicture puzzle={puzzle} cells={solved} {...room} />
+      </View>
+      <Sentences numbered items={t(`${type}:rules`, { returnObjects: true })} />
+      <SectionTitle>{t('guide.tips')}</SectionTitle>
+      <Sentences items={t(`${type}:tips`, { returnObjects: true })} />
+      <Button
+        icon="play-circle-outline"
+        label={t('guide.watchTutorial')}
+        onPress={() => navigation.navigate('Tutorial', { type })}
+      />
+    </>
+  );
+}
+
+function Techniques({ type }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { techniques } = typeById(type);
+  const tierOf = (id) => techniques.find((technique) => technique.id === id)?.tier ?? FIRST_WHAT_IF_TIER;
+  const groups = DIFFICULTIES.map((difficulty, index) => ({
+    difficulty,
+    ids: lessonIds(type).filter((id) => tierOf(id) === index + 1),
+  }));
+  return groups
+    .filter(({ ids }) => ids.length > 0)
+    .map(({ difficulty, ids }) => (
+      <Section key={difficulty} title={t(`difficulty.${difficulty}`)}>
+        {ids.map((technique) => (
+          <LinkRow
+            key={technique}
+            testID="technique-row"
+            label={t(`${type}:techniques.${technique}.name`)}
+            detail={t(`${type}:techniques.${technique}.about`)}
+            onPress={() => navigation.push('Guide', { type, technique })}
+          />
+        ))}
+      </Section>
+    ));
+}
+
+export function TypeGuide({ type }) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState(TABS[0]);
+  return (
+    <Screen testID="guide" title={t('guide.title')} subtitle={t(`${type}:name`)}>
+      <SegmentedButtons
+        tabs
+        label={t('guide.title')}
+        options={TABS.map((value) => ({ value, label: t(`guide.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'rules' && <Rules type={type} />}
+      {tab === 'techniques' && <Techniques type={type} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pictures: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5, marginVertical: 4 },
+});

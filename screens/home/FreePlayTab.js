@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
+import { DifficultyPicker } from '../../components/DifficultyPicker.js';
+import { Footer } from '../../components/Screen.js';
+import { Tile, TileGroup } from '../../components/Tile.js';
+import { TypeIcon } from '../../components/TypeIcon.js';
+import { parsePuzzleId } from '../../play/puzzleIds.js';
+import { TYPES, typeById } from '../../puzzles/index.js';
+import { openFreeGameId, useGames } from '../../stores/index.js';
+
+/** The Free Play games in progress, the latest first. */
+const openGames = (index) =>
+  Object.entries(index)
+    .filter(([id, { type }]) => parsePuzzleId(id).source === 'free' && typeById(type))
+    .map(([, { type, difficulty, updatedAt }]) => ({ type, difficulty, updatedAt }))
+    .sort((a, b) => b.updatedAt - a.updatedAt);
+
+/** The picked `{ type, difficulty }`, which starts at the game last left open. */
+export const useFreePlayChoice = () =>
+  useState(() => openGames(useGames.getState().index)[0] ?? { type: TYPES[0].id, difficulty: 'easy' });
+
+export function FreePlayTab({ choice, onChange }) {
+  const { t } = useTranslation();
+  const open = openGames(useGames((games) => games.index));
+  return (
+    <>
+      <TileGroup label={t('free.type')} minTileWidth={78} columnChoices={[5, 4, 3, 2]}>
+        {TYPES.map((type) => {
+          const name = t(`${type.id}:name`);
+          const game = open.find((each) => each.type === type.id);
+          return (
+            <Tile
+              key={type.id}
+              label={name}
+              aria-label={game ? t('free.started', { name }) : name}
+              badge={game && 'play'}
+              chosen={type.id === choice.type}
+              onPress={() => onChange(game ?? { ...choice, type: type.id })}
+            >
+              <TypeIcon type={type.id} size={44} />
+            </Tile>
+          );
+        })}
+      </TileGroup>
+      <DifficultyPicker value={choice.difficulty} onChange={(difficulty) => onChange({ ...choice, difficulty })} />
+    </>
+  );
+}
+
+export function FreePlayActions({ choice: { type, difficulty } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openId = useGames(({ index }) => openFreeGameId(index, type, difficulty));
+  const play = (params) => navigation.navigate('Puzzle', { source: 'free', type, difficulty, ...params });
+  const main = { kind: 'primary', accent: typeById(type).look.accent, icon: 'play' };
+  return (
+    <Footer>
+      {openId && <Button label={t('free.new')} onPress={() => play()} />}
+      <Button
+        {...main}
+        label={openId ? t('home.continue') : t('free.play', { name: t(`${type}:name`) })}
+        onPress={() => play({ id: openId })}
+      />
+    </Footer>
+  );
+}

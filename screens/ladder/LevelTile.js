@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { RADIUS, useTheme } from '../../theme/index.js';
+
+// Each state has a sign of its own, so that none is told by colour alone.
+export const STATE_ICONS = {
+  locked: 'lock-outline',
+  open: 'play',
+  solved: 'check-bold',
+  hinted: 'lightbulb-on-outline',
+};
+export const NEW_TECHNIQUE_ICON = 'star-four-points';
+
+export const LevelTile = memo(function LevelTile({ level, state, teaches, accent, onOpen }) {
+  const { t } = useTranslation();
+  const { colors, accents } = useTheme();
+  const filled = { backgroundColor: accents[accent], borderColor: accents[accent] };
+  const { box, tone } = {
+    locked: { box: { borderColor: colors.divider }, tone: 'muted' },
+    open: { box: { borderColor: colors.text, borderWidth: 2, backgroundColor: colors.raised }, tone: 'text' },
+    solved: { box: filled, tone: 'onAccent' },
+    hinted: { box: filled, tone: 'onAccent' },
+  }[state];
+  const label = t(teaches ? 'ladder.teachingTile' : 'ladder.tile', { level, state: t(`ladder.state.${state}`) });
+  const [Box, behaviour] =
+    state === 'locked' ? [View, { accessible: true, role: 'img' }] : [Touchable, { onPress: () => onOpen(level) }];
+  return (
+    <Box testID={`level-${level}`} aria-label={label} style={[styles.tile, box]} {...behaviour}>
+      <Text variant="label" tone={tone} tabular>
+        {level}
+      </Text>
+      <Icon name={STATE_ICONS[state]} size={14} tone={tone} />
+      {teaches && (
+        <Icon name={NEW_TECHNIQUE_ICON} size={11} tone={state === 'locked' ? 'primary' : tone} style={styles.star} />
+      )}
+    </Box>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    margin: 3,
+    minHeight: 52,
+    paddingVertical: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  star: { position: 'absolute', top: 2, right: 2 },
+});

@@ -1,0 +1,133 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { announce } from '../../components/announce';
+import { Button, IconButton } from '../../components/Button.js';
+import { FIRST_FOCUS } from '../../components/focus';
+import { Icon } from '../../components/Icon.js';
+import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/LessonBoard.js';
+import { Passage, Sentences } from '../../components/Passage.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useReducedMotion } from '../../hooks/useReducedMotion.js';
+import { useTimeline } from '../../hooks/useTimeline.js';
+import { stepSentence, techniqueName } from '../../play/hints/words.js';
+import { frameOf } from '../../play/input/frame.js';
+import { tutorialOf } from '../../play/lessons.js';
+import { typeById } from '../../puzzles/index.js';
+import { useProgress } from '../../stores/index.js';
+import { gestureMs } from './gestureAnimation.js';
+import { GestureCue } from './GestureCue.js';
+import { gesturePath } from './gesturePath.js';
+
+/** The rules, a slide for each of the first moves, and the finished board. Each slide has the frames that it plays. */
+function slidesOf(type) {
+  const { input } = typeById(type);
+  const { puzzle, steps, solved } = tutorialOf(type);
+  const moves = steps.map((step) => {
+    const { before, page, after } = step;
+    const path = gesturePath(input, puzzle, step);
+    const evidence = { cells: before, page: { ...page, conclusions: [] } };
+    const frames = [
+      { cells: before, ms: 300 },
+      { ...evidence, ms: 900 },
+      { ...evidence, path, ms: gestureMs(path) + 150 },
+      { cells: after, page, path },
+    ];
+    return { kind: 'move', page, frames };
+  });
+  const slides = [
+    { kind: 'rules', frames: [{}] },
+    ...moves,
+    { kind: 'finish', frames: [{ cells: steps.at(-1).after, ms: 500 }, { cells: solved }] },
+  ];
+  return { puzzle, slides };
+}
+
+function wordsOf(t, type, { kind, page }) {
+  if (kind === 'rules') return { title: t('tutorial.rules'), rules: t(`${type}:rules`, { returnObjects: true }) };
+  if (kind === 'finish') return { title: t('tutorial.finish'), body: t('tutorial.finishAbout') };
+  return {
+    title: techniqueName(t, type, page.technique),
+    body: stepSentence(t, type, page),
+    gesture: t(`tutorial.gestures.${typeById(type).input.style}`),
+  };
+}
+
+export function TutorialScreen({ navigation, route }) {
+  const { type, then } = route.params;
+  const { t } = useTranslation();
+  const markSeen = useProgress((progress) => progress.markTutorialSeen);
+  const reducedMotion = useReducedMotion();
+  const { beside, room } = useLessonRoom();
+  const { puzzle, slides } = useMemo(() => slidesOf(type), [type]);
+  const [step, setStep] = useState(0);
+  const { frames } = slides[step];
+  const [index, replay] = useTimeline(frames);
+  const { title, rules, body, gesture } = wordsOf(t, type, slides[step]);
+  const { path } = frames[index];
+  const isLast = step === slides.length - 1;
+
+  function finish() {
+    markSeen(type);
+    if (then) navigation.replace('Puzzle', then);
+    else navigation.goBack();
+  }
+
+  function advance() {
+    setStep(step + 1);
+    announce(wordsOf(t, type, slides[step + 1]).body);
+  }
+
+  const board = (
+    <LessonBoard puzzle={puzzle} frames={frames} index={index} room={room} label={t('guide.exampleBoard')}>
+      {path?.length > 0 && !reducedMotion && <GestureCue frame={frameOf(puzzle, room)} path={path} />}
+    </LessonBoard>
+  );
+
+  return (
+    <Screen
+      testID="tutorial"
+      title={t(`${type}:name`)}
+      subtitle={t('tutorial.step', { step: step + 1, total: slides.length })}
+      right={step > 0 && <IconButton icon="replay" label={t('guide.replay')} onPress={replay} />}
+      footer={[
+        !isLast && <Button key="skip" label={t('tutorial.skip')} onPress={finish} />,
+        <Button
+          key="next"
+          kind="primary"
+          accent={typeById(type).look.accent}
+          label={t(isLast ? 'common.done' : 'common.next')}
+          onPress={isLast ? finish : advance}
+          {...FIRST_FOCUS}
+        />,
+      ]}
+    >
+      <LessonLayout beside={beside} board={board}>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
+        {rules ? (
+          <Sentences numbered items={rules} />
+        ) : (
+          <Passage>
+            <Text>{body}</Text>
+            {gesture && (
+              <View style={styles.gesture}>
+                <Icon name="gesture-tap" size={18} tone="muted" />
+                <Text variant="caption" tone="muted" style={styles.grow}>
+                  {gesture}
+                </Text>
+              </View>
+            )}
+          </Passage>
+        )}
+      </LessonLayout>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gesture: { flexDirection: 'row', gap: 6, marginTop: 4 },
+  grow: { flex: 1 },
+});
