@@ -41,6 +41,7 @@ export class Stage {
     return !this.stale && this.head === this.tail && this.cursor === board.trailLength;
   }
 
+  /** Queues the sites that the trail wakes, and tells whether that is all of them. */
   catchUp(board) {
     const { trail, trailLength } = board;
     const { wake, wakeClue } = this.scope;
@@ -53,6 +54,7 @@ export class Stage {
     }
     this.cursor = trailLength;
     if (stale) this.addAll(this.scope.count(board));
+    return stale;
   }
 
   addAll(count) {
@@ -94,7 +96,8 @@ export class Stage {
 
   /** Calls `listener` on everything that is on offer, until it returns true. Changes neither the board nor the queue's order. */
   survey(board, listener) {
-    this.catchUp(board);
+    const { cursor, tail: earlierTail } = this;
+    const wokeAll = this.catchUp(board);
     const { ring, wrap, tail, techniques } = this;
     let stopped = false;
     board.listener = listener;
@@ -106,6 +109,11 @@ export class Stage {
       }
     }
     board.listener = null;
+    // What a scope wakes may depend on when it is asked, so the solve must do its own catching up.
+    if (!wokeAll) {
+      while (this.tail > earlierTail) this.queued[ring[--this.tail & wrap]] = 0;
+      this.cursor = cursor;
+    }
     return stopped;
   }
 }

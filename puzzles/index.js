@@ -1,4 +1,5 @@
 import { slant } from './slant/index.js';
+import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
 
 /** Every puzzle type, in the order of the app's lists. */
@@ -9,7 +10,7 @@ export const TYPES = [
   // hitori
   // fillomino
   // nurikabe
-  // slitherlink
+  slitherlink,
   // numberlink
   // shikaku
   // lits

@@ -1,0 +1,157 @@
+import { EITHER, NO, YES } from '../board.js';
+import { wholeBoard } from '../stage.js';
+
+const MOST_LINKS_A_CELL = 4;
+
+/** Where a colouring may spread: within the board, round the outside too, or also by what the clues link. */
+export const INNER = 0;
+export const PLAIN = 1;
+export const LINKED = 2;
+
+/**
+ * Sorts faces into groups within which it is known who lies on the same side of the loop. A line parts two faces and a cross
+ * joins them. When LINKED, the board's `linkFaces(colouring)` adds pairs that a clue is known to part.
+ */
+class Colouring {
+  constructor(board, kind) {
+    const faceCount = board.faces.outside + 1;
+    this.board = board;
+    this.kind = kind;
+    this.version = -1;
+    // Twice the group's first face, plus 1 on the other side of the loop from it.
+    this.colours = new Int32Array(faceCount);
+    this.queue = new Int32Array(faceCount);
+    this.previous = new Int32Array(faceCount);
+    // The edge, or ~clue, by which a face was reached.
+    this.reachedBy = new Int32Array(faceCount);
+    this.firstLink = new Int32Array(faceCount);
+    this.links = new Int32Array(kind === LINKED ? board.grid.size * MOST_LINKS_A_CELL * 3 : 0);
+    this.linkEnd = 0;
+    this.queued = 0;
+  }
+
+  clear() {
+    this.version = -1;
+    this.colours.fill(-1);
+    this.firstLink.fill(-1);
+    this.linkEnd = 0;
+    if (this.kind === INNER) this.colours[this.board.faces.outside] = this.board.faces.outside * 2;
+    if (this.kind === LINKED) this.board.linkFaces(this);
+  }
+
+  part(first, second, clue) {
+    this.addLink(first, second, clue);
+    this.addLink(second, first, clue);
+  }
+
+  addLink(face, other, clue) {
+    const { links, linkEnd } = this;
+    links[linkEnd] = other;
+    links[linkEnd + 1] = clue;
+    links[linkEnd + 2] = this.firstLink[face];
+    this.firstLink[face] = linkEnd;
+    this.linkEnd += 3;
+  }
+
+  reach(face, colour, previous, by) {
+    this.colours[face] = colour;
+    this.previous[face] = previous;
+    this.reachedBy[face] = by;
+    this.queue[this.queued++] = face;
+  }
+
+  flood(start) {
+    const { colours, queue, links } = this;
+    const { slots } = this.board;
+    const { outside, sidesOf, rim, before, after } = this.board.faces;
+    this.queued = 0;
+    this.reach(start, start * 2, -1, 0);
+    for (let head = 0; head < this.queued; head++) {
+      const face = queue[head];
+      const edges = face === outside ? rim : sidesOf;
+      const end = face === outside ? rim.length : face * 4 + 4;
+      for (let i = face === outside ? 0 : face * 4; i < end; i++) {
+        const edge = edges[i];
+        if (slots[edge] === EITHER) continue;
+        const other = before[edge] + after[edge] - face;
+        if (colours[other] < 0) this.reach(other, colours[face] ^ (slots[edge] === YES ? 1 : 0), face, edge);
+      }
+      for (let link = this.firstLink[face]; link >= 0; link = links[link + 2]) {
+        if (colours[links[link]] < 0) this.reach(links[link], colours[face] ^ 1, face, ~links[link + 1]);
+      }
+    }
+  }
+}
+
+function colouringOf(board, kind) {
+  if (!board.colourings[kind]) board.colourings[kind] = new Colouring(board, kind);
+  return board.colourings[kind];
+}
+
+/** Two faces' colours are equal on one side of the loop, differ by the lowest bit on opposite sides, and else tell nothing. */
+export function coloursOf(board, kind) {
+  const colouring = colouringOf(board, kind);
+  if (colouring.version !== board.version) {
+    colouring.clear();
+    for (let face = board.faces.outside; face >= 0; face--) if (colouring.colours[face] < 0) colouring.flood(face);
+    colouring.version = board.version;
+  }
+  return colouring.colours;
+}
+
+/** The shortest walk between two faces of a group: its faces, and for each move the edge crossed or the ~clue passed. */
+export function walkBetween(board, first, last, kind) {
+  const colouring = colouringOf(board, kind);
+  colouring.clear();
+  colouring.flood(last);
+  const faces = [first];
+  const moves = [];
+  for (let face = first; face !== last; face = colouring.previous[face]) {
+    moves.push(colouring.reachedBy[face]);
+    faces.push(colouring.previous[face]);
+  }
+  const edges = moves.filter((move) => move >= 0);
+  const clues = moves.filter((move) => move < 0).map((move) => ~move);
+  return {
+    faces,
+    moves,
+    edges,
+    clues,
+    crossings: clues.length + edges.filter((edge) => board.slots[edge] === YES).length,
+  };
+}
+
+function differenceAcross(board, edge, kind) {
+  const colours = coloursOf(board, kind);
+  return colours[board.faces.before[edge]] ^ colours[board.faces.after[edge]];
+}
+
+/** A technique that settles an open edge between two faces of one group. `drawWalk(sketch, board, walk)` shows why. */
+export const colouringTechnique = (id, tier, kind, drawWalk) => ({
+  id,
+  tier,
+  sweeping: true,
+  scope: wholeBoard,
+  find(board) {
+    for (let edge = 0; edge < board.answerCount; edge++) {
+      if (board.slots[edge] !== EITHER) continue;
+      // Other techniques need the plain colouring too, and it mostly spares the inner one.
+      if (kind === INNER && differenceAcross(board, edge, PLAIN) > 1) continue;
+      const difference = differenceAcross(board, edge, kind);
+      if (difference > 1) continue;
+      board.conclude(edge, difference === 1 ? YES : NO);
+      if (board.step(edge)) return true;
+    }
+    return false;
+  },
+  explain(board, site, edge) {
+    const walk = walkBetween(board, board.faces.before[edge], board.faces.after[edge], kind);
+    return {
+      key: board.pendingMasks[0] === YES ? 'line' : 'cross',
+      values: { lines: walk.crossings },
+      premises: [...walk.edges, ...walk.clues.flatMap((clue) => board.premisesOfLink(clue))],
+      clues: walk.clues,
+      draw: (sketch) => drawWalk(sketch, board, walk),
+    };
+  },
+});

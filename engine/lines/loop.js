@@ -1,0 +1,146 @@
+import { EITHER, NO, NO_CLUE, YES } from '../board.js';
+import { cheapest, range } from '../lists.js';
+import { wholeBoard } from '../stage.js';
+import { LineBoard } from './board.js';
+import { facesOf } from './faces.js';
+import { explainClosing, pathEnds, pathRules } from './paths.js';
+import { PLANES } from './patterns.js';
+
+/** A board whose lines make one loop. A type says what a clue asks of it in `isClueMet(cell, closingEdge)`. */
+export class LoopBoard extends LineBoard {
+  constructor(type, width, height) {
+    super(type, width, height);
+    this.faces = facesOf(this.lattice.nodes.width, this.lattice.nodes.height);
+    this.plane = PLANES[type.input.through](width, height);
+    this.colourings = [];
+  }
+
+  /** A clue that would be left wanting if `edge` were the last line, or -1. */
+  unmetClue(edge) {
+    for (let cell = 0; cell < this.grid.size; cell++) {
+      if (this.clues[cell] !== NO_CLUE && !this.isClueMet(cell, edge)) return cell;
+    }
+    return -1;
+  }
+
+  mayClose(edge, drawn) {
+    return drawn >= this.lineCount() && this.unmetClue(edge) < 0;
+  }
+
+  /** The line nearest to `edges[0]` that is not among them, as a list of one or none. */
+  lineBesides(edges) {
+    const { columnOf, rowOf } = this.lattice.nodes;
+    const taken = new Set(edges);
+    const near = this.from[edges[0]];
+    const others = range(this.answerCount).filter((edge) => this.slots[edge] === YES && !taken.has(edge));
+    const distance = (node) => Math.abs(columnOf[node] - columnOf[near]) + Math.abs(rowOf[node] - rowOf[near]);
+    return others.length > 0 ? [cheapest(others, (edge) => distance(this.from[edge]))] : [];
+  }
+
+  explainLoop(edges) {
+    const premises = this.lineBesides(edges.slice().reverse());
+    const clue = premises.length > 0 ? -1 : this.unmetClue(edges[edges.length - 1]);
+    return clue < 0 ? { key: 'text', premises, clues: [] } : { key: 'clue', premises, clues: [clue] };
+  }
+
+  canDropClue() {
+    return true;
+  }
+}
+
+export const loopDone = {
+  id: 'loop-done',
+  tier: 1,
+  routine: true,
+  sweeping: true,
+  scope: pathEnds,
+  find(board, node) {
+    const closing = board.closingEdge();
+    if (closing < 0 || board.from[closing] !== node) return false;
+    for (let edge = 0; edge < board.answerCount; edge++) if (board.slots[edge] === EITHER) board.conclude(edge, NO);
+    return board.step();
+  },
+  explain: (board, node) => ({ premises: board.linesFrom([node]) }),
+};
+
+/** Walks from a path's end into `edge`, and on for as long as there is no choice. Tells whether it comes to the far end. */
+function leadsBack(board, start, edge, walked) {
+  const goal = board.farEnd[start];
+  let drawn = board.pathLength[start];
+  let node = start;
+  for (let way = edge, left = board.nodeCount; left > 0; left--) {
+    node = board.across(way, node);
+    if (node === goal) return drawn < board.lineCount();
+    if (board.linesAt[node] === 1) {
+      drawn += board.pathLength[node];
+      node = board.farEnd[node];
+      if (board.openAt[node] !== 1) return false;
+    } else if (board.linesAt[node] !== 0 || board.openAt[node] !== 2) return false;
+    if (walked) walked.push(node);
+    way = board.openEdgeAt(node, way);
+  }
+  return false;
+}
+
+export const loopingCorridor = {
+  id: 'looping-corridor',
+  tier: 3,
+  sweeping: true,
+  scope: { count: pathEnds.count },
+  find(board, node) {
+    if (board.linesAt[node] !== 1) return false;
+    for (let i = node * 4; i < node * 4 + 4; i++) {
+      const edge = board.edgesAt[i];
+      if (edge < 0 || board.slots[edge] !== EITHER || !leadsBack(board, node, edge, null)) continue;
+      board.conclude(edge, NO);
+      if (board.step(edge)) return true;
+    }
+    return false;
+  },
+  explain(board, node, edge) {
+    const walked = [];
+    leadsBack(board, node, edge, walked);
+    const told = explainClosing(board, board.linesFrom([node, ...walked]), [edge]);
+    const corridor = walked.flatMap((passed) => board.edgesRound(passed, EITHER));
+    return {
+      premises: [...told.premises, ...walked.flatMap((passed) => board.edgesRound(passed, NO))],
+      area: corridor.map((way) => board.placeOfSlot(way)),
+    };
+  },
+};
+
+/** Whether lines on the first `count` of these open edges would close a loop that leaves other lines out. */
+export function closesEarly(board, edges, count) {
+  for (let first = 0; first < count; first++) {
+    const start = board.from[edges[first]];
+    let node = board.to[edges[first]];
+    let used = 1 << first;
+    let drawn = 0;
+    while (node !== start && board.linesAt[node] < 2) {
+      drawn += board.pathLength[node];
+      node = board.farEnd[node];
+      if (node === start) break;
+      let next = 0;
+      while (
+        next < count &&
+        (used & (1 << next) || (board.from[edges[next]] !== node && board.to[edges[next]] !== node))
+      )
+        next++;
+      if (next === count) break;
+      used |= 1 << next;
+      node = board.across(edges[next], node);
+    }
+    if (node === start && drawn < board.lineCount()) return true;
+  }
+  return false;
+}
+
+export const loopRules = [
+  ...pathRules,
+  {
+    id: 'no-loop',
+    scope: wholeBoard,
+    find: (board) => board.open === 0 && board.lineCount() === 0 && board.fail(),
+    explain: (board) => ({ premises: range(board.answerCount) }),
+  },
+];

@@ -1,0 +1,162 @@
+import { NO, NO_CLUE, YES } from '../board.js';
+import { latticeOf } from '../lattice.js';
+import { perSize, unique } from '../lists.js';
+
+/**
+ * Fixed patterns, matched in all turns and mirrors. A picture has a character for every cell, edge and corner, and its rows are
+ * parted by white space. It needs its clues (by the type's legend), `-` and `|` lines, `x` crosses or the border, and `#` the
+ * border itself. It concludes lines at `L` and crosses at `X`. With neither, it shows a broken rule. `.` and `+` are filling.
+ */
+
+const BORDER = 0;
+const NEEDED = { '-': YES, '|': YES, x: NO, '#': BORDER };
+const CONCLUDED = { L: YES, X: NO };
+// Cells and edges lie on a plane of half cells, with room round the board, so that a picture is a list of offsets.
+const STRIDE = 96;
+const MARGIN = 12;
+const NOTHING = [];
+
+const planeOf = (extra) =>
+  perSize((width, height) => {
+    const { nodes, from, to } = latticeOf(width + extra, height + extra);
+    const spotOf = (x, y) => (y + MARGIN) * STRIDE + x + MARGIN;
+    const spotOfEdge = from.map((node, edge) =>
+      spotOf(nodes.columnOf[node] + nodes.columnOf[to[edge]], nodes.rowOf[node] + nodes.rowOf[to[edge]]),
+    );
+    const spotOfCell = new Int32Array(width * height).map((_, cell) =>
+      spotOf(2 * (cell % width) + extra, 2 * Math.floor(cell / width) + extra),
+    );
+    const edgeAt = new Int16Array(STRIDE * (2 * (height + MARGIN) + 1)).fill(-1);
+    const cellAt = edgeAt.slice();
+    spotOfEdge.forEach((spot, edge) => (edgeAt[spot] = edge));
+    spotOfCell.forEach((spot, cell) => (cellAt[spot] = cell));
+    return { spotOfEdge, spotOfCell, edgeAt, cellAt };
+  });
+
+/** By `input.through`. A board that uses patterns keeps its own as `plane`. */
+export const PLANES = { corners: planeOf(1), centres: planeOf(0) };
+
+/** The different turns and mirrors of a form, as flat lists of offset and value, from the picture's first clue. */
+function variantsOf({ picture, key = 'text', witness = null }, legend) {
+  const rows = picture.trim().split(/\s+/);
+  const signs = rows.flatMap((row, y) => [...row].map((sign, x) => ({ sign, x, y })));
+  const anchor = signs.find(({ sign }) => sign in legend);
+  const variants = new Map();
+  for (let turn = 0; turn < 8; turn++) {
+    const offsetOf = ({ x, y }) => {
+      const across = (x - anchor.x) * (turn & 1 ? -1 : 1);
+      const down = (y - anchor.y) * (turn & 2 ? -1 : 1);
+      return turn & 4 ? across * STRIDE + down : down * STRIDE + across;
+    };
+    const listOf = (values) =>
+      signs
+        .filter((item) => item !== anchor && item.sign in values)
+        .map((item) => [offsetOf(item), values[item.sign]])
+        .sort((a, b) => a[1] - b[1] || a[0] - b[0])
+        .flat();
+    const [clues, edges, conclusions] = [legend, NEEDED, CONCLUDED].map(listOf);
+    const variant = { clue: legend[anchor.sign], clues, edges, conclusions, key, witness };
+    variants.set(JSON.stringify([clues, edges, conclusions]), variant);
+  }
+  return [...variants.values()];
+}
+
+function matches(board, spot, { clues, edges }) {
+  const { cellAt, edgeAt } = board.plane;
+  for (let i = 0; i < clues.length; i += 2) {
+    const cell = cellAt[spot + clues[i]];
+    if (cell < 0 || board.clues[cell] !== clues[i + 1]) return false;
+  }
+  for (let i = 0; i < edges.length; i += 2) {
+    const edge = edgeAt[spot + edges[i]];
+    if (edge < 0 ? edges[i + 1] === YES : board.slots[edge] !== edges[i + 1]) return false;
+  }
+  return true;
+}
+
+function concludeAt(board, cell, spot, variant) {
+  const { conclusions, witness } = variant;
+  if (conclusions.length === 0) return board.fail(variant);
+  for (let i = 0; i < conclusions.length; i += 2) {
+    const edge = board.plane.edgeAt[spot + conclusions[i]];
+    if (edge >= 0) board.conclude(edge, conclusions[i + 1]);
+  }
+  if (board.pendingCount > 0 && witness !== null && witness(board, cell) < 0) board.pendingCount = 0;
+  return board.step(variant);
+}
+
+const offsetsOf = (list, wanted) =>
+  list.filter((_, i) => i % 2 === 0 && (wanted === undefined || list[i + 1] === wanted));
+
+function explainMatch(board, cell, { clues, edges, key, witness }) {
+  const { spotOfCell, cellAt, edgeAt } = board.plane;
+  const at = (items, list) => offsetsOf(list).map((offset) => items[spotOfCell[cell] + offset]);
+  return {
+    key,
+    values: { clue: board.clues[cell] },
+    clues: [cell, ...at(cellAt, clues), ...(witness ? [witness(board, cell)] : [])],
+    premises: at(edgeAt, edges),
+  };
+}
+
+/** For each value that a part of a picture needs: where such parts lie, each with a mask of the first clues that look there. */
+function watchList(variants, part) {
+  return [0, 1, 2, 3].map((value) =>
+    unique(variants.flatMap((variant) => offsetsOf(variant[part], value))).flatMap((offset) => [
+      offset,
+      variants.reduce((mask, one) => (offsetsOf(one[part], value).includes(offset) ? mask | (1 << one.clue) : mask), 0),
+    ]),
+  );
+}
+
+function wakeWatchers(board, spot, watched, stage) {
+  const { cellAt } = board.plane;
+  for (let i = 0; i < watched.length; i += 2) {
+    const cell = cellAt[spot - watched[i]];
+    // NO_CLUE shifts by 31, which leaves nothing.
+    if (cell >= 0 && ((watched[i + 1] >> board.clues[cell]) & 1) === 1) stage.add(cell);
+  }
+}
+
+function scopeOf(variants) {
+  const byEdge = watchList(variants, 'edges');
+  const byClue = watchList(variants, 'clues');
+  return {
+    count: (board) => board.grid.size,
+    wake: (board, edge, stage) => wakeWatchers(board, board.plane.spotOfEdge[edge], byEdge[board.slots[edge]], stage),
+    wakeClue(board, cell, stage) {
+      stage.add(cell);
+      wakeWatchers(board, board.plane.spotOfCell[cell], byClue[board.clues[cell]], stage);
+    },
+  };
+}
+
+/**
+ * Techniques or rules that share one queue. Each has `forms`: a `picture`, its sentence's `key`, and maybe a
+ * `witness(board, cell)`, which names one more clue that the argument needs, or -1. `legend` gives clues from 0 to 3.
+ * Techniques pass over a picture whose first clue is settled, since simpler ones then do the same.
+ */
+export function patterns(legend, shared, specs) {
+  const variantLists = specs.map(({ forms }) => forms.flatMap((form) => variantsOf(form, legend)));
+  const scope = scopeOf(variantLists.flat());
+  const isRule = shared.tier === undefined;
+  return specs.map(({ forms, ...spec }, index) => {
+    const byClue = [0, 1, 2, 3].map((clue) => variantLists[index].filter((variant) => variant.clue === clue));
+    return {
+      ...shared,
+      ...spec,
+      scope,
+      find(board, cell) {
+        const clue = board.clues[cell];
+        const variants = clue === NO_CLUE ? NOTHING : byClue[clue];
+        if (variants.length === 0 || (!isRule && board.isClueSettled(cell))) return false;
+        const spot = board.plane.spotOfCell[cell];
+        for (let i = 0; i < variants.length; i++) {
+          if (matches(board, spot, variants[i]) && concludeAt(board, cell, spot, variants[i])) return true;
+        }
+        return false;
+      },
+      explain: explainMatch,
+    };
+  });
+}

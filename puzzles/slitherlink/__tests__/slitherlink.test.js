@@ -1,0 +1,18 @@
+import { NO as X, YES as L } from '../../../engine/board.js';
+import { describeType } from '../../__tests__/typeSuite.js';
+import { slitherlink } from '../index.js';
+import * as oracle from './oracle.js';
+
+// Two cells side by side. The marks are the two tops, the two bottoms, and the three uprights.
+const pair = (cells, marks) => ({ width: 2, height: 1, givens: { cells: [cells] }, marks });
+
+describeType(slitherlink, oracle, {
+  failingBoards: {
+    'too-many': pair([1, null], [L, 0, L, 0, 0, 0, 0]),
+    'too-few': pair([3, null], [X, 0, X, 0, 0, 0, 0]),
+    branch: pair([null, null], [L, L, 0, 0, 0, L, 0]),
+    'loose-end': pair([null, null], [L, 0, 0, 0, X, 0, 0]),
+    'closed-loop': pair([null, 2], [L, 0, L, 0, L, L, 0]),
+    'no-loop': pair([null, null], [X, X, X, X, X, X, X]),
+  },
+});

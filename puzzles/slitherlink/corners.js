@@ -1,0 +1,200 @@
+import { EITHER, NO, YES } from '../../engine/board.js';
+import { DOWN, gridOf, LEFT, RIGHT, UP } from '../../engine/grid.js';
+import { latticeOf } from '../../engine/lattice.js';
+import { perSize } from '../../engine/lists.js';
+import { everyCell } from '../../engine/stage.js';
+import { OVERLAY } from '../common/sketch.js';
+import { ACROSS, BOTH_OR_NEITHER, concludeWays, countsAt, EXACTLY_ONE, waysOf, WITH_CORNER } from './ways.js';
+
+/** Techniques that count the lines at a corner of a number, and pass that count across the dot to the next number. */
+
+const CORNER_X = [1, 1, 0, 0];
+const CORNER_Y = [0, 1, 1, 0];
+const OUTWARD = [
+  [UP, RIGHT],
+  [RIGHT, DOWN],
+  [DOWN, LEFT],
+  [LEFT, UP],
+];
+const LONGEST_CHAIN = 6;
+
+/** For `cell * 4 + corner`: the cell across its dot, and the two edges that lead away. Those off the board are -1. */
+export const cornersOf = perSize((width, height) => {
+  const grid = gridOf(width, height);
+  const { nodes, edgesAt } = latticeOf(width + 1, height + 1);
+  const table = (valueOf) =>
+    new Int32Array(grid.size * 4).map((_, i) => valueOf(grid.columnOf[i >> 2], grid.rowOf[i >> 2], i & 3));
+  const dotOf = (x, y, corner) => nodes.cellAt(x + CORNER_X[corner], y + CORNER_Y[corner]);
+  return {
+    diagonal: table((x, y, corner) => grid.cellAt(x + 2 * CORNER_X[corner] - 1, y + 2 * CORNER_Y[corner] - 1)),
+    firstOut: table((x, y, corner) => edgesAt[dotOf(x, y, corner) * 4 + OUTWARD[corner][0]]),
+    secondOut: table((x, y, corner) => edgesAt[dotOf(x, y, corner) * 4 + OUTWARD[corner][1]]),
+  };
+});
+
+const maskOf = (board, edge) => (edge < 0 ? NO : board.slots[edge]);
+
+/** The counts that the marks on the two edges across its dot leave for a corner. */
+function countsByMarks(board, at) {
+  const first = maskOf(board, board.corners.firstOut[at]);
+  const second = maskOf(board, board.corners.secondOut[at]);
+  const mixed = (first & YES && second & NO) || (first & NO && second & YES);
+  return ACROSS[(first & second & NO ? 1 : 0) | (mixed ? 2 : 0) | (first & second & YES ? 4 : 0)];
+}
+
+const marksBeyond = (board, at) => [board.corners.firstOut[at], board.corners.secondOut[at]];
+
+/** Where a corner holds an odd or an even count and one edge across the dot is decided, so is the other. */
+function concludeBeyond(board, at, counts) {
+  if (counts !== EXACTLY_ONE && counts !== BOTH_OR_NEITHER) return false;
+  const first = board.corners.firstOut[at];
+  const second = board.corners.secondOut[at];
+  const isFirstOpen = maskOf(board, first) === EITHER;
+  if (isFirstOpen === (maskOf(board, second) === EITHER)) return false;
+  const known = maskOf(board, isFirstOpen ? second : first);
+  board.conclude(isFirstOpen ? first : second, counts === EXACTLY_ONE ? EITHER ^ known : known);
+  return true;
+}
+
+// The chain being followed: for each of its numbers, the corner by which it is left and the counts there.
+const exits = new Int32Array(LONGEST_CHAIN);
+const exitCounts = new Int32Array(LONGEST_CHAIN);
+
+function isInChain(cell, length) {
+  for (let i = 0; i < length; i++) if (exits[i] >> 2 === cell) return true;
+  return false;
+}
+
+/** Goes on from the chain's number `index`, whose `plain` ways have been cut to `ways` by way of its corner `entry`. */
+function follow(board, shape, start, index, cell, entry, plain, ways) {
+  for (let corner = 0; corner < 4; corner++) {
+    if (corner === entry || (shape.straight && index > 0 && corner !== (entry ^ 2))) continue;
+    const counts = countsAt(ways, corner);
+    if (entry >= 0 && counts === countsAt(plain, corner)) continue;
+    // "At most one" tells nothing about the far side of the dot.
+    if ((counts & 0b011) === 0b011) continue;
+    const at = cell * 4 + corner;
+    exits[index] = at;
+    exitCounts[index] = counts;
+    const length = index + 1;
+    if (length >= shape.shortest && concludeBeyond(board, at, counts) && board.step(start, length, -1)) return true;
+    const next = board.corners.diagonal[at];
+    if (length === shape.longest || next < 0 || !board.isLive(next) || isInChain(next, length)) continue;
+    if (shape.only > 0 && board.clues[next] !== shape.only) continue;
+    const nextPlain = waysOf(board, next);
+    const nextWays = nextPlain & WITH_CORNER[(corner ^ 2) * 8 + ACROSS[counts]];
+    if (nextWays === nextPlain || nextWays === 0) continue;
+    if (length + 1 >= shape.shortest && concludeWays(board, next, nextWays)) {
+      if (board.step(start, length, next)) return true;
+    } else if (follow(board, shape, start, length, next, corner ^ 2, nextPlain, nextWays)) return true;
+  }
+  return false;
+}
+
+const LABELS = { 1: '0', 2: '1', 3: '≤1', 4: '2', 5: '0/2', 6: '≥1' };
+const CORNER_MARK = { layer: OVERLAY + 1, fill: 'whatIf' };
+const CORNER_LABEL = { layer: OVERLAY + 1, fill: 'paper', size: 0.27, weight: 'bold' };
+
+/** A small badge in each corner, with the lines that its two sides can hold. */
+const drawCorners = (grid, marked) => (sketch) => {
+  for (const [at, counts] of marked) {
+    const x = grid.columnOf[at >> 2] + (CORNER_X[at & 3] ? 0.8 : 0.2);
+    const y = grid.rowOf[at >> 2] + (CORNER_Y[at & 3] ? 0.82 : 0.18);
+    const half = 0.09 + 0.055 * LABELS[counts].length;
+    sketch.rect(x - half, y - 0.15, 2 * half, 0.3, CORNER_MARK, 0.12);
+    sketch.text(x, y, LABELS[counts], CORNER_LABEL);
+  }
+};
+
+function explainChain(board, first, start, length, target) {
+  const { diagonal } = board.corners;
+  const clues = [];
+  const marked = start < 0 ? [] : [[first * 4 + start, countsByMarks(board, first * 4 + start)]];
+  for (let i = 0; i < length; i++) {
+    const at = exits[i];
+    clues.push(at >> 2);
+    marked.push([at, exitCounts[i]]);
+    if (i < length - 1 || target >= 0) marked.push([diagonal[at] * 4 + ((at & 3) ^ 2), ACROSS[exitCounts[i]]]);
+  }
+  if (target >= 0) clues.push(target);
+  const kind = { [EXACTLY_ONE]: 'one', [BOTH_OR_NEITHER]: 'even' }[exitCounts[length - 1]] ?? 'most';
+  return {
+    key: target < 0 ? `${kind}Out` : kind,
+    values: { first: board.clues[first], clue: board.clues[clues[clues.length - 1]] },
+    clues,
+    premises: [
+      ...(start < 0 ? [] : marksBeyond(board, first * 4 + start)),
+      ...clues.flatMap((cell) => board.sides(cell)),
+      ...(target < 0 ? marksBeyond(board, exits[length - 1]) : []),
+    ],
+    draw: drawCorners(board.grid, marked),
+  };
+}
+
+/** Chains of `shortest` to `longest` numbers. A `straight` one keeps to a diagonal, and `only` keeps it to one number. */
+function chainTechnique(id, tier, shortest, longest, { straight = false, only = 0 } = {}) {
+  const shape = { shortest, longest, straight, only };
+  return {
+    id,
+    tier,
+    sweeping: longest > 2,
+    scope: everyCell,
+    find(board, cell) {
+      if (!board.isLive(cell) || (only > 0 && board.clues[cell] !== only)) return false;
+      const plain = waysOf(board, cell);
+      if (longest > 1 && follow(board, shape, -1, 0, cell, -1, plain, plain)) return true;
+      for (let corner = 0; corner < 4; corner++) {
+        const ways = plain & WITH_CORNER[corner * 8 + countsByMarks(board, cell * 4 + corner)];
+        if (ways !== plain && ways !== 0 && follow(board, shape, corner, 0, cell, corner, plain, ways)) return true;
+      }
+      return false;
+    },
+    explain: explainChain,
+  };
+}
+
+export const inAndOut = chainTechnique('in-and-out', 3, 1, 1);
+export const diagonalOnes = chainTechnique('diagonal-ones', 3, 2, 2, { only: 1 });
+export const sharedCorner = chainTechnique('shared-corner', 3, 2, 2);
+export const diagonalRelay = chainTechnique('diagonal-relay', 4, 3, LONGEST_CHAIN, { straight: true });
+export const cornerChain = chainTechnique('corner-chain', 5, 3, LONGEST_CHAIN);
+
+/** The counts that a corner is left by the number across its dot, or else by the marks there. */
+function countsFromAcross(board, at) {
+  const other = board.corners.diagonal[at];
+  if (other < 0 || !board.isLive(other)) return countsByMarks(board, at);
+  return ACROSS[countsAt(waysOf(board, other), (at & 3) ^ 2)];
+}
+
+export const twoCorners = {
+  id: 'two-corners',
+  tier: 4,
+  scope: everyCell,
+  find(board, cell) {
+    if (!board.isLive(cell) || board.openSides[cell] < 3) return false;
+    const plain = waysOf(board, cell);
+    for (let first = 0; first < 3; first++) {
+      const ways = plain & WITH_CORNER[first * 8 + countsFromAcross(board, cell * 4 + first)];
+      for (let second = first + 1; second < 4 && ways !== plain; second++) {
+        const left = ways & WITH_CORNER[second * 8 + countsFromAcross(board, cell * 4 + second)];
+        if (left !== ways && concludeWays(board, cell, left) && board.step(first, second)) return true;
+      }
+    }
+    return false;
+  },
+  explain(board, cell, first, second) {
+    const clues = [cell];
+    const premises = board.sides(cell);
+    const marked = [cell * 4 + first, cell * 4 + second].map((at) => {
+      const other = board.corners.diagonal[at];
+      const counts = countsFromAcross(board, at);
+      if (counts === countsByMarks(board, at)) premises.push(...marksBeyond(board, at));
+      else {
+        clues.push(other);
+        premises.push(...board.sides(other));
+      }
+      return [at, counts];
+    });
+    return { values: { clue: board.clues[cell] }, clues, premises, draw: drawCorners(board.grid, marked) };
+  },
+};

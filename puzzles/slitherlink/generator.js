@@ -1,0 +1,35 @@
+import { PlantedLoop } from '../../engine/lines/plant.js';
+import { solve } from '../../engine/solve.js';
+import { stripToTier } from '../../engine/stripClues.js';
+import { refuseSidesOutside, squares } from '../common/puzzle.js';
+
+// By the lines round a face: flips that lengthen the loop always go ahead, and those that shorten it seldom.
+const FLIP_PERCENTS = [0, 100, 40, 12];
+
+function numbersOf(loop, { grid, sidesOf }) {
+  const clues = new Int32Array(grid.size);
+  for (let i = 0; i < sidesOf.length; i++) if (loop.hasLine(sidesOf[i])) clues[i >> 2]++;
+  return clues;
+}
+
+export const generator = {
+  freePlaySizes: squares(6, 7, 8, 9, 10),
+  ladderSizes: [
+    squares(4, 5, 6, 7),
+    squares(5, 6, 7, 8),
+    squares(6, 7, 8, 9),
+    squares(7, 8, 9, 10),
+    squares(8, 9, 10, 11),
+  ],
+  whatIfLimits: [0, 0, 0, 0, 0],
+  refuse: refuseSidesOutside([3, 3, 4, 5, 5], 20),
+  *attempt(job) {
+    const { board, random, tier } = job;
+    const loop = new PlantedLoop(board).grow(random, 20).wander(random, 3 * board.grid.size, FLIP_PERCENTS);
+    if (!loop.spansBoard()) return null;
+    const clues = numbersOf(loop, board);
+    if (!solve(board.start(clues), tier)) return null;
+    const groups = random.order(clues.length).map((cell) => [cell]);
+    return yield* stripToTier(job, clues, groups);
+  },
+};

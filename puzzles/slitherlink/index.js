@@ -1,0 +1,48 @@
+import { loopDone, loopingCorridor, loopRules } from '../../engine/lines/loop.js';
+import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
+import { readClueRows, writeClueRows } from '../common/format.js';
+import { lineInput } from '../common/inputs.js';
+import { evenCrossings, insideOutside, writeEdges } from '../common/lineLook.js';
+import { SlitherlinkBoard } from './board.js';
+import { cornerChain, diagonalOnes, diagonalRelay, inAndOut, sharedCorner, twoCorners } from './corners.js';
+import { clueFull, clueNeedsAll, countRules } from './counting.js';
+import { generator } from './generator.js';
+import { look } from './look.js';
+import { colourChain, colouredClue } from './loops.js';
+import { openings, standardPatterns, widerPatterns } from './patterns.js';
+
+export const slitherlink = {
+  id: 'slitherlink',
+  Board: SlitherlinkBoard,
+  input: lineInput('corners'),
+  rules: [...countRules, ...loopRules],
+  techniques: [
+    ...openings,
+    clueFull,
+    clueNeedsAll,
+    noBranch,
+    lineGoesOn,
+    deadEnd,
+    earlyLoop,
+    loopDone,
+    ...standardPatterns,
+    ...widerPatterns,
+    inAndOut,
+    diagonalOnes,
+    sharedCorner,
+    loopingCorridor,
+    evenCrossings,
+    diagonalRelay,
+    twoCorners,
+    insideOutside,
+    colouredClue,
+    cornerChain,
+    colourChain,
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole(0, 3).nullable(), width, height) }),
+  readGivens: ({ cells }) => readClueRows(cells),
+  writeGivens: ({ clues, width, height }) => ({ cells: writeClueRows(clues, width, height) }),
+  writeSolution: writeEdges,
+};
