@@ -85,13 +85,15 @@ function tallyEnd(board, point, corners) {
 /** Each cell between two clues of a run touches exactly one of them, so the four end cells must supply the rest. */
 function countRun(board, first, direction, length, accepts) {
   const { beside } = board.points;
+  const second = beside[first * 4 + direction];
+  // Where the cells after the first clue are drawn, a shorter run or one clue alone says as much.
+  if (!board.hasClue(second) || board.openAt[second] === 0) return false;
   const firstTally = tallyEnd(board, first, BEHIND[direction]);
-  if ((firstTally & 7) === 0 && board.openAt[first] === 0) return false;
   const cellsPerGap =
     (board.cellsAt[first * 4 + BEYOND[direction][0]] < 0 ? 0 : 1) +
     (board.cellsAt[first * 4 + BEYOND[direction][1]] < 0 ? 0 : 1);
   let wanted = board.clues[first];
-  let last = beside[first * 4 + direction];
+  let last = second;
   for (let count = 2; count <= length && board.hasClue(last); count++, last = beside[last * 4 + direction]) {
     wanted += board.clues[last] - cellsPerGap;
     const tally = firstTally + tallyEnd(board, last, BEYOND[direction]);
@@ -160,6 +162,7 @@ const runTechnique = (id, tier, length, accepts, key) => ({
   tier,
   scope: length === 2 ? pairsOfPoints : allPoints,
   find: (board, point) =>
+    board.openAt[point] > 0 &&
     board.hasClue(point) &&
     (countRun(board, point, RIGHT, length, accepts) || countRun(board, point, DOWN, length, accepts)),
   explain: (...found) => ({ ...explainRun(...found), ...(key && { key }) }),

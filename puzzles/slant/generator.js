@@ -30,7 +30,7 @@ function strippingOrder({ board, random, tier }, clues) {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 9, 10),
+  freePlaySizes: squares(6, 7, 8, 8, 9),
   ladderSizes: [
     squares(3, 4, 5, 6, 7),
     squares(5, 6, 7, 8),
