@@ -1,3 +1,4 @@
+import { akari } from './akari/index.js';
 import { slant } from './slant/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
@@ -6,7 +7,7 @@ import { sudoku } from './sudoku/index.js';
 export const TYPES = [
   sudoku,
   // nonogram
-  // akari
+  akari,
   // hitori
   // fillomino
   // nurikabe

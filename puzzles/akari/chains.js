@@ -1,0 +1,135 @@
+import { NO } from '../../engine/board.js';
+import { unique } from '../../engine/lists.js';
+import { centreOf } from '../common/places.js';
+import { OVERLAY } from '../common/sketch.js';
+import { bulbsOf, ringAround } from './basics.js';
+import { numbers } from './board.js';
+import { explainDemands, linksOf } from './links.js';
+
+/** Chains of links that alternate between "at least one of these two" and "not both of these two". */
+
+const AT_LEAST_ONE = { layer: OVERLAY, stroke: 'evidence', width: 0.09 };
+const NOT_BOTH = { layer: OVERLAY, stroke: 'whatIf', width: 0.06, dash: 0.1, square: true };
+const JOINT = { layer: OVERLAY, fill: 'evidence' };
+
+/** Lists the free cells that cannot hold a bulb together with this one, and returns how many. */
+function listRivals(board, cell, rivals) {
+  let count = 0;
+  for (let i = cell * 2; i < cell * 2 + 2; i++) {
+    const corridor = board.corridors[i];
+    for (let other = board.nextOpenIn(corridor, -1); other >= 0; other = board.nextOpenIn(corridor, other)) {
+      if (other !== cell) rivals[count++] = other;
+    }
+  }
+  for (let i = cell * 4; i < cell * 4 + 4; i++) {
+    const wall = board.beside[i];
+    if (!board.isNumber(wall) || board.needs(wall) !== 1) continue;
+    for (let j = wall * 4; j < wall * 4 + 4; j++) {
+      if (board.beside[j] !== cell && board.isOpen(board.beside[j])) rivals[count++] = board.beside[j];
+    }
+  }
+  return count;
+}
+
+/** Follows one more pair of links from a bulb. Returns the chain's last cell if it is a rival of `start`, or else -1. */
+function extend(board, links, start, bulb) {
+  const { rivals, ruledOut, ruledOutBy, lit, cells, visit } = links;
+  const found = listRivals(board, bulb, rivals);
+  let count = 0;
+  for (let i = 0; i < found; i++) {
+    const rival = rivals[i];
+    if (ruledOut[rival] === visit || rival === start) continue;
+    ruledOut[rival] = visit;
+    ruledOutBy[rival] = bulb;
+    rivals[count++] = rival;
+  }
+  for (let i = 0; i < count; i++) {
+    for (let entry = links.firstEntry[rivals[i]]; entry >= 0; entry = links.nextEntry[entry]) {
+      const demand = entry >> 2;
+      for (let j = demand * 4; j < demand * 4 + links.cellCount[demand]; j++) {
+        const forced = cells[j];
+        if (j === entry || lit[forced] === visit) continue;
+        lit[forced] = visit;
+        links.forcedBy[forced] = entry;
+        if (ruledOut[forced] === visit && ruledOutBy[forced] === start) return forced;
+        links.queue[links.queueLength++] = forced;
+      }
+    }
+  }
+  return -1;
+}
+
+function findChain(board, start, longest) {
+  if (!board.isOpen(start)) return false;
+  const links = linksOf(board);
+  links.lit[start] = ++links.visit;
+  links.queue[0] = start;
+  links.queueLength = 1;
+  for (let length = 1, head = 0; length <= longest; length++) {
+    for (const end = links.queueLength; head < end; head++) {
+      const last = extend(board, links, start, links.queue[head]);
+      if (last < 0) continue;
+      board.conclude(start, NO);
+      return board.step(last);
+    }
+  }
+  return false;
+}
+
+/** The number that allows only one of two cells, as a list of one, or none if they simply see each other. */
+const limitsBetween = (board, a, b) =>
+  board.corridorBetween(a, b) >= 0
+    ? []
+    : board.grid
+        .neighboursOf(a)
+        .filter((wall) => board.isNumber(wall) && board.needs(wall) === 1 && board.whiteBeside(wall).includes(b))
+        .slice(0, 1);
+
+function explainChain(board, start, last) {
+  const { cells, forcedBy, ruledOutBy } = board.links;
+  const demands = [];
+  const either = [];
+  const notBoth = [[last, start]];
+  for (let bulb = last; bulb !== start;) {
+    const empty = cells[forcedBy[bulb]];
+    demands.push(forcedBy[bulb] >> 2);
+    either.push([bulb, empty]);
+    bulb = ruledOutBy[empty];
+    notBoth.push([empty, bulb]);
+  }
+  const limits = notBoth.flatMap(([a, b]) => limitsBetween(board, a, b));
+  const { clues, premises } = explainDemands(board, demands);
+  const rings = demands.filter((demand) => !board.isNumber(demand)).map((cell) => ringAround(board, cell));
+  const centre = (cell) => centreOf(board.grid.placeOf(cell));
+  return {
+    values: { clue: board.clues[demands[0]], other: board.clues[limits[0] ?? start], count: either.length },
+    clues: unique([...clues, ...limits]),
+    premises: unique([...premises, ...limits.flatMap((wall) => bulbsOf(board, wall))]),
+    area: either.flat().map(board.grid.placeOf),
+    hasRing: rings.length > 0,
+    draw(sketch) {
+      for (const ring of rings) ring(sketch);
+      for (const link of notBoth) sketch.polyline(link.map(centre), NOT_BOTH);
+      for (const link of either) sketch.polyline(link.map(centre), AT_LEAST_ONE);
+      for (const cell of either.flat()) sketch.circle(...centre(cell), 0.11, JOINT);
+    },
+  };
+}
+
+const chainOf = (id, tier, longest) => ({
+  id,
+  tier,
+  scope: { count: numbers.count },
+  find: (board, cell) => findChain(board, cell, longest),
+  explain: explainChain,
+});
+
+export const lastBulb = {
+  ...chainOf('last-bulb', 3, 1),
+  explain(board, start, last) {
+    const told = explainChain(board, start, last);
+    return { ...told, key: told.hasRing ? 'dark' : 'clue' };
+  },
+};
+export const pincer = chainOf('pincer', 4, 2);
+export const longChain = chainOf('chain', 5, 6);

@@ -1,0 +1,90 @@
+import { NO, YES } from '../../engine/board.js';
+import { concludeBeside, ringAround } from './basics.js';
+import { numbers } from './board.js';
+import { explainDemands, linksOf } from './links.js';
+import { nearNumbers } from './patterns.js';
+
+/** Two demands that compete for the same two corridors: each gets one of them, and nothing else does. */
+
+function clearCorridor(board, a, b) {
+  const corridor = board.corridorBetween(a, b);
+  for (let cell = board.nextOpenIn(corridor, -1); cell >= 0; cell = board.nextOpenIn(corridor, cell)) {
+    if (cell !== a && cell !== b) board.conclude(cell, NO);
+  }
+}
+
+const areRivals = (board, a, b) => a !== b && board.isOpen(a) && board.isOpen(b) && board.corridorBetween(a, b) >= 0;
+
+/** `cells` lists each demand's cells from `demand * 4`. */
+function shareCorridors(board, cells, first, firstCount, second, secondCount) {
+  let a = -1;
+  let b = -1;
+  for (let i = first * 4; i < first * 4 + firstCount; i++) {
+    for (let j = second * 4; j < second * 4 + secondCount; j++) {
+      const c = cells[i];
+      const d = cells[j];
+      if (!areRivals(board, c, d) || c === a || c === b || d === a || d === b) continue;
+      if (a < 0) {
+        a = c;
+        b = d;
+        continue;
+      }
+      if (board.corridorBetween(a, b) === board.corridorBetween(c, d)) continue;
+      if (board.isNumber(first)) concludeBeside(board, first, YES, a, c);
+      if (board.isNumber(second)) concludeBeside(board, second, YES, b, d);
+      clearCorridor(board, a, b);
+      clearCorridor(board, c, d);
+      return board.step(second, board.corridorBetween(a, b), board.corridorBetween(c, d));
+    }
+  }
+  return false;
+}
+
+function explain(board, first, second, ...corridors) {
+  const demands = [first, second];
+  const evidence = explainDemands(board, demands);
+  const rings = demands.filter((demand) => !board.isNumber(demand)).map((cell) => ringAround(board, cell));
+  const makesBulbs = board.pendingMasks.slice(0, board.pendingCount).includes(YES);
+  return {
+    ...evidence,
+    key: [makesBulbs ? 'bulbs' : 'dots', 'mixed', 'dark'][rings.length],
+    values: { clue: board.clues[evidence.clues[0]], other: board.clues[second] },
+    area: corridors.slice(0, 2).flatMap((corridor) => board.cellsIn(corridor).map(board.grid.placeOf)),
+    draw: (sketch) => rings.forEach((ring) => ring(sketch)),
+  };
+}
+
+export const adjacentClues = {
+  id: 'adjacent-clues',
+  tier: 2,
+  scope: nearNumbers,
+  find(board, wall) {
+    if (!board.sparesOne(wall)) return false;
+    for (let direction = 1; direction < 3; direction++) {
+      const other = board.beside[wall * 4 + direction];
+      if (board.sparesOne(other) && shareCorridors(board, board.beside, wall, 4, other, 4)) return true;
+    }
+    return false;
+  },
+  explain,
+};
+
+const sharing = (id, tier, betweenNumbers) => ({
+  id,
+  tier,
+  scope: { count: numbers.count },
+  find(board, first) {
+    const { cells, cellCount, demands, demandCount } = linksOf(board);
+    if (cellCount[first] === 0) return false;
+    for (let i = 0; i < demandCount && demands[i] < first; i++) {
+      const second = demands[i];
+      if ((board.isNumber(first) && board.isNumber(second)) !== betweenNumbers) continue;
+      if (shareCorridors(board, cells, first, cellCount[first], second, cellCount[second])) return true;
+    }
+    return false;
+  },
+  explain,
+});
+
+export const sharedCorridors = sharing('shared-corridors', 3, true);
+export const claimedCorridors = sharing('claimed-corridors', 4, false);

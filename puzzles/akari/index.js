@@ -1,0 +1,47 @@
+import { NO_CLUE } from '../../engine/board.js';
+import { toRows } from '../../engine/lists.js';
+import { writeSlotRows } from '../common/format.js';
+import { shadeInput } from '../common/inputs.js';
+import { clueFull, clueNeedsAll, lightsItself, onlyLight } from './basics.js';
+import { AkariBoard, WALL } from './board.js';
+import { lastBulb, longChain, pincer } from './chains.js';
+import { adjacentClues, claimedCorridors, sharedCorridors } from './corridors.js';
+import { generator } from './generator.js';
+import { look } from './look.js';
+import { clueCorner, darkCorner, diagonalClues, keepTheLight } from './patterns.js';
+import { rules } from './rules.js';
+
+export const akari = {
+  id: 'akari',
+  Board: AkariBoard,
+  input: shadeInput({ mark: 'bulb' }),
+  rules,
+  techniques: [
+    clueNeedsAll,
+    clueFull,
+    lightsItself,
+    onlyLight,
+    clueCorner,
+    diagonalClues,
+    adjacentClues,
+    keepTheLight,
+    darkCorner,
+    sharedCorridors,
+    lastBulb,
+    claimedCorridors,
+    pincer,
+    longChain,
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole(-1, 4).nullable(), width, height) }),
+  readGivens({ cells }) {
+    const flat = cells.flat();
+    // The -1 of a plain wall is NO_CLUE already.
+    return Int32Array.from([...flat.map((clue) => clue ?? NO_CLUE), ...flat.map((clue) => (clue === null ? 0 : WALL))]);
+  },
+  writeGivens: (board) => ({
+    cells: toRows(board.width, board.height, (cell) => (board.isWall(cell) ? board.clues[cell] : null)),
+  }),
+  writeSolution: (board) => ({ cells: writeSlotRows(board, board.width, board.height) }),
+};

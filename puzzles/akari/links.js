@@ -1,0 +1,69 @@
+import { explainDark, stateOf } from './basics.js';
+
+/**
+ * A demand is a number that needs all but one of its free cells, or a dark cell that only two can light.
+ * Either way, of any two of its cells at least one holds a bulb. It is named by its own cell.
+ */
+class Links {
+  constructor(size) {
+    this.version = -1;
+    this.demands = new Int32Array(size);
+    this.demandCount = 0;
+    // A demand's cells are the entries from `demand * 4`. Each cell's entries form a list.
+    this.cellCount = new Int32Array(size);
+    this.cells = new Int32Array(size * 4);
+    this.firstEntry = new Int32Array(size);
+    this.nextEntry = new Int32Array(size * 4);
+    // For the search of chains.
+    this.visit = 0;
+    this.lit = new Int32Array(size);
+    this.ruledOut = new Int32Array(size);
+    this.ruledOutBy = new Int32Array(size);
+    this.forcedBy = new Int32Array(size);
+    this.queue = new Int32Array(size);
+    this.queueLength = 0;
+    this.rivals = new Int32Array(size + 16);
+  }
+
+  enter(demand, cell) {
+    const entry = demand * 4 + this.cellCount[demand]++;
+    this.cells[entry] = cell;
+    this.nextEntry[entry] = this.firstEntry[cell];
+    this.firstEntry[cell] = entry;
+  }
+
+  update(board) {
+    this.version = board.version;
+    this.demandCount = 0;
+    this.cellCount.fill(0);
+    this.firstEntry.fill(-1);
+    for (let site = 0; site < board.size; site++) {
+      if (board.sparesOne(site)) {
+        for (let i = site * 4; i < site * 4 + 4; i++)
+          if (board.isOpen(board.beside[i])) this.enter(site, board.beside[i]);
+      } else if (board.isDark(site) && board.sourceCount(site) === 2) {
+        for (let way = 0; way < 2; way++) {
+          const corridor = board.corridors[site * 2 + way];
+          for (let cell = board.nextOpenIn(corridor, -1); cell >= 0; cell = board.nextOpenIn(corridor, cell)) {
+            if (way === 0 || cell !== site) this.enter(site, cell);
+          }
+        }
+      } else continue;
+      this.demands[this.demandCount++] = site;
+    }
+  }
+}
+
+export function linksOf(board) {
+  if (board.links === null) board.links = new Links(board.size);
+  if (board.links.version !== board.version) board.links.update(board);
+  return board.links;
+}
+
+/** The clues and marks that make these cells demands. */
+export const explainDemands = (board, demands) => ({
+  clues: demands.filter((demand) => board.isNumber(demand)),
+  premises: demands.flatMap((demand) =>
+    board.isNumber(demand) ? stateOf(board, demand) : explainDark(board, demand).premises,
+  ),
+});
