@@ -1,0 +1,20 @@
+import { DOWN, RIGHT } from '../../engine/grid.js';
+import { MARK } from './sketch.js';
+
+/** The most cases that a hint may ask a player to compare. */
+export const MOST_CASES = 6;
+
+/** An explanation's `draw` that traces each list of cells as a thin line of its own, side by side with the others. */
+export const traceShapes = (grid, shapes) => (sketch) =>
+  shapes.forEach((cells, index) => {
+    const shift = 0.5 + (index - (shapes.length - 1) / 2) * Math.min(0.2, 0.62 / shapes.length);
+    const pointOf = (cell) => [grid.columnOf[cell] + shift, grid.rowOf[cell] + shift];
+    const colour = `hue${index}`;
+    for (const cell of cells) {
+      sketch.circle(...pointOf(cell), 0.06, { layer: MARK, fill: colour });
+      for (const next of [grid.beside[cell * 4 + RIGHT], grid.beside[cell * 4 + DOWN]]) {
+        if (!cells.includes(next)) continue;
+        sketch.line(...pointOf(cell), ...pointOf(next), { layer: MARK, stroke: colour, width: 0.05 });
+      }
+    }
+  });

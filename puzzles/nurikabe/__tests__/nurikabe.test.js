@@ -1,0 +1,53 @@
+import * as fc from 'fast-check';
+import { grade } from '../../../engine/grade.js';
+import { toRows } from '../../../engine/lists.js';
+import { DIFFICULTIES } from '../../../engine/solve.js';
+import { expectSound } from '../../__tests__/shadeOracle.js';
+import { describeType } from '../../__tests__/typeSuite.js';
+import { boardOf, generate } from '../../common/puzzle.js';
+import { nurikabe } from '../index.js';
+import { LAND as L, SEA as S } from '../terrain.js';
+import * as oracle from './oracle.js';
+
+const puzzleOf = (width, height, numbers) => ({
+  width,
+  height,
+  givens: { cells: toRows(width, height, (cell) => numbers[cell] ?? null) },
+});
+
+describeType(nurikabe, oracle, {
+  failingBoards: {
+    block: { ...puzzleOf(3, 2, { 2: 2 }), marks: [S, S, 0, S, S, 0] },
+    'two-numbers': { ...puzzleOf(3, 1, { 0: 3, 2: 3 }), marks: [0, L, 0] },
+    'too-big': { ...puzzleOf(3, 1, { 0: 1 }), marks: [0, L, 0] },
+    'too-small': { ...puzzleOf(3, 1, { 0: 3 }), marks: [0, 0, S] },
+    'cut-off': { ...puzzleOf(3, 1, { 1: 1 }), marks: [S, 0, S] },
+    'no-number': { ...puzzleOf(3, 1, { 0: 1 }), marks: [0, S, L] },
+    unreachable: { ...puzzleOf(4, 1, { 0: 2 }), marks: [0, 0, 0, L] },
+  },
+});
+
+test.each([
+  ['a lone empty cell', puzzleOf(1, 1, {}), 'solved'],
+  ['a lone 1', puzzleOf(1, 1, { 0: 1 }), 'solved'],
+  ['an island with no sea', puzzleOf(3, 2, { 1: 6 }), 'solved'],
+  ['neighbouring numbers', puzzleOf(3, 3, { 0: 2, 1: 2 }), 'contradiction'],
+  ['a huge empty board', puzzleOf(30, 30, {}), 'contradiction'],
+  ['a huge board with a huge island', puzzleOf(30, 30, { 465: 500 }), 'stuck'],
+])('%s', (name, puzzle, status) => {
+  expect(grade(boardOf(nurikabe, puzzle)).status).toBe(status);
+});
+
+test('on any small board it concludes only what holds in every solution', () => {
+  const numbers = fc.array(fc.tuple(fc.nat(15), fc.integer({ min: 1, max: 7 })), { maxLength: 3 });
+  const side = fc.integer({ min: 1, max: 4 });
+  const property = fc.property(side, side, numbers, (width, height, entries) =>
+    expectSound(nurikabe, oracle, puzzleOf(width, height, Object.fromEntries(entries))),
+  );
+  fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+test.each(DIFFICULTIES)('%s has few small islands', (difficulty) => {
+  const numbers = generate(nurikabe, { difficulty, seed: 'islands' }).givens.cells.flat().filter(Boolean);
+  expect(numbers.filter((number) => number <= 2).length).toBeLessThanOrEqual((numbers.length + 1) / 3);
+});

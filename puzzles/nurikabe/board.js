@@ -1,0 +1,144 @@
+import { EITHER, NO_CLUE } from '../../engine/board.js';
+import { ConnectedShadeBoard } from '../../engine/connectivity/connectedShade.js';
+import { Flood } from '../../engine/connectivity/flood.js';
+import { Reach, ReachMap } from './reach.js';
+import { Shapes } from './shapes.js';
+import { LAND } from './terrain.js';
+
+const UNCLAIMED = -1;
+const DISPUTED = -2;
+
+/** Known land falls into groups. A group with a number is an island and goes by that cell. One without is stray land. */
+export class NurikabeBoard extends ConnectedShadeBoard {
+  constructor(type, width, height) {
+    super(type, width, height);
+    const { grid } = this;
+    this.groupOf = this.track(grid.size);
+    this.sizeOf = this.track(grid.size);
+    // Each group's cells form a ring.
+    this.nextInGroup = this.track(grid.size);
+    // The island that a cell lies beside, or UNCLAIMED or DISPUTED.
+    this.claim = this.track(grid.size);
+    this.islands = new Int32Array(grid.size);
+    this.islandCount = 0;
+    this.exits = new Flood(grid);
+    this.exitsGroup = -1;
+    this.exitsVersion = -1;
+    this.reach = new Reach(this);
+    this.reachFromDuty = new Reach(this);
+    this.reachWithDuty = new Reach(this);
+    this.reachMap = new ReachMap(this);
+    this.shapes = new Shapes(this);
+  }
+
+  setUp() {
+    super.setUp();
+    this.groupOf.fill(-1);
+    this.claim.fill(UNCLAIMED);
+    this.islandCount = 0;
+    for (let cell = 0; cell < this.grid.size; cell++) {
+      if (this.clues[cell] === NO_CLUE) continue;
+      this.islands[this.islandCount++] = cell;
+      this.narrow(cell, LAND);
+    }
+  }
+
+  onNarrow(cell, before, after) {
+    super.onNarrow(cell, before, after);
+    if (after !== LAND) return;
+    const { groupOf, grid } = this;
+    groupOf[cell] = cell;
+    this.sizeOf[cell] = 1;
+    this.nextInGroup[cell] = cell;
+    if (this.hasNumber(cell)) this.claimBeside(cell, cell);
+    for (let side = cell * 4; side < cell * 4 + 4; side++) {
+      const next = grid.beside[side];
+      if (next < 0 || groupOf[next] < 0 || groupOf[next] === groupOf[cell]) continue;
+      if (this.hasNumber(groupOf[cell])) this.absorb(groupOf[cell], groupOf[next]);
+      else this.absorb(groupOf[next], groupOf[cell]);
+    }
+  }
+
+  absorb(group, other) {
+    const { nextInGroup } = this;
+    let cell = other;
+    do {
+      this.groupOf[cell] = group;
+      if (this.hasNumber(group)) this.claimBeside(cell, group);
+      cell = nextInGroup[cell];
+    } while (cell !== other);
+    this.sizeOf[group] += this.sizeOf[other];
+    const second = nextInGroup[group];
+    nextInGroup[group] = nextInGroup[other];
+    nextInGroup[other] = second;
+  }
+
+  claimBeside(cell, island) {
+    const { claim, grid } = this;
+    for (let side = cell * 4; side < cell * 4 + 4; side++) {
+      const next = grid.beside[side];
+      if (next >= 0 && claim[next] !== island) claim[next] = claim[next] === UNCLAIMED ? island : DISPUTED;
+    }
+  }
+
+  hasNumber(cell) {
+    return this.clues[cell] !== NO_CLUE;
+  }
+
+  isIsland(cell) {
+    return this.groupOf[cell] === cell && this.clues[cell] !== NO_CLUE;
+  }
+
+  isStray(cell) {
+    return this.groupOf[cell] === cell && this.clues[cell] === NO_CLUE;
+  }
+
+  /** How many more cells an island needs. */
+  needs(island) {
+    return this.clues[island] - this.sizeOf[island];
+  }
+
+  isGrowing(cell) {
+    return this.groupOf[cell] === cell && this.clues[cell] > this.sizeOf[cell];
+  }
+
+  isDisputed(cell) {
+    return this.claim[cell] === DISPUTED;
+  }
+
+  /** Whether an island could take a cell: it is no sea, and touches no other island. */
+  isFreeFor(cell, island) {
+    if (this.slots[cell] === LAND) return this.groupOf[cell] === island || !this.hasNumber(this.groupOf[cell]);
+    return this.slots[cell] === EITHER && (this.claim[cell] === UNCLAIMED || this.claim[cell] === island);
+  }
+
+  /** The undecided cells beside a group. */
+  exitsOf(group) {
+    const { exits, slots, nextInGroup } = this;
+    if (this.exitsGroup === group && this.exitsVersion === this.version) return exits;
+    this.exitsGroup = group;
+    this.exitsVersion = this.version;
+    exits.clear();
+    const { beside } = this.grid;
+    let cell = group;
+    do {
+      for (let side = cell * 4; side < cell * 4 + 4; side++) {
+        const next = beside[side];
+        if (next >= 0 && slots[next] === EITHER) exits.add(next);
+      }
+      cell = nextInGroup[cell];
+    } while (cell !== group);
+    return exits;
+  }
+
+  cellsOf(group) {
+    const cells = [group];
+    for (let cell = this.nextInGroup[group]; cell !== group; cell = this.nextInGroup[cell]) cells.push(cell);
+    return cells;
+  }
+
+  groupsBeside(cell) {
+    const groups = this.grid.neighboursOf(cell).map((next) => this.groupOf[next]);
+    return groups.filter((group, index) => group >= 0 && groups.indexOf(group) === index);
+  }
+}

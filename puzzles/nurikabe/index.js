@@ -1,0 +1,54 @@
+import { noBlock } from '../../engine/connectivity/blocks.js';
+import { bottleneck, onlyExit, walledOff } from '../../engine/connectivity/connectedShade.js';
+import { readClueRows, writeClueRows, writeSlotRows } from '../common/format.js';
+import { shadeInput } from '../common/inputs.js';
+import { shapesAgree, shapesWithDuty } from './agreement.js';
+import { NurikabeBoard } from './board.js';
+import { oneOwner, poolBreaker, spokenFor, twoDuties } from './duties.js';
+import { generator } from './generator.js';
+import {
+  betweenIslands,
+  islandComplete,
+  islandExit,
+  lastCellCorner,
+  strayExit,
+  surrounded,
+  tooBig,
+} from './islands.js';
+import { look } from './look.js';
+import { needsRoom, outOfReach } from './room.js';
+import { rules } from './rules.js';
+
+export const nurikabe = {
+  id: 'nurikabe',
+  Board: NurikabeBoard,
+  input: shadeInput(),
+  rules,
+  techniques: [
+    islandComplete,
+    betweenIslands,
+    islandExit,
+    surrounded,
+    { ...noBlock, id: 'no-pool', tier: 1 },
+    { ...onlyExit, id: 'sea-exit', tier: 1 },
+    strayExit,
+    tooBig,
+    lastCellCorner,
+    outOfReach,
+    { ...walledOff, id: 'walled-off', tier: 3 },
+    { ...bottleneck, id: 'sea-bottleneck', tier: 3, simple: true },
+    needsRoom,
+    oneOwner,
+    poolBreaker,
+    shapesAgree,
+    spokenFor,
+    shapesWithDuty,
+    twoDuties,
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole(1, width * height).nullable()) }),
+  readGivens: ({ cells }) => readClueRows(cells),
+  writeGivens: ({ clues, width, height }) => ({ cells: writeClueRows(clues, width, height) }),
+  writeSolution: (board) => ({ cells: writeSlotRows(board, board.width, board.height) }),
+};

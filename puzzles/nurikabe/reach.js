@@ -1,0 +1,132 @@
+import { Flood } from '../../engine/connectivity/flood.js';
+import { LAND } from './terrain.js';
+
+/** The cells that one island could grow to, each with the fewest further cells that getting there takes. */
+export class Reach extends Flood {
+  constructor(board) {
+    super(board.grid);
+    this.board = board;
+    this.cost = new Int32Array(board.grid.size);
+    this.cameFrom = new Int32Array(board.grid.size);
+    this.queue = [];
+    this.queued = 0;
+    this.island = -1;
+  }
+
+  begin(island) {
+    this.island = island;
+    this.queued = 0;
+    return this.clear();
+  }
+
+  offer(cell, cost, from) {
+    if (this.has(cell) && this.cost[cell] <= cost) return;
+    this.add(cell);
+    this.cost[cell] = cost;
+    this.cameFrom[cell] = from;
+    this.queue[this.queued++] = cell;
+  }
+
+  /** What it costs to take a cell. Stray land comes whole. */
+  priceOf(cell) {
+    const group = this.board.groupOf[cell];
+    return group < 0 ? 1 : group === this.island ? 0 : this.board.sizeOf[group];
+  }
+
+  /** Goes on from the cells offered, never through `blocked`, and stops early once it holds `enough`. */
+  explore(blocked, enough) {
+    const { board, beside, queue, cost, island } = this;
+    const { groupOf } = board;
+    const needs = board.needs(island);
+    for (let head = 0; head < this.queued && this.count < enough; head++) {
+      const cell = queue[head];
+      const group = groupOf[cell];
+      if (cost[cell] === needs && group < 0 && board.claim[cell] !== island) continue;
+      for (let side = cell * 4; side < cell * 4 + 4; side++) {
+        const next = beside[side];
+        if (next < 0 || next === blocked || !board.isFreeFor(next, island)) continue;
+        const total = cost[cell] + (group >= 0 && group === groupOf[next] ? 0 : this.priceOf(next));
+        if (total <= needs) this.offer(next, total, cell);
+      }
+    }
+    return this;
+  }
+
+  measure(island, blocked = -1, enough = this.cells.length) {
+    const { nextInGroup } = this.board;
+    this.begin(island);
+    let cell = island;
+    do {
+      this.offer(cell, 0, -1);
+      cell = nextInGroup[cell];
+    } while (cell !== island);
+    return this.explore(blocked, enough);
+  }
+
+  hasRoom(island, blocked) {
+    const clue = this.board.clues[island];
+    return this.measure(island, blocked, clue).count >= clue;
+  }
+}
+
+/** For each cell, how many growing islands can reach it, and the first and last of them. */
+export class ReachMap {
+  constructor(board) {
+    this.board = board;
+    this.version = -1;
+    this.count = new Int32Array(board.grid.size);
+    this.first = new Int32Array(board.grid.size);
+    this.last = new Int32Array(board.grid.size);
+  }
+
+  update() {
+    const { board, count, first, last } = this;
+    if (this.version === board.version) return this;
+    this.version = board.version;
+    count.fill(0);
+    for (let i = 0; i < board.islandCount; i++) {
+      const island = board.islands[i];
+      if (!board.isGrowing(island)) continue;
+      const { cells, count: reached } = board.reach.measure(island);
+      for (let j = 0; j < reached; j++) {
+        if (count[cells[j]]++ === 0) first[cells[j]] = island;
+        last[cells[j]] = island;
+      }
+    }
+    return this;
+  }
+}
+
+const gapBetween = ({ rowOf, columnOf }, a, b) => Math.abs(rowOf[a] - rowOf[b]) + Math.abs(columnOf[a] - columnOf[b]);
+
+/** An island's cells, and the sea and land that hold it back: all of it, or what lies on the way to the targets. */
+export function fenceOf(board, island, blocked = -1, targets = null) {
+  const { grid, slots, groupOf } = board;
+  const reach = board.reach.measure(island, blocked);
+  const fence = new Set(board.cellsOf(island));
+  for (const cell of reach.list()) {
+    const spare = board.needs(island) - reach.cost[cell] - 1;
+    for (const next of grid.neighboursOf(cell)) {
+      if (next === blocked || spare < 0 || targets?.every((target) => gapBetween(grid, next, target) > spare)) continue;
+      if (slots[next] === LAND) board.cellsOf(groupOf[next]).forEach((land) => fence.add(land));
+      else if (board.isDecided(next)) fence.add(next);
+      else if (!board.isFreeFor(next, island)) {
+        const rival = board.groupsBeside(next).find((group) => group !== island && board.hasNumber(group));
+        board.cellsOf(rival).forEach((land) => fence.add(land));
+      }
+    }
+  }
+  return [...fence];
+}
+
+/** Why the islands other than `spared` cannot get to the targets. Those whose number is too far away need no evidence. */
+export function fencesBefore(board, targets, spared = []) {
+  const isNear = (island) => targets.some((target) => gapBetween(board.grid, island, target) < board.clues[island]);
+  return Array.from(board.islands.subarray(0, board.islandCount))
+    .filter((island) => board.isIsland(island) && !spared.includes(island) && isNear(island))
+    .flatMap((island) => fenceOf(board, island, -1, targets));
+}
+
+/** The places of the cells that an island can reach, to tint. */
+export const areaOfReach = (board, island, blocked = -1) =>
+  board.reach.measure(island, blocked).list().map(board.grid.placeOf);

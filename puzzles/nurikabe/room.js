@@ -1,0 +1,69 @@
+import { EITHER } from '../../engine/board.js';
+import { wholeBoard } from '../../engine/stage.js';
+import { areaOfReach, fenceOf, fencesBefore } from './reach.js';
+import { LAND, SEA } from './terrain.js';
+
+/** Techniques that count how far islands can grow. */
+
+/** A site is an index into `board.islands`. */
+export const everyIsland = { count: (board) => board.islandCount };
+
+const isBeyondReach = (board, cell) => cell >= 0 && board.slots[cell] === EITHER && board.reachMap.count[cell] === 0;
+
+/** Floods the undecided cells that hang together with `start` and that no island reaches. */
+function patchAround(board, start) {
+  const { flood, grid } = board;
+  flood.clear().add(start);
+  for (let i = 0; i < flood.count; i++) {
+    for (let side = flood.cells[i] * 4; side < flood.cells[i] * 4 + 4; side++) {
+      if (isBeyondReach(board, grid.beside[side])) flood.add(grid.beside[side]);
+    }
+  }
+  return flood;
+}
+
+export const outOfReach = {
+  id: 'out-of-reach',
+  tier: 2,
+  sweeping: true,
+  scope: wholeBoard,
+  find(board) {
+    board.reachMap.update();
+    for (let cell = 0; cell < board.grid.size; cell++) {
+      if (!isBeyondReach(board, cell)) continue;
+      const { cells, count } = patchAround(board, cell);
+      for (let i = 0; i < count; i++) board.conclude(cells[i], SEA);
+      if (board.step(cell)) return true;
+    }
+    return false;
+  },
+  explain(board, site, cell) {
+    const patch = patchAround(board, cell).list();
+    return { values: { count: patch.length }, premises: fencesBefore(board, patch) };
+  },
+};
+
+export const needsRoom = {
+  id: 'needs-room',
+  tier: 3,
+  sweeping: true,
+  scope: everyIsland,
+  find(board, site) {
+    const island = board.islands[site];
+    // A cell that the island cannot do without is among any cells that would be enough for it.
+    const sample = board.reachFromDuty;
+    if (!board.isGrowing(island) || !sample.hasRoom(island, -1)) return false;
+    for (let i = 0; i < sample.count; i++) {
+      const cell = sample.cells[i];
+      if (board.slots[cell] !== EITHER || board.reach.hasRoom(island, cell)) continue;
+      board.conclude(cell, LAND);
+      if (board.step(island, cell, board.reach.count)) return true;
+    }
+    return false;
+  },
+  explain: (board, site, island, cell, room) => ({
+    values: { clue: board.clues[island], count: room },
+    premises: fenceOf(board, island, cell),
+    area: areaOfReach(board, island, cell),
+  }),
+};

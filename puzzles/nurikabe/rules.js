@@ -1,0 +1,68 @@
+import { blockRule } from '../../engine/connectivity/blocks.js';
+import { cutOffRule } from '../../engine/connectivity/connectedShade.js';
+import { rimOf } from '../../engine/connectivity/flood.js';
+import { everyCell } from '../../engine/stage.js';
+import { cellsOfDuty, explainDuty } from './duties.js';
+import { groups } from './islands.js';
+import { areaOfReach, fenceOf } from './reach.js';
+import { everyIsland } from './room.js';
+import { LAND } from './terrain.js';
+
+/** Floods the cells that are not sea round a cell, and counts the numbers among them. */
+export function numbersInRoom(board, cell) {
+  const { flood } = board;
+  let numbers = 0;
+  flood.clear().add(cell).spread(board.slots, LAND);
+  for (let i = 0; i < flood.count; i++) if (board.hasNumber(flood.cells[i])) numbers++;
+  return numbers;
+}
+
+export const rules = [
+  blockRule,
+  {
+    id: 'two-numbers',
+    scope: everyIsland,
+    find: (board, site) => !board.isIsland(board.islands[site]) && board.fail(),
+    explain: (board, site) => ({ premises: board.cellsOf(board.groupOf[board.islands[site]]) }),
+  },
+  {
+    id: 'too-big',
+    scope: groups,
+    find: (board, island) => board.isIsland(island) && board.needs(island) < 0 && board.fail(),
+    explain: (board, island) => ({ values: { clue: board.clues[island] }, premises: board.cellsOf(island) }),
+  },
+  {
+    id: 'too-small',
+    scope: everyIsland,
+    find(board, site) {
+      const island = board.islands[site];
+      return board.isGrowing(island) && !board.reach.hasRoom(island, -1) && board.fail(island);
+    },
+    explain: (board, site, island) => ({
+      values: { clue: board.clues[island] },
+      premises: fenceOf(board, island),
+      area: areaOfReach(board, island),
+    }),
+  },
+  cutOffRule,
+  {
+    id: 'no-number',
+    scope: everyCell,
+    find: (board, group) => board.isStray(group) && numbersInRoom(board, group) === 0 && board.fail(),
+    explain(board, group) {
+      numbersInRoom(board, group);
+      const room = board.flood.list();
+      return { premises: [...room, ...rimOf(board.grid, room)] };
+    },
+  },
+  {
+    id: 'unreachable',
+    hidden: true,
+    scope: everyCell,
+    find: (board, group) => board.isStray(group) && board.reachMap.update().count[group] === 0 && board.fail(),
+    explain: (board, group) => ({
+      premises: explainDuty(board, group, []),
+      area: cellsOfDuty(board, group).map(board.grid.placeOf),
+    }),
+  },
+];

@@ -1,0 +1,4 @@
+import { NO, YES } from '../../engine/board.js';
+
+export const SEA = YES;
+export const LAND = NO;
