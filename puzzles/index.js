@@ -1,4 +1,5 @@
 import { akari } from './akari/index.js';
+import { nonogram } from './nonogram/index.js';
 import { slant } from './slant/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
@@ -6,7 +7,7 @@ import { sudoku } from './sudoku/index.js';
 /** Every puzzle type, in the order of the app's lists. */
 export const TYPES = [
   sudoku,
-  // nonogram
+  nonogram,
   akari,
   // hitori
   // fillomino

@@ -1,0 +1,57 @@
+import * as fc from 'fast-check';
+import { grade } from '../../../engine/grade.js';
+import { gridOf } from '../../../engine/grid.js';
+import { range, times } from '../../../engine/lists.js';
+import { DIFFICULTIES } from '../../../engine/solve.js';
+import { describeType } from '../../__tests__/typeSuite.js';
+import { boardOf, generate } from '../../common/puzzle.js';
+import { nonogram } from '../index.js';
+import { Line } from '../line.js';
+import * as oracle from './oracle.js';
+
+const puzzleOf = (rows, cols) => ({ width: cols.length, height: rows.length, givens: { rows, cols } });
+const thirty = (runs) => times(30, () => runs);
+
+describeType(nonogram, oracle, {
+  failingBoards: {
+    'no-fit': { ...puzzleOf([[1, 1]], [[1], [], [1]]), marks: [0, 1, 0] },
+    'totals-differ': { ...puzzleOf([[1]], [[1], [1]]), marks: [0, 0] },
+  },
+});
+
+test.each([
+  ['one shaded cell', [[1]], [[1]], 'solved'],
+  ['a blank board', [[], []], [[]], 'solved'],
+  ['a run longer than its line', [[40]], [[40]], 'contradiction'],
+  ['more runs than fit', [[1, 1, 1, 1, 1]], [[1], [1]], 'contradiction'],
+  ['a full 30 by 30 board', thirty([30]), thirty([30]), 'solved'],
+  ['30 by 30 with only 1s', thirty([1]), thirty([1]), 'stuck'],
+  ['30 by 30 with many short runs', thirty([1, 2, 1, 2, 1]), thirty([1, 2, 1, 2, 1]), 'stuck'],
+])('%s is graded', (name, rows, cols, status) => {
+  expect(grade(boardOf(nonogram, puzzleOf(rows, cols))).status).toBe(status);
+});
+
+test('a line finds the same arrangements as trying every pattern', () => {
+  const runsIn = (pattern) => oracle.runsOf(range(9).map((cell) => (pattern >> cell) & 1));
+  const clues = range(512).map((pattern) => String(runsIn(pattern)));
+  const property = fc.property(fc.nat(511), fc.nat(511), fc.nat(511), fc.nat(511), (pattern, marked, also, shaded) => {
+    const [yes, no] = [marked & also & shaded, marked & also & ~shaded];
+    const fitting = range(512).filter((p) => clues[p] === clues[pattern] && (p & yes) === yes && (p & no) === 0);
+    const line = new Line(9).setClue(runsIn(pattern), 0, runsIn(pattern).length);
+    expect(line.arrange(yes, no)).toBe(fitting.length > 0);
+    if (line.fits) expect(line.blanks).toBe(fitting.reduce((blanks, p) => blanks | (511 & ~p), 0));
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test.each(DIFFICULTIES)('%s pictures are in one piece, and their cells are 18 points or more in 340', (difficulty) => {
+  for (const seed of range(5)) {
+    const puzzle = generate(nonogram, { difficulty, seed: `picture-${seed}` });
+    const cells = puzzle.solution.cells.flat();
+    const piece = new Set([cells.indexOf(1)]);
+    const { neighboursOf } = gridOf(puzzle.width, puzzle.height);
+    for (const cell of piece) for (const next of neighboursOf(cell)) if (cells[next] === 1) piece.add(next);
+    expect(piece.size).toBe(cells.filter(Boolean).length);
+    expect(340 / (puzzle.width + nonogram.look.margins(puzzle).left)).toBeGreaterThanOrEqual(18);
+  }
+});

@@ -1,0 +1,60 @@
+import { times } from '../../engine/lists.js';
+import { writeSlotRows } from '../common/format.js';
+import { shadeInput } from '../common/inputs.js';
+import { anchored, exactFit, lineDone, overlap } from './basics.js';
+import { bounce, glue, join, mercury, outOfReach, runDone, smallGap, split } from './blocks.js';
+import { clueLayoutOf, NonogramBoard } from './board.js';
+import { edgeLogic } from './edgeLogic.js';
+import { generator } from './generator.js';
+import { look } from './look.js';
+import { bothEnds, forcing, noRunReaches, onlyRun, runsAgree, wholeLine } from './placements.js';
+import { rules } from './rules.js';
+
+// A run that is longer than its line is a clash, not a malformed puzzle.
+const LONGEST_RUN = 9999;
+
+export const nonogram = {
+  id: 'nonogram',
+  Board: NonogramBoard,
+  input: shadeInput({ helper: 'cross' }),
+  rules,
+  techniques: [
+    lineDone,
+    exactFit,
+    anchored,
+    overlap,
+    join,
+    outOfReach,
+    runDone,
+    glue,
+    smallGap,
+    split,
+    bounce,
+    mercury,
+    forcing,
+    onlyRun,
+    runsAgree,
+    bothEnds,
+    noRunReaches,
+    wholeLine,
+    edgeLogic,
+  ],
+  generator,
+  look,
+  schema: ({ z, list, whole, width, height }) =>
+    z.object({ rows: list(z.array(whole(1, LONGEST_RUN)), height), cols: list(z.array(whole(1, LONGEST_RUN)), width) }),
+  readGivens({ rows, cols }, width, height) {
+    const { lineCount, stride, clueCount } = clueLayoutOf(width, height);
+    const clues = new Int32Array(clueCount);
+    [...rows, ...cols].forEach((runs, index) => {
+      clues[index] = Math.min(runs.length, stride);
+      clues.set(runs.slice(0, stride), lineCount + index * stride);
+    });
+    return clues;
+  },
+  writeGivens: (board) => ({
+    rows: times(board.height, (y) => board.runsOf(y)),
+    cols: times(board.width, (x) => board.runsOf(board.height + x)),
+  }),
+  writeSolution: (board) => ({ cells: writeSlotRows(board, board.width, board.height) }),
+};

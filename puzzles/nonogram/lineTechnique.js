@@ -1,0 +1,69 @@
+import { bitCount, bitIndexes } from '../../engine/bits.js';
+import { NO, YES } from '../../engine/board.js';
+import { OVERLAY } from '../common/sketch.js';
+import { everyLine } from './board.js';
+import { Line } from './line.js';
+
+const BAR = { layer: OVERLAY, fill: 'whatIf', stroke: 'paper', width: 0.04 };
+const BAR_THICKNESS = 0.22;
+
+/** Draws each mask of cells as bars along a line, in the lane at its near (0) or far (1) side. */
+export const drawBars = (board, index, lanes) => (sketch) => {
+  const { x, y } = board.placeOfLine(index);
+  lanes.forEach((masks, lane) => {
+    const side = lane === 0 ? 0.02 : 0.98 - BAR_THICKNESS;
+    for (const mask of masks) {
+      const ends = bitIndexes(mask & ~(mask >> 1));
+      bitIndexes(mask & ~(mask << 1)).forEach((start, i) => {
+        const length = ends[i] - start + 0.8;
+        if (board.isRow(index)) sketch.rect(start + 0.1, y + side, length, BAR_THICKNESS, BAR, 1);
+        else sketch.rect(x + side, start + 0.1, BAR_THICKNESS, length, BAR, 1);
+      });
+    }
+  });
+};
+
+/** A copy of a line with every mark taken off that `holds` can do without. `holds` has last seen the copy as it is. */
+export function pare({ length, runs, count, yes, no }, holds) {
+  const copy = new Line(length).setClue(runs, 0, count);
+  let kept = yes | no;
+  const tryWithout = (cells) => {
+    if ((kept & cells) !== 0 && holds(copy.setMarks(yes & kept & ~cells, no & kept & ~cells))) kept &= ~cells;
+  };
+  tryWithout(kept);
+  tryWithout(no);
+  for (const position of bitIndexes(kept)) tryWithout(1 << position);
+  holds(copy.setMarks(yes & kept, no & kept));
+  return copy;
+}
+
+/**
+ * A technique within one line. `look(line)` ends with `line.offer`.
+ * `tell(line)` may give the sentence's `key` and `values`, and `lanes` of bars to draw.
+ */
+export const lineTechnique = ({ look, tell, ...traits }) => ({
+  ...traits,
+  scope: everyLine,
+  find(board, index) {
+    const line = board.lineAt(index);
+    if (line.open === 0 || !look(line)) return false;
+    board.concludeAll(index, line.shade, YES);
+    board.concludeAll(index, line.cross, NO);
+    return board.step();
+  },
+  explain(board, index) {
+    const found = board.lines[index];
+    const { shade, cross } = found;
+    const line = pare(found, (pared) => look(pared) && (shade & ~pared.shade) === 0 && (cross & ~pared.cross) === 0);
+    const { key, values, lanes = [] } = tell?.(line) ?? {};
+    const { run, runs, focus } = line;
+    return {
+      key,
+      values: { clue: board.labelsOf(index).join(' '), run: runs[run] ?? 0, block: bitCount(focus), ...values },
+      clues: [run < 0 ? index : board.clueOfRun(index, run)],
+      premises: board.cellsOf(index, line.yes | line.no),
+      area: [board.placeOfLine(index)],
+      draw: drawBars(board, index, lanes),
+    };
+  },
+});

@@ -1,0 +1,121 @@
+import { bitCount } from '../../engine/bits.js';
+import { span } from './line.js';
+
+// The eight cells round one, clockwise from the one above.
+const ROUND_X = [0, 1, 1, 1, 0, -1, -1, -1];
+const ROUND_Y = [-1, -1, 0, 1, 1, 1, 0, -1];
+
+/** A connected silhouette, as one bit mask a row: a body with limbs, knobs and holes, often the same on both sides. */
+export class Picture {
+  constructor(width, height, random) {
+    this.width = width;
+    this.height = height;
+    this.random = random;
+    this.rows = new Int32Array(height);
+    this.isMirrored = width > 3 && random.chance(40);
+  }
+
+  has(x, y) {
+    return x >= 0 && y >= 0 && y < this.height && ((this.rows[y] >> x) & 1) === 1;
+  }
+
+  /** A stretch of a row, and its mirror image if the picture has one. */
+  stretch(from, to) {
+    const { width } = this;
+    return (span(from, to) | (this.isMirrored ? span(width - to, width - from) : 0)) & span(0, width);
+  }
+
+  /** A block round a cell. A big one has its corners cut. */
+  stamp(x, y, w, h) {
+    const left = x - ((w - 1) >> 1);
+    const top = y - ((h - 1) >> 1);
+    const corner = (Math.min(w, h) - 1) >> 1;
+    for (let i = Math.max(0, -top); i < h && top + i < this.height; i++) {
+      const cut = Math.max(0, corner - Math.min(i, h - 1 - i) - (corner > 1 ? 1 : 0));
+      this.rows[top + i] |= this.stretch(left + cut, left + w - cut);
+    }
+  }
+
+  /** A stroke that bends now and then, and may end in a knob. */
+  growLimb(startX, startY, heading, length, thickness) {
+    const { random, width, height } = this;
+    let x = startX;
+    let y = startY;
+    let way = heading;
+    for (let step = 0; step < length; step++) {
+      if (step % 3 === 2 && random.chance(50)) way = (heading + random.between(-1, 1)) & 7;
+      const nextX = x + ROUND_X[way];
+      const nextY = y + ROUND_Y[way];
+      if (nextX < 0 || nextY < 0 || nextX >= width || nextY >= height) break;
+      if (nextX !== x && nextY !== y) this.stamp(nextX, y, 1, 1);
+      x = nextX;
+      y = nextY;
+      this.stamp(x, y, thickness, thickness);
+    }
+    if (width + height > 14 && random.chance(30)) this.stamp(x, y, random.between(2, 4), random.between(2, 4));
+  }
+
+  /** Holes keep a shaded rim, so the shape stays in one piece. */
+  punchHole() {
+    const { random, rows } = this;
+    const w = random.between(1, 3);
+    const h = random.between(1, 2);
+    const x = random.between(1, this.width - 2);
+    const y = random.between(1, this.height - 2);
+    if (x + w >= this.width || y + h >= this.height) return;
+    const rim = this.stretch(x - 1, x + w + 1);
+    for (let row = y - 1; row <= y + h; row++) if ((rows[row] & rim) !== rim) return;
+    for (let row = y; row < y + h; row++) rows[row] &= ~this.stretch(x, x + w);
+  }
+
+  shadedCount() {
+    let count = 0;
+    for (let y = 0; y < this.height; y++) count += bitCount(this.rows[y]);
+    return count;
+  }
+
+  /** `bodyPercent` is the body's share of each side, and `thickPercent` the share of limbs that are two cells thick. */
+  paint({ shadedPercent, bodyPercent, thickPercent }) {
+    const { random, width, height } = this;
+    const sideOf = (side) => Math.max(1, Math.floor((side * (bodyPercent + random.between(-12, 12))) / 100));
+    const thickness = () => (width + height > 12 && random.chance(thickPercent) ? 2 : 1);
+    const middleX = this.isMirrored ? (width - 1) >> 1 : random.between(width >> 2, (3 * width - 1) >> 2);
+    const middleY = random.between(height >> 2, (3 * height - 1) >> 2);
+    this.stamp(middleX, middleY, sideOf(width), sideOf(height));
+    // A limb towards each side makes the picture fill its frame.
+    for (let way = 0; way < 8; way += 2) {
+      if (way !== 2 || !this.isMirrored) this.growLimb(middleX, middleY, way, width + height, thickness());
+    }
+    const wanted = (width * height * shadedPercent) / 100;
+    for (let tries = 0; tries < 200 && this.shadedCount() < wanted; tries++) {
+      const x = random.below(width);
+      const y = random.below(height);
+      if (this.has(x, y)) this.growLimb(x, y, random.below(8), random.between(2, (width + height) >> 2), thickness());
+    }
+    for (let tries = (width * height) >> 4; tries > 0; tries--) this.punchHole();
+    return this;
+  }
+
+  /** Whether a cell is on the outline, with the shading round it in one arc, so that flipping it parts nothing. */
+  canFlip(x, y) {
+    let arcs = 0;
+    let sides = 0;
+    for (let way = 0; way < 8; way++) {
+      if (!this.has(x + ROUND_X[way], y + ROUND_Y[way])) continue;
+      if (way % 2 === 0) sides++;
+      if (!this.has(x + ROUND_X[(way + 1) & 7], y + ROUND_Y[(way + 1) & 7])) arcs++;
+    }
+    return sides > 0 && (arcs === 1 || !this.has(x, y));
+  }
+
+  /** Flips a cell and its mirror image, if both may be. */
+  flip(x, y) {
+    if (!this.canFlip(x, y)) return false;
+    this.rows[y] ^= 1 << x;
+    const twin = this.width - 1 - x;
+    if (!this.isMirrored || twin === x) return true;
+    const isAllowed = this.canFlip(twin, y);
+    this.rows[y] ^= 1 << (isAllowed ? twin : x);
+    return isAllowed;
+  }
+}
