@@ -1,5 +1,7 @@
 import { akari } from './akari/index.js';
+import { hitori } from './hitori/index.js';
 import { nonogram } from './nonogram/index.js';
+import { nurikabe } from './nurikabe/index.js';
 import { slant } from './slant/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
@@ -9,9 +11,9 @@ export const TYPES = [
   sudoku,
   nonogram,
   akari,
-  // hitori
+  hitori,
   // fillomino
-  // nurikabe
+  nurikabe,
   slitherlink,
   // numberlink
   // shikaku

@@ -1,0 +1,49 @@
+import { toRows } from '../../engine/lists.js';
+import { writeSlotRows } from '../common/format.js';
+import { shadeInput } from '../common/inputs.js';
+import { HitoriBoard } from './board.js';
+import { offsetPairs, twinChain, twinClosesWall } from './chains.js';
+import { generator } from './generator.js';
+import { look } from './look.js';
+import {
+  besideShaded,
+  cornerPair,
+  cornerTriple,
+  pairAndThird,
+  parallelPairs,
+  repeatOfKept,
+  sandwich,
+  triple,
+} from './patterns.js';
+import { rules } from './rules.js';
+import { diagonalWall, lastExit, scatteredWall, twinsMakeWall } from './walls.js';
+
+export const hitori = {
+  id: 'hitori',
+  Board: HitoriBoard,
+  input: shadeInput(),
+  rules,
+  techniques: [
+    besideShaded,
+    repeatOfKept,
+    triple,
+    sandwich,
+    lastExit,
+    pairAndThird,
+    cornerTriple,
+    cornerPair,
+    diagonalWall,
+    parallelPairs,
+    offsetPairs,
+    twinsMakeWall,
+    twinClosesWall,
+    scatteredWall,
+    twinChain,
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole }) => z.object({ cells: rows(whole()) }),
+  readGivens: ({ cells }) => Float64Array.from(cells.flat()),
+  writeGivens: ({ clues, width, height }) => ({ cells: toRows(width, height, (cell) => clues[cell]) }),
+  writeSolution: (board) => ({ cells: writeSlotRows(board, board.width, board.height) }),
+};
