@@ -1,7 +1,9 @@
 import { akari } from './akari/index.js';
+import { hakyuu } from './hakyuu/index.js';
 import { hitori } from './hitori/index.js';
 import { nonogram } from './nonogram/index.js';
 import { nurikabe } from './nurikabe/index.js';
+import { skyscrapers } from './skyscrapers/index.js';
 import { slant } from './slant/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
@@ -18,10 +20,10 @@ export const TYPES = [
   // numberlink
   // shikaku
   // lits
-  // hakyuu
+  hakyuu,
   // masyu
   slant,
-  // skyscrapers
+  skyscrapers,
   // kakuro
 ];
 

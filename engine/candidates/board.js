@@ -1,4 +1,4 @@
-import { lowestBitIndex } from '../bits.js';
+import { bitCount, lowestBitIndex } from '../bits.js';
 import { Board } from '../board.js';
 
 /** Bit 0 stays in a cell until its digit is written. Bit `d` is the candidate `d`. */
@@ -6,6 +6,9 @@ export const UNWRITTEN = 1;
 export const HIGHEST_DIGIT = 30;
 /** The length of one unit's or cell's row in tables that are indexed by digit. */
 export const STRIDE = 32;
+
+// Nobody tries out the candidates of a cell that has more.
+const MOST_SUPPOSED = 5;
 
 export const digitsUpTo = (highest) => ((1 << highest) - 1) << 1;
 
@@ -60,8 +63,9 @@ export class DigitBoard extends Board {
     }
   }
 
-  onClue(cell) {
-    this.narrow(cell, 1 << this.clues[cell]);
+  onClue(clue) {
+    if (clue < this.answerCount) this.narrow(clue, 1 << this.clues[clue]);
+    else super.onClue(clue);
   }
 
   /** The given digit, or less than 1. */
@@ -153,6 +157,11 @@ export class DigitBoard extends Board {
 
   isClueSettled(cell) {
     return (this.slots[cell] & UNWRITTEN) === 0;
+  }
+
+  supposable(cell) {
+    const candidates = cell < this.answerCount ? this.candidatesAt(cell) : 0;
+    return bitCount(candidates) <= MOST_SUPPOSED ? candidates : 0;
   }
 
   explainSupposition(cell, bit) {

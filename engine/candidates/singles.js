@@ -1,4 +1,4 @@
-import { lowestBitIndex } from '../bits.js';
+import { highestBitIndex, lowestBitIndex } from '../bits.js';
 import { everyUnit, isKind, tightCells, UNWRITTEN } from './board.js';
 import { confinement, drawingOf, reasonsAgainst } from './evidence.js';
 import { ANY_UNIT, KIND_NAMES } from './layout.js';
@@ -76,7 +76,7 @@ export const nakedSingle = (fields) => ({
     const isSeen = struck.length < premises.length;
     return {
       key: !struckEarlier ? 'text' : isSeen ? 'struck' : 'allStruck',
-      values: { digit: lowestBitIndex(bit), struck },
+      values: { digit: lowestBitIndex(bit), struck, highest: highestBitIndex(board.digitsOf(cell)) },
       premises,
       area: board.unitsOf[cell].flatMap((unit) => board.units[unit].area),
     };

@@ -1,0 +1,19 @@
+import { stripClues } from '../../engine/stripClues.js';
+import { refuseSidesOutside, squares } from '../common/puzzle.js';
+import { plantRegions } from './plant.js';
+
+const LARGEST_REGIONS = [5, 6, 6, 6, 7];
+
+export const generator = {
+  freePlaySizes: squares(6, 7, 8, 8, 8),
+  ladderSizes: [squares(4, 5, 6, 7), squares(6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
+  whatIfLimits: [0, 0, 0, 0, 0],
+  refuse: refuseSidesOutside([3, 4, 4, 5, 5], 14),
+  *attempt(job) {
+    const { board, random, tier } = job;
+    const clues = plantRegions(board.grid, random, LARGEST_REGIONS[tier - 1]);
+    if (!clues) return null;
+    const givens = random.order(board.grid.size).map((cell) => [cell]);
+    return yield* stripClues(job, clues, givens);
+  },
+};

@@ -1,0 +1,40 @@
+import { bitCount } from '../../engine/bits.js';
+import { plantDigits } from '../../engine/candidates/plant.js';
+import { stripClues } from '../../engine/stripClues.js';
+import { squares } from '../common/puzzle.js';
+
+const SMALLEST_SIDES = [3, 4, 4, 5, 5];
+const LONGEST_SIDE = 9;
+
+function seenIn(cells, heights) {
+  let seen = 0;
+  for (let i = 0; i < cells.length; i++) if (1 << heights[cells[i]] > seen) seen |= 1 << heights[cells[i]];
+  return bitCount(seen);
+}
+
+export const generator = {
+  freePlaySizes: squares(5, 5, 6, 6, 6),
+  ladderSizes: [
+    squares(4, 4, 5, 5, 6),
+    squares(4, 5, 5, 6),
+    squares(5, 6, 6, 7),
+    squares(5, 6, 6, 7),
+    squares(6, 6, 7),
+  ],
+  whatIfLimits: [0, 0, 0, 0, 0],
+  refuse: (width, height, tier) =>
+    width === height && width >= SMALLEST_SIDES[tier - 1] && width <= LONGEST_SIDE
+      ? null
+      : `it must be a square of side ${SMALLEST_SIDES[tier - 1]} to ${LONGEST_SIDE}`,
+  /** Given heights go first, so that the clues carry the puzzle. An Easy one keeps every clue. */
+  *attempt(job) {
+    const { board, random, tier } = job;
+    const { views, answerCount } = board;
+    const clues = new Int32Array(board.clues.length);
+    clues.set(plantDigits(board.layOut(), board.width, random));
+    for (let view = 0; view < views.length; view++) clues[answerCount + view] = seenIn(views[view], clues);
+    const givens = random.order(answerCount).map((cell) => [cell]);
+    const edges = tier === 1 ? [] : random.order(views.length).map((view) => [answerCount + view]);
+    return yield* stripClues(job, clues, givens.concat(edges));
+  },
+};
