@@ -5,6 +5,7 @@ import { nonogram } from './nonogram/index.js';
 import { nurikabe } from './nurikabe/index.js';
 import { skyscrapers } from './skyscrapers/index.js';
 import { slant } from './slant/index.js';
+import { masyu } from './masyu/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
 
@@ -21,7 +22,7 @@ export const TYPES = [
   // shikaku
   // lits
   hakyuu,
-  // masyu
+  masyu,
   slant,
   skyscrapers,
   // kakuro

@@ -1,0 +1,56 @@
+import { NO_CLUE } from '../../engine/board.js';
+import { drawEdgeFact, drawEdgeMarks, latticeText } from '../common/lineLook.js';
+import { drawGrid, noMargins } from '../common/parts.js';
+import { GRID, MARK } from '../common/sketch.js';
+import { WHITE } from './board.js';
+
+const RADIUS = 0.33;
+// Under the line, which shows how it passes through.
+const WHITE_PEARL = { layer: GRID, fill: 'pearlWhite', stroke: 'ink', width: 0.05 };
+const BLACK_PEARL = { ...WHITE_PEARL, fill: 'pearlBlack' };
+const SYMBOLS = { white: '○', black: '●' };
+
+export const look = {
+  accent: 'brown',
+  margins: noMargins,
+
+  icon(sketch, colour) {
+    const stroke = { layer: MARK, stroke: colour, width: 0.08 };
+    sketch.line(0.24, 0.24, 0.24, 0.9, stroke);
+    sketch.line(0.24, 0.24, 0.52, 0.24, stroke);
+    sketch.circle(0.24, 0.24, 0.19, { layer: MARK, fill: colour });
+    sketch.circle(0.68, 0.24, 0.15, stroke);
+    sketch.polyline(
+      [
+        [0.84, 0.24],
+        [0.94, 0.24],
+        [0.94, 0.9],
+        [0.24, 0.9],
+      ],
+      stroke,
+    );
+  },
+
+  draw(sketch, view) {
+    const { grid, clues } = view.board;
+    drawGrid(sketch, view.puzzle);
+    clues.forEach((pearl, cell) => {
+      if (pearl === NO_CLUE) return;
+      sketch.circle(
+        grid.columnOf[cell] + 0.5,
+        grid.rowOf[cell] + 0.5,
+        RADIUS,
+        pearl === WHITE ? WHITE_PEARL : BLACK_PEARL,
+      );
+    });
+    drawEdgeMarks(sketch, view);
+  },
+
+  drawFact: drawEdgeFact,
+
+  describe: ({ board }, cell) =>
+    board.hasPearl(cell) ? [{ key: board.clues[cell] === WHITE ? 'white' : 'black', values: {} }] : [],
+
+  text: ({ width, height, givens }, solution) =>
+    latticeText(width, height, solution, (x, y) => SYMBOLS[givens.cells[y][x]] ?? '·'),
+};
