@@ -9,7 +9,7 @@ import { TYPES } from '../puzzles/index.js';
 import { DAILIES } from '../puzzles/packed/dailies.js';
 import { LADDERS } from '../puzzles/packed/ladders.js';
 import { DAILY_YEARS, datesOf } from './packing/bundled.js';
-import { BATCHES_PER_DIFFICULTY, buildLadder } from './packing/ladder.js';
+import { buildLadder } from './packing/ladder.js';
 import { digestOf } from './packing/worker.js';
 import { onAllCores } from './pool.js';
 
@@ -19,9 +19,10 @@ program
   )
   .option('--rebuild [names...]', 'build these types and years again, or everything')
   .option('--only <names...>', 'leave all other types and years as they are')
+  .option('--batches <count>', 'how many batches of 60 candidates each difficulty chooses from', Number, 10)
   .parse();
 
-const { rebuild = [], only } = program.opts();
+const { rebuild = [], only, batches } = program.opts();
 const isToBuild = (packed, name) =>
   (!only || only.includes(name)) && (!packed[name] || rebuild === true || rebuild.includes(name));
 const years = DAILY_YEARS.filter((year) => isToBuild(DAILIES, String(year)));
@@ -47,11 +48,13 @@ const digestsOfDailies = (type) =>
     .flatMap((blocks) => (blocks[type] ? Object.values(unpackBlock(blocks[type])) : []))
     .map((entry) => digestOf(puzzleOf({ type }, entry)));
 
-const tasks = years.flatMap(datesOf).length + types.length * (DIFFICULTIES.length * BATCHES_PER_DIFFICULTY + 1);
+const tasks = years.flatMap(datesOf).length + types.length * (DIFFICULTIES.length * batches + 1);
 await onAllCores(new URL('./packing/worker.js', import.meta.url), { label: 'Packing', tasks }, async (run) => {
   for (const year of years) DAILIES[year] = await buildYear(year, run);
   save('dailies.js', 'DAILIES', DAILIES);
-  const ladders = await Promise.all(types.map((type) => buildLadder(type, run, new Set(digestsOfDailies(type.id)))));
+  const ladders = await Promise.all(
+    types.map((type) => buildLadder(type, run, new Set(digestsOfDailies(type.id)), batches)),
+  );
   types.forEach(({ id }, index) => (LADDERS[id] = ladders[index]));
   save('ladders.js', 'LADDERS', LADDERS);
 });

@@ -1,1 +1,2 @@
+// Built by scripts/packPuzzles.js.
 export const DAILIES = {};

@@ -5,26 +5,24 @@ import { LEVELS_PER_DIFFICULTY } from '../../play/ladder.js';
 import { entryOf, packBlock } from '../../puzzles/common/packing.js';
 
 const BATCH = 60;
-export const BATCHES_PER_DIFFICULTY = 10;
-const MOST_EXTRA_BATCHES = 60;
 const TUTORIAL_STEPS = 6;
 
 /** Candidates for each difficulty, with no copies among them, and more of those that use a technique still unmet. */
-async function gatherCandidates(type, run, taken) {
+async function gatherCandidates(type, run, taken, batchCount) {
   const batch = (difficulty, index) =>
     run('candidatesOf', { type: type.id, difficulty, numbers: times(BATCH, (i) => index * BATCH + i) });
   const isNew = ({ digest }) => !taken.has(digest) && taken.add(digest);
   const batches = await Promise.all(
-    DIFFICULTIES.map((difficulty) => Promise.all(times(BATCHES_PER_DIFFICULTY, (index) => batch(difficulty, index)))),
+    DIFFICULTIES.map((difficulty) => Promise.all(times(batchCount, (index) => batch(difficulty, index)))),
   );
   const byTier = batches.map((ofTier) => ofTier.flat().filter(isNew));
 
   const unmet = () =>
     type.techniques.filter(({ id }) => byTier.flat().filter(({ clutter }) => id in clutter).length < 3);
-  for (let extra = 0; extra < MOST_EXTRA_BATCHES && unmet().length > 0; extra++) {
+  for (let extra = 0; extra < (batchCount * batchCount) / 2 && unmet().length > 0; extra++) {
     const wanted = unmet();
     const { tier } = wanted[extra % wanted.length];
-    const more = await batch(DIFFICULTIES[tier - 1], BATCHES_PER_DIFFICULTY + extra);
+    const more = await batch(DIFFICULTIES[tier - 1], batchCount + extra);
     byTier[tier - 1].push(...more.filter(({ clutter }) => wanted.some(({ id }) => id in clutter)).filter(isNew));
   }
   return byTier;
@@ -42,8 +40,8 @@ function techniqueIndex(type, levels) {
 }
 
 /** One type's packed Ladder. `taken` holds the digests of the puzzles that it must not repeat. */
-export async function buildLadder(type, run, taken) {
-  const [easy, ...harder] = await gatherCandidates(type, run, taken);
+export async function buildLadder(type, run, taken, batchCount) {
+  const [easy, ...harder] = await gatherCandidates(type, run, taken, batchCount);
   const tutorial = cheapest(easy, ({ puzzle, score }) => score + (puzzle.stepCount < TUTORIAL_STEPS ? 1000 : 0));
   const levels = await run('chooseCourse', [easy.filter((candidate) => candidate !== tutorial), ...harder]);
   const entries = levels.map(({ number, puzzle }) => [number, ...entryOf(puzzle)]);
