@@ -1,6 +1,7 @@
 /** Every screen, by route name. Each is loaded when it is first opened, which keeps the start quick. */
 export const ROUTES = {
   Home: () => require('./home/HomeScreen.js').HomeScreen,
+  Puzzle: () => require('./Puzzle/PuzzleScreen.js').PuzzleScreen,
   Tutorial: () => require('./tutorial/TutorialScreen.js').TutorialScreen,
   Guide: () => require('./guide/GuideScreen.js').GuideScreen,
   Ladder: () => require('./ladder/LadderScreen.js').LadderScreen,

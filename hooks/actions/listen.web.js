@@ -13,7 +13,7 @@ function onKeyDown(event) {
   if (!found || (target.matches?.('input, textarea') && !WHILE_TYPING.includes(found.action))) return;
   if (found.action === 'select' && target.matches?.(PRESSED_BY_THE_BROWSER)) return;
   if (event.repeat && !repeats(found.action)) return;
-  if (dispatchAction(found.action, 'keyboard', found.shift)) event.preventDefault();
+  if (dispatchAction(found.action, 'keyboard', { shift: found.shift, repeated: event.repeat })) event.preventDefault();
 }
 
 function actionsHeldOn({ buttons, axes: [x, y] }) {
@@ -36,7 +36,7 @@ function pollGamepads(now) {
   for (const [action, due] of held) {
     if (due !== undefined && (now < due || !repeats(action))) continue;
     held.set(action, now + (due === undefined ? FIRST_REPEAT_MS : NEXT_REPEAT_MS));
-    dispatchAction(action, 'gamepad');
+    dispatchAction(action, 'gamepad', { repeated: due !== undefined });
   }
 }
 

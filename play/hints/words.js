@@ -2,7 +2,7 @@ import { WRONG_MARK } from './wrongMarks.js';
 
 /** Each function takes i18next's `t`. A type's strings are in the namespace of its id. */
 
-function say(t, key, values) {
+export function say(t, key, values) {
   const written = Object.entries(values).map(([name, value]) => [
     name,
     Array.isArray(value) ? value.join(t('hints:listSeparator')) : value,

@@ -12,7 +12,7 @@ export const ACTIONS = {
   left: { keys: ['ArrowLeft'], button: [14], remote: ['left', 'swipeLeft'] },
   select: { keys: ['Space', 'Enter'], button: [0, 'ButtonA'], remote: ['select'] },
   back: { keys: ['Escape'], button: [1, 'ButtonB'] },
-  other: { keys: ['X'], button: [2, 'ButtonX'], remote: ['longSelect'] },
+  other: { keys: ['X'], button: [2, 'ButtonX'] },
   tool: { keys: ['N'], button: [10, 'ButtonThumbL'] },
   erase: { keys: ['Backspace', 'Delete'], button: [6, 'ButtonL2'] },
   undo: { keys: ['Z', 'Ctrl+Z'], button: [4, 'ButtonL1'], remote: ['rewind'] },

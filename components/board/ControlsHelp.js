@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ACTIONS } from '../../play/input/actions.js';
+import { styleOf } from '../../play/input/styles/index.js';
+import { typeById } from '../../puzzles/index.js';
+import { useTheme } from '../../theme/index.js';
+import { Card } from '../Card.js';
+import { Text } from '../Text.js';
+
+const SHORTCUTS = ['erase', 'undo', 'redo', 'restart', 'hint', 'pause', 'timer', 'guide', 'settings', 'back', 'leave'];
+
+function Part({ title, sentences, children }) {
+  return (
+    <Card style={styles.part}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {sentences.map((sentence) => (
+        <Text key={sentence}>{sentence}</Text>
+      ))}
+      {children}
+    </Card>
+  );
+}
+
+function Shortcut({ keyName, meaning }) {
+  const { colors } = useTheme();
+  return (
+    <View accessible style={styles.shortcut}>
+      <Text variant="label" center style={[styles.key, { borderColor: colors.border, backgroundColor: colors.raised }]}>
+        {keyName}
+      </Text>
+      <Text style={styles.meaning}>{meaning}</Text>
+    </View>
+  );
+}
+
+/** How a type is played by touch, keyboard and controller. `type` is the type's id. */
+export function ControlsHelp({ type: id }) {
+  const { t } = useTranslation('puzzle', { keyPrefix: 'controls' });
+  const type = typeById(id);
+  const { style } = type.input;
+  return (
+    <>
+      <Part
+        title={t('touchTitle')}
+        sentences={[...t(`touch.${style}`, { returnObjects: true }), t('zoom'), t('timer')]}
+      />
+      <Part title={t('keysTitle')} sentences={[t(`keys.${style}`)]}>
+        <Shortcut keyName={t('shortcut.arrows')} meaning={t('shortcut.move')} />
+        {SHORTCUTS.map((action) => (
+          <Shortcut key={action} keyName={ACTIONS[action].keys[0]} meaning={t(`shortcut.${action}`)} />
+        ))}
+      </Part>
+      <Part title={t('padTitle')} sentences={styleOf({ type }).selects ? [t('pad'), t('padPicker')] : [t('pad')]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { gap: 8 },
+  shortcut: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  key: { minWidth: 32, paddingHorizontal: 8, paddingVertical: 3, borderWidth: 1, borderRadius: 6 },
+  meaning: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { memo, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { times } from '../../engine/lists.js';
+import { phrasesOfCells, spoken } from '../../play/input/speech.js';
+
+// Labels follow a move this much later, so that they cost the move's own frame nothing.
+const LAG_MS = 120;
+const IS_WEB = Platform.OS === 'web';
+const ACTIVATE = [{ name: 'activate' }];
+
+export const cellId = (puzzle, cell) => `${puzzle.id}-cell-${cell}`;
+
+const SpokenCell = memo(function SpokenCell({ id, cell, phrases, onActivate }) {
+  const { t } = useTranslation();
+  const activate = () => onActivate(cell);
+  const behaviour = IS_WEB
+    ? { role: 'gridcell', onClick: activate }
+    : {
+        role: 'button',
+        accessible: true,
+        focusable: false,
+        accessibilityActions: ACTIVATE,
+        onAccessibilityAction: activate,
+      };
+  return <View id={id} aria-label={spoken(t, JSON.parse(phrases))} style={styles.cell} {...behaviour} />;
+});
+
+const Rows = memo(function Rows({ view, mistakes, targets, onActivate }) {
+  const { puzzle } = view;
+  const phrasesOf = phrasesOfCells(view, { mistakes, targets });
+  return times(puzzle.height, (row) => (
+    <View key={row} role={IS_WEB ? 'row' : undefined} style={styles.row}>
+      {times(puzzle.width, (column) => row * puzzle.width + column).map((cell) => (
+        // As a string, the phrases of a cell that has not changed compare equal.
+        <SpokenCell
+          key={cell}
+          id={cellId(puzzle, cell)}
+          phrases={JSON.stringify(phrasesOf(cell))}
+          {...{ cell, onActivate }}
+        />
+      ))}
+    </View>
+  ));
+});
+
+/** A labelled view over each cell, since shapes in an SVG can be neither described nor operated. */
+export function SpokenCells({ view, mistakes, targets, onActivate }) {
+  const [described, setDescribed] = useState(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setDescribed({ view, mistakes, targets }), LAG_MS);
+    return () => clearTimeout(timer);
+  }, [view, mistakes, targets]);
+  return described && <Rows {...described} onActivate={onActivate} />;
+}
+
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, cell: { flex: 1 } });

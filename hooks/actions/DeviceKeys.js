@@ -1,0 +1,39 @@
+import { requireOptionalNativeModule } from 'expo';
+import { useEffect } from 'react';
+import { BackHandler, Platform, TVEventControl } from 'react-native';
+import { actionOfButton, actionOfKey, repeats } from '../../play/input/actions.js';
+import { dispatchAction } from './stack.js';
+
+// Expo Go lacks the module, and importing it there throws. A TV's remote is heard by `listen`.
+const keyEvents = !Platform.isTV && requireOptionalNativeModule('ExpoKeyEvent') && require('expo-key-event');
+const OPTIONS = { captureModifiers: true, preventReload: true };
+
+function onKey({ key: code, character, repeat, ...modifiers }) {
+  const button = actionOfButton(code);
+  const { action, shift } = button ? { action: button } : (actionOfKey({ code, character, ...modifiers }) ?? {});
+  // Android follows an unclaimed B button with its own Back.
+  if (!action || (repeat && !repeats(action)) || button === 'back') return;
+  dispatchAction(action, button ? 'gamepad' : 'keyboard', { shift, repeated: repeat });
+}
+
+function KeyListener() {
+  keyEvents.useKeyEventListener(onKey, OPTIONS);
+  return null;
+}
+
+/**
+ * Turns a phone's keyboard, controller and Back button into actions while it is mounted. On Android the listener holds
+ * the system's focus, so it runs only while `capturing`. At other times the system moves the focus between controls.
+ */
+export function DeviceKeys({ capturing }) {
+  useEffect(() => {
+    const source = Platform.isTV ? 'remote' : 'system';
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => dispatchAction('back', source));
+    TVEventControl.enableTVMenuKey();
+    return () => {
+      subscription.remove();
+      TVEventControl.disableTVMenuKey();
+    };
+  }, []);
+  return keyEvents && (capturing || Platform.OS === 'ios') ? <KeyListener /> : null;
+}

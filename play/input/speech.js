@@ -1,0 +1,75 @@
+import { grow, overlap } from '../../puzzles/common/places.js';
+import { say } from '../hints/words.js';
+import { DIRECTIONS } from './actions.js';
+import { gridOfView } from './styles/common.js';
+import { numbersShown } from './styles/digits.js';
+import { edgesOfCell } from './styles/lines.js';
+import { placeBetween, rectangleOver } from './styles/rectangles.js';
+
+/** @typedef {[key: string, values?: object]} Phrase One of the things that a screen reader says, not yet translated. */
+
+const namedMark = ({ type, marks, locked }, cell) =>
+  locked[cell] ? [] : [[`puzzle:mark.${type.input.markNames[marks[cell]] ?? 'empty'}`]];
+
+function numberPhrases(view, cell, shown) {
+  const value = shown()[cell];
+  if (view.locked[cell]) return value > 0 ? [['puzzle:cell.given', { value }]] : [];
+  if (value > 0) return [['puzzle:cell.number', { value }]];
+  const notes = [1, 2, 3, 4, 5, 6, 7, 8, 9].filter((digit) => (view.notes[cell] >> digit) & 1);
+  return [notes.length > 0 ? ['puzzle:cell.notes', { notes }] : ['puzzle:mark.empty']];
+}
+
+/** `kind` is `side` for the sides of a cell, and `way` for the edges that leave a node. */
+export function edgePhrases({ type, marks }, edges, kind) {
+  const phrases = edges.flatMap((edge, direction) =>
+    marks[edge] ? [[`puzzle:${kind}.${DIRECTIONS[direction]}.${type.input.markNames[marks[edge]]}`]] : [],
+  );
+  return phrases.length > 0 ? phrases : [['puzzle:cell.noLines']];
+}
+
+export const edgeKindOf = ({ type }) => (type.input.through === 'corners' ? 'side' : 'way');
+
+export function spanValues({ x, y, w, h }) {
+  return { row: y + 1, lastRow: y + h, column: x + 1, lastColumn: x + w, area: w * h };
+}
+
+function rectanglePhrases(view, cell) {
+  const corner = rectangleOver(view, cell);
+  if (corner < 0) return [['puzzle:cell.noRectangle']];
+  return [['puzzle:cell.rectangle', spanValues(placeBetween(view, corner, view.marks[corner] - 1))]];
+}
+
+const MARK_PHRASES = {
+  shade: namedMark,
+  diagonals: namedMark,
+  digits: numberPhrases,
+  numbers: numberPhrases,
+  lines: (view, cell) => edgePhrases(view, edgesOfCell(view, cell), edgeKindOf(view)),
+  rectangles: rectanglePhrases,
+};
+
+/** A point or an edge touches the cells round it. */
+const touches = (cell, place) => overlap(cell, place) || (place.w * place.h === 0 && overlap(cell, grow(place, 0.01)));
+
+/** For each cell: its position, the player's marks, what the type adds, and whether it is in a mistake or the hint's target. */
+export function phrasesOfCells(view, { mistakes = [], targets = [] } = {}) {
+  const { type } = view;
+  const grid = gridOfView(view);
+  let numbers;
+  const shown = () => (numbers ??= numbersShown(view));
+  const broken = mistakes.flatMap((mistake) => mistake.places);
+  return (cell) => {
+    const place = grid.placeOf(cell);
+    const isIn = (places) => places.some((other) => touches(place, other));
+    return [
+      ['puzzle:cell.position', grid.addressOf(cell)],
+      ...MARK_PHRASES[type.input.style](view, cell, shown),
+      ...[type.look.describe(view, cell) ?? []].flat().map(({ key, values }) => [`${type.id}:cell.${key}`, values]),
+      ...(isIn(broken) ? [['puzzle:cell.mistake']] : []),
+      ...(isIn(targets) ? [['puzzle:cell.target']] : []),
+    ];
+  };
+}
+
+export const spoken = (t, phrases) =>
+  phrases.map(([key, values = {}]) => say(t, key, values)).join(t('hints:listSeparator'));

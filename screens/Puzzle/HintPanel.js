@@ -1,0 +1,136 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { takeFocus } from '../../components/board/takeFocus.js';
+import { Button, IconButton } from '../../components/Button.js';
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { stopAfter, wordsOf } from '../../play/hints/reading.js';
+import { useSettings } from '../../stores/index.js';
+import { RADIUS, TOUCH_SIZE } from '../../theme/index.js';
+
+const MOST_HEADING_SCALE = 1.3;
+// Longer paragraphs are set a size smaller, so that they fit a small phone without scrolling.
+const LONG_PARAGRAPH = 190;
+
+function Heading({ name, onLearn }) {
+  const { t } = useTranslation('puzzle');
+  const title = (
+    <Text variant="heading" tone={onLearn ? 'primary' : 'error'} maxScale={MOST_HEADING_SCALE} style={styles.shrinks}>
+      {name}
+    </Text>
+  );
+  if (!onLearn) return <View style={styles.heading}>{title}</View>;
+  return (
+    <Touchable
+      role="link"
+      aria-label={t('hint.learn', { technique: name })}
+      ringInside
+      onPress={onLearn}
+      style={styles.heading}
+    >
+      {title}
+      <Icon name="book-open-variant" size={18} tone="primary" />
+    </Touchable>
+  );
+}
+
+function Buttons({ session, reading }) {
+  const { t } = useTranslation('puzzle');
+  const leftHanded = useSettings((settings) => settings.leftHanded);
+  const { hint, page, part } = reading;
+  const [previous, next] = [-1, 1].map((steps) => stopAfter(reading, steps));
+  const apply = {
+    testID: 'apply',
+    label: t(hint.wrong ? 'hint.remove' : 'hint.apply'),
+    onPress: () => session.applyHint(),
+  };
+  const onward = next && {
+    testID: 'hint-next',
+    label: t(hint.pages[page].walk && part === undefined ? 'hint.walk' : 'app:common.next'),
+    onPress: () => session.turnTo(next),
+  };
+  // The main button stays the same control from page to page, so that one key steps through the whole hint.
+  const main = useRef(null);
+  useEffect(() => {
+    if (session.getState().keyed) takeFocus(main.current);
+  }, [session, reading]);
+  return (
+    <View style={[styles.buttons, leftHanded && styles.mirrored]}>
+      {previous && (
+        <IconButton icon="chevron-left" label={t('hint.previous')} onPress={() => session.turnTo(previous)} />
+      )}
+      {hint.wrong && !(previous && next) && (
+        <Button label={t('hint.undoToBefore')} onPress={() => session.undoWrongMark()} style={styles.button} />
+      )}
+      {onward && <Button {...apply} style={styles.button} />}
+      <Button ref={main} kind="primary" {...(onward ?? apply)} style={styles.button} />
+    </View>
+  );
+}
+
+/** The open hint: its technique, why the move is forced, where, and what to do with it. */
+export function HintPanel({ session, commands }) {
+  const { t } = useTranslation('puzzle');
+  const reading = useStore(session, (state) => state.reading);
+  if (!reading) return null;
+  const { hint, page, part } = reading;
+  const { name, text, where, others } = wordsOf(t, session.getState().view, reading);
+  return (
+    <>
+      <View style={styles.top}>
+        <Heading name={name} onLearn={hint.wrong ? null : () => commands.learn(hint.pages[page].technique)} />
+        {hint.pages.length > 1 && (
+          <Text testID="hint-page" variant="tag" tone="muted" maxScale={MOST_HEADING_SCALE}>
+            {t('hint.page', { page: page + 1, pages: hint.pages.length })}
+          </Text>
+        )}
+        <IconButton
+          icon="close"
+          label={t('app:common.close')}
+          ringInside
+          onPress={session.closeHint}
+          style={styles.close}
+        />
+      </View>
+      <ScrollView
+        key={`${page} ${part}`}
+        tabIndex={0}
+        persistentScrollbar
+        style={styles.fill}
+        contentContainerStyle={styles.words}
+      >
+        <Text testID="hint-text" variant={text.length > LONG_PARAGRAPH ? 'label' : 'body'} weight="regular">
+          {text}
+        </Text>
+        {others && <Text variant="label">{others}</Text>}
+        <Text testID="hint-place" variant="tag" weight="regular" tone="muted">
+          {where}
+        </Text>
+      </ScrollView>
+      <Buttons session={session} reading={reading} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+  top: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  heading: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderRadius: RADIUS.control,
+  },
+  close: { borderWidth: 0, marginRight: -10 },
+  words: { gap: 6 },
+  buttons: { flexDirection: 'row', gap: 6, paddingTop: 2 },
+  mirrored: { flexDirection: 'row-reverse' },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
+});

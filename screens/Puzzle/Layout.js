@@ -1,0 +1,147 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '../../components/Card.js';
+import { Page } from '../../components/Screen.js';
+import { Sheet } from '../../components/Sheet.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
+import { frameOf } from '../../play/input/frame.js';
+import { useSettings } from '../../stores/index.js';
+import { COLUMN_WIDTH } from '../../theme/index.js';
+
+export const GUTTER = 10;
+const GAP = 8;
+const WIDE_FROM = 1.15;
+const SIDE_WIDTH = { least: 300, most: 420 };
+const HINT_HEIGHT = 264;
+const DOCK_MOST_SHARE = 0.48;
+// A board of this many cells across would fill the window, so that a tiny one is not blown up.
+const FEWEST_CELLS_ACROSS = 5.5;
+const DOUBLE_TAP_MS = 400;
+
+/** The hint and the tools take each other's place, so the second tap of a double tap must reach neither. */
+function useTapGuard(isReading) {
+  const [settledOn, settle] = useState(isReading);
+  useEffect(() => {
+    const timer = setTimeout(() => settle(isReading), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isReading]);
+  return settledOn === isReading ? null : <View style={StyleSheet.absoluteFill} collapsable={false} />;
+}
+
+function useFrame(puzzle, width, height) {
+  const window = useWindowDimensions();
+  const largestCell = Math.min(window.width, window.height) / FEWEST_CELLS_ACROSS;
+  return useMemo(() => frameOf(puzzle, { width, height, largestCell }), [puzzle, width, height, largestCell]);
+}
+
+/** The hint's sheet is never taller than the dock under the board, and the board shrinks if that is too low. */
+function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guard, room }) {
+  const { t } = useTranslation('puzzle');
+  const { bottom } = useSafeAreaInsets();
+  const [boardHeight, setBoardHeight] = useState(Infinity);
+  const [dockHeight, setDockHeight] = useState(0);
+  const fullSize = useFrame(puzzle, room.width - 2 * GUTTER, Infinity);
+  const frame = useFrame(puzzle, room.width - 2 * GUTTER, boardHeight);
+  const maxHeight = Math.floor(room.height * DOCK_MOST_SHARE);
+  const hintHeight = Math.min(HINT_HEIGHT * useTextScale(), maxHeight);
+  const sheetHeight = Math.min(Math.max(dockHeight, hintHeight), hintHeight * 1.25);
+  return (
+    <>
+      <View style={styles.column}>
+        {header}
+        {status}
+      </View>
+      <View
+        onLayout={({ nativeEvent }) => setBoardHeight(Math.round(nativeEvent.layout.height))}
+        style={[styles.boardRoom, { height: fullSize.height }]}
+      >
+        {board(frame)}
+      </View>
+      <View
+        onLayout={({ nativeEvent }) => setDockHeight(Math.floor(nativeEvent.layout.height))}
+        style={[styles.dock, hint && { minHeight: hintHeight }]}
+      >
+        {!hint && (
+          <ScrollView style={{ maxHeight }} contentContainerStyle={[styles.column, styles.controls]}>
+            {controls}
+          </ScrollView>
+        )}
+        {!hint && guard}
+      </View>
+      {hint && (
+        <Sheet
+          modal={false}
+          label={t('hint.label')}
+          height={sheetHeight + bottom}
+          contentStyle={[styles.hint, { height: sheetHeight + bottom, paddingBottom: bottom + GUTTER }]}
+          onClose={onCloseHint}
+        >
+          {hint}
+          {guard}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
+  const { t } = useTranslation('puzzle');
+  const leftHanded = useSettings((settings) => settings.leftHanded);
+  const height = room.height - 2 * GUTTER;
+  const sideWidth = Math.min(Math.max(room.width - height - 4 * GUTTER, SIDE_WIDTH.least), SIDE_WIDTH.most);
+  const frame = useFrame(puzzle, room.width - sideWidth - 4 * GUTTER, height);
+  const isLow = height < 2 * HINT_HEIGHT;
+  return (
+    <View style={[styles.wide, leftHanded && styles.mirrored]}>
+      {board(frame)}
+      <View style={[styles.side, { width: sideWidth, height: Math.min(room.height, 2.4 * HINT_HEIGHT) }]}>
+        {header}
+        {!(hint && isLow) && status}
+        <View style={styles.fill}>
+          {hint ? (
+            <Card role="dialog" aria-label={t('hint.label')} style={[styles.fill, styles.hint]}>
+              {hint}
+            </Card>
+          ) : (
+            <ScrollView contentContainerStyle={styles.sideControls}>{controls}</ScrollView>
+          )}
+          {guard}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Places the parts of the screen: the controls under the board, or beside it in a wide window. `board` takes the Frame. */
+export function Layout({ onTouch, children, ...parts }) {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const room = { width: width - insets.left - insets.right, height: height - insets.top - insets.bottom };
+  const Arrangement = room.width > room.height * WIDE_FROM ? Wide : Tall;
+  const guard = useTapGuard(Boolean(parts.hint));
+  const noticeTouch = () => {
+    onTouch();
+    return false;
+  };
+  return (
+    <Page testID="puzzle" onStartShouldSetResponderCapture={noticeTouch}>
+      <Arrangement {...parts} room={room} guard={guard} />
+      {children}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
+  boardRoom: { flexShrink: 1, marginVertical: GAP, alignItems: 'center', justifyContent: 'center', zIndex: 1 },
+  dock: { flexGrow: 1, justifyContent: 'center' },
+  controls: { flexGrow: 1, justifyContent: 'center', gap: GAP, paddingTop: 4, paddingBottom: GUTTER },
+  hint: { gap: 4, paddingTop: 4, paddingHorizontal: 14, paddingBottom: GUTTER },
+  wide: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 * GUTTER },
+  mirrored: { flexDirection: 'row-reverse' },
+  side: { gap: 4, paddingBottom: GUTTER },
+  sideControls: { flexGrow: 1, justifyContent: 'center', gap: GAP, paddingVertical: 4 },
+});

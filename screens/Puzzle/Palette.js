@@ -1,0 +1,98 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { KEY_FACES } from '../../components/board/Picker.js';
+import { SegmentedButtons } from '../../components/SegmentedButtons.js';
+import { digitOf } from '../../play/input/actions.js';
+import { usedUpDigits } from '../../play/input/styles/digits.js';
+import { styleOf } from '../../play/input/styles/index.js';
+import { useSettings } from '../../stores/index.js';
+import { Tool, ToolRow } from './Tool.js';
+
+const MOST_DIGITS_IN_ONE_ROW = 6;
+const ICONS = {
+  shade: 'square',
+  bulb: 'lightbulb',
+  dot: 'circle-small',
+  cross: 'close',
+  line: 'vector-polyline',
+  falling: 'arrow-bottom-right',
+  rising: 'arrow-top-right',
+  rectangle: 'vector-rectangle',
+  erase: 'eraser',
+};
+
+function MarkChoice({ session }) {
+  const { t } = useTranslation('puzzle');
+  const leftHanded = useSettings((settings) => settings.leftHanded);
+  const other = useStore(session, ({ hand }) => hand.other);
+  const names = Object.values(session.getState().view.type.input.markNames ?? ['rectangle', 'erase']);
+  const options = names.map((name, index) => ({ value: index === 1, label: t(`palette.${name}`), icon: ICONS[name] }));
+  return (
+    <SegmentedButtons
+      label={t('palette.label')}
+      options={leftHanded ? options.reverse() : options}
+      value={other}
+      onChange={(value) => value !== other && session.press('tool')}
+    />
+  );
+}
+
+const PadKey = memo(function PadKey({ session, action, usedUp, on, span }) {
+  const { t } = useTranslation('puzzle');
+  const digit = digitOf(action);
+  const onPress = () => session.press(action);
+  if (digit === null) {
+    const { icon, text, label } = KEY_FACES[action];
+    return <Tool {...{ icon, text, on, span, onPress }} label={t(label)} spoken={t(label)} />;
+  }
+  return (
+    <Tool
+      testID={`key-${digit}`}
+      text={String(digit)}
+      spoken={usedUp ? t('palette.usedUp', { digit }) : undefined}
+      dim={usedUp}
+      onPress={onPress}
+      onLongPress={() => session.press(action, { shift: true })}
+    />
+  );
+});
+
+function Pad({ session }) {
+  const { view } = session.getState();
+  const notesOn = useStore(session, ({ hand }) => hand.other);
+  const usedUp = useStore(session, (state) => usedUpDigits(state.view).join(''));
+  const actions = useMemo(
+    () =>
+      styleOf(view)
+        .choices(view)
+        .map(({ action }) => action),
+    [view],
+  );
+  const keyOf = (action, span) => (
+    <PadKey
+      key={action}
+      {...{ session, action, span }}
+      usedUp={usedUp.includes(digitOf(action))}
+      on={action === 'tool' ? notesOn : undefined}
+    />
+  );
+  const digits = actions.filter((action) => digitOf(action) !== null).map((action) => keyOf(action));
+  const extra = keyOf(actions.find((action) => action === 'tool' || action === 'other'));
+  const half = Math.ceil(digits.length / 2);
+  return digits.length <= MOST_DIGITS_IN_ONE_ROW ? (
+    <>
+      <ToolRow>{digits}</ToolRow>
+      <ToolRow end={extra}>{keyOf('erase')}</ToolRow>
+    </>
+  ) : (
+    <>
+      <ToolRow end={extra}>{digits.slice(0, half)}</ToolRow>
+      <ToolRow end={keyOf('erase', 1 + (digits.length % 2))}>{digits.slice(half)}</ToolRow>
+    </>
+  );
+}
+
+/** The pad of a style that writes numbers, or else the choice of what a tap paints. */
+export const Palette = ({ session }) =>
+  styleOf(session.getState().view).selects ? <Pad session={session} /> : <MarkChoice session={session} />;

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '../../components/Button.js';
+import { Header } from '../../components/Header.js';
+import { DeviceKeys } from '../../hooks/actions/DeviceKeys';
+import { Board } from './Board.js';
+import { commentate } from './commentary.js';
+import { Controls } from './Controls.js';
+import { HintPanel } from './HintPanel.js';
+import { Layout } from './Layout.js';
+import { Sheets } from './Sheets.js';
+import { StatusStrip } from './StatusStrip.js';
+import { useCommands } from './useCommands.js';
+import { useKeys } from './useKeys.js';
+
+function onAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+const isAppInFront = () => !['background', 'inactive'].includes(AppState.currentState);
+
+function Keys({ session }) {
+  return <DeviceKeys capturing={useStore(session, ({ inGrid, result }) => inGrid && !result)} />;
+}
+
+/** An open puzzle. */
+export function Play({ session, params }) {
+  const { t } = useTranslation('puzzle');
+  const commands = useCommands(session, params);
+  const toolsRef = useRef(null);
+  const isFocused = useIsFocused();
+  const isInFront = useSyncExternalStore(onAppState, isAppInFront) && isFocused;
+  const isInPlay = useStore(session, ({ paused, result }) => !paused && !result);
+  const hasSheet = useStore(session, ({ sheet }) => sheet !== null);
+  const isReading = useStore(session, ({ reading }) => reading !== null);
+
+  useEffect(() => session.follow(), [session]);
+  useEffect(() => commentate(session, t), [session, t]);
+  useEffect(() => (isInFront && isInPlay ? session.clock.run() : undefined), [session, isInFront, isInPlay]);
+  useKeys(session, commands, toolsRef, isFocused && !hasSheet);
+
+  const { puzzle } = session.getState().game;
+  const subtitle = t(`subtitle.${params.source}`, {
+    ...params,
+    difficulty: t(`app:difficulty.${puzzle.difficulty}`),
+    width: puzzle.width,
+    height: puzzle.height,
+  });
+  const settings = <IconButton icon="cog-outline" label={t('app:settings.title')} onPress={commands.settings} />;
+  return (
+    <Layout
+      puzzle={puzzle}
+      header={<Header title={t(`${puzzle.type}:name`)} subtitle={subtitle} right={settings} />}
+      status={<StatusStrip session={session} commands={commands} />}
+      board={(frame) => <Board session={session} frame={frame} />}
+      controls={<Controls {...{ session, commands, params, toolsRef }} />}
+      hint={isReading && <HintPanel session={session} commands={commands} />}
+      onCloseHint={session.closeHint}
+      onTouch={session.clock.stir}
+    >
+      {isFocused && <Keys session={session} />}
+      {isFocused && <Sheets session={session} commands={commands} subtitle={subtitle} />}
+    </Layout>
+  );
+}

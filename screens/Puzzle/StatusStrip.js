@@ -1,0 +1,124 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
+import { clockText } from '../../play/dates.js';
+import { useSettings } from '../../stores/index.js';
+import { RADIUS, TEXT_STYLES, TOUCH_SIZE } from '../../theme/index.js';
+import { mistakeSentence } from './commentary.js';
+
+const MESSAGE_LINES = 3;
+const MOST_TEXT_SCALE = 1.4;
+
+function Clock({ session, onSetTimer }) {
+  const { t } = useTranslation('puzzle');
+  const [time, left] = useStore(
+    session,
+    useShallow(({ clockMs, game: { timerLimitMs }, result }) => [
+      clockText(clockMs),
+      timerLimitMs === null || result ? null : clockText(Math.max(0, timerLimitMs - clockMs) + 999),
+    ]),
+  );
+  return (
+    <Touchable
+      testID="clock"
+      aria-label={t(left ? 'clock.labelWithTimer' : 'clock.label', { time, left })}
+      ringInside
+      onPress={onSetTimer}
+      onLongPress={onSetTimer}
+      style={[styles.button, styles.clock]}
+    >
+      <Text variant="heading" tabular maxScale={MOST_TEXT_SCALE}>
+        {time}
+      </Text>
+      {left && (
+        <View style={styles.timer}>
+          <Icon name="timer-sand" size={12} tone="primary" />
+          <Text variant="tag" tone="primary" tabular maxScale={MOST_TEXT_SCALE}>
+            {left}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+function statusKey({ result, paused, nudge, hand, keyed, view }) {
+  if (result || paused) return result ? 'solved' : 'paused';
+  if (nudge) return 'nudge';
+  if (hand.pen || hand.anchor !== null) return hand.pen ? 'pen' : 'anchor';
+  return keyed ? 'keys' : view.type.input.style;
+}
+
+function Message({ session }) {
+  const { t } = useTranslation('puzzle');
+  const key = useStore(session, statusKey);
+  const mistakes = useStore(session, (state) => (state.mistakes.length > 0 && !state.paused ? state.mistakes : null));
+  return (
+    <Text
+      testID="status"
+      variant="tag"
+      weight={mistakes ? 'medium' : 'regular'}
+      tone={mistakes ? 'error' : 'muted'}
+      center
+      numberOfLines={MESSAGE_LINES}
+      adjustsFontSizeToFit
+      maxScale={MOST_TEXT_SCALE}
+      style={styles.message}
+    >
+      {mistakes ? mistakeSentence(t, session.getState(), mistakes) : t(`status.${key}`)}
+    </Text>
+  );
+}
+
+function PauseButton({ session, onPress }) {
+  const { t } = useTranslation('puzzle');
+  const [paused, isSolved] = useStore(
+    session,
+    useShallow((state) => [state.paused, state.result !== null]),
+  );
+  return (
+    <Touchable
+      aria-label={t(paused ? 'tools.resume' : 'tools.pause')}
+      disabled={isSolved}
+      ringInside
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name={paused ? 'play' : 'pause'} />
+    </Touchable>
+  );
+}
+
+/** The clock, a line on the controls or on the rule just broken, and Pause. Its height is fixed, so the board never shifts. */
+export function StatusStrip({ session, commands }) {
+  const leftHanded = useSettings((settings) => settings.leftHanded);
+  const height = MESSAGE_LINES * TEXT_STYLES.tag.line * Math.min(useTextScale(), MOST_TEXT_SCALE) + 6;
+  return (
+    <Card style={[styles.strip, { height }, leftHanded && styles.mirrored]}>
+      <Clock session={session} onSetTimer={commands.timer} />
+      <Message session={session} />
+      <PauseButton session={session} onPress={commands.pause} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  mirrored: { flexDirection: 'row-reverse' },
+  button: {
+    alignSelf: 'stretch',
+    minWidth: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+  },
+  clock: { minWidth: 62, paddingHorizontal: 6 },
+  timer: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1 },
+});

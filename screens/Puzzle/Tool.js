@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { useSettings } from '../../stores/index.js';
+import { RADIUS, useTheme } from '../../theme/index.js';
+
+/** An outlined key that shares a row: an `icon` over its `label`, or large `text`. `on` makes it a switch. */
+export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, dim, span = 1, ...rest }) {
+  const { colors } = useTheme();
+  const tone = on ? 'onPrimary' : dim ? 'muted' : 'text';
+  const look = {
+    flexGrow: span,
+    flexBasis: (span - 1) * GAP,
+    borderColor: on ? colors.primary : dim ? colors.divider : colors.border,
+    backgroundColor: on ? colors.primary : text && !dim ? colors.raised : undefined,
+  };
+  return (
+    <Touchable
+      aria-label={spoken}
+      {...(on !== undefined && { role: 'switch', 'aria-checked': on })}
+      ringInside={!on}
+      style={[styles.tool, look]}
+      {...rest}
+    >
+      {text ? (
+        <Text variant="title" weight={dim ? 'regular' : 'medium'} tone={tone} maxScale={1.5}>
+          {text}
+        </Text>
+      ) : (
+        <>
+          <View style={styles.face}>
+            <Icon name={icon} size={20} tone={tone} />
+            {badge !== undefined && (
+              <Text variant="label" tone="primary" maxScale={1.2}>
+                {badge}
+              </Text>
+            )}
+          </View>
+          <Text variant="tag" tone={tone} center maxScale={1.2} style={styles.label}>
+            {label}
+          </Text>
+        </>
+      )}
+    </Touchable>
+  );
+});
+
+/** A row of tools. Its `end` lies under the thumb: on the right, or on the left for a left-handed player. */
+export function ToolRow({ end, children }) {
+  const leftHanded = useSettings((settings) => settings.leftHanded);
+  return (
+    <View style={styles.row}>
+      {leftHanded && end}
+      {children}
+      {!leftHanded && end}
+    </View>
+  );
+}
+
+const GAP = 6;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: GAP },
+  tool: {
+    minHeight: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  face: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  label: { maxWidth: '100%' },
+});

@@ -1,0 +1,67 @@
+import { Platform } from 'react-native';
+import { announce } from '../../components/announce';
+import { cheapest } from '../../engine/lists.js';
+import { clockText } from '../../play/dates.js';
+import { lastSpot } from '../../play/game.js';
+import { wordsOf } from '../../play/hints/reading.js';
+import { brokenRuleSentence, placeName } from '../../play/hints/words.js';
+import { cellOfNode, placeOfNode } from '../../play/input/hand.js';
+import { edgePhrases, phrasesOfCells, spoken } from '../../play/input/speech.js';
+import { edgesAtNode } from '../../play/input/styles/lines.js';
+import { distanceBetween } from '../../puzzles/common/places.js';
+import { cue } from '../../services/feedback.js';
+
+/** The sentence of the broken rule nearest the last move. */
+export function mistakeSentence(t, { game, view: { type, puzzle } }, mistakes) {
+  const last = type.input.placeOfSpot(puzzle, lastSpot(game));
+  const nearest = cheapest(mistakes, ({ places }) => Math.min(99, ...places.map((at) => distanceBetween(at, last))));
+  return brokenRuleSentence(t, type.id, nearest);
+}
+
+const isOnCorner = ({ view, hand }) => placeOfNode(view, hand.cursor).w === 0;
+
+function cursorLabel(t, state) {
+  const { view, hand, mistakes } = state;
+  if (!isOnCorner(state)) return spoken(t, phrasesOfCells(view, { mistakes })(cellOfNode(view, hand.cursor)));
+  const corner = placeName(t, view.puzzle, placeOfNode(view, hand.cursor));
+  return [corner, spoken(t, edgePhrases(view, edgesAtNode(view, hand.cursor), 'way'))].join(t('hints:listSeparator'));
+}
+
+const written = ({ view }) => [...view.marks, ...view.notes].filter(Boolean).length;
+const nameOf = ({ technique, clues, places }) => JSON.stringify([technique, clues, clues.length > 0 || places]);
+
+function onMove(t, now, before) {
+  if (now.result) return ['win', t('puzzle:said.won', { time: clockText(now.result.timeMs) })];
+  const known = before.mistakes.map(nameOf);
+  const fresh = now.mistakes.filter((mistake) => !known.includes(nameOf(mistake)));
+  const done = now.cause === 'move' ? cursorLabel(t, now) : t(`puzzle:said.${now.cause}`);
+  if (fresh.length > 0) return ['mistake', done, t('puzzle:said.mistake', { rule: mistakeSentence(t, now, fresh) })];
+  return [written(now) < written(before) ? 'erase' : 'mark', done];
+}
+
+/** The sound, if any, and then the sentences, for one change of a session. */
+function commentOn(t, now, before) {
+  if (now.view !== before.view) return now.cause === 'synced' ? [] : onMove(t, now, before);
+  if (now.reading && now.reading !== before.reading)
+    return [!before.reading && 'hint', wordsOf(t, now.view, now.reading).spoken];
+  if (now.nudge && !before.nudge)
+    return [null, t('puzzle:said.nudge', { place: placeName(t, now.view.puzzle, now.nudge) })];
+  if (now.hand.pen && !before.hand.pen) return [null, t('puzzle:status.pen')];
+  if (now.hand.anchor !== null && before.hand.anchor === null) return [null, t('puzzle:status.anchor')];
+  // A browser reads the active cell by itself.
+  const moved = now.keyed && now.hand.cursor !== before.hand.cursor;
+  return moved && (Platform.OS !== 'web' || isOnCorner(now)) ? [null, cursorLabel(t, now)] : [];
+}
+
+/** Gives a session its sounds, haptics and speech, each after the frame that shows the change. Returns the way to stop. */
+export const commentate = (session, t) =>
+  session.subscribe((now, before) => {
+    if (['view', 'reading', 'nudge', 'hand'].every((field) => now[field] === before[field])) return;
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        const [sound, ...sentences] = commentOn(t, now, before);
+        if (sound) cue(sound);
+        sentences.forEach((sentence) => announce(sentence));
+      }),
+    );
+  });

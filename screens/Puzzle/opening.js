@@ -1,0 +1,50 @@
+import { bundledDaily, dailyInSlices, dailyPlan } from '../../play/daily.js';
+import { newGame } from '../../play/game.js';
+import { difficultyOfLevel, LADDER_LEVELS, ladderPuzzle } from '../../play/ladder.js';
+import { dailyId, ladderId } from '../../play/puzzleIds.js';
+import { isSolved } from '../../play/records.js';
+import { prepareFreePuzzle, takeFreePuzzle } from '../../services/freePlay.js';
+import { runInSlices } from '../../services/slices.js';
+import { openFreeGameId, useGames } from '../../stores/index.js';
+
+/**
+ * @typedef {{source: 'ladder', type, level} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, fresh?}} Params
+ * What the Puzzle route is opened with.
+ */
+
+const open = (id, makePuzzle) => useGames.getState().open(id, async () => newGame(await makePuzzle()));
+
+async function openFree({ type, difficulty, fresh }, isWanted) {
+  const take = () => takeFreePuzzle(type, difficulty);
+  const resumed = !fresh && openFreeGameId(useGames.getState().index, type, difficulty);
+  const puzzle = resumed ? null : await take();
+  // A new game replaces the open one, which must not happen to a player who gave up waiting.
+  if (!isWanted()) return null;
+  const game = await (resumed ? open(resumed, take) : open(puzzle.id, () => puzzle));
+  prepareFreePuzzle(type, difficulty);
+  return game;
+}
+
+/** For each source: the type and difficulty without making the puzzle, its game, and the Params of the next, if any. */
+export const SOURCES = {
+  ladder: {
+    plan: ({ type, level }) => ({ type, difficulty: difficultyOfLevel(level) }),
+    open: ({ type, level }) => open(ladderId(type, level), () => ladderPuzzle(type, level)),
+    next: (params) => (params.level < LADDER_LEVELS ? { ...params, level: params.level + 1 } : null),
+  },
+  daily: {
+    plan: ({ date, slot }) => dailyPlan(date)[slot - 1],
+    open: ({ date, slot }) =>
+      open(dailyId(date, slot), () => bundledDaily(date, slot) ?? runInSlices(dailyInSlices(date, slot))),
+    next(params, records) {
+      const left = dailyPlan(params.date).filter(({ slot }) => !isSolved(records[dailyId(params.date, slot)]));
+      const next = left.find(({ slot }) => slot > params.slot) ?? left[0];
+      return next ? { ...params, slot: next.slot } : null;
+    },
+  },
+  free: {
+    plan: (params) => params,
+    open: openFree,
+    next: (params) => ({ ...params, fresh: true }),
+  },
+};

@@ -1,0 +1,216 @@
+import { createStore } from 'zustand';
+import { MINUTE_MS } from '../../play/dates.js';
+import { play, redo, restart, undo, undoToBefore, withEdits } from '../../play/game.js';
+import { applyHint, findHint, isHintPending, paidHint } from '../../play/hints/hint.js';
+import { activate, AT_REST, choose, newHand, press } from '../../play/input/hand.js';
+import { beginStroke, editsOfStroke, extendStroke } from '../../play/input/stroke.js';
+import { styleOf } from '../../play/input/styles/index.js';
+import { isWon, mistakesOf, viewOf } from '../../play/judge.js';
+import { createClock } from './clock.js';
+
+/**
+ * @typedef {object} Session One visit to a puzzle: a zustand store with the state below, and the actions on it.
+ * @property {object} game
+ * @property {import('../../play/judge.js').View} view
+ * @property {object[]} mistakes The broken rules that are shown.
+ * @property {import('../../play/input/hand.js').Hand} hand
+ * @property {{view: object, span?: number[]} | null} draft The board under a finger that has not lifted.
+ * @property {boolean} keyed Keys were used last, so the cursor shows.
+ * @property {boolean} inGrid Directions move the cursor, and not the focus between controls.
+ * @property {{hint: object, page: number, part?: number} | null} reading The open hint.
+ * @property {object | null} nudge The area that glows.
+ * @property {number} clockMs
+ * @property {boolean} paused
+ * @property {'timer' | 'timeUp' | 'result' | null} sheet
+ * @property {object | null} result Set by the winning move.
+ * @property {string | null} cause What changed the game last: move, undone, redone, restarted, applied or synced.
+ */
+
+/** `stores` holds useGames, useProgress and useSettings. */
+export function createSession(opened, stores) {
+  const { useGames, useProgress, useSettings } = stores;
+  const store = createStore(() => ({}));
+  const { getState: get, setState: set } = store;
+  const shownMistakes = (view) => (useSettings.getState().showMistakes ? mistakesOf(view) : []);
+  const isLive = () => !get().result && !get().paused;
+  let stroke = null;
+  let paid = null;
+  let saving = false;
+
+  function positionOf(game) {
+    const view = viewOf(game.puzzle, game.cells);
+    return { game, view, mistakes: shownMistakes(view), draft: null };
+  }
+
+  function save(game) {
+    saving = true;
+    const saved = useGames.getState().save({ ...game, elapsedMs: clock.elapsedMs() });
+    saving = false;
+    return saved;
+  }
+
+  /** The hint that was paid for, if it has yet to be acted on. */
+  function pendingHint(game) {
+    if (!game.hint) return null;
+    if (paid?.request !== game.hint) paid = paidHint(game);
+    return paid && isHintPending(game, paid) ? paid : null;
+  }
+
+  function commit(next, cause, more) {
+    stroke = null;
+    if (next === get().game) return set({ draft: null, ...more });
+    const isPending = pendingHint(next) !== null;
+    const game = isPending ? next : { ...next, hint: null };
+    const changes = { cause, ...more, ...(!isPending && get().reading && { reading: null, inGrid: true }) };
+    if (!isWon(game.puzzle, game.cells.marks)) return set({ ...positionOf(save(game)), ...changes });
+
+    const solved = { ...game, elapsedMs: clock.elapsedMs(), status: 'solved' };
+    const result = useProgress.getState().finish(solved);
+    const hand = { ...get().hand, ...AT_REST };
+    return set({ ...positionOf(save(solved)), ...changes, hand, reading: null, result, clockMs: result.timeMs });
+  }
+
+  function carryOut({ edits = [], hand }, more) {
+    // The hint lies where the pad does, so choosing a cell to write in puts it away.
+    const makesWay = get().reading && styleOf(get().view).selects && { reading: null };
+    commit(play(get().game, edits), 'move', { hand: { ...get().hand, ...hand }, ...makesWay, ...more });
+  }
+
+  /** Wraps an action of the player's, which needs a board in play and puts the nudge out. */
+  const input =
+    (action) =>
+    (...values) => {
+      if (!isLive()) return false;
+      clock.stir();
+      return action(...values);
+    };
+  const rewrite = (change, cause) =>
+    input(() => commit(change(get().game), cause, { hand: { ...get().hand, ...AT_REST } }));
+
+  function showStroke() {
+    const { view, game, hand } = get();
+    const { path, other } = stroke;
+    const style = styleOf(view);
+    if (style.anchors && !other) return set({ draft: { view, span: [path[0], path[path.length - 1]] } });
+    const draft = { view: viewOf(game.puzzle, withEdits(game.cells, editsOfStroke(view, stroke))) };
+    return set({ draft, ...(style.selects && { hand: { ...hand, cursor: path[path.length - 1] } }) });
+  }
+
+  const strokes = {
+    begin: input((point, other) => {
+      const { view, hand } = get();
+      stroke = beginStroke(view, point, hand.other !== other);
+    }),
+    extend(point) {
+      const before = stroke;
+      stroke &&= extendStroke(get().view, stroke, point);
+      if (stroke?.path !== before?.path) showStroke();
+    },
+    /** A long press turns to the other mark, and shows it before the finger lifts. */
+    hold() {
+      if (stroke?.path.length !== 1 || !styleOf(get().view).holds) return;
+      stroke = { ...stroke, other: !stroke.other };
+      showStroke();
+    },
+    lift() {
+      if (!stroke || !isLive()) return strokes.cancel();
+      const hand = { ...AT_REST, cursor: stroke.path[stroke.path.length - 1] };
+      return carryOut({ edits: editsOfStroke(get().view, stroke), hand }, { keyed: false, inGrid: true });
+    },
+    cancel() {
+      stroke = null;
+      if (get().draft) set({ draft: null });
+    },
+  };
+
+  /** Returns 'open', or why not: the wallet is 'empty', or there is 'none' to give. */
+  function openHint() {
+    const { game, reading, hand } = get();
+    if (reading) return 'open';
+    let hint = pendingHint(game);
+    if (!hint) {
+      if (useProgress.getState().wallet.total === 0) return 'empty';
+      hint = findHint(game);
+      if (!hint) return 'none';
+      if (!useProgress.getState().spendHint(game.id)) return 'empty';
+      paid = hint;
+      set({ game: save({ ...game, hint: hint.request }) });
+    }
+    set({ reading: { hint, page: 0 }, hand: { ...hand, ...AT_REST }, inGrid: false });
+    return 'open';
+  }
+
+  const withHint = (change, cause) =>
+    input(() => get().reading && commit(change(get().game, get().reading.hint), cause));
+
+  function setTimer(minutes) {
+    const timerLimitMs = minutes === null ? null : clock.elapsedMs() + minutes * MINUTE_MS;
+    set({ game: save({ ...get().game, timerLimitMs }), clockMs: clock.elapsedMs(), sheet: null });
+  }
+
+  const clock = createClock(store, stores, {
+    startMs: opened.elapsedMs,
+    save: () => !get().result && set({ game: save(get().game) }),
+  });
+
+  /** Follows the settings, and a newer version of the game from another device. Returns the way to stop. */
+  function follow() {
+    const stops = [
+      useSettings.subscribe(
+        (now, before) => now.showMistakes !== before.showMistakes && set({ mistakes: shownMistakes(get().view) }),
+      ),
+      useGames.subscribe(({ current }, before) => {
+        if (saving || current === before.current || current?.id !== opened.id || get().result) return;
+        stroke = null;
+        clock.reset(current.elapsedMs);
+        set({ ...positionOf(current), cause: 'synced', reading: null });
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  const position = positionOf(opened);
+  set({
+    ...position,
+    hand: newHand(position.view),
+    keyed: false,
+    inGrid: true,
+    reading: null,
+    nudge: null,
+    clockMs: opened.elapsedMs,
+    paused: false,
+    sheet: null,
+    result: null,
+    cause: null,
+  });
+
+  return {
+    ...store,
+    clock,
+    strokes,
+    follow,
+    /** An action of the table, from a key or from the pad. False if it is not the board's. */
+    press: input((action, how, more) => {
+      const outcome = press(get().view, get().hand, action, how);
+      if (outcome) carryOut(outcome, more);
+      return outcome !== null;
+    }),
+    choose: input((index) => get().hand.picker && carryOut(choose(get().view, get().hand, index))),
+    activate: input((cell) => carryOut(activate(get().view, get().hand, cell), { keyed: true })),
+    undo: rewrite(undo, 'undone'),
+    redo: rewrite(redo, 'redone'),
+    restart: rewrite(restart, 'restarted'),
+    openHint: input(openHint),
+    turnTo: input((place) => set({ reading: { hint: get().reading.hint, ...place } })),
+    closeHint: () => set({ reading: null, inGrid: true }),
+    applyHint: withHint(applyHint, 'applied'),
+    undoWrongMark: withHint((game, { wrong }) => undoToBefore(game, wrong.spot), 'undone'),
+    setPaused: (paused) => !get().result && set({ paused, reading: null, draft: null, inGrid: !paused }),
+    showSheet: (sheet) => set({ sheet }),
+    setTimer,
+    continueAfterTimer() {
+      setTimer(null);
+      set({ paused: false, inGrid: true });
+    },
+  };
+}

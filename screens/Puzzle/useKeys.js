@@ -1,0 +1,50 @@
+import { takeFocus } from '../../components/board/takeFocus.js';
+import { useActions } from '../../hooks/useActions.js';
+import { stopAfter } from '../../play/hints/reading.js';
+import { ACTIONS, DIRECTIONS } from '../../play/input/actions.js';
+import { nodeToward } from '../../play/input/hand.js';
+
+const AT_THE_BOARD = { keyed: true, inGrid: true };
+
+const steers = (action) => action === 'select' || DIRECTIONS.includes(action);
+
+/** A keyboard turns the pages. A D-pad moves between the panel's buttons, as everywhere else. */
+function inHint(session, action, source) {
+  const { reading } = session.getState();
+  if (source !== 'keyboard' || action === 'up' || action === 'down') return false;
+  const stop = stopAfter(reading, action === 'left' ? -1 : 1);
+  if (stop) session.turnTo(stop);
+  else if (action === 'select') session.applyHint();
+  return true;
+}
+
+/** A D-pad leaves the grid by its border, unless it is held down or in the middle of something. */
+export function staysInGrid({ view, hand }, direction) {
+  return Boolean(hand.picker || hand.pen) || hand.anchor !== null || nodeToward(view, hand.cursor, direction) >= 0;
+}
+
+/** Routes the actions of the keyboard, the controller and the remote. `toolsRef` is where Back takes the focus. */
+export function useKeys(session, commands, toolsRef, enabled) {
+  function back(source) {
+    const { reading, inGrid, keyed, paused, result } = session.getState();
+    if (reading) return session.closeHint();
+    if (session.press('back')) return true;
+    const hasDPad = source === 'gamepad' || source === 'remote' || (source === 'system' && keyed);
+    if (!hasDPad || !inGrid || paused || result) return commands.leave();
+    session.setState({ inGrid: false });
+    return takeFocus(toolsRef.current);
+  }
+
+  useActions((action, source, how) => {
+    const state = session.getState();
+    session.clock.stir();
+    if (action === 'back') return back(source);
+    if (!state.keyed) session.setState({ keyed: true });
+    if (action in commands && action in ACTIONS) return void commands[action]();
+    if (state.reading && steers(action)) return inHint(session, action, source);
+    if (source !== 'keyboard' && steers(action)) {
+      if (!state.inGrid || (action !== 'select' && !how.repeated && !staysInGrid(state, action))) return false;
+    }
+    return session.press(action, { ...how, typedAt: performance.now() }, state.reading ? {} : AT_THE_BOARD);
+  }, enabled);
+}
