@@ -20,6 +20,8 @@ import { tierOf } from '../../engine/solve.js';
 export class SizeError extends Error {}
 
 const DEFAULT_ATTEMPTS = 2000;
+// Free Play's size is known to hold its tier, so an unlucky seed gets far longer before it is given up.
+const FREE_PLAY_PATIENCE = 100;
 
 /** A new board that knows the puzzle's clues. */
 export const boardOf = (type, { width, height, givens }) =>
@@ -46,9 +48,9 @@ export function* generateInSlices(type, { difficulty, seed, size }) {
   const board = takeBoard(type, width, height);
   const random = new Random(`${type.id} ${tier} ${width} ${height} ${seed}`);
   const job = { board, random, tier, whatIfLimit: whatIfLimits[tier - 1], attempt: 0 };
-  const clues = yield* searchForPuzzle(job, attempt, attempts);
+  const clues = yield* searchForPuzzle(job, attempt, size ? attempts : attempts * FREE_PLAY_PATIENCE);
   spareBoards.set(type, board);
-  if (!clues) throw refusal(`none was found in ${attempts} attempts, so try a size nearer to Free Play's`);
+  if (!clues) throw refusal(`none was found, so try a size nearer to Free Play's ${freePlaySizes[tier - 1].join('x')}`);
   return {
     id: `free-${type.id}-${difficulty}-${seed}`,
     type: type.id,
