@@ -7,6 +7,8 @@ import { solve } from './solve.js';
  * @property {(undecided: number[]) => boolean} change Changes the puzzle near one of these slots (anywhere, if there are none).
  *   It keeps `clues` and `board.truth` true to the planted solution. False means that it found nothing to change.
  * @property {() => void} revert Takes the last change back.
+ * @property {() => number} [measure] Solves the draft and gives its cost, 0 when it is done, for a type that can steer better.
+ * @property {() => any[]} [stuckAt] What `change` gets instead of the undecided slots. Called straight after a solve.
  */
 
 /**
@@ -16,11 +18,13 @@ import { solve } from './solve.js';
 export function* repair(job, draft, { patience = 100, tooEasyCost = 4, worsePercent = 5 } = {}) {
   const { board, random, tier, whatIfLimit } = job;
   const measure = () => {
+    if (draft.measure) return draft.measure();
     const solved = solve(board.start(draft.clues), tier, whatIfLimit);
     if (!solved) return board.open + 1;
     return neededTier(board, tier) ? 0 : tooEasyCost * Math.max(1, tier - board.hardest);
   };
   const undecidedSlots = () => {
+    if (draft.stuckAt) return draft.stuckAt();
     const slots = [];
     for (let slot = 0; slot < board.answerCount; slot++) if (!board.isDecided(slot)) slots.push(slot);
     return slots;

@@ -9,7 +9,7 @@ import { isContradictory, solve } from './solve.js';
  * @property {number} attempt How many attempts came before this one.
  */
 
-const LEAST_OPEN_SHARE = 1 / 5;
+export const LEAST_OPEN_SHARE = 1 / 5;
 
 /** Whether the solve that just ended needed `tier`, and did so while a good part of the board was open. */
 export const neededTier = (board, tier) => board.hardest === tier && board.openAtHardest >= LEAST_OPEN_SHARE;

@@ -1,11 +1,12 @@
 import { akari } from './akari/index.js';
 import { hakyuu } from './hakyuu/index.js';
 import { hitori } from './hitori/index.js';
+import { masyu } from './masyu/index.js';
 import { nonogram } from './nonogram/index.js';
 import { nurikabe } from './nurikabe/index.js';
+import { shikaku } from './shikaku/index.js';
 import { skyscrapers } from './skyscrapers/index.js';
 import { slant } from './slant/index.js';
-import { masyu } from './masyu/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
 
@@ -19,7 +20,7 @@ export const TYPES = [
   nurikabe,
   slitherlink,
   // numberlink
-  // shikaku
+  shikaku,
   // lits
   hakyuu,
   masyu,

@@ -1,0 +1,37 @@
+import { grade } from '../../../engine/grade.js';
+import { toRows } from '../../../engine/lists.js';
+import { describeType } from '../../__tests__/typeSuite.js';
+import { boardOf } from '../../common/puzzle.js';
+import { shikaku } from '../index.js';
+import * as oracle from './oracle.js';
+
+const _ = null;
+const puzzleOf = (...cells) => ({ width: cells[0].length, height: cells.length, givens: { cells } });
+const twos = puzzleOf([2, _], [_, 2]);
+
+describeType(shikaku, oracle, {
+  failingBoards: {
+    'no-number': { ...twos, marks: [0, 2, 0, 0] },
+    'two-numbers': { ...twos, marks: [4, 0, 0, 0] },
+    'wrong-area': { ...twos, marks: [1, 0, 0, 0] },
+    overlap: { ...twos, marks: [2, 4, 0, 0] },
+    'no-room': { ...puzzleOf([2, _, 2, _]), marks: [0, 3, 0, 0] },
+    stranded: { ...puzzleOf([_, 2, _, _, 3]), marks: [0, 3, 0, 0, 0] },
+  },
+});
+
+describe('any valid input is graded', () => {
+  const large = (clueAt) => puzzleOf(...toRows(30, 30, (cell) => clueAt(cell % 30, Math.floor(cell / 30))));
+  test.each([
+    ['one cell', puzzleOf([1]), 'solved'],
+    ['no numbers', large(() => _), 'contradiction'],
+    ['numbers that do not add up', puzzleOf([2, _, _]), 'contradiction'],
+    ['a number that fits nowhere', puzzleOf([3, _], [_, 1]), 'contradiction'],
+    ['two solutions', twos, 'stuck'],
+    ['one huge rectangle', large((x, y) => (x === 7 && y === 9 ? 900 : _)), 'solved'],
+    ['many solutions on 30x30', large((x, y) => (x % 6 === y % 6 ? 6 : _)), 'stuck'],
+    ['large numbers with many shapes', large((x, y) => (x === y && x % 2 === 0 ? 60 : _)), 'stuck'],
+  ])('%s', (name, puzzle, status) => {
+    expect(grade(boardOf(shikaku, puzzle)).status).toBe(status);
+  });
+});
