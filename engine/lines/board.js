@@ -88,6 +88,11 @@ export class LineBoard extends Board {
     return this.linesAt[node] === 1 && this.capacity[node] === 2;
   }
 
+  /** Whether a line that came here would have just one way on. */
+  isCorridor(node) {
+    return this.linesAt[node] === 0 && this.openAt[node] === 2 && this.capacity[node] === 2;
+  }
+
   /** Whether the loop through `edge`, which holds `drawn` of the board's lines, would be the whole solution. */
   mayClose() {
     return false;

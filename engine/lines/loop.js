@@ -13,6 +13,7 @@ export class LoopBoard extends LineBoard {
     this.faces = facesOf(this.lattice.nodes.width, this.lattice.nodes.height);
     this.plane = PLANES[type.input.through](width, height);
     this.colourings = [];
+    this.sealing = null;
   }
 
   /** A clue that would be left wanting if `edge` were the last line, or -1. */
@@ -63,48 +64,58 @@ export const loopDone = {
   explain: (board, node) => ({ premises: board.linesFrom([node]) }),
 };
 
-/** Walks from a path's end into `edge`, and on for as long as there is no choice. Tells whether it comes to the far end. */
-function leadsBack(board, start, edge, walked) {
-  const goal = board.farEnd[start];
-  let drawn = board.pathLength[start];
-  let node = start;
-  for (let way = edge, left = board.nodeCount; left > 0; left--) {
-    node = board.across(way, node);
-    if (node === goal) return drawn < board.lineCount();
+// The drawn lines that the walks from one edge have taken in.
+let linesPassed = 0;
+
+/** Goes along `edge` to `first`, and on for as long as a line would have no choice or until `goal`. Returns the end. */
+function walkOn(board, edge, first, goal, walked) {
+  let node = first;
+  for (let way = edge, left = board.nodeCount; left > 0 && node !== goal; left--) {
     if (board.linesAt[node] === 1) {
-      drawn += board.pathLength[node];
+      linesPassed += board.pathLength[node];
       node = board.farEnd[node];
-      if (board.openAt[node] !== 1) return false;
-    } else if (board.linesAt[node] !== 0 || board.openAt[node] !== 2) return false;
-    if (walked) walked.push(node);
+      if (walked) walked.ends.push(node);
+      if (node === goal || board.openAt[node] !== 1) break;
+    } else if (!board.isCorridor(node)) break;
+    if (walked) walked.passed.push(node);
     way = board.openEdgeAt(node, way);
+    node = board.across(way, node);
+    // That would be a branch, and no loop.
+    if (board.linesAt[node] === 1 && (node === board.from[edge] || node === board.to[edge])) return -1;
   }
-  return false;
+  return node;
+}
+
+function leadsRound(board, edge, walked) {
+  linesPassed = 0;
+  const head = walkOn(board, edge, board.from[edge], board.to[edge], walked);
+  return head >= 0 && walkOn(board, edge, board.to[edge], head, walked) === head && linesPassed < board.lineCount();
 }
 
 export const loopingCorridor = {
   id: 'looping-corridor',
   tier: 3,
   sweeping: true,
-  scope: { count: pathEnds.count },
-  find(board, node) {
-    if (board.linesAt[node] !== 1) return false;
-    for (let i = node * 4; i < node * 4 + 4; i++) {
-      const edge = board.edgesAt[i];
-      if (edge < 0 || board.slots[edge] !== EITHER || !leadsBack(board, node, edge, null)) continue;
+  scope: wholeBoard,
+  find(board) {
+    const { slots, linesAt, openAt, from, to } = board;
+    for (let edge = 0; edge < board.answerCount; edge++) {
+      if (slots[edge] !== EITHER) continue;
+      if (linesAt[from[edge]] + linesAt[to[edge]] === 0 && openAt[from[edge]] > 2 && openAt[to[edge]] > 2) continue;
+      if (!leadsRound(board, edge, null)) continue;
       board.conclude(edge, NO);
       if (board.step(edge)) return true;
     }
     return false;
   },
-  explain(board, node, edge) {
-    const walked = [];
-    leadsBack(board, node, edge, walked);
-    const told = explainClosing(board, board.linesFrom([node, ...walked]), [edge]);
-    const corridor = walked.flatMap((passed) => board.edgesRound(passed, EITHER));
+  explain(board, site, edge) {
+    const walked = { ends: [], passed: [] };
+    leadsRound(board, edge, walked);
+    const { premises } = explainClosing(board, board.linesFrom(walked.ends), [edge]);
+    const edgesPassed = (mask) => walked.passed.flatMap((node) => board.edgesRound(node, mask));
     return {
-      premises: [...told.premises, ...walked.flatMap((passed) => board.edgesRound(passed, NO))],
-      area: corridor.map((way) => board.placeOfSlot(way)),
+      premises: [...premises, ...edgesPassed(NO)],
+      area: edgesPassed(EITHER).map((way) => board.placeOfSlot(way)),
     };
   },
 };

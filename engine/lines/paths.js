@@ -33,16 +33,32 @@ export const noBranch = {
   explain: (board, node) => ({ premises: board.edgesRound(node, YES) }),
 };
 
+const LONGEST_RUN = 6;
+
+/** Gives `mask` to a node's last open edge, and on along a corridor of nodes that have just one way in and one way out. */
+function followCorridor(board, start, mask) {
+  let node = start;
+  let edge = -1;
+  do {
+    edge = board.openEdgeAt(node, edge);
+    board.conclude(edge, mask);
+    node = board.across(edge, node);
+  } while (board.isCorridor(node) && board.pendingCount < LONGEST_RUN);
+  return board.step();
+}
+
+function explainCorridor(board, start) {
+  const nodes = [start];
+  for (let i = 0; i < board.pendingCount - 1; i++) nodes.push(board.across(board.pendingSlots[i], nodes[i]));
+  return { premises: nodes.flatMap((node) => board.edgesRound(node)) };
+}
+
 export const lineGoesOn = {
   id: 'line-goes-on',
   tier: 1,
   scope: tightNodes,
-  find(board, node) {
-    if (board.openAt[node] !== 1 || !board.isLooseEnd(node)) return false;
-    board.conclude(board.openEdgeAt(node, -1), YES);
-    return board.step();
-  },
-  explain: (board, node) => ({ premises: board.edgesRound(node) }),
+  find: (board, node) => board.openAt[node] === 1 && board.isLooseEnd(node) && followCorridor(board, node, YES),
+  explain: explainCorridor,
 };
 
 export const deadEnd = {
@@ -50,12 +66,12 @@ export const deadEnd = {
   tier: 1,
   routine: true,
   scope: tightNodes,
-  find(board, node) {
-    if (board.openAt[node] !== 1 || board.linesAt[node] !== 0 || board.capacity[node] !== 2) return false;
-    board.conclude(board.openEdgeAt(node, -1), NO);
-    return board.step();
-  },
-  explain: (board, node) => ({ premises: board.edgesRound(node) }),
+  find: (board, node) =>
+    board.openAt[node] === 1 &&
+    board.linesAt[node] === 0 &&
+    board.capacity[node] === 2 &&
+    followCorridor(board, node, NO),
+  explain: explainCorridor,
 };
 
 /** The evidence against a loop: its drawn lines, and what the board says that it leaves out. */

@@ -61,7 +61,9 @@ function variantsOf({ picture, key = 'text', witness = null }, legend) {
   return [...variants.values()];
 }
 
-function matches(board, spot, { clues, edges }) {
+/** Whether a picture is there, and has something new to tell. */
+function matches(board, spot, variant) {
+  const { clues, edges, conclusions } = variant;
   const { cellAt, edgeAt } = board.plane;
   for (let i = 0; i < clues.length; i += 2) {
     const cell = cellAt[spot + clues[i]];
@@ -71,17 +73,21 @@ function matches(board, spot, { clues, edges }) {
     const edge = edgeAt[spot + edges[i]];
     if (edge < 0 ? edges[i + 1] === YES : board.slots[edge] !== edges[i + 1]) return false;
   }
-  return true;
+  for (let i = 0; i < conclusions.length; i += 2) {
+    const edge = edgeAt[spot + conclusions[i]];
+    if (edge >= 0 && board.slots[edge] !== conclusions[i + 1]) return true;
+  }
+  return conclusions.length === 0;
 }
 
 function concludeAt(board, cell, spot, variant) {
   const { conclusions, witness } = variant;
   if (conclusions.length === 0) return board.fail(variant);
+  if (witness !== null && witness(board, cell) < 0) return false;
   for (let i = 0; i < conclusions.length; i += 2) {
     const edge = board.plane.edgeAt[spot + conclusions[i]];
     if (edge >= 0) board.conclude(edge, conclusions[i + 1]);
   }
-  if (board.pendingCount > 0 && witness !== null && witness(board, cell) < 0) board.pendingCount = 0;
   return board.step(variant);
 }
 
@@ -99,57 +105,65 @@ function explainMatch(board, cell, { clues, edges, key, witness }) {
   };
 }
 
-/** For each value that a part of a picture needs: where such parts lie, each with a mask of the first clues that look there. */
-function watchList(variants, part) {
-  return [0, 1, 2, 3].map((value) =>
-    unique(variants.flatMap((variant) => offsetsOf(variant[part], value))).flatMap((offset) => [
+const VALUES = [0, 1, 2, 3];
+const byFirstClue = (variants) => VALUES.map((clue) => variants.filter((variant) => variant.clue === clue));
+
+/** For each value that a part of a picture needs: where such parts lie, and the variants that look there. */
+const watchList = (variants, part) =>
+  VALUES.map((value) =>
+    unique(variants.flatMap((variant) => offsetsOf(variant[part], value))).map((offset) => ({
       offset,
-      variants.reduce((mask, one) => (offsetsOf(one[part], value).includes(offset) ? mask | (1 << one.clue) : mask), 0),
-    ]),
+      byClue: byFirstClue(variants.filter((variant) => offsetsOf(variant[part], value).includes(offset))),
+    })),
   );
+
+/** The variants to try at a cell. Techniques pass over a settled clue, since simpler ones then do the same. */
+function variantsAt(board, cell, byClue, isRule) {
+  const clue = cell < 0 ? NO_CLUE : board.clues[cell];
+  return clue === NO_CLUE || byClue[clue].length === 0 || (!isRule && board.isClueSettled(cell))
+    ? NOTHING
+    : byClue[clue];
 }
 
-function wakeWatchers(board, spot, watched, stage) {
-  const { cellAt } = board.plane;
-  for (let i = 0; i < watched.length; i += 2) {
-    const cell = cellAt[spot - watched[i]];
-    // NO_CLUE shifts by 31, which leaves nothing.
-    if (cell >= 0 && ((watched[i + 1] >> board.clues[cell]) & 1) === 1) stage.add(cell);
-  }
-}
-
-function scopeOf(variants) {
+/** Few changes complete a picture, so a cell is queued only when one does. */
+function scopeOf(variants, isRule) {
   const byEdge = watchList(variants, 'edges');
-  const byClue = watchList(variants, 'clues');
+  const byOtherClue = watchList(variants, 'clues');
+  const itself = [{ offset: 0, byClue: byFirstClue(variants) }];
+  function wakeWatchers(board, changed, watchers, stage) {
+    const { cellAt } = board.plane;
+    for (let i = 0; i < watchers.length; i++) {
+      const spot = changed - watchers[i].offset;
+      const watching = variantsAt(board, cellAt[spot], watchers[i].byClue, isRule);
+      for (let j = 0; j < watching.length; j++) if (matches(board, spot, watching[j])) stage.add(cellAt[spot]);
+    }
+  }
   return {
     count: (board) => board.grid.size,
     wake: (board, edge, stage) => wakeWatchers(board, board.plane.spotOfEdge[edge], byEdge[board.slots[edge]], stage),
     wakeClue(board, cell, stage) {
-      stage.add(cell);
-      wakeWatchers(board, board.plane.spotOfCell[cell], byClue[board.clues[cell]], stage);
+      wakeWatchers(board, board.plane.spotOfCell[cell], itself, stage);
+      wakeWatchers(board, board.plane.spotOfCell[cell], byOtherClue[board.clues[cell]], stage);
     },
   };
 }
 
 /**
- * Techniques or rules that share one queue. Each has `forms`: a `picture`, its sentence's `key`, and maybe a
- * `witness(board, cell)`, which names one more clue that the argument needs, or -1. `legend` gives clues from 0 to 3.
- * Techniques pass over a picture whose first clue is settled, since simpler ones then do the same.
+ * Techniques, or with no `shared.tier` rules, that share one queue. Each has `forms`: a `picture`, its sentence's `key`, and
+ * maybe a `witness(board, cell)`, which names one more clue that the argument needs, or -1. `legend` gives clues from 0 to 3.
  */
 export function patterns(legend, shared, specs) {
   const variantLists = specs.map(({ forms }) => forms.flatMap((form) => variantsOf(form, legend)));
-  const scope = scopeOf(variantLists.flat());
   const isRule = shared.tier === undefined;
+  const scope = scopeOf(variantLists.flat(), isRule);
   return specs.map(({ forms, ...spec }, index) => {
-    const byClue = [0, 1, 2, 3].map((clue) => variantLists[index].filter((variant) => variant.clue === clue));
+    const byClue = byFirstClue(variantLists[index]);
     return {
       ...shared,
       ...spec,
       scope,
       find(board, cell) {
-        const clue = board.clues[cell];
-        const variants = clue === NO_CLUE ? NOTHING : byClue[clue];
-        if (variants.length === 0 || (!isRule && board.isClueSettled(cell))) return false;
+        const variants = variantsAt(board, cell, byClue, isRule);
         const spot = board.plane.spotOfCell[cell];
         for (let i = 0; i < variants.length; i++) {
           if (matches(board, spot, variants[i]) && concludeAt(board, cell, spot, variants[i])) return true;

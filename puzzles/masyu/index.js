@@ -2,6 +2,7 @@ import { NO_CLUE } from '../../engine/board.js';
 import { colouringTechnique, LINKED } from '../../engine/lines/colouring.js';
 import { loopDone, loopingCorridor, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
+import { sealedOff } from '../../engine/lines/sealedOff.js';
 import { toRows } from '../../engine/lists.js';
 import { lineInput } from '../common/inputs.js';
 import { drawWalk, evenCrossings, insideOutside, writeEdges } from '../common/lineLook.js';
@@ -34,6 +35,7 @@ export const masyu = {
     pearlChain,
     insideOutside,
     colouringTechnique('pearl-colours', 5, LINKED, drawWalk),
+    sealedOff,
   ],
   generator,
   look,

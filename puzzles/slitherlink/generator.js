@@ -3,8 +3,8 @@ import { solve } from '../../engine/solve.js';
 import { stripToTier } from '../../engine/stripClues.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 
-// By the lines round a face: flips that lengthen the loop always go ahead, and those that shorten it seldom.
-const FLIP_PERCENTS = [0, 100, 40, 12];
+// By the lines round a face: flips that lengthen the loop always go ahead, and the others less often.
+const FLIP_PERCENTS = [0, 100, 40, 45];
 
 function numbersOf(loop, { grid, sidesOf }) {
   const clues = new Int32Array(grid.size);
@@ -29,7 +29,8 @@ export const generator = {
     if (!loop.spansBoard()) return null;
     const clues = numbersOf(loop, board);
     if (!solve(board.start(clues), tier)) return null;
-    const groups = random.order(clues.length).map((cell) => [cell]);
+    // By custom the numbers stand alike when the board is turned upside down.
+    const groups = random.order((clues.length + 1) >> 1).map((cell) => [cell, clues.length - 1 - cell]);
     return yield* stripToTier(job, clues, groups);
   },
 };

@@ -1,5 +1,6 @@
 import { loopDone, loopingCorridor, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
+import { sealedOff } from '../../engine/lines/sealedOff.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { lineInput } from '../common/inputs.js';
 import { evenCrossings, insideOutside, writeEdges } from '../common/lineLook.js';
@@ -38,6 +39,7 @@ export const slitherlink = {
     colouredClue,
     cornerChain,
     colourChain,
+    sealedOff,
   ],
   generator,
   look,

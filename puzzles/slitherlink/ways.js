@@ -7,7 +7,7 @@ import { range } from '../../engine/lists.js';
  * with a bit for each of the 16. Corner `k` lies between sides `k` and `k + 1`, and a set of counts has bit `n` for `n` lines.
  */
 
-export const waysWhere = (holds) => range(16).reduce((ways, way) => (holds(way) ? ways | (1 << way) : ways), 0);
+const waysWhere = (holds) => range(16).reduce((ways, way) => (holds(way) ? ways | (1 << way) : ways), 0);
 
 export const WITH_SIDE = Int32Array.from(range(4), (side) => waysWhere((way) => (way >> side) & 1));
 const WITH_COUNT = Int32Array.from(range(4), (count) => waysWhere((way) => bitCount(way) === count));
@@ -32,15 +32,7 @@ export const countsAt = (ways, corner) =>
   (ways & WITH_CORNER[corner * 8 + 4] ? 4 : 0);
 
 /** The ways that fit a cell's number and its decided sides. */
-export function waysOf(board, cell) {
-  let ways = WITH_COUNT[board.clues[cell]];
-  for (let side = 0; side < 4; side++) {
-    const mask = board.slots[board.sidesOf[cell * 4 + side]];
-    if (mask === YES) ways &= WITH_SIDE[side];
-    else if (mask === NO) ways &= ~WITH_SIDE[side];
-  }
-  return ways;
-}
+export const waysOf = (board, cell) => WITH_COUNT[board.clues[cell]] & board.waysBySides[cell];
 
 /** Concludes each side on which the ways agree, and tells whether that is news. */
 export function concludeWays(board, cell, ways) {

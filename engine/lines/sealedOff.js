@@ -1,0 +1,149 @@
+import { EITHER, NO, YES } from '../board.js';
+import { range, unique } from '../lists.js';
+import { wholeBoard } from '../stage.js';
+import { coloursOf, PLAIN, walkBetween } from './colouring.js';
+
+/** The inside of a loop is all in one piece, and so is the outside. */
+
+const UNKNOWN = 2;
+
+function scratchOf(board) {
+  const count = board.faces.outside + 1;
+  if (board.sealing) return board.sealing;
+  board.sealing = {
+    sides: new Uint8Array(count),
+    reached: new Uint8Array(count),
+    previous: new Int32Array(count),
+    suspects: new Uint8Array(count * 2),
+    queue: new Int32Array(count),
+  };
+  return board.sealing;
+}
+
+/** Notes each face as outside (0), inside (1) or unknown, if the faces of `colour` were outside. */
+function assign(board, colours, colour) {
+  const { outside } = board.faces;
+  const { sides } = board.sealing;
+  for (let face = 0; face <= outside; face++) {
+    const group = colours[face] >> 1;
+    sides[face] = group === outside ? colours[face] & 1 : group === colour >> 1 ? colours[face] ^ colour : UNKNOWN;
+  }
+}
+
+/** Marks all that `start` can reach without crossing a line or the other side. */
+function spread(board, start) {
+  const { outside, sidesOf, rim, before, after } = board.faces;
+  const { sides, reached, previous, queue } = board.sealing;
+  const side = sides[start];
+  let queued = 1;
+  reached.fill(0);
+  reached[start] = 1;
+  queue[0] = start;
+  for (let head = 0; head < queued; head++) {
+    const face = queue[head];
+    const edges = face === outside ? rim : sidesOf;
+    const end = face === outside ? rim.length : face * 4 + 4;
+    for (let i = face === outside ? 0 : face * 4; i < end; i++) {
+      const other = before[edges[i]] + after[edges[i]] - face;
+      if (reached[other] === 1 || sides[other] === (side ^ 1) || board.slots[edges[i]] === YES) continue;
+      reached[other] = 1;
+      previous[other] = face;
+      queue[queued++] = other;
+    }
+  }
+}
+
+/** A face of `side` that the last face of that side cannot reach, or -1. */
+function strandedFace(board, side) {
+  const { sides, reached } = board.sealing;
+  const start = sides.lastIndexOf(side);
+  if (start < 0) return -1;
+  spread(board, start);
+  for (let face = 0; face < start; face++) if (sides[face] === side && reached[face] === 0) return face;
+  return -1;
+}
+
+/**
+ * For each colour, a bit for each side that might be cut in two if that colour were outside. A face matters to a side only if
+ * it is out of that side's reach, or lies on the way found to one of its faces.
+ */
+function suspectsOf(board, colours) {
+  const { sides, reached, previous, suspects } = scratchOf(board);
+  suspects.fill(0);
+  assign(board, colours, -1);
+  for (let side = 0; side < 2; side++) {
+    const start = sides.lastIndexOf(side);
+    if (start < 0) continue;
+    spread(board, start);
+    for (let face = 0; face < sides.length; face++) {
+      if (reached[face] === 0) suspects[colours[face] ^ side] |= 1 << side;
+      else if (sides[face] === side && face !== start) {
+        for (let on = previous[face]; sides[on] === UNKNOWN; on = previous[on])
+          suspects[colours[on] ^ side ^ 1] |= 1 << side;
+      }
+    }
+  }
+  return suspects;
+}
+
+/** The evidence that a piece is cut off: what walls it in, and why its walls, itself and a face beyond lie on their sides. */
+function explainSealing(board, site, edge, side) {
+  const { outside, before, after, grid } = board.faces;
+  const colours = coloursOf(board, PLAIN).slice();
+  const { sides, reached } = board.sealing;
+  const pieceOf = (face) => {
+    spread(board, face);
+    return range(outside + 1).filter((other) => reached[other] === 1);
+  };
+  const pair = [strandedFace(board, side), sides.lastIndexOf(side)];
+  const [first, second] = pair.map(pieceOf);
+  const piece = second.length < first.length && !second.includes(outside) ? second : first;
+  const rim = range(board.answerCount).filter((way) => piece.includes(before[way]) !== piece.includes(after[way]));
+  const walls = rim
+    .filter((way) => board.slots[way] !== YES)
+    .map((way) => (piece.includes(before[way]) ? after[way] : before[way]));
+  const unknown = colours[before[edge]] >> 1 === outside ? after[edge] : before[edge];
+  const proofOf = (face) => walkBetween(board, face, colours[face] >> 1 === outside ? outside : unknown, PLAIN).edges;
+  const faces = unique([before[edge], after[edge], ...pair, ...walls]);
+  const shift = board.type.input.nodeOffset;
+  return {
+    key: `${side === 1 ? 'inside' : 'outside'}${board.pendingMasks[0] === YES ? 'Line' : 'Cross'}`,
+    premises: unique([...rim.filter((way) => board.slots[way] === YES), ...faces.flatMap(proofOf)]),
+    area: piece.map((face) => ({ x: grid.columnOf[face] + shift, y: grid.rowOf[face] + shift, w: 1, h: 1 })),
+  };
+}
+
+/** Settles an edge beside a face whose side is known, if one choice for the face beyond would cut a side in two. */
+export const sealedOff = {
+  id: 'sealed-off',
+  tier: 5,
+  sweeping: true,
+  scope: wholeBoard,
+  find(board) {
+    const { outside, before, after } = board.faces;
+    const suspects = suspectsOf(board, coloursOf(board, PLAIN));
+    for (let edge = 0; edge < board.answerCount; edge++) {
+      if (board.slots[edge] !== EITHER) continue;
+      // Explaining a step overwrites the colours.
+      const colours = coloursOf(board, PLAIN);
+      const isBeforeKnown = colours[before[edge]] >> 1 === outside;
+      const known = colours[isBeforeKnown ? before[edge] : after[edge]];
+      const unknown = colours[isBeforeKnown ? after[edge] : before[edge]];
+      if (known >> 1 !== outside || unknown >> 1 === outside) continue;
+      for (let choice = 0; choice < 4; choice++) {
+        const sideOfUnknown = choice >> 1;
+        const side = choice & 1;
+        if ((suspects[unknown ^ sideOfUnknown] & (1 << side)) === 0) continue;
+        assign(board, colours, unknown ^ sideOfUnknown);
+        if (strandedFace(board, side) < 0) {
+          suspects[unknown ^ sideOfUnknown] ^= 1 << side;
+          continue;
+        }
+        board.conclude(edge, sideOfUnknown === (known & 1) ? YES : NO);
+        if (board.step(edge, side)) return true;
+      }
+    }
+    return false;
+  },
+  explain: explainSealing,
+};
