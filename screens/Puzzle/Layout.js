@@ -14,7 +14,7 @@ export const GUTTER = 10;
 const GAP = 8;
 const WIDE_FROM = 1.15;
 const SIDE_WIDTH = { least: 300, most: 420 };
-const HINT_HEIGHT = 264;
+const HINT_HEIGHT = 256;
 const DOCK_MOST_SHARE = 0.48;
 // A board of this many cells across would fill the window, so that a tiny one is not blown up.
 const FEWEST_CELLS_ACROSS = 5.5;

@@ -6,13 +6,16 @@ import { Touchable } from '../../components/Touchable.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, useTheme } from '../../theme/index.js';
 
+const GAP = 6;
+const BORDERS = 2;
+
 /** An outlined key that shares a row: an `icon` over its `label`, or large `text`. `on` makes it a switch. */
 export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, dim, span = 1, ...rest }) {
   const { colors } = useTheme();
   const tone = on ? 'onPrimary' : dim ? 'muted' : 'text';
   const look = {
     flexGrow: span,
-    flexBasis: (span - 1) * GAP,
+    flexBasis: span * BORDERS + (span - 1) * GAP,
     borderColor: on ? colors.primary : dim ? colors.divider : colors.border,
     backgroundColor: on ? colors.primary : text && !dim ? colors.raised : undefined,
   };
@@ -58,8 +61,6 @@ export function ToolRow({ end, children }) {
     </View>
   );
 }
-
-const GAP = 6;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GAP },
