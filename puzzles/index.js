@@ -6,6 +6,7 @@ import { nonogram } from './nonogram/index.js';
 import { nurikabe } from './nurikabe/index.js';
 import { shikaku } from './shikaku/index.js';
 import { skyscrapers } from './skyscrapers/index.js';
+import { numberlink } from './numberlink/index.js';
 import { slant } from './slant/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
@@ -19,7 +20,7 @@ export const TYPES = [
   // fillomino
   nurikabe,
   slitherlink,
-  // numberlink
+  numberlink,
   shikaku,
   // lits
   hakyuu,

@@ -1,0 +1,108 @@
+import { NO, YES } from '../../engine/board.js';
+import { Flood } from '../../engine/connectivity/flood.js';
+import { sum, unique } from '../../engine/lists.js';
+import { centreOf } from '../common/places.js';
+import { OVERLAY } from '../common/sketch.js';
+
+/**
+ * Every line joins a dark cell of a chequerboard to a light one. An area whose cells of one colour need all that the
+ * other colour can give, and every way out as well, is found as a closed set of a matching between the two colours.
+ */
+
+const LARGEST_AREA = 20;
+const DOT = { layer: OVERLAY, fill: 'whatIf' };
+
+export class Chequerboard {
+  constructor(board) {
+    const { size, rowOf, columnOf } = board.grid;
+    this.board = board;
+    this.version = -1;
+    this.colours = rowOf.map((row, cell) => (row + columnOf[cell]) & 1);
+    this.isChosen = new Uint8Array(board.answerCount);
+    this.lacking = new Int32Array(size);
+    this.cameBy = new Int32Array(size);
+    this.area = new Flood(board.grid);
+    this.isMatched = false;
+  }
+
+  /** Follows unchosen ways from cells of the start's colour, and chosen ways from the others, to a cell that lacks a line. */
+  explore(start, limit) {
+    const { board, colours, isChosen, area } = this;
+    area.clear().add(start);
+    for (let head = 0; head < area.count && area.count <= limit; head++) {
+      const cell = area.cells[head];
+      const wanted = colours[cell] === colours[start] ? 0 : 1;
+      for (let i = cell * 4; i < cell * 4 + 4; i++) {
+        const edge = board.edgesAt[i];
+        const next = board.beside[i];
+        if (!board.isOpen(edge) || isChosen[edge] !== wanted || area.has(next)) continue;
+        area.add(next);
+        this.cameBy[next] = edge;
+        if (wanted === 0 && this.lacking[next] > 0) return next;
+      }
+    }
+    return -1;
+  }
+
+  /** Chooses open ways that give every cell the lines that it needs, heeding nothing else. Tells whether there are such. */
+  match() {
+    const { board, lacking, isChosen, cameBy } = this;
+    if (this.version === board.version) return this.isMatched;
+    this.version = board.version;
+    this.isMatched = false;
+    isChosen.fill(0);
+    for (let cell = 0; cell < board.nodeCount; cell++) lacking[cell] = board.needs(cell);
+    for (let start = 0; start < board.nodeCount; start++) {
+      for (; lacking[start] > 0; lacking[start]--) {
+        let cell = this.explore(start, board.nodeCount);
+        if (cell < 0) return false;
+        for (lacking[cell]--; cell !== start; cell = board.across(cameBy[cell], cell)) isChosen[cameBy[cell]] ^= 1;
+      }
+    }
+    this.isMatched = true;
+    return true;
+  }
+}
+
+export const chequerboardCount = {
+  id: 'chequerboard',
+  tier: 5,
+  sweeping: true,
+  scope: { count: (board) => board.nodeCount },
+  find(board, start) {
+    const { chequerboard } = board;
+    if (board.openAt[start] === 0 || !chequerboard.match()) return false;
+    const { area, colours } = chequerboard;
+    chequerboard.explore(start, LARGEST_AREA);
+    if (area.count > LARGEST_AREA) return false;
+    for (let head = 0; head < area.count; head++) {
+      const cell = area.cells[head];
+      for (let i = cell * 4; i < cell * 4 + 4; i++) {
+        if (!board.isOpen(board.edgesAt[i]) || area.has(board.beside[i])) continue;
+        board.conclude(board.edgesAt[i], colours[cell] === colours[start] ? YES : NO);
+      }
+    }
+    return board.step();
+  },
+  explain(board, start) {
+    const { area, colours } = board.chequerboard;
+    const cells = area.list();
+    const dotted = cells.filter((cell) => colours[cell] === colours[start]);
+    const plain = cells.filter((cell) => !dotted.includes(cell));
+    const [needed, offered] = [dotted, plain].map((group) => sum(group.map((cell) => board.needs(cell))));
+    return {
+      key: needed > offered ? 'lines' : 'crosses',
+      values: { needed, offered },
+      clues: cells.filter((cell) => board.capacity[cell] === 1),
+      premises: unique([
+        ...dotted.flatMap((cell) => board.edgesRound(cell)),
+        ...plain.flatMap((cell) => board.edgesRound(cell, YES)),
+      ]),
+      area: cells.map(board.grid.placeOf),
+      draw(sketch) {
+        for (const [x, y] of dotted.map((cell) => centreOf(board.grid.placeOf(cell))))
+          sketch.circle(x - 0.33, y - 0.33, 0.1, DOT);
+      },
+    };
+  },
+};

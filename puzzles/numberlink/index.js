@@ -1,0 +1,48 @@
+import { NO_CLUE } from '../../engine/board.js';
+import { earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
+import { toRows } from '../../engine/lists.js';
+import { lineInput } from '../common/inputs.js';
+import { writeEdges } from '../common/lineLook.js';
+import { bothSides, corner, neverJoin, onlyExit, thirdWay } from './basics.js';
+import { cluesOf, NumberlinkBoard } from './board.js';
+import { chequerboardCount } from './chequerboard.js';
+import { generator } from './generator.js';
+import { look } from './look.js';
+import { borderOrder } from './rims.js';
+import { bottleneck, crossingCount, cutApart, deadPocket } from './routes.js';
+import { rules } from './rules.js';
+import { sharedNeighbours } from './squares.js';
+
+export const numberlink = {
+  id: 'numberlink',
+  Board: NumberlinkBoard,
+  input: lineInput('centres'),
+  rules,
+  techniques: [
+    noBranch,
+    lineGoesOn,
+    corner,
+    neverJoin,
+    onlyExit,
+    bothSides,
+    earlyLoop,
+    thirdWay,
+    sharedNeighbours,
+    deadPocket,
+    cutApart,
+    bottleneck,
+    crossingCount,
+    borderOrder,
+    chequerboardCount,
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole().nullable(), width, height) }),
+  readGivens: ({ cells }) => cluesOf(cells.flat()),
+  writeGivens: (board) => ({
+    cells: toRows(board.width, board.height, (cell) =>
+      board.clues[cell] === NO_CLUE ? null : board.labelOf(board.clues[cell]),
+    ),
+  }),
+  writeSolution: writeEdges,
+};

@@ -1,0 +1,81 @@
+import { NO_CLUE } from '../../engine/board.js';
+import { range, unique } from '../../engine/lists.js';
+import { drawEdgeFact, drawEdgeMarks, latticeText } from '../common/lineLook.js';
+import { CLUE_TEXT, drawGrid, fillCell, noMargins, PEN_LINE, writeInCell } from '../common/parts.js';
+import { centreOf } from '../common/places.js';
+import { CLUE, GROUND, MARK } from '../common/sketch.js';
+
+const HUE_COUNT = 12;
+const PATH_WIDTH = 0.26;
+const NUMBER = { radius: 0.35, size: 0.46 };
+const TIP = { radius: 0.22, size: 0.3 };
+
+const hueOf = (pair) => `hue${pair % HUE_COUNT}`;
+
+/** Each cell's pair: that of the numbers that its lines lead to, or -1 if there are none or they differ. */
+function pairsOfCells(board) {
+  const pairs = range(board.nodeCount).map(() => -1);
+  for (const start of range(board.nodeCount).filter((cell) => board.clues[cell] !== NO_CLUE)) {
+    const cells = [start, ...board.linesFrom([start]).flatMap((edge) => [board.from[edge], board.to[edge]])];
+    const reached = unique(cells.map((cell) => board.clues[cell])).filter((pair) => pair !== NO_CLUE);
+    if (reached.length === 1) for (const cell of cells) pairs[cell] = reached[0];
+  }
+  return pairs;
+}
+
+const isJoined = (board, pair) => board.tipOf(pair, 0) === board.numberCells[2 * pair + 1];
+
+function drawDisc(sketch, board, cell, pair, { radius, size }) {
+  sketch.circle(...centreOf(board.grid.placeOf(cell)), radius, { layer: CLUE, fill: hueOf(pair) });
+  writeInCell(sketch, board.grid, cell, board.labelOf(pair), { ...CLUE_TEXT, fill: 'onHue', size });
+}
+
+export const look = {
+  accent: 'red',
+  margins: noMargins,
+
+  icon(sketch, colour) {
+    const path = [
+      [0.2, 0.2],
+      [0.8, 0.2],
+      [0.8, 0.5],
+      [0.2, 0.5],
+      [0.2, 0.8],
+      [0.8, 0.8],
+    ];
+    sketch.polyline(path, { layer: MARK, stroke: colour, width: 0.1 });
+    for (const end of [0.2, 0.8]) sketch.circle(end, end, 0.15, { layer: MARK, fill: colour });
+  },
+
+  draw(sketch, view) {
+    const { board } = view;
+    const pairs = pairsOfCells(board);
+    drawGrid(sketch, view.puzzle);
+    drawEdgeMarks(sketch, view, (edge) => {
+      const pair = pairs[board.from[edge]];
+      return pair < 0 ? PEN_LINE : { ...PEN_LINE, stroke: hueOf(pair), width: PATH_WIDTH };
+    });
+    pairs.forEach((pair, cell) => {
+      if (pair >= 0 && isJoined(board, pair))
+        fillCell(sketch, board.grid, cell, { layer: GROUND, fill: hueOf(pair), opacity: 0.14 });
+      if (board.clues[cell] !== NO_CLUE) drawDisc(sketch, board, cell, board.clues[cell], NUMBER);
+      else if (pair >= 0 && board.linesAt[cell] === 1) drawDisc(sketch, board, cell, pair, TIP);
+    });
+  },
+
+  drawFact: drawEdgeFact,
+
+  describe({ board }, cell) {
+    const pair = board.clues[cell];
+    if (pair === NO_CLUE) {
+      const reached = board.linesAt[cell] > 0 ? pairsOfCells(board)[cell] : -1;
+      return reached < 0 ? [] : [{ key: 'path', values: { pair: board.labelOf(reached) } }];
+    }
+    const partner = board.numberCells[2 * pair] + board.numberCells[2 * pair + 1] - cell;
+    const values = { pair: board.labelOf(pair), ...board.grid.addressOf(partner) };
+    return [{ key: isJoined(board, pair) ? 'joined' : 'number', values }];
+  },
+
+  text: ({ width, height, givens }, solution) =>
+    latticeText(width, height, solution, (x, y) => givens.cells[y][x] ?? '·'),
+};

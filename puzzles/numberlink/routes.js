@@ -1,0 +1,182 @@
+import { NO, YES } from '../../engine/board.js';
+import { cheapest, range, unique } from '../../engine/lists.js';
+import { centreOf } from '../common/places.js';
+import { OVERLAY } from '../common/sketch.js';
+import { FREE, GOAL } from './freeSpace.js';
+
+/** Techniques that ask how a pair's two tips can still reach each other. */
+
+export const RING = { layer: OVERLAY, stroke: 'whatIf', width: 0.07 };
+const FENCE = { layer: OVERLAY, stroke: 'whatIf', width: 0.06, dash: 0.11 };
+
+export const ringCells = (board, cells) => (sketch) =>
+  cells.forEach((cell) => sketch.circle(...centreOf(board.grid.placeOf(cell)), 0.43, RING));
+
+const everyPair = { count: (board) => board.pairCount };
+
+/** The evidence of a room, with the lines that bring these tips where they are. */
+export function withTips(board, tips, { premises, area }) {
+  const told = board.explainTips(tips);
+  return { clues: told.clues, premises: unique([...told.premises, ...premises]), area };
+}
+
+const tipsOf = (board, pair) => [board.tipOf(pair, 0), board.tipOf(pair, 1)];
+
+export const deadPocket = {
+  id: 'dead-pocket',
+  tier: 3,
+  sweeping: true,
+  scope: everyPair,
+  find(board, pair) {
+    if (!board.isUnfinished(pair)) return false;
+    const space = board.freeSpace.update();
+    for (let end = 0; end < 2; end++) {
+      const tip = board.tipOf(pair, end);
+      const reach = space.floodFrom(board.tipOf(pair, 1 - end), tip);
+      for (let i = tip * 4; i < tip * 4 + 4; i++) {
+        const next = space.beside[i];
+        if (next < 0 || space.kinds[next] !== FREE || reach.has(next)) continue;
+        board.conclude(board.edgesAt[i], NO);
+        return board.step(tip, next);
+      }
+    }
+    return false;
+  },
+  explain(board, pair, tip, next) {
+    const partner = tipsOf(board, pair).find((other) => other !== tip);
+    const pocket = board.freeSpace.explainRoom(next, tip);
+    const beyond = board.freeSpace.explainRoom(partner, tip);
+    const isPocket = pocket.area.length <= beyond.area.length;
+    return {
+      ...withTips(board, [tip, partner], isPocket ? pocket : beyond),
+      key: isPocket ? 'text' : 'beyond',
+      values: { pair: board.labelOf(pair) },
+    };
+  },
+};
+
+/** Calls `look` on each free cell that every route of a pair must pass. */
+function findAtBottlenecks(board, pair, look) {
+  if (!board.isUnfinished(pair)) return false;
+  const space = board.freeSpace.update();
+  const { kinds, bottlenecks } = space;
+  if (space.searchedPair !== pair) {
+    kinds[board.tipOf(pair, 1)] = GOAL;
+    bottlenecks.search(board.tipOf(pair, 0), kinds, GOAL);
+    kinds[board.tipOf(pair, 1)] = 0;
+    space.searchedPair = pair;
+  }
+  for (let cell = 0; cell < board.nodeCount; cell++) {
+    if (bottlenecks.order[cell] < 2 || bottlenecks.farSide[cell] < 0 || board.openAt[cell] === 0) continue;
+    if (kinds[cell] === FREE && look(board, pair, cell)) return true;
+  }
+  return false;
+}
+
+function takeOnlyDoor(board, pair, cell) {
+  const space = board.freeSpace;
+  for (let end = 0; end < 2; end++) {
+    const room = space.floodFrom(board.tipOf(pair, end), cell);
+    let doors = 0;
+    let door = -1;
+    for (let i = cell * 4; i < cell * 4 + 4; i++) {
+      if (space.beside[i] < 0 || !room.has(space.beside[i])) continue;
+      doors++;
+      door = board.edgesAt[i];
+    }
+    if (doors !== 1) continue;
+    board.conclude(door, YES);
+    if (board.step(cell, end)) return true;
+  }
+  return false;
+}
+
+export const bottleneck = {
+  id: 'bottleneck',
+  tier: 3,
+  sweeping: true,
+  scope: everyPair,
+  find: (board, pair) => findAtBottlenecks(board, pair, takeOnlyDoor),
+  explain: (board, pair, cell, end) => ({
+    ...withTips(board, tipsOf(board, pair), board.freeSpace.explainRoom(board.tipOf(pair, end), cell)),
+    values: { pair: board.labelOf(pair) },
+  }),
+};
+
+function keepOthersOut(board, pair, cell) {
+  for (let i = cell * 4; i < cell * 4 + 4; i++) {
+    const other = board.freeSpace.beside[i];
+    if (other < 0 || board.pairAt(other) < 0 || board.pairAt(other) === pair) continue;
+    board.conclude(board.edgesAt[i], NO);
+    if (board.step(cell, other)) return true;
+  }
+  return false;
+}
+
+export const smallerRoom = (board, pair, blocked) =>
+  cheapest(
+    tipsOf(board, pair).map((tip) => board.freeSpace.explainRoom(tip, blocked)),
+    (room) => room.area.length,
+  );
+
+export const cutApart = {
+  id: 'cut-apart',
+  tier: 3,
+  sweeping: true,
+  scope: everyPair,
+  find: (board, pair) => findAtBottlenecks(board, pair, keepOthersOut),
+  explain: (board, pair, cell, other) => ({
+    ...withTips(board, [...tipsOf(board, pair), other], smallerRoom(board, pair, cell)),
+    values: { pair: board.labelOf(pair), other: board.labelOf(board.pairAt(other)) },
+    draw: ringCells(board, [cell]),
+  }),
+};
+
+// A fence runs right across the board: after each column but the last, and then after each row but the last.
+const isUpright = (board, fence) => fence < board.width - 1;
+const gateCount = (board, fence) => (isUpright(board, fence) ? board.height : board.width);
+const gateOf = (board, fence, i) =>
+  board.edgesAt[
+    isUpright(board, fence) ? (i * board.width + fence) * 4 + 1 : ((fence - board.width + 1) * board.width + i) * 4 + 2
+  ];
+const isBefore = (board, fence, cell) =>
+  isUpright(board, fence) ? board.grid.columnOf[cell] <= fence : board.grid.rowOf[cell] <= fence - board.width + 1;
+const mustCross = (board, fence, pair) =>
+  board.isUnfinished(pair) &&
+  isBefore(board, fence, board.tipOf(pair, 0)) !== isBefore(board, fence, board.tipOf(pair, 1));
+
+export const crossingCount = {
+  id: 'crossing-count',
+  tier: 4,
+  sweeping: true,
+  scope: { count: (board) => board.width + board.height - 2 },
+  find(board, fence) {
+    const { kinds } = board.freeSpace.update();
+    let gates = 0;
+    for (let i = 0; i < gateCount(board, fence); i++) {
+      const gate = gateOf(board, fence, i);
+      if (board.isOpen(gate) || (board.slots[gate] === YES && kinds[board.from[gate]] === FREE)) gates++;
+    }
+    let crossers = 0;
+    for (let pair = 0; pair < board.pairCount; pair++) if (mustCross(board, fence, pair)) crossers++;
+    if (gates !== crossers) return false;
+    for (let i = 0; i < gateCount(board, fence); i++)
+      if (board.isOpen(gateOf(board, fence, i))) board.conclude(gateOf(board, fence, i), YES);
+    return board.step();
+  },
+  explain(board, fence) {
+    const { width, height } = board;
+    const gates = range(gateCount(board, fence)).map((i) => gateOf(board, fence, i));
+    const crossers = range(board.pairCount).filter((pair) => mustCross(board, fence, pair));
+    const lines = board.linesFrom(gates.filter((gate) => board.slots[gate] === YES).map((gate) => board.from[gate]));
+    const ends = isUpright(board, fence)
+      ? [fence + 1, 0, fence + 1, height]
+      : [0, fence - width + 2, width, fence - width + 2];
+    return {
+      clues: crossers.flatMap((pair) => [board.numberCells[2 * pair], board.numberCells[2 * pair + 1]]),
+      premises: unique([...gates, ...lines]),
+      values: { pairs: crossers.map((pair) => board.labelOf(pair)), count: crossers.length },
+      draw: (sketch) => sketch.line(...ends, FENCE),
+    };
+  },
+};
