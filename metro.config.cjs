@@ -11,4 +11,9 @@ config.resolver.blockList.push(
   ),
 );
 
+// A module runs when it is first used, so the start pays only for Home.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
