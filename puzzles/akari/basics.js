@@ -1,5 +1,6 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
 import { darkCells, numbers } from './board.js';
+import { pointAt } from './pointers.js';
 
 /** Techniques that look at one number or one dark cell. */
 
@@ -24,9 +25,6 @@ export const explainDark = (board, cell) => ({
   premises: board.reasonsAgainst(board.sightOf(cell)),
   area: board.sightOf(cell).map(board.grid.placeOf),
 });
-
-/** Rings the dark cell that a sentence speaks of. */
-export const ringAround = (board, cell) => (sketch) => board.type.look.drawRing(sketch, board.grid.placeOf(cell));
 
 export const clueNeedsAll = {
   id: 'clue-needs-all',
@@ -92,5 +90,5 @@ export const onlyLight = {
     board.conclude(across >= 0 ? across : board.nextOpenIn(board.corridors[cell * 2 + 1], -1), YES);
     return board.step();
   },
-  explain: (board, cell) => ({ ...explainDark(board, cell), draw: ringAround(board, cell) }),
+  explain: (board, cell) => ({ ...explainDark(board, cell), draw: pointAt(board, { rings: [cell] }) }),
 };

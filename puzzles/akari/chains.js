@@ -1,16 +1,17 @@
-import { NO } from '../../engine/board.js';
+import { NO, NO_CLUE } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
 import { centreOf } from '../common/places.js';
-import { OVERLAY } from '../common/sketch.js';
-import { bulbsOf, ringAround } from './basics.js';
+import { MARK } from '../common/sketch.js';
+import { bulbsOf } from './basics.js';
 import { numbers } from './board.js';
 import { explainDemands, linksOf } from './links.js';
+import { pointAt } from './pointers.js';
 
 /** Chains of links that alternate between "at least one of these two" and "not both of these two". */
 
-const AT_LEAST_ONE = { layer: OVERLAY, stroke: 'evidence', width: 0.09 };
-const NOT_BOTH = { layer: OVERLAY, stroke: 'whatIf', width: 0.06, dash: 0.1, square: true };
-const JOINT = { layer: OVERLAY, fill: 'evidence' };
+const AT_LEAST_ONE = { layer: MARK, stroke: 'evidence', width: 0.09 };
+const NOT_BOTH = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.1, square: true };
+const JOINT = { layer: MARK, fill: 'evidence' };
 
 /** Lists the free cells that cannot hold a bulb together with this one, and returns how many. */
 function listRivals(board, cell, rivals) {
@@ -99,16 +100,15 @@ function explainChain(board, start, last) {
   }
   const limits = notBoth.flatMap(([a, b]) => limitsBetween(board, a, b));
   const { clues, premises } = explainDemands(board, demands);
-  const rings = demands.filter((demand) => !board.isNumber(demand)).map((cell) => ringAround(board, cell));
+  const rings = demands.filter((demand) => !board.isNumber(demand));
   const centre = (cell) => centreOf(board.grid.placeOf(cell));
   return {
-    values: { clue: board.clues[demands[0]], other: board.clues[limits[0] ?? start], count: either.length },
+    values: { clue: board.clues[demands[0]], other: board.clues[limits[0] ?? start] },
     clues: unique([...clues, ...limits]),
     premises: unique([...premises, ...limits.flatMap((wall) => bulbsOf(board, wall))]),
     area: either.flat().map(board.grid.placeOf),
-    hasRing: rings.length > 0,
     draw(sketch) {
-      for (const ring of rings) ring(sketch);
+      pointAt(board, { rings })(sketch);
       for (const link of notBoth) sketch.polyline(link.map(centre), NOT_BOTH);
       for (const link of either) sketch.polyline(link.map(centre), AT_LEAST_ONE);
       for (const cell of either.flat()) sketch.circle(...centre(cell), 0.11, JOINT);
@@ -128,7 +128,7 @@ export const lastBulb = {
   ...chainOf('last-bulb', 3, 1),
   explain(board, start, last) {
     const told = explainChain(board, start, last);
-    return { ...told, key: told.hasRing ? 'dark' : 'clue' };
+    return { ...told, key: told.values.clue === NO_CLUE ? 'dark' : 'clue' };
   },
 };
 export const pincer = chainOf('pincer', 4, 2);

@@ -1,8 +1,9 @@
 import { NO, YES } from '../../engine/board.js';
-import { concludeBeside, ringAround } from './basics.js';
+import { concludeBeside } from './basics.js';
 import { numbers } from './board.js';
 import { explainDemands, linksOf } from './links.js';
 import { nearNumbers } from './patterns.js';
+import { pointAt } from './pointers.js';
 
 /** Two demands that compete for the same two corridors: each gets one of them, and nothing else does. */
 
@@ -40,17 +41,16 @@ function shareCorridors(board, cells, first, firstCount, second, secondCount) {
   return false;
 }
 
-function explain(board, first, second, ...corridors) {
+function explain(board, first, second, oneCorridor, otherCorridor) {
   const demands = [first, second];
   const evidence = explainDemands(board, demands);
-  const rings = demands.filter((demand) => !board.isNumber(demand)).map((cell) => ringAround(board, cell));
+  const rings = demands.filter((demand) => !board.isNumber(demand));
   const makesBulbs = board.pendingMasks.slice(0, board.pendingCount).includes(YES);
   return {
     ...evidence,
     key: [makesBulbs ? 'bulbs' : 'dots', 'mixed', 'dark'][rings.length],
-    values: { clue: board.clues[evidence.clues[0]], other: board.clues[second] },
-    area: corridors.slice(0, 2).flatMap((corridor) => board.cellsIn(corridor).map(board.grid.placeOf)),
-    draw: (sketch) => rings.forEach((ring) => ring(sketch)),
+    values: { clue: board.clues[evidence.clues[0]] },
+    draw: pointAt(board, { rings, corridors: [oneCorridor, otherCorridor] }),
   };
 }
 

@@ -9,6 +9,7 @@ import { adjacentClues, claimedCorridors, sharedCorridors } from './corridors.js
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { clueCorner, darkCorner, diagonalClues, keepTheLight } from './patterns.js';
+import { outliningWalls } from './pointers.js';
 import { rules } from './rules.js';
 
 export const akari = {
@@ -31,7 +32,7 @@ export const akari = {
     claimedCorridors,
     pincer,
     longChain,
-  ],
+  ].map(outliningWalls),
   generator,
   look,
   schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole(-1, 4).nullable(), width, height) }),

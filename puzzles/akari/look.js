@@ -9,16 +9,15 @@ import {
   noMargins,
   writeInCell,
 } from '../common/parts.js';
-import { GRID, MARK, OVERLAY, SHADE } from '../common/sketch.js';
+import { GRID, MARK, SHADE } from '../common/sketch.js';
 
 // Light lies over the tints of hints and of the selection, which show through it.
 const LIGHT = { layer: SHADE, fill: 'light', opacity: 0.7 };
 const WALL = { layer: GRID, fill: 'wall' };
 const NUMBER = { ...CLUE_TEXT, fill: 'onWall' };
 const FINISHED_NUMBER = { ...FINISHED_CLUE_TEXT, fill: 'dimOnWall' };
-const GLASS = { layer: MARK, fill: 'bulb', stroke: 'ink', width: 0.045 };
+const GLASS = { layer: MARK, fill: 'nudge', stroke: 'bulb', width: 0.05 };
 const SOCKET = { layer: MARK, fill: 'ink' };
-const RING = { layer: OVERLAY, stroke: 'evidence', width: 0.07 };
 const DOT_RADIUS = 0.09;
 
 function drawBulb(sketch, { x, y }, glass, socket) {
@@ -71,8 +70,6 @@ export const look = {
     if (mask === YES) drawBulb(sketch, board.grid.placeOf(cell), paint, paint);
     else drawDot(sketch, board.grid.placeOf(cell), paint);
   },
-
-  drawRing: (sketch, { x, y }) => sketch.circle(x + 0.5, y + 0.5, 0.3, RING),
 
   describe({ board }, cell) {
     if (!board.isWall(cell)) return [{ key: board.isDark(cell) ? 'dark' : 'lit', values: {} }];

@@ -1,6 +1,7 @@
 import { NO, YES } from '../../engine/board.js';
-import { concludeBeside, explainDark, ringAround, stateOf } from './basics.js';
+import { concludeBeside, explainDark, stateOf } from './basics.js';
 import { darkCells, numbers } from './board.js';
+import { pointAt } from './pointers.js';
 
 /** Patterns round the corner of a number or of a dark cell. */
 
@@ -50,10 +51,7 @@ export const clueCorner = {
     values: { clue: board.clues[wall], free: board.openBeside[wall], count: board.pendingCount },
     clues: [wall],
     premises: stateOf(board, wall),
-    area: board
-      .whiteBeside(wall)
-      .filter((cell) => board.isOpen(cell))
-      .map(board.grid.placeOf),
+    draw: pointAt(board, { diamonds: board.whiteBeside(wall).filter((cell) => board.isOpen(cell)) }),
   }),
 };
 
@@ -77,7 +75,7 @@ export const diagonalClues = {
     values: { clue: board.clues[wall], other: board.clues[other] },
     clues: [wall, other],
     premises: [...stateOf(board, wall), ...board.bulbsAmong(board.whiteBeside(other))],
-    area: sidesAt(board, wall, turn).map(board.grid.placeOf),
+    draw: pointAt(board, { diamonds: sidesAt(board, wall, turn) }),
   }),
 };
 
@@ -102,8 +100,7 @@ export const darkCorner = {
     values: { clue: board.clues[wall] },
     clues: [wall],
     premises: [...explainDark(board, corner).premises, ...stateOf(board, wall)],
-    area: sidesAt(board, wall, turn).map(board.grid.placeOf),
-    draw: ringAround(board, corner),
+    draw: pointAt(board, { rings: [corner], diamonds: sidesAt(board, wall, turn) }),
   }),
 };
 
@@ -124,7 +121,6 @@ export const keepTheLight = {
   },
   explain: (board, cell, across, down) => ({
     premises: explainDark(board, cell).premises,
-    area: [across, down].map(board.grid.placeOf),
-    draw: ringAround(board, cell),
+    draw: pointAt(board, { rings: [cell], diamonds: [across, down] }),
   }),
 };

@@ -22,7 +22,7 @@ function packed({ runs, first, last }, start, trimmed) {
 const roomOf = (line) => ({
   room: line.to - line.from,
   needed: line.to - line.from - line.slack,
-  runs: line.runs.subarray(line.first, line.last + 1).join(' '),
+  runs: Array.from(line.runs.subarray(line.first, line.last + 1)),
 });
 
 export const exactFit = lineTechnique({

@@ -4,7 +4,7 @@ import { range, sum, times } from '../../engine/lists.js';
 import { Line } from './line.js';
 
 /** The room that one number of a clue takes in the margin, in cells. */
-export const clueWidth = (number) => 0.3 + 0.32 * String(number).length;
+export const clueWidth = (number) => 0.36 + 0.32 * String(number).length;
 export const CLUE_HEIGHT = 0.74;
 export const CLUE_GAP = 0.08;
 

@@ -71,7 +71,7 @@ export const edgeLogic = {
     ];
     const runClueOf = (crossing) => board.clueOfRun(crossing, runFromEdge(board.lineAt(crossing), depth, way));
     return {
-      values: { clue: board.labelsOf(index).join(' '), next: board.labelsOf(index + way).join(' ') },
+      values: { clue: board.labelsOf(index), next: board.labelsOf(index + way) },
       clues: [
         index,
         index + way,

@@ -1,14 +1,16 @@
 import { bitCount, bitIndexes } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
+import { drawPlace } from '../common/places.js';
 import { OVERLAY } from '../common/sketch.js';
 import { everyLine } from './board.js';
 import { Line } from './line.js';
 
 const BAR = { layer: OVERLAY, fill: 'whatIf', stroke: 'paper', width: 0.04 };
+const ON_SHADE = { layer: OVERLAY, stroke: 'onShade', width: 0.05 };
 const BAR_THICKNESS = 0.22;
 
 /** Draws each mask of cells as bars along a line, in the lane at its near (0) or far (1) side. */
-export const drawBars = (board, index, lanes) => (sketch) => {
+function drawBars(sketch, board, index, lanes) {
   const { x, y } = board.placeOfLine(index);
   lanes.forEach((masks, lane) => {
     const side = lane === 0 ? 0.02 : 0.98 - BAR_THICKNESS;
@@ -21,9 +23,9 @@ export const drawBars = (board, index, lanes) => (sketch) => {
       });
     }
   });
-};
+}
 
-/** A copy of a line with every mark taken off that `holds` can do without. `holds` has last seen the copy as it is. */
+/** A copy of a line with every mark taken off that `holds` can do without. */
 export function pare({ length, runs, count, yes, no }, holds) {
   const copy = new Line(length).setClue(runs, 0, count);
   let kept = yes | no;
@@ -33,15 +35,14 @@ export function pare({ length, runs, count, yes, no }, holds) {
   tryWithout(kept);
   tryWithout(no);
   for (const position of bitIndexes(kept)) tryWithout(1 << position);
-  holds(copy.setMarks(yes & kept, no & kept));
-  return copy;
+  return copy.setMarks(yes & kept, no & kept);
 }
 
 /**
  * A technique within one line. `look(line)` ends with `line.offer`.
  * `tell(line)` may give the sentence's `key` and `values`, and `lanes` of bars to draw.
  */
-export const lineTechnique = ({ look, tell, ...traits }) => ({
+export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
   ...traits,
   scope: everyLine,
   find(board, index) {
@@ -53,17 +54,29 @@ export const lineTechnique = ({ look, tell, ...traits }) => ({
   },
   explain(board, index) {
     const found = board.lines[index];
-    const { shade, cross } = found;
-    const line = pare(found, (pared) => look(pared) && (shade & ~pared.shade) === 0 && (cross & ~pared.cross) === 0);
-    const { key, values, lanes = [] } = tell?.(line) ?? {};
-    const { run, runs, focus } = line;
+    const { shade, cross, run, runs, focus } = found;
+    const { key, values, lanes = [] } = tell(found);
+    // The evidence gives the same picture as the whole line does.
+    const { yes, no } = pare(
+      found,
+      (pared) =>
+        look(pared) &&
+        ((shade & ~pared.shade) | (cross & ~pared.cross)) === 0 &&
+        pared.run === run &&
+        pared.focus === focus &&
+        String(tell(pared).lanes ?? []) === String(lanes),
+    );
     return {
       key,
-      values: { clue: board.labelsOf(index).join(' '), run: runs[run] ?? 0, block: bitCount(focus), ...values },
+      values: { clue: board.labelsOf(index), run: runs[run] ?? 0, block: bitCount(focus), ...values },
       clues: [run < 0 ? index : board.clueOfRun(index, run)],
-      premises: board.cellsOf(index, line.yes | line.no),
+      premises: board.cellsOf(index, yes | no),
       area: [board.placeOfLine(index)],
-      draw: drawBars(board, index, lanes),
+      draw(sketch) {
+        // The usual outline does not show on shading.
+        for (const cell of board.cellsOf(index, yes)) drawPlace(sketch, board.grid.placeOf(cell), ON_SHADE, 0.24);
+        drawBars(sketch, board, index, lanes);
+      },
     };
   },
 });

@@ -9,7 +9,7 @@ import { CLUE_GAP, CLUE_HEIGHT, clueWidth } from './board.js';
 import { coverOf } from './line.js';
 
 const HEAVY_EVERY = 5;
-const HEAVY_LINE = { layer: GRID, stroke: 'ink', width: 0.045, square: true };
+const HEAVY_LINE = { layer: GRID, stroke: 'ink', width: 0.08, square: true };
 const CLUE_BAND = { layer: GROUND, fill: 'paper' };
 const HEART = ['.#.#.', '#####', '#####', '.###.', '..#..'];
 
@@ -54,7 +54,7 @@ export const look = {
 
   draw(sketch, view) {
     const { width, height } = view.puzzle;
-    drawGrid(sketch, view.puzzle);
+    drawGrid(sketch, view.puzzle, HEAVY_LINE);
     for (let x = HEAVY_EVERY; x < width; x += HEAVY_EVERY) sketch.line(x, 0, x, height, HEAVY_LINE);
     for (let y = HEAVY_EVERY; y < height; y += HEAVY_EVERY) sketch.line(0, y, width, y, HEAVY_LINE);
     drawShading(sketch, view, helperCross);
@@ -64,8 +64,8 @@ export const look = {
   drawFact: shadeFactDrawer(helperCross),
 
   describe: ({ board }, cell) => [
-    { key: 'row', values: { clue: board.labelsOf(board.grid.rowOf[cell]).join(', ') } },
-    { key: 'column', values: { clue: board.labelsOf(board.height + board.grid.columnOf[cell]).join(', ') } },
+    { key: 'row', values: { clue: board.labelsOf(board.grid.rowOf[cell]).join(' ') } },
+    { key: 'column', values: { clue: board.labelsOf(board.height + board.grid.columnOf[cell]).join(' ') } },
   ],
 
   text(puzzle, solution) {

@@ -22,7 +22,7 @@ export const rules = [
       const line = pare(board.lineAt(index), isImpossible);
       return {
         key: faultOf(line),
-        values: { clue: board.labelsOf(index).join(' ') },
+        values: { clue: board.labelsOf(index) },
         clues: [index],
         premises: board.cellsOf(index, line.yes | line.no),
         area: [board.placeOfLine(index)],

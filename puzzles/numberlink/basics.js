@@ -1,11 +1,17 @@
 import { NO, YES } from '../../engine/board.js';
 import { changedCells, nearChanges } from './board.js';
+import { ringCells } from './pointers.js';
 
 /** Techniques that look at one cell and its neighbours. */
 
-function takeAllWays(board, cell) {
-  for (let i = cell * 4; i < cell * 4 + 4; i++)
-    if (board.isOpen(board.edgesAt[i])) board.conclude(board.edgesAt[i], YES);
+const ALL_WAYS = 15;
+
+/** Draws a cell's open ways, of those with a bit in `ways`. */
+function takeWays(board, cell, ways) {
+  for (let way = 0; way < 4; way++) {
+    const edge = board.edgesAt[cell * 4 + way];
+    if (((ways >> way) & 1) === 1 && board.isOpen(edge)) board.conclude(edge, YES);
+  }
   return board.step();
 }
 
@@ -18,7 +24,7 @@ export const onlyExit = {
   id: 'only-exit',
   tier: 1,
   scope: changedCells,
-  find: (board, cell) => hasNoChoice(board, cell, 1) && takeAllWays(board, cell),
+  find: (board, cell) => hasNoChoice(board, cell, 1) && takeWays(board, cell, ALL_WAYS),
   explain: (board, cell) => ({
     ...explainCell(board, cell),
     clues: [cell],
@@ -30,7 +36,7 @@ export const corner = {
   id: 'corner',
   tier: 1,
   scope: changedCells,
-  find: (board, cell) => board.degrees[cell] === 2 && hasNoChoice(board, cell, 2) && takeAllWays(board, cell),
+  find: (board, cell) => board.degrees[cell] === 2 && hasNoChoice(board, cell, 2) && takeWays(board, cell, ALL_WAYS),
   explain: explainCell,
 };
 
@@ -39,12 +45,15 @@ export const bothSides = {
   tier: 1,
   ease: 0.7,
   scope: changedCells,
-  find: (board, cell) => board.degrees[cell] > 2 && hasNoChoice(board, cell, 2) && takeAllWays(board, cell),
+  find: (board, cell) => board.degrees[cell] > 2 && hasNoChoice(board, cell, 2) && takeWays(board, cell, ALL_WAYS),
   explain: explainCell,
 };
 
-const areStrangers = (board, a, b) =>
-  board.pairAt(a) >= 0 && board.pairAt(b) >= 0 && board.pairAt(a) !== board.pairAt(b);
+/** Whether two cells are the tips of different pairs, or the two ends of one line. */
+const cannotLink = (board, a, b) =>
+  board.pairAt(a) < 0
+    ? board.linesAt[a] === 1 && board.farEnd[a] === b
+    : board.pairAt(b) >= 0 && board.pairAt(a) !== board.pairAt(b);
 
 export const neverJoin = {
   id: 'never-join',
@@ -53,9 +62,9 @@ export const neverJoin = {
   sweeping: true,
   scope: changedCells,
   find(board, cell) {
-    if (board.openAt[cell] === 0 || board.pairAt(cell) < 0) return false;
+    if (board.openAt[cell] === 0 || board.needs(cell) !== 1) return false;
     for (let i = cell * 4; i < cell * 4 + 4; i++) {
-      if (!board.isOpen(board.edgesAt[i]) || !areStrangers(board, cell, board.beside[i])) continue;
+      if (!board.isOpen(board.edgesAt[i]) || !cannotLink(board, cell, board.beside[i])) continue;
       board.conclude(board.edgesAt[i], NO);
       if (board.step(board.beside[i])) return true;
     }
@@ -63,33 +72,23 @@ export const neverJoin = {
   },
   explain: (board, cell, other) => ({
     ...board.explainTips([cell, other]),
-    values: { pair: board.labelOf(board.pairAt(cell)), other: board.labelOf(board.pairAt(other)) },
+    ...(board.pairAt(cell) < 0
+      ? { key: 'loop' }
+      : { values: { pair: board.labelOf(board.pairAt(cell)), other: board.labelOf(board.pairAt(other)) } }),
   }),
 };
 
-/** Whether a path through an empty cell could not link these two of its neighbours. */
-const cannotLink = (board, a, b) => areStrangers(board, a, b) || (board.linesAt[a] === 1 && board.farEnd[a] === b);
-
-/** A bit for each open way of an empty cell that is in some (or in every) pair of ways that a path could take. */
-function waysUsed(board, cell, inEvery) {
-  let used = inEvery ? 15 : 0;
+/** A bit for each way of an empty cell that is in every pair of ways that a path could take. */
+function waysAlwaysUsed(board, cell) {
+  let used = ALL_WAYS;
   for (let a = 0; a < 3; a++) {
     if (!board.isOpen(board.edgesAt[cell * 4 + a])) continue;
     for (let b = a + 1; b < 4; b++) {
       if (!board.isOpen(board.edgesAt[cell * 4 + b])) continue;
-      if (cannotLink(board, board.beside[cell * 4 + a], board.beside[cell * 4 + b])) continue;
-      used = inEvery ? used & ((1 << a) | (1 << b)) : used | (1 << a) | (1 << b);
+      if (!cannotLink(board, board.beside[cell * 4 + a], board.beside[cell * 4 + b])) used &= (1 << a) | (1 << b);
     }
   }
   return used;
-}
-
-function concludeWays(board, cell, ways, mask) {
-  for (let way = 0; way < 4; way++) {
-    if (((ways >> way) & 1) === 1 && board.isOpen(board.edgesAt[cell * 4 + way]))
-      board.conclude(board.edgesAt[cell * 4 + way], mask);
-  }
-  return board.step();
 }
 
 function explainNeighbours(board, cell) {
@@ -103,7 +102,7 @@ function explainNeighbours(board, cell) {
     key: clues.length > 0 ? 'text' : 'loop',
     clues,
     premises: [...premises, ...board.edgesRound(cell)],
-    area: [board.grid.placeOf(cell)],
+    draw: ringCells(board, [cell]),
   };
 }
 
@@ -115,8 +114,8 @@ export const thirdWay = {
   sweeping: true,
   scope: nearChanges,
   find(board, cell) {
-    const ways = hasChoice(board, cell) ? waysUsed(board, cell, true) : 0;
-    return ways !== 0 && ways !== 15 && concludeWays(board, cell, ways, YES);
+    const ways = hasChoice(board, cell) ? waysAlwaysUsed(board, cell) : 0;
+    return ways !== 0 && ways !== ALL_WAYS && takeWays(board, cell, ways);
   },
   explain: explainNeighbours,
 };

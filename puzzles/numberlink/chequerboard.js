@@ -1,8 +1,8 @@
 import { NO, YES } from '../../engine/board.js';
 import { Flood } from '../../engine/connectivity/flood.js';
 import { sum, unique } from '../../engine/lists.js';
-import { centreOf } from '../common/places.js';
-import { OVERLAY } from '../common/sketch.js';
+import { drawPlace } from '../common/places.js';
+import { MARK } from '../common/sketch.js';
 
 /**
  * Every line joins a dark cell of a chequerboard to a light one. An area whose cells of one colour need all that the
@@ -10,7 +10,7 @@ import { OVERLAY } from '../common/sketch.js';
  */
 
 const LARGEST_AREA = 20;
-const DOT = { layer: OVERLAY, fill: 'whatIf' };
+const FRAME = { layer: MARK, stroke: 'whatIf', width: 0.05 };
 
 export class Chequerboard {
   constructor(board) {
@@ -66,7 +66,7 @@ export class Chequerboard {
 
 export const chequerboardCount = {
   id: 'chequerboard',
-  tier: 5,
+  tier: 4,
   sweeping: true,
   scope: { count: (board) => board.nodeCount },
   find(board, start) {
@@ -87,21 +87,20 @@ export const chequerboardCount = {
   explain(board, start) {
     const { area, colours } = board.chequerboard;
     const cells = area.list();
-    const dotted = cells.filter((cell) => colours[cell] === colours[start]);
-    const plain = cells.filter((cell) => !dotted.includes(cell));
-    const [needed, offered] = [dotted, plain].map((group) => sum(group.map((cell) => board.needs(cell))));
+    const framed = cells.filter((cell) => colours[cell] === colours[start]);
+    const plain = cells.filter((cell) => !framed.includes(cell));
+    const [needed, offered] = [framed, plain].map((group) => sum(group.map((cell) => board.needs(cell))));
     return {
       key: needed > offered ? 'lines' : 'crosses',
       values: { needed, offered },
       clues: cells.filter((cell) => board.capacity[cell] === 1),
       premises: unique([
-        ...dotted.flatMap((cell) => board.edgesRound(cell)),
+        ...framed.flatMap((cell) => board.edgesRound(cell)),
         ...plain.flatMap((cell) => board.edgesRound(cell, YES)),
       ]),
       area: cells.map(board.grid.placeOf),
       draw(sketch) {
-        for (const [x, y] of dotted.map((cell) => centreOf(board.grid.placeOf(cell))))
-          sketch.circle(x - 0.33, y - 0.33, 0.1, DOT);
+        for (const cell of framed) drawPlace(sketch, board.grid.placeOf(cell), FRAME, 0.08);
       },
     };
   },

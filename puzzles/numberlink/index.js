@@ -1,5 +1,5 @@
 import { NO_CLUE } from '../../engine/board.js';
-import { earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
+import { lineGoesOn, noBranch } from '../../engine/lines/paths.js';
 import { toRows } from '../../engine/lists.js';
 import { lineInput } from '../common/inputs.js';
 import { writeEdges } from '../common/lineLook.js';
@@ -8,6 +8,7 @@ import { cluesOf, NumberlinkBoard } from './board.js';
 import { chequerboardCount } from './chequerboard.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
+import { outliningCrosses } from './pointers.js';
 import { borderOrder } from './rims.js';
 import { bottleneck, crossingCount, cutApart, deadPocket } from './routes.js';
 import { rules } from './rules.js';
@@ -25,15 +26,9 @@ export const numberlink = {
     neverJoin,
     onlyExit,
     bothSides,
-    earlyLoop,
     thirdWay,
     sharedNeighbours,
-    deadPocket,
-    cutApart,
-    bottleneck,
-    crossingCount,
-    borderOrder,
-    chequerboardCount,
+    ...[deadPocket, cutApart, bottleneck, crossingCount, chequerboardCount, borderOrder].map(outliningCrosses),
   ],
   generator,
   look,

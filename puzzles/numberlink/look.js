@@ -7,6 +7,7 @@ import { CLUE, GROUND, MARK } from '../common/sketch.js';
 
 const HUE_COUNT = 12;
 const PATH_WIDTH = 0.26;
+const UNCLAIMED_LINE = { ...PEN_LINE, stroke: 'dimInk', width: 0.15 };
 const NUMBER = { radius: 0.35, size: 0.46 };
 const TIP = { radius: 0.22, size: 0.3 };
 
@@ -29,6 +30,8 @@ function drawDisc(sketch, board, cell, pair, { radius, size }) {
   sketch.circle(...centreOf(board.grid.placeOf(cell)), radius, { layer: CLUE, fill: hueOf(pair) });
   writeInCell(sketch, board.grid, cell, board.labelOf(pair), { ...CLUE_TEXT, fill: 'onHue', size });
 }
+
+export const drawTip = (sketch, board, cell, pair) => drawDisc(sketch, board, cell, pair, TIP);
 
 export const look = {
   accent: 'red',
@@ -53,13 +56,13 @@ export const look = {
     drawGrid(sketch, view.puzzle);
     drawEdgeMarks(sketch, view, (edge) => {
       const pair = pairs[board.from[edge]];
-      return pair < 0 ? PEN_LINE : { ...PEN_LINE, stroke: hueOf(pair), width: PATH_WIDTH };
+      return pair < 0 ? UNCLAIMED_LINE : { ...PEN_LINE, stroke: hueOf(pair), width: PATH_WIDTH };
     });
     pairs.forEach((pair, cell) => {
       if (pair >= 0 && isJoined(board, pair))
         fillCell(sketch, board.grid, cell, { layer: GROUND, fill: hueOf(pair), opacity: 0.14 });
       if (board.clues[cell] !== NO_CLUE) drawDisc(sketch, board, cell, board.clues[cell], NUMBER);
-      else if (pair >= 0 && board.linesAt[cell] === 1) drawDisc(sketch, board, cell, pair, TIP);
+      else if (pair >= 0 && board.linesAt[cell] === 1) drawTip(sketch, board, cell, pair);
     });
   },
 

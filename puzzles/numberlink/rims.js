@@ -1,16 +1,14 @@
 import { NO } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
 import { centreOf } from '../common/places.js';
-import { OVERLAY } from '../common/sketch.js';
 import { FREE } from './freeSpace.js';
-import { ringCells } from './routes.js';
+import { drawTip } from './look.js';
+import { ringCells, TRAIL } from './pointers.js';
 
 /**
  * A rim is a walk along the edge of the free space, with the border or a group of paths always on the right.
  * Two pairs whose tips alternate round one rim cannot both be joined.
  */
-
-const TRAIL = { layer: OVERLAY, stroke: 'whatIf', width: 0.06, dash: 0.11 };
 
 const isWay = (space, step) => space.beside[step] >= 0 && space.isTaken[space.beside[step]] === 0;
 
@@ -106,7 +104,7 @@ function setTaken(space, tip, next, isTaken) {
 
 export const borderOrder = {
   id: 'border-order',
-  tier: 4,
+  tier: 5,
   sweeping: true,
   scope: { count: (board) => board.nodeCount },
   find(board, tip) {
@@ -128,6 +126,15 @@ export const borderOrder = {
     setTaken(board.freeSpace, tip, next, 1);
     const told = explainRim(board, [tip, next]);
     setTaken(board.freeSpace, tip, next, 0);
-    return { ...told, values: { ...told.values, pair: board.labelOf(board.pairAt(tip)) } };
+    const pair = board.pairAt(tip);
+    const end = board.farEnd[next];
+    return {
+      ...told,
+      values: { ...told.values, pair: board.labelOf(pair) },
+      draw(sketch) {
+        told.draw(sketch);
+        drawTip(sketch, board, end, pair);
+      },
+    };
   },
 };

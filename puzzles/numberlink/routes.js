@@ -1,16 +1,9 @@
 import { NO, YES } from '../../engine/board.js';
 import { cheapest, range, unique } from '../../engine/lists.js';
-import { centreOf } from '../common/places.js';
-import { OVERLAY } from '../common/sketch.js';
 import { FREE, GOAL } from './freeSpace.js';
+import { ringCells, TRAIL } from './pointers.js';
 
 /** Techniques that ask how a pair's two tips can still reach each other. */
-
-export const RING = { layer: OVERLAY, stroke: 'whatIf', width: 0.07 };
-const FENCE = { layer: OVERLAY, stroke: 'whatIf', width: 0.06, dash: 0.11 };
-
-export const ringCells = (board, cells) => (sketch) =>
-  cells.forEach((cell) => sketch.circle(...centreOf(board.grid.placeOf(cell)), 0.43, RING));
 
 const everyPair = { count: (board) => board.pairCount };
 
@@ -176,7 +169,7 @@ export const crossingCount = {
       clues: crossers.flatMap((pair) => [board.numberCells[2 * pair], board.numberCells[2 * pair + 1]]),
       premises: unique([...gates, ...lines]),
       values: { pairs: crossers.map((pair) => board.labelOf(pair)), count: crossers.length },
-      draw: (sketch) => sketch.line(...ends, FENCE),
+      draw: (sketch) => sketch.line(...ends, TRAIL),
     };
   },
 };

@@ -1,6 +1,7 @@
 import { NO, YES } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
 import { nearChanges } from './board.js';
+import { ringCells } from './pointers.js';
 
 /** Patterns in a 2 by 2 square whose four inner ways are all open. The site is one corner, and `turn` picks the square. */
 
@@ -53,6 +54,6 @@ export const sharedNeighbours = {
       ...[first, second].flatMap((needy) => board.edgesRound(needy)),
       ...[cell, opposite].flatMap((end) => board.edgesRound(end, YES)),
     ]),
-    area: [first, second].map(board.grid.placeOf),
+    draw: ringCells(board, [first, second]),
   }),
 };
