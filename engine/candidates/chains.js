@@ -1,33 +1,22 @@
 import { lowestBitIndex } from '../bits.js';
 import { times } from '../lists.js';
 import { everyCell } from '../stage.js';
-import { candidatesFact, confinedFacts, drawingOf, struckDigits } from './evidence.js';
+import { candidatesFact, confinedFacts, drawingOf, struckDigits, targetsOf } from './evidence.js';
 import { ANY_UNIT } from './layout.js';
 import { CELL, cellOf, digitOf, linksOf, nodeOf } from './links.js';
 
 /**
- * @typedef {object} Shape The chains that a technique accepts. Wings are short chains of a fixed shape.
+ * @typedef {object} Shape The chains that a technique accepts, read from either end. Wings are short chains of a fixed shape.
  * @property {number[]} links The kinds that each strong link may be, in order.
  * @property {boolean} [mayStopShort] Fewer links will do.
  * @property {boolean} [mixed] The chain may change digit inside any cell, and its ends may differ.
  */
 
 /** One of the two ends is true, so whatever clashes with both is false. */
-function strikeBetween(board, start, end, mixed) {
-  const first = cellOf(start);
-  const last = cellOf(end);
-  const digit = digitOf(start);
-  const lastDigit = digitOf(end);
-  if (digit === lastDigit) {
-    const peers = board.peersOf(first, digit);
-    for (let i = 0; i < peers.length; i++) {
-      const hasDigit = ((board.slots[peers[i]] >> digit) & 1) === 1;
-      if (hasDigit && board.sees(peers[i], last, digit)) board.strike(peers[i], 1 << digit);
-    }
-  } else if (mixed && first === last) board.strike(first, ~((1 << digit) | (1 << lastDigit)));
-  else if (mixed) {
-    if (board.sees(first, last, digit)) board.strike(last, 1 << digit);
-    if (board.sees(first, last, lastDigit)) board.strike(first, 1 << lastDigit);
+function strikeBetween(board, links, start, end) {
+  const { clashes, clashesWithStartIn, searches } = links;
+  for (let i = links.firstClashOf(board, end); clashes[i] >= 0; i++) {
+    if (clashesWithStartIn[clashes[i]] === searches) board.strike(cellOf(clashes[i]), 1 << digitOf(clashes[i]));
   }
   return board.step(start, end);
 }
@@ -51,32 +40,30 @@ function crossLinks(links, node, cause, kinds, queued) {
 }
 
 function crossFrom(board, links, node, kinds, mixed, queued) {
-  const cell = cellOf(node);
-  const digit = digitOf(node);
-  const peers = board.peersOf(cell, digit);
+  const { clashes } = links;
   let length = queued;
-  for (let i = 0; i < peers.length; i++) {
-    const next = nodeOf(peers[i], digit);
-    if ((links.kinds[next] & kinds) !== 0) length = crossLinks(links, next, node, kinds, length);
-  }
-  for (let rest = mixed ? board.candidatesAt(cell) ^ (1 << digit) : 0; rest !== 0; rest &= rest - 1) {
-    length = crossLinks(links, nodeOf(cell, lowestBitIndex(rest)), node, kinds, length);
+  for (let i = links.firstClashOf(board, node); clashes[i] >= 0; i++) {
+    if (!mixed && cellOf(clashes[i]) === cellOf(node)) break;
+    if ((links.kinds[clashes[i]] & kinds) !== 0) length = crossLinks(links, clashes[i], node, kinds, length);
   }
   return length;
 }
 
 /** Breadth first from "start is false", so each end is reached by its shortest chain. */
 function searchFrom(board, links, start, shape) {
-  const { queue } = links;
+  const { queue, clashes } = links;
   const mixed = shape.mixed === true;
   links.searches++;
+  for (let i = links.firstClashOf(board, start); clashes[i] >= 0; i++)
+    links.clashesWithStartIn[clashes[i]] = links.searches;
   let from = 0;
   let length = crossLinks(links, start, -1, shape.links[0], 0);
   for (let depth = 1; from < length; depth++) {
     const isLast = depth === shape.links.length;
     const mayEnd = isLast || (shape.mayStopShort === true && depth > 1);
     for (const to = length; from < to; from++) {
-      if (mayEnd && strikeBetween(board, start, queue[from], mixed)) return true;
+      const endsAgree = mixed || digitOf(queue[from]) === digitOf(start);
+      if (mayEnd && endsAgree && strikeBetween(board, links, start, queue[from])) return true;
       if (!isLast) length = crossFrom(board, links, queue[from], shape.links[depth], mixed, length);
     }
   }
@@ -103,13 +90,15 @@ function explainChain(board, site, start, end) {
     }
   }
   const links = times(spots.length - 1, (i) => ({ from: spots[i], to: spots[i + 1], strong: i % 2 === 0 }));
+  const crowded = targetsOf(board).filter(({ cell }) => spots.some(([other]) => other === cell));
+  const targets = crowded.map((target) => ({ ...target, kept: 0 }));
   const [digit, second, , third] = nodes.map(digitOf);
   const last = digitOf(end);
   return {
     ...told,
     key: digit === last ? 'text' : cellOf(start) === cellOf(end) ? 'oneCell' : 'twoDigits',
     values: { ...board.grid.addressOf(cellOf(start)), digit, second, third, last, struck: struckDigits(board) },
-    draw: drawingOf(board, { spots, links }),
+    draw: drawingOf(board, { spots, links, targets, ends: [spots[0], spots[spots.length - 1]] }),
   };
 }
 
@@ -117,7 +106,9 @@ function explainChain(board, site, start, end) {
 export const chain = ({ shapes, ...fields }) => ({
   scope: everyCell,
   find(board, cell) {
-    for (let rest = board.candidatesAt(cell); rest !== 0; rest &= rest - 1) {
+    // One end of every chain is true, so a generator that knows the solution starts only there.
+    const starts = board.candidatesAt(cell) & (board.truth === null ? ~0 : board.truth[cell]);
+    for (let rest = starts; rest !== 0; rest &= rest - 1) {
       const links = linksOf(board);
       const start = nodeOf(cell, lowestBitIndex(rest));
       for (let i = 0; i < shapes.length; i++) {

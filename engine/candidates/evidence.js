@@ -5,6 +5,8 @@ import { STRIDE } from './board.js';
 /**
  * @typedef {object} Pattern What a hint draws besides its facts, through the look's `drawPattern`.
  * @property {[cell: number, digit: number][]} [spots] Circled candidates.
+ * @property {number[][]} [ends] The spots at a chain's two ends, which are filled in.
+ * @property {{cell: number, kept: number, struck: number}[]} [targets] Target cells that show more than what they lose.
  * @property {{from: number[], to: number[], strong: boolean}[]} [links] Between spots.
  * @property {[from: number, to: number][]} [beams] From a written digit to an empty cell that it rules out.
  */
@@ -21,6 +23,14 @@ export const placesOf = (board, unit, digit) => cellsAt(board, unit, board.place
 /** The digits that the pending step strikes. */
 export function struckDigits({ pendingMasks, pendingCount }) {
   return bitIndexes(pendingMasks.slice(0, pendingCount).reduce((digits, mask) => digits | ~mask, 0));
+}
+
+/** The pending step's cells, for a pattern that also shows the candidates that they keep. */
+export function targetsOf({ pendingSlots, pendingMasks, pendingCount, slots }) {
+  const masks = new Map();
+  for (let i = 0; i < pendingCount; i++)
+    masks.set(pendingSlots[i], (masks.get(pendingSlots[i]) ?? ~0) & pendingMasks[i]);
+  return [...masks].map(([cell, mask]) => ({ cell, kept: slots[cell] & mask, struck: ~mask }));
 }
 
 /** The premise that a cell holds one of its candidates. */
@@ -71,4 +81,12 @@ export function confinement(board, unit, digits, kept) {
   const { premises, ...reasons } = reasonsAgainst(board, others, digits);
   const why = board.explainRequired(unit, digits);
   return { ...reasons, premises: [...premises, ...why.premises], clues: why.clues, area };
+}
+
+/** The evidence and picture of "in this unit the digit fits only in the circled cells". */
+export function explainPlaces(board, unit, digit) {
+  const places = placesOf(board, unit, digit);
+  const { beams, ...evidence } = confinement(board, unit, 1 << digit, places);
+  const spots = places.map((cell) => [cell, digit]);
+  return { ...evidence, values: { digit }, draw: drawingOf(board, { beams, spots }) };
 }

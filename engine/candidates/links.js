@@ -23,9 +23,14 @@ class StrongLinks {
     // For each node, the kinds of link that it has, and its partner in each.
     this.kinds = new Uint8Array(cellCount * STRIDE);
     this.partners = new Int32Array(cellCount * STRIDE * KIND_COUNT);
+    // The candidates that each node clashes with, listed when first asked for: `clashes` from `clashesFrom` up to a -1.
+    this.clashes = [];
+    this.clashCount = 0;
+    this.clashesFrom = new Int32Array(cellCount * STRIDE);
     // Room for a search: the true nodes in the order reached, and for each node when and from where it was reached.
     this.queue = new Int32Array(cellCount * STRIDE);
     this.searches = 0;
+    this.clashesWithStartIn = new Int32Array(cellCount * STRIDE);
     this.trueIn = new Int32Array(cellCount * STRIDE);
     this.falseIn = new Int32Array(cellCount * STRIDE);
     this.trueFrom = new Int32Array(cellCount * STRIDE);
@@ -35,6 +40,25 @@ class StrongLinks {
 
   partnerOf(node, kind) {
     return this.partners[node * KIND_COUNT + lowestBitIndex(kind)];
+  }
+
+  firstClashOf(board, node) {
+    if (this.clashesFrom[node] >= 0) return this.clashesFrom[node];
+    const { clashes } = this;
+    const cell = cellOf(node);
+    const digit = digitOf(node);
+    const peers = board.peersOf(cell, digit);
+    let count = this.clashCount;
+    this.clashesFrom[node] = count;
+    for (let i = 0; i < peers.length; i++) {
+      if (((board.slots[peers[i]] >> digit) & 1) === 1) clashes[count++] = nodeOf(peers[i], digit);
+    }
+    for (let rest = board.candidatesAt(cell) & ~(1 << digit); rest !== 0; rest &= rest - 1) {
+      clashes[count++] = nodeOf(cell, lowestBitIndex(rest));
+    }
+    clashes[count] = -1;
+    this.clashCount = count + 1;
+    return this.clashesFrom[node];
   }
 
   join(first, second, kind) {
@@ -48,6 +72,8 @@ class StrongLinks {
     const places = board.places();
     this.version = board.version;
     this.kinds.fill(0);
+    this.clashesFrom.fill(-1);
+    this.clashCount = 0;
     for (let cell = 0; cell < board.answerCount; cell++) {
       const digits = board.candidatesAt(cell);
       if (isPair(digits)) this.join(nodeOf(cell, lowestBitIndex(digits)), nodeOf(cell, highestBitIndex(digits)), CELL);

@@ -1,6 +1,6 @@
 import { bitCount, bitIndexes, lowestBitIndex } from '../bits.js';
 import { everyUnit, STRIDE } from './board.js';
-import { candidatesFact, cellsAt, confinement, drawingOf, placesOf, struckDigits } from './evidence.js';
+import { candidatesFact, cellsAt, confinement, drawingOf, placesOf, struckDigits, targetsOf } from './evidence.js';
 
 /** Finds `size` items whose masks have at most `width` bits between them: the search behind subsets and fish. */
 export class SubsetSearch {
@@ -94,7 +94,8 @@ export function hiddenSubset({ size, ...fields }) {
     explain(board, unit, positions, digits) {
       const { premises, clues, focus, area } = confinement(board, unit, digits, cellsAt(board, unit, positions));
       const spots = bitIndexes(digits).flatMap((digit) => placesOf(board, unit, digit).map((cell) => [cell, digit]));
-      return { values: valuesOf(board, digits), premises, clues, focus, area, draw: drawingOf(board, { spots }) };
+      const draw = drawingOf(board, { spots, targets: targetsOf(board).map((target) => ({ ...target, kept: 0 })) });
+      return { values: valuesOf(board, digits), premises, clues, focus, area, draw };
     },
     ...fields,
   };

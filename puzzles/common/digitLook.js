@@ -11,28 +11,37 @@ const GIVEN = { ...CLUE_TEXT, size: 0.62 };
 const WRITTEN = { ...PEN_TEXT, size: 0.62 };
 const NOTE = { layer: MARK, fill: 'helper' };
 const BEAM = { layer: MARK, stroke: 'evidence', width: 0.04, opacity: 0.45 };
-const BEAM_END = { layer: CLUE, stroke: 'evidence', width: 0.05 };
-const STRONG_LINK = { layer: OVERLAY, stroke: 'evidence', width: 0.06 };
-const WEAK_LINK = { layer: OVERLAY, stroke: 'evidence', width: 0.03, dash: 0.06, square: true };
-const SPOT = { layer: OVERLAY + 1, fill: 'evidence' };
-const SPOT_TEXT = { layer: OVERLAY + 1, fill: 'paper', weight: 'bold' };
+const CROSS = { layer: CLUE, stroke: 'evidence', width: 0.05 };
+const STRONG_LINK = { layer: OVERLAY, stroke: 'evidence', width: 0.08, opacity: 0.55 };
+const WEAK_LINK = { layer: OVERLAY, stroke: 'evidence', width: 0.05, opacity: 0.8, dash: 0.06, square: true };
+const SPOT_LAYER = OVERLAY + 1;
 const TINT_OF_ROLE = { premise: 'evidenceTint', conclusion: 'hintTint' };
 
 /** Where a digit's note goes, and its size. Notes keep their slots, in as few rows and columns as the digits need. */
 function noteSlot({ grid, highest }, cell, digit) {
   const columns = highest <= 4 ? 2 : 3;
   const rows = Math.max(2, Math.ceil(highest / columns));
-  const offset = (index, count) => 0.5 + (index - (count - 1) / 2) * (count === 2 ? 0.4 : 0.29);
+  const offset = (index, count) => 0.5 + (index - (count - 1) / 2) * (count === 2 ? 0.38 : 0.275);
   return {
     x: grid.columnOf[cell] + offset((digit - 1) % columns, columns),
     y: grid.rowOf[cell] + offset(Math.floor((digit - 1) / columns), rows),
-    size: highest <= 6 ? 0.31 : 0.29,
+    size: highest <= 6 ? 0.32 : 0.29,
   };
 }
 
-function drawNotes(sketch, board, cell, digits, paint) {
+/** The slots for a hint that shows `digits` in a cell: one or two have room to be larger than notes. */
+function slotsFor(digits) {
+  const shown = bitIndexes(digits & ~UNWRITTEN);
+  if (shown.length > 2) return noteSlot;
+  return ({ grid }, cell, digit) => {
+    const offset = shown.length === 1 ? 0.5 : digit === shown[0] ? 0.32 : 0.68;
+    return { x: grid.columnOf[cell] + offset, y: grid.rowOf[cell] + offset, size: shown.length === 1 ? 0.5 : 0.38 };
+  };
+}
+
+function drawNotes(sketch, board, cell, digits, paint, slotOf = noteSlot) {
   for (const digit of bitIndexes(digits & ~UNWRITTEN)) {
-    const { x, y, size } = noteSlot(board, cell, digit);
+    const { x, y, size } = slotOf(board, cell, digit);
     sketch.text(x, y, digit, { ...paint, size });
   }
 }
@@ -46,51 +55,80 @@ export function drawDigits(sketch, { board, marks, notes }) {
   }
 }
 
-function drawStruck(sketch, board, cell, digits, { colour, role }) {
-  const isNew = role !== 'premise';
-  drawNotes(sketch, board, cell, digits, { layer: CLUE, fill: colour, weight: isNew ? 'bold' : 'regular' });
+/** Hides the player's notes, which may be partial, from under a hint's own candidates. */
+function cover(sketch, { grid }, cell, fill, layer = CLUE) {
+  sketch.rect(grid.columnOf[cell] + 0.1, grid.rowOf[cell] + 0.1, 0.8, 0.8, { layer, fill }, 0.06);
+}
+
+function drawStruck(sketch, board, cell, digits, { layer, fill, stroke }, slotOf) {
+  drawNotes(sketch, board, cell, digits, { layer, fill }, slotOf);
   for (const digit of bitIndexes(digits)) {
-    const { x, y } = noteSlot(board, cell, digit);
-    sketch.line(x - 0.12, y + 0.1, x + 0.12, y - 0.1, {
-      layer: OVERLAY,
-      stroke: isNew ? 'error' : colour,
-      width: 0.03,
-    });
+    const { x, y, size } = slotOf(board, cell, digit);
+    const reach = 0.42 * size;
+    sketch.line(x - reach, y + reach, x + reach, y - reach, { layer, stroke, width: size / 9 });
   }
 }
 
-/** A digit, the candidates that are left, or (for `~digits`) struck ones. It hides the player's notes, which may be partial. */
-export function drawFact(sketch, { board }, [cell, mask], style) {
+/** A digit, the candidates that are left, or (for `~digits`) struck ones. */
+export function drawFact(sketch, { board }, [cell, mask], { colour, opacity, role }) {
   if (cell >= board.grid.size || board.isDecided(cell)) return;
-  const { colour, opacity, role } = style;
-  const { x, y } = board.grid.placeOf(cell);
-  sketch.rect(x + 0.07, y + 0.07, 0.86, 0.86, { layer: CLUE, fill: TINT_OF_ROLE[role] ?? 'paper' });
-  if (mask < 0) drawStruck(sketch, board, cell, ~mask & board.digitsOf(cell), style);
-  else if ((mask & UNWRITTEN) === 0) {
+  cover(sketch, board, cell, TINT_OF_ROLE[role] ?? 'paper');
+  if (mask < 0) {
+    const digits = ~mask & board.digitsOf(cell);
+    const paint = {
+      layer: CLUE,
+      fill: role === 'conclusion' ? 'ink' : colour,
+      stroke: role === 'conclusion' ? 'error' : colour,
+    };
+    drawStruck(sketch, board, cell, digits, paint, slotsFor(digits));
+  } else if ((mask & UNWRITTEN) === 0) {
     writeInCell(sketch, board.grid, cell, bitIndexes(mask)[0], { ...GIVEN, fill: colour, opacity });
-  } else drawNotes(sketch, board, cell, mask, { layer: CLUE, fill: colour, weight: 'bold' });
+  } else drawNotes(sketch, board, cell, mask, { layer: CLUE, fill: colour, weight: 'bold' }, slotsFor(mask));
 }
 
-/** A cross on each cell that a digit rules out, and a line to it if they share a row or column. */
-function drawBeam(sketch, grid, from, to) {
-  const [x1, y1] = centreOf(grid.placeOf(from));
-  const [x2, y2] = centreOf(grid.placeOf(to));
+/** A cross on a cell that a digit rules out, and a line to it if they share a row or column. */
+function drawBeam(sketch, board, from, to) {
+  const [x1, y1] = centreOf(board.grid.placeOf(from));
+  const [x2, y2] = centreOf(board.grid.placeOf(to));
   if (x1 === x2 || y1 === y2) sketch.line(x1 + 0.44 * Math.sign(x2 - x1), y1 + 0.44 * Math.sign(y2 - y1), x2, y2, BEAM);
-  sketch.cross(x2, y2, 0.11, BEAM_END);
+  cover(sketch, board, to, 'evidenceTint');
+  sketch.cross(x2, y2, 0.12, CROSS);
 }
 
 /** @param {import('../../engine/candidates/evidence.js').Pattern} pattern */
-export function drawPattern(sketch, board, { beams = [], links = [], spots = [] }) {
-  for (const [from, to] of beams) drawBeam(sketch, board.grid, from, to);
+export function drawPattern(sketch, board, { beams = [], links = [], spots = [], ends = [], targets = [] }) {
+  const shown = new Map(targets.map(({ cell, kept, struck }) => [cell, kept | struck]));
+  for (const [cell, digit] of spots) shown.set(cell, (shown.get(cell) ?? 0) | (1 << digit));
+  const slotOf = (_, cell, digit) => slotsFor(shown.get(cell))(board, cell, digit);
+  for (const [from, to] of beams) drawBeam(sketch, board, from, to);
+  for (const cell of shown.keys()) {
+    cover(sketch, board, cell, targets.some((target) => target.cell === cell) ? 'hintTint' : 'evidenceTint', OVERLAY);
+  }
+  for (const { cell, kept, struck } of targets) {
+    drawNotes(sketch, board, cell, kept, { layer: OVERLAY, fill: 'evidence', weight: 'bold' }, slotOf);
+    drawStruck(sketch, board, cell, struck, { layer: OVERLAY, fill: 'ink', stroke: 'error' }, slotOf);
+  }
   for (const { from, to, strong } of links) {
-    const start = noteSlot(board, ...from);
-    const end = noteSlot(board, ...to);
+    const start = slotOf(board, ...from);
+    const end = slotOf(board, ...to);
     sketch.line(start.x, start.y, end.x, end.y, strong ? STRONG_LINK : WEAK_LINK);
   }
-  for (const [cell, digit] of spots) {
-    const { x, y, size } = noteSlot(board, cell, digit);
-    sketch.circle(x, y, size * 0.56, SPOT);
-    sketch.text(x, y, digit, { ...SPOT_TEXT, size: size * 0.92 });
+  for (const spot of spots) {
+    const { x, y, size } = slotOf(board, ...spot);
+    const isEnd = ends.includes(spot);
+    const radius = Math.min(0.28, size * 0.58);
+    sketch.circle(x, y, radius, {
+      layer: SPOT_LAYER,
+      fill: isEnd ? 'evidence' : 'paper',
+      stroke: 'evidence',
+      width: 0.03,
+    });
+    sketch.text(x, y, spot[1], {
+      layer: SPOT_LAYER,
+      fill: isEnd ? 'paper' : 'evidence',
+      weight: 'bold',
+      size: radius * 1.6,
+    });
   }
 }
 

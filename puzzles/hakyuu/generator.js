@@ -3,9 +3,11 @@ import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { plantRegions } from './plant.js';
 
 const LARGEST_REGIONS = [5, 6, 6, 6, 7];
+// An Easy puzzle leaves some of its givens untried, so that it has a few to spare.
+const EASY_PERCENT_TRIED = [75, 100];
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 8, 8),
+  freePlaySizes: squares(6, 7, 8, 9, 9),
   ladderSizes: [squares(4, 5, 6, 7), squares(6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
   whatIfLimits: [0, 0, 0, 0, 0],
   refuse: refuseSidesOutside([3, 4, 4, 5, 5], 14),
@@ -14,6 +16,7 @@ export const generator = {
     const clues = plantRegions(board.grid, random, LARGEST_REGIONS[tier - 1]);
     if (!clues) return null;
     const givens = random.order(board.grid.size).map((cell) => [cell]);
+    if (tier === 1) givens.length = Math.ceil((givens.length * random.between(...EASY_PERCENT_TRIED)) / 100);
     return yield* stripClues(job, clues, givens);
   },
 };

@@ -1,8 +1,10 @@
 import { times } from '../../engine/lists.js';
 import { describeGiven, digitRows, drawDigits, drawFact, drawPattern } from '../common/digitLook.js';
 import { textRows } from '../common/format.js';
-import { drawBorders, drawGrid, noMargins } from '../common/parts.js';
+import { BORDER, drawBorders, drawGrid, noMargins } from '../common/parts.js';
 import { MARK } from '../common/sketch.js';
+
+const REGION_BORDER = { ...BORDER, width: 0.075 };
 
 export const look = {
   accent: 'green',
@@ -16,8 +18,8 @@ export const look = {
 
   draw(sketch, view) {
     const { board } = view;
-    drawGrid(sketch, board);
-    drawBorders(sketch, board.grid, (cell, other) => board.regionOf[cell] !== board.regionOf[other]);
+    drawGrid(sketch, board, REGION_BORDER);
+    drawBorders(sketch, board.grid, (cell, other) => board.regionOf[cell] !== board.regionOf[other], REGION_BORDER);
     drawDigits(sketch, view);
   },
 

@@ -1,6 +1,6 @@
 import { lowestBitIndex } from '../../engine/bits.js';
 import { everyUnit, STRIDE } from '../../engine/candidates/board.js';
-import { explainPlaces } from '../../engine/candidates/locked.js';
+import { explainPlaces } from '../../engine/candidates/evidence.js';
 
 /** Wherever a region puts a number, it is too close to some cell outside. */
 

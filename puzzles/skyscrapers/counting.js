@@ -1,4 +1,4 @@
-import { lowestBitIndex } from '../../engine/bits.js';
+import { highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
 import { UNWRITTEN } from '../../engine/candidates/board.js';
 import { struckDigits } from '../../engine/candidates/evidence.js';
 import { everyView, viewEvidence } from './board.js';
@@ -73,7 +73,7 @@ export function countsOfWritten(board, view) {
 }
 
 /** Strikes the heights in one cell with which every count that is left `misses` the clue. */
-const boundingCase = (id, misses) => ({
+const boundingCase = (id, misses, nearestOf) => ({
   id,
   tier: 3,
   scope: everyView,
@@ -83,25 +83,26 @@ const boundingCase = (id, misses) => ({
     const clue = board.wanted(view);
     for (let i = 0; i < cells.length; i++) heights[i] = board.slots[cells[i]] & ~UNWRITTEN;
     const counts = countForward(cells.length);
-    if (!misses(counts & -counts, clue) && !misses(1 << (31 - Math.clz32(counts)), clue)) return false;
+    if (!misses(counts & -counts, clue) && !misses(1 << highestBitIndex(counts), clue)) return false;
     countBackward(cells.length);
     for (let i = 0; i < cells.length; i++) {
       for (let rest = board.candidatesAt(cells[i]); rest !== 0; rest &= rest - 1) {
         if (misses(countsWith(cells.length, i, lowestBitIndex(rest)), clue)) board.strike(cells[i], rest & -rest);
       }
-      if (board.step(cells[i])) return true;
+      if (board.step(i)) return true;
     }
     return false;
   },
-  explain(board, view, cell) {
+  explain(board, view, index) {
     const struck = struckDigits(board);
+    const counts = struck.reduce((all, height) => all | countsWith(board.width, index, height), 0);
     return {
       ...viewEvidence(board, view),
-      values: { clue: board.wanted(view), struck, count: struck.length },
-      premises: board.views[view].filter((other) => other !== cell),
+      values: { clue: board.wanted(view), struck, count: struck.length, limit: nearestOf(counts) },
+      premises: board.views[view].filter((_, i) => i !== index),
     };
   },
 });
 
-export const bestCase = boundingCase('best-case', areAllBelow);
-export const worstCase = boundingCase('worst-case', areAllAbove);
+export const bestCase = boundingCase('best-case', areAllBelow, highestBitIndex);
+export const worstCase = boundingCase('worst-case', areAllAbove, lowestBitIndex);

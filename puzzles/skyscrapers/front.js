@@ -1,6 +1,6 @@
 import { bitCount, highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
 import { digitsUpTo, UNWRITTEN } from '../../engine/candidates/board.js';
-import { candidatesFact, struckDigits } from '../../engine/candidates/evidence.js';
+import { candidatesFact, drawingOf, struckDigits, targetsOf } from '../../engine/candidates/evidence.js';
 import { everyView, viewEvidence } from './board.js';
 
 /** Arguments from the buildings at the front of a view and from where the tallest one can stand. */
@@ -133,6 +133,7 @@ export const mustRise = {
     return {
       ...viewEvidence(board, view),
       key: length === 0 ? 'text' : 'front',
+      draw: drawingOf(board, { targets: targetsOf(board) }),
       values: frontValues(board, view, length),
       premises: [...cells.slice(0, last + 1), ...tallestFacts(board, view, cells.slice(last + 1))],
     };

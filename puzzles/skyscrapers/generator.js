@@ -5,6 +5,8 @@ import { squares } from '../common/puzzle.js';
 
 const SMALLEST_SIDES = [3, 4, 4, 5, 5];
 const LONGEST_SIDE = 9;
+// The share of the clues that may go, by tier. Lower tiers keep more than they need, to give a beginner ways in.
+const PERCENT_TRIED = [0, 50, 80, 100, 100];
 
 function seenIn(cells, heights) {
   let seen = 0;
@@ -26,7 +28,7 @@ export const generator = {
     width === height && width >= SMALLEST_SIDES[tier - 1] && width <= LONGEST_SIDE
       ? null
       : `it must be a square of side ${SMALLEST_SIDES[tier - 1]} to ${LONGEST_SIDE}`,
-  /** Given heights go first, so that the clues carry the puzzle. An Easy one keeps every clue. */
+  /** Given heights go first, so that the clues carry the puzzle. */
   *attempt(job) {
     const { board, random, tier } = job;
     const { views, answerCount } = board;
@@ -34,7 +36,8 @@ export const generator = {
     clues.set(plantDigits(board.layOut(), board.width, random));
     for (let view = 0; view < views.length; view++) clues[answerCount + view] = seenIn(views[view], clues);
     const givens = random.order(answerCount).map((cell) => [cell]);
-    const edges = tier === 1 ? [] : random.order(views.length).map((view) => [answerCount + view]);
+    const edges = random.order(views.length).map((view) => [answerCount + view]);
+    edges.length = Math.floor((views.length * PERCENT_TRIED[tier - 1]) / 100);
     return yield* stripClues(job, clues, givens.concat(edges));
   },
 };

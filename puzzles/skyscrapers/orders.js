@@ -1,5 +1,6 @@
 import { bitCount, lowestBitIndex } from '../../engine/bits.js';
 import { UNWRITTEN } from '../../engine/candidates/board.js';
+import { drawingOf, targetsOf } from '../../engine/candidates/evidence.js';
 import { times } from '../../engine/lists.js';
 import { everyView } from './board.js';
 
@@ -64,6 +65,7 @@ export const fewOrders = {
       premises: cells,
       clues: [view, view ^ 1].filter((end) => board.hasClue(end)).map((end) => board.answerCount + end),
       area,
+      draw: drawingOf(board, { targets: targetsOf(board) }),
     };
   },
 };

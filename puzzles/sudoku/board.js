@@ -3,6 +3,18 @@ import { blockUnit, BOX, layoutOf, lineUnits } from '../../engine/candidates/lay
 import { gridOf } from '../../engine/grid.js';
 import { perSize, times } from '../../engine/lists.js';
 
+/** For each box that a line passes through, or line through a box: the cells of this unit outside it, and its own beyond. */
+function overlapsOf(unit, units) {
+  const without = (first, second) => first.cells.filter((cell) => !second.cells.includes(cell));
+  return units
+    .filter((other) => (other.kind === BOX) !== (unit.kind === BOX) && without(unit, other).length < unit.cells.length)
+    .map((other) => ({
+      outside: without(unit, other),
+      beyond: without(other, unit),
+      line: Math.min(unit.kind, other.kind),
+    }));
+}
+
 /** The units are the rows, the columns and then the boxes. */
 export const layoutOfBoxes = perSize((boxWidth, boxHeight) => {
   const side = boxWidth * boxHeight;
@@ -11,13 +23,20 @@ export const layoutOfBoxes = perSize((boxWidth, boxHeight) => {
     const corner = { x: (box % boxHeight) * boxWidth, y: Math.floor(box / boxHeight) * boxHeight };
     return blockUnit(grid, BOX, { ...corner, w: boxWidth, h: boxHeight });
   });
-  return layoutOf(grid, [...lineUnits(grid), ...boxes]);
+  const units = [...lineUnits(grid), ...boxes];
+  return { ...layoutOf(grid, units), overlaps: units.map((unit) => overlapsOf(unit, units)) };
 });
 
 /** One clue a cell, and a last one for the width of a box. */
 export class SudokuBoard extends DigitBoard {
   constructor(type, side) {
     super(type, side, side, { highest: side, mostUnits: 3 * side, clueCount: side * side + 1 });
+    this.overlaps = [];
+  }
+
+  setUp() {
+    this.overlaps = this.layOut().overlaps;
+    super.setUp();
   }
 
   boxWidth() {

@@ -1,35 +1,107 @@
+import { bitCount } from '../../engine/bits.js';
+import { NO_CLUE } from '../../engine/board.js';
 import { plantDigits } from '../../engine/candidates/plant.js';
+import { solve } from '../../engine/solve.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { squares } from '../common/puzzle.js';
 import { layoutOfBoxes } from './board.js';
+import { swapsOf } from './swaps.js';
 
 const BOX_WIDTHS = { 4: 2, 6: 3, 8: 4, 9: 3 };
 const SMALLEST_SIDES = [4, 6, 6, 6, 6];
 // An Easy puzzle leaves some of its pairs of givens untried, so that it has a few to spare.
 const EASY_PERCENT_TRIED = [55, 90];
+// With fewer pairs of givens than this, a board seldom has one solution.
+const FIRST_PAIRS = { 6: 5, 8: 10, 9: 13 };
+const TRIES_A_SOLUTION = 4;
+// How often the next pair of givens may turn out to make the puzzle too easy.
+const MOST_SETBACKS = 3;
 
-/** Pairs of cells that a half turn swaps, in random order. */
-function symmetricPairs(size, random) {
-  return random.order((size + 1) >> 1).map((cell) => (2 * cell + 1 === size ? [cell] : [cell, size - 1 - cell]));
+/** Givens come in pairs that a half turn swaps. */
+const twinOf = (board, cell) => board.answerCount - 1 - cell;
+
+function give(board, digits, cell) {
+  board.addClue(cell, digits[cell]);
+  board.addClue(twinOf(board, cell), digits[twinOf(board, cell)]);
+  solve(board, 1);
+}
+
+/** Starts the board with a given in every swap, and then with more where the most candidates are left. */
+function giveFirstPairs({ board, random }, digits, swaps, clues) {
+  clues.fill(NO_CLUE, 0, board.answerCount);
+  let pairs = 0;
+  for (const swap of swaps) {
+    if (swap.some((cell) => clues[cell] !== NO_CLUE)) continue;
+    const cell = random.pick(swap);
+    clues[cell] = digits[cell];
+    clues[twinOf(board, cell)] = digits[twinOf(board, cell)];
+    pairs++;
+  }
+  solve(board.start(clues), 1);
+  const width = (cell) => bitCount(board.slots[cell]) + bitCount(board.slots[twinOf(board, cell)]);
+  const wider = (best, cell) => (width(cell) > width(best) ? cell : best);
+  const cells = random.order((board.answerCount + 1) >> 1);
+  for (; pairs < FIRST_PAIRS[board.width]; pairs++) give(board, digits, cells.reduce(wider));
+}
+
+const isNearlyDone = (board) => 5 * board.open < board.answerCount;
+
+/** Solves on with the easier tiers, and tells whether they leave the puzzle's own tier enough to do. */
+const staysHard = ({ board, tier }) => !solve(board, tier - 1) && !isNearlyDone(board);
+
+/** From where the easier tiers were stuck, gives a pair that the puzzle's own tier left open, such that they stay stuck. */
+function giveNextPair(job, digits) {
+  const { board, random } = job;
+  const cells = random.order(board.answerCount).filter((cell) => !board.isDecided(cell));
+  for (let i = 0, setbacks = 0; i < cells.length && setbacks < MOST_SETBACKS; i++) {
+    board.restore(1);
+    give(board, digits, cells[i]);
+    if (isNearlyDone(board)) continue;
+    if (staysHard(job)) return true;
+    setbacks++;
+  }
+  return false;
+}
+
+/** Stripping a full board mostly ends in an easy puzzle. So harder ones are built up, never letting the easier tiers through. */
+function* buildUp(job, digits, clues) {
+  const { board, tier } = job;
+  const boxWidth = BOX_WIDTHS[board.width];
+  const boxHeight = board.width / boxWidth;
+  const swaps = swapsOf(layoutOfBoxes(boxWidth, boxHeight), digits, boxWidth, boxHeight);
+  board.truth = digits.map((digit) => 1 << digit);
+  for (let tries = 0; tries < TRIES_A_SOLUTION; tries++) {
+    giveFirstPairs(job, digits, swaps, clues);
+    for (let isHard = staysHard(job); isHard; isHard = giveNextPair(job, digits)) {
+      yield;
+      board.save(1);
+      if (solve(board, tier)) return board.clues.slice();
+    }
+  }
+  return null;
 }
 
 export const generator = {
   freePlaySizes: squares(9, 9, 9, 9, 9),
   ladderSizes: [squares(4, 6, 9, 9, 9), squares(6, 9, 9, 9), squares(9), squares(9), squares(9)],
   whatIfLimits: [0, 0, 0, 0, 0],
-  attempts: 20000,
+  attempts: 10000,
   refuse(width, height, tier) {
     const sides = Object.keys(BOX_WIDTHS).filter((side) => side >= SMALLEST_SIDES[tier - 1]);
     return width === height && sides.includes(String(width)) ? null : `it must be a square of side ${sides.join(', ')}`;
   },
+  /** At any tier, the last stage takes away the pairs that singles can do without. */
   *attempt(job) {
     const { board, random, tier } = job;
     const boxWidth = BOX_WIDTHS[board.width];
-    const clues = new Int32Array(board.clues.length);
-    clues.set(plantDigits(layoutOfBoxes(boxWidth, board.width / boxWidth), board.width, random));
-    clues[board.answerCount] = boxWidth;
-    const pairs = symmetricPairs(board.answerCount, random);
-    if (tier === 1) pairs.length = Math.ceil((pairs.length * random.between(...EASY_PERCENT_TRIED)) / 100);
-    return yield* stripClues(job, clues, pairs);
+    const digits = plantDigits(layoutOfBoxes(boxWidth, board.width / boxWidth), board.width, random);
+    const full = new Int32Array(board.clues.length).fill(boxWidth);
+    full.set(digits);
+    const clues = tier === 1 ? full : yield* buildUp(job, digits, full);
+    if (!clues) return null;
+    const given = random.order((board.answerCount + 1) >> 1).filter((cell) => clues[cell] !== NO_CLUE);
+    if (tier === 1) given.length = Math.ceil((given.length * random.between(...EASY_PERCENT_TRIED)) / 100);
+    const pairs = given.map((cell) => [cell, twinOf(board, cell)]);
+    return yield* stripClues({ board, tier: 1 }, clues, pairs);
   },
 };

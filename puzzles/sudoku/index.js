@@ -1,7 +1,7 @@
+import { everyUnit } from '../../engine/candidates/board.js';
 import { alternatingChain, chain, wWing, xChain, xyChain, xyWing } from '../../engine/candidates/chains.js';
 import { fish } from '../../engine/candidates/fish.js';
 import { BOX, COLUMN, LINE, ROW } from '../../engine/candidates/layout.js';
-import { lockedCandidates } from '../../engine/candidates/locked.js';
 import { duplicate, noCandidate, noPlace } from '../../engine/candidates/rules.js';
 import { hiddenSingle, lastCell, nakedSingle } from '../../engine/candidates/singles.js';
 import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
@@ -10,6 +10,7 @@ import { readClueRows, writeClueRows } from '../common/format.js';
 import { digitInput } from '../common/inputs.js';
 import { SudokuBoard } from './board.js';
 import { generator } from './generator.js';
+import { claiming, pointing } from './intersections.js';
 import { look } from './look.js';
 import { finnedFish, xyzWing } from './patterns.js';
 
@@ -23,28 +24,29 @@ export const sudoku = {
   techniques: [
     lastCell({ tier: 1 }),
     hiddenSingle({ id: 'box-single', tier: 1, kinds: BOX }),
-    hiddenSingle({ tier: 1, kinds: LINE, ease: 0.3 }),
-    nakedSingle({ tier: 1, ease: 0.3 }),
-    lockedCandidates({ id: 'pointing', tier: 2, kinds: BOX }),
-    lockedCandidates({ id: 'claiming', tier: 2, kinds: LINE }),
+    // A scope of its own, so that boxes are exhausted first, as people do.
+    hiddenSingle({ tier: 1, kinds: LINE, ease: 0.5, scope: { ...everyUnit } }),
+    nakedSingle({ tier: 1, ease: 0.1 }),
+    pointing,
+    claiming,
     nakedSubset({ tier: 2, size: 2 }),
     hiddenSubset({ tier: 2, size: 2 }),
     nakedSubset({ tier: 3, size: 3 }),
     hiddenSubset({ tier: 3, size: 3 }),
     fish({ tier: 3, size: 2 }),
     chain({ id: 'skyscraper', tier: 3, shapes: [{ links: [ROW, ROW] }, { links: [COLUMN, COLUMN] }] }),
-    chain({ id: 'two-string-kite', tier: 3, shapes: [{ links: [ROW, COLUMN] }] }),
+    chain({ id: 'two-string-kite', tier: 3, shapes: [{ links: [ROW, COLUMN] }, { links: [COLUMN, ROW] }] }),
     nakedSubset({ tier: 4, size: 4 }),
     fish({ tier: 4, size: 3 }),
-    chain({ id: 'turbot-fish', tier: 4, shapes: [{ links: [BOX, LINE] }] }),
+    chain({ id: 'turbot-fish', tier: 4, shapes: [{ links: [BOX, LINE] }, { links: [LINE, BOX] }] }),
     xyWing({ tier: 4 }),
     xyzWing,
     wWing({ tier: 4 }),
     finnedFish({ id: 'finned-x-wing', tier: 4, size: 2 }),
-    finnedFish({ id: 'finned-swordfish', tier: 5, size: 3 }),
     xChain({ tier: 5, longest: 4 }),
+    finnedFish({ id: 'finned-swordfish', tier: 5, size: 3 }),
     xyChain({ tier: 5, longest: 6 }),
-    alternatingChain({ tier: 5, longest: 5 }),
+    alternatingChain({ tier: 5, longest: 4 }),
   ],
   generator,
   look,

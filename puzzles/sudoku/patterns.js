@@ -40,10 +40,11 @@ export const xyzWing = {
       const other = lowestBitIndex(board.candidatesAt(cell) ^ shared);
       return { from: [pivot, other], to: [cell, other], strong: false };
     });
+    const ends = cells.map((cell) => [cell, digit]);
     return {
       values: { digit, first, second },
       premises: cells.map((cell) => candidatesFact(board, cell)),
-      draw: drawingOf(board, { spots: cells.map((cell) => [cell, digit]), links }),
+      draw: drawingOf(board, { spots: [...ends, ...links.flatMap(({ from, to }) => [from, to])], ends, links }),
     };
   },
 };
@@ -63,6 +64,16 @@ function strikeTarget(board, siteAndTarget, lines, crossings) {
   return board.step(lines, crossings, target);
 }
 
+/** Whether one of `lines` has a place in the box off the target's crossing line, and few enough elsewhere. */
+function hasFin(places, start, lines, box, index, size) {
+  for (let rest = lines; rest !== 0; rest &= rest - 1) {
+    const positions = places[start + lowestBitIndex(rest) * STRIDE];
+    const elsewhere = bitCount(positions & ~box);
+    if ((positions & box & ~(1 << index)) !== 0 && elsewhere > 0 && elsewhere < size) return true;
+  }
+  return false;
+}
+
 export function finnedFish({ size, ...fields }) {
   const search = new SubsetSearch(size, size - 1, strikeTarget);
   return {
@@ -76,8 +87,10 @@ export function finnedFish({ size, ...fields }) {
         const band = spanAt(line, board.width / along);
         for (let rest = places[start + line * STRIDE]; rest !== 0; rest &= rest - 1) {
           const index = lowestBitIndex(rest);
+          const box = spanAt(index, along);
+          if (!hasFin(places, start, band ^ (1 << line), box, index, size)) continue;
           for (let base = 0; base < board.width; base++) {
-            const seen = (band >> base) & 1 ? spanAt(index, along) : 1 << index;
+            const seen = (band >> base) & 1 ? box : 1 << index;
             if (base !== line) search.offer(base, places[start + base * STRIDE] & ~seen);
           }
           if (search.run(board, site + SITE_SPAN * board.units[first + line].cells[index])) return true;
