@@ -99,7 +99,10 @@ export function coloursOf(board, kind) {
   return colouring.colours;
 }
 
-/** The shortest walk between two faces of a group: its faces, and for each move the edge crossed or the ~clue passed. */
+/**
+ * The shortest walk between two faces of a group: its faces, and for each move the edge crossed or the ~clue passed.
+ * If it meets the outside, `sides` pairs each face with 1 for inside the loop or 0 for outside.
+ */
 export function walkBetween(board, first, last, kind) {
   const colouring = colouringOf(board, kind);
   colouring.clear();
@@ -112,13 +115,11 @@ export function walkBetween(board, first, last, kind) {
   }
   const edges = moves.filter((move) => move >= 0);
   const clues = moves.filter((move) => move < 0).map((move) => ~move);
-  return {
-    faces,
-    moves,
-    edges,
-    clues,
-    crossings: clues.length + edges.filter((edge) => board.slots[edge] === YES).length,
-  };
+  const crossings = clues.length + edges.filter((edge) => board.slots[edge] === YES).length;
+  const { colours } = colouring;
+  const { outside } = board.faces;
+  const sides = faces.includes(outside) ? faces.map((face) => [face, colours[face] ^ colours[outside]]) : [];
+  return { faces, moves, edges, clues, crossings, sides };
 }
 
 function differenceAcross(board, edge, kind) {

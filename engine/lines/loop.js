@@ -68,7 +68,7 @@ export const loopDone = {
 let linesPassed = 0;
 
 /** Goes along `edge` to `first`, and on for as long as a line would have no choice or until `goal`. Returns the end. */
-function walkOn(board, edge, first, goal, walked) {
+function walkOn(board, wayThrough, edge, first, goal, walked) {
   let node = first;
   for (let way = edge, left = board.nodeCount; left > 0 && node !== goal; left--) {
     if (board.linesAt[node] === 1) {
@@ -76,9 +76,14 @@ function walkOn(board, edge, first, goal, walked) {
       node = board.farEnd[node];
       if (walked) walked.ends.push(node);
       if (node === goal || board.openAt[node] !== 1) break;
-    } else if (!board.isCorridor(node)) break;
-    if (walked) walked.passed.push(node);
-    way = board.openEdgeAt(node, way);
+    }
+    const hasOneWay = board.linesAt[node] === 1 || board.isCorridor(node);
+    way = hasOneWay ? board.openEdgeAt(node, way) : wayThrough(board, node, way);
+    if (way < 0) break;
+    if (walked) {
+      walked[hasOneWay ? 'passed' : 'clues'].push(node);
+      walked.edges.push(way);
+    }
     node = board.across(way, node);
     // That would be a branch, and no loop.
     if (board.linesAt[node] === 1 && (node === board.from[edge] || node === board.to[edge])) return -1;
@@ -86,15 +91,20 @@ function walkOn(board, edge, first, goal, walked) {
   return node;
 }
 
-function leadsRound(board, edge, walked) {
+function leadsRound(board, wayThrough, edge, walked) {
   linesPassed = 0;
-  const head = walkOn(board, edge, board.from[edge], board.to[edge], walked);
-  return head >= 0 && walkOn(board, edge, board.to[edge], head, walked) === head && linesPassed < board.lineCount();
+  const head = walkOn(board, wayThrough, edge, board.from[edge], board.to[edge], walked);
+  return (
+    head >= 0 &&
+    walkOn(board, wayThrough, edge, board.to[edge], head, walked) === head &&
+    linesPassed < board.lineCount()
+  );
 }
 
-export const loopingCorridor = {
-  id: 'looping-corridor',
-  tier: 3,
+/** `wayThrough(board, node, edge)` is the edge by which a clue on a node makes a line leave it, or -1. */
+export const corridorTechnique = (id, tier, wayThrough) => ({
+  id,
+  tier,
   sweeping: true,
   scope: wholeBoard,
   find(board) {
@@ -102,49 +112,25 @@ export const loopingCorridor = {
     for (let edge = 0; edge < board.answerCount; edge++) {
       if (slots[edge] !== EITHER) continue;
       if (linesAt[from[edge]] + linesAt[to[edge]] === 0 && openAt[from[edge]] > 2 && openAt[to[edge]] > 2) continue;
-      if (!leadsRound(board, edge, null)) continue;
+      if (!leadsRound(board, wayThrough, edge, null)) continue;
       board.conclude(edge, NO);
       if (board.step(edge)) return true;
     }
     return false;
   },
   explain(board, site, edge) {
-    const walked = { ends: [], passed: [] };
-    leadsRound(board, edge, walked);
+    const walked = { ends: [], passed: [], clues: [], edges: [] };
+    leadsRound(board, wayThrough, edge, walked);
     const { premises } = explainClosing(board, board.linesFrom(walked.ends), [edge]);
-    const edgesPassed = (mask) => walked.passed.flatMap((node) => board.edgesRound(node, mask));
     return {
-      premises: [...premises, ...edgesPassed(NO)],
-      area: edgesPassed(EITHER).map((way) => board.placeOfSlot(way)),
+      premises: [...premises, ...walked.passed.flatMap((node) => board.edgesRound(node, NO))],
+      clues: walked.clues,
+      area: walked.edges.map((way) => board.placeOfSlot(way)),
     };
   },
-};
+});
 
-/** Whether lines on the first `count` of these open edges would close a loop that leaves other lines out. */
-export function closesEarly(board, edges, count) {
-  for (let first = 0; first < count; first++) {
-    const start = board.from[edges[first]];
-    let node = board.to[edges[first]];
-    let used = 1 << first;
-    let drawn = 0;
-    while (node !== start && board.linesAt[node] < 2) {
-      drawn += board.pathLength[node];
-      node = board.farEnd[node];
-      if (node === start) break;
-      let next = 0;
-      while (
-        next < count &&
-        (used & (1 << next) || (board.from[edges[next]] !== node && board.to[edges[next]] !== node))
-      )
-        next++;
-      if (next === count) break;
-      used |= 1 << next;
-      node = board.across(edges[next], node);
-    }
-    if (node === start && drawn < board.lineCount()) return true;
-  }
-  return false;
-}
+export const loopingCorridor = corridorTechnique('looping-corridor', 3, () => -1);
 
 export const loopRules = [
   ...pathRules,

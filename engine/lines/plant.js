@@ -1,4 +1,3 @@
-import { NO, YES } from '../board.js';
 import { bitCount } from '../bits.js';
 import { range } from '../lists.js';
 
@@ -78,10 +77,5 @@ export class PlantedLoop {
     let reached = 0;
     for (let i = 0; i < size * 4; i++) if (beside[i] < 0 && this.isInside(i >> 2)) reached |= 1 << (i & 3);
     return reached === 0b1111;
-  }
-
-  /** As a board's `truth`. */
-  masks() {
-    return this.faces.before.map((_, edge) => (this.hasLine(edge) ? YES : NO));
   }
 }

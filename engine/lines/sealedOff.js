@@ -87,7 +87,7 @@ function suspectsOf(board, colours) {
 }
 
 /** The evidence that a piece is cut off: what walls it in, and why its walls, itself and a face beyond lie on their sides. */
-function explainSealing(board, site, edge, side) {
+function explainSealing(board, edge, side, drawSides) {
   const { outside, before, after, grid } = board.faces;
   const colours = coloursOf(board, PLAIN).slice();
   const { sides, reached } = board.sealing;
@@ -105,16 +105,18 @@ function explainSealing(board, site, edge, side) {
   const unknown = colours[before[edge]] >> 1 === outside ? after[edge] : before[edge];
   const proofOf = (face) => walkBetween(board, face, colours[face] >> 1 === outside ? outside : unknown, PLAIN).edges;
   const faces = unique([before[edge], after[edge], ...pair, ...walls]);
+  const shown = faces.map((face) => [face, sides[face]]);
   const shift = board.type.input.nodeOffset;
   return {
     key: `${side === 1 ? 'inside' : 'outside'}${board.pendingMasks[0] === YES ? 'Line' : 'Cross'}`,
     premises: unique([...rim.filter((way) => board.slots[way] === YES), ...faces.flatMap(proofOf)]),
     area: piece.map((face) => ({ x: grid.columnOf[face] + shift, y: grid.rowOf[face] + shift, w: 1, h: 1 })),
+    draw: (sketch) => drawSides(sketch, board, shown),
   };
 }
 
 /** Settles an edge beside a face whose side is known, if one choice for the face beyond would cut a side in two. */
-export const sealedOff = {
+export const sealedOffTechnique = (drawSides) => ({
   id: 'sealed-off',
   tier: 5,
   sweeping: true,
@@ -145,5 +147,5 @@ export const sealedOff = {
     }
     return false;
   },
-  explain: explainSealing,
-};
+  explain: (board, site, edge, side) => explainSealing(board, edge, side, drawSides),
+});

@@ -1,16 +1,17 @@
 import { NO, YES } from '../../engine/board.js';
 import { colouringTechnique, INNER, PLAIN } from '../../engine/lines/colouring.js';
-import { times } from '../../engine/lists.js';
+import { sealedOffTechnique } from '../../engine/lines/sealedOff.js';
+import { cheapest, sum, times } from '../../engine/lists.js';
 import { writeSlotRows } from './format.js';
 import { HELPER_CROSS, PEN_LINE } from './parts.js';
 import { centreOf } from './places.js';
-import { OVERLAY } from './sketch.js';
+import { MARK, OVERLAY } from './sketch.js';
 
 /** How the line types draw and write their edges. */
 
 const CROSS_REACH = 0.085;
-const WALK = { layer: OVERLAY, stroke: 'whatIf', width: 0.06, dash: 0.11 };
-const WALK_END = { layer: OVERLAY, fill: 'whatIf' };
+const WALK = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.11 };
+const SIDE_SPOTS = ['paper', 'whatIf'].map((fill) => ({ layer: OVERLAY, fill, stroke: 'whatIf', width: 0.04 }));
 
 export function drawLine(sketch, { x, y, w, h }, paint = PEN_LINE) {
   sketch.line(x, y, x + w, y + h, paint);
@@ -58,21 +59,64 @@ export function latticeText(columns, rows, solution, nodeText, faceText = () => 
   return times(2 * rows - 1, (y) => times(2 * columns - 1, (x) => at(x, y)).join('')).join('\n');
 }
 
-/** A walk from face to face, as a dotted trail. Outside the board it stops just past the border. */
-export function drawWalk(sketch, board, { faces, moves }) {
+/** The corners passed on the shorter way between two points of a square frame. */
+function cornersBetween(first, last, { left, top, right, bottom }) {
+  const corners = [
+    [right, top],
+    [right, bottom],
+    [left, bottom],
+    [left, top],
+  ];
+  const sideOf = ([x, y]) => [y === top, x === right, y === bottom, x === left].indexOf(true);
+  const clockwise = (from, to) => times((sideOf(to) - sideOf(from)) & 3, (i) => corners[(sideOf(from) + i) & 3]);
+  const lengthOf = (way) =>
+    sum(
+      [...way, last].map(
+        ([x, y], i) => Math.abs(x - (way[i - 1] ?? first)[0]) + Math.abs(y - (way[i - 1] ?? first)[1]),
+      ),
+    );
+  return cheapest([clockwise(first, last), clockwise(last, first).reverse()], lengthOf);
+}
+
+/** A solid spot on each face inside the loop and a hollow one on each outside, to one side of any number there. */
+function drawSides(sketch, board, sides) {
   const { grid, outside } = board.faces;
-  const shift = board.type.input.nodeOffset + 0.5;
-  const middleOf = (face) => [grid.columnOf[face] + shift, grid.rowOf[face] + shift];
-  moves.forEach((move, index) => {
-    const via = centreOf(move < 0 ? board.placeOfClue(~move) : board.placeOfSlot(move));
-    const ends = [faces[index], faces[index + 1]].filter((face) => face !== outside).map(middleOf);
-    if (ends.length === 1) ends.push(via.map((at, axis) => at + 0.4 * (at - ends[0][axis])));
-    if (ends.length === 2) sketch.polyline([ends[0], via, ends[1]], WALK);
-  });
-  for (const face of [faces[0], faces[faces.length - 1]]) {
-    if (face !== outside) sketch.circle(...middleOf(face), 0.08, WALK_END);
+  const shift = board.type.input.nodeOffset > 0 ? 1 : 0.24;
+  for (const [face, side] of sides) {
+    if (face !== outside) sketch.circle(grid.columnOf[face] + shift, grid.rowOf[face] + shift, 0.12, SIDE_SPOTS[side]);
   }
+}
+
+/** A walk from face to face, as a dotted trail. Where it leaves the board, it runs along just outside. */
+export function drawWalk(sketch, board, { faces, moves, sides }) {
+  const { grid, outside } = board.faces;
+  const { nodeOffset } = board.type.input;
+  // Clear of the outermost lines, and of any pearls on them.
+  const gap = 0.22 + 0.4 * nodeOffset;
+  const near = nodeOffset - gap;
+  const frame = { left: near, top: near, right: grid.width + nodeOffset + gap, bottom: grid.height + nodeOffset + gap };
+  const middleOf = (face) => [grid.columnOf[face] + nodeOffset + 0.5, grid.rowOf[face] + nodeOffset + 0.5];
+  const viaOf = (move) => centreOf(move < 0 ? board.placeOfClue(~move) : board.placeOfSlot(move));
+  const exitOf = (move) => {
+    const [x, y] = viaOf(move);
+    const exits = [
+      [x, frame.top],
+      [frame.right, y],
+      [x, frame.bottom],
+      [frame.left, y],
+    ];
+    return cheapest(exits, (exit) => Math.abs(exit[0] - x) + Math.abs(exit[1] - y));
+  };
+  const roundOutside = (exits) =>
+    exits.length === 2 ? [exits[0], ...cornersBetween(...exits, frame), exits[1]] : exits;
+  const points = faces.flatMap((face, i) => [
+    ...(face === outside ? roundOutside(moves.slice(Math.max(0, i - 1), i + 1).map(exitOf)) : [middleOf(face)]),
+    ...moves.slice(i, i + 1).map(viaOf),
+  ]);
+  sketch.polyline(points, WALK);
+  drawSides(sketch, board, sides);
 }
 
 export const evenCrossings = colouringTechnique('even-crossings', 3, INNER, drawWalk);
 export const insideOutside = colouringTechnique('inside-outside', 4, PLAIN, drawWalk);
+export const sealedOff = sealedOffTechnique(drawSides);

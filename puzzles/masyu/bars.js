@@ -14,7 +14,7 @@ const DIRECTIONS = [0, 1, 0, 2, 1, 3];
 
 /** `lines[bar * 2]` and the next are a bar's edges, and `crosses[bar * 3]` on are those that it rules out. Off the board is -1. */
 export const barsOf = perSize((width, height) => {
-  const { size, beside } = gridOf(width, height);
+  const { size, beside, rowOf, columnOf } = gridOf(width, height);
   const { edgesAt } = latticeOf(width, height);
   const count = size * BARS_A_CELL;
   const lines = new Int32Array(count * 2).fill(-1);
@@ -31,12 +31,11 @@ export const barsOf = perSize((width, height) => {
     crosses.set([edgeTo(1), edgeTo(3), isArm ? edgesAt[cell * 4 + (direction ^ 2)] : -1], bar * 3);
   }
   // The cells whose bars can meet a cell's own.
-  const { rowOf, columnOf } = gridOf(width, height);
   const nearby = Array.from(rowOf, (y, cell) =>
     Int32Array.from(rowOf.keys()).filter((other) => {
       const distance = Math.abs(rowOf[other] - y) + Math.abs(columnOf[other] - columnOf[cell]);
       return distance > 0 && distance <= 4;
     }),
   );
-  return { lines, crosses, nearby };
+  return { lines, crosses, middle, nearby };
 });

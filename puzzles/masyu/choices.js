@@ -1,5 +1,5 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
-import { closesEarly } from '../../engine/lines/loop.js';
+import { corridorTechnique } from '../../engine/lines/loop.js';
 import { unique } from '../../engine/lists.js';
 import { everyCell } from '../../engine/stage.js';
 import { drawLine } from '../common/lineLook.js';
@@ -49,18 +49,22 @@ const byBars = (fails) => (board, cell) => {
   return false;
 };
 
-const added = new Int32Array(2);
+/** Whether a bar would join the two ends of one path, and leave other lines out. */
+function closesEarly(board, bar) {
+  const first = board.bars.lines[bar * 2];
+  const second = board.bars.lines[bar * 2 + 1];
+  const middle = board.bars.middle[bar];
+  const end = board.across(first, middle);
+  const joinsEnds = board.linesAt[end] === 1 && board.farEnd[end] === board.across(second, middle);
+  return joinsEnds && board.linesAt[middle] === 0 && board.pathLength[end] < board.lineCount();
+}
 
 export const closingPearl = {
   id: 'closing-pearl',
   tier: 3,
   sweeping: true,
   scope: everyCell,
-  find: byBars((board, bar) => {
-    added[0] = board.bars.lines[bar * 2];
-    added[1] = board.bars.lines[bar * 2 + 1];
-    return board.slots[added[1]] === EITHER && closesEarly(board, added, 2) ? 1 : 0;
-  }),
+  find: byBars((board, bar) => (closesEarly(board, bar) ? 1 : 0)),
   explain(board, cell, bar) {
     const lines = board.linesFrom(edgesOf(board, bar).flatMap((edge) => [board.from[edge], board.to[edge]]));
     return {
@@ -71,6 +75,11 @@ export const closingPearl = {
     };
   },
 };
+
+export const pearlCorridor = corridorTechnique('pearl-corridor', 4, (board, cell, edge) => {
+  if (board.clues[cell] !== WHITE || board.openAt[cell] < 4) return -1;
+  return board.edgesAt[board.edgesAt.indexOf(edge, cell * 4) ^ 2];
+});
 
 function rulesOut({ lines, crosses }, bar, other) {
   for (let i = bar * 3; i < bar * 3 + 3; i++) {

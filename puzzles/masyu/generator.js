@@ -16,6 +16,8 @@ const worthOf = (pearl) => (pearl === BLACK ? 7 : pearl === WHITE ? 2 : 0);
 // The chance, in percent, of keeping a flip that loses this much worth.
 const SETBACK_PERCENTS = [100, 60, 36, 22, 13, 8, 5, 3, 2, 1];
 const FLIPS_A_CELL = 10;
+// By tier: the share of pearls that may be taken away. Spare ones give a beginner more places to start.
+const STRIPPED_PERCENTS = [50, 85, 100, 100, 100];
 
 /** A planted loop with every pearl that it allows, as a draft for `repair`. */
 class Necklace {
@@ -106,14 +108,14 @@ class Necklace {
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10), squares(9, 10, 11)],
-  whatIfLimits: [0, 0, 0, 0, 3],
+  whatIfLimits: [0, 0, 0, 0, 0],
   refuse: refuseSidesOutside([4, 5, 5, 6, 6], 20),
   *attempt(job) {
     const necklace = new Necklace(job).enrich();
-    const clues = yield* repair({ ...job, whatIfLimit: 0 }, necklace, { tooEasyCost: 0, patience: 40 });
+    const clues = yield* repair(job, necklace, { tooEasyCost: 0, patience: 40 });
     if (!clues || !necklace.loop.spansBoard()) return null;
-    job.board.truth = necklace.loop.masks();
     const pearls = job.random.order(clues.length).filter((cell) => clues[cell] !== NO_CLUE);
+    pearls.length = Math.floor((pearls.length * STRIPPED_PERCENTS[job.tier - 1]) / 100);
     return yield* stripToTier(
       job,
       clues,

@@ -2,12 +2,11 @@ import { NO_CLUE } from '../../engine/board.js';
 import { colouringTechnique, LINKED } from '../../engine/lines/colouring.js';
 import { loopDone, loopingCorridor, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
-import { sealedOff } from '../../engine/lines/sealedOff.js';
 import { toRows } from '../../engine/lists.js';
 import { lineInput } from '../common/inputs.js';
-import { drawWalk, evenCrossings, insideOutside, writeEdges } from '../common/lineLook.js';
+import { drawWalk, evenCrossings, insideOutside, sealedOff, writeEdges } from '../common/lineLook.js';
 import { MasyuBoard } from './board.js';
-import { closingPearl, pearlChain } from './choices.js';
+import { closingPearl, pearlChain, pearlCorridor } from './choices.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { pearlBasics, pearlRules, standardPatterns, widerPatterns } from './patterns.js';
@@ -33,6 +32,7 @@ export const masyu = {
     loopingCorridor,
     evenCrossings,
     pearlChain,
+    pearlCorridor,
     insideOutside,
     colouringTechnique('pearl-colours', 5, LINKED, drawWalk),
     sealedOff,

@@ -7,9 +7,9 @@ const PEARLS = { w: WHITE, b: BLACK };
 const form = (picture, key) => ({ picture, key });
 
 export const pearlBasics = patterns(PEARLS, { tier: 1 }, [
-  { id: 'white-at-edge', forms: [form('.#. LwL .X.')] },
+  { id: 'white-at-edge', forms: [form('.#. LwL')] },
   { id: 'black-near-edge', forms: [form('#bL.L'), form('#.XbL.L')] },
-  { id: 'white-goes-through', forms: [form('.X. -wL .X.', 'line'), form('.x. LwL .X.', 'cross')] },
+  { id: 'white-goes-through', forms: [form('-wL', 'line'), form('.x. LwL', 'cross')] },
   { id: 'black-arms', forms: [form('Xb-.L')] },
   { id: 'black-blocked', forms: [form('xbL.L'), form('x.XbL.L')] },
   { id: 'white-must-turn', forms: [form('-.-w-.X')] },
@@ -21,7 +21,7 @@ export const standardPatterns = patterns(PEARLS, { tier: 2 }, [
     forms: [
       form(`
         L.L.L
-        wXwXw
+        w.w.w
         L.L.L`),
     ],
   },
@@ -40,17 +40,17 @@ export const standardPatterns = patterns(PEARLS, { tier: 2 }, [
     forms: [
       form(`
         ...L.L
-        -.XwXw
+        -..w.w
         ...L.L`),
     ],
   },
   {
     id: 'no-room-to-turn',
     forms: [
-      form('...L... -.XwX.- ...L...'),
-      form('...L.x -.XwX. ...L.x'),
-      form('x.L.x .XwX. x.L.x'),
-      form('x.L.. .XwXw x.L..'),
+      form('...L... -..w..- ...L...'),
+      form('...L.x -..w.. ...L.x'),
+      form('x.L.x ..w.. x.L.x'),
+      form('x.L.. ..w.w x.L..'),
     ],
   },
 ]);

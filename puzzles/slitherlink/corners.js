@@ -93,15 +93,15 @@ function follow(board, shape, start, index, cell, entry, plain, ways) {
 
 const LABELS = { 1: '0', 2: '1', 3: '≤1', 4: '2', 5: '0/2', 6: '≥1' };
 const CORNER_MARK = { layer: OVERLAY + 1, fill: 'whatIf' };
-const CORNER_LABEL = { layer: OVERLAY + 1, fill: 'paper', size: 0.27, weight: 'bold' };
+const CORNER_LABEL = { layer: OVERLAY + 1, fill: 'paper', size: 0.3, weight: 'bold' };
 
 /** A small badge in each corner, with the lines that its two sides can hold. */
 const drawCorners = (grid, marked) => (sketch) => {
   for (const [at, counts] of marked) {
-    const x = grid.columnOf[at >> 2] + (CORNER_X[at & 3] ? 0.8 : 0.2);
-    const y = grid.rowOf[at >> 2] + (CORNER_Y[at & 3] ? 0.82 : 0.18);
-    const half = 0.09 + 0.055 * LABELS[counts].length;
-    sketch.rect(x - half, y - 0.15, 2 * half, 0.3, CORNER_MARK, 0.12);
+    const x = grid.columnOf[at >> 2] + (CORNER_X[at & 3] ? 0.85 : 0.15);
+    const y = grid.rowOf[at >> 2] + (CORNER_Y[at & 3] ? 0.88 : 0.12);
+    const half = 0.1 + 0.065 * LABELS[counts].length;
+    sketch.rect(x - half, y - 0.17, 2 * half, 0.34, CORNER_MARK, 0.12);
     sketch.text(x, y, LABELS[counts], CORNER_LABEL);
   }
 };
@@ -113,8 +113,9 @@ function explainChain(board, first, start, length, target) {
   for (let i = 0; i < length; i++) {
     const at = exits[i];
     clues.push(at >> 2);
-    marked.push([at, exitCounts[i]]);
-    if (i < length - 1 || target >= 0) marked.push([diagonal[at] * 4 + ((at & 3) ^ 2), ACROSS[exitCounts[i]]]);
+    const leadsOn = i < length - 1 || target >= 0;
+    if (!leadsOn || (i === 0 && start < 0)) marked.push([at, exitCounts[i]]);
+    if (leadsOn) marked.push([diagonal[at] * 4 + ((at & 3) ^ 2), ACROSS[exitCounts[i]]]);
   }
   if (target >= 0) clues.push(target);
   const kind = { [EXACTLY_ONE]: 'one', [BOTH_OR_NEITHER]: 'even' }[exitCounts[length - 1]] ?? 'most';
@@ -158,43 +159,3 @@ export const diagonalOnes = chainTechnique('diagonal-ones', 3, 2, 2, { only: 1 }
 export const sharedCorner = chainTechnique('shared-corner', 3, 2, 2);
 export const diagonalRelay = chainTechnique('diagonal-relay', 4, 3, LONGEST_CHAIN, { straight: true });
 export const cornerChain = chainTechnique('corner-chain', 5, 3, LONGEST_CHAIN);
-
-/** The counts that a corner is left by the number across its dot, or else by the marks there. */
-function countsFromAcross(board, at) {
-  const other = board.corners.diagonal[at];
-  if (other < 0 || !board.isLive(other)) return countsByMarks(board, at);
-  return ACROSS[countsAt(waysOf(board, other), (at & 3) ^ 2)];
-}
-
-export const twoCorners = {
-  id: 'two-corners',
-  tier: 4,
-  scope: everyCell,
-  find(board, cell) {
-    if (!board.isLive(cell) || board.openSides[cell] < 3) return false;
-    const plain = waysOf(board, cell);
-    for (let first = 0; first < 3; first++) {
-      const ways = plain & WITH_CORNER[first * 8 + countsFromAcross(board, cell * 4 + first)];
-      for (let second = first + 1; second < 4 && ways !== plain; second++) {
-        const left = ways & WITH_CORNER[second * 8 + countsFromAcross(board, cell * 4 + second)];
-        if (left !== ways && concludeWays(board, cell, left) && board.step(first, second)) return true;
-      }
-    }
-    return false;
-  },
-  explain(board, cell, first, second) {
-    const clues = [cell];
-    const premises = board.sides(cell);
-    const marked = [cell * 4 + first, cell * 4 + second].map((at) => {
-      const other = board.corners.diagonal[at];
-      const counts = countsFromAcross(board, at);
-      if (counts === countsByMarks(board, at)) premises.push(...marksBeyond(board, at));
-      else {
-        clues.push(other);
-        premises.push(...board.sides(other));
-      }
-      return [at, counts];
-    });
-    return { values: { clue: board.clues[cell] }, clues, premises, draw: drawCorners(board.grid, marked) };
-  },
-};

@@ -1,11 +1,10 @@
 import { loopDone, loopingCorridor, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
-import { sealedOff } from '../../engine/lines/sealedOff.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { lineInput } from '../common/inputs.js';
-import { evenCrossings, insideOutside, writeEdges } from '../common/lineLook.js';
+import { evenCrossings, insideOutside, sealedOff, writeEdges } from '../common/lineLook.js';
 import { SlitherlinkBoard } from './board.js';
-import { cornerChain, diagonalOnes, diagonalRelay, inAndOut, sharedCorner, twoCorners } from './corners.js';
+import { cornerChain, diagonalOnes, diagonalRelay, inAndOut, sharedCorner } from './corners.js';
 import { clueFull, clueNeedsAll, countRules } from './counting.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
@@ -21,11 +20,11 @@ export const slitherlink = {
     ...openings,
     clueFull,
     clueNeedsAll,
+    earlyLoop,
+    loopDone,
     noBranch,
     lineGoesOn,
     deadEnd,
-    earlyLoop,
-    loopDone,
     ...standardPatterns,
     ...widerPatterns,
     inAndOut,
@@ -34,7 +33,6 @@ export const slitherlink = {
     loopingCorridor,
     evenCrossings,
     diagonalRelay,
-    twoCorners,
     insideOutside,
     colouredClue,
     cornerChain,

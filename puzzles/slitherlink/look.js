@@ -33,8 +33,9 @@ export const look = {
     drawEdgeMarks(sketch, view);
     clues.forEach((clue, cell) => {
       if (clue === NO_CLUE) return;
-      // A 0 has its lines from the start, so it stays dark until its sides are crossed.
-      const finished = view.board.needs(cell) === 0 && (clue > 0 || view.board.isClueSettled(cell));
+      // A 0 has its lines from the start, so it stays dark until its sides are crossed or the loop is closed.
+      const finished =
+        view.board.needs(cell) === 0 && (clue > 0 || view.board.isClueSettled(cell) || view.board.closingEdge() >= 0);
       writeInCell(sketch, grid, cell, clue, finished ? FINISHED_CLUE_TEXT : CLUE_TEXT);
     });
   },
