@@ -21,10 +21,7 @@ async function syncNow(page) {
   await expect(page.getByTestId('sync-status')).toContainText('Everything is up to date');
 }
 
-test('acceptance check 7: a Daily solved with a hint is not ranked, and no score is submitted', async ({
-  page,
-  server,
-}) => {
+test('check 7: a Daily solved with a hint is not ranked, and no score is submitted', async ({ page, server }) => {
   await openFirstDaily(page);
   await page.getByTestId('hint').click();
   await page.getByTestId('apply').click();
@@ -45,10 +42,7 @@ test('acceptance check 7: a Daily solved with a hint is not ranked, and no score
   await expect(page.getByTestId('standing')).toHaveText([/^1\w+ \w+ \d{3}\d+:\d\d$/]);
 });
 
-test('acceptance check 11: a level solved in airplane mode reaches the second device', async ({
-  page: phone,
-  server,
-}) => {
+test('check 11: a level solved in airplane mode reaches the second device', async ({ page: phone, server }) => {
   const tablet = await server.newDevice();
   // A phone has its sounds in the app, but an offline browser cannot fetch them.
   await seed(phone, { ...TUTORIALS_SEEN, ...settings({ sounds: false }) });

@@ -2,7 +2,7 @@
 import { alteredBy, entriesOf, isClosed, isNewer, progressOf } from '../play/merge.js';
 import { withdrawResults } from './scores.js';
 
-const GAMES = 'games';
+const GAME_SECTION = 'games';
 const PAGE_ITEMS = 500;
 const PAGE_SIZE = 1e6;
 // Counted against the quota for each row, besides its text.
@@ -59,7 +59,7 @@ export async function putProgress(trx, group, change) {
   const open = await readItems(
     trx,
     group,
-    ids.map((id) => [GAMES, id]),
+    ids.map((id) => [GAME_SECTION, id]),
   );
   await deleteItems(
     trx,
@@ -75,7 +75,7 @@ export async function putProgress(trx, group, change) {
 
 export async function putGames(trx, group, games) {
   const wanted = games.flatMap(({ id }) => [
-    [GAMES, id],
+    [GAME_SECTION, id],
     ['puzzles', id],
   ]);
   const { games: held = {}, puzzles: records = {} } = await readItems(trx, group, wanted);
@@ -84,7 +84,7 @@ export async function putGames(trx, group, games) {
     const rival = winners[game.id] ?? held[game.id];
     if (!isClosed(game, records[game.id]) && (!rival || isNewer(game, rival))) winners[game.id] = game;
   }
-  await writeItems(trx, group, entriesOf({ [GAMES]: winners }));
+  await writeItems(trx, group, entriesOf({ [GAME_SECTION]: winners }));
 }
 
 /** The next page of what changed after number `after`, oldest first. */
@@ -98,7 +98,7 @@ export async function changesAfter(db, groupId, after) {
   for (let size = 0; taken < Math.min(sizes.length, PAGE_ITEMS) && size < PAGE_SIZE; taken++) size += sizes[taken].size;
   const seq = sizes[taken - 1]?.seq ?? after;
   const rows = taken > 0 ? await changed.select(['name', 'body']).where('seq', '<=', seq).execute() : [];
-  const { [GAMES]: games = {}, ...progress } = progressOf(rows.map(entryOf));
+  const { [GAME_SECTION]: games = {}, ...progress } = progressOf(rows.map(entryOf));
   return { seq, more: sizes.length > taken, progress, games: Object.values(games) };
 }
 
