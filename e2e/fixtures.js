@@ -69,3 +69,12 @@ export const settings = (values) => ({
 });
 
 export const button = (page, name) => page.getByRole('button', { name });
+
+/** The record for `seed` of a Ladder solved up to the level `count`. */
+export const solvedLevels = (type, count) => ({
+  [`progress/ladder-${type}`]: {
+    puzzles: Object.fromEntries(
+      Array.from({ length: count }, (_, index) => [`ladder-${type}-${index + 1}`, { bestMs: 9000 }]),
+    ),
+  },
+});

@@ -3,6 +3,9 @@ import { nearestToward } from './nearestToward.js';
 
 const CONTROLS = ':is(button, input, [tabindex="0"]):not([disabled], [role="none"], [aria-hidden="true"] *)';
 const PRESSED_BY_SPACE = '[role="radio"], [role="switch"], [role="tab"]';
+const SCROLL_SHARES = { up: -0.7, down: 0.7 };
+// Less than a line of text is only the list's padding.
+const SLIGHT_SCROLL = 24;
 
 let pointing = false;
 let visited = [];
@@ -46,6 +49,14 @@ function focus(control) {
   control?.scrollIntoView({ block: 'nearest' });
 }
 
+/** Shows more of what lies past a list's first or last control. False when there is no more. */
+function scrollOn(scroller, direction) {
+  if (!scroller) return false;
+  const before = scroller.scrollTop;
+  scroller.scrollTop += (SCROLL_SHARES[direction] ?? 0) * scroller.clientHeight;
+  return Math.abs(scroller.scrollTop - before) > SLIGHT_SCROLL;
+}
+
 function focusLastOrFirst(controls) {
   const last = visited.findLast((control) => controls.includes(control));
   focus(last ?? controls.find((control) => control.dataset.firstFocus) ?? controls[0]);
@@ -69,7 +80,9 @@ export function moveFocus(direction) {
       )
     ];
   const scroller = scrollerOf(from);
-  focus(nearest(controls.filter((control) => scroller?.contains(control))) ?? nearest(controls.filter(isInView)));
+  const inList = nearest(controls.filter((control) => scroller?.contains(control)));
+  if (inList) focus(inList);
+  else if (!scrollOn(scroller, direction)) focus(nearest(controls.filter(isInView)));
   return true;
 }
 

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BoardPicture } from '../../components/board/BoardPicture.js';
+import { ControlsHelp } from '../../components/board/ControlsHelp.js';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Sentences } from '../../components/Passage.js';
@@ -16,7 +17,7 @@ import { lessonIds, tutorialOf } from '../../play/lessons.js';
 import { typeById } from '../../puzzles/index.js';
 
 const FIRST_WHAT_IF_TIER = 4;
-const TABS = ['rules', 'techniques'];
+const TABS = ['rules', 'techniques', 'controls'];
 const ARROW_ROOM = 32;
 
 function Rules({ type }) {
@@ -83,6 +84,7 @@ export function TypeGuide({ type }) {
       />
       {tab === 'rules' && <Rules type={type} />}
       {tab === 'techniques' && <Techniques type={type} />}
+      {tab === 'controls' && <ControlsHelp type={type} />}
     </Screen>
   );
 }

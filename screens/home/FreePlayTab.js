@@ -57,11 +57,11 @@ export function FreePlayActions({ choice: { type, difficulty } }) {
   const main = { kind: 'primary', accent: typeById(type).look.accent, icon: 'play' };
   return (
     <Footer>
-      {openId && <Button label={t('free.new')} onPress={() => play()} />}
+      {openId && <Button label={t('free.new')} onPress={() => play({ fresh: true })} />}
       <Button
         {...main}
         label={openId ? t('home.continue') : t('free.play', { name: t(`${type}:name`) })}
-        onPress={() => play({ id: openId })}
+        onPress={() => play()}
       />
     </Footer>
   );

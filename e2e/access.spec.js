@@ -1,0 +1,130 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { connectGamepad } from './board.js';
+import { button, expect, launch, test } from './fixtures.js';
+import { tour } from './tour.js';
+
+test.describe.configure({ timeout: 120000 });
+
+test('axe finds nothing serious on any screen', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await tour(page, async (name) => {
+    await page.evaluate(() =>
+      Promise.allSettled(
+        document
+          .getAnimations()
+          .filter((each) => each.effect.getTiming().iterations === 1)
+          .map((each) => each.finished),
+      ),
+    );
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+    expect
+      .soft(
+        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+        name,
+      )
+      .toEqual([]);
+  });
+});
+
+/** Text that is cut off or off the side of the window, and controls too small for a thumb. */
+function layoutFaults() {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (each) => each.checkVisibility() && !each.closest('[aria-hidden="true"], [role="grid"]'),
+    );
+  const cut = shown('#root [dir="auto"], [role="dialog"] [dir="auto"]').filter((text) => {
+    const box = text.getBoundingClientRect();
+    const frame = (text.closest('[tabindex]') ?? document.body).getBoundingClientRect();
+    return (
+      text.scrollWidth > text.clientWidth + 1 ||
+      box.left < Math.max(0, frame.left) - 1 ||
+      box.right > Math.min(innerWidth, frame.right) + 1
+    );
+  });
+  const small = shown('button, [role="radio"], [role="tab"], [role="switch"]').filter(
+    (control) => Math.min(control.offsetWidth, control.offsetHeight) < 44,
+  );
+  return [
+    ...cut.map((text) => `cut: ${text.textContent}`),
+    ...small.map((control) => `small: ${control.ariaLabel ?? control.textContent}`),
+  ];
+}
+
+function doubleTextSize() {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync('html { font-size: 200% }');
+  document.adoptedStyleSheets = [sheet];
+}
+
+for (const [device, viewport, largeText] of [
+  ['a small phone with text at 200%', { width: 360, height: 740 }, true],
+  ['a phone on its side', { width: 740, height: 360 }],
+  ['a TV', { width: 1920, height: 1080 }],
+]) {
+  test(`nothing is cut off or too small on ${device}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    if (largeText) await page.addInitScript(doubleTextSize);
+    await tour(page, async (name) => expect.soft(await page.evaluate(layoutFaults), name).toEqual([]));
+  });
+}
+
+/** Presses `direction` until the focus is on `target`, and checks that it shows at every stop. */
+async function steer(page, press, direction, target) {
+  await target.waitFor({ state: 'attached' });
+  for (
+    let presses = 0;
+    presses < 30 && !(await target.evaluate((control) => control === document.activeElement));
+    presses++
+  ) {
+    await press(direction);
+    await expect(page.locator(':focus')).toHaveCSS('outline-width', '3px');
+  }
+  await expect(target).toBeFocused();
+  await expect(target).toBeInViewport();
+}
+
+const KEYS = {
+  up: 'ArrowUp',
+  down: 'ArrowDown',
+  left: 'ArrowLeft',
+  right: 'ArrowRight',
+  select: 'Space',
+  back: 'Escape',
+};
+const INPUTS = { 'the keyboard': (page) => (action) => page.keyboard.press(KEYS[action]), 'a D-pad': connectGamepad };
+
+for (const [input, connect] of Object.entries(INPUTS)) {
+  test(`the menus can be worked by ${input} alone`, async ({ page }) => {
+    await launch(page);
+    const press = await connect(page);
+    async function choose(direction, target) {
+      await steer(page, press, direction, target);
+      await press('select');
+    }
+
+    await steer(page, press, 'down', page.getByTestId('daily-5'));
+    await choose('up', page.getByRole('tab', { name: 'Ladders' }));
+    await choose('down', page.getByTestId('ladder-slant'));
+    await choose('down', button(page, 'Play level 1'));
+    await choose('down', button(page, 'Next'));
+    await expect(page.getByText(/^Step 2 of/)).toBeVisible();
+    await press('back');
+    await expect(button(page, 'Play level 1')).toBeFocused();
+    await press('back');
+    await expect(page.getByTestId('ladder-slant')).toBeFocused();
+
+    await choose('up', button(page, 'Settings'));
+    await choose('down', button(page, 'Color-blind palette'));
+    await choose('down', page.getByRole('radio', { name: 'Protanopia' }));
+    await expect(button(page, 'Color-blind palette')).toContainText('Protanopia');
+    await choose('down', button(page, 'Language'));
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await press('back');
+    await choose('down', page.getByRole('switch', { name: 'Nudges' }));
+    await expect(page.getByRole('switch', { name: 'Nudges' })).not.toBeChecked();
+    await choose('down', button(page, /^Store$/));
+    await choose('down', button(page, 'Buy for $0.99'));
+    await expect(page.getByText('Purchased: 5')).toBeVisible();
+  });
+}

@@ -1,0 +1,86 @@
+import { gameOn, openFreePlay, openLevel, solveByTouch, TUTORIALS_SEEN } from './board.js';
+import { button, expect, launch, seed, solvedLevels, test } from './fixtures.js';
+
+test.beforeEach(({ page }) => seed(page, TUTORIALS_SEEN));
+
+async function openLadder(page) {
+  await page.getByRole('tab', { name: 'Ladders' }).tap();
+  await page.getByTestId('ladder-slant').tap();
+}
+
+async function solveAndRelaunch(page) {
+  const { id } = await gameOn(page);
+  await solveByTouch(page);
+  await page.waitForFunction((key) => !(key in localStorage), `game/${id}`);
+  await launch(page);
+}
+
+test('check 4: with three free hints, a new Ladder win makes four and a Free Play win adds none', async ({ page }) => {
+  const balance = page.getByTestId('hint-balance');
+  await launch(page);
+  await openFreePlay(page, 'Slant');
+  for (let used = 0; used < 2; used++) {
+    await page.getByTestId('hint').tap();
+    await page.getByTestId('apply').tap();
+  }
+  await gameOn(page);
+  await launch(page);
+  await expect(balance).toHaveAccessibleName('3 hints');
+
+  await openLevel(page, 'slant');
+  await solveAndRelaunch(page);
+  await expect(balance).toHaveAccessibleName('4 hints');
+
+  await openFreePlay(page, 'Slant');
+  await solveAndRelaunch(page);
+  await expect(balance).toHaveAccessibleName('4 hints');
+});
+
+test('a solved level opens the next, also after a relaunch', async ({ page }) => {
+  await launch(page);
+  await openLadder(page);
+  await expect(page.getByTestId('level-2')).toHaveAccessibleName(/Locked/);
+  await button(page, 'Play level 1').tap();
+  await solveAndRelaunch(page);
+
+  await page.getByRole('tab', { name: 'Ladders' }).tap();
+  await expect(page.getByTestId('ladder-slant')).toContainText(/Level 2.*1\/300/);
+  await openLadder(page);
+  await expect(page.getByTestId('level-1')).toHaveAccessibleName(/Solved/);
+  await expect(page.getByTestId('level-3')).toHaveAccessibleName(/Locked/);
+  await page.getByTestId('level-2').tap();
+  expect((await gameOn(page)).id).toBe('ladder-slant-2');
+});
+
+test('a Ladder opens at its current level, and every difficulty can be started', async ({ page }) => {
+  await seed(page, solvedLevels('slant', 117));
+  await launch(page);
+  await openLadder(page);
+  await expect(page.getByTestId('level-118')).toBeInViewport({ ratio: 1 });
+  await page.getByRole('tab', { name: 'Extreme' }).tap();
+  await expect(page.getByTestId('level-241')).toHaveAccessibleName(/Open/);
+  await expect(page.getByTestId('level-242')).toHaveAccessibleName(/Locked/);
+});
+
+test('a new technique links to its example in the guide', async ({ page }) => {
+  await launch(page);
+  await openLadder(page);
+  const notice = button(page, /^New technique:/);
+  const name = (await notice.textContent()).split(': ')[1];
+  await notice.tap();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expect(page.getByTestId('lesson-board')).toBeVisible();
+});
+
+test('Free Play continues an open game, or starts a new one', async ({ page }) => {
+  await launch(page);
+  await openFreePlay(page, 'Slant', 'Medium');
+  const { id } = await gameOn(page);
+  await launch(page);
+  await page.getByRole('tab', { name: 'Free Play' }).tap();
+  await button(page, 'Continue').tap();
+  expect((await gameOn(page)).id).toBe(id);
+  await page.keyboard.press('q');
+  await button(page, 'New puzzle').tap();
+  expect((await gameOn(page)).id).not.toBe(id);
+});
