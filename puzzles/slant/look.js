@@ -16,7 +16,7 @@ function drawDiagonal(sketch, { x, y }, diagonal, paint) {
 
 export const look = {
   accent: 'olive',
-  margins: () => ({ left: 0.3, top: 0.3, right: 0.3, bottom: 0.3 }),
+  margins: () => ({ left: 0.42, top: 0.42, right: 0.42, bottom: 0.42 }),
 
   icon(sketch, colour) {
     const stroke = { layer: MARK, stroke: colour, width: 0.09 };
