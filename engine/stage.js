@@ -1,6 +1,7 @@
 /**
  * @typedef {object} Scope The sites (cells, clues, lines...) at which techniques look.
  * @property {(board) => number} count
+ * @property {(board, into: Int32Array) => number} [list] For a scope without `wake`: lists the only sites worth a look, and returns how many.
  * @property {(board, slot: number, stage: Stage) => void} [wake] Calls `stage.add` for each site that reads the slot.
  * @property {(board, clue: number, stage: Stage) => void} [wakeClue] The same for an added clue. Without one, a change wakes every site.
  */
@@ -53,11 +54,12 @@ export class Stage {
       else stale = true;
     }
     this.cursor = trailLength;
-    if (stale) this.addAll(this.scope.count(board));
+    if (stale) this.addAll(board);
     return stale;
   }
 
-  addAll(count) {
+  addAll(board) {
+    const count = this.scope.count(board);
     if (count > this.wrap) {
       const capacity = 1 << (32 - Math.clz32(count));
       this.ring = new Int32Array(capacity);
@@ -65,12 +67,13 @@ export class Stage {
       this.wrap = capacity - 1;
     }
     const { ring, queued } = this;
-    for (let site = 0; site < count; site++) {
-      ring[site] = site;
-      queued[site] = 1;
-    }
+    const { list } = this.scope;
     this.head = 0;
-    this.tail = count;
+    this.tail = list === undefined ? count : list(board, ring);
+    for (let i = 0; i < this.tail; i++) {
+      if (list === undefined) ring[i] = i;
+      queued[ring[i]] = 1;
+    }
     this.stale = false;
   }
 

@@ -10,9 +10,9 @@ const SHARED_TIER = 2;
  * The list is halved again and again, so that what the clues outside a half give is deduced once for all of that half.
  * It starts from a puzzle that the tier solves.
  */
-export function* stripClues(job, clues, groups) {
+export function* stripClues(job, clues, groups, hardestShared = SHARED_TIER) {
   const { board, tier } = job;
-  const sharedTier = Math.min(tier, SHARED_TIER);
+  const sharedTier = Math.min(tier, hardestShared);
 
   const reveal = (from, to) => {
     for (let g = from; g < to; g++) {

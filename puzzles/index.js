@@ -1,12 +1,13 @@
 import { akari } from './akari/index.js';
+import { fillomino } from './fillomino/index.js';
 import { hakyuu } from './hakyuu/index.js';
 import { hitori } from './hitori/index.js';
 import { masyu } from './masyu/index.js';
 import { nonogram } from './nonogram/index.js';
+import { numberlink } from './numberlink/index.js';
 import { nurikabe } from './nurikabe/index.js';
 import { shikaku } from './shikaku/index.js';
 import { skyscrapers } from './skyscrapers/index.js';
-import { numberlink } from './numberlink/index.js';
 import { slant } from './slant/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
@@ -17,7 +18,7 @@ export const TYPES = [
   nonogram,
   akari,
   hitori,
-  // fillomino
+  fillomino,
   nurikabe,
   slitherlink,
   numberlink,

@@ -112,6 +112,7 @@ export const areaCount = {
       clues: numbers,
       premises: drawnFacts(board, cells.flatMap(board.grid.neighboursOf)),
       area: cells.map(board.grid.placeOf),
+      draw: showSpots(board, cells),
     };
   },
 };

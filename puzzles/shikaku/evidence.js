@@ -1,10 +1,10 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
 import { times, unique } from '../../engine/lists.js';
 import { drawPlace } from '../common/places.js';
-import { OVERLAY } from '../common/sketch.js';
+import { MARK, OVERLAY } from '../common/sketch.js';
 import { NOBODY } from './board.js';
 
-const OPTION = { layer: OVERLAY, stroke: 'whatIf', width: 0.05, dash: 0.04 };
+const OPTION = { layer: MARK, stroke: 'whatIf', width: 0.05, dash: 0.06, square: true };
 const SPOT = { layer: OVERLAY, stroke: 'evidence', width: 0.07 };
 
 export const cellsIn = ({ cellAt }, { x, y, w, h }) => times(w * h, (i) => cellAt(x + (i % w), y + Math.floor(i / w)));
@@ -42,7 +42,7 @@ export const drawnFacts = (board, cells) =>
 /** A step's `draw` that shows rectangles as dotted outlines, nested so that each can be followed. */
 export function showOptions(board, rects) {
   const places = rects.map((rect) => board.placeOfSlot(rect));
-  return (sketch) => places.forEach((place, i) => drawPlace(sketch, place, OPTION, 0.14 + 0.06 * (i % 3)));
+  return (sketch) => places.forEach((place, i) => drawPlace(sketch, place, OPTION, 0.12 + 0.07 * (i % 3)));
 }
 
 /** A step's `draw` that puts a ring in each empty cell that the sentence speaks of. */

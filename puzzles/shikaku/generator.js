@@ -18,6 +18,13 @@ function weightOf(w, h, tier) {
   return area === 2 ? 4 : area <= 4 ? 10 : area <= 6 ? 4 : 1;
 }
 
+/** Leftover strips gather at the far sides, so those are chosen at random. */
+function mirrored(pieces, random, width, height) {
+  if (random.chance(50)) for (const piece of pieces) piece.x = width - piece.x - piece.w;
+  if (random.chance(50)) for (const piece of pieces) piece.y = height - piece.y - piece.h;
+  return pieces;
+}
+
 /** Cuts the board into rectangles from the top left on, or gives null where a single cell is left over. */
 function cutUp({ board: { width, height }, random, tier }) {
   const filledTo = new Int32Array(width);
@@ -27,7 +34,7 @@ function cutUp({ board: { width, height }, random, tier }) {
     let x = 0;
     for (let column = 1; column < width; column++) if (filledTo[column] < filledTo[x]) x = column;
     const y = filledTo[x];
-    if (y === height) return pieces;
+    if (y === height) return mirrored(pieces, random, width, height);
     let gap = 1;
     while (x + gap < width && filledTo[x + gap] === y) gap++;
     const piece = { x, y, w: 0, h: 0, cell: 0 };

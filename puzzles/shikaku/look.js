@@ -26,6 +26,13 @@ const drawnRectangles = ({ board, marks }) =>
 /** A number's tint follows from where it stands, so that it never changes and near numbers seldom share one. */
 const tintOf = (board, number) => `tint${(board.indexOfNumber[number] * 3) % TINTS}`;
 
+/** In the corner of the rectangle's last cell that has no number. */
+function drawArea(sketch, board, place, area) {
+  const cells = cellsIn(board.grid, place).reverse();
+  const { x, y } = board.grid.placeOf(cells.find((cell) => !board.isNumber(cell)) ?? cells[0]);
+  sketch.text(x + 0.66, y + 0.72, area, AREA_TEXT);
+}
+
 /** A small copy of the owner's number, and a stub that points at it. */
 function drawOwner(sketch, board, cell, number, colour, opacity) {
   const [x, y] = centreOf(board.grid.placeOf(cell));
@@ -81,10 +88,11 @@ export const look = {
     drawGrid(sketch, puzzle);
     for (const { place, numbers, area, fits } of rectangles) {
       if (fits) drawPlace(sketch, place, { layer: GROUND, fill: tintOf(board, numbers[0]) }, INSET);
-      else sketch.text(place.x + place.w - 0.3, place.y + place.h - 0.25, area, AREA_TEXT);
+      else drawArea(sketch, board, place, area);
       drawPlace(sketch, place, OUTLINE, INSET);
     }
-    for (const fact of provenFacts(view, rectangles)) drawFact(sketch, view, fact, { colour: 'helper' });
+    for (const fact of provenFacts(view, rectangles))
+      drawFact(sketch, view, fact, { colour: 'helper', opacity: fact[1] === NO ? 0.5 : 1 });
     board.clues.forEach((clue, cell) => {
       if (!board.isNumber(cell)) return;
       writeInCell(sketch, board.grid, cell, clue, board.drawn[cell] === NOBODY ? CLUE_TEXT : FINISHED_CLUE_TEXT);

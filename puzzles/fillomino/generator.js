@@ -1,0 +1,95 @@
+import { stripClues } from '../../engine/stripClues.js';
+import { refuseSidesOutside, squares } from '../common/puzzle.js';
+
+const SIZES = [
+  [1, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 6],
+  [1, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 7, 8],
+  [1, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 7, 7, 8, 9],
+  [1, 2, 2, 3, 3, 3, 4, 4, 4, 4, 5, 5, 5, 6, 6, 7, 8],
+  [2, 2, 3, 3, 3, 3, 4, 4, 4, 4, 5, 5, 5, 6, 6, 7],
+];
+const LARGEST_PLANTED = 9;
+const HARDEST_SHARED_TIER = 3;
+
+/** Whether any of the first `count` cells touches a number outside them. They must not hold that number yet. */
+function touches(beside, numbers, cells, count, number) {
+  for (let i = 0; i < count; i++) {
+    for (let side = cells[i] * 4; side < cells[i] * 4 + 4; side++) {
+      if (beside[side] >= 0 && numbers[beside[side]] === number) return true;
+    }
+  }
+  return false;
+}
+
+/** Grows a blob of up to `size` empty cells in `flood`. Every start of its list is connected too. */
+function growBlob(flood, numbers, first, size, random) {
+  flood.clear().add(first);
+  for (let tries = 0; flood.count < size && tries < 6 * size; tries++) {
+    const from = flood.cells[random.chance(50) ? flood.count - 1 : random.below(flood.count)];
+    const next = flood.beside[from * 4 + random.below(4)];
+    if (next >= 0 && numbers[next] === 0) flood.add(next);
+  }
+}
+
+function floodGroup(flood, numbers, cell) {
+  const { beside } = flood;
+  flood.clear().add(cell);
+  for (let i = 0; i < flood.count; i++) {
+    for (let side = flood.cells[i] * 4, end = side + 4; side < end; side++) {
+      if (beside[side] >= 0 && numbers[beside[side]] === numbers[cell]) flood.add(beside[side]);
+    }
+  }
+}
+
+/** Gives a cell that cannot be a 1 to a group beside it, if one can grow without meeting its equal. */
+function absorb(flood, numbers, cell) {
+  const { beside } = flood;
+  for (let side = cell * 4; side < cell * 4 + 4; side++) {
+    const number = beside[side] < 0 ? 0 : numbers[beside[side]];
+    if (number === 0 || number === LARGEST_PLANTED) continue;
+    floodGroup(flood, numbers, beside[side]);
+    if (touches(beside, numbers, flood.add(cell).cells, number + 1, number + 1)) continue;
+    for (let i = 0; i <= number; i++) numbers[flood.cells[i]] = number + 1;
+    return true;
+  }
+  return false;
+}
+
+function plantGroups({ board, random, tier }) {
+  const { room: flood, beside, grid } = board;
+  const numbers = new Int32Array(grid.size);
+  const largest = Math.max(3, Math.min(board.width, board.height));
+  for (let cell = 0; cell < grid.size; cell++) {
+    for (let tries = 0; numbers[cell] === 0; tries++) {
+      if (tries === 6) return null;
+      const wanted = Math.min(largest, random.pick(SIZES[tier - 1]));
+      growBlob(flood, numbers, cell, wanted, random);
+      let size = flood.count;
+      while (size > 0 && touches(beside, numbers, flood.cells, size, size)) size--;
+      // Leftover cells would make far more 1s than were asked for.
+      if (size <= 1 && wanted > 1 && (size === 0 || random.chance(50)) && absorb(flood, numbers, cell)) break;
+      for (let i = 0; i < size; i++) numbers[flood.cells[i]] = size;
+    }
+  }
+  return numbers;
+}
+
+export const generator = {
+  freePlaySizes: squares(6, 7, 8, 9, 9),
+  ladderSizes: [
+    squares(4, 5, 6, 7),
+    squares(5, 6, 7, 8, 9),
+    squares(6, 7, 8, 9, 10),
+    squares(7, 8, 9, 10),
+    squares(8, 9, 10, 11),
+  ],
+  whatIfLimits: [0, 0, 0, 0, 0],
+  attempts: 600,
+  refuse: refuseSidesOutside([2, 3, 4, 4, 5], 20),
+  *attempt(job) {
+    const clues = plantGroups(job);
+    if (clues === null) return null;
+    const groups = job.random.order(clues.length).map((cell) => [cell]);
+    return yield* stripClues(job, clues, groups, HARDEST_SHARED_TIER);
+  },
+};

@@ -1,0 +1,127 @@
+import { showPattern } from './pattern.js';
+import { evidenceFor, fits, isEliminated, measureRoom, noteCell, noteGroup } from './room.js';
+import { growingGroups, touchedGroups } from './scopes.js';
+
+/** Techniques that follow one group as it grows. */
+
+const placesOf = (board, cells) => cells.map(board.grid.placeOf);
+
+export const describeGroup = (board, root) => ({ number: board.numbers[root], size: -board.groups[root] });
+
+/** The one empty cell beside a group that `isExit` lets through, or -1. */
+function soleExit(board, root, isExit) {
+  const { beside, numbers, nextMember } = board;
+  let exit = -1;
+  let cell = root;
+  do {
+    for (let side = cell * 4; side < cell * 4 + 4; side++) {
+      const next = beside[side];
+      if (next < 0 || next === exit) continue;
+      if (numbers[next] !== 0) noteCell(board, next);
+      else if (isExit(board, next, numbers[root], root)) {
+        if (exit >= 0) return -1;
+        exit = next;
+      }
+    }
+    cell = nextMember[cell];
+  } while (cell !== root);
+  return exit;
+}
+
+const isOpen = (board, cell, number) => !isEliminated(board, cell, number);
+
+function avoidsFinished(board, cell, number) {
+  for (let side = cell * 4; side < cell * 4 + 4; side++) {
+    const next = board.beside[side];
+    if (next < 0 || board.numbers[next] !== number || !board.isFinished(next)) continue;
+    noteGroup(board, next);
+    return false;
+  }
+  return isOpen(board, cell, number);
+}
+
+const exitTechnique = (fields, isExit) => ({
+  ...fields,
+  sweeping: true,
+  find(board, root) {
+    const exit = board.isGrowingRoot(root) ? soleExit(board, root, isExit) : -1;
+    if (exit < 0) return false;
+    board.concludeNumber(exit, board.numbers[root]);
+    return board.step(exit);
+  },
+  explain(board, root, exit) {
+    const members = board.membersOf(root);
+    const barred = members
+      .flatMap(board.grid.neighboursOf)
+      .filter((cell) => board.numbers[cell] === 0 && cell !== exit);
+    return {
+      ...evidenceFor(board, () => [noteGroup(board, root), soleExit(board, root, isExit)]),
+      values: describeGroup(board, root),
+      draw: showPattern(board, { group: members, crosses: barred }),
+    };
+  },
+});
+
+export const onlyExit = exitTechnique({ id: 'only-exit', tier: 1, scope: touchedGroups }, isOpen);
+export const groupComplete = exitTechnique({ id: 'group-complete', tier: 2, scope: growingGroups }, avoidsFinished);
+export const mergeTooLarge = exitTechnique({ id: 'merge-too-large', tier: 2, scope: growingGroups }, fits);
+
+function explainRoom(board, root, avoided) {
+  const number = board.numbers[root];
+  const evidence = evidenceFor(board, () => measureRoom(board, root, number, avoided, number + 1));
+  const cells = board.room.list();
+  const crosses = cells
+    .flatMap(board.grid.neighboursOf)
+    .filter((cell) => board.numbers[cell] === 0 && cell !== avoided && !cells.includes(cell));
+  const dots = avoided < 0 ? [] : cells.filter((cell) => board.numbers[cell] === 0);
+  return {
+    ...evidence,
+    values: { number, room: cells.length },
+    area: placesOf(board, cells),
+    draw: showPattern(board, { group: board.membersOf(root), crosses, dots }),
+  };
+}
+
+export const exactRoom = {
+  id: 'exact-room',
+  tier: 2,
+  sweeping: true,
+  scope: growingGroups,
+  find(board, root) {
+    const number = board.numbers[root];
+    if (!board.isGrowingRoot(root) || measureRoom(board, root, number, -1, number + 1) !== number) return false;
+    const { cells } = board.room;
+    for (let i = 0; i < number; i++) if (board.numbers[cells[i]] === 0) board.concludeNumber(cells[i], number);
+    return board.step();
+  },
+  explain: (board, root) => explainRoom(board, root, -1),
+};
+
+export const mustPass = {
+  id: 'must-pass',
+  tier: 3,
+  simple: true,
+  sweeping: true,
+  scope: growingGroups,
+  find(board, root) {
+    const { numbers, room, suspects } = board;
+    const number = numbers[root];
+    if (!board.isGrowingRoot(root) || measureRoom(board, root, number, -1, number) < number) return false;
+    // A cell that the group cannot do without lies in every room that is large enough.
+    let count = 0;
+    for (let i = number - 1; i >= 0; i--) if (numbers[room.cells[i]] === 0) suspects[count++] = room.cells[i];
+    while (count > 0) {
+      const cell = suspects[--count];
+      if (measureRoom(board, root, number, cell, number) < number) {
+        board.concludeNumber(cell, number);
+        if (board.step(cell)) return true;
+        continue;
+      }
+      let kept = 0;
+      for (let i = 0; i < count; i++) if (room.has(suspects[i])) suspects[kept++] = suspects[i];
+      count = kept;
+    }
+    return false;
+  },
+  explain: explainRoom,
+};

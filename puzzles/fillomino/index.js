@@ -1,0 +1,40 @@
+import { toRows } from '../../engine/lists.js';
+import { readClueRows, writeClueRows } from '../common/format.js';
+import { numberInput } from '../common/inputs.js';
+import { FillominoBoard } from './board.js';
+import { generator } from './generator.js';
+import { exactRoom, groupComplete, mergeTooLarge, mustPass, onlyExit } from './growing.js';
+import { look } from './look.js';
+import { knockOn, shapesAgree, wouldChoke, wouldStrand } from './lookahead.js';
+import { enclosedCell, enclosedPair, hiddenGroup, onlyNumber, onlyReach } from './pockets.js';
+import { rules } from './rules.js';
+
+export const fillomino = {
+  id: 'fillomino',
+  Board: FillominoBoard,
+  input: numberInput(),
+  rules,
+  techniques: [
+    onlyExit,
+    enclosedCell,
+    groupComplete,
+    mergeTooLarge,
+    exactRoom,
+    enclosedPair,
+    onlyNumber,
+    mustPass,
+    onlyReach,
+    hiddenGroup,
+    shapesAgree,
+    wouldChoke,
+    wouldStrand,
+    knockOn,
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole, width, height }) =>
+    z.object({ cells: rows(whole(1, width * height).nullable(), width, height) }),
+  readGivens: ({ cells }) => readClueRows(cells),
+  writeGivens: ({ clues, width, height }) => ({ cells: writeClueRows(clues, width, height) }),
+  writeSolution: ({ numbers, width, height }) => ({ cells: toRows(width, height, (cell) => numbers[cell] || null) }),
+};

@@ -1,0 +1,91 @@
+import { rimOf } from '../../engine/connectivity/flood.js';
+import { showPattern } from './pattern.js';
+import { evidenceFor, largestPocketFor, measurePocket, noteGroup, soleNumberAt } from './room.js';
+import { hemmedCells, pocketCells } from './scopes.js';
+
+const loneCells = hemmedCells(0);
+
+/** Techniques that ask which numbers an empty cell in a small pocket could hold. */
+
+/** Whether a pocket of exactly `size` cells has only finished groups round it. */
+function isSealed(board, cell, size) {
+  if (board.numbers[cell] !== 0 || measurePocket(board, cell, size) !== size) return false;
+  for (let i = 0; i < size; i++) {
+    for (let side = board.pocket.cells[i] * 4, end = side + 4; side < end; side++) {
+      const next = board.beside[side];
+      if (next < 0 || board.numbers[next] === 0) continue;
+      if (!board.isFinished(next)) return false;
+      noteGroup(board, next);
+    }
+  }
+  return true;
+}
+
+const sealedPocket = (fields, size) => ({
+  ...fields,
+  sweeping: true,
+  find(board, cell) {
+    if (!isSealed(board, cell, size)) return false;
+    for (let i = 0; i < size; i++) board.concludeNumber(board.pocket.cells[i], size);
+    return board.step();
+  },
+  explain: (board, cell) => evidenceFor(board, () => isSealed(board, cell, size)),
+});
+
+export const enclosedCell = sealedPocket({ id: 'enclosed-cell', tier: 1, scope: loneCells }, 1);
+export const enclosedPair = sealedPocket({ id: 'enclosed-pair', tier: 2, scope: hemmedCells(1) }, 2);
+
+const rimHasGrowing = (board, number) => {
+  for (let i = 0; i < board.pocket.count; i++) {
+    for (let side = board.pocket.cells[i] * 4, end = side + 4; side < end; side++) {
+      const next = board.beside[side];
+      if (next >= 0 && board.numbers[next] === number && !board.isFinished(next)) return true;
+    }
+  }
+  return false;
+};
+
+/** `accepts` sorts the cases by whether the one number left comes from a group on the pocket's rim. */
+const lastNumber = (fields, largestFor, accepts) => ({
+  ...fields,
+  sweeping: true,
+  find(board, cell) {
+    if (board.numbers[cell] !== 0 || measurePocket(board, cell, largestFor(board, cell)) === 0) return false;
+    const number = soleNumberAt(board, cell);
+    if (number <= 0 || !accepts(rimHasGrowing(board, number))) return false;
+    board.concludeNumber(cell, number);
+    return board.step(number);
+  },
+  explain(board, cell, number) {
+    const cells = board.pocket.list();
+    const alike = rimOf(board.grid, cells).filter((other) => board.numbers[other] === number);
+    const evidence = evidenceFor(board, () => {
+      measurePocket(board, cell, largestFor(board, cell));
+      soleNumberAt(board, cell);
+      for (const other of alike) noteGroup(board, other);
+    });
+    return {
+      ...evidence,
+      key: fields.id === 'only-number' && number === 1 ? 'one' : 'text',
+      values: { number, pocket: cells.length },
+      area: cells.map(board.grid.placeOf),
+      draw: showPattern(board, { dots: cells.filter((other) => other !== cell) }),
+    };
+  },
+});
+
+export const onlyNumber = lastNumber(
+  { id: 'only-number', tier: 2, scope: loneCells },
+  () => 1,
+  () => true,
+);
+export const onlyReach = lastNumber(
+  { id: 'only-reach', tier: 3, simple: true, scope: pocketCells },
+  largestPocketFor,
+  (joins) => joins,
+);
+export const hiddenGroup = lastNumber(
+  { id: 'hidden-group', tier: 3, simple: true, scope: pocketCells },
+  largestPocketFor,
+  (joins) => !joins,
+);
