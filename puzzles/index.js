@@ -2,6 +2,7 @@ import { akari } from './akari/index.js';
 import { fillomino } from './fillomino/index.js';
 import { hakyuu } from './hakyuu/index.js';
 import { hitori } from './hitori/index.js';
+import { lits } from './lits/index.js';
 import { masyu } from './masyu/index.js';
 import { nonogram } from './nonogram/index.js';
 import { numberlink } from './numberlink/index.js';
@@ -23,7 +24,7 @@ export const TYPES = [
   slitherlink,
   numberlink,
   shikaku,
-  // lits
+  lits,
   hakyuu,
   masyu,
   slant,

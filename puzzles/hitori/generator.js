@@ -133,6 +133,6 @@ export const generator = {
     const draft = new Draft(job);
     if (!draft.plantShading()) return null;
     draft.plantNumbers();
-    return yield* repair(job, draft, { patience: 40 });
+    return yield* repair(job, draft, { patience: 100, hardStepFirst: true, worsePercent: 0 });
   },
 };

@@ -173,6 +173,6 @@ export const generator = {
     const chart = new Chart(job);
     if (!chart.plant()) return null;
     job.board.truth = chart.cells;
-    return yield* repair(job, chart, { patience: job.board.grid.size });
+    return yield* repair(job, chart, { patience: job.board.grid.size, hardStepFirst: true, worsePercent: 0 });
   },
 };

@@ -1,0 +1,237 @@
+import { NO, YES } from '../../engine/board.js';
+import { cellsOfBlock, cornerOf, isBlock } from '../../engine/connectivity/blocks.js';
+import { rimOf } from '../../engine/connectivity/flood.js';
+import { MOST_CASES } from '../common/arrangements.js';
+import { cellsOfPiece, covers } from './tetrominoes.js';
+
+/**
+ * What can be wrong with a piece that fits its region. `find(board, piece, region)` gives a witness, or -1 if nothing is.
+ * `mayApply(board, region)`, where there is one, spares the search in regions that cannot have the fault.
+ * `evidence(board, piece, region, witness)` lists the cells whose marks show it. A fault's level is its place in the list, from 1.
+ */
+
+export const TOUCHES_TWIN = 1;
+export const MAKES_BLOCK = 2;
+export const ISOLATED = 3;
+export const TOUCHES_KNOWN_TWIN = 4;
+export const CUTS_OFF = 5;
+export const CROWDS_OUT = 6;
+export const CROWDS_OUT_MANY = 7;
+export const SQUEEZES_OFF = 8;
+export const STARTS_CHAIN = 9;
+
+// A neighbour with no more options than this can be taken in at once.
+const FEW_OPTIONS = 3;
+
+const isFilled = ({ slots, pieces }, cell, piece, other) =>
+  slots[cell] === YES || covers(pieces, piece, cell) || covers(pieces, other, cell);
+
+/** A block at `piece` that it fills together with `other` and the shaded cells, or -1. */
+function blockFilledBy(board, piece, other) {
+  const { grid, width, pieces } = board;
+  for (let at = piece * 4; at < piece * 4 + 4; at++) {
+    const cell = pieces.cells[at];
+    if (board.slots[cell] === YES) continue;
+    for (let corner = 0; corner < 4; corner++) {
+      const block = cell - cornerOf(width, 0, corner);
+      if (block < 0 || !isBlock(grid, block) || !isFilled(board, cornerOf(width, block, corner ^ 3), piece, other))
+        continue;
+      if (!isFilled(board, cornerOf(width, block, corner ^ 1), piece, other)) continue;
+      if (isFilled(board, cornerOf(width, block, corner ^ 2), piece, other)) return block;
+    }
+  }
+  return -1;
+}
+
+const shadedInBlock = (board, block, region) =>
+  cellsOfBlock(board.grid, block).filter((cell) => board.slots[cell] === YES && board.regionOf[cell] !== region);
+
+/** A cell beside a piece, outside its region, that passes a test, or -1. */
+function cellBeside(board, piece, region, passes, subject) {
+  const { beside } = board.grid;
+  for (let at = piece * 4; at < piece * 4 + 4; at++) {
+    const cell = board.pieces.cells[at];
+    for (let side = cell * 4; side < cell * 4 + 4; side++) {
+      const next = beside[side];
+      if (next >= 0 && board.regionOf[next] !== region && passes(board, next, subject)) return next;
+    }
+  }
+  return -1;
+}
+
+const isFinishedAs = (board, cell, shape) =>
+  board.slots[cell] === YES && board.finishedShape(board.regionOf[cell]) === shape;
+
+export const finishedTwinBeside = (board, piece, region) =>
+  cellBeside(board, piece, region, isFinishedAs, board.pieces.shapeOf[piece]);
+
+function isBoundToBe(board, cell, shape) {
+  const { sieve, pieceList } = board;
+  const region = board.regionOf[cell];
+  if (board.slots[cell] !== YES || sieve.sift(region, ISOLATED) === 0) return false;
+  for (let i = board.firstPiece[region]; i < board.firstPiece[region] + board.fitting[region]; i++) {
+    if (board.pieces.shapeOf[pieceList[i]] !== shape && sieve.survives(pieceList[i], ISOLATED)) return false;
+  }
+  return true;
+}
+
+const mayBeShaded = (board, cell) => board.slots[cell] !== NO;
+
+/** Whether two pieces touch, and are equal shapes or fill a block. */
+function clash(board, piece, other) {
+  const { shapeOf } = board.pieces;
+  return (
+    board.sieve.touch(piece, other) && (shapeOf[piece] === shapeOf[other] || blockFilledBy(board, piece, other) >= 0)
+  );
+}
+
+/** The marks behind a neighbour's survivors, and behind their clashes with a piece. */
+function evidenceOfClashes(board, piece, region, neighbour, level) {
+  const blocks = board.sieve.survivorsOf(neighbour, level).map((other) => blockFilledBy(board, piece, other));
+  return [
+    ...board.sieve.evidenceFor(neighbour, level),
+    ...blocks.flatMap((block) => (block < 0 ? [] : shadedInBlock(board, block, region))),
+  ];
+}
+
+/** The fault of a piece that clashes with all of a neighbour's survivors of a level, if those are few. */
+const leavesNoPiece = (level, mostOptions) => ({
+  find(board, piece, region) {
+    const { pieceList, sieve } = board;
+    for (let n = board.firstNeighbour[region]; n < board.firstNeighbour[region + 1]; n++) {
+      const neighbour = board.neighbourList[n];
+      if (board.openIn[neighbour] === 0 || sieve.sift(neighbour, level) > mostOptions) continue;
+      let i = board.firstPiece[neighbour];
+      const end = i + board.fitting[neighbour];
+      while (i < end && (!sieve.survives(pieceList[i], level) || clash(board, piece, pieceList[i]))) i++;
+      if (i === end) return neighbour;
+    }
+    return -1;
+  },
+  evidence: (board, piece, region, neighbour) => evidenceOfClashes(board, piece, region, neighbour, level),
+});
+
+function emptyRegion(board, usable, region) {
+  for (let cell = board.firstCell[region]; cell >= 0; cell = board.nextCell[cell]) usable[cell] = NO;
+}
+
+function lay({ pieces }, usable, piece) {
+  for (let at = piece * 4; at < piece * 4 + 4; at++) usable[pieces.cells[at]] = YES;
+}
+
+/** The cells that shading could use if the piece were its region's. */
+function usableWith(board, piece, region) {
+  const { usable } = board.sieve;
+  usable.set(board.slots);
+  emptyRegion(board, usable, region);
+  lay(board, usable, piece);
+  return usable;
+}
+
+/** The same, when each neighbour keeps only the pieces that get on with this one. */
+function usableBesideNeighbours(board, piece, region) {
+  const { pieceList, sieve } = board;
+  const usable = usableWith(board, piece, region);
+  for (let n = board.firstNeighbour[region]; n < board.firstNeighbour[region + 1]; n++) {
+    const neighbour = board.neighbourList[n];
+    if (board.openIn[neighbour] === 0) continue;
+    sieve.sift(neighbour, TOUCHES_KNOWN_TWIN);
+    emptyRegion(board, usable, neighbour);
+    for (let i = board.firstPiece[neighbour]; i < board.firstPiece[neighbour] + board.fitting[neighbour]; i++) {
+      const other = pieceList[i];
+      if (sieve.survives(other, TOUCHES_KNOWN_TWIN) && !clash(board, piece, other)) lay(board, usable, other);
+    }
+  }
+  return usable;
+}
+
+/** Whether the cells that shading could use fall apart without a region. If not, no piece of it can cut them. */
+function liesBetween(board, region) {
+  const { usable } = board.sieve;
+  usable.set(board.slots);
+  emptyRegion(board, usable, region);
+  const flood = board.flood.clear();
+  for (let cell = 0; cell < usable.length; cell++) {
+    if (usable[cell] === NO || flood.has(cell)) continue;
+    if (flood.count > 0) return true;
+    flood.add(cell).spread(usable, YES);
+  }
+  return false;
+}
+
+/** Floods from the piece. Returns a shaded cell that it misses, or else a cell of a region that it misses, or -1. */
+function cellMissed(board, piece, usable) {
+  const { flood, slots, nextCell } = board;
+  flood
+    .clear()
+    .add(board.pieces.cells[piece * 4])
+    .spread(usable, YES);
+  for (let region = 0; region < board.regionCount; region++) {
+    let isReached = false;
+    for (let cell = board.firstCell[region]; cell >= 0; cell = nextCell[cell]) {
+      if (flood.has(cell)) isReached = true;
+      else if (slots[cell] === YES) return cell;
+    }
+    if (!isReached) return board.firstCell[region];
+  }
+  return -1;
+}
+
+/** The unshaded cells on the line between the piece's side and the missed cell's. */
+function evidenceOfCut(board, piece, region, missed, usable) {
+  const { flood, grid, slots } = board;
+  cellMissed(board, piece, usable);
+  const near = flood.list();
+  const isShaded = slots[missed] === YES;
+  flood.clear();
+  for (const cell of isShaded ? [missed] : board.cellsIn(board.regionOf[missed])) flood.add(cell);
+  flood.spread(usable, YES);
+  const far = flood.list();
+  const side = isShaded && far.length < near.length ? far : near;
+  return [
+    ...rimOf(grid, side).filter((cell) => slots[cell] === NO && board.regionOf[cell] !== region),
+    ...(isShaded ? [missed] : []),
+  ];
+}
+
+const neighboursOf = ({ neighbourList, firstNeighbour }, region) =>
+  Array.from(neighbourList.subarray(firstNeighbour[region], firstNeighbour[region + 1]));
+
+export const FAULTS = [
+  {
+    find: finishedTwinBeside,
+    evidence: (board, piece, region, cell) => board.shadedCellsIn(board.regionOf[cell]),
+  },
+  {
+    find: (board, piece) => blockFilledBy(board, piece, piece),
+    evidence: (board, piece, region, block) => shadedInBlock(board, block, region),
+  },
+  {
+    find: (board, piece, region) =>
+      board.regionCount > 1 && cellBeside(board, piece, region, mayBeShaded, 0) < 0 ? 0 : -1,
+    evidence: (board, piece, region) =>
+      rimOf(board.grid, cellsOfPiece(board.pieces, piece)).filter((cell) => board.regionOf[cell] !== region),
+  },
+  {
+    find: (board, piece, region) => cellBeside(board, piece, region, isBoundToBe, board.pieces.shapeOf[piece]),
+    evidence: (board, piece, region, cell) => board.sieve.evidenceFor(board.regionOf[cell], ISOLATED),
+  },
+  {
+    mayApply: liesBetween,
+    find: (board, piece, region) => cellMissed(board, piece, usableWith(board, piece, region)),
+    evidence: (board, piece, region, missed) =>
+      evidenceOfCut(board, piece, region, missed, usableWith(board, piece, region)),
+  },
+  leavesNoPiece(TOUCHES_KNOWN_TWIN, FEW_OPTIONS),
+  leavesNoPiece(TOUCHES_KNOWN_TWIN, MOST_CASES),
+  {
+    find: (board, piece, region) => cellMissed(board, piece, usableBesideNeighbours(board, piece, region)),
+    evidence: (board, piece, region, missed) => [
+      ...evidenceOfCut(board, piece, region, missed, usableBesideNeighbours(board, piece, region)),
+      ...neighboursOf(board, region)
+        .filter((neighbour) => board.openIn[neighbour] > 0)
+        .flatMap((neighbour) => evidenceOfClashes(board, piece, region, neighbour, TOUCHES_KNOWN_TWIN)),
+    ],
+  },
+  leavesNoPiece(CROWDS_OUT_MANY, MOST_CASES),
+];

@@ -1,0 +1,58 @@
+import { noBlock } from '../../engine/connectivity/blocks.js';
+import { bottleneck, onlyExit } from '../../engine/connectivity/connectedShade.js';
+import { unique } from '../../engine/lists.js';
+import { writeClueRows, writeSlotRows } from '../common/format.js';
+import { shadeInput } from '../common/inputs.js';
+import { LitsBoard } from './board.js';
+import { generator } from './generator.js';
+import { look } from './look.js';
+import {
+  bridge,
+  crowdedOut,
+  fourCells,
+  isolated,
+  knownShape,
+  makesBlock,
+  outOfReach,
+  overlap,
+  regionChain,
+  regionComplete,
+  squeeze,
+  twinShape,
+  twoRegions,
+} from './placements.js';
+import { rules } from './rules.js';
+
+export const lits = {
+  id: 'lits',
+  Board: LitsBoard,
+  input: shadeInput(),
+  rules,
+  techniques: [
+    regionComplete,
+    fourCells,
+    overlap,
+    outOfReach,
+    { ...noBlock, id: 'no-block', tier: 1 },
+    { ...onlyExit, id: 'only-exit', tier: 1 },
+    twinShape,
+    makesBlock,
+    isolated,
+    { ...bottleneck, id: 'bottleneck', tier: 3, simple: true },
+    knownShape,
+    bridge,
+    twoRegions,
+    crowdedOut,
+    squeeze,
+    regionChain,
+  ],
+  generator,
+  look,
+  schema: ({ z, rows, whole }) => z.object({ regions: rows(whole()) }),
+  readGivens({ regions }) {
+    const ids = unique(regions.flat());
+    return Int32Array.from(regions.flat(), (id) => ids.indexOf(id));
+  },
+  writeGivens: ({ regionOf, width, height }) => ({ regions: writeClueRows(regionOf, width, height) }),
+  writeSolution: (board) => ({ cells: writeSlotRows(board, board.width, board.height) }),
+};
