@@ -64,14 +64,22 @@ export const loopDone = {
   explain: (board, node) => ({ premises: board.linesFrom([node]) }),
 };
 
-// The drawn lines that the walks from one edge have taken in.
+// What the two walks from one edge have taken in: the ends by which they entered paths, and the lines of those paths.
+const entered = [];
+let enteredCount = 0;
 let linesPassed = 0;
+
+function wasEntered(node) {
+  for (let i = 0; i < enteredCount; i++) if (entered[i] === node) return true;
+  return false;
+}
 
 /** Goes along `edge` to `first`, and on for as long as a line would have no choice or until `goal`. Returns the end. */
 function walkOn(board, wayThrough, edge, first, goal, walked) {
   let node = first;
   for (let way = edge, left = board.nodeCount; left > 0 && node !== goal; left--) {
     if (board.linesAt[node] === 1) {
+      entered[enteredCount++] = node;
       linesPassed += board.pathLength[node];
       node = board.farEnd[node];
       if (walked) walked.ends.push(node);
@@ -86,12 +94,13 @@ function walkOn(board, wayThrough, edge, first, goal, walked) {
     }
     node = board.across(way, node);
     // That would be a branch, and no loop.
-    if (board.linesAt[node] === 1 && (node === board.from[edge] || node === board.to[edge])) return -1;
+    if (board.linesAt[node] === 1 && (node === board.to[edge] || wasEntered(node))) return -1;
   }
   return node;
 }
 
 function leadsRound(board, wayThrough, edge, walked) {
+  enteredCount = 0;
   linesPassed = 0;
   const head = walkOn(board, wayThrough, edge, board.from[edge], board.to[edge], walked);
   return (

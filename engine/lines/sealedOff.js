@@ -65,7 +65,7 @@ function strandedFace(board, side) {
 
 /**
  * For each colour, a bit for each side that might be cut in two if that colour were outside. A face matters to a side only if
- * it is out of that side's reach, or lies on the way found to one of its faces.
+ * it is out of that side's reach, or lies on the way found to a face that is or would be of that side.
  */
 function suspectsOf(board, colours) {
   const { sides, reached, previous, suspects } = scratchOf(board);
@@ -73,13 +73,13 @@ function suspectsOf(board, colours) {
   assign(board, colours, -1);
   for (let side = 0; side < 2; side++) {
     const start = sides.lastIndexOf(side);
-    if (start < 0) continue;
-    spread(board, start);
+    if (start < 0) reached.fill(0);
+    else spread(board, start);
     for (let face = 0; face < sides.length; face++) {
       if (reached[face] === 0) suspects[colours[face] ^ side] |= 1 << side;
-      else if (sides[face] === side && face !== start) {
-        for (let on = previous[face]; sides[on] === UNKNOWN; on = previous[on])
-          suspects[colours[on] ^ side ^ 1] |= 1 << side;
+      if (reached[face] === 0 || face === start) continue;
+      for (let on = previous[face]; sides[on] === UNKNOWN; on = previous[on]) {
+        if (sides[face] === side || colours[on] === (colours[face] ^ 1)) suspects[colours[on] ^ side ^ 1] |= 1 << side;
       }
     }
   }
