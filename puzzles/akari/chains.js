@@ -13,46 +13,23 @@ const AT_LEAST_ONE = { layer: MARK, stroke: 'evidence', width: 0.09 };
 const NOT_BOTH = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.1, square: true };
 const JOINT = { layer: MARK, fill: 'evidence' };
 
-/** Lists the free cells that cannot hold a bulb together with this one, and returns how many. */
-function listRivals(board, cell, rivals) {
-  let count = 0;
-  for (let i = cell * 2; i < cell * 2 + 2; i++) {
-    const corridor = board.corridors[i];
-    for (let other = board.nextOpenIn(corridor, -1); other >= 0; other = board.nextOpenIn(corridor, other)) {
-      if (other !== cell) rivals[count++] = other;
-    }
-  }
-  for (let i = cell * 4; i < cell * 4 + 4; i++) {
-    const wall = board.beside[i];
-    if (!board.isNumber(wall) || board.needs(wall) !== 1) continue;
-    for (let j = wall * 4; j < wall * 4 + 4; j++) {
-      if (board.beside[j] !== cell && board.isOpen(board.beside[j])) rivals[count++] = board.beside[j];
-    }
-  }
-  return count;
-}
-
 /** Follows one more pair of links from a bulb. Returns the chain's last cell if it is a rival of `start`, or else -1. */
 function extend(board, links, start, bulb) {
   const { rivals, ruledOut, ruledOutBy, lit, cells, visit } = links;
-  const found = listRivals(board, bulb, rivals);
-  let count = 0;
-  for (let i = 0; i < found; i++) {
+  const first = links.listRivals(board, bulb);
+  for (let i = first; rivals[i] >= 0; i++) {
     const rival = rivals[i];
     if (ruledOut[rival] === visit || rival === start) continue;
     ruledOut[rival] = visit;
     ruledOutBy[rival] = bulb;
-    rivals[count++] = rival;
-  }
-  for (let i = 0; i < count; i++) {
-    for (let entry = links.firstEntry[rivals[i]]; entry >= 0; entry = links.nextEntry[entry]) {
+    for (let entry = links.firstEntry[rival]; entry >= 0; entry = links.nextEntry[entry]) {
       const demand = entry >> 2;
       for (let j = demand * 4; j < demand * 4 + links.cellCount[demand]; j++) {
         const forced = cells[j];
         if (j === entry || lit[forced] === visit) continue;
         lit[forced] = visit;
         links.forcedBy[forced] = entry;
-        if (ruledOut[forced] === visit && ruledOutBy[forced] === start) return forced;
+        if (links.besideStart[forced] === visit) return forced;
         links.queue[links.queueLength++] = forced;
       }
     }
@@ -64,6 +41,8 @@ function findChain(board, start, longest) {
   if (!board.isOpen(start)) return false;
   const links = linksOf(board);
   links.lit[start] = ++links.visit;
+  for (let i = links.listRivals(board, start); links.rivals[i] >= 0; i++)
+    links.besideStart[links.rivals[i]] = links.visit;
   links.queue[0] = start;
   links.queueLength = 1;
   for (let length = 1, head = 0; length <= longest; length++) {

@@ -57,6 +57,12 @@ function plantBulbs(board, random) {
   for (let i = 0; i < cells.length; i++) if (board.isOpen(cells[i])) board.narrow(cells[i], YES);
 }
 
+/** Numbers that tell most at a glance are the first to go, which leaves the work to harder steps. */
+function plainestFirst(board, walls) {
+  const isPlain = (wall) => board.clues[wall] === 0 || board.clues[wall] >= Math.min(3, board.whiteBeside(wall).length);
+  return [...walls.filter(isPlain), ...walls.filter((wall) => !isPlain(wall))];
+}
+
 export const generator = {
   freePlaySizes: squares(7, 8, 10, 10, 10),
   ladderSizes: [
@@ -67,7 +73,8 @@ export const generator = {
     squares(9, 10, 11, 12),
   ],
   whatIfLimits: [0, 0, 0, 0, 0],
-  refuse: refuseSidesOutside([3, 4, 5, 5, 6], 25),
+  attempts: 600,
+  refuse: (width, height, tier) => refuseSidesOutside([3, 4, 5, 5, 6], tier > 3 ? 20 : 30)(width, height, tier),
   *attempt(job) {
     const { board, random, tier } = job;
     const { size } = board;
@@ -84,10 +91,11 @@ export const generator = {
       if (solve(board.start(clues), tier)) {
         const count = Math.ceil((walls.length * STRIPPED_PERCENT[tier - 1]) / 100);
         const groups = random.shuffle(walls).slice(0, count);
+        const order = tier < 3 ? groups : plainestFirst(board, groups);
         return yield* stripClues(
           job,
           clues,
-          groups.map((wall) => [wall]),
+          order.map((wall) => [wall]),
         );
       }
       const kept = [];

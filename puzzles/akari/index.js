@@ -8,7 +8,7 @@ import { lastBulb, longChain, pincer } from './chains.js';
 import { adjacentClues, claimedCorridors, sharedCorridors } from './corridors.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
-import { clueCorner, darkCorner, diagonalClues, keepTheLight } from './patterns.js';
+import { clueCorner, diagonalClues, keepTheLight } from './patterns.js';
 import { outliningWalls } from './pointers.js';
 import { rules } from './rules.js';
 
@@ -26,7 +26,6 @@ export const akari = {
     diagonalClues,
     adjacentClues,
     keepTheLight,
-    darkCorner,
     sharedCorridors,
     lastBulb,
     claimedCorridors,

@@ -17,12 +17,16 @@ class Links {
     // For the search of chains.
     this.visit = 0;
     this.lit = new Int32Array(size);
+    this.besideStart = new Int32Array(size);
     this.ruledOut = new Int32Array(size);
     this.ruledOutBy = new Int32Array(size);
     this.forcedBy = new Int32Array(size);
     this.queue = new Int32Array(size);
     this.queueLength = 0;
-    this.rivals = new Int32Array(size + 16);
+    // Each cell's rivals, listed when first asked for and ended by -1.
+    this.rivals = [];
+    this.rivalCount = 0;
+    this.firstRival = new Int32Array(size);
   }
 
   enter(demand, cell) {
@@ -32,9 +36,34 @@ class Links {
     this.firstEntry[cell] = entry;
   }
 
+  addRival(cell, other) {
+    if (other >= 0 && other !== cell && this.firstEntry[other] >= 0) this.rivals[this.rivalCount++] = other;
+  }
+
+  /** Where in `rivals` the cells of demands that cannot hold a bulb together with this one begin. */
+  listRivals(board, cell) {
+    if (this.firstRival[cell] >= 0) return this.firstRival[cell];
+    this.firstRival[cell] = this.rivalCount;
+    for (let i = cell * 2; i < cell * 2 + 2; i++) {
+      const corridor = board.corridors[i];
+      const stride = board.strideOf(corridor);
+      for (let other = board.firstOf(corridor); other < board.corridorEnd[corridor]; other += stride)
+        this.addRival(cell, other);
+    }
+    for (let i = cell * 4; i < cell * 4 + 4; i++) {
+      const wall = board.beside[i];
+      if (!board.isNumber(wall) || board.needs(wall) !== 1) continue;
+      for (let j = wall * 4; j < wall * 4 + 4; j++) this.addRival(cell, board.beside[j]);
+    }
+    this.rivals[this.rivalCount++] = -1;
+    return this.firstRival[cell];
+  }
+
   update(board) {
     this.version = board.version;
     this.demandCount = 0;
+    this.rivalCount = 0;
+    this.firstRival.fill(-1);
     this.cellCount.fill(0);
     this.firstEntry.fill(-1);
     for (let site = 0; site < board.size; site++) {

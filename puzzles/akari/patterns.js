@@ -79,38 +79,13 @@ export const diagonalClues = {
   }),
 };
 
-const hasTwoSources = (board, cell) => board.slots[cell] === NO && board.isDark(cell) && board.sourceCount(cell) === 2;
-
-export const darkCorner = {
-  id: 'dark-corner',
-  tier: 3,
-  simple: true,
-  scope: { count: numbers.count },
-  find(board, wall) {
-    if (!board.isNumber(wall) || board.needs(wall) !== 1 || board.openBeside[wall] < 3) return false;
-    for (let turn = 0; turn < 4; turn++) {
-      const corner = cornerOf(board, wall, turn);
-      if (corner < 0 || !hasTwoSources(board, corner)) continue;
-      concludeBeside(board, wall, NO, sideOf(board, wall, turn), sideOf(board, wall, turn + 1));
-      if (board.step(corner, turn)) return true;
-    }
-    return false;
-  },
-  explain: (board, wall, corner, turn) => ({
-    values: { clue: board.clues[wall] },
-    clues: [wall],
-    premises: [...explainDark(board, corner).premises, ...stateOf(board, wall)],
-    draw: pointAt(board, { rings: [corner], diamonds: sidesAt(board, wall, turn) }),
-  }),
-};
-
 export const keepTheLight = {
   id: 'keep-the-light',
   tier: 3,
   simple: true,
   scope: darkCells(2),
   find(board, cell) {
-    if (!hasTwoSources(board, cell)) return false;
+    if (board.slots[cell] !== NO || !board.isDark(cell) || board.sourceCount(cell) !== 2) return false;
     const across = board.nextOpenIn(board.corridors[cell * 2], -1);
     const down = board.nextOpenIn(board.corridors[cell * 2 + 1], -1);
     const opposite = across + down - cell;

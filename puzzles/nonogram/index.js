@@ -7,7 +7,7 @@ import { clueLayoutOf, NonogramBoard } from './board.js';
 import { edgeLogic } from './edgeLogic.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
-import { bothEnds, forcing, noRunReaches, onlyRun, runsAgree, wholeLine } from './placements.js';
+import { bothEnds, forcing, noRunReaches, onlyRun, runsAgree } from './placements.js';
 import { rules } from './rules.js';
 
 // A run that is longer than its line is a clash, not a malformed puzzle.
@@ -36,7 +36,6 @@ export const nonogram = {
     runsAgree,
     bothEnds,
     noRunReaches,
-    wholeLine,
     edgeLogic,
   ],
   generator,

@@ -68,6 +68,15 @@ export class Picture {
     for (let row = y; row < y + h; row++) rows[row] &= ~this.stretch(x, x + w);
   }
 
+  /** Whether there is shading on the side that a straight heading leads to. */
+  touches(way) {
+    const { rows, width, height } = this;
+    if (ROUND_X[way] === 0) return rows[way === 0 ? 0 : height - 1] !== 0;
+    let columns = 0;
+    for (let y = 0; y < height; y++) columns |= rows[y];
+    return ((columns >> (ROUND_X[way] > 0 ? width - 1 : 0)) & 1) === 1;
+  }
+
   shadedCount() {
     let count = 0;
     for (let y = 0; y < this.height; y++) count += bitCount(this.rows[y]);
@@ -82,40 +91,23 @@ export class Picture {
     const middleX = this.isMirrored ? (width - 1) >> 1 : random.between(width >> 2, (3 * width - 1) >> 2);
     const middleY = random.between(height >> 2, (3 * height - 1) >> 2);
     this.stamp(middleX, middleY, sideOf(width), sideOf(height));
-    // A limb towards each side makes the picture fill its frame.
+    // A limb to each side that is still bare makes the picture fill its frame.
     for (let way = 0; way < 8; way += 2) {
-      if (way !== 2 || !this.isMirrored) this.growLimb(middleX, middleY, way, width + height, thickness());
+      for (let tries = 0; tries < 60 && !this.touches(way); tries++) {
+        const x = random.below(width);
+        const y = random.below(height);
+        if (this.has(x, y)) this.growLimb(x, y, way, width + height, thickness());
+      }
     }
     const wanted = (width * height * shadedPercent) / 100;
-    for (let tries = 0; tries < 200 && this.shadedCount() < wanted; tries++) {
+    for (let tries = 0, count = this.shadedCount(); tries < 200 && count < wanted; tries++) {
       const x = random.below(width);
       const y = random.below(height);
-      if (this.has(x, y)) this.growLimb(x, y, random.below(8), random.between(2, (width + height) >> 2), thickness());
+      if (!this.has(x, y)) continue;
+      this.growLimb(x, y, random.below(8), random.between(2, Math.max(2, (width + height) >> 2)), thickness());
+      count = this.shadedCount();
     }
     for (let tries = (width * height) >> 4; tries > 0; tries--) this.punchHole();
     return this;
-  }
-
-  /** Whether a cell is on the outline, with the shading round it in one arc, so that flipping it parts nothing. */
-  canFlip(x, y) {
-    let arcs = 0;
-    let sides = 0;
-    for (let way = 0; way < 8; way++) {
-      if (!this.has(x + ROUND_X[way], y + ROUND_Y[way])) continue;
-      if (way % 2 === 0) sides++;
-      if (!this.has(x + ROUND_X[(way + 1) & 7], y + ROUND_Y[(way + 1) & 7])) arcs++;
-    }
-    return sides > 0 && (arcs === 1 || !this.has(x, y));
-  }
-
-  /** Flips a cell and its mirror image, if both may be. */
-  flip(x, y) {
-    if (!this.canFlip(x, y)) return false;
-    this.rows[y] ^= 1 << x;
-    const twin = this.width - 1 - x;
-    if (!this.isMirrored || twin === x) return true;
-    const isAllowed = this.canFlip(twin, y);
-    this.rows[y] ^= 1 << (isAllowed ? twin : x);
-    return isAllowed;
   }
 }

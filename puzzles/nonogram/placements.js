@@ -92,8 +92,9 @@ export const runsAgree = lineTechnique({
 export const bothEnds = lineTechnique({
   id: 'both-ends',
   tier: 4,
-  look: (line) => line.arrange(line.yes, line.no) && line.offer(line.overlaps(), 0, -1, 0),
-  tell: tellExtremes,
+  look: (line) =>
+    line.arrange(line.yes, line.no) && (line.offer(line.overlaps(), 0, -1, 0) || line.offer(~line.blanks, 0, -1, 0)),
+  tell: (line) => ({ ...tellExtremes(line), key: (line.shade & line.overlaps()) === 0 ? 'every' : 'text' }),
 });
 
 /** Each run's reach, in alternate lanes. */
@@ -115,12 +116,4 @@ export const noRunReaches = lineTechnique({
     return line.offer(0, ~reached, -1, 0);
   },
   tell: tellReaches,
-});
-
-export const wholeLine = lineTechnique({
-  id: 'whole-line',
-  tier: 4,
-  ease: 0.5,
-  look: (line) => line.arrange(line.yes, line.no) && line.offer(~line.blanks, 0, -1, 0),
-  tell: tellExtremes,
 });

@@ -93,9 +93,10 @@ export class FreeSpace {
   /** For explanations: the room that a cell can reach without passing `blocked`, and the marks that wall it in. */
   explainRoom(start, blocked) {
     const room = this.floodFrom(start, blocked).list();
+    const inside = new Set(room);
     const isWall = (cell, direction) => {
       const other = this.board.beside[cell * 4 + direction];
-      return !room.includes(other) && (other !== blocked || this.beside[cell * 4 + direction] < 0);
+      return !inside.has(other) && (other !== blocked || this.beside[cell * 4 + direction] < 0);
     };
     const walls = room.flatMap((cell) =>
       [0, 1, 2, 3].flatMap((direction) => (isWall(cell, direction) ? this.reasonsAgainst(cell, direction) : [])),

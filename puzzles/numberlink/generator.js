@@ -1,9 +1,9 @@
-import { repair } from '../../engine/repair.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { cluesOf } from './board.js';
 
 const SHORTEST_PATH = 3;
-const PATIENCE = [10, 20, 30, 40, 60];
+// On big boards, the cells to a pair. Longer paths leave more to work out.
+const CELLS_A_PAIR = [6, 7, 8, 8, 10];
 
 /** Paths that cover the board and never touch themselves, so that each is known from which cells are in it. */
 class Paths {
@@ -79,16 +79,16 @@ function pairsWanted({ width, height }, tier, random) {
   return Math.max(
     2,
     Math.min(bySides, Math.floor((width * height) / 4)),
-    Math.floor((width * height) / (tier > 2 ? 9 : 7)),
+    Math.floor((width * height) / CELLS_A_PAIR[tier - 1]),
   );
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 8, 9),
+  freePlaySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9), squares(8, 9, 10)],
   whatIfLimits: [0, 0, 0, 0, 0],
-  attempts: 400,
-  refuse: refuseSidesOutside([3, 4, 5, 5, 6], 15),
+  attempts: 3000,
+  refuse: (width, height, tier) => refuseSidesOutside([3, 4, 5, 5, 6], tier > 3 ? 14 : 16)(width, height, tier),
   *attempt(job) {
     const { board, random, tier } = job;
     const { size } = board.grid;
@@ -96,26 +96,6 @@ export const generator = {
     for (let round = 0; round < 400 && !paths.isSettled(); round++) {
       for (let i = 0; i < size; i++) paths.takeOver(random.below(size));
     }
-    if (!paths.isSettled()) return null;
-    const before = { pathOf: paths.pathOf.slice(), lengths: paths.lengths.slice() };
-    const draft = {
-      clues: paths.clues(),
-      change(undecided) {
-        before.pathOf.set(paths.pathOf);
-        before.lengths.set(paths.lengths);
-        const anyEnd = () => (random.chance(50) ? board.from : board.to)[random.pick(undecided)];
-        for (let tries = 0; tries < 4 * size; tries++) {
-          if (!paths.takeOver(undecided.length > 0 && tries < size ? anyEnd() : random.below(size))) continue;
-          draft.clues = paths.clues();
-          return true;
-        }
-        return false;
-      },
-      revert() {
-        paths.pathOf.set(before.pathOf);
-        paths.lengths.set(before.lengths);
-      },
-    };
-    return yield* repair(job, draft, { patience: PATIENCE[tier - 1], tooEasyCost: 12 });
+    return paths.isSettled() ? paths.clues() : null;
   },
 };
