@@ -2,9 +2,11 @@ import { stripClues } from '../../engine/stripClues.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { plantRegions } from './plant.js';
 
-const LARGEST_REGIONS = [5, 6, 6, 6, 7];
 // An Easy puzzle leaves some of its givens untried, so that it has a few to spare.
 const EASY_PERCENT_TRIED = [75, 100];
+
+/** Small numbers alone cannot fill a large board, since each needs room. */
+const largestRegion = (size) => (size <= 36 ? 5 : size <= 64 ? 6 : size <= 100 ? 7 : 8);
 
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 9, 9),
@@ -13,7 +15,7 @@ export const generator = {
   refuse: refuseSidesOutside([3, 4, 4, 5, 5], 14),
   *attempt(job) {
     const { board, random, tier } = job;
-    const clues = plantRegions(board.grid, random, LARGEST_REGIONS[tier - 1]);
+    const clues = plantRegions(board.grid, random, largestRegion(board.grid.size));
     if (!clues) return null;
     const givens = random.order(board.grid.size).map((cell) => [cell]);
     if (tier === 1) givens.length = Math.ceil((givens.length * random.between(...EASY_PERCENT_TRIED)) / 100);

@@ -1,5 +1,5 @@
 import { highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
-import { UNWRITTEN } from '../../engine/candidates/board.js';
+import { digitsUpTo, UNWRITTEN } from '../../engine/candidates/board.js';
 import { struckDigits } from '../../engine/candidates/evidence.js';
 import { everyView, viewEvidence } from './board.js';
 
@@ -64,11 +64,15 @@ function countsWith(side, index, height) {
 export const areAllBelow = (counts, clue) => counts !== 0 && counts >> clue === 0;
 export const areAllAbove = (counts, clue) => counts !== 0 && lowestBitIndex(counts) > clue;
 
-/** The counts that a view can show, given only the buildings written in its own line. */
-export function countsOfWritten(board, view) {
+/** The counts that a view can show, given only the buildings that are written at the `heeded` positions of its line. */
+export function countsOfWritten(board, view, heeded) {
   const cells = board.views[view];
-  const missing = board.missingFrom(view >> 1);
-  for (let i = 0; i < cells.length; i++) heights[i] = board.isDecided(cells[i]) ? board.slots[cells[i]] : missing;
+  let unused = digitsUpTo(cells.length);
+  for (let i = 0; i < cells.length; i++) {
+    heights[i] = (heeded >> i) & 1 && board.isDecided(cells[i]) ? board.slots[cells[i]] : 0;
+    unused &= ~heights[i];
+  }
+  for (let i = 0; i < cells.length; i++) if (heights[i] === 0) heights[i] = unused;
   return countForward(cells.length);
 }
 

@@ -2,17 +2,21 @@ import { duplicate, noCandidate, noPlace } from '../../engine/candidates/rules.j
 import { everyView, viewEvidence } from './board.js';
 import { areAllAbove, areAllBelow, countsOfWritten } from './counting.js';
 
-const viewRule = (id, misses) => ({
-  id,
-  scope: everyView,
-  find: (board, view) =>
-    board.hasClue(view) && misses(countsOfWritten(board, view), board.wanted(view)) && board.fail(),
-  explain: (board, view) => ({
-    ...viewEvidence(board, view),
-    values: { clue: board.wanted(view) },
-    premises: board.views[view].filter((cell) => board.isDecided(cell)),
-  }),
-});
+function viewRule(id, misses) {
+  const isBroken = (board, view, heeded) => misses(countsOfWritten(board, view, heeded), board.wanted(view));
+  return {
+    id,
+    scope: everyView,
+    find: (board, view) => board.hasClue(view) && isBroken(board, view, ~0) && board.fail(),
+    /** Blames only the buildings that matter, letting the furthest off first. */
+    explain(board, view) {
+      let heeded = ~0;
+      for (let i = board.width - 1; i >= 0; i--) if (isBroken(board, view, heeded & ~(1 << i))) heeded &= ~(1 << i);
+      const premises = board.views[view].filter((_, i) => (heeded >> i) & 1);
+      return { ...viewEvidence(board, view), values: { clue: board.wanted(view) }, premises };
+    },
+  };
+}
 
 export const rules = [
   duplicate,
