@@ -2,7 +2,7 @@ import { NO_CLUE } from '../../engine/board.js';
 import { DOWN, LEFT, RIGHT, UP } from '../../engine/grid.js';
 import { PlantedLoop } from '../../engine/lines/plant.js';
 import { repair } from '../../engine/repair.js';
-import { stripToTier } from '../../engine/stripClues.js';
+import { stripClues } from '../../engine/stripClues.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { BLACK, WHITE } from './board.js';
 
@@ -116,7 +116,7 @@ export const generator = {
     if (!clues || !necklace.loop.spansBoard()) return null;
     const pearls = job.random.order(clues.length).filter((cell) => clues[cell] !== NO_CLUE);
     pearls.length = Math.floor((pearls.length * STRIPPED_PERCENTS[job.tier - 1]) / 100);
-    return yield* stripToTier(
+    return yield* stripClues(
       job,
       clues,
       pearls.map((cell) => [cell]),

@@ -1,6 +1,6 @@
 import { PlantedLoop } from '../../engine/lines/plant.js';
 import { solve } from '../../engine/solve.js';
-import { stripToTier } from '../../engine/stripClues.js';
+import { stripClues } from '../../engine/stripClues.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 
 // By the lines round a face: flips that lengthen the loop always go ahead, and the others less often.
@@ -28,9 +28,10 @@ export const generator = {
     const loop = new PlantedLoop(board).grow(random, 20).wander(random, 3 * board.grid.size, FLIP_PERCENTS);
     if (!loop.spansBoard()) return null;
     const clues = numbersOf(loop, board);
-    if (!solve(board.start(clues), tier)) return null;
+    // With every number given, only the first tier often gets stuck.
+    if (tier === 1 && !solve(board.start(clues), tier)) return null;
     // By custom the numbers stand alike when the board is turned upside down.
     const groups = random.order((clues.length + 1) >> 1).map((cell) => [cell, clues.length - 1 - cell]);
-    return yield* stripToTier(job, clues, groups);
+    return yield* stripClues(job, clues, groups, tier);
   },
 };
