@@ -1,5 +1,6 @@
 import { NO } from '../../engine/board.js';
 import { Flood } from '../../engine/connectivity/flood.js';
+import { improve } from '../../engine/improve.js';
 import { neededTier } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
@@ -22,6 +23,7 @@ class Draft {
     this.random = random;
     this.tier = tier;
     this.layout = new Layout(board);
+    this.state = this.layout.state;
     this.clues = new Int32Array(board.grid.size);
     this.touched = new Flood(board.grid);
     this.order = random.order(board.grid.size);
@@ -169,7 +171,6 @@ class Draft {
   /** Solves, making holes as needed. Returns the flaws, with one more if it is too easy, or any number above `most`. */
   measure(most) {
     const { board, layout, clues, tier } = this;
-    if (this.flaws() > most) return most + 1;
     for (let cell = 0; cell < clues.length; cell++) clues[cell] = Math.max(layout.regionOf[cell], 0);
     board.start(clues);
     this.tellHoles();
@@ -185,24 +186,6 @@ class Draft {
   }
 }
 
-/** Keeps each change after which `costOf(most)` is no higher. Returns the cost, at 0 or when changes stop helping. */
-function* improve(draft, costOf) {
-  const { state } = draft.layout;
-  const { size } = draft.grid;
-  let cost = costOf(size);
-  const kept = state.slice();
-  for (let idle = 0; cost > 0 && idle < size + (size >> 1); idle++) {
-    if (!draft.change()) continue;
-    if (draft.flaws() <= cost) yield;
-    const next = costOf(cost);
-    if (next < cost) idle = 0;
-    if (next > cost) state.set(kept);
-    else kept.set(state);
-    cost = Math.min(cost, next);
-  }
-  return cost;
-}
-
 export const generator = {
   freePlaySizes: squares(6, 7, 7, 8, 8),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
@@ -212,8 +195,9 @@ export const generator = {
   *attempt(job) {
     const draft = new Draft(job);
     if (!draft.plant()) return null;
+    const patience = 2 * job.board.grid.size;
     // Most holes can be closed without asking the solver.
-    yield* improve(draft, () => draft.flaws());
-    return (yield* improve(draft, (most) => draft.measure(most))) === 0 ? draft.clues : null;
+    yield* improve(draft, () => draft.flaws(), patience);
+    return (yield* improve(draft, (most) => draft.measure(most), patience)) === 0 ? draft.clues : null;
   },
 };

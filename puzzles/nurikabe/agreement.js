@@ -62,7 +62,7 @@ const always = () => true;
 
 export const shapesAgree = {
   id: 'shapes-agree',
-  tier: 3,
+  tier: 4,
   sweeping: true,
   scope: everyIsland,
   find(board, site) {
@@ -82,7 +82,7 @@ function doesDuty(board, shape, duty) {
 
 export const shapesWithDuty = {
   id: 'shapes-with-duty',
-  tier: 4,
+  tier: 5,
   sweeping: true,
   scope: everyIsland,
   find(board, site) {

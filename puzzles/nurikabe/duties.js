@@ -77,6 +77,7 @@ export function ringDuties(board, duties) {
 const onlyWay = (id, tier, kind) => ({
   id,
   tier,
+  simple: true,
   sweeping: true,
   scope: everyCell,
   find(board, duty) {
@@ -93,7 +94,7 @@ const onlyWay = (id, tier, kind) => ({
 });
 
 export const oneOwner = onlyWay('one-owner', 3, 'land');
-export const poolBreaker = onlyWay('pool-breaker', 3, 'pool');
+export const poolBreaker = onlyWay('pool-breaker', 4, 'pool');
 
 /** The cells that an island can still reach if it also gets to a duty. The way forks somewhere, so every fork is tried. */
 function reachWith(board, island, duty) {
@@ -116,7 +117,7 @@ function reachWith(board, island, duty) {
 
 export const spokenFor = {
   id: 'spoken-for',
-  tier: 4,
+  tier: 5,
   sweeping: true,
   scope: everyCell,
   find(board, duty) {

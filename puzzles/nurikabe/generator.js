@@ -1,24 +1,38 @@
 import { NO_CLUE } from '../../engine/board.js';
 import { cornerOf, isBlock } from '../../engine/connectivity/blocks.js';
 import { Flood } from '../../engine/connectivity/flood.js';
-import { repair } from '../../engine/repair.js';
+import { improve } from '../../engine/improve.js';
+import { range } from '../../engine/lists.js';
+import { neededTier } from '../../engine/search.js';
+import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { LAND, SEA } from './terrain.js';
 
-const LONGEST_ISLAND = [6, 7, 8, 9, 10];
-const TRIES_A_CHANGE = 12;
+const LONGEST_ISLAND = [7, 8, 9, 10, 11];
+// By tier: how much each island of 3 or more makes up for, where a 1 weighs 6 and a 2 weighs 4.
+const SMALL_ALLOWANCE = [3, 3, 2, 2, 2];
+// Of a hundred cells, at least this many are the fourth or a later one of their island.
+const LONG_PERCENT = 12;
+const TOO_EASY = 3;
+const UNSOLVED = 1000;
 
-/** A planted map with its numbers. It always keeps to the rules once `plant` has succeeded. */
+/**
+ * A planted map with its numbers. Short islands are nearly always solvable, so it starts with those and lets them grow
+ * and merge for as long as the solver keeps up.
+ */
 class Chart {
-  constructor({ board: { grid }, random, tier }) {
+  constructor({ board, random, tier }) {
+    const { grid } = board;
+    this.board = board;
     this.grid = grid;
     this.random = random;
-    this.longest = Math.min(LONGEST_ISLAND[tier - 1], (grid.size >> 2) + 1);
+    this.tier = tier;
+    this.longest = Math.min(LONGEST_ISLAND[tier - 1], (grid.size >> 2) + 2);
     this.flood = new Flood(grid);
-    this.cells = new Int32Array(grid.size).fill(SEA);
-    this.clues = new Int32Array(grid.size).fill(NO_CLUE);
-    this.earlierCells = this.cells.slice();
-    this.earlierClues = this.clues.slice();
+    this.state = new Int32Array(2 * grid.size);
+    this.cells = this.state.subarray(0, grid.size).fill(SEA);
+    this.clues = this.state.subarray(grid.size).fill(NO_CLUE);
+    this.undecided = [];
   }
 
   isPool(block) {
@@ -74,21 +88,22 @@ class Chart {
     const corners = random.order(4).map((corner) => cornerOf(grid.width, block, corner));
     const start = corners.find((cell) => this.raise(cell, 1));
     if (start === undefined) return corners.some((cell) => this.raise(cell, longest));
-    this.grow(start, random.between(3, longest));
+    this.grow(start, random.between(2, 3));
     return true;
   }
 
   plant() {
     const { grid, random, cells } = this;
     for (const block of random.order(grid.size)) if (this.isPool(block) && !this.breakPool(block)) return false;
-    for (let cell = 0; cell < grid.size; cell++) if (cells[cell] === LAND) this.renumber(cell, -1);
-    for (let tries = 0; tries < grid.size && this.excessOfSmall() > 0; tries++) {
-      const cell = random.below(grid.size);
-      const excess = this.excessOfSmall();
-      this.remember();
-      if (cells[cell] === SEA && this.flip(cell) && this.excessOfSmall() >= excess) this.revert();
-    }
-    return this.excessOfSmall() <= 0;
+    for (let cell = 0; cell < grid.size; cell++) if (cells[cell] === LAND) this.renumber(cell, this.tipAt(cell));
+    return true;
+  }
+
+  /** One end of the island of a cell. That is the cell itself if it is an end. */
+  tipAt(cell) {
+    const { flood } = this;
+    const far = flood.cells[this.islandAt(cell) - 1];
+    return flood.cells[this.islandAt(far) - 1];
   }
 
   /** Leaves the island of a cell with one number: at `place`, or else where one stood, or else anywhere. */
@@ -103,21 +118,25 @@ class Chart {
     clues[chosen < 0 ? flood.cells[random.below(size)] : chosen] = size;
   }
 
-  /** Above 0 if more than a third of the islands are 1s and 2s, where a 1 counts half as much again. */
-  excessOfSmall() {
+  /** Above 0 if too many of the islands are 1s and 2s, or if too little land lies in long ones. */
+  flaws() {
     const { clues } = this;
-    let excess = -2;
+    let small = -2;
+    let short = Math.floor((clues.length * LONG_PERCENT) / 100);
     for (let cell = 0; cell < clues.length; cell++) {
-      if (clues[cell] !== NO_CLUE) excess += clues[cell] === 1 ? 7 : clues[cell] === 2 ? 4 : -2;
+      const size = clues[cell];
+      if (size !== NO_CLUE) small += size === 1 ? 6 : size === 2 ? 4 : -SMALL_ALLOWANCE[this.tier - 1];
+      if (size > 3) short -= size - 3;
     }
-    return excess;
+    return Math.max(0, small) + 2 * Math.max(0, short);
   }
 
   flip(cell) {
     const { cells, clues, grid } = this;
     if (cells[cell] === SEA) {
       if (!this.raise(cell, this.longest)) return false;
-      this.renumber(cell, -1);
+      // A cell that breaks no pool is only ever forced if the island has to start from it.
+      this.renumber(cell, this.random.chance(65) ? this.tipAt(cell) : -1);
       return true;
     }
     cells[cell] = SEA;
@@ -128,43 +147,36 @@ class Chart {
       if (next >= 0 && cells[next] === SEA) joinsSea = true;
       else if (next >= 0) this.renumber(next, -1);
     }
-    return joinsSea && this.poolsAt(cell) === 0;
-  }
-
-  remember() {
-    this.earlierCells.set(this.cells);
-    this.earlierClues.set(this.clues);
-  }
-
-  revert() {
-    this.cells.set(this.earlierCells);
-    this.clues.set(this.earlierClues);
-  }
-
-  changeAt(cell) {
-    if (this.cells[cell] === SEA || this.clues[cell] !== NO_CLUE || this.random.chance(35)) {
-      return this.flip(cell) && this.excessOfSmall() <= 0;
+    for (let corner = 0; corner < 4 && joinsSea; corner++) {
+      const block = cell - cornerOf(grid.width, 0, corner);
+      if (!this.isPool(block)) continue;
+      const other = cornerOf(grid.width, block, corner ^ this.random.between(1, 3));
+      if (!this.raise(other, this.longest)) return false;
+      this.renumber(other, -1);
     }
-    this.renumber(cell, cell);
+    return joinsSea;
+  }
+
+  change() {
+    const { random, undecided, grid } = this;
+    const cell = undecided.length > 0 && random.chance(70) ? random.pick(undecided) : random.below(grid.size);
+    if (this.cells[cell] === SEA || this.clues[cell] !== NO_CLUE || random.chance(70)) return this.flip(cell);
+    this.renumber(cell, this.tipAt(cell));
     return true;
   }
 
-  change(undecided) {
-    const { random, grid } = this;
-    this.remember();
-    for (let tries = 0; tries < TRIES_A_CHANGE; tries++) {
-      let cell = undecided.length > 0 ? random.pick(undecided) : random.below(grid.size);
-      const next = grid.beside[cell * 4 + random.below(4)];
-      if (next >= 0 && random.chance(30)) cell = next;
-      if (this.changeAt(cell)) return true;
-      this.revert();
-    }
-    return false;
+  measure(most) {
+    const { board, tier } = this;
+    const isSolved = solve(board.start(this.clues), tier);
+    const tooEasy = neededTier(board, tier) ? 0 : TOO_EASY;
+    const cost = this.flaws() + (isSolved ? tooEasy : UNSOLVED + 2 * board.open);
+    if (cost <= most) this.undecided = isSolved ? [] : range(board.grid.size).filter((cell) => !board.isDecided(cell));
+    return cost;
   }
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 8, 9),
+  freePlaySizes: squares(6, 7, 7, 7, 8),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
   whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 300,
@@ -172,7 +184,7 @@ export const generator = {
   *attempt(job) {
     const chart = new Chart(job);
     if (!chart.plant()) return null;
-    job.board.truth = chart.cells;
-    return yield* repair(job, chart, { patience: job.board.grid.size, hardStepFirst: true, worsePercent: 0 });
+    const cost = yield* improve(chart, (most) => chart.measure(most), 6 * job.board.grid.size);
+    return cost === 0 ? chart.clues : null;
   },
 };

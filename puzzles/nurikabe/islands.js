@@ -52,7 +52,7 @@ export const betweenIslands = {
     return false;
   },
   explain(board, island, cell) {
-    const other = board.groupsBeside(cell).find((group) => group !== island && board.hasNumber(group));
+    const other = board.groupsBeside(cell).find((group) => group !== island && board.hasNumber(group)) ?? island;
     return {
       values: { first: board.clues[island], second: board.clues[other] },
       premises: [...board.cellsOf(island), ...board.cellsOf(other)],
@@ -80,7 +80,7 @@ export const islandExit = {
 
 export const strayExit = {
   id: 'stray-exit',
-  tier: 2,
+  tier: 1,
   scope: groups,
   sweeping: true,
   find: (board, group) => board.isStray(group) && takeOnlyExit(board, group),

@@ -111,7 +111,8 @@ export function fenceOf(board, island, blocked = -1, targets = null) {
       if (slots[next] === LAND) board.cellsOf(groupOf[next]).forEach((land) => fence.add(land));
       else if (board.isDecided(next)) fence.add(next);
       else if (!board.isFreeFor(next, island)) {
-        const rival = board.groupsBeside(next).find((group) => group !== island && board.hasNumber(group));
+        // Where a player has joined two numbers, the rival is the island itself.
+        const rival = board.groupsBeside(next).find((group) => group !== island && board.hasNumber(group)) ?? island;
         board.cellsOf(rival).forEach((land) => fence.add(land));
       }
     }

@@ -46,6 +46,7 @@ export const outOfReach = {
 export const needsRoom = {
   id: 'needs-room',
   tier: 3,
+  simple: true,
   sweeping: true,
   scope: everyIsland,
   find(board, site) {
