@@ -1,3 +1,4 @@
+import { lowestBitIndex } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
 import { cheapest, range, unique } from '../../engine/lists.js';
 import { FREE, GOAL } from './freeSpace.js';
@@ -26,11 +27,16 @@ export const deadPocket = {
     for (let end = 0; end < 2; end++) {
       const tip = board.tipOf(pair, end);
       const reach = space.floodFrom(board.tipOf(pair, 1 - end), tip);
-      for (let i = tip * 4; i < tip * 4 + 4; i++) {
-        const next = space.beside[i];
-        if (next < 0 || space.kinds[next] !== FREE || reach.has(next)) continue;
-        board.conclude(board.edgesAt[i], NO);
-        return board.step(tip, next);
+      // Explaining a step reuses the flood, so the ways are noted first.
+      let deadWays = 0;
+      for (let way = 0; way < 4; way++) {
+        const next = space.beside[tip * 4 + way];
+        if (next >= 0 && space.kinds[next] === FREE && !reach.has(next)) deadWays |= 1 << way;
+      }
+      for (; deadWays !== 0; deadWays &= deadWays - 1) {
+        const side = tip * 4 + lowestBitIndex(deadWays);
+        board.conclude(board.edgesAt[side], NO);
+        if (board.step(tip, space.beside[side])) return true;
       }
     }
     return false;

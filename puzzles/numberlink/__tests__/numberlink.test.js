@@ -1,5 +1,7 @@
+import * as fc from 'fast-check';
 import { grade } from '../../../engine/grade.js';
 import { toRows } from '../../../engine/lists.js';
+import { counterexampleTo } from '../../__tests__/counter.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf } from '../../common/puzzle.js';
 import { numberlink } from '../index.js';
@@ -52,4 +54,18 @@ test('pair numbers are any whole numbers', () => {
   const board = boardOf(numberlink, puzzle);
   expect(numberlink.writeGivens(board)).toEqual(puzzle.givens);
   expect(grade(board).status).toBe('solved');
+});
+
+// Generated paths keep clear of themselves. On these boards they mostly cannot.
+test('what it concludes holds wherever the numbers stand', () => {
+  const numberCells = fc
+    .uniqueArray(fc.nat(19), { minLength: 2, maxLength: 6 })
+    .filter(({ length }) => length % 2 === 0);
+  const property = fc.property(numberCells, (cells) => {
+    const puzzle = puzzleOf(...toRows(5, 4, (cell) => (cells.includes(cell) ? cells.indexOf(cell) >> 1 : _)));
+    const board = boardOf(numberlink, puzzle);
+    grade(board);
+    expect(counterexampleTo(oracle.encode, puzzle, numberlink.writeSolution(board))).toBeNull();
+  });
+  fc.assert(property, { seed: 1, numRuns: 25 });
 });
