@@ -7,7 +7,7 @@ async function guard(context, { baseURL, allowedOrigins, allowedErrors }, faults
   const origins = [new URL(baseURL).origin, ...allowedOrigins];
   const report = (text) => allowedErrors?.test(text) || faults.push(text);
   context.on('console', (message) => message.type() === 'error' && report(message.text()));
-  context.on('weberror', (failure) => report(String(failure.error().stack ?? failure.error())));
+  context.on('weberror', (failure) => report(String(failure.error().stack || failure.error())));
   await context.route(
     (url) => !origins.includes(url.origin),
     (route) => {

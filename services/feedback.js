@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
+import { soundSource } from './soundSource';
 
 const impact = (style) => () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle[style]);
 const notice = (type) => () => Haptics.notificationAsync(Haptics.NotificationFeedbackType[type]);
@@ -25,7 +26,11 @@ export function setFeedback(next) {
 async function play(name) {
   // The silent switch is respected, and the player's own music goes on.
   await (audioReady ??= setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }));
-  const player = (players[name] ??= createAudioPlayer(CUES[name].sound, { keepAudioSessionActive: true }));
+  if (!players[name]) {
+    const source = await soundSource(CUES[name].sound);
+    players[name] ??= createAudioPlayer(source, { keepAudioSessionActive: true });
+  }
+  const player = players[name];
   player.volume = preferences.volume;
   await player.seekTo(0);
   player.play();

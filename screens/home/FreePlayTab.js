@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
 import { DifficultyPicker } from '../../components/DifficultyPicker.js';
 import { Footer } from '../../components/Screen.js';
@@ -10,20 +11,20 @@ import { parsePuzzleId } from '../../play/puzzleIds.js';
 import { TYPES, typeById } from '../../puzzles/index.js';
 import { openFreeGameId, useGames } from '../../stores/index.js';
 
-/** The Free Play games in progress, the latest first. */
-const openGames = (index) =>
-  Object.entries(index)
-    .filter(([id, { type }]) => parsePuzzleId(id).source === 'free' && typeById(type))
-    .map(([, { type, difficulty, updatedAt }]) => ({ type, difficulty, updatedAt }))
-    .sort((a, b) => b.updatedAt - a.updatedAt);
+/** The ids of the Free Play games in progress, the latest first. */
+const openIds = ({ index }) =>
+  Object.keys(index)
+    .filter((id) => parsePuzzleId(id).source === 'free' && typeById(index[id].type))
+    .sort((a, b) => index[b].updatedAt - index[a].updatedAt);
 
 /** The picked `{ type, difficulty }`, which starts at the game last left open. */
 export const useFreePlayChoice = () =>
-  useState(() => openGames(useGames.getState().index)[0] ?? { type: TYPES[0].id, difficulty: 'easy' });
+  useState(() => openIds(useGames.getState()).map(parsePuzzleId)[0] ?? { type: TYPES[0].id, difficulty: 'easy' });
 
 export function FreePlayTab({ choice, onChange }) {
   const { t } = useTranslation();
-  const open = openGames(useGames((games) => games.index));
+  // Home stays mounted under the puzzle, and must not render again on every move.
+  const open = useGames(useShallow(openIds)).map(parsePuzzleId);
   return (
     <>
       <TileGroup label={t('free.type')} minTileWidth={78} columnChoices={[5, 4, 3, 2]}>

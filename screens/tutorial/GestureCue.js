@@ -2,13 +2,12 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/index.js';
 import { gestureAnimation } from './gestureAnimation.js';
-import { LottieView } from './lottie';
 
 // A fingertip on the border reaches outside the board.
 const OVERHANG = 40;
 
 /** A fingertip that follows `path` once, over a board laid out as `frame`. */
-export function GestureCue({ frame: { cell, left, top, width, height }, path }) {
+export function GestureCue({ LottieView, frame: { cell, left, top, width, height }, path }) {
   const color = useTheme().board.pen;
   const size = { width: width + 2 * OVERHANG, height: height + 2 * OVERHANG };
   const source = useMemo(

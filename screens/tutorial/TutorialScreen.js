@@ -19,6 +19,7 @@ import { useProgress } from '../../stores/index.js';
 import { gestureMs } from './gestureAnimation.js';
 import { GestureCue } from './GestureCue.js';
 import { gesturePath } from './gesturePath.js';
+import { useLottieView } from './lottie';
 
 /** The rules, a slide for each of the first moves, and the finished board. Each slide has the frames that it plays. */
 function slidesOf(type) {
@@ -27,11 +28,11 @@ function slidesOf(type) {
   const moves = steps.map((step) => {
     const { before, page, after } = step;
     const path = gesturePath(input, puzzle, step);
-    const evidence = { cells: before, page: { ...page, conclusions: [] } };
     const frames = [
       { cells: before, ms: 300 },
-      { ...evidence, ms: 900 },
-      { ...evidence, path, ms: gestureMs(path) + 150 },
+      { cells: before, page: { ...page, conclusions: [] }, ms: 700 },
+      { cells: before, page, ms: 600 },
+      { cells: before, page, path, ms: gestureMs(path) + 150 },
       { cells: after, page, path },
     ];
     return { kind: 'move', page, frames };
@@ -58,6 +59,7 @@ export function TutorialScreen({ navigation, route }) {
   const { type, then } = route.params;
   const { t } = useTranslation();
   const markSeen = useProgress((progress) => progress.markTutorialSeen);
+  const LottieView = useLottieView();
   const reducedMotion = useReducedMotion();
   const { beside, room } = useLessonRoom();
   const { puzzle, slides } = useMemo(() => slidesOf(type), [type]);
@@ -81,7 +83,9 @@ export function TutorialScreen({ navigation, route }) {
 
   const board = (
     <LessonBoard puzzle={puzzle} frames={frames} index={index} room={room} label={t('guide.exampleBoard')}>
-      {path?.length > 0 && !reducedMotion && <GestureCue frame={frameOf(puzzle, room)} path={path} />}
+      {path?.length > 0 && LottieView && !reducedMotion && (
+        <GestureCue LottieView={LottieView} frame={frameOf(puzzle, room)} path={path} />
+      )}
     </LessonBoard>
   );
 

@@ -1,1 +1,3 @@
-export { default as LottieView } from 'lottie-react-native';
+import LottieView from 'lottie-react-native';
+
+export const useLottieView = () => LottieView;

@@ -1,8 +1,20 @@
-import { setWasmUrl } from '@lottiefiles/dotlottie-react';
-import player from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
+import wasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
 import { Asset } from 'expo-asset';
+import { create } from 'zustand';
 
-export { default as LottieView } from 'lottie-react-native';
+// The player turns to a CDN whenever its WebAssembly fails to load, so it is started only once that is in hand.
+async function loadPlayer() {
+  const [player, response] = await Promise.all([import('./webPlayer.js'), fetch(Asset.fromModule(wasm).uri)]);
+  const bytes = await response.arrayBuffer();
+  await WebAssembly.compile(bytes);
+  player.setWasmUrl(URL.createObjectURL(new Blob([bytes], { type: 'application/wasm' })));
+  return player.LottieView;
+}
 
-// The player would otherwise fetch itself from a CDN.
-setWasmUrl(Asset.fromModule(player).uri);
+const usePlayer = create((set) => {
+  loadPlayer().then((LottieView) => set({ LottieView }), console.warn);
+  return { LottieView: null };
+});
+
+/** Lottie's view, or null until it has loaded. The tutorial works without it. */
+export const useLottieView = () => usePlayer((player) => player.LottieView);

@@ -1,0 +1,2 @@
+export { setWasmUrl } from '@lottiefiles/dotlottie-react';
+export { default as LottieView } from 'lottie-react-native';

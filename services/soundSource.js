@@ -1,0 +1,2 @@
+/** A phone's sounds are in the app. */
+export const soundSource = async (asset) => asset;
