@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { times } from '../engine/lists.js';
 import { ACTIONS } from '../play/input/actions.js';
 import { PICKER_COLUMNS } from '../play/input/hand.js';
@@ -40,7 +41,7 @@ export const cellAt = (page, row, column) =>
 export async function gameOn(page) {
   const id = (await page.getByRole('gridcell').first().getAttribute('id')).replace(/-cell-0$/, '');
   const read = async (key) => {
-    await new Promise((resolve) => setTimeout(resolve, 150));
+    await new Promise((resolve) => window.setTimeout(resolve, 150));
     return JSON.parse(localStorage[key]).data;
   };
   return page.evaluate(read, `game/${id}`);
@@ -57,8 +58,8 @@ export function movesToSolve({ puzzle, cells }) {
   return [...moves.filter(([, mark]) => mark === 0), ...moves.filter(([, mark]) => mark !== 0)];
 }
 
-/** Real touch events. Points are `[x, y]` in cells from the grid's corner. */
-export async function fingerOn(page, { width }) {
+/** Real touch events. Points are `[x, y]` in cells from the grid's corner. It rests for `pauseMs` after each lift. */
+export async function fingerOn(page, { width }, { pauseMs = 0 } = {}) {
   const client = await page.context().newCDPSession(page);
   const box = await page.getByRole('grid').boundingBox();
   const cell = box.width / width;
@@ -66,6 +67,10 @@ export async function fingerOn(page, { width }) {
   const send = (type, points) =>
     client.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
   const touch = (type, ...points) => send(type, points.map(inPage));
+  async function lift() {
+    await send('touchEnd', []);
+    await setTimeout(pauseMs);
+  }
   const keys = new Map();
   return {
     inPage,
@@ -74,7 +79,7 @@ export async function fingerOn(page, { width }) {
     async drag(first, ...rest) {
       await touch('touchStart', first);
       for (const point of rest) await touch('touchMove', point);
-      await touch('touchEnd');
+      await lift();
     },
     /** Taps a key of the pad, by its spoken name. */
     async key(name) {
@@ -82,7 +87,7 @@ export async function fingerOn(page, { width }) {
         keys.set(name, await page.getByRole('button', { name: new RegExp(`^${name}(,|$)`) }).boundingBox());
       const key = keys.get(name);
       await send('touchStart', [{ x: key.x + key.width / 2, y: key.y + key.height / 2 }]);
-      await send('touchEnd', []);
+      await lift();
     },
   };
 }
@@ -109,9 +114,9 @@ const BY_TOUCH = {
 };
 
 /** Makes `moves` on a game that stands as given. */
-export async function playByTouch(page, game, moves) {
+export async function playByTouch(page, game, moves, pace) {
   const { type, puzzle, marks } = viewOf(game.puzzle, game.cells);
-  const finger = await fingerOn(page, puzzle);
+  const finger = await fingerOn(page, puzzle, pace);
   for (const [spot, mark] of moves) {
     await BY_TOUCH[type.input.style](
       finger,

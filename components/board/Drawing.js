@@ -21,7 +21,7 @@ export function Drawing({ shapes, frame: { width, height }, zoom: { scale, x, y 
   const margin = { shapes, scale, backgroundColor: colors.page };
   const [left, top] = [pinned.left * scale, pinned.top * scale];
   return (
-    <View aria-hidden style={styles.pane}>
+    <View testID="drawing" aria-hidden style={styles.pane}>
       <Pane {...{ shapes, scale, x, y, width, height }} />
       {left > 0 && <Pane {...margin} x={0} y={y} width={left} height={height} />}
       {top > 0 && <Pane {...margin} x={x} y={0} width={width} height={top} />}

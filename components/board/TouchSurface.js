@@ -1,25 +1,30 @@
 import { memo, useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, MouseButton } from 'react-native-gesture-handler';
 import { trackTouches } from '../../play/input/touches.js';
 
 const RIGHT_BUTTON = 2;
 
+// Chrome takes a quick stroke for a fling, though nothing scrolls, and then swallows the next tap on a button to stop it.
+function preventFlings(element) {
+  if (Platform.OS === 'web')
+    element?.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
+}
+
 function gestureFor(board) {
   const touches = trackTouches(board);
-  let isRightClick = false;
   // A pan that starts at once takes the touch from everything else. Only its raw touches are used.
   const gesture = Gesture.Pan()
     .withTestId('board')
     .runOnJS(true)
     .minDistance(0)
     .mouseButton(MouseButton.LEFT | MouseButton.RIGHT)
-    .onTouchesDown(({ changedTouches }) => touches.down(changedTouches, isRightClick))
+    .onTouchesDown(({ changedTouches }) => touches.down(changedTouches))
     .onTouchesMove(({ changedTouches }) => touches.move(changedTouches))
     .onTouchesUp(({ changedTouches }) => touches.up(changedTouches))
     .onTouchesCancelled(touches.cancel);
-  // The handler's touches do not say which button is down.
-  const noteButton = ({ nativeEvent }) => (isRightClick = nativeEvent.button === RIGHT_BUTTON);
+  // The handler's touches do not say which button is down. React's own event, which comes just after, does.
+  const noteButton = ({ nativeEvent }) => nativeEvent.button === RIGHT_BUTTON && touches.rightClick();
   return { gesture, noteButton, cancel: touches.cancel };
 }
 
@@ -30,10 +35,11 @@ export const TouchSurface = memo(function TouchSurface({ board }) {
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={preventFlings}
         testID="board"
         aria-hidden
         collapsable={false}
-        onPointerDownCapture={noteButton}
+        onPointerDown={noteButton}
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>

@@ -13,6 +13,9 @@ import { typeById } from '../../puzzles/index.js';
 // Room for the outer half of the border.
 const PADDING = 2;
 
+// An even size is centred on whole pixels.
+const even = (length) => length + (length % 2);
+
 /** The largest frame that fits. @returns {Frame} */
 export function frameOf(puzzle, { width, height = Infinity, largestCell = Infinity }) {
   const margins = typeById(puzzle.type).look.margins(puzzle);
@@ -25,8 +28,8 @@ export function frameOf(puzzle, { width, height = Infinity, largestCell = Infini
     cell,
     left: room(margins.left),
     top: room(margins.top),
-    width: room(margins.left) + puzzle.width * cell + room(margins.right),
-    height: room(margins.top) + puzzle.height * cell + room(margins.bottom),
+    width: even(room(margins.left) + puzzle.width * cell + room(margins.right)),
+    height: even(room(margins.top) + puzzle.height * cell + room(margins.bottom)),
   };
 }
 

@@ -25,14 +25,18 @@ export function trackTouches(board) {
   }
 
   return {
-    /** `other` is true for the right mouse button. */
-    down(touches, other) {
+    down(touches) {
       for (const { id, x, y } of touches) fingers.set(id, { x, y });
       stopStroke('cancel');
       doing = fingers.size === 1 ? 'stroke' : 'pinch';
       if (doing === 'pinch') return board.beginPinch(firstTwo());
-      board.begin(firstTwo()[0], other);
-      if (!other) holdTimer = setTimeout(board.hold, LONG_PRESS_MS);
+      board.begin(firstTwo()[0], false);
+      holdTimer = setTimeout(board.hold, LONG_PRESS_MS);
+    },
+    /** The stroke that has just begun is the right mouse button's. */
+    rightClick() {
+      clearTimeout(holdTimer);
+      if (doing === 'stroke') board.begin(firstTwo()[0], true);
     },
     move,
     up(touches) {

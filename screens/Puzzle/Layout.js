@@ -15,6 +15,8 @@ const GAP = 8;
 const WIDE_FROM = 1.15;
 const SIDE_WIDTH = { least: 300, most: 420 };
 const HINT_HEIGHT = 256;
+// With less than this left for the header and the status strip, a hint takes the strip's room before the board's.
+const ROOM_ABOVE_BOARD = 116;
 const DOCK_MOST_SHARE = 0.48;
 // A board of this many cells across would fill the window, so that a tiny one is not blown up.
 const FEWEST_CELLS_ACROSS = 5.5;
@@ -46,12 +48,13 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
   const frame = useFrame(puzzle, room.width - 2 * GUTTER, boardHeight);
   const maxHeight = Math.floor(room.height * DOCK_MOST_SHARE);
   const hintHeight = Math.min(HINT_HEIGHT * useTextScale(), maxHeight);
+  const isCramped = room.height - fullSize.height - hintHeight < ROOM_ABOVE_BOARD;
   const sheetHeight = Math.min(Math.max(dockHeight, hintHeight), hintHeight * 1.25);
   return (
     <>
       <View style={styles.column}>
         {header}
-        {status}
+        {!(hint && isCramped) && status}
       </View>
       <View
         onLayout={({ nativeEvent }) => setBoardHeight(Math.round(nativeEvent.layout.height))}

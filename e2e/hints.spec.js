@@ -1,0 +1,201 @@
+import { translator } from '../cli/translator.js';
+import { MARKS, newGame, play } from '../play/game.js';
+import { applyHint, findHint } from '../play/hints/hint.js';
+import { NUDGE_AFTER_MS } from '../play/hints/nudge.js';
+import { stepSentence, walkSentences } from '../play/hints/words.js';
+import { mistakesOf, viewOf } from '../play/judge.js';
+import { LADDER_LEVELS, ladderPuzzle } from '../play/ladder.js';
+import { freeId } from '../play/puzzleIds.js';
+import { generate } from '../puzzles/common/puzzle.js';
+import { typeById } from '../puzzles/index.js';
+import { connectGamepad, gameOn, movesToSolve, openFreePlay, playByTouch, savedGame, TUTORIALS_SEEN } from './board.js';
+import { button, expect, launch, seed, settings, test } from './fixtures.js';
+
+const t = translator('en');
+
+const gameOf = (type, difficulty) => newGame(generate(typeById(type), { difficulty, seed: 'hints' }));
+
+/** The first position in the hardest Ladder levels, played by hints alone, whose hint passes `suits`. It opens as Free Play. */
+function positionWhere(types, suits) {
+  for (let level = LADDER_LEVELS; level > 0; level--) {
+    for (const type of types) {
+      const puzzle = ladderPuzzle(type, level);
+      let game = newGame({ ...puzzle, id: freeId(type, puzzle.difficulty, 'hints') });
+      for (let hint = findHint(game); hint; hint = findHint(game)) {
+        if (suits(hint)) return { game, hint };
+        game = applyHint(game, hint);
+      }
+    }
+  }
+  throw new Error('No level has such a hint');
+}
+
+const reopen = async (page, { puzzle }) => {
+  await launch(page);
+  await openFreePlay(page, t(`${puzzle.type}:name`), t(`app:difficulty.${puzzle.difficulty}`));
+};
+
+async function open(page, game, records) {
+  await seed(page, { ...TUTORIALS_SEEN, ...savedGame(game), ...records });
+  await reopen(page, game);
+}
+
+const panel = (page) => page.getByRole('dialog', { name: 'Hint' });
+const expectBalance = (page, count) => expect(page.getByTestId('hint')).toHaveText(new RegExp(`${count}Hint$`));
+
+test('a chain is one hint of several pages, and Apply is one move', async ({ page }) => {
+  const { game, hint } = positionWhere(['sudoku'], ({ pages }) => pages.length > 1);
+  await open(page, game);
+  await page.getByTestId('hint').tap();
+  for (const [index, step] of hint.pages.entries()) {
+    if (index > 0) await page.getByTestId('hint-next').tap();
+    await expect(page.getByTestId('hint-page')).toHaveText(`${index + 1} of ${hint.pages.length}`);
+    await expect(page.getByTestId('hint-text')).toHaveText(stepSentence(t, 'sudoku', step));
+    await expect(page.getByTestId('hint-place')).toContainText(/row \d, column \d/);
+  }
+  await page.getByTestId('apply').tap();
+  await expectBalance(page, 4);
+  expect((await gameOn(page)).cells).toEqual(applyHint(game, hint).cells);
+  await page.getByTestId('undo').tap();
+  expect((await gameOn(page)).cells).toEqual(game.cells);
+});
+
+test('a what-if is walked part by part, by keyboard', async ({ page }) => {
+  const { game, hint } = positionWhere(
+    ['nurikabe', 'hitori', 'akari'],
+    ({ pages }) => pages.length === 1 && pages[0].walk,
+  );
+  await open(page, game);
+  await page.keyboard.press('h');
+  await expect(panel(page)).toContainText('What if?');
+  for (const sentence of walkSentences(t, game.puzzle.type, hint.pages[0])) {
+    await page.keyboard.press('Enter');
+    await expect(page.getByTestId('hint-text')).toHaveText(sentence);
+    await expect(page.getByRole('log')).toContainText(sentence);
+  }
+  await expect(page.getByTestId('hint-place')).toContainText('A rule breaks');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('grid')).toBeFocused();
+  expect((await gameOn(page)).cells).toEqual(applyHint(game, hint).cells);
+});
+
+test('a wrong mark that breaks no rule is pointed out, to remove or to undo to before', async ({ page }) => {
+  const blank = gameOf('slant', 'medium');
+  const right = movesToSolve(blank);
+  const isQuiet = ({ puzzle, cells }) => mistakesOf(viewOf(puzzle, cells)).length === 0;
+  const withWrong = ([spot, mark]) =>
+    [right[0], [spot, 3 - mark], right[1]].reduce((game, move) => play(game, [[MARKS, ...move]]), blank);
+  const game = right.slice(2).map(withWrong).find(isQuiet);
+  const marksLeft = async () => (await gameOn(page)).cells.marks.filter(Boolean).length;
+  await open(page, game);
+
+  await page.getByTestId('hint').tap();
+  await expect(panel(page)).toContainText('Wrong mark');
+  await button(page, 'Remove').tap();
+  expect(await marksLeft()).toBe(2);
+
+  await page.getByTestId('undo').tap();
+  await page.getByTestId('hint').tap();
+  await button(page, 'Undo to before').tap();
+  expect(await marksLeft()).toBe(1);
+  await expect(page.getByTestId('redo')).toBeEnabled();
+});
+
+test('check 3: five hints empty the wallet, and the button is then disabled with a link to the Store', async ({
+  page,
+}) => {
+  const game = gameOf('sudoku', 'easy');
+  await open(page, game);
+  for (let left = 5; left > 1; left--) {
+    await expectBalance(page, left);
+    await page.getByTestId('hint').tap();
+    await page.getByTestId('apply').tap();
+  }
+  await page.getByTestId('hint').tap();
+  const lastHint = await page.getByTestId('hint-text').textContent();
+  await gameOn(page);
+
+  // The last hint is free to read again, also after a relaunch.
+  await reopen(page, game);
+  await expectBalance(page, 0);
+  await page.getByTestId('hint').tap();
+  await expect(page.getByTestId('hint-text')).toHaveText(lastHint);
+  await page.getByTestId('apply').tap();
+
+  await expect(page.getByTestId('hint')).toBeDisabled();
+  await expect(page.getByTestId('no-hints')).toContainText('No hints left');
+  expect((await gameOn(page)).hintsUsed).toBe(5);
+  await page.getByRole('link', { name: 'Store' }).tap();
+  await expect(page.getByRole('heading', { name: 'Store' })).toBeVisible();
+});
+
+test('a double tap on Hint spends one, and a double tap on Apply spends no more', async ({ page }) => {
+  await open(page, gameOf('sudoku', 'easy'));
+  const { x, y, width, height } = await page.getByTestId('hint').boundingBox();
+  const middle = { x: x + width / 2, y: y + height / 2 };
+  await page.mouse.dblclick(middle.x, middle.y);
+  await expect(panel(page)).toBeVisible();
+  await page.getByTestId('apply').click();
+  await page.mouse.click(middle.x, middle.y);
+  await expect(panel(page)).toBeHidden();
+  await expectBalance(page, 4);
+});
+
+test('the technique links to the guide, and a D-pad works the panel', async ({ page }) => {
+  await open(page, gameOf('sudoku', 'easy'));
+  await page.getByTestId('hint').tap();
+  await panel(page).getByRole('link').tap();
+  await expect(page.getByTestId('technique')).toBeVisible();
+  const press = await connectGamepad(page);
+  await press('back');
+  await expect(panel(page)).toBeVisible();
+  await press('back', 'hint', 'select');
+  expect(await gameOn(page)).toMatchObject({ hintsUsed: 1, hint: null });
+});
+
+for (const [width, height] of [
+  [360, 740],
+  [320, 568],
+  [740, 360],
+]) {
+  test(`the hint never covers the board at ${width}x${height}`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
+    await open(page, gameOf('sudoku', 'easy'));
+    await page.getByTestId('hint').tap();
+    await expect(page.getByTestId('apply')).toBeInViewport({ ratio: 1 });
+    await gameOn(page);
+    const [board, hint] = [await page.getByTestId('board').boundingBox(), await panel(page).boundingBox()];
+    expect(board.y + board.height <= hint.y || board.x + board.width <= hint.x).toBe(true);
+    await expect(page.getByTestId('board')).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('the nudge comes after 90 s of running clock, is spoken, costs nothing and goes on any input', async ({
+  page,
+}) => {
+  const game = gameOf('sudoku', 'easy');
+  const nudge = page.getByTestId('nudge');
+  await page.clock.install();
+  await open(page, game);
+  await button(page, 'Pause').tap();
+  await page.clock.fastForward(2 * NUDGE_AFTER_MS);
+  await page.getByTestId('paused').getByRole('button').tap();
+  await page.clock.fastForward(NUDGE_AFTER_MS - 20000);
+  await expect(page.getByTestId('clock')).toHaveText(/^1:[12]/);
+  await expect(nudge).toHaveCount(0);
+
+  await page.clock.fastForward(20000);
+  await expect(nudge).toBeVisible();
+  await expect(page.getByRole('log')).toContainText(/There is a step to find in rows \d to \d/);
+  await playByTouch(page, game, movesToSolve(game).slice(0, 1));
+  await expect(nudge).toHaveCount(0);
+  await expectBalance(page, 5);
+});
+
+test('the nudge stays away when its setting is off', async ({ page }) => {
+  await page.clock.install();
+  await open(page, gameOf('sudoku', 'easy'), settings({ nudges: false }));
+  await page.clock.fastForward(2 * NUDGE_AFTER_MS);
+  await expect(page.getByTestId('clock')).toHaveText(/^3:/);
+  await expect(page.getByTestId('nudge')).toHaveCount(0);
+});

@@ -1,0 +1,59 @@
+import { translator } from '../../../cli/translator.js';
+import { generate } from '../../../puzzles/common/puzzle.js';
+import { typeById } from '../../../puzzles/index.js';
+import { newGame, play } from '../../game.js';
+import { mistakesOf, viewOf } from '../../judge.js';
+import { newHand, press } from '../hand.js';
+import { phrasesOfCells, spoken } from '../speech.js';
+import { beginStroke, editsOfStroke, extendStroke } from '../stroke.js';
+
+export const t = translator('en', {
+  saveMissing: true,
+  missingKeyHandler(languages, namespace, key) {
+    throw new Error(`No string ${namespace}:${key}`);
+  },
+});
+
+export const generated = (type, difficulty = 'easy') => generate(typeById(type), { difficulty, seed: 'input' });
+
+/** Plays a puzzle through the input modules, with no screen. */
+export class Player {
+  constructor(puzzle) {
+    this.set(newGame(puzzle));
+    this.hand = newHand(this.view);
+  }
+
+  set(game) {
+    this.game = game;
+    this.view = viewOf(game.puzzle, game.cells);
+  }
+
+  carryOut(outcome) {
+    this.hand = { ...this.hand, ...outcome?.hand };
+    this.set(play(this.game, outcome?.edits ?? []));
+    return this;
+  }
+
+  stroke(points, other = false) {
+    const [first, ...rest] = points.map(([x, y]) => ({ x, y }));
+    const begun = beginStroke(this.view, first, other);
+    const stroke = begun && rest.reduce((sofar, point) => extendStroke(this.view, sofar, point), begun);
+    return this.carryOut(stroke && { edits: editsOfStroke(this.view, stroke) });
+  }
+
+  /** Actions between spaces, with ^ for Shift. */
+  keys(actions, how) {
+    for (const action of actions.split(' '))
+      this.carryOut(press(this.view, this.hand, action.replace('^', ''), { shift: action[0] === '^', ...how }));
+    return this;
+  }
+
+  /** The marks by spot. */
+  get marks() {
+    return Object.fromEntries(Object.entries(this.view.marks).filter(([, mark]) => mark !== 0));
+  }
+
+  label(cell) {
+    return spoken(t, phrasesOfCells(this.view, { mistakes: mistakesOf(this.view) })(cell));
+  }
+}
