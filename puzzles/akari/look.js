@@ -9,11 +9,13 @@ import {
   noMargins,
   writeInCell,
 } from '../common/parts.js';
-import { GRID, MARK, SHADE } from '../common/sketch.js';
+import { centreOf } from '../common/places.js';
+import { GROUND, MARK, SHADE } from '../common/sketch.js';
 
-// Light lies over the tints of hints and of the selection, which show through it.
-const LIGHT = { layer: SHADE, fill: 'light', opacity: 0.7 };
-const WALL = { layer: GRID, fill: 'wall' };
+const LIGHT = { layer: GROUND, fill: 'light' };
+// Beams show which bulb lights a cell, and stay in view over the tints of hints and of the selection.
+const BEAM = { layer: SHADE, stroke: 'nudge', width: 0.1, opacity: 0.4 };
+const WALL = { layer: SHADE, fill: 'wall' };
 const NUMBER = { ...CLUE_TEXT, fill: 'onWall' };
 const FINISHED_NUMBER = { ...FINISHED_CLUE_TEXT, fill: 'dimOnWall' };
 const GLASS = { layer: MARK, fill: 'nudge', stroke: 'bulb', width: 0.05 };
@@ -26,6 +28,14 @@ function drawBulb(sketch, { x, y }, glass, socket) {
 }
 
 const drawDot = (sketch, { x, y }, paint) => sketch.circle(x + 0.5, y + 0.5, DOT_RADIUS, paint);
+
+function drawBeam(sketch, board, corridor) {
+  const cells = board.cellsIn(corridor);
+  sketch.polyline(
+    [cells[0], cells[cells.length - 1]].map((cell) => centreOf(board.grid.placeOf(cell))),
+    BEAM,
+  );
+}
 
 export const look = {
   accent: 'amber',
@@ -46,6 +56,7 @@ export const look = {
   draw(sketch, { puzzle, marks, board }) {
     const { grid } = board;
     drawGrid(sketch, puzzle);
+    board.bulbsIn.forEach((bulbs, corridor) => bulbs > 0 && drawBeam(sketch, board, corridor));
     marks.forEach((mark, cell) => {
       if (board.isWall(cell)) {
         fillCell(sketch, grid, cell, WALL);

@@ -40,7 +40,7 @@ export const generator = {
     squares(7, 8, 10, 12),
     squares(8, 10, 12, 15),
     squares(10, 12, 15),
-    squares(10, 12, 15),
+    squares(12, 13, 15),
   ],
   whatIfLimits: [0, 0, 0, 0, 0],
   refuse: (width, height, tier) => refuseSidesOutside([3, 5, 5, 6, 7], tier === 1 ? 25 : 30)(width, height, tier),
