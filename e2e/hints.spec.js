@@ -4,10 +4,11 @@ import { applyHint, findHint } from '../play/hints/hint.js';
 import { NUDGE_AFTER_MS } from '../play/hints/nudge.js';
 import { stepSentence, walkSentences } from '../play/hints/words.js';
 import { mistakesOf, viewOf } from '../play/judge.js';
-import { LADDER_LEVELS, ladderPuzzle } from '../play/ladder.js';
+import { ladderPuzzle } from '../play/ladder.js';
 import { freeId } from '../play/puzzleIds.js';
 import { generate } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
+import { LADDERS } from '../puzzles/packed/ladders.js';
 import { connectGamepad, gameOn, movesToSolve, openFreePlay, playByTouch, savedGame, TUTORIALS_SEEN } from './board.js';
 import { button, expect, launch, seed, settings, test } from './fixtures.js';
 
@@ -15,11 +16,11 @@ const t = translator('en');
 
 const gameOf = (type, difficulty) => newGame(generate(typeById(type), { difficulty, seed: 'hints' }));
 
-/** The first position in the hardest Ladder levels, played by hints alone, whose hint passes `suits`. It opens as Free Play. */
-function positionWhere(types, suits) {
-  for (let level = LADDER_LEVELS; level > 0; level--) {
-    for (const type of types) {
-      const puzzle = ladderPuzzle(type, level);
+/** The first position whose hint passes `suits`, in the Ladder levels that bring in these techniques. It opens as Free Play. */
+function positionWhere(isTechnique, suits) {
+  for (const [type, { techniques }] of Object.entries(LADDERS)) {
+    for (const id of Object.keys(techniques).filter(isTechnique)) {
+      const puzzle = ladderPuzzle(type, techniques[id].firstLevel);
       let game = newGame({ ...puzzle, id: freeId(type, puzzle.difficulty, 'hints') });
       for (let hint = findHint(game); hint; hint = findHint(game)) {
         if (suits(hint)) return { game, hint };
@@ -44,14 +45,14 @@ const panel = (page) => page.getByRole('dialog', { name: 'Hint' });
 const expectBalance = (page, count) => expect(page.getByTestId('hint')).toHaveText(new RegExp(`${count}Hint$`));
 
 test('a chain is one hint of several pages, and Apply is one move', async ({ page }) => {
-  const { game, hint } = positionWhere(['sudoku'], ({ pages }) => pages.length > 1);
+  const { game, hint } = positionWhere(Boolean, ({ pages }) => pages.length > 1 && !pages.some(({ walk }) => walk));
   await open(page, game);
   await page.getByTestId('hint').tap();
   for (const [index, step] of hint.pages.entries()) {
     if (index > 0) await page.getByTestId('hint-next').tap();
     await expect(page.getByTestId('hint-page')).toHaveText(`${index + 1} of ${hint.pages.length}`);
-    await expect(page.getByTestId('hint-text')).toHaveText(stepSentence(t, 'sudoku', step));
-    await expect(page.getByTestId('hint-place')).toContainText(/row \d, column \d/);
+    await expect(page.getByTestId('hint-text')).toHaveText(stepSentence(t, game.puzzle.type, step));
+    await expect(page.getByTestId('hint-place')).toContainText(/rows? \d.*, columns? \d/);
   }
   await page.getByTestId('apply').tap();
   await expectBalance(page, 4);
@@ -62,7 +63,7 @@ test('a chain is one hint of several pages, and Apply is one move', async ({ pag
 
 test('a what-if is walked part by part, by keyboard', async ({ page }) => {
   const { game, hint } = positionWhere(
-    ['nurikabe', 'hitori', 'akari'],
+    (id) => id === 'what-if',
     ({ pages }) => pages.length === 1 && pages[0].walk,
   );
   await open(page, game);

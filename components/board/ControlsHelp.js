@@ -5,20 +5,23 @@ import { styleOf } from '../../play/input/styles/index.js';
 import { typeById } from '../../puzzles/index.js';
 import { useTheme } from '../../theme/index.js';
 import { Card } from '../Card.js';
+import { Passage } from '../Passage.js';
 import { Text } from '../Text.js';
 
 const SHORTCUTS = ['erase', 'undo', 'redo', 'restart', 'hint', 'pause', 'timer', 'guide', 'settings', 'back', 'leave'];
 
 function Part({ title, sentences, children }) {
   return (
-    <Card style={styles.part}>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      {sentences.map((sentence) => (
-        <Text key={sentence}>{sentence}</Text>
-      ))}
-      {children}
+    <Card>
+      <Passage style={styles.part}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {sentences.map((sentence) => (
+          <Text key={sentence}>{sentence}</Text>
+        ))}
+        {children}
+      </Passage>
     </Card>
   );
 }

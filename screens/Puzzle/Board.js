@@ -26,6 +26,7 @@ import { boxInWindow } from '../../play/input/zoom.js';
 import { grow } from '../../puzzles/common/places.js';
 import { useTheme } from '../../theme/index.js';
 import { staysInGrid } from './useKeys.js';
+import { useMainFocus } from './useMainFocus.js';
 import { useZoom } from './useZoom.js';
 
 function shapesOf(frame, { view, draft, mistakes, hand, keyed, inGrid, reading, result }) {
@@ -130,10 +131,7 @@ function LiveBoard({ session, frame }) {
 
 function Cover({ session }) {
   const { t } = useTranslation('puzzle');
-  const ref = useRef(null);
-  useEffect(() => {
-    if (session.getState().keyed && !session.getState().sheet) takeFocus(ref.current);
-  }, [session]);
+  const ref = useMainFocus(session);
   return (
     <Card testID="paused" style={[StyleSheet.absoluteFill, styles.cover]}>
       <Icon name="pause-circle-outline" size={44} tone="muted" />

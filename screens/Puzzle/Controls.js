@@ -109,7 +109,7 @@ export function Controls({ session, commands, params, toolsRef }) {
   if (result) {
     return (
       <>
-        <NextButton result={result} commands={commands} />
+        <NextButton session={session} commands={commands} />
         <Button label={t('result.show')} onPress={() => session.showSheet('result')} />
       </>
     );

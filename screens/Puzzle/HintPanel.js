@@ -1,9 +1,7 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { takeFocus } from '../../components/board/takeFocus.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
@@ -11,6 +9,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { stopAfter, wordsOf } from '../../play/hints/reading.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/index.js';
+import { useMainFocus } from './useMainFocus.js';
 
 const MOST_HEADING_SCALE = 1.3;
 // Longer paragraphs are set a size smaller, so that they fit a small phone without scrolling.
@@ -54,10 +53,7 @@ function Buttons({ session, reading }) {
     onPress: () => session.turnTo(next),
   };
   // The main button stays the same control from page to page, so that one key steps through the whole hint.
-  const main = useRef(null);
-  useEffect(() => {
-    if (session.getState().keyed) takeFocus(main.current);
-  }, [session, reading]);
+  const main = useMainFocus(session, reading);
   return (
     <View style={[styles.buttons, leftHanded && styles.mirrored]}>
       {previous && (

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
+import { isFocusVisible } from '../../components/focus';
 import { Header } from '../../components/Header.js';
 import { Message } from '../../components/Message.js';
 import { Page } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useGames, useProgress, useSettings } from '../../stores/index.js';
+import { useProgress } from '../../stores/index.js';
 import { useTheme } from '../../theme/index.js';
 import { GUTTER } from './Layout.js';
 import { SOURCES } from './opening.js';
@@ -16,6 +17,8 @@ import { createSession } from './session.js';
 
 // A puzzle that opens faster than this shows no spinner.
 const PATIENCE_MS = 250;
+
+const cameByKeys = () => (Platform.OS === 'web' ? isFocusVisible() : Platform.isTV);
 
 function Waiting({ type }) {
   const { t } = useTranslation('puzzle');
@@ -71,7 +74,7 @@ function Visit({ params, navigation }) {
     let isWanted = true;
     source
       .open(params, () => isWanted)
-      .then((game) => isWanted && setOutcome({ session: createSession(game, { useGames, useProgress, useSettings }) }))
+      .then((game) => isWanted && setOutcome({ session: createSession(game, cameByKeys()) }))
       .catch(() => isWanted && setOutcome({ failed: true }));
     return () => (isWanted = false);
   }, [mayOpen, source, params]);

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text.js';
 import { TypeIcon } from '../../components/TypeIcon.js';
 import { clockText } from '../../play/dates.js';
 import { typeById } from '../../puzzles/index.js';
+import { useMainFocus } from './useMainFocus.js';
 
 function Figure({ name, value, tone }) {
   return (
@@ -24,10 +25,13 @@ function Figure({ name, value, tone }) {
 }
 
 /** On to the next puzzle of the same source, or back when none is left. */
-export function NextButton({ result, commands, style }) {
+export function NextButton({ session, commands, style }) {
+  const { result } = session.getState();
+  const ref = useMainFocus(session);
   const { t } = useTranslation('puzzle');
   return (
     <Button
+      ref={ref}
       {...FIRST_FOCUS}
       kind="primary"
       accent={typeById(result.type).look.accent}
@@ -78,7 +82,7 @@ export function ResultSheet({ session, commands, subtitle }) {
       </View>
       <View style={[styles.row, styles.wraps]}>
         <Button label={t('app:common.close')} onPress={close} style={styles.close} />
-        <NextButton result={result} commands={commands} style={styles.next} />
+        <NextButton session={session} commands={commands} style={styles.next} />
       </View>
     </Sheet>
   );

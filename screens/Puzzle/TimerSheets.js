@@ -7,11 +7,17 @@ import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { minutesText } from '../../hooks/useTimeUntil.js';
+import { useMainFocus } from './useMainFocus.js';
 
 const STEP_MIN = 5;
 const PRESETS_MIN = [5, 15, 30, 60, 120];
 const [SHORTEST_MIN, USUAL_MIN] = PRESETS_MIN;
 const LONGEST_MIN = Math.max(...PRESETS_MIN);
+
+function MainButton({ session, ...rest }) {
+  const ref = useMainFocus(session);
+  return <Button ref={ref} {...FIRST_FOCUS} kind="primary" style={styles.fill} {...rest} />;
+}
 
 function Titles({ title, body }) {
   return (
@@ -54,13 +60,7 @@ export function TimerSheet({ session }) {
           onPress={isSet ? () => session.setTimer(null) : close}
           style={styles.fill}
         />
-        <Button
-          {...FIRST_FOCUS}
-          kind="primary"
-          label={t('timer.set')}
-          onPress={() => session.setTimer(minutes)}
-          style={styles.fill}
-        />
+        <MainButton session={session} label={t('timer.set')} onPress={() => session.setTimer(minutes)} />
       </View>
     </Sheet>
   );
@@ -77,13 +77,7 @@ export function TimeUpSheet({ session, commands }) {
       <Titles title={t('timer.upTitle')} body={t('timer.upBody')} />
       <View style={styles.row}>
         <Button label={t('timer.leave')} onPress={leave} style={styles.fill} />
-        <Button
-          {...FIRST_FOCUS}
-          kind="primary"
-          label={t('timer.continue')}
-          onPress={session.continueAfterTimer}
-          style={styles.fill}
-        />
+        <MainButton session={session} label={t('timer.continue')} onPress={session.continueAfterTimer} />
       </View>
     </Sheet>
   );

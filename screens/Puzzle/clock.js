@@ -1,10 +1,11 @@
 import { findNudge, NUDGE_AFTER_MS } from '../../play/hints/nudge.js';
+import { useProgress, useSettings } from '../../stores/index.js';
 
 const SECOND_MS = 1000;
 const SAVE_EVERY_MS = 5000;
 
 /** A game's running time, and all that follows from it: the daily play clock, the timer and the nudge. */
-export function createClock({ getState: get, setState: set }, { useProgress, useSettings }, { startMs, save }) {
+export function createClock({ getState: get, setState: set }, { startMs, save }) {
   let bankedMs = startMs;
   let runningSince = null;
   let countedMs = startMs;

@@ -6,6 +6,7 @@ import { activate, AT_REST, choose, newHand, press } from '../../play/input/hand
 import { beginStroke, editsOfStroke, extendStroke } from '../../play/input/stroke.js';
 import { styleOf } from '../../play/input/styles/index.js';
 import { isWon, mistakesOf, viewOf } from '../../play/judge.js';
+import { useGames, useProgress, useSettings } from '../../stores/index.js';
 import { createClock } from './clock.js';
 
 /**
@@ -26,9 +27,8 @@ import { createClock } from './clock.js';
  * @property {string | null} cause What changed the game last: move, undone, redone, restarted, applied or synced.
  */
 
-/** `stores` holds useGames, useProgress and useSettings. */
-export function createSession(opened, stores) {
-  const { useGames, useProgress, useSettings } = stores;
+/** `keyed` says that the player came here by keys. */
+export function createSession(opened, keyed) {
   const store = createStore(() => ({}));
   const { getState: get, setState: set } = store;
   const shownMistakes = (view) => (useSettings.getState().showMistakes ? mistakesOf(view) : []);
@@ -143,12 +143,15 @@ export function createSession(opened, stores) {
   const withHint = (change, cause) =>
     input(() => get().reading && commit(change(get().game, get().reading.hint), cause));
 
+  const showSheet = (sheet) => set({ sheet, inGrid: sheet === null && !get().reading });
+
   function setTimer(minutes) {
     const timerLimitMs = minutes === null ? null : clock.elapsedMs() + minutes * MINUTE_MS;
-    set({ game: save({ ...get().game, timerLimitMs }), clockMs: clock.elapsedMs(), sheet: null });
+    set({ game: save({ ...get().game, timerLimitMs }), clockMs: clock.elapsedMs() });
+    showSheet(null);
   }
 
-  const clock = createClock(store, stores, {
+  const clock = createClock(store, {
     startMs: opened.elapsedMs,
     save: () => !get().result && set({ game: save(get().game) }),
   });
@@ -173,7 +176,7 @@ export function createSession(opened, stores) {
   set({
     ...position,
     hand: newHand(position.view),
-    keyed: false,
+    keyed,
     inGrid: true,
     reading: null,
     nudge: null,
@@ -206,11 +209,11 @@ export function createSession(opened, stores) {
     applyHint: withHint(applyHint, 'applied'),
     undoWrongMark: withHint((game, { wrong }) => undoToBefore(game, wrong.spot), 'undone'),
     setPaused: (paused) => !get().result && set({ paused, reading: null, draft: null, inGrid: !paused }),
-    showSheet: (sheet) => set({ sheet }),
+    showSheet,
     setTimer,
     continueAfterTimer() {
       setTimer(null);
-      set({ paused: false, inGrid: true });
+      set({ paused: false });
     },
   };
 }
