@@ -2,6 +2,7 @@ import { akari } from './akari/index.js';
 import { fillomino } from './fillomino/index.js';
 import { hakyuu } from './hakyuu/index.js';
 import { hitori } from './hitori/index.js';
+import { kakuro } from './kakuro/index.js';
 import { lits } from './lits/index.js';
 import { masyu } from './masyu/index.js';
 import { nonogram } from './nonogram/index.js';
@@ -29,7 +30,7 @@ export const TYPES = [
   masyu,
   slant,
   skyscrapers,
-  // kakuro
+  kakuro,
 ];
 
 export const typeById = (id) => TYPES.find((type) => type.id === id);

@@ -1,0 +1,58 @@
+import { grade } from '../../../engine/grade.js';
+import { toRows } from '../../../engine/lists.js';
+import { blankCells } from '../../../play/game.js';
+import { viewOf } from '../../../play/judge.js';
+import { describeType } from '../../__tests__/typeSuite.js';
+import { boardOf } from '../../common/puzzle.js';
+import { kakuro } from '../index.js';
+import * as oracle from './oracle.js';
+
+const _ = null;
+const wall = (across = null, down = null) => ({ across, down });
+const puzzleOf = (...cells) => ({ type: 'kakuro', width: cells[0].length, height: cells.length, givens: { cells } });
+const square = (top, bottom, left, right) =>
+  puzzleOf([wall(), wall(_, left), wall(_, right)], [wall(top), _, _], [wall(bottom), _, _]);
+const inSquare = (a, b, c, d) => [0, 0, 0, 0, a, b, 0, c, d];
+
+describeType(kakuro, oracle, {
+  failingBoards: {
+    duplicate: { ...square(4, 7, 5, 6), marks: inSquare(2, 2, 0, 0) },
+    'wrong-sum': { ...square(4, 7, 5, 6), marks: inSquare(1, 2, 0, 0) },
+    'no-candidate': {
+      ...puzzleOf([_, _, _, _, _, _, _, _, _], [_, _, _, _, _, _, _, _, _]),
+      marks: [1, 2, 3, 4, 5, 6, 7, 8, 0, 0, 0, 0, 0, 0, 0, 0, 0, 9],
+    },
+    'no-place': { ...square(4, 7, 5, 6), marks: inSquare(0, 0, 1, 1) },
+  },
+});
+
+describe('any valid input is graded', () => {
+  const large = (cellAt) => puzzleOf(...toRows(30, 30, (cell) => cellAt(cell % 30, Math.floor(cell / 30))));
+  const blocks = (side, total) => (x, y) => {
+    const [isLeft, isTop] = [x % (side + 1) === 0, y % (side + 1) === 0];
+    return isLeft || isTop ? wall(isTop ? _ : total, isLeft ? _ : total) : _;
+  };
+  test.each([
+    ['one black cell', puzzleOf([wall()]), 'solved'],
+    ['one white cell', puzzleOf([_]), 'stuck'],
+    ['a run of one cell', puzzleOf([wall(7), _]), 'solved'],
+    ['a sum without a run', puzzleOf([wall(7), wall()]), 'contradiction'],
+    ['sums that clash', square(3, 3, 17, 17), 'contradiction'],
+    ['runs that are too long', large(() => _), 'contradiction'],
+    ['two solutions', square(3, 3, 3, 3), 'stuck'],
+    ['many solutions on 30x30', large(blocks(4, 20)), 'stuck'],
+    ['many low sums on 30x30', large(blocks(4, 11)), 'stuck'],
+    ['long runs on 30x30', large(blocks(9, 45)), 'stuck'],
+  ])('%s', (name, puzzle, status) => {
+    expect(grade(boardOf(kakuro, puzzle)).status).toBe(status);
+  });
+});
+
+test('a selected cell shows the combinations that hold the digits written so far', () => {
+  const puzzle = square(9, 7, 5, 11);
+  const view = viewOf(puzzle, { ...blankCells(puzzle), marks: inSquare(0, 7, 0, 0) });
+  expect(kakuro.look.remark(view, 4)).toEqual([
+    { key: 'across', values: { clue: 9, combinations: ['27'] } },
+    { key: 'down', values: { clue: 5, combinations: ['14', '23'] } },
+  ]);
+});

@@ -1,0 +1,197 @@
+import { bitIndexes, highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
+import { everyUnit, UNWRITTEN } from '../../engine/candidates/board.js';
+import { struckDigits } from '../../engine/candidates/evidence.js';
+import { ALL_DIGITS, asSum, HIGHEST } from './combinations.js';
+import { aboutRun, strikeInRun } from './sums.js';
+
+/** Techniques that hold a run's sum against the candidates of its cells. */
+
+const MOST_CASES = 6;
+
+/** Lists a run's empty cells in `board.empty` and returns how many there are, or 0 if its sum is missing or out of reach. */
+function listEmpty(board, run) {
+  if (board.combinationCount[run] === 0) return 0;
+  const { cells } = board.units[run];
+  let count = 0;
+  for (let i = 0; i < cells.length; i++) if ((board.slots[cells[i]] & UNWRITTEN) !== 0) board.empty[count++] = cells[i];
+  return count;
+}
+
+const aboutCandidates = (board, run, values) => aboutRun(board, run, values, board.units[run].cells);
+
+/** As `aboutCandidates`, for a step that does not rest on its own cell. */
+function aboutOthers(board, run, cell, values) {
+  const others = board.units[run].cells.filter((other) => other !== cell);
+  return aboutRun(board, run, values, others);
+}
+
+export const partners = {
+  id: 'partners',
+  tier: 2,
+  scope: everyUnit,
+  find(board, run) {
+    if (board.emptyCount(run) !== 2 || listEmpty(board, run) !== 2) return false;
+    const rest = board.restOf(run);
+    for (let i = 0; i < 2; i++) {
+      let kept = UNWRITTEN;
+      for (let digits = board.candidatesAt(board.empty[1 - i]); digits !== 0; digits &= digits - 1) {
+        const partner = rest - lowestBitIndex(digits);
+        if (partner >= 1 && partner <= HIGHEST && 2 * partner !== rest) kept |= 1 << partner;
+      }
+      board.conclude(board.empty[i], kept);
+      if (board.step(board.empty[i], board.empty[1 - i], kept)) return true;
+    }
+    return false;
+  },
+  explain: (board, run, cell, other, kept) => ({
+    ...aboutOthers(board, run, cell, {
+      digits: bitIndexes(board.candidatesAt(other)),
+      kept: bitIndexes(kept ^ UNWRITTEN).reverse(),
+    }),
+    key: kept === UNWRITTEN ? 'none' : 'text',
+  }),
+};
+
+export const sumLimits = {
+  id: 'sum-limits',
+  tier: 3,
+  simple: true,
+  scope: everyUnit,
+  find(board, run) {
+    const count = listEmpty(board, run);
+    if (count < 3) return false;
+    const { empty } = board;
+    const rest = board.restOf(run);
+    let least = 0;
+    let most = 0;
+    for (let i = 0; i < count; i++) {
+      const digits = board.candidatesAt(empty[i]);
+      if (digits === 0) return false;
+      least += lowestBitIndex(digits);
+      most += highestBitIndex(digits);
+    }
+    for (let i = 0; i < count; i++) {
+      const digits = board.candidatesAt(empty[i]);
+      const ceiling = rest - least + lowestBitIndex(digits);
+      const floor = rest - most + highestBitIndex(digits);
+      if (ceiling < HIGHEST) board.strike(empty[i], -2 << Math.max(ceiling, 0));
+      if (board.step(empty[i], ceiling, true)) return true;
+      if (floor > 1) board.strike(empty[i], ~(-1 << Math.min(floor, HIGHEST + 1)));
+      if (board.step(empty[i], floor, false)) return true;
+    }
+    return false;
+  },
+  explain: (board, run, cell, limit, isCeiling) => ({
+    ...aboutOthers(board, run, cell, { others: board.restOf(run) - limit, struck: struckDigits(board) }),
+    key: isCeiling ? 'high' : 'low',
+  }),
+};
+
+/** Lists in `board.fitting` the combinations that have a digit for each empty cell and a cell for each digit. Returns how many. */
+function listFitting(board, run, emptyCount) {
+  const { slots, empty, fitting } = board;
+  const placed = board.placed[run];
+  const combinations = board.combinationsFor(run);
+  let count = 0;
+  for (let c = 0; c < combinations.length; c++) {
+    if ((combinations[c] & placed) !== placed) continue;
+    const digits = combinations[c] ^ placed;
+    let housed = 0;
+    let i = 0;
+    for (; i < emptyCount && (slots[empty[i]] & digits) !== 0; i++) housed |= slots[empty[i]];
+    if (i === emptyCount && (digits & ~housed) === 0) fitting[count++] = digits;
+  }
+  return count;
+}
+
+const fittingSums = (board, count) => Array.from(board.fitting.subarray(0, count), asSum);
+
+export const cannotFit = {
+  id: 'cannot-fit',
+  tier: 3,
+  simple: true,
+  scope: everyUnit,
+  find(board, run) {
+    const emptyCount = board.combinationCount[run] > 1 ? listEmpty(board, run) : 0;
+    const count = emptyCount > 2 ? listFitting(board, run, emptyCount) : 0;
+    if (count === 0 || count > MOST_CASES) return false;
+    let used = 0;
+    for (let i = 0; i < count; i++) used |= board.fitting[i];
+    return strikeInRun(board, run, ~used);
+  },
+  explain(board, run) {
+    const combinations = fittingSums(board, listFitting(board, run, listEmpty(board, run)));
+    return aboutCandidates(board, run, { combinations, struck: struckDigits(board) });
+  },
+};
+
+export const everyCombination = {
+  id: 'every-combination',
+  tier: 3,
+  simple: true,
+  scope: everyUnit,
+  find(board, run) {
+    const emptyCount = board.combinationCount[run] > 1 ? listEmpty(board, run) : 0;
+    const count = emptyCount > 2 ? listFitting(board, run, emptyCount) : 0;
+    if (count === 0 || count > MOST_CASES) return false;
+    const { slots, empty } = board;
+    let needed = ALL_DIGITS;
+    for (let i = 0; i < count; i++) needed &= board.fitting[i];
+    for (let i = 0, seen = 0; i < emptyCount; seen |= slots[empty[i++]]) needed &= ~(seen & slots[empty[i]]);
+    for (let i = 0; i < emptyCount; i++) {
+      const digits = slots[empty[i]] & needed;
+      if (digits !== 0) board.conclude(empty[i], digits & -digits);
+      if (board.step(count, lowestBitIndex(digits))) return true;
+    }
+    return false;
+  },
+  explain: (board, run, count, digit) =>
+    aboutCandidates(board, run, { combinations: fittingSums(board, count), digit }),
+};
+
+const POSSIBLE = 1;
+const IMPOSSIBLE = -1;
+
+/** Whether the empty cells from the `index`th on can share out `digits`. Adds what each can take to `board.support`. */
+function canShareOut(board, index, digits) {
+  if (digits === 0) return true;
+  const { verdicts } = board;
+  if (verdicts[digits >> 1] === 0) {
+    verdicts[digits >> 1] = IMPOSSIBLE;
+    for (let rest = board.slots[board.empty[index]] & digits; rest !== 0; rest &= rest - 1) {
+      if (!canShareOut(board, index + 1, digits ^ (rest & -rest))) continue;
+      board.support[index] |= rest & -rest;
+      verdicts[digits >> 1] = POSSIBLE;
+    }
+  }
+  return verdicts[digits >> 1] === POSSIBLE;
+}
+
+export const fewCombinations = {
+  id: 'few-combinations',
+  tier: 4,
+  simple: true,
+  scope: everyUnit,
+  find(board, run) {
+    const emptyCount = listEmpty(board, run);
+    const count = emptyCount > 2 ? listFitting(board, run, emptyCount) : 0;
+    if (count === 0) return false;
+    const { empty, fitting, support } = board;
+    board.verdicts.fill(0);
+    support.fill(0);
+    for (let i = 0; i < count; i++) canShareOut(board, 0, fitting[i]);
+    for (let i = 0; i < emptyCount; i++) {
+      const unsupported = board.candidatesAt(empty[i]) & ~support[i];
+      let cases = 0;
+      for (let c = 0; c < count; c++) if ((fitting[c] & unsupported) !== 0) cases++;
+      if (cases <= MOST_CASES) board.strike(empty[i], unsupported);
+      if (board.step(count, unsupported)) return true;
+    }
+    return false;
+  },
+  explain(board, run, count, unsupported) {
+    const tried = board.fitting.subarray(0, count).filter((digits) => (digits & unsupported) !== 0);
+    const told = aboutCandidates(board, run, { combinations: Array.from(tried, asSum), struck: struckDigits(board) });
+    return { ...told, key: tried.length > 0 ? 'text' : 'none' };
+  },
+};

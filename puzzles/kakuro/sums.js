@@ -1,0 +1,103 @@
+import { bitIndexes, lowestBitIndex } from '../../engine/bits.js';
+import { everyUnit, UNWRITTEN } from '../../engine/candidates/board.js';
+import { struckDigits } from '../../engine/candidates/evidence.js';
+import { asSum } from './combinations.js';
+
+/** Techniques that need only a run's sum and the digits written in it. */
+
+const isSingle = (digits) => digits !== 0 && (digits & (digits - 1)) === 0;
+
+/** The evidence and values that every sentence about one run uses. */
+export function aboutRun(board, run, values, premises = board.writtenIn(run)) {
+  const { clue, area } = board.units[run];
+  return {
+    values: { clue: board.totals[run], rest: board.restOf(run), cells: board.emptyCount(run), ...values },
+    clues: [clue],
+    premises,
+    area,
+  };
+}
+
+export function strikeInRun(board, run, digits) {
+  const { cells } = board.units[run];
+  for (let i = 0; i < cells.length; i++) board.strike(cells[i], digits);
+  return board.step();
+}
+
+export const lastCell = {
+  id: 'last-cell',
+  tier: 1,
+  scope: everyUnit,
+  find(board, run) {
+    if (board.combinationCount[run] !== 1 || !isSingle(board.allowed[run])) return false;
+    const { cells } = board.units[run];
+    for (let i = 0; i < cells.length; i++) {
+      if ((board.slots[cells[i]] & UNWRITTEN) !== 0) board.conclude(cells[i], board.allowed[run]);
+    }
+    return board.step();
+  },
+  explain: (board, run) => aboutRun(board, run, { written: board.totals[run] - board.restOf(run) }),
+};
+
+export const crossingRuns = {
+  id: 'crossing-runs',
+  tier: 1,
+  ease: 0.6,
+  scope: everyUnit,
+  find(board, run) {
+    const { allowed, combinationCount } = board;
+    const { cells } = board.units[run];
+    if (combinationCount[run] === 0 || board.emptyCount(run) < 2) return false;
+    for (let i = 0; i < cells.length; i++) {
+      if ((board.slots[cells[i]] & UNWRITTEN) === 0) continue;
+      const other = board.crossingRun(cells[i], run);
+      const shared = allowed[run] & allowed[other];
+      if (!isSingle(shared) || combinationCount[other] === 0 || board.emptyCount(other) < 2) continue;
+      if (combinationCount[run] > 1 && combinationCount[other] > 1) continue;
+      board.conclude(cells[i], shared);
+      if (board.step(other, shared)) return true;
+    }
+    return false;
+  },
+  explain(board, run, crossing, shared) {
+    const runs = board.combinationCount[run] === 1 ? [run, crossing] : [crossing, run];
+    const [first, second] = runs.map((each) => aboutRun(board, each));
+    return {
+      values: {
+        clue: first.values.clue,
+        combination: asSum(board.allowed[runs[0]]),
+        other: second.values.clue,
+        digits: bitIndexes(board.allowed[runs[1]]),
+        digit: lowestBitIndex(shared),
+      },
+      clues: [...first.clues, ...second.clues],
+      premises: [...first.premises, ...second.premises],
+      area: [...first.area, ...second.area],
+    };
+  },
+};
+
+export const onlyCombination = {
+  id: 'only-combination',
+  tier: 2,
+  routine: true,
+  scope: everyUnit,
+  find(board, run) {
+    if (board.combinationCount[run] !== 1) return false;
+    const { cells } = board.units[run];
+    for (let i = 0; i < cells.length; i++) {
+      if ((board.slots[cells[i]] & UNWRITTEN) !== 0) board.conclude(cells[i], board.allowed[run] | UNWRITTEN);
+    }
+    return board.step();
+  },
+  explain: (board, run) => aboutRun(board, run, { combination: asSum(board.allowed[run]) }),
+};
+
+export const tooHighOrLow = {
+  id: 'too-high-or-low',
+  tier: 2,
+  routine: true,
+  scope: everyUnit,
+  find: (board, run) => board.combinationCount[run] > 1 && strikeInRun(board, run, ~board.allowed[run]),
+  explain: (board, run) => aboutRun(board, run, { struck: struckDigits(board) }),
+};
