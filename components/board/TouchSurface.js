@@ -19,7 +19,7 @@ function gestureFor(board) {
     .runOnJS(true)
     .minDistance(0)
     .mouseButton(MouseButton.LEFT | MouseButton.RIGHT)
-    .onTouchesDown(({ changedTouches }) => touches.down(changedTouches))
+    .onTouchesDown(({ allTouches }) => touches.down(allTouches))
     .onTouchesMove(({ changedTouches }) => touches.move(changedTouches))
     .onTouchesUp(({ changedTouches }) => touches.up(changedTouches))
     .onTouchesCancelled(touches.cancel);

@@ -25,7 +25,9 @@ export function trackTouches(board) {
   }
 
   return {
+    /** Takes all the fingers that are down, so that one whose lift was never reported is forgotten. */
     down(touches) {
+      fingers.clear();
       for (const { id, x, y } of touches) fingers.set(id, { x, y });
       stopStroke('cancel');
       doing = fingers.size === 1 ? 'stroke' : 'pinch';

@@ -13,7 +13,7 @@ const MOST_DIGITS_IN_ONE_ROW = 6;
 const ICONS = {
   shade: 'square',
   bulb: 'lightbulb',
-  dot: 'circle-small',
+  dot: 'circle-medium',
   cross: 'close',
   line: 'vector-polyline',
   falling: 'arrow-bottom-right',

@@ -89,11 +89,13 @@ export function createSession(opened, keyed) {
 
   function showStroke() {
     const { view, game, hand } = get();
-    const { path, other } = stroke;
+    const ends = [stroke.path[0], stroke.path[stroke.path.length - 1]];
     const style = styleOf(view);
-    if (style.anchors && !other) return set({ draft: { view, span: [path[0], path[path.length - 1]] } });
-    const draft = { view: viewOf(game.puzzle, withEdits(game.cells, editsOfStroke(view, stroke))) };
-    return set({ draft, ...(style.selects && { hand: { ...hand, cursor: path[path.length - 1] } }) });
+    const draft = {
+      view: viewOf(game.puzzle, withEdits(game.cells, editsOfStroke(view, stroke))),
+      span: style.anchors && !stroke.other ? ends : undefined,
+    };
+    set({ draft, ...(style.selects && { hand: { ...hand, cursor: ends[1] } }) });
   }
 
   const strokes = {
