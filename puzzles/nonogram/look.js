@@ -9,7 +9,7 @@ import { CLUE_GAP, CLUE_HEIGHT, clueWidth } from './board.js';
 import { coverOf } from './line.js';
 
 const HEAVY_EVERY = 5;
-const HEAVY_LINE = { layer: GRID, stroke: 'ink', width: 0.08, square: true };
+const HEAVY_LINE = { layer: GRID, stroke: 'ink', width: 0.09, square: true };
 const CLUE_BAND = { layer: GROUND, fill: 'paper' };
 const HEART = ['.#.#.', '#####', '#####', '.###.', '..#..'];
 

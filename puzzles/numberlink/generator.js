@@ -1,16 +1,16 @@
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { cluesOf } from './board.js';
 
-const SHORTEST_PATH = 3;
 // On big boards, the cells to a pair. Longer paths leave more to work out.
 const CELLS_A_PAIR = [6, 7, 8, 8, 10];
 
 /** Paths that cover the board and never touch themselves, so that each is known from which cells are in it. */
 class Paths {
-  constructor({ size, beside }, random, wanted) {
+  constructor({ size, beside }, random, wanted, shortest) {
     this.beside = beside;
     this.random = random;
     this.wanted = wanted;
+    this.shortest = shortest;
     this.count = size;
     this.pathOf = Int32Array.from({ length: size }, (unused, cell) => cell);
     this.lengths = new Int32Array(size).fill(1);
@@ -48,7 +48,7 @@ class Paths {
       cell = next;
     }
     const left = lengths[victim] - count;
-    if (left < SHORTEST_PATH && this.count <= this.wanted) return false;
+    if (left < this.shortest && this.count <= this.wanted) return false;
     for (let i = 0; i < count; i++) pathOf[taken[i]] = path;
     lengths[path] += count;
     lengths[victim] = left;
@@ -57,7 +57,7 @@ class Paths {
   }
 
   isSettled() {
-    return this.count <= this.wanted && this.lengths.every((length) => length === 0 || length >= SHORTEST_PATH);
+    return this.count <= this.wanted && this.lengths.every((length) => length === 0 || length >= this.shortest);
   }
 
   /** The pairs are numbered in reading order. */
@@ -92,7 +92,9 @@ export const generator = {
   *attempt(job) {
     const { board, random, tier } = job;
     const { size } = board.grid;
-    const paths = new Paths(board.grid, random, pairsWanted(board, tier, random));
+    const wanted = pairsWanted(board, tier, random);
+    // Three-cell paths solve themselves, so a board with room has none.
+    const paths = new Paths(board.grid, random, wanted, size >= 7 * wanted ? 4 : 3);
     for (let round = 0; round < 400 && !paths.isSettled(); round++) {
       for (let i = 0; i < size; i++) paths.takeOver(random.below(size));
     }
