@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Button } from './components/Button.js';
@@ -65,7 +66,9 @@ function Content({ storageFailed, onRetry }) {
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [status, retry] = useSavedData();
-  if (status === 'loading' || !(fontsLoaded || fontError)) return null;
+  // A browser lays the page out while the fonts arrive. A phone needs them first.
+  const fontsReady = fontsLoaded || fontError || Platform.OS === 'web';
+  if (status === 'loading' || !fontsReady) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

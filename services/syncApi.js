@@ -19,7 +19,8 @@ export const isGone = (error) => statusOf(error) === 410;
  * @param secretStore Keeps the device's secret: `{read(), write(secret), clear()}`, all async.
  */
 export function createSyncApi({ baseURL, secretStore, now }) {
-  const http = createHttp({ baseURL, timeout: TIMEOUT_MS });
+  // Made for each call, so that a player who never syncs never loads axios.
+  const http = () => createHttp({ baseURL, timeout: TIMEOUT_MS });
   let session = null;
   let registering = null;
 
@@ -30,10 +31,10 @@ export function createSyncApi({ baseURL, secretStore, now }) {
 
   async function register() {
     const secret = await secretStore.read();
-    const anew = () => http.post('/devices', {});
+    const anew = () => http().post('/devices', {});
     // A server that has never heard of the secret has lost its data, and the device starts afresh.
     const orAnew = (error) => (statusOf(error) === 401 ? anew() : Promise.reject(error));
-    const { data } = await (secret ? http.post('/devices', { secret }).catch(orAnew) : anew());
+    const { data } = await (secret ? http().post('/devices', { secret }).catch(orAnew) : anew());
     if (data.secret !== secret) await secretStore.write(data.secret);
     // The token's life is counted on this device's clock, which may be wrong.
     const { iat, exp } = jwtDecode(data.token);
@@ -46,7 +47,7 @@ export function createSyncApi({ baseURL, secretStore, now }) {
   }
 
   async function call(request) {
-    const send = () => http.request({ ...request, headers: { Authorization: `Bearer ${session?.token}` } });
+    const send = () => http().request({ ...request, headers: { Authorization: `Bearer ${session?.token}` } });
     try {
       if (!session || now() >= session.renewAt) await renew();
       const response = await send().catch((error) =>

@@ -11,20 +11,12 @@ import { useTimeline } from '../../hooks/useTimeline.js';
 import { stepSentence, techniqueName, walkSentences } from '../../play/hints/words.js';
 import { lessonIds, techniqueLesson } from '../../play/lessons.js';
 
-/** The bare position, then the evidence or each part of a what-if, then the conclusion, then the marks made. */
-function framesOf({ before, page, after }) {
+/** The bare position, then the evidence or each part of a what-if, and last the whole hint, which the words describe. */
+function framesOf({ before: cells, page }) {
   const reasoning = page.walk
-    ? [page.walk.supposition, ...page.walk.chain, page.walk.broken].map((_, part) => ({
-        cells: before,
-        page,
-        part,
-        ms: 1600,
-      }))
-    : [
-        { cells: before, page: { ...page, conclusions: [] }, ms: 1100 },
-        { cells: before, page, ms: 1100 },
-      ];
-  return [{ cells: before, ms: 600 }, ...reasoning, { cells: page.walk ? before : after, page }];
+    ? [page.walk.supposition, ...page.walk.chain, page.walk.broken].map((_, part) => ({ cells, page, part, ms: 1600 }))
+    : [{ cells, page: { ...page, conclusions: [] }, ms: 1200 }];
+  return [{ cells, ms: 700 }, ...reasoning, { cells, page }];
 }
 
 function Example({ type, technique }) {

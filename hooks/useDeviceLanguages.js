@@ -1,0 +1,3 @@
+import { useLocales } from 'expo-localization';
+
+export const useDeviceLanguages = () => useLocales().map((locale) => locale.languageTag);
