@@ -4,11 +4,8 @@ import { applyHint, findHint } from '../play/hints/hint.js';
 import { NUDGE_AFTER_MS } from '../play/hints/nudge.js';
 import { stepSentence, walkSentences } from '../play/hints/words.js';
 import { mistakesOf, viewOf } from '../play/judge.js';
-import { ladderPuzzle } from '../play/ladder.js';
-import { freeId } from '../play/puzzleIds.js';
 import { generate } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
-import { LADDERS } from '../puzzles/packed/ladders.js';
 import { connectGamepad, gameOn, movesToSolve, openFreePlay, playByTouch, savedGame, TUTORIALS_SEEN } from './board.js';
 import { button, expect, launch, seed, settings, test } from './fixtures.js';
 
@@ -16,19 +13,26 @@ const t = translator('en');
 
 const gameOf = (type, difficulty) => newGame(generate(typeById(type), { difficulty, seed: 'hints' }));
 
-/** The first position whose hint passes `suits`, in the Ladder levels that bring in these techniques. It opens as Free Play. */
-function positionWhere(isTechnique, suits) {
-  for (const [type, { techniques }] of Object.entries(LADDERS)) {
-    for (const id of Object.keys(techniques).filter(isTechnique)) {
-      const puzzle = ladderPuzzle(type, techniques[id].firstLevel);
-      let game = newGame({ ...puzzle, id: freeId(type, puzzle.difficulty, 'hints') });
-      for (let hint = findHint(game); hint; hint = findHint(game)) {
-        if (suits(hint)) return { game, hint };
-        game = applyHint(game, hint);
-      }
-    }
+/** The first of some games whose hint passes `suits`. */
+function positionWhere(games, suits) {
+  for (const game of games) {
+    const hint = findHint(game);
+    if (hint && suits(hint)) return { game, hint };
   }
-  throw new Error('No level has such a hint');
+  throw new Error('No position has such a hint');
+}
+
+function* playedByHints(type) {
+  for (const difficulty of ['hard', 'expert', 'extreme']) {
+    let game = gameOf(type, difficulty);
+    for (let hint = findHint(game); hint; hint = findHint(game)) yield (game = applyHint(game, hint));
+  }
+}
+
+function* withOneWrongDiagonal() {
+  for (const game of playedByHints('slant')) {
+    for (const [spot, mark] of movesToSolve(game)) yield play(game, [[MARKS, spot, 3 - mark]]);
+  }
 }
 
 const reopen = async (page, { puzzle }) => {
@@ -45,7 +49,7 @@ const panel = (page) => page.getByRole('dialog', { name: 'Hint' });
 const expectBalance = (page, count) => expect(page.getByTestId('hint')).toHaveText(new RegExp(`${count}Hint$`));
 
 test('a chain is one hint of several pages, and Apply is one move', async ({ page }) => {
-  const { game, hint } = positionWhere(Boolean, ({ pages }) => pages.length > 1 && !pages.some(({ walk }) => walk));
+  const { game, hint } = positionWhere(playedByHints('sudoku'), ({ pages }) => pages.length > 1);
   await open(page, game);
   await page.getByTestId('hint').tap();
   for (const [index, step] of hint.pages.entries()) {
@@ -61,14 +65,11 @@ test('a chain is one hint of several pages, and Apply is one move', async ({ pag
   expect((await gameOn(page)).cells).toEqual(game.cells);
 });
 
-test('a what-if is walked part by part, by keyboard', async ({ page }) => {
-  const { game, hint } = positionWhere(
-    (id) => id === 'what-if',
-    ({ pages }) => pages.length === 1 && pages[0].walk,
-  );
+test('the what-if behind a wrong mark is walked part by part, by keyboard', async ({ page }) => {
+  const { game, hint } = positionWhere(withOneWrongDiagonal(), ({ pages }) => pages[0].walk?.chain.length > 1);
   await open(page, game);
   await page.keyboard.press('h');
-  await expect(panel(page)).toContainText('What if?');
+  await expect(panel(page)).toContainText('It forces the numbered steps');
   for (const sentence of walkSentences(t, game.puzzle.type, hint.pages[0])) {
     await page.keyboard.press('Enter');
     await expect(page.getByTestId('hint-text')).toHaveText(sentence);

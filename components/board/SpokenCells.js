@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { times } from '../../engine/lists.js';
@@ -11,8 +11,7 @@ const ACTIVATE = [{ name: 'activate' }];
 
 export const cellId = (puzzle, cell) => `${puzzle.id}-cell-${cell}`;
 
-const SpokenCell = memo(function SpokenCell({ id, cell, phrases, onActivate }) {
-  const { t } = useTranslation();
+const SpokenCell = memo(function SpokenCell({ id, cell, phrases, onActivate, t }) {
   const activate = () => onActivate(cell);
   const behaviour = IS_WEB
     ? { role: 'gridcell', onClick: activate }
@@ -27,6 +26,7 @@ const SpokenCell = memo(function SpokenCell({ id, cell, phrases, onActivate }) {
 });
 
 const Rows = memo(function Rows({ view, mistakes, targets, onActivate }) {
+  const { t } = useTranslation();
   const { puzzle } = view;
   const phrasesOf = phrasesOfCells(view, { mistakes, targets });
   return times(puzzle.height, (row) => (
@@ -37,7 +37,7 @@ const Rows = memo(function Rows({ view, mistakes, targets, onActivate }) {
           key={cell}
           id={cellId(puzzle, cell)}
           phrases={JSON.stringify(phrasesOf(cell))}
-          {...{ cell, onActivate }}
+          {...{ cell, onActivate, t }}
         />
       ))}
     </View>
@@ -48,7 +48,7 @@ const Rows = memo(function Rows({ view, mistakes, targets, onActivate }) {
 export function SpokenCells({ view, mistakes, targets, onActivate }) {
   const [described, setDescribed] = useState(null);
   useEffect(() => {
-    const timer = setTimeout(() => setDescribed({ view, mistakes, targets }), LAG_MS);
+    const timer = setTimeout(() => startTransition(() => setDescribed({ view, mistakes, targets })), LAG_MS);
     return () => clearTimeout(timer);
   }, [view, mistakes, targets]);
   return described && <Rows {...described} onActivate={onActivate} />;

@@ -50,14 +50,10 @@ export function ClosingRing({ box: { left, top, width, height } }) {
   return <Animated.View style={[styles.effect, styles.ring, { borderColor: board.hint }, motion]} />;
 }
 
-/** A soft light over a box. It breathes a few times and stays, and fades when `box` becomes null. */
-export function Glow({ box }) {
+function Light({ box, isOn }) {
   const { board } = useTheme();
   const reducedMotion = useReducedMotion();
   const strength = useSharedValue(0);
-  const [lastBox, setLastBox] = useState(box);
-  if (box && box !== lastBox) setLastBox(box);
-  const isOn = box !== null;
 
   useEffect(() => {
     if (!isOn) return strength.set(timing(0, FADE_OUT_MS));
@@ -72,11 +68,14 @@ export function Glow({ box }) {
     borderColor: board.nudge,
     boxShadow: `0 0 14px 3px ${board.nudge}99`,
   };
-  return (
-    lastBox && (
-      <Animated.View testID={isOn ? 'nudge' : undefined} style={[styles.effect, styles.glow, lastBox, light, motion]} />
-    )
-  );
+  return <Animated.View testID={isOn ? 'nudge' : undefined} style={[styles.effect, styles.glow, box, light, motion]} />;
+}
+
+/** A soft light over a box. It breathes a few times and stays, and fades when `box` becomes null. */
+export function Glow({ box }) {
+  const [lastBox, setLastBox] = useState(box);
+  if (box && box !== lastBox) setLastBox(box);
+  return lastBox && <Light box={lastBox} isOn={box !== null} />;
 }
 
 const BAND_SHARES = [0.5, 0.32, 0.14];

@@ -102,11 +102,11 @@ function Tools({ session, commands, toolsRef, balance, canReread }) {
 export function Controls({ session, commands, params, toolsRef }) {
   const { t } = useTranslation('puzzle');
   const balance = useProgress(({ wallet }) => wallet.total);
-  const [canReread, result] = useStore(
+  const [canReread, isOver] = useStore(
     session,
-    useShallow((state) => [Boolean(state.game.hint), state.result]),
+    useShallow((state) => [Boolean(state.game.hint), state.result !== null && !state.celebrating && !state.sheet]),
   );
-  if (result) {
+  if (isOver) {
     return (
       <>
         <NextButton session={session} commands={commands} />

@@ -38,8 +38,7 @@ function MarkChoice({ session }) {
   );
 }
 
-const PadKey = memo(function PadKey({ session, action, usedUp, on, span }) {
-  const { t } = useTranslation('puzzle');
+const PadKey = memo(function PadKey({ session, action, usedUp, on, span, t }) {
   const digit = digitOf(action);
   const onPress = () => session.press(action);
   if (digit === null) {
@@ -59,6 +58,7 @@ const PadKey = memo(function PadKey({ session, action, usedUp, on, span }) {
 });
 
 function Pad({ session }) {
+  const { t } = useTranslation('puzzle');
   const { view } = session.getState();
   const notesOn = useStore(session, ({ hand }) => hand.other);
   const usedUp = useStore(session, (state) => usedUpDigits(state.view).join(''));
@@ -72,7 +72,7 @@ function Pad({ session }) {
   const keyOf = (action, span) => (
     <PadKey
       key={action}
-      {...{ session, action, span }}
+      {...{ session, action, span, t }}
       usedUp={usedUp.includes(digitOf(action))}
       on={action === 'tool' ? notesOn : undefined}
     />

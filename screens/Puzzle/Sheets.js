@@ -10,15 +10,11 @@ const SHEETS = { timer: TimerSheet, timeUp: TimeUpSheet, result: ResultSheet };
 export function Sheets(props) {
   const { session } = props;
   const Open = SHEETS[useStore(session, ({ sheet }) => sheet)];
+  const celebrating = useStore(session, (state) => state.celebrating);
   useEffect(() => {
-    let timer;
-    const stop = session.subscribe((now, before) => {
-      if (now.result && !before.result) timer = setTimeout(() => session.showSheet('result'), WAVE_MS);
-    });
-    return () => {
-      stop();
-      clearTimeout(timer);
-    };
-  }, [session]);
+    if (!celebrating) return undefined;
+    const timer = setTimeout(() => session.showSheet('result'), WAVE_MS);
+    return () => clearTimeout(timer);
+  }, [session, celebrating]);
   return Open ? <Open {...props} /> : null;
 }

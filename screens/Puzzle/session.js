@@ -24,6 +24,7 @@ import { createClock } from './clock.js';
  * @property {boolean} paused
  * @property {'timer' | 'timeUp' | 'result' | null} sheet
  * @property {object | null} result Set by the winning move.
+ * @property {boolean} celebrating The wave is running, and the result has yet to be shown.
  * @property {string | null} cause What changed the game last: move, undone, redone, restarted, applied or synced.
  */
 
@@ -67,7 +68,15 @@ export function createSession(opened, keyed) {
     const solved = { ...game, elapsedMs: clock.elapsedMs(), status: 'solved' };
     const result = useProgress.getState().finish(solved);
     const hand = { ...get().hand, ...AT_REST };
-    return set({ ...positionOf(save(solved)), ...changes, hand, reading: null, result, clockMs: result.timeMs });
+    return set({
+      ...positionOf(save(solved)),
+      ...changes,
+      hand,
+      reading: null,
+      result,
+      celebrating: true,
+      clockMs: result.timeMs,
+    });
   }
 
   function carryOut({ edits = [], hand }, more) {
@@ -145,7 +154,7 @@ export function createSession(opened, keyed) {
   const withHint = (change, cause) =>
     input(() => get().reading && commit(change(get().game, get().reading.hint), cause));
 
-  const showSheet = (sheet) => set({ sheet, inGrid: sheet === null && !get().reading });
+  const showSheet = (sheet) => set({ sheet, celebrating: false, inGrid: sheet === null && !get().reading });
 
   function setTimer(minutes) {
     const timerLimitMs = minutes === null ? null : clock.elapsedMs() + minutes * MINUTE_MS;
@@ -186,6 +195,7 @@ export function createSession(opened, keyed) {
     paused: false,
     sheet: null,
     result: null,
+    celebrating: false,
     cause: null,
   });
 

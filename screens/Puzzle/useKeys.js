@@ -41,6 +41,8 @@ export function useKeys(session, commands, toolsRef, enabled) {
     if (action === 'back') return back(source);
     if (!state.keyed) session.setState({ keyed: true });
     if (action in commands && action in ACTIONS) return void commands[action]();
+    // A key meant for the board must not skip the result.
+    if (state.celebrating) return true;
     if (state.reading && steers(action)) return inHint(session, action, source);
     if (source !== 'keyboard' && steers(action)) {
       if (!state.inGrid || (action !== 'select' && !how.repeated && !staysInGrid(state, action))) return false;
