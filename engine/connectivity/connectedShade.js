@@ -4,6 +4,9 @@ import { wholeBoard } from '../stage.js';
 import { Bottlenecks } from './bottlenecks.js';
 import { Flood, rimOf } from './flood.js';
 
+// What-ifs stop once a solve has done this much work, which only a huge, open board gets to.
+const MOST_WORK = 6e6;
+
 /** A board whose first slots are its cells, and whose shaded cells must all connect. */
 export class ConnectedShadeBoard extends Board {
   constructor(type, width, height) {
@@ -11,9 +14,12 @@ export class ConnectedShadeBoard extends Board {
     this.flood = new Flood(this.grid);
     this.bottlenecks = new Bottlenecks(this.grid);
     this.shading = this.track(2);
+    // Costly analyses add the cells or cases that they go through.
+    this.work = 0;
   }
 
   setUp() {
+    this.work = 0;
     this.shading[0] = 0;
     this.shading[1] = -1;
   }
@@ -29,6 +35,10 @@ export class ConnectedShadeBoard extends Board {
   /** The cell that was shaded first, or -1. */
   firstShaded() {
     return this.shading[1];
+  }
+
+  supposable(cell) {
+    return this.work < MOST_WORK ? super.supposable(cell) : 0;
   }
 
   explainSupposition(cell, bit) {

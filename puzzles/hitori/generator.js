@@ -1,4 +1,7 @@
+import { Flood } from '../../engine/connectivity/flood.js';
 import { repair } from '../../engine/repair.js';
+import { neededTier } from '../../engine/search.js';
+import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { KEPT, SHADED } from './board.js';
 import { addToFences, clearFences, wouldClose } from './fences.js';
@@ -7,6 +10,11 @@ import { trappedBehind } from './walls.js';
 // How often, by tier, a shaded cell may take a number that makes a sandwich, the easiest way into a puzzle.
 const SANDWICH_PERCENT = [100, 30, 25, 15, 10];
 const FIRST_TIER_WITH_WALLS = 3;
+// The share of a solve, in cells of a hundred, that comes before its hard step.
+const EARLY_PERCENT = 30;
+const SEALS_AN_ATTEMPT = 30;
+const TRIES_A_CELL = 10;
+const PATIENCE = 6;
 
 /** Planted shading over a Latin square. Each shaded cell repeats a kept number of its row or column. */
 class Draft {
@@ -17,6 +25,7 @@ class Draft {
     this.tier = tier;
     this.cells = new Int32Array(board.grid.size).fill(KEPT);
     this.clues = new Float64Array(board.grid.size);
+    this.early = new Flood(board.grid);
     this.shaded = [];
     this.changed = 0;
     this.earlierNumber = 0;
@@ -90,6 +99,7 @@ class Draft {
     return false;
   }
 
+  /** Gives a shaded cell the number of a kept cell in line with it, and returns that cell. */
   renumber(cell, sandwichPercent) {
     const { grid, random, cells, clues } = this;
     const { width, height } = grid;
@@ -99,17 +109,64 @@ class Draft {
       if (cells[twin] === SHADED || (this.makesSandwich(cell, clues[twin]) && !random.chance(sandwichPercent)))
         continue;
       clues[cell] = clues[twin];
-      return;
+      return twin;
     }
   }
 
+  /** Whether a number in a cell would repeat one that is kept early in the solve. */
+  repeatsEarly(cell, number) {
+    const { grid, clues, cells, early } = this;
+    const { width, size } = grid;
+    const rowStart = cell - grid.columnOf[cell];
+    for (let other = rowStart; other < rowStart + width; other++) {
+      if (clues[other] === number && cells[other] === KEPT && early.has(other)) return true;
+    }
+    for (let other = grid.columnOf[cell]; other < size; other += width) {
+      if (clues[other] === number && cells[other] === KEPT && early.has(other)) return true;
+    }
+    return false;
+  }
+
+  /** Notes the first cells that the last solve decided, and those beside the shaded ones among them. */
+  noteEarly(length) {
+    const { board, early, grid } = this;
+    early.clear();
+    for (let i = 0; i < length; i++) {
+      const cell = board.trail[i];
+      early.add(cell);
+      if (this.cells[cell] === KEPT) continue;
+      for (let side = cell * 4; side < cell * 4 + 4; side++) if (grid.beside[side] >= 0) early.add(grid.beside[side]);
+    }
+  }
+
+  /** Keeps the start of the last solve, and renumbers the other shaded cells so that no easy step leads on to them. */
+  seal() {
+    const { board, early, shaded, grid } = this;
+    const length = Math.min(board.trailLength, Math.floor((grid.size * EARLY_PERCENT) / 100));
+    this.noteEarly(length);
+    const lacksStart = 6 * length < grid.size;
+    for (let i = 0; i < shaded.length; i++) {
+      const cell = shaded[i];
+      for (let tries = 0; tries < TRIES_A_CELL && !early.has(cell); tries++) {
+        this.renumber(cell, lacksStart ? SANDWICH_PERCENT[this.tier - 1] : 1);
+        if (lacksStart || !this.repeatsEarly(cell, this.clues[cell])) break;
+      }
+    }
+  }
+
+  /** Leads the solve on: a stuck cell repeats a number that is decided, but only after the hard step. */
   change(undecided) {
     const { random, cells, clues } = this;
     const stuck = undecided.filter((cell) => cells[cell] === SHADED);
-    this.changed = random.pick(stuck.length > 0 ? stuck : this.shaded);
-    this.earlierNumber = clues[this.changed];
-    this.renumber(this.changed, stuck.length > 0 ? 100 : SANDWICH_PERCENT[this.tier - 1]);
-    return clues[this.changed] !== this.earlierNumber;
+    if (stuck.length === 0) return false;
+    for (let tries = 1; ; tries++) {
+      const cell = random.pick(stuck);
+      this.changed = cell;
+      this.earlierNumber = clues[cell];
+      const twin = this.renumber(cell, 30);
+      if (tries === TRIES_A_CELL || (!undecided.includes(twin) && !this.repeatsEarly(cell, clues[cell]))) return true;
+      this.revert();
+    }
   }
 
   revert() {
@@ -133,6 +190,18 @@ export const generator = {
     const draft = new Draft(job);
     if (!draft.plantShading()) return null;
     draft.plantNumbers();
-    return yield* repair(job, draft, { patience: 100, hardStepFirst: true, worsePercent: 0 });
+    const { board, tier } = job;
+    // Random numbers nearly always give way to easy steps, so the hard step is found first, and the rest is mended after it.
+    for (let seals = 0; seals < SEALS_AN_ATTEMPT; seals++) {
+      const isSolved = solve(board.start(draft.clues), tier);
+      if (neededTier(board, tier)) {
+        if (isSolved) return draft.clues;
+        draft.noteEarly(tier === 1 ? 0 : board.grid.size - Math.round(board.openAtHardest * board.grid.size));
+        return yield* repair(job, draft, { patience: PATIENCE, tooEasyCost: board.grid.size, worsePercent: 0 });
+      }
+      yield;
+      draft.seal();
+    }
+    return null;
   },
 };

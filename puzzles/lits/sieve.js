@@ -60,6 +60,7 @@ export class Sieve {
         fellAt[pieceList[i]] = next;
         left--;
       }
+      board.work += end - first;
       survivors[row + next] = left;
       levelDone[region] = next;
     }

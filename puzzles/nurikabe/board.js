@@ -22,6 +22,10 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     this.islands = new Int32Array(grid.size);
     this.islandCount = 0;
     this.exits = new Flood(grid);
+    this.footprint = new Flood(grid);
+    this.duties = new Flood(grid);
+    this.rivals = new Flood(grid);
+    this.cellsBehind = new Int32Array(grid.size);
     this.exitsGroup = -1;
     this.exitsVersion = -1;
     this.reach = new Reach(this);

@@ -15,6 +15,7 @@ const SMALL_ALLOWANCE = [3, 3, 2, 2, 2];
 const LONG_PERCENT = 12;
 const TOO_EASY = 3;
 const UNSOLVED = 1000;
+const SHIFTING = 10000;
 
 /**
  * A planted map with its numbers. Short islands are nearly always solvable, so it starts with those and lets them grow
@@ -29,6 +30,8 @@ class Chart {
     this.tier = tier;
     this.longest = Math.min(LONGEST_ISLAND[tier - 1], (grid.size >> 2) + 2);
     this.flood = new Flood(grid);
+    this.island = new Flood(grid);
+    this.shore = new Flood(grid);
     this.state = new Int32Array(2 * grid.size);
     this.cells = this.state.subarray(0, grid.size).fill(SEA);
     this.clues = this.state.subarray(grid.size).fill(NO_CLUE);
@@ -165,8 +168,52 @@ class Chart {
     return true;
   }
 
+  /** Whether the map keeps to the rules after the island at `home` has swapped `lost` for `gained`, which it touches. */
+  survivesSwap(home, lost, gained) {
+    const { cells, flood } = this;
+    cells[gained] = LAND;
+    let isLegal = this.poolsAt(lost) === 0 && this.islandAt(home) === this.clues[home] && flood.has(gained);
+    if (isLegal) {
+      flood.clear().add(lost).spread(cells, SEA);
+      for (let cell = 0; cell < cells.length; cell++) if (cells[cell] === SEA && !flood.has(cell)) isLegal = false;
+    }
+    cells[gained] = SEA;
+    return isLegal;
+  }
+
+  /** Whether moving one cell of the island at `home` gives a second solution. Most bad changes show this way, without a solve. */
+  canShift(home) {
+    const { cells, island, shore } = this;
+    const { beside } = this.grid;
+    const size = island.clear().add(home).spread(cells, LAND);
+    shore.clear();
+    for (let i = 0; i < size * 4; i++) {
+      const next = beside[island.cells[i >> 2] * 4 + (i & 3)];
+      let isFree = next >= 0 && cells[next] === SEA;
+      for (let side = next * 4; isFree && side < next * 4 + 4; side++) {
+        isFree = beside[side] < 0 || cells[beside[side]] === SEA || island.has(beside[side]);
+      }
+      if (isFree) shore.add(next);
+    }
+    let isFound = false;
+    for (let i = 1; i < size && !isFound; i++) {
+      const lost = island.cells[i];
+      cells[lost] = SEA;
+      for (let j = 0; j < shore.count && !isFound; j++) isFound = this.survivesSwap(home, lost, shore.cells[j]);
+      cells[lost] = LAND;
+    }
+    return isFound;
+  }
+
   measure(most) {
-    const { board, tier } = this;
+    const { board, tier, clues } = this;
+    let shifting = 0;
+    for (let cell = 0; cell < clues.length; cell++) {
+      if (clues[cell] < 2 || !this.canShift(cell)) continue;
+      if (most < SHIFTING) return Infinity;
+      shifting++;
+    }
+    if (shifting > 0) return SHIFTING + 8 * shifting + this.flaws();
     const isSolved = solve(board.start(this.clues), tier);
     const tooEasy = neededTier(board, tier) ? 0 : TOO_EASY;
     const cost = this.flaws() + (isSolved ? tooEasy : UNSOLVED + 2 * board.open);
@@ -176,11 +223,11 @@ class Chart {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 7, 7, 8),
+  freePlaySizes: squares(6, 7, 7, 7, 7),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
   whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 300,
-  refuse: refuseSidesOutside([3, 4, 4, 5, 5], 15),
+  refuse: refuseSidesOutside([3, 4, 4, 5, 5], 12),
   *attempt(job) {
     const chart = new Chart(job);
     if (!chart.plant()) return null;

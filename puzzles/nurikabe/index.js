@@ -2,7 +2,7 @@ import { noBlock } from '../../engine/connectivity/blocks.js';
 import { bottleneck, onlyExit, walledOff } from '../../engine/connectivity/connectedShade.js';
 import { readClueRows, writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
-import { shapesAgree, shapesWithDuty } from './agreement.js';
+import { shapesAgree, shapesKeepSea, shapesLeaveRoom, shapesWithDuty } from './agreement.js';
 import { NurikabeBoard } from './board.js';
 import { oneOwner, poolBreaker, spokenFor, twoDuties } from './duties.js';
 import { generator } from './generator.js';
@@ -16,7 +16,7 @@ import {
   tooBig,
 } from './islands.js';
 import { look } from './look.js';
-import { needsRoom, outOfReach } from './room.js';
+import { exactRoom, needsRoom, outOfReach } from './room.js';
 import { rules } from './rules.js';
 
 export const nurikabe = {
@@ -34,6 +34,7 @@ export const nurikabe = {
     { ...onlyExit, id: 'sea-exit', tier: 1 },
     tooBig,
     lastCellCorner,
+    exactRoom,
     outOfReach,
     { ...walledOff, id: 'walled-off', tier: 3 },
     { ...bottleneck, id: 'sea-bottleneck', tier: 3, simple: true },
@@ -43,7 +44,9 @@ export const nurikabe = {
     shapesAgree,
     spokenFor,
     shapesWithDuty,
+    shapesKeepSea,
     twoDuties,
+    shapesLeaveRoom,
   ],
   generator,
   look,

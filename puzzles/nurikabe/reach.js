@@ -1,6 +1,9 @@
 import { Flood } from '../../engine/connectivity/flood.js';
 import { LAND } from './terrain.js';
 
+/** In place of one blocked cell: all of `board.footprint`. */
+export const FOOTPRINT = -2;
+
 /** The cells that one island could grow to, each with the fewest further cells that getting there takes. */
 export class Reach extends Flood {
   constructor(board) {
@@ -45,10 +48,12 @@ export class Reach extends Flood {
       for (let side = cell * 4; side < cell * 4 + 4; side++) {
         const next = beside[side];
         if (next < 0 || next === blocked || !board.isFreeFor(next, island)) continue;
+        if (blocked === FOOTPRINT && board.footprint.has(next)) continue;
         const total = cost[cell] + (group >= 0 && group === groupOf[next] ? 0 : this.priceOf(next));
         if (total <= needs) this.offer(next, total, cell);
       }
     }
+    board.work += this.queued;
     return this;
   }
 
@@ -107,7 +112,8 @@ export function fenceOf(board, island, blocked = -1, targets = null) {
   for (const cell of reach.list()) {
     const spare = board.needs(island) - reach.cost[cell] - 1;
     for (const next of grid.neighboursOf(cell)) {
-      if (next === blocked || spare < 0 || targets?.every((target) => gapBetween(grid, next, target) > spare)) continue;
+      if (next === blocked || spare < 0 || fence.has(next)) continue;
+      if (targets?.every((target) => gapBetween(grid, next, target) > spare)) continue;
       if (slots[next] === LAND) board.cellsOf(groupOf[next]).forEach((land) => fence.add(land));
       else if (board.isDecided(next)) fence.add(next);
       else if (!board.isFreeFor(next, island)) {

@@ -43,6 +43,25 @@ export const outOfReach = {
   },
 };
 
+export const exactRoom = {
+  id: 'exact-room',
+  tier: 2,
+  sweeping: true,
+  scope: everyIsland,
+  find(board, site) {
+    const island = board.islands[site];
+    if (!board.isGrowing(island)) return false;
+    const { cells, count } = board.reach.measure(island, -1, board.clues[island] + 1);
+    for (let i = 0; i < count && count === board.clues[island]; i++) board.conclude(cells[i], LAND);
+    return board.step(island);
+  },
+  explain: (board, site, island) => ({
+    values: { clue: board.clues[island] },
+    premises: fenceOf(board, island),
+    area: areaOfReach(board, island),
+  }),
+};
+
 export const needsRoom = {
   id: 'needs-room',
   tier: 3,
@@ -51,12 +70,16 @@ export const needsRoom = {
   scope: everyIsland,
   find(board, site) {
     const island = board.islands[site];
-    // A cell that the island cannot do without is among any cells that would be enough for it.
-    const sample = board.reachFromDuty;
-    if (!board.isGrowing(island) || !sample.hasRoom(island, -1)) return false;
-    for (let i = 0; i < sample.count; i++) {
-      const cell = sample.cells[i];
-      if (board.slots[cell] !== EITHER || board.reach.hasRoom(island, cell)) continue;
+    if (!board.isGrowing(island)) return false;
+    // A sample of its room, as a tree, clears every cell that has little of the sample behind it.
+    const { cellsBehind } = board;
+    const { cells, count, cameFrom } = board.reachFromDuty.measure(island, -1, 2 * board.clues[island]);
+    const spare = count - board.clues[island];
+    for (let i = 0; i < count; i++) cellsBehind[cells[i]] = 0;
+    for (let i = 0; i < count; i++) for (let cell = cells[i]; cell >= 0; cell = cameFrom[cell]) cellsBehind[cell]++;
+    for (let i = 0; i < count && spare >= 0; i++) {
+      const cell = cells[i];
+      if (board.slots[cell] !== EITHER || cellsBehind[cell] <= spare || board.reach.hasRoom(island, cell)) continue;
       board.conclude(cell, LAND);
       if (board.step(island, cell, board.reach.count)) return true;
     }

@@ -1,9 +1,11 @@
 import { EITHER } from '../../engine/board.js';
 import { times } from '../../engine/lists.js';
+import { LAND, SEA } from './terrain.js';
 
 // Beyond these, an island has too many ways to grow for a person to go through them.
-const MOST_SHAPES = 60;
-const MOST_TRIES = 400;
+export const MOST_SHAPES = 150;
+const TRIES_A_SHAPE = 8;
+const SPARE_TRIES = 100;
 const LONGEST_GROWTH = 12;
 
 /** Every way to finish one island. A shape lists the cells that it adds. */
@@ -15,23 +17,26 @@ export class Shapes {
     this.length = 0;
     this.island = -1;
     this.version = -1;
-    this.tries = 0;
+    this.most = 0;
+    this.triesLeft = 0;
     this.taken = new Int32Array(LONGEST_GROWTH);
     this.frontier = new Int32Array(board.grid.size);
+    this.map = new Int32Array(board.grid.size);
     this.inFrontier = new Uint8Array(board.grid.size);
     // The indexes of the shapes that a technique has not ruled out.
     this.kept = new Int32Array(MOST_SHAPES);
     this.keptCount = 0;
   }
 
-  /** Returns how many shapes there are, or 0 if there are too many. */
-  list(island) {
+  /** Returns how many shapes there are, or 0 if there are more than `most`. */
+  list(island, most) {
     const { board, frontier, inFrontier } = this;
-    if (this.island === island && this.version === board.version) return this.count;
+    if (this.island === island && this.version === board.version && this.most === most) return this.count;
+    this.most = most;
     this.island = island;
     this.version = board.version;
     this.count = 0;
-    this.tries = 0;
+    this.triesLeft = SPARE_TRIES + TRIES_A_SHAPE * most;
     this.length = board.needs(island);
     if (this.length > LONGEST_GROWTH) return 0;
     const exits = board.exitsOf(island);
@@ -52,7 +57,7 @@ export class Shapes {
     const { beside } = board.grid;
     if (depth === this.length) return this.record(start, end);
     for (let i = start; i < end; i++) {
-      if (++this.tries > MOST_TRIES) return false;
+      if (--this.triesLeft < 0) return false;
       const cell = frontier[i];
       let further = end;
       this.taken[depth] = cell;
@@ -74,7 +79,7 @@ export class Shapes {
   record(start, end) {
     const { board, frontier, length } = this;
     for (let i = start; i < end; i++) if (board.slots[frontier[i]] !== EITHER) return true;
-    if (this.count === MOST_SHAPES) return false;
+    if (this.count === this.most) return false;
     for (let i = 0; i < length; i++) this.cells[this.count * length + i] = this.taken[i];
     this.count++;
     return true;
@@ -96,6 +101,30 @@ export class Shapes {
     for (let side = cell * 4; side < cell * 4 + 4; side++)
       if (this.holds(shape, this.board.grid.beside[side])) return true;
     return false;
+  }
+
+  /** Floods the cells of a shape and all beside the finished island, which no other island can use. */
+  footprintOf(shape) {
+    const { board } = this;
+    const exits = board.exitsOf(this.island);
+    const footprint = board.footprint.clear();
+    for (let i = 0; i < exits.count; i++) footprint.add(exits.cells[i]);
+    for (let i = 0; i < this.length * 4; i++) {
+      const next = board.grid.beside[this.cellAt(shape, i >> 2) * 4 + (i & 3)];
+      if (next >= 0) footprint.add(next);
+    }
+    return footprint;
+  }
+
+  /** The board as it would be with a shape's land and the sea round it. */
+  mapWith(shape) {
+    const { map } = this;
+    const { cells, count } = this.footprintOf(shape);
+    this.board.work += map.length >> 2;
+    map.set(this.board.slots);
+    for (let i = 0; i < count; i++) if (map[cells[i]] === EITHER) map[cells[i]] = SEA;
+    for (let i = 0; i < this.length; i++) map[this.cellAt(shape, i)] = LAND;
+    return map;
   }
 
   cellsOf(shape) {
