@@ -42,6 +42,8 @@ export const confinedFacts = (board, unit, digit) =>
     .filter((cell) => ((board.slots[cell] >> digit) & 1) === 0)
     .map((cell) => [cell, ~(1 << digit)]);
 
+const isOnBoard = (board, cell) => board.marks === null || board.marks[cell] !== 0 || board.givenAt(cell) > 0;
+
 /**
  * Why none of `cells` holds any of `digits`: it is full, one of as few written digits as possible sees it, or an earlier
  * step struck the candidate. `focus` leaves out the full cells, which speak for themselves.
@@ -52,13 +54,15 @@ export function reasonsAgainst(board, cells, digits) {
     reasons.premises.push(fact);
     reasons.focus.push(fact[0]);
   };
-  for (const cell of cells) if (board.isDecided(cell)) reasons.premises.push([cell, ~digits]);
   for (const digit of bitIndexes(digits)) {
     const bit = 1 << digit;
-    let left = cells.filter((cell) => !board.isDecided(cell) && (board.digitsOf(cell) & bit) !== 0);
-    let blockers = unique(
-      left.flatMap((cell) => board.peersOf(cell, digit).filter((peer) => board.slots[peer] === bit)),
-    );
+    const blockersOf = (cell) => board.peersOf(cell, digit).filter((peer) => board.slots[peer] === bit);
+    // A cell that only a what-if has filled still looks empty, so it is crossed out if a digit on the board sees it.
+    const looksFull = (cell) =>
+      board.isDecided(cell) && (isOnBoard(board, cell) || !blockersOf(cell).some((peer) => isOnBoard(board, peer)));
+    for (const cell of cells.filter(looksFull)) reasons.premises.push([cell, ~bit]);
+    let left = cells.filter((cell) => !looksFull(cell) && (board.digitsOf(cell) & bit) !== 0);
+    let blockers = unique(left.flatMap(blockersOf));
     const seenBy = (blocker) => left.filter((cell) => board.sees(blocker, cell, digit));
     while (blockers.length > 0) {
       const blocker = cheapest(blockers, (other) => -seenBy(other).length);

@@ -1,6 +1,6 @@
 import { lowestBitIndex } from '../bits.js';
 import { everyUnit, tightCells, UNWRITTEN } from './board.js';
-import { confinement, reasonsAgainst } from './evidence.js';
+import { explainPlaces, reasonsAgainst } from './evidence.js';
 import { KIND_NAMES } from './layout.js';
 
 export const duplicate = {
@@ -31,11 +31,10 @@ export const noCandidate = {
   hidden: true,
   scope: tightCells,
   find: (board, cell) => board.slots[cell] === UNWRITTEN && board.fail(),
-  explain: (board, cell) => ({
-    values: board.grid.addressOf(cell),
-    premises: reasonsAgainst(board, [cell], board.digitsOf(cell)).premises,
-    area: [board.grid.placeOf(cell)],
-  }),
+  explain(board, cell) {
+    const { premises, focus } = reasonsAgainst(board, [cell], board.digitsOf(cell));
+    return { values: board.grid.addressOf(cell), premises, focus, area: [board.grid.placeOf(cell)] };
+  },
 };
 
 export const noPlace = {
@@ -50,8 +49,7 @@ export const noPlace = {
     return false;
   },
   explain: (board, unit, bit) => ({
-    ...confinement(board, unit, bit, []),
+    ...explainPlaces(board, unit, lowestBitIndex(bit)),
     key: KIND_NAMES[board.units[unit].kind],
-    values: { digit: lowestBitIndex(bit) },
   }),
 };

@@ -1,4 +1,5 @@
 import { bitCount, bitIndexes, lowestBitIndex } from '../bits.js';
+import { times } from '../lists.js';
 import { everyUnit, STRIDE } from './board.js';
 import { candidatesFact, cellsAt, confinement, drawingOf, placesOf, struckDigits, targetsOf } from './evidence.js';
 
@@ -38,7 +39,7 @@ export class SubsetSearch {
   }
 }
 
-const SIZE_NAMES = { 2: 'pair', 3: 'triple', 4: 'quad' };
+const SIZE_NAMES = { 2: 'pair', 3: 'triple' };
 
 function strikeOutside(board, unit, positions, digits) {
   const { cells } = board.units[unit];
@@ -57,19 +58,25 @@ function valuesOf(board, digits) {
   return { first, second, digits: bitIndexes(digits), struck: struckDigits(board) };
 }
 
-/** `size` cells of a unit have only `size` digits between them. */
-export function nakedSubset({ size, ...fields }) {
-  const search = new SubsetSearch(size, size, strikeOutside);
+/** `size` cells of a unit, or up to `largest`, have only as many digits between them. */
+export function nakedSubset({ size, largest = size, ...fields }) {
+  const searches = times(largest - size + 1, (i) => new SubsetSearch(size + i, size + i, strikeOutside));
   return {
     id: `naked-${SIZE_NAMES[size]}`,
     scope: everyUnit,
     find(board, unit) {
       const { cells } = board.units[unit];
-      if (cells.length - bitCount(board.placed[unit]) <= size) return false;
-      for (let i = 0; i < cells.length; i++) search.offer(i, board.candidatesAt(cells[i]));
-      return search.run(board, unit);
+      const empty = cells.length - bitCount(board.placed[unit]);
+      for (let extra = 0; extra < searches.length && size < empty; extra++) {
+        // With fewer empty cells, the other cells make a smaller hidden subset.
+        if (extra > 0 && empty < 2 * (size + extra)) break;
+        for (let i = 0; i < cells.length; i++) searches[extra].offer(i, board.candidatesAt(cells[i]));
+        if (searches[extra].run(board, unit)) return true;
+      }
+      return false;
     },
     explain: (board, unit, positions, digits) => ({
+      key: bitCount(positions) === size ? 'text' : 'quad',
       values: valuesOf(board, digits),
       premises: cellsAt(board, unit, positions).map((cell) => candidatesFact(board, cell)),
       area: board.units[unit].area,

@@ -80,9 +80,10 @@ function drawWalk(sketch, view, page, part) {
   if (part === undefined || part >= forced.length) drawBroken(sketch, placesOfBroken(view.board, broken));
 }
 
+/** A dead end with a `focus` lies in its area, and its premises only show why. */
 const placesOfBroken = (board, broken) => {
   const places = evidenceOf(board, broken);
-  return places.length > 0 ? places : broken.area;
+  return places.length > 0 && !broken.focus ? places : broken.area;
 };
 
 /** Draws a hint page over a board: evidence tinted and thinly outlined, unmarked premises faint, and the target dashed. */
