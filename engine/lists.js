@@ -25,6 +25,14 @@ export function cheapest(items, costOf) {
   return best;
 }
 
+/** Leaves out each item in turn that the rest can do without. */
+export function fewestOf(items, suffice) {
+  return items.reduce((kept, item) => {
+    const others = kept.filter((other) => other !== item);
+    return suffice(others) ? others : kept;
+  }, items);
+}
+
 /** Remembers what `build(width, height)` gave for each size. */
 export function perSize(build) {
   const built = new Map();

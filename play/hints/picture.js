@@ -37,7 +37,10 @@ function drawEvidence(sketch, view, step, drawnElsewhere) {
   for (const place of [...step.area, ...places]) drawPlace(sketch, place, AREA, 0);
   const { focus = step.premises.map(([slot]) => slot), clues } = step;
   const outlined = evidenceOf(view.board, { premises: focus.map((slot) => [slot]), clues });
-  for (const place of uniquePlaces(outlined)) drawPlace(sketch, place, EVIDENCE);
+  for (const place of uniquePlaces(outlined)) {
+    view.type.look.backOutline?.(sketch, view, place);
+    drawPlace(sketch, place, EVIDENCE);
+  }
   const isShown = ([slot]) => focus.includes(slot) && !drawnElsewhere.some(([other]) => other === slot);
   const premises = step.premises.filter(isShown);
   drawFacts(sketch, view, premises, UNMARKED);

@@ -1,8 +1,11 @@
 import { DOWN, RIGHT } from '../../engine/grid.js';
-import { MARK } from './sketch.js';
+import { CLUE, MARK } from './sketch.js';
 
 /** The most cases that a hint may ask a player to compare. */
 export const MOST_CASES = 6;
+
+// Keeps a line visible where it crosses shading.
+const CASING = { layer: MARK, stroke: 'paper', width: 0.11 };
 
 /** An explanation's `draw` that traces each list of cells as a thin line of its own, side by side with the others. */
 export const traceShapes = (grid, shapes) => (sketch) =>
@@ -11,10 +14,11 @@ export const traceShapes = (grid, shapes) => (sketch) =>
     const pointOf = (cell) => [grid.columnOf[cell] + shift, grid.rowOf[cell] + shift];
     const colour = `hue${index}`;
     for (const cell of cells) {
-      sketch.circle(...pointOf(cell), 0.06, { layer: MARK, fill: colour });
+      sketch.circle(...pointOf(cell), 0.06, { layer: CLUE, fill: colour });
       for (const next of [grid.beside[cell * 4 + RIGHT], grid.beside[cell * 4 + DOWN]]) {
         if (!cells.includes(next)) continue;
-        sketch.line(...pointOf(cell), ...pointOf(next), { layer: MARK, stroke: colour, width: 0.05 });
+        sketch.line(...pointOf(cell), ...pointOf(next), CASING);
+        sketch.line(...pointOf(cell), ...pointOf(next), { layer: CLUE, stroke: colour, width: 0.05 });
       }
     }
   });

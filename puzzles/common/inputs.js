@@ -19,7 +19,7 @@ const onCells = {
 };
 const yesOrNo = (value) => (value === 1 ? YES : NO);
 
-/** `mark` ('shade' or 'bulb') and `helper` ('dot' or 'cross') name the two marks on the palette and in speech. */
+/** `mark` ('shade' or 'bulb') and `helper` ('dot', 'circle' or 'cross') name the two marks on the palette and in speech. */
 export const shadeInput = ({ mark = 'shade', helper = 'dot' } = {}) => ({
   ...onCells,
   style: 'shade',

@@ -2,6 +2,8 @@ import { NO, YES } from '../../engine/board.js';
 import { toRows } from '../../engine/lists.js';
 import { textRows } from './format.js';
 import { fillCell, HELPER_CROSS, HELPER_DOT, SHADED } from './parts.js';
+import { drawPlace } from './places.js';
+import { GRID } from './sketch.js';
 
 /** The look of the types in which cells are shaded. A helper mark is `(sketch, x, y, colour, opacity)` at a cell's centre. */
 
@@ -27,6 +29,13 @@ export const shadeFactDrawer =
     if (mask & YES) sketch.rect(x + 0.17, y + 0.17, 0.66, 0.66, square, 0.06);
     else drawHelper(sketch, x + 0.5, y + 0.5, colour, opacity);
   };
+
+const HALO = { layer: GRID, stroke: 'evidenceTint', width: 0.11 };
+
+/** A look's `backOutline`. */
+export function backShadedOutline(sketch, { board, marks }, place) {
+  if (marks[board.grid.cellAt(place.x, place.y)] === YES) drawPlace(sketch, place, HALO, 0.09);
+}
 
 /** `#` for shaded, `·` for unshaded and `_` for undecided. */
 const shadeSymbol = (value) => (value === 1 ? '#' : value === 0 ? '·' : '_');

@@ -21,7 +21,7 @@ import { diagonalWall, lastExit, scatteredWall, twinsMakeWall } from './walls.js
 export const hitori = {
   id: 'hitori',
   Board: HitoriBoard,
-  input: shadeInput(),
+  input: shadeInput({ helper: 'circle' }),
   rules,
   techniques: [
     besideShaded,

@@ -1,5 +1,5 @@
 import { CLUE_TEXT, drawGrid, noMargins, writeInCell } from '../common/parts.js';
-import { drawShading, shadeFactDrawer, shadeText } from '../common/shadeLook.js';
+import { backShadedOutline, drawShading, shadeFactDrawer, shadeText } from '../common/shadeLook.js';
 import { MARK } from '../common/sketch.js';
 import { SHADED } from './board.js';
 
@@ -42,6 +42,7 @@ export const look = {
   },
 
   drawFact: shadeFactDrawer(drawRing, FACT_STRENGTH),
+  backOutline: backShadedOutline,
 
   describe: ({ board }, cell) => [
     { key: 'number', values: { number: board.clues[cell] } },

@@ -1,3 +1,4 @@
+import { fewestOf } from '../../engine/lists.js';
 import { everyCell } from '../../engine/stage.js';
 import { OVERLAY } from '../common/sketch.js';
 import { KEPT, SHADED } from './board.js';
@@ -93,11 +94,7 @@ function twinsCloseFence(board, kept) {
 /** Explains the twins in the flood, leaving out those that the wall does not need. `supposed` is shaded besides them. */
 function explainTwinWall(board, supposed) {
   const closes = (cells) => board.beginTrial() && [...supposed, ...cells].some((cell) => board.tryShading(cell));
-  let twins = board.flood.list();
-  for (const twin of twins) {
-    const others = twins.filter((other) => other !== twin);
-    if (closes(others)) twins = others;
-  }
+  const twins = fewestOf(board.flood.list(), closes);
   const pairs = twins.map((twin) => [board.keptBefore[twin], twin]);
   return {
     ...board.pocketBehind([...supposed, ...twins]),

@@ -7,7 +7,8 @@ import { cellsOfPiece, covers } from './tetrominoes.js';
 /**
  * What can be wrong with a piece that fits its region. `find(board, piece, region)` gives a witness, or -1 if nothing is.
  * `mayApply(board, region)`, where there is one, spares the search in regions that cannot have the fault.
- * `evidence(board, piece, region, witness)` lists the cells whose marks show it. A fault's level is its place in the list, from 1.
+ * `evidence(board, piece, region, witness)` lists the cells whose marks show it, and `framed`, where there is one,
+ * the part of the board that it troubles. A fault's level is its place in the list, from 1.
  */
 
 export const TOUCHES_TWIN = 1;
@@ -109,6 +110,7 @@ const leavesNoPiece = (level, mostOptions) => ({
     return -1;
   },
   evidence: (board, piece, region, neighbour) => evidenceOfClashes(board, piece, region, neighbour, level),
+  framed: (board, piece, region, neighbour) => board.cellsIn(neighbour),
 });
 
 function emptyRegion(board, usable, region) {
@@ -177,22 +179,29 @@ function cellMissed(board, piece, usable) {
   return -1;
 }
 
-/** The unshaded cells on the line between the piece's side and the missed cell's. */
-function evidenceOfCut(board, piece, region, missed, usable) {
-  const { flood, grid, slots } = board;
+/** The piece's side of a cut, or the missed cell's if that is shaded and smaller. */
+function sideOfCut(board, piece, missed, usable) {
+  const { flood } = board;
   cellMissed(board, piece, usable);
   const near = flood.list();
-  const isShaded = slots[missed] === YES;
-  flood.clear();
-  for (const cell of isShaded ? [missed] : board.cellsIn(board.regionOf[missed])) flood.add(cell);
-  flood.spread(usable, YES);
-  const far = flood.list();
-  const side = isShaded && far.length < near.length ? far : near;
-  return [
-    ...rimOf(grid, side).filter((cell) => slots[cell] === NO && board.regionOf[cell] !== region),
-    ...(isShaded ? [missed] : []),
-  ];
+  if (board.slots[missed] !== YES) return near;
+  return flood.clear().add(missed).spread(usable, YES) < near.length ? flood.list() : near;
 }
+
+/** The fault of a piece that parts the cells which `usableOf` leaves for shading. */
+const cutsOff = (usableOf, moreEvidence) => ({
+  find: (board, piece, region) => cellMissed(board, piece, usableOf(board, piece, region)),
+  framed: (board, piece, region, missed) => sideOfCut(board, piece, missed, usableOf(board, piece, region)),
+  evidence(board, piece, region, missed) {
+    const { slots, regionOf } = board;
+    const rim = rimOf(board.grid, sideOfCut(board, piece, missed, usableOf(board, piece, region)));
+    return [
+      ...rim.filter((cell) => slots[cell] === NO && regionOf[cell] !== region),
+      ...(slots[missed] === YES ? [missed] : []),
+      ...moreEvidence(board, piece, region),
+    ];
+  },
+});
 
 const neighboursOf = ({ neighbourList, firstNeighbour }, region) =>
   Array.from(neighbourList.subarray(firstNeighbour[region], firstNeighbour[region + 1]));
@@ -215,23 +224,15 @@ export const FAULTS = [
   {
     find: (board, piece, region) => cellBeside(board, piece, region, isBoundToBe, board.pieces.shapeOf[piece]),
     evidence: (board, piece, region, cell) => board.sieve.evidenceFor(board.regionOf[cell], ISOLATED),
+    framed: (board, piece, region, cell) => board.cellsIn(board.regionOf[cell]),
   },
-  {
-    mayApply: liesBetween,
-    find: (board, piece, region) => cellMissed(board, piece, usableWith(board, piece, region)),
-    evidence: (board, piece, region, missed) =>
-      evidenceOfCut(board, piece, region, missed, usableWith(board, piece, region)),
-  },
+  { ...cutsOff(usableWith, () => []), mayApply: liesBetween },
   leavesNoPiece(TOUCHES_KNOWN_TWIN, FEW_OPTIONS),
   leavesNoPiece(TOUCHES_KNOWN_TWIN, MOST_CASES),
-  {
-    find: (board, piece, region) => cellMissed(board, piece, usableBesideNeighbours(board, piece, region)),
-    evidence: (board, piece, region, missed) => [
-      ...evidenceOfCut(board, piece, region, missed, usableBesideNeighbours(board, piece, region)),
-      ...neighboursOf(board, region)
-        .filter((neighbour) => board.openIn[neighbour] > 0)
-        .flatMap((neighbour) => evidenceOfClashes(board, piece, region, neighbour, TOUCHES_KNOWN_TWIN)),
-    ],
-  },
+  cutsOff(usableBesideNeighbours, (board, piece, region) =>
+    neighboursOf(board, region)
+      .filter((neighbour) => board.openIn[neighbour] > 0)
+      .flatMap((neighbour) => evidenceOfClashes(board, piece, region, neighbour, TOUCHES_KNOWN_TWIN)),
+  ),
   leavesNoPiece(CROWDS_OUT_MANY, MOST_CASES),
 ];

@@ -3,7 +3,7 @@ import { DOWN, RIGHT } from '../../engine/grid.js';
 import { range } from '../../engine/lists.js';
 import { BORDER, CLUE_TEXT, drawBorders, drawGrid, noMargins, SHADED, writeInCell } from '../common/parts.js';
 import { helperDot, shadeFactDrawer, shadeText } from '../common/shadeLook.js';
-import { MARK } from '../common/sketch.js';
+import { GRID, MARK } from '../common/sketch.js';
 import { LETTERS } from './tetrominoes.js';
 
 // Shading stops short of a region's border, which would otherwise be lost in it.
@@ -11,13 +11,13 @@ const INSET = 0.1;
 const SIDE = 1 - 2 * INSET;
 const REGION_BORDER = { ...BORDER, width: 0.07 };
 const LETTER = { ...CLUE_TEXT, fill: 'onHue', size: 0.46 };
-const SHAPE_FILLS = ['hue0', 'hue1', 'hue2', 'hue3'];
+const SHAPE_FILLS = ['hue0', 'hue1', 'hue5', 'hue3'];
 const SIDE_KEYS = ['borderAbove', 'borderRight', 'borderBelow', 'borderLeft'];
 
 function drawTiles(sketch, board, region) {
   const { grid } = board;
   const shape = board.finishedShape(region);
-  const paint = { ...SHADED, layer: MARK, fill: shape < 0 ? SHADED.fill : SHAPE_FILLS[shape] };
+  const paint = { ...SHADED, layer: GRID, fill: shape < 0 ? SHADED.fill : SHAPE_FILLS[shape] };
   const shaded = board.shadedCellsIn(region);
   for (const cell of shaded) {
     const { x, y } = grid.placeOf(cell);

@@ -1,5 +1,6 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
 import { MOST_CASES, traceShapes } from '../common/arrangements.js';
+import { OVERLAY } from '../common/sketch.js';
 import { everyRegion, nearRegions, ownRegion } from './board.js';
 import * as faults from './faults.js';
 import { cellsOfPiece, covers } from './tetrominoes.js';
@@ -96,6 +97,41 @@ function piecesThrough(board, region, cell) {
   return count;
 }
 
+const FRAME = { layer: OVERLAY, stroke: 'whatIf', width: 0.11 };
+
+function drawFrame(sketch, grid, cells) {
+  for (const cell of cells) {
+    const { x, y } = grid.placeOf(cell);
+    const corners = [
+      [x, y],
+      [x + 1, y],
+      [x + 1, y + 1],
+      [x, y + 1],
+    ];
+    corners.forEach((corner, direction) => {
+      if (!cells.includes(grid.beside[cell * 4 + direction]))
+        sketch.line(...corner, ...corners[(direction + 1) & 3], FRAME);
+    });
+  }
+}
+
+/** Traces the pieces that fell at this level and stood in the way of the pending step, and frames what each would trouble. */
+function drawFallen(board, region, level, mask) {
+  const targets = board.pendingSlots.slice(0, board.pendingCount);
+  const fallen = board.piecesIn(region).filter((piece) => board.sieve.fellAt[piece] === level);
+  const opposed = fallen.filter((piece) =>
+    targets.some((cell) => covers(board.pieces, piece, cell) !== (mask === YES)),
+  );
+  const shown = (opposed.length > 0 ? opposed : fallen).slice(0, MOST_CASES);
+  const { find, framed } = faults.FAULTS[level - 1];
+  const frames = framed ? shown.map((piece) => framed(board, piece, region, find(board, piece, region))) : [];
+  const trace = tracePieces(board, shown);
+  return (sketch) => {
+    for (const cells of frames) drawFrame(sketch, board.grid, cells);
+    trace(sketch);
+  };
+}
+
 /** Drops the pieces with a fault. Either few are left, and they agree, or the few through one cell have all been dropped. */
 const withoutFaults = (id, tier, level) => ({
   id,
@@ -109,28 +145,20 @@ const withoutFaults = (id, tier, level) => ({
     if (left === 0 || left === sieve.sift(region, level - 1)) return false;
     const covering = sieve.tally(region, level);
     if (left <= MOST_CASES) concludeCovered(board, region, covering, left, YES);
-    if (board.step(-1)) return true;
+    if (board.step(YES)) return true;
     for (let cell = board.firstCell[region]; cell >= 0; cell = board.nextCell[cell]) {
       if (board.slots[cell] !== EITHER || covering[cell] > 0) continue;
-      const isFew = piecesThrough(board, region, cell) <= MOST_CASES;
-      if (isFew || left <= MOST_CASES) board.conclude(cell, NO);
-      if (board.step(isFew ? cell : -1)) return true;
+      if (left <= MOST_CASES || piecesThrough(board, region, cell) <= MOST_CASES) board.conclude(cell, NO);
+      if (board.step(NO)) return true;
     }
     return false;
   },
-  explain(board, region, cell) {
-    const { sieve, pieces } = board;
-    const shown =
-      cell < 0
-        ? sieve.survivorsOf(region, level)
-        : board.piecesIn(region).filter((piece) => covers(pieces, piece, cell));
-    return {
-      key: cell < 0 ? 'left' : 'through',
-      premises: sieve.evidenceFor(region, level),
-      area: board.areaOf(region),
-      draw: tracePieces(board, shown),
-    };
-  },
+  explain: (board, region, mask) => ({
+    key: mask === YES ? 'shade' : 'dot',
+    premises: board.sieve.evidenceFor(region, level),
+    area: board.areaOf(region),
+    draw: drawFallen(board, region, level, mask),
+  }),
 });
 
 export const makesBlock = withoutFaults('makes-block', 2, faults.MAKES_BLOCK);

@@ -1,6 +1,6 @@
 import { EITHER } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
-import { range, unique } from '../../engine/lists.js';
+import { fewestOf, range, unique } from '../../engine/lists.js';
 import { MOST_CASES, traceShapes } from '../common/arrangements.js';
 import { endCountOf, endOf, explainDuty, isDuty, kindOf, ringDuties, soleServant } from './duties.js';
 import { fenceOf, FOOTPRINT } from './reach.js';
@@ -202,7 +202,9 @@ export const shapesLeaveRoom = {
     const whole = dutiful.filter((shape) => keepsSeaWhole(board, shape));
     const witnesses = (list, witnessOf) =>
       unique(list.map((shape) => witnessOf(board, shape))).filter((cell) => cell >= 0);
-    const duties = witnesses(shapes, dutyMissedBy);
+    const rulesOutAll = (some) =>
+      shapes.every((shape) => dutiful.includes(shape) || some.some((duty) => !doesDuty(board, shape, duty)));
+    const duties = fewestOf(witnesses(shapes, dutyMissedBy), rulesOutAll);
     const premises = [
       ...duties.flatMap((duty) => explainDuty(board, duty, [island])),
       ...dutiful.flatMap((shape) => evidenceOfCut(board, shape)),

@@ -1,5 +1,5 @@
 import { CLUE_TEXT, drawGrid, FINISHED_CLUE_TEXT, noMargins, writeInCell } from '../common/parts.js';
-import { drawShading, helperDot, shadeFactDrawer, shadeText } from '../common/shadeLook.js';
+import { backShadedOutline, drawShading, helperDot, shadeFactDrawer, shadeText } from '../common/shadeLook.js';
 import { MARK } from '../common/sketch.js';
 import { numbersInRoom } from './rules.js';
 
@@ -36,6 +36,7 @@ export const look = {
   },
 
   drawFact: shadeFactDrawer(helperDot),
+  backOutline: backShadedOutline,
 
   describe: ({ board }, cell) =>
     board.hasNumber(cell)

@@ -1,4 +1,6 @@
 import { EITHER } from '../../engine/board.js';
+import { rimOf } from '../../engine/connectivity/flood.js';
+import { unique } from '../../engine/lists.js';
 import { wholeBoard } from '../../engine/stage.js';
 import { areaOfReach, fenceOf, fencesBefore } from './reach.js';
 import { LAND, SEA } from './terrain.js';
@@ -39,7 +41,17 @@ export const outOfReach = {
   },
   explain(board, site, cell) {
     const patch = patchAround(board, cell).list();
-    return { values: { count: patch.length }, premises: fencesBefore(board, patch) };
+    const { count, first } = board.reachMap;
+    const nearest = unique(
+      rimOf(board.grid, patch)
+        .filter((next) => count[next] > 0)
+        .map((next) => first[next]),
+    );
+    return {
+      values: { count: patch.length },
+      premises: [...fencesBefore(board, patch), ...nearest],
+      area: nearest.flatMap((island) => areaOfReach(board, island)),
+    };
   },
 };
 

@@ -8,11 +8,20 @@ import { areaOfReach, fenceOf } from './reach.js';
 import { everyIsland } from './room.js';
 import { LAND } from './terrain.js';
 
-/** Floods the cells that are not sea round a cell, and counts the numbers among them. */
+/** Floods the cells that are not sea round a cell, and returns how many they are. */
+const floodRoom = (board, cell) => board.flood.clear().add(cell).spread(board.slots, LAND);
+
+function explainWalls(board, cell) {
+  floodRoom(board, cell);
+  const room = board.flood.list();
+  return { premises: [...room, ...rimOf(board.grid, room)], area: room.map(board.grid.placeOf) };
+}
+
+/** Leaves the room in the flood. */
 export function numbersInRoom(board, cell) {
   const { flood } = board;
   let numbers = 0;
-  flood.clear().add(cell).spread(board.slots, LAND);
+  floodRoom(board, cell);
   for (let i = 0; i < flood.count; i++) if (board.hasNumber(flood.cells[i])) numbers++;
   return numbers;
 }
@@ -36,6 +45,23 @@ export const rules = [
     scope: everyIsland,
     find(board, site) {
       const island = board.islands[site];
+      return board.isGrowing(island) && floodRoom(board, island) < board.clues[island] && board.fail(island);
+    },
+    explain: (board, site, island) => ({ ...explainWalls(board, island), values: { clue: board.clues[island] } }),
+  },
+  cutOffRule,
+  {
+    id: 'no-number',
+    scope: everyCell,
+    find: (board, group) => board.isStray(group) && numbersInRoom(board, group) === 0 && board.fail(),
+    explain: explainWalls,
+  },
+  {
+    id: 'no-room',
+    hidden: true,
+    scope: everyIsland,
+    find(board, site) {
+      const island = board.islands[site];
       return board.isGrowing(island) && !board.reach.hasRoom(island, -1) && board.fail(island);
     },
     explain: (board, site, island) => ({
@@ -43,17 +69,6 @@ export const rules = [
       premises: fenceOf(board, island),
       area: areaOfReach(board, island),
     }),
-  },
-  cutOffRule,
-  {
-    id: 'no-number',
-    scope: everyCell,
-    find: (board, group) => board.isStray(group) && numbersInRoom(board, group) === 0 && board.fail(),
-    explain(board, group) {
-      numbersInRoom(board, group);
-      const room = board.flood.list();
-      return { premises: [...room, ...rimOf(board.grid, room)] };
-    },
   },
   {
     id: 'unreachable',

@@ -14,6 +14,7 @@ const ICONS = {
   shade: 'square',
   bulb: 'lightbulb',
   dot: 'circle-medium',
+  circle: 'circle-outline',
   cross: 'close',
   line: 'vector-polyline',
   falling: 'arrow-bottom-right',
