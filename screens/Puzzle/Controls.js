@@ -13,7 +13,8 @@ import { Palette } from './Palette.js';
 import { NextButton } from './ResultSheet.js';
 import { Tool, ToolRow } from './Tool.js';
 
-const REMARK_LINES = 2;
+const REMARK_LINES = 4;
+const MOST_REMARK_SCALE = 1.25;
 
 /** What the type has to say about the selected cell. Its room is kept, so that the pad never shifts. */
 function Remarks({ session }) {
@@ -22,12 +23,12 @@ function Remarks({ session }) {
     session,
     useShallow((state) => [state.view, state.hand.cursor, state.paused]),
   );
-  const minHeight = REMARK_LINES * TEXT_STYLES.tag.line * useTextScale();
+  const minHeight = REMARK_LINES * TEXT_STYLES.tag.line * Math.min(useTextScale(), MOST_REMARK_SCALE);
   const remarks = paused ? [] : (view.type.look.remark(view, cursor) ?? []);
   return (
     <View testID="remarks" style={[styles.remarks, { minHeight }]}>
       {remarks.map(({ key, values }) => (
-        <Text key={key} variant="tag" weight="regular" tone="muted" center>
+        <Text key={key} variant="tag" weight="regular" tone="muted" center maxScale={MOST_REMARK_SCALE}>
           {say(t, `${view.type.id}:remarks.${key}`, values)}
         </Text>
       ))}
@@ -130,6 +131,6 @@ export function Controls({ session, commands, params, toolsRef }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  remarks: { justifyContent: 'center' },
+  remarks: { justifyContent: 'flex-end' },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 4 },
 });

@@ -45,7 +45,7 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
   const [boardHeight, setBoardHeight] = useState(Infinity);
   const [dockHeight, setDockHeight] = useState(0);
   const fullSize = useFrame(puzzle, room.width - 2 * GUTTER, Infinity);
-  const frame = useFrame(puzzle, room.width - 2 * GUTTER, boardHeight);
+  const frame = useFrame(puzzle, room.width - 2 * GUTTER, boardHeight < fullSize.height - 1 ? boardHeight : Infinity);
   const maxHeight = Math.floor(room.height * DOCK_MOST_SHARE);
   const hintHeight = Math.min(HINT_HEIGHT * useTextScale(), maxHeight);
   const isCramped = room.height - fullSize.height - hintHeight < ROOM_ABOVE_BOARD;
