@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -50,7 +50,8 @@ export function ClosingRing({ box: { left, top, width, height } }) {
   return <Animated.View style={[styles.effect, styles.ring, { borderColor: board.hint }, motion]} />;
 }
 
-function Light({ box, isOn }) {
+/** A soft light over a box. It breathes a few times and stays, and fades when turned off. */
+export function Glow({ box, isOn }) {
   const { board } = useTheme();
   const reducedMotion = useReducedMotion();
   const strength = useSharedValue(0);
@@ -69,13 +70,6 @@ function Light({ box, isOn }) {
     boxShadow: `0 0 14px 3px ${board.nudge}99`,
   };
   return <Animated.View testID={isOn ? 'nudge' : undefined} style={[styles.effect, styles.glow, box, light, motion]} />;
-}
-
-/** A soft light over a box. It breathes a few times and stays, and fades when `box` becomes null. */
-export function Glow({ box }) {
-  const [lastBox, setLastBox] = useState(box);
-  if (box && box !== lastBox) setLastBox(box);
-  return lastBox && <Light box={lastBox} isOn={box !== null} />;
 }
 
 const BAND_SHARES = [0.5, 0.32, 0.14];

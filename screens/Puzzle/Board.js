@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -63,11 +63,13 @@ const Effects = memo(function Effects({ session, frame, zoom, targets }) {
     useShallow((state) => [state.nudge, state.reading, state.result !== null]),
   );
   const { type, puzzle } = session.getState().view;
-  const glowBox = useMemo(() => nudge && boxInWindow(frame, zoom, nudge), [frame, zoom, nudge]);
+  // The glow stays mounted once it has shown, to fade out where it was.
+  const [glowed, setGlowed] = useState(nudge);
+  if (nudge && nudge !== glowed) setGlowed(nudge);
   const whole = boxInWindow(frame, zoom, { x: 0, y: 0, w: puzzle.width, h: puzzle.height });
   return (
     <>
-      <Glow box={glowBox} />
+      {glowed && <Glow box={boxInWindow(frame, zoom, glowed)} isOn={nudge !== null} />}
       {reading && targets?.length > 0 && (
         <ClosingRing key={`${reading.page} ${reading.part}`} box={boxInWindow(frame, zoom, placeRound(targets))} />
       )}
