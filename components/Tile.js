@@ -7,9 +7,19 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** One choice among Tiles, in the first of `columnChoices` that leaves each tile room for its name. */
-export function TileGroup({ label, minTileWidth, columnChoices, children }) {
-  const fitting = useColumnWidth() / (minTileWidth * useTextScale());
+const NARROWEST_TILE = 68;
+const FRAME_WIDTH = 8;
+const LETTER_WIDTH = 6.9;
+const WIDE_LETTERS = /[\u2e80-\uffef]/g;
+
+// An estimate, in which a Chinese, Japanese or Korean letter counts as two.
+const widthOfWord = (word) => word.replace(WIDE_LETTERS, '..').length * LETTER_WIDTH;
+
+/** One choice among Tiles, in the first of `columnChoices` that leaves each tile room for the longest word. */
+export function TileGroup({ label, columnChoices, children }) {
+  const words = Children.toArray(children).flatMap((tile) => tile.props.label.split(' '));
+  const widest = Math.max(...words.map(widthOfWord)) * useTextScale() + FRAME_WIDTH;
+  const fitting = useColumnWidth() / Math.max(widest, NARROWEST_TILE);
   const columns = columnChoices.find((count) => count <= fitting) ?? columnChoices.at(-1);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

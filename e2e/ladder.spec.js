@@ -52,11 +52,16 @@ test('a solved level opens the next, also after a relaunch', async ({ page }) =>
   expect((await gameOn(page)).id).toBe('ladder-slant-2');
 });
 
-test('a Ladder opens at its current level, and every difficulty can be started', async ({ page }) => {
-  await seed(page, solvedLevels('slant', 117));
+test('a Ladder keeps its current level in view, and every difficulty can be started', async ({ page }) => {
+  await seed(page, solvedLevels('slant', 113));
   await launch(page);
   await openLadder(page);
-  await expect(page.getByTestId('level-118')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('level-114')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Play level 114').tap();
+  await solveByTouch(page);
+  await page.keyboard.press('Escape');
+  await page.keyboard.press('q');
+  await expect(page.getByTestId('level-115')).toBeInViewport({ ratio: 1 });
   await page.getByRole('tab', { name: 'Extreme' }).tap();
   await expect(page.getByTestId('level-241')).toHaveAccessibleName(/Open/);
   await expect(page.getByTestId('level-242')).toHaveAccessibleName(/Locked/);

@@ -26,31 +26,28 @@ export function FreePlayTab({ choice, onChange }) {
   // Home stays mounted under the puzzle, and must not render again on every move.
   const open = useGames(useShallow(openIds)).map(parsePuzzleId);
   return (
-    <>
-      <TileGroup label={t('free.type')} minTileWidth={78} columnChoices={[5, 4, 3, 2]}>
-        {TYPES.map((type) => {
-          const name = t(`${type.id}:name`);
-          const game = open.find((each) => each.type === type.id);
-          return (
-            <Tile
-              key={type.id}
-              label={name}
-              aria-label={game ? t('free.started', { name }) : name}
-              badge={game && 'play'}
-              chosen={type.id === choice.type}
-              onPress={() => onChange(game ?? { ...choice, type: type.id })}
-            >
-              <TypeIcon type={type.id} size={44} />
-            </Tile>
-          );
-        })}
-      </TileGroup>
-      <DifficultyPicker value={choice.difficulty} onChange={(difficulty) => onChange({ ...choice, difficulty })} />
-    </>
+    <TileGroup label={t('free.type')} columnChoices={[5, 4, 3, 2, 1]}>
+      {TYPES.map((type) => {
+        const name = t(`${type.id}:name`);
+        const game = open.find((each) => each.type === type.id);
+        return (
+          <Tile
+            key={type.id}
+            label={name}
+            aria-label={game ? t('free.started', { name }) : name}
+            badge={game && 'play'}
+            chosen={type.id === choice.type}
+            onPress={() => onChange(game ?? { ...choice, type: type.id })}
+          >
+            <TypeIcon type={type.id} size={44} />
+          </Tile>
+        );
+      })}
+    </TileGroup>
   );
 }
 
-export function FreePlayActions({ choice: { type, difficulty } }) {
+export function FreePlayActions({ choice: { type, difficulty }, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openId = useGames(({ index }) => openFreeGameId(index, type, difficulty));
@@ -58,6 +55,7 @@ export function FreePlayActions({ choice: { type, difficulty } }) {
   const main = { kind: 'primary', accent: typeById(type).look.accent, icon: 'play' };
   return (
     <Footer>
+      <DifficultyPicker value={difficulty} onChange={(picked) => onChange({ type, difficulty: picked })} />
       {openId && <Button label={t('free.new')} onPress={() => play({ fresh: true })} />}
       <Button
         {...main}

@@ -72,7 +72,7 @@ export function HomeScreen({ navigation }) {
           {tab === 'free' && <FreePlayTab choice={choice} onChange={setChoice} />}
         </Column>
       </ScrollView>
-      {tab === 'free' && <FreePlayActions choice={choice} />}
+      {tab === 'free' && <FreePlayActions choice={choice} onChange={setChoice} />}
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,14 @@ const ALL_LEVELS = times(LADDER_LEVELS, (index) => index + 1);
 // Each divides a difficulty's levels into whole rows.
 const COLUMN_CHOICES = [10, 6, 5, 4, 3];
 const TILE_WIDTH = 52;
+
+/** The records as of the last time that the screen was in front, since a hidden list cannot scroll to a new level. */
+function useRecordsInView() {
+  const records = useProgress((progress) => progress.records);
+  const [shown, setShown] = useState(records);
+  if (useIsFocused() && shown !== records) setShown(records);
+  return shown;
+}
 
 function Legend() {
   const { t } = useTranslation();
@@ -67,7 +76,7 @@ export function LadderScreen({ navigation, route }) {
   const { type } = route.params;
   const { t } = useTranslation();
   const { accent } = typeById(type).look;
-  const records = useProgress((progress) => progress.records);
+  const records = useRecordsInView();
   const { solved, next } = ladderProgress(records, type);
   const [picked, setPicked] = useState(null);
   const difficulty = picked ?? difficultyOfLevel(next ?? LADDER_LEVELS);
