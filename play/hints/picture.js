@@ -1,5 +1,5 @@
 import { drawPlace, uniquePlaces } from '../../puzzles/common/places.js';
-import { MARK, OVERLAY, TINT } from '../../puzzles/common/sketch.js';
+import { GRID, MARK, OVERLAY, TINT } from '../../puzzles/common/sketch.js';
 import { evidenceOf } from '../judge.js';
 
 const AREA = { layer: TINT, fill: 'evidenceTint' };
@@ -47,12 +47,16 @@ function drawEvidence(sketch, view, step, drawnElsewhere) {
   step.draw?.(sketch);
 }
 
+/** Shading and walls hide the tint, so a rim of it goes over them for the outline to show on. */
+function drawOutlined(sketch, place, tint, outline) {
+  drawPlace(sketch, place, tint, 0);
+  if (place.w > 0 && place.h > 0) drawPlace(sketch, place, { layer: GRID, stroke: tint.fill, width: 0.13 }, 0.1);
+  drawPlace(sketch, place, outline);
+}
+
 /** Outlines and tints the places of broken rules. */
 export function drawBroken(sketch, places) {
-  for (const place of uniquePlaces(places)) {
-    drawPlace(sketch, place, BROKEN_TINT, 0);
-    drawPlace(sketch, place, BROKEN);
-  }
+  for (const place of uniquePlaces(places)) drawOutlined(sketch, place, BROKEN_TINT, BROKEN);
 }
 
 function drawBadge(sketch, { x, y, w, h }, number) {
@@ -97,8 +101,5 @@ export function drawPage(sketch, view, page, part) {
     drawFacts(sketch, view, page.conclusions, CONCLUDED);
   }
   const inFocus = page.walk?.chain[part - 1] ?? page;
-  for (const place of targetsOf(view.board, inFocus)) {
-    drawPlace(sketch, place, TARGET_TINT, 0);
-    drawPlace(sketch, place, TARGET);
-  }
+  for (const place of targetsOf(view.board, inFocus)) drawOutlined(sketch, place, TARGET_TINT, TARGET);
 }

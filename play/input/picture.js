@@ -1,5 +1,5 @@
 import { drawPlace, grow } from '../../puzzles/common/places.js';
-import { OVERLAY, TINT } from '../../puzzles/common/sketch.js';
+import { MARK, OVERLAY, TINT } from '../../puzzles/common/sketch.js';
 import { placeOfNode } from './hand.js';
 import { gridOfView } from './styles/common.js';
 import { numbersShown } from './styles/digits.js';
@@ -8,9 +8,9 @@ import { placeBetween } from './styles/rectangles.js';
 const PEER = { layer: TINT, fill: 'peer' };
 const SAME = { layer: TINT, fill: 'same' };
 const SELECTED = { layer: TINT, fill: 'selection' };
-// The rim of paper keeps the ring visible on a shaded cell.
-const RING_RIM = { layer: OVERLAY + 2, stroke: 'paper', width: 0.13 };
-const RING = { layer: OVERLAY + 2, stroke: 'pen', width: 0.07 };
+// The rim of paper keeps the ring visible on a shaded cell. Both pass under the clues.
+const RING_RIM = { layer: MARK, stroke: 'paper', width: 0.13 };
+const RING = { layer: MARK, stroke: 'pen', width: 0.07 };
 const PEN_TIP = { layer: OVERLAY + 2, fill: 'pen', stroke: 'paper', width: 0.04 };
 const CROSS_TIP = { layer: OVERLAY + 2, stroke: 'pen', width: 0.08 };
 const AREA_TAG = { layer: OVERLAY + 3, fill: 'pen' };
