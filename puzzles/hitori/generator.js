@@ -14,7 +14,7 @@ const FIRST_TIER_WITH_WALLS = 3;
 const EARLY_PERCENT = 30;
 const SEALS_AN_ATTEMPT = 30;
 const TRIES_A_CELL = 10;
-const PATIENCE = 6;
+const LEAST_PATIENCE = 6;
 
 /** Planted shading over a Latin square. Each shaded cell repeats a kept number of its row or column. */
 class Draft {
@@ -185,7 +185,7 @@ export const generator = {
   ],
   whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 400,
-  refuse: refuseSidesOutside([3, 3, 4, 4, 5], 20),
+  refuse: refuseSidesOutside([3, 3, 4, 4, 5], 16),
   *attempt(job) {
     const draft = new Draft(job);
     if (!draft.plantShading()) return null;
@@ -197,7 +197,11 @@ export const generator = {
       if (neededTier(board, tier)) {
         if (isSolved) return draft.clues;
         draft.noteEarly(tier === 1 ? 0 : board.grid.size - Math.round(board.openAtHardest * board.grid.size));
-        return yield* repair(job, draft, { patience: PATIENCE, tooEasyCost: board.grid.size, worsePercent: 0 });
+        return yield* repair(job, draft, {
+          patience: Math.max(LEAST_PATIENCE, board.grid.size >> 4),
+          tooEasyCost: board.grid.size,
+          worsePercent: 0,
+        });
       }
       yield;
       draft.seal();

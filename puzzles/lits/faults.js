@@ -22,7 +22,7 @@ export const SQUEEZES_OFF = 8;
 export const STARTS_CHAIN = 9;
 
 // A neighbour with no more options than this can be taken in at once.
-const FEW_OPTIONS = 3;
+const FEW_OPTIONS = 2;
 
 const isFilled = ({ slots, pieces }, cell, piece, other) =>
   slots[cell] === YES || covers(pieces, piece, cell) || covers(pieces, other, cell);

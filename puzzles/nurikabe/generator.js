@@ -227,7 +227,7 @@ export const generator = {
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
   whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 300,
-  refuse: refuseSidesOutside([3, 4, 4, 5, 5], 12),
+  refuse: refuseSidesOutside([4, 4, 4, 5, 5], 15),
   *attempt(job) {
     const chart = new Chart(job);
     if (!chart.plant()) return null;
