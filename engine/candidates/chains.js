@@ -1,9 +1,10 @@
 import { lowestBitIndex } from '../bits.js';
 import { times } from '../lists.js';
 import { everyCell } from '../stage.js';
+import { STRIDE, UNWRITTEN } from './board.js';
 import { candidatesFact, confinedFacts, drawingOf, struckDigits, targetsOf } from './evidence.js';
 import { ANY_UNIT } from './layout.js';
-import { CELL, cellOf, digitOf, linksOf, nodeOf } from './links.js';
+import { CELL, cellOf, digitOf, KIND_SPAN, linksOf, nodeOf } from './links.js';
 
 /**
  * @typedef {object} Shape The chains that a technique accepts, read from either end. Wings are short chains of a fixed shape.
@@ -23,14 +24,13 @@ function strikeBetween(board, links, start, end) {
 
 /** Takes `node` as false because `cause` is true, and queues what that makes true. Returns the queue's new length. */
 function crossLinks(links, node, cause, kinds, queued) {
-  const { searches, trueIn } = links;
-  if (links.falseIn[node] === searches) return queued;
-  links.falseIn[node] = searches;
+  const { searches, trueIn, falseIn } = links;
+  falseIn[node] = searches;
   links.falseFrom[node] = cause;
   let length = queued;
   for (let rest = links.kinds[node] & kinds; rest !== 0; rest &= rest - 1) {
-    const partner = links.partnerOf(node, rest & -rest);
-    if (trueIn[partner] === searches || links.falseIn[partner] === searches) continue;
+    const partner = links.partners[node * KIND_SPAN + (rest & -rest)];
+    if (trueIn[partner] === searches || falseIn[partner] === searches) continue;
     trueIn[partner] = searches;
     links.trueFrom[partner] = node;
     links.trueBy[partner] = rest & -rest;
@@ -40,11 +40,13 @@ function crossLinks(links, node, cause, kinds, queued) {
 }
 
 function crossFrom(board, links, node, kinds, mixed, queued) {
-  const { clashes } = links;
+  const { clashes, falseIn, searches, kinds: kindsOf } = links;
   let length = queued;
-  for (let i = links.firstClashOf(board, node); clashes[i] >= 0; i++) {
-    if (!mixed && cellOf(clashes[i]) === cellOf(node)) break;
-    if ((links.kinds[clashes[i]] & kinds) !== 0) length = crossLinks(links, clashes[i], node, kinds, length);
+  for (let i = links.firstClashOf(board, node), next = clashes[i]; next >= 0; next = clashes[++i]) {
+    // The other candidates of the node's own cell come last.
+    if (!mixed && (next ^ node) < STRIDE) break;
+    if ((kindsOf[next] & kinds) !== 0 && falseIn[next] !== searches)
+      length = crossLinks(links, next, node, kinds, length);
   }
   return length;
 }
@@ -56,14 +58,15 @@ function searchFrom(board, links, start, shape) {
   links.searches++;
   for (let i = links.firstClashOf(board, start); clashes[i] >= 0; i++)
     links.clashesWithStartIn[clashes[i]] = links.searches;
+  const digit = digitOf(start);
   let from = 0;
   let length = crossLinks(links, start, -1, shape.links[0], 0);
   for (let depth = 1; from < length; depth++) {
     const isLast = depth === shape.links.length;
     const mayEnd = isLast || (shape.mayStopShort === true && depth > 1);
     for (const to = length; from < to; from++) {
-      const endsAgree = mixed || digitOf(queue[from]) === digitOf(start);
-      if (mayEnd && endsAgree && strikeBetween(board, links, start, queue[from])) return true;
+      if (mayEnd && (mixed || digitOf(queue[from]) === digit) && strikeBetween(board, links, start, queue[from]))
+        return true;
       if (!isLast) length = crossFrom(board, links, queue[from], shape.links[depth], mixed, length);
     }
   }
@@ -106,10 +109,11 @@ function explainChain(board, site, start, end) {
 export const chain = ({ shapes, ...fields }) => ({
   scope: everyCell,
   find(board, cell) {
+    if ((board.slots[cell] & UNWRITTEN) === 0) return false;
+    const links = linksOf(board);
     // One end of every chain is true, so a generator that knows the solution starts only there.
     const starts = board.candidatesAt(cell) & (board.truth === null ? ~0 : board.truth[cell]);
     for (let rest = starts; rest !== 0; rest &= rest - 1) {
-      const links = linksOf(board);
       const start = nodeOf(cell, lowestBitIndex(rest));
       for (let i = 0; i < shapes.length; i++) {
         if ((links.kinds[start] & shapes[i].links[0]) !== 0 && searchFrom(board, links, start, shapes[i])) return true;

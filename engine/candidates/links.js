@@ -9,7 +9,7 @@ export const digitOf = (node) => node & (STRIDE - 1);
 
 /** The kind of strong link that joins the last two candidates of a cell. The others are the kinds of unit. */
 export const CELL = BOX << 1;
-const KIND_COUNT = 4;
+export const KIND_SPAN = CELL + 1;
 
 const isPair = (mask) => {
   const rest = mask & (mask - 1);
@@ -20,9 +20,9 @@ const isPair = (mask) => {
 class StrongLinks {
   constructor(cellCount) {
     this.version = -1;
-    // For each node, the kinds of link that it has, and its partner in each.
+    // For each node, the kinds of link that it has, and its partner in each, at `node * KIND_SPAN + kind`.
     this.kinds = new Uint8Array(cellCount * STRIDE);
-    this.partners = new Int32Array(cellCount * STRIDE * KIND_COUNT);
+    this.partners = new Int32Array(cellCount * STRIDE * KIND_SPAN);
     // The candidates that each node clashes with, listed when first asked for: `clashes` from `clashesFrom` up to a -1.
     this.clashes = [];
     this.clashCount = 0;
@@ -38,20 +38,17 @@ class StrongLinks {
     this.falseFrom = new Int32Array(cellCount * STRIDE);
   }
 
-  partnerOf(node, kind) {
-    return this.partners[node * KIND_COUNT + lowestBitIndex(kind)];
-  }
-
   firstClashOf(board, node) {
     if (this.clashesFrom[node] >= 0) return this.clashesFrom[node];
     const { clashes } = this;
     const cell = cellOf(node);
     const digit = digitOf(node);
     const peers = board.peersOf(cell, digit);
+    const { slots } = board;
     let count = this.clashCount;
     this.clashesFrom[node] = count;
     for (let i = 0; i < peers.length; i++) {
-      if (((board.slots[peers[i]] >> digit) & 1) === 1) clashes[count++] = nodeOf(peers[i], digit);
+      if (((slots[peers[i]] >> digit) & 1) === 1) clashes[count++] = nodeOf(peers[i], digit);
     }
     for (let rest = board.candidatesAt(cell) & ~(1 << digit); rest !== 0; rest &= rest - 1) {
       clashes[count++] = nodeOf(cell, lowestBitIndex(rest));
@@ -64,8 +61,8 @@ class StrongLinks {
   join(first, second, kind) {
     this.kinds[first] |= kind;
     this.kinds[second] |= kind;
-    this.partners[first * KIND_COUNT + lowestBitIndex(kind)] = second;
-    this.partners[second * KIND_COUNT + lowestBitIndex(kind)] = first;
+    this.partners[first * KIND_SPAN + kind] = second;
+    this.partners[second * KIND_SPAN + kind] = first;
   }
 
   gather(board) {

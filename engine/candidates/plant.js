@@ -26,3 +26,6 @@ export function plantDigits({ units, unitsOf }, highest, random) {
   }
   return digits;
 }
+
+/** Planted digits as a board's `truth`. */
+export const masksOf = (digits) => digits.map((digit) => 1 << digit);

@@ -1,3 +1,4 @@
+import { masksOf } from '../../engine/candidates/plant.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { plantRegions } from './plant.js';
@@ -17,6 +18,7 @@ export const generator = {
     const { board, random, tier } = job;
     const clues = plantRegions(board.grid, random, largestRegion(board.grid.size));
     if (!clues) return null;
+    board.truth = masksOf(clues.subarray(0, board.grid.size));
     const givens = random.order(board.grid.size).map((cell) => [cell]);
     if (tier === 1) givens.length = Math.ceil((givens.length * random.between(...EASY_PERCENT_TRIED)) / 100);
     return yield* stripClues(job, clues, givens);

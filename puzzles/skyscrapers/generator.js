@@ -1,5 +1,5 @@
 import { bitCount } from '../../engine/bits.js';
-import { plantDigits } from '../../engine/candidates/plant.js';
+import { masksOf, plantDigits } from '../../engine/candidates/plant.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { squares } from '../common/puzzle.js';
 
@@ -35,6 +35,7 @@ export const generator = {
     const clues = new Int32Array(board.clues.length);
     clues.set(plantDigits(board.layOut(), board.width, random));
     for (let view = 0; view < views.length; view++) clues[answerCount + view] = seenIn(views[view], clues);
+    board.truth = masksOf(clues.subarray(0, answerCount));
     const givens = random.order(answerCount).map((cell) => [cell]);
     const edges = random.order(views.length).map((view) => [answerCount + view]);
     edges.length = Math.floor((views.length * PERCENT_TRIED[tier - 1]) / 100);

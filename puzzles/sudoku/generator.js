@@ -1,6 +1,6 @@
 import { bitCount } from '../../engine/bits.js';
 import { NO_CLUE } from '../../engine/board.js';
-import { plantDigits } from '../../engine/candidates/plant.js';
+import { masksOf, plantDigits } from '../../engine/candidates/plant.js';
 import { solve } from '../../engine/solve.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { squares } from '../common/puzzle.js';
@@ -13,6 +13,7 @@ const SMALLEST_SIDES = [4, 6, 6, 6, 6];
 const EASY_PERCENT_TRIED = [55, 90];
 // With fewer pairs of givens than this, a board seldom has one solution.
 const FIRST_PAIRS = { 6: 5, 8: 10, 9: 13 };
+const MOST_CANDIDATES_PERCENT = 145;
 const TRIES_A_SOLUTION = 4;
 // How often the next pair of givens may turn out to make the puzzle too easy.
 const MOST_SETBACKS = 3;
@@ -46,8 +47,20 @@ function giveFirstPairs({ board, random }, digits, swaps, clues) {
 
 const isNearlyDone = (board) => 5 * board.open < board.answerCount;
 
+/** Wings and chains are costly among many candidates, and almost never finish such a board. */
+function isTooOpen({ board, tier }) {
+  let candidates = 0;
+  for (let cell = 0; cell < board.answerCount; cell++) candidates += bitCount(board.candidatesAt(cell));
+  return tier >= 4 && 100 * candidates > MOST_CANDIDATES_PERCENT * board.answerCount;
+}
+
 /** Solves on with the easier tiers, and tells whether they leave the puzzle's own tier enough to do. */
-const staysHard = ({ board, tier }) => !solve(board, tier - 1) && !isNearlyDone(board);
+function staysHard(job) {
+  const { board, tier } = job;
+  solve(board, Math.min(tier - 1, 2));
+  if (isNearlyDone(board)) return false;
+  return isTooOpen(job) || (!solve(board, tier - 1) && !isNearlyDone(board));
+}
 
 /** From where the easier tiers were stuck, gives a pair that the puzzle's own tier left open, such that they stay stuck. */
 function giveNextPair(job, digits) {
@@ -69,13 +82,16 @@ function* buildUp(job, digits, clues) {
   const boxWidth = BOX_WIDTHS[board.width];
   const boxHeight = board.width / boxWidth;
   const swaps = swapsOf(layoutOfBoxes(boxWidth, boxHeight), digits, boxWidth, boxHeight);
-  board.truth = digits.map((digit) => 1 << digit);
+  board.truth = masksOf(digits);
   for (let tries = 0; tries < TRIES_A_SOLUTION; tries++) {
     giveFirstPairs(job, digits, swaps, clues);
     for (let isHard = staysHard(job); isHard; isHard = giveNextPair(job, digits)) {
       yield;
       board.save(1);
-      if (solve(board, tier)) return board.clues.slice();
+      const steps = board.stepCount;
+      if (!isTooOpen(job) && solve(board, tier)) return board.clues.slice();
+      // A small remainder in which the tier finds nothing is merely ambiguous, and more givens seldom make it hard.
+      if (board.stepCount === steps && 5 * board.open < 2 * board.answerCount) break;
     }
   }
   return null;
