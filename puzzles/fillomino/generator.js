@@ -55,7 +55,8 @@ function absorb(flood, numbers, cell) {
   return false;
 }
 
-function plantGroups({ board, random, tier }) {
+/** A number for each cell, or null if one was left that fits nowhere. */
+export function plantGroups({ board, random, tier }) {
   const { room: flood, beside, grid } = board;
   const numbers = new Int32Array(grid.size);
   const largest = Math.max(3, Math.min(board.width, board.height));
@@ -67,7 +68,7 @@ function plantGroups({ board, random, tier }) {
       let size = flood.count;
       while (size > 0 && touches(beside, numbers, flood.cells, size, size)) size--;
       // Leftover cells would make far more 1s than were asked for.
-      if (size <= 1 && wanted > 1 && (size === 0 || random.chance(50)) && absorb(flood, numbers, cell)) break;
+      if (size <= 1 && wanted > 1 && (size === 0 || random.chance(50)) && absorb(board.pocket, numbers, cell)) break;
       for (let i = 0; i < size; i++) numbers[flood.cells[i]] = size;
     }
   }

@@ -1,5 +1,4 @@
 import { unique } from '../../engine/lists.js';
-import { drawPlace } from '../common/places.js';
 import { MARK } from '../common/sketch.js';
 
 const GROUP = { layer: MARK, stroke: 'evidence', width: 0.1, square: true };
@@ -42,5 +41,6 @@ export const showPattern =
     for (const cell of unique(crosses)) sketch.cross(...centre(cell), 0.14, CROSS);
     for (const cell of dots) sketch.circle(...centre(cell), 0.09, DOT);
     for (const cell of unique(rings)) sketch.circle(...centre(cell), 0.38, RING);
-    for (const cell of unique(squares)) drawPlace(sketch, grid.placeOf(cell), RING, 0.16);
+    for (const cell of unique(squares))
+      sketch.rect(grid.columnOf[cell] + 0.14, grid.rowOf[cell] + 0.14, 0.72, 0.72, RING);
   };

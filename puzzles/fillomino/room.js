@@ -7,6 +7,7 @@ import { bitOf, LARGE } from './numbers.js';
 export const LARGEST_POCKET = 8;
 const LARGEST_STUDIED_POCKET = LARGE - 1;
 const LARGEST_SMALL_NUMBER = 3;
+const NEAR = 3;
 
 export function noteGroup(board, cell) {
   if (board.seen !== null) board.seen.cells.push(...board.membersOf(cell));
@@ -180,16 +181,35 @@ export function largestPocketFor(board, cell) {
   return LARGEST_STUDIED_POCKET;
 }
 
-/** The numbers worth supposing in an empty cell, as bits: all that its pocket allows, or in open space small and near ones. */
-export function likelyNumbersAt(board, cell) {
-  const { pocket, beside, numbers } = board;
-  const size = measurePocket(board, cell, LARGEST_STUDIED_POCKET);
-  let bits = ((1 << (size || LARGEST_SMALL_NUMBER)) - 1) << 1;
-  for (let i = 0; i < (size || 1); i++) {
+function numbersRoundPocket({ pocket, beside, numbers }) {
+  let bits = 0;
+  for (let i = 0; i < pocket.count; i++) {
     for (let side = pocket.cells[i] * 4, end = side + 4; side < end; side++) {
-      if (beside[side] >= 0 && numbers[beside[side]] < LARGE) bits |= 1 << numbers[beside[side]];
+      if (beside[side] >= 0) bits |= bitOf(numbers[beside[side]]);
     }
   }
+  return bits;
+}
+
+/** The numbers of the groups that are a few cells away, and still need that many. */
+function numbersNear(board, cell) {
+  const { rowOf, columnOf, cellAt } = board.grid;
+  let bits = 0;
+  for (let dy = -NEAR; dy <= NEAR; dy++) {
+    for (let dx = Math.abs(dy) - NEAR; dx <= NEAR - Math.abs(dy); dx++) {
+      const other = cellAt(columnOf[cell] + dx, rowOf[cell] + dy);
+      const missing = other < 0 ? 0 : board.numbers[other] - board.sizeAt(other);
+      if (missing > 0 && missing >= Math.abs(dx) + Math.abs(dy)) bits |= bitOf(board.numbers[other]);
+    }
+  }
+  return bits;
+}
+
+/** The numbers worth supposing in an empty cell, as bits: all that its pocket allows, or in open space small and near ones. */
+export function likelyNumbersAt(board, cell) {
+  const size = measurePocket(board, cell, LARGEST_STUDIED_POCKET);
+  const newcomers = ((1 << (size || LARGEST_SMALL_NUMBER)) - 1) << 1;
+  const bits = newcomers | (size > 0 ? numbersRoundPocket(board) : numbersNear(board, cell));
   let likely = 0;
   for (let number = 1; number < LARGE; number++) {
     if ((bits >> number) & 1 && canHold(board, cell, number)) likely |= 1 << number;

@@ -2,7 +2,7 @@ import { bitIndexes, highestBitIndex, lowestBitIndex } from '../../engine/bits.j
 import { everyUnit, UNWRITTEN } from '../../engine/candidates/board.js';
 import { struckDigits } from '../../engine/candidates/evidence.js';
 import { ALL_DIGITS, asSum, HIGHEST } from './combinations.js';
-import { aboutRun, strikeInRun } from './sums.js';
+import { aboutRun } from './sums.js';
 
 /** Techniques that hold a run's sum against the candidates of its cells. */
 
@@ -117,11 +117,17 @@ export const cannotFit = {
     if (count === 0 || count > MOST_CASES) return false;
     let used = 0;
     for (let i = 0; i < count; i++) used |= board.fitting[i];
-    return strikeInRun(board, run, ~used);
+    // Naming what each cell keeps lets the hint show the candidates that the step rests on.
+    for (let i = 0; i < emptyCount; i++)
+      board.conclude(board.empty[i], board.slots[board.empty[i]] & (used | UNWRITTEN));
+    return board.step(count, used);
   },
-  explain(board, run) {
-    const combinations = fittingSums(board, listFitting(board, run, listEmpty(board, run)));
-    return aboutCandidates(board, run, { combinations, struck: struckDigits(board) });
+  explain(board, run, count, used) {
+    const candidates = board.units[run].cells.reduce((digits, cell) => digits | board.candidatesAt(cell), 0);
+    return aboutCandidates(board, run, {
+      combinations: fittingSums(board, count),
+      struck: bitIndexes(candidates & ~used),
+    });
   },
 };
 

@@ -82,12 +82,18 @@ function draftOf({ board, random, tier }, white) {
   };
 }
 
+const refuseSides = refuseSidesOutside([3, 4, 5, 6, 7], 14);
+
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 8, 9),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
   whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 1000,
-  refuse: refuseSidesOutside([3, 4, 5, 6, 7], 14),
+  refuse: (width, height, tier) =>
+    refuseSides(width, height, tier) ??
+    (Math.min(width, height) < 5 && Math.max(width, height) > WALLS[tier - 1].longestRun + 1
+      ? 'a board this narrow has no room for walls that cut its long runs'
+      : null),
   *attempt(job) {
     const { board, random, tier } = job;
     const white = layWalls(board.grid, random, WALLS[tier - 1]);

@@ -8,7 +8,7 @@ import { KakuroBoard, NO_SUM, WHITE } from './board.js';
 import { HIGHEST, HIGHEST_SUM } from './combinations.js';
 import { cannotFit, everyCombination, fewCombinations, partners, sumLimits } from './fitting.js';
 import { generator } from './generator.js';
-import { look } from './look.js';
+import { look, withLitSums } from './look.js';
 import { rules } from './rules.js';
 import { crossingRuns, lastCell, onlyCombination, tooHighOrLow } from './sums.js';
 
@@ -34,7 +34,7 @@ export const kakuro = {
     fewCombinations,
     sumDifference,
     alternatingChain({ tier: 5, longest: 6 }),
-  ],
+  ].map(withLitSums),
   generator,
   look,
   schema({ z, rows, whole, width, height }) {

@@ -10,16 +10,45 @@ const WALL = { layer: SHADE, fill: 'wall' };
 const DIAGONAL = { layer: GRID, stroke: 'dimOnWall', width: 0.025 };
 const SUM = { layer: CLUE, fill: 'onWall', size: 0.37, weight: 'bold' };
 const FINISHED_SUM = { layer: CLUE, fill: 'dimOnWall', size: 0.37 };
+const LIT_HALF = { layer: GRID, fill: 'evidenceTint' };
+const LIT_SUM = { ...SUM, fill: 'ink' };
 
 const directionOf = ({ kind }) => (kind === ROW ? 'across' : 'down');
 
-function drawSum(sketch, board, run) {
-  const { kind, clue } = board.units[run];
-  const { x, y } = board.placeOfClue(clue);
-  const paint = board.emptyCount(run) === 0 && board.restOf(run) === 0 ? FINISHED_SUM : SUM;
-  if (kind === ROW) sketch.text(x + 0.7, y + 0.27, board.totals[run], paint);
-  else sketch.text(x + 0.3, y + 0.74, board.totals[run], paint);
+function writeSum(sketch, grid, clue, total, paint) {
+  const { x, y } = grid.placeOf(clue % grid.size);
+  if (clue < grid.size) sketch.text(x + 0.7, y + 0.27, total, paint);
+  else sketch.text(x + 0.3, y + 0.74, total, paint);
 }
+
+function drawSum(sketch, board, run) {
+  const paint = board.emptyCount(run) === 0 && board.restOf(run) === 0 ? FINISHED_SUM : SUM;
+  writeSum(sketch, board.grid, board.units[run].clue, board.totals[run], paint);
+}
+
+function lightSum(sketch, grid, clue, total) {
+  const { x, y } = grid.placeOf(clue % grid.size);
+  const corner = clue < grid.size ? [x + 1, y] : [x, y + 1];
+  sketch.polyline([[x, y], corner, [x + 1, y + 1]], LIT_HALF, true);
+  writeSum(sketch, grid, clue, total, LIT_SUM);
+}
+
+/** Makes a technique's hints light up the half of the black cell that holds each sum, which an outline cannot tell apart. */
+export const withLitSums = (technique) => ({
+  ...technique,
+  explain(board, ...witnesses) {
+    const told = technique.explain(board, ...witnesses);
+    const sums = (told.clues ?? []).map((clue) => [clue, board.clues[clue]]);
+    const { grid } = board;
+    return {
+      ...told,
+      draw(sketch) {
+        for (const [clue, total] of sums) lightSum(sketch, grid, clue, total);
+        told.draw?.(sketch);
+      },
+    };
+  },
+});
 
 const summedRunsAt = (board, cell) => board.unitsOf[cell].filter((run) => board.totals[run] !== NO_SUM);
 

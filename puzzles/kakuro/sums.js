@@ -18,7 +18,7 @@ export function aboutRun(board, run, values, premises = board.writtenIn(run)) {
   };
 }
 
-export function strikeInRun(board, run, digits) {
+function strikeInRun(board, run, digits) {
   const { cells } = board.units[run];
   for (let i = 0; i < cells.length; i++) board.strike(cells[i], digits);
   return board.step();

@@ -2,6 +2,8 @@ import { Board, EITHER, NO, NO_CLUE, YES } from '../../engine/board.js';
 import { ANY_CODE, codeOf, numberOfCode } from '../../engine/codes.js';
 
 export const NOBODY = -1;
+// Nobody tries out the rectangles of a large number that still has many.
+const MOST_CELLS_TRIED = 100;
 
 /**
  * One slot for each rectangle that a number could take, then one a cell for the number that owns it.
@@ -208,7 +210,9 @@ export class ShikakuBoard extends Board {
   }
 
   supposable(slot) {
-    return this.slots[slot] === EITHER ? YES : 0;
+    if (this.slots[slot] !== EITHER) return 0;
+    const number = this.numberOf[slot];
+    return this.choicesLeft[number] * this.clues[number] <= MOST_CELLS_TRIED ? YES : 0;
   }
 
   explainSupposition(rect) {

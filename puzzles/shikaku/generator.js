@@ -155,7 +155,11 @@ export const generator = {
   *attempt(job) {
     const pieces = cutUp(job);
     return (
-      pieces && (yield* repair(job, draftOf(job, pieces), { patience: job.tier <= 3 ? 10 : 20, worsePercent: 10 }))
+      pieces &&
+      (yield* repair(job, draftOf(job, pieces), {
+        patience: job.tier === 1 ? pieces.length : job.tier <= 3 ? 10 : 20,
+        worsePercent: 10,
+      }))
     );
   },
 };

@@ -1,5 +1,6 @@
+import { NO } from '../../engine/board.js';
 import { overlap } from '../common/places.js';
-import { NOBODY, openCells, openNumbers } from './board.js';
+import { openCells, openNumbers } from './board.js';
 import { cellsIn, showSpots, whyRuledOut } from './evidence.js';
 
 /** Marks are only there on a player's board, and never change under it. */
@@ -28,7 +29,10 @@ const overlapsAnother = (board, spot) =>
     (mark, other) => mark !== 0 && other !== spot && overlap(board.placeOfMark(spot), board.placeOfMark(other)),
   );
 
-const isUncoverable = (board, cell) => board.drawn[cell] === NOBODY && board.gather(cell) === 0;
+function isUncoverable({ firstLink, nextLink, linked, slots }, cell) {
+  for (let link = firstLink[cell]; link >= 0; link = nextLink[link]) if (slots[linked[link]] !== NO) return false;
+  return true;
+}
 
 export const rules = [
   ruleOnMarks('no-number', (board, spot, numbers) => numbers.length === 0),

@@ -32,6 +32,18 @@ function listOptions(board) {
   for (let rect = 0; rect < board.answerCount; rect++) squeezes.from[rect] = squeezes.to[rect] = -1;
 }
 
+/** Whether an empty cell listed since `from` has just the first `left` options left too. Large rectangles make many such twins. */
+function repeatsEntry(board, from, left) {
+  const { entries, length } = board.squeezes;
+  for (let entry = length - ENTRY; entry >= from; entry -= ENTRY) {
+    if (entries[entry + 1] !== left || board.isNumber(entries[entry])) continue;
+    let same = 0;
+    while (same < left && entries[entry + 2 + same] === board.options[same]) same++;
+    if (same === left) return true;
+  }
+  return false;
+}
+
 /** Works out a rectangle's entries, which then lie in `entries` from `from[rect]` up to `to[rect]`. */
 function squeezesBy(board, rect) {
   const { squeezes, options } = board;
@@ -44,6 +56,7 @@ function squeezesBy(board, rect) {
     let left = 0;
     for (let i = 0; i < count; i++) if (!board.overlaps(rect, cells[at + 2 + i])) options[left++] = cells[at + 2 + i];
     if (left === 0 || left === count || left > MOST_LEFT) continue;
+    if (!board.isNumber(cells[at]) && repeatsEntry(board, squeezes.from[rect], left)) continue;
     entries[squeezes.length++] = cells[at];
     entries[squeezes.length++] = left;
     for (let i = 0; i < MOST_LEFT; i++) entries[squeezes.length++] = i < left ? options[i] : NOBODY;

@@ -1,9 +1,13 @@
+import * as fc from 'fast-check';
 import { grade } from '../../../engine/grade.js';
 import { times, toRows } from '../../../engine/lists.js';
+import { Random } from '../../../engine/random.js';
+import { isContradictory } from '../../../engine/solve.js';
 import { blankCells } from '../../../play/game.js';
 import { isWon, mistakesOf, viewOf } from '../../../play/judge.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf } from '../../common/puzzle.js';
+import { plantGroups } from '../generator.js';
 import { fillomino } from '../index.js';
 import * as oracle from './oracle.js';
 
@@ -32,6 +36,16 @@ describe('any valid input is graded', () => {
   ])('%s', (name, puzzle, status) => {
     expect(grade(boardOf(fillomino, puzzle)).status).toBe(status);
   });
+});
+
+test('every planted solution keeps the rules', () => {
+  const board = new fillomino.Board(fillomino, 9, 7);
+  const property = fc.property(fc.nat(), fc.integer({ min: 1, max: 5 }), (seed, tier) => {
+    const numbers = plantGroups({ board, random: new Random(`${seed}`), tier });
+    fc.pre(numbers !== null);
+    expect(isContradictory(board.start(numbers))).toBe(false);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
 test('large numbers are told apart', () => {
