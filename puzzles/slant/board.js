@@ -116,3 +116,23 @@ export const cluePoints = {
   },
   wakeClue: (board, point, stage) => stage.add(point),
 };
+
+/** Looked at again after any change. */
+export const unfinishedClues = {
+  count: cluePoints.count,
+  list({ clues, openAt, points }, into) {
+    let count = 0;
+    for (let point = 0; point < points.size; point++)
+      if (openAt[point] > 1 && clues[point] !== NO_CLUE) into[count++] = point;
+    return count;
+  },
+};
+
+export const openCells = {
+  count: (board) => board.slotCount,
+  list({ slots, slotCount }, into) {
+    let count = 0;
+    for (let cell = 0; cell < slotCount; cell++) if (slots[cell] === EITHER) into[count++] = cell;
+    return count;
+  },
+};

@@ -3,7 +3,7 @@ import { rootOf } from '../../engine/groups.js';
 import { unique } from '../../engine/lists.js';
 import { centreOf } from '../common/places.js';
 import { MARK } from '../common/sketch.js';
-import { away, toward } from './board.js';
+import { away, toward, unfinishedClues } from './board.js';
 import { wayRound } from './loops.js';
 
 /** A clue with one diagonal to give, or one to spare, has a way for each open cell. One of those ways may close a loop. */
@@ -51,9 +51,8 @@ export const loopChain = {
   id: 'loop-chain',
   tier: 5,
   sweeping: true,
-  scope: { count: (board) => board.points.size },
+  scope: unfinishedClues,
   find(board, point) {
-    if (!board.hasClue(point) || board.openAt[point] < 2) return false;
     const needs = board.needs(point);
     const oddOne = needs === board.openAt[point] - 1 ? away : needs === 1 ? toward : null;
     for (let odd = 0; odd < 4 && oddOne !== null; odd++) {

@@ -1,5 +1,5 @@
 import { DOWN, RIGHT } from '../../engine/grid.js';
-import { away, cluePoints, toward } from './board.js';
+import { away, cluePoints, toward, unfinishedClues } from './board.js';
 
 /** Techniques that count the diagonals at one clue, or at a straight run of clues. */
 
@@ -142,8 +142,6 @@ function explainRun(board, first, last, direction, diagonalOf, wanted) {
   };
 }
 
-const allPoints = { count: cluePoints.count };
-
 const pairsOfPoints = {
   count: cluePoints.count,
   wake(board, cell, stage) {
@@ -160,7 +158,7 @@ const pairsOfPoints = {
 const runTechnique = (id, tier, length, accepts, key) => ({
   id,
   tier,
-  scope: length === 2 ? pairsOfPoints : allPoints,
+  scope: length === 2 ? pairsOfPoints : unfinishedClues,
   find: (board, point) =>
     board.openAt[point] > 0 &&
     board.hasClue(point) &&

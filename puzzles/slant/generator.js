@@ -5,6 +5,8 @@ import { stripClues } from '../../engine/stripClues.js';
 import { FALLING, RISING } from '../common/inputs.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 
+const HARDEST_SHARED_TIER = 3;
+
 /** Where one diagonal would close a loop the other never does, so any order of cells works. */
 function plantDiagonals(board, random) {
   board.start(board.clues);
@@ -47,6 +49,6 @@ export const generator = {
     board.truth = board.slots.slice();
     if (!solve(board.start(clues), tier)) return null;
     const groups = strippingOrder(job, clues).map((point) => [point]);
-    return yield* stripClues(job, clues, groups);
+    return yield* stripClues(job, clues, groups, HARDEST_SHARED_TIER);
   },
 };

@@ -1,13 +1,21 @@
 import { unique } from '../../engine/lists.js';
 import { centreOf } from '../common/places.js';
 import { OVERLAY } from '../common/sketch.js';
-import { away, cluePoints, toward } from './board.js';
+import { away, toward, unfinishedClues } from './board.js';
 
 /** A clue that needs one of its last two cells links them: either one's diagonal fixes the other's. */
 
 const MOST_LINKS = 6;
 
 const isLink = (board, point) => board.hasClue(point) && board.openAt[point] === 2 && board.needs(point) === 1;
+
+function startsChain(board, point, corner) {
+  const cell = board.cellsAt[point * 4 + corner];
+  for (let side = 0; side < 4 && board.isOpen(cell); side++) {
+    if (side !== corner && isLink(board, board.pointsOf[cell * 4 + side])) return true;
+  }
+  return false;
+}
 
 const openCornerBesides = (board, point, corner) => {
   let other = 0;
@@ -60,11 +68,10 @@ const LINK_LINE = { layer: OVERLAY, stroke: 'evidence', width: 0.05, dash: 0.12 
 export const linkedCells = {
   id: 'linked-cells',
   tier: 4,
-  scope: { count: cluePoints.count },
+  scope: unfinishedClues,
   find(board, point) {
-    if (!board.hasClue(point) || board.openAt[point] < 2) return false;
     for (let corner = 0; corner < 3; corner++) {
-      if (!board.isOpen(board.cellsAt[point * 4 + corner])) continue;
+      if (!startsChain(board, point, corner)) continue;
       const chain = chainFrom(board, point, corner);
       if (chain && followChain(board, point, corner, chain)) return true;
     }

@@ -1,9 +1,8 @@
 import { EITHER } from '../../engine/board.js';
 import { rootOf } from '../../engine/groups.js';
 import { range, unique } from '../../engine/lists.js';
-import { everyCell } from '../../engine/stage.js';
 import { FALLING, RISING } from '../common/inputs.js';
-import { toward } from './board.js';
+import { openCells, toward } from './board.js';
 
 /** Techniques from the rule against loops. A network that cannot reach the border would have a loop round it. */
 
@@ -61,7 +60,7 @@ const byEnds = (forbids) => (board, cell) => {
 const isInnerOne = (board, point) => board.clues[point] === 1 && board.cellCountAt[point] === 4;
 
 const cellsByClues = {
-  count: everyCell.count,
+  count: openCells.count,
   wake() {},
   wakeClue(board, point, stage) {
     for (let corner = 0; corner < 4; corner++) stage.add(board.cellsAt[point * 4 + corner]);
@@ -81,7 +80,7 @@ export const noLoop = {
   sweeping: true,
   tier: 3,
   simple: true,
-  scope: everyCell,
+  scope: openCells,
   find: byEnds((board, first, second) => rootOf(board.networks, first) === rootOf(board.networks, second)),
   explain(board, cell, diagonal) {
     const way = wayRound(board, cell, diagonal);
@@ -111,7 +110,7 @@ export const deadEnds = {
   id: 'dead-ends',
   sweeping: true,
   tier: 4,
-  scope: everyCell,
+  scope: openCells,
   find: byEnds((board, first, second) => hasOneExit(board, first) && hasOneExit(board, second)),
   explain(board, cell, diagonal) {
     const roots = [0, 1].map((end) => rootOf(board.networks, board.endOf(cell, diagonal, end)));
