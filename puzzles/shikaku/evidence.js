@@ -4,7 +4,7 @@ import { drawPlace } from '../common/places.js';
 import { MARK, OVERLAY } from '../common/sketch.js';
 import { NOBODY } from './board.js';
 
-const OPTION = { layer: MARK, stroke: 'whatIf', width: 0.05, dash: 0.06, square: true };
+const OPTION = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.06, square: true };
 const SPOT = { layer: OVERLAY, stroke: 'evidence', width: 0.07 };
 
 export const cellsIn = ({ cellAt }, { x, y, w, h }) => times(w * h, (i) => cellAt(x + (i % w), y + Math.floor(i / w)));

@@ -154,12 +154,9 @@ export const generator = {
   refuse: refuseSidesOutside([3, 4, 5, 7, 8], 20),
   *attempt(job) {
     const pieces = cutUp(job);
-    return (
-      pieces &&
-      (yield* repair(job, draftOf(job, pieces), {
-        patience: job.tier === 1 ? pieces.length : job.tier <= 3 ? 10 : 20,
-        worsePercent: 10,
-      }))
-    );
+    if (pieces === null) return null;
+    // Easy drafts are mended piece by piece. For the others, a fresh cut soon pays better.
+    const patience = job.tier === 1 ? pieces.length : job.tier <= 3 ? 10 : 20;
+    return yield* repair(job, draftOf(job, pieces), { patience, worsePercent: 10 });
   },
 };

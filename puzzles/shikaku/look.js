@@ -47,7 +47,7 @@ function drawOwner(sketch, board, cell, number, colour, opacity) {
 /** Crosses stand in the corners, where they hide no number. */
 function drawRuledOut(sketch, place, colour, opacity) {
   const { x, y, w, h } = grow(place, -0.2);
-  sketch.rect(x, y, w, h, { layer: MARK, stroke: colour, width: 0.025, dash: 0.06, opacity });
+  sketch.rect(x, y, w, h, { layer: MARK, stroke: colour, width: 0.025, opacity });
   const cross = { layer: MARK, stroke: colour, width: 0.05, opacity };
   for (const [cornerX, cornerY] of [
     [x, y],
@@ -92,7 +92,7 @@ export const look = {
       drawPlace(sketch, place, OUTLINE, INSET);
     }
     for (const fact of provenFacts(view, rectangles))
-      drawFact(sketch, view, fact, { colour: 'helper', opacity: fact[1] === NO ? 0.5 : 1 });
+      drawFact(sketch, view, fact, { colour: 'helper', opacity: fact[1] === NO ? 0.35 : 1 });
     board.clues.forEach((clue, cell) => {
       if (!board.isNumber(cell)) return;
       writeInCell(sketch, board.grid, cell, clue, board.drawn[cell] === NOBODY ? CLUE_TEXT : FINISHED_CLUE_TEXT);

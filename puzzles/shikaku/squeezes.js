@@ -13,7 +13,7 @@ const MOST_CASES = 6;
 const LONGEST_CHAIN = 5;
 // An entry is the cell, how many ways are left, and those ways.
 const ENTRY = 2 + MOST_LEFT;
-const LINK = { layer: OVERLAY, stroke: 'whatIf', width: 0.05 };
+const LINK = { layer: OVERLAY, stroke: 'whatIf', width: 0.06 };
 
 function listOptions(board) {
   const { squeezes, options } = board;
