@@ -168,7 +168,12 @@ export const twoDuties = {
     return false;
   },
   explain: (board, duty, island, cell, busy, other) => ({
-    values: { busy: board.clues[busy], clue: board.clues[island], ...board.grid.addressOf(busy) },
+    values: {
+      busy: board.clues[busy],
+      busyRow: board.grid.addressOf(busy).row,
+      clue: board.clues[island],
+      ...board.grid.addressOf(island),
+    },
     premises: [
       ...explainDuty(board, duty, [busy]),
       ...fenceOf(board, busy),
