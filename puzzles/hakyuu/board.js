@@ -12,6 +12,31 @@ export function eachInReach({ beside }, cell, reach, visit) {
   }
 }
 
+function buildGeometry(grid, regionOf) {
+  const regions = times(Math.max(...regionOf) + 1, () => []);
+  regionOf.forEach((region, cell) => regions[region].push(cell));
+  const solvable = regions.filter((cells) => cells.length <= HIGHEST_DIGIT);
+  const units = solvable.map((cells) => ({ kind: BOX, cells, area: cells.map(grid.placeOf) }));
+  return {
+    grid,
+    regionOf: regionOf.slice(),
+    regions,
+    highest: Math.max(1, ...solvable.map((cells) => cells.length)),
+    peersByDigit: new Array(grid.size * STRIDE).fill(null),
+    layout: layoutOf(grid, units),
+  };
+}
+
+// Every move is judged on a new board, so the last regions are remembered.
+let lastGeometry = null;
+
+function geometryOf(grid, regionOf) {
+  const isSame =
+    lastGeometry?.grid === grid && regionOf.every((region, cell) => region === lastGeometry.regionOf[cell]);
+  if (!isSame) lastGeometry = buildGeometry(grid, regionOf);
+  return lastGeometry;
+}
+
 /**
  * The clues are each cell's given, and then each cell's region, numbered from 0.
  * A region of more than 30 cells does not fit a mask. Nothing is concluded in it or from it, so its puzzle stays unsolved.
@@ -20,27 +45,15 @@ export class HakyuuBoard extends DigitBoard {
   constructor(type, width, height) {
     const size = width * height;
     super(type, width, height, { highest: HIGHEST_DIGIT, mostUnits: size, clueCount: 2 * size });
-    this.regionOf = new Int32Array(size).fill(-1);
+    this.regionOf = [];
     this.regions = [];
-    this.layout = null;
     this.peersByDigit = [];
   }
 
   layOut() {
-    const { grid } = this;
-    const regionOf = this.clues.subarray(grid.size);
-    if (regionOf.every((region, cell) => region === this.regionOf[cell])) return this.layout;
-    this.regionOf.set(regionOf);
-    this.regions = times(Math.max(...regionOf) + 1, () => []);
-    regionOf.forEach((region, cell) => this.regions[region].push(cell));
-    const solvable = this.regions.filter((cells) => cells.length <= HIGHEST_DIGIT);
-    this.highest = Math.max(1, ...solvable.map((cells) => cells.length));
-    this.peersByDigit = new Array(grid.size * STRIDE).fill(null);
-    this.layout = layoutOf(
-      grid,
-      solvable.map((cells) => ({ kind: BOX, cells, area: cells.map(grid.placeOf) })),
-    );
-    return this.layout;
+    const { layout, ...geometry } = geometryOf(this.grid, this.clues.subarray(this.grid.size));
+    Object.assign(this, geometry);
+    return layout;
   }
 
   setUp() {
