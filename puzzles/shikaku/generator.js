@@ -156,7 +156,7 @@ export const generator = {
     const pieces = cutUp(job);
     if (pieces === null) return null;
     // Easy drafts are mended piece by piece. For the others, a fresh cut soon pays better.
-    const patience = job.tier === 1 ? pieces.length : job.tier <= 3 ? 10 : 20;
+    const patience = job.tier === 1 ? pieces.length : job.tier <= 3 ? 6 : 20;
     return yield* repair(job, draftOf(job, pieces), { patience, worsePercent: 10 });
   },
 };

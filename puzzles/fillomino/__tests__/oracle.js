@@ -14,19 +14,20 @@ export function encode({ width, height, givens }, { Logic, solver, oneOf }) {
     for (const cell of cells) for (const next of beside(cell)) if (isIn(next) && cells.size < limit) cells.add(next);
     return [...cells];
   }
-  function within(first, steps, isIn) {
-    let cells = [first];
-    for (let i = 0; i < steps; i++) cells = [...new Set([...cells, ...cells.flatMap(beside).filter(isIn)])];
-    return cells;
+  function reachOf(number) {
+    let cells = all.filter((cell) => given[cell] === number);
+    for (let step = 1; step < number; step++) {
+      cells = [...new Set([...cells, ...cells.flatMap(beside).filter((next) => given[next] === null)])];
+    }
+    return [number, new Set(cells)];
   }
+  const reaches = [...new Set(given)].filter((number) => number !== null).map(reachOf);
 
   // A number is either near a given like it, or lies in a group of empty cells.
   const numbersFor = (cell) => {
     if (given[cell] !== null) return [given[cell]];
     const pocket = spread(cell, (next) => given[next] === null).length;
-    const isOpenTo = (number) => (next) => given[next] === null || given[next] === number;
-    const isNear = (number) => within(cell, number - 1, isOpenTo(number)).some((next) => given[next] === number);
-    const near = [...new Set(given)].filter((number) => number > pocket && isNear(number));
+    const near = reaches.filter(([number, cells]) => number > pocket && cells.has(cell)).map(([number]) => number);
     return [...Array.from({ length: pocket }, (_, i) => i + 1), ...near];
   };
   const choices = all.map((cell) => oneOf(numbersFor(cell)));
