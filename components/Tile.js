@@ -10,10 +10,10 @@ import { Touchable } from './Touchable.js';
 const NARROWEST_TILE = 68;
 const FRAME_WIDTH = 8;
 const LETTER_WIDTH = 6.9;
-const WIDE_LETTERS = /[\u2e80-\uffef]/g;
+const CJK_LETTER_WIDTH = 12;
 
-// An estimate, in which a Chinese, Japanese or Korean letter counts as two.
-const widthOfWord = (word) => word.replace(WIDE_LETTERS, '..').length * LETTER_WIDTH;
+// An estimate, so that the grid does not shift after it is measured.
+const widthOfWord = (word) => word.length * (/[\u2e80-\uffef]/.test(word) ? CJK_LETTER_WIDTH : LETTER_WIDTH);
 
 /** One choice among Tiles, in the first of `columnChoices` that leaves each tile room for the longest word. */
 export function TileGroup({ label, columnChoices, children }) {

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon.js';
 import { Column, Page } from '../../components/Screen.js';
 import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { Text } from '../../components/Text.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
 import { useProgress } from '../../stores/index.js';
 import { PAGE_PADDING } from '../../theme/index.js';
 import { DailyTab } from './DailyTab.js';
@@ -13,12 +14,14 @@ import { FreePlayActions, FreePlayTab, useFreePlayChoice } from './FreePlayTab.j
 import { LaddersTab } from './LaddersTab.js';
 
 const TABS = ['daily', 'ladders', 'free'];
+const STREAK_WIDTH = 160;
 
 function Streak() {
   const { t } = useTranslation();
+  const textScale = useTextScale();
   const { current, best } = useProgress((progress) => progress.streak);
   return (
-    <View testID="streak" style={styles.streak}>
+    <View testID="streak" style={[styles.streak, { flexBasis: STREAK_WIDTH * textScale }]}>
       <Icon name="fire" size={26} tone={current > 0 ? 'primary' : 'muted'} />
       <View style={styles.shrink}>
         <Text variant="label">{current > 0 ? t('home.streak', { count: current }) : t('home.noStreak')}</Text>
@@ -82,6 +85,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   wrap: { flexWrap: 'wrap' },
   title: { flex: 1 },
-  streak: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  streak: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
 });
