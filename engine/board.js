@@ -68,7 +68,6 @@ export class Board {
     this.listener = null;
 
     this.stepCount = 0;
-    this.whatIfCount = 0;
     this.probeCount = 0;
     this.nextProbe = 0;
     this.hardest = 0;
@@ -101,7 +100,6 @@ export class Board {
     this.trailLength = 0;
     this.pendingCount = 0;
     this.stepCount = 0;
-    this.whatIfCount = 0;
     this.probeCount = 0;
     this.nextProbe = 0;
     this.hardest = 0;

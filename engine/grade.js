@@ -1,14 +1,12 @@
-import { advance, isContradictory, TOP_TIER } from './solve.js';
-import { explainPending } from './steps.js';
+import { isContradictory, nextExplainedStep } from './solve.js';
+import { applyStep } from './steps.js';
 
 // More moves than this on offer make a step no easier to spot. Hard ones are costly to count, and seldom many.
 const mostOffersCounted = (tier) => (tier <= 2 ? 24 : 4);
 // The effort that earns half of the 1,000 points between two tiers.
 const MIDDLING_EFFORT = 1000;
-// Bounds the what-if search on huge boards, in suppositions times slots.
-const SEARCH_BUDGET = 2e7;
 
-/** How many moves of a tier are on offer, each counted by how easily a person sees it. Keeps the pending step. */
+/** How many moves of a tier are on offer, each counted by how easily a person sees it. */
 function movesOnOffer(board, tier) {
   const easeBySlot = new Map();
   const count = () => {
@@ -16,10 +14,7 @@ function movesOnOffer(board, tier) {
     easeBySlot.set(slot, Math.max(easeBySlot.get(slot) ?? 0, board.technique.ease ?? 1));
     return easeBySlot.size >= mostOffersCounted(tier);
   };
-  const { pendingSlots, pendingMasks, pendingCount } = board;
-  Object.assign(board, { pendingSlots: [], pendingMasks: [], pendingCount: 0 });
   board.stages.some((stage) => stage.tier === tier && stage.survey(board, count));
-  Object.assign(board, { pendingSlots, pendingMasks, pendingCount });
   let moves = 0;
   for (const ease of easeBySlot.values()) moves += ease;
   return moves || 1;
@@ -33,15 +28,14 @@ function movesOnOffer(board, tier) {
 export function grade(board) {
   const steps = [];
   let effort = 0;
-  const observe = (whatIf) => {
-    const step = whatIf ?? explainPending(board);
-    steps.push(step);
-    effort += board.open / (whatIf ? 1 : movesOnOffer(board, step.tier));
-  };
-  const whatIfLimit = () => (board.probeCount * board.slotCount < SEARCH_BUDGET ? Infinity : 0);
-  while (!isContradictory(board) && board.open > 0 && advance(board, TOP_TIER, whatIfLimit(), observe));
+  while (!isContradictory(board) && board.open > 0) {
+    const step = nextExplainedStep(board);
+    if (step === null) break;
+    effort += board.open / (step.walk ? 1 : movesOnOffer(board, step.tier));
+    steps.push(applyStep(board, step));
+  }
 
-  const tier = Math.max(board.hardest, 1);
+  const tier = steps.reduce((hardest, step) => Math.max(hardest, step.tier), 1);
   const status = isContradictory(board) ? 'contradiction' : board.open === 0 ? 'solved' : 'stuck';
   return { status, tier, score: tier * 1000 + Math.round((999 * effort) / (effort + MIDDLING_EFFORT)), steps };
 }

@@ -5,7 +5,7 @@ import { solve } from './solve.js';
  * @typedef {object} Draft A planted puzzle that can be changed bit by bit.
  * @property {Int32Array} clues
  * @property {(undecided: number[]) => boolean} change Changes the puzzle near one of these slots (anywhere, if there are none).
- *   It keeps `clues` and `board.truth` true to the planted solution. False means that it found nothing to change.
+ *   It keeps `clues` true to the planted solution. False means that it found nothing to change.
  * @property {() => void} revert Takes the last change back.
  * @property {() => number} [measure] Solves the draft and gives its cost, 0 when it is done, for a type that can steer better.
  * @property {() => any[]} [stuckAt] What `change` gets instead of the undecided slots. Called straight after a solve.
@@ -16,10 +16,10 @@ import { solve } from './solve.js';
  * Returns the clues, or null after `patience` tries without gain.
  */
 export function* repair(job, draft, { patience = 100, tooEasyCost = 4, worsePercent = 5 } = {}) {
-  const { board, random, tier, whatIfLimit } = job;
+  const { board, random, tier } = job;
   const measure = () => {
     if (draft.measure) return draft.measure();
-    const solved = solve(board.start(draft.clues), tier, whatIfLimit);
+    const solved = solve(board.start(draft.clues), tier);
     if (!solved) return board.open + 1;
     return neededTier(board, tier) ? 0 : tooEasyCost * Math.max(1, tier - board.hardest);
   };

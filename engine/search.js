@@ -5,7 +5,6 @@ import { isContradictory, solve } from './solve.js';
  * @property {import('./board.js').Board} board A board of the size asked for, to solve on.
  * @property {import('./random.js').Random} random
  * @property {number} tier
- * @property {number} whatIfLimit The most what-ifs that the puzzle may need.
  * @property {number} attempt How many attempts came before this one.
  */
 
@@ -14,10 +13,10 @@ export const LEAST_OPEN_SHARE = 1 / 5;
 /** Whether the solve that just ended needed `tier`, and did so while a good part of the board was open. */
 export const neededTier = (board, tier) => board.hardest === tier && board.openAtHardest >= LEAST_OPEN_SHARE;
 
-/** The one gate for every puzzle: solved blind, within the rules, at exactly its tier. Leaves the solution on the board. */
-export function isAcceptable({ board, tier, whatIfLimit }, clues) {
+/** The one gate for every puzzle: solved blind by named techniques, within the rules, at exactly its tier. The solution stays on the board. */
+export function isAcceptable({ board, tier }, clues) {
   board.truth = null;
-  return solve(board.start(clues), tier, whatIfLimit) && neededTier(board, tier) && !isContradictory(board);
+  return solve(board.start(clues), tier) && neededTier(board, tier) && !isContradictory(board);
 }
 
 /** Yields between solves, so that a caller can slice the work. Returns the clues, or null after `attempts` failures. */

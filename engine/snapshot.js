@@ -5,7 +5,6 @@ export class Snapshot {
     this.drained = new Uint8Array(board.allStages.length);
     this.open = 0;
     this.trailLength = 0;
-    this.whatIfCount = 0;
   }
 
   save(board) {
@@ -17,7 +16,6 @@ export class Snapshot {
     for (let i = 0; i < allStages.length; i++) this.drained[i] = allStages[i].isDrained(board) ? 1 : 0;
     this.open = board.open;
     this.trailLength = board.trailLength;
-    this.whatIfCount = board.whatIfCount;
   }
 
   restore(board) {
@@ -26,7 +24,6 @@ export class Snapshot {
     for (let i = 0; i < allStages.length; i++) allStages[i].reset(this.trailLength, this.drained[i] === 0);
     board.open = this.open;
     board.trailLength = this.trailLength;
-    board.whatIfCount = this.whatIfCount;
     board.clash = -1;
     board.pendingCount = 0;
     board.version++;

@@ -1,12 +1,11 @@
 import { NO_CLUE } from './board.js';
-import { neededTier } from './search.js';
-import { advance, solve } from './solve.js';
+import { advance } from './solve.js';
 
 // Shared states are worked only this hard: harder steps there are mostly wasted, since more clues are about to come.
 const SHARED_TIER = 2;
 
 /**
- * Tries each group of clue indexes in turn, and blanks it in `clues` if the tier's named techniques still solve the puzzle.
+ * Tries each group of clue indexes in turn, and blanks it in `clues` if the tier's techniques still solve the puzzle.
  * The list is halved again and again, so that what the clues outside a half give is deduced once for all of that half.
  * It starts from a puzzle that the tier solves.
  */
@@ -31,7 +30,7 @@ export function* stripClues(job, clues, groups, hardestShared = SHARED_TIER) {
   };
   // Once all that the missing clues could tell is known, the rest goes as it did with them.
   const managesWithout = (from, to, maxTier) => {
-    while (board.open > 0 && !settled(from, to)) if (!advance(board, maxTier, 0)) return false;
+    while (board.open > 0 && !settled(from, to)) if (!advance(board, maxTier)) return false;
     return true;
   };
 
@@ -62,20 +61,4 @@ export function* stripClues(job, clues, groups, hardestShared = SHARED_TIER) {
     yield;
   }
   return clues;
-}
-
-/** Strips clues. If that leaves the puzzle too easy and the tier may use what-ifs, looks for one more group whose loss needs the tier. */
-export function* stripToTier(job, clues, groups) {
-  const { board, tier, whatIfLimit } = job;
-  yield* stripClues(job, clues, groups);
-  if (whatIfLimit === 0 || (solve(board.start(clues), tier) && neededTier(board, tier))) return clues;
-  for (const group of groups) {
-    const values = group.map((clue) => clues[clue]);
-    if (values.every((value) => value === NO_CLUE)) continue;
-    for (const clue of group) clues[clue] = NO_CLUE;
-    yield;
-    if (solve(board.start(clues), tier, whatIfLimit) && neededTier(board, tier)) return clues;
-    group.forEach((clue, i) => (clues[clue] = values[i]));
-  }
-  return null;
 }

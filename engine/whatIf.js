@@ -7,6 +7,8 @@ export const WHAT_IF = 'what-if';
 export const LONGEST_WALK = { 4: 4, 5: 10 };
 // A supposition also forces steps that have no part in its contradiction, so the search follows more than it shows.
 const FOLLOWED_STEPS = 48;
+// Bounds the search on huge boards, in suppositions times slots.
+const SEARCH_BUDGET = 2e7;
 
 function findSimpleStep(board) {
   const { stages } = board;
@@ -95,17 +97,17 @@ export function refute(board, slot, bit) {
   return walk && stepOfWalk(board, walk);
 }
 
-/** The first what-if of tier 4, or else the shortest one within `maxTier`, or null. Leaves the board as it was. */
-export function findWhatIf(board, maxTier) {
-  if (breaksRule(board)) return null;
-  const { slotCount, truth, nextProbe } = board;
+/** The first what-if of tier 4, or else the shortest one, or null. Leaves the board as it was. */
+export function findWhatIf(board) {
+  if (board.probeCount * board.slotCount > SEARCH_BUDGET || breaksRule(board)) return null;
+  const { slotCount, nextProbe } = board;
   const harmless = new Int32Array(slotCount);
   let best = null;
-  let longest = LONGEST_WALK[maxTier];
+  let longest = LONGEST_WALK[5];
   board.save(0);
   for (let i = 0; i < slotCount && (best === null || best.chain.length > LONGEST_WALK[4]); i++) {
     const slot = (nextProbe + i) % slotCount;
-    for (let rest = board.supposable(slot) & ~(truth ? truth[slot] : 0); rest !== 0; rest &= rest - 1) {
+    for (let rest = board.supposable(slot); rest !== 0; rest &= rest - 1) {
       const bit = rest & -rest;
       if ((harmless[slot] & bit) !== 0) continue;
       const contradicts = leadsToContradiction(board, slot, bit, harmless);

@@ -1,5 +1,5 @@
-import { advance, TOP_TIER } from '../engine/solve.js';
-import { explainPending } from '../engine/steps.js';
+import { nextExplainedStep } from '../engine/solve.js';
+import { applyStep } from '../engine/steps.js';
 import { puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
 import { boardOf } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
@@ -30,16 +30,11 @@ const withStep = (board, cells, step) =>
 export function techniqueLesson(type, id) {
   const puzzle = ladderPuzzle(type, LADDERS[type].techniques[id].lessonLevel);
   const board = boardOf(typeById(type), puzzle);
-  let cells = blankCells(puzzle);
-  const steps = [];
-  const observe = (whatIf) => {
-    const page = whatIf ?? explainPending(board);
-    const before = cells;
-    cells = withStep(board, before, page);
-    if (page.technique === id) steps.push({ before, page, after: cells });
-  };
-  while (steps.length === 0 && advance(board, TOP_TIER, Infinity, observe));
-  return { puzzle, steps };
+  let before = blankCells(puzzle);
+  let page = nextExplainedStep(board);
+  for (; page.technique !== id; page = nextExplainedStep(board))
+    before = withStep(board, before, applyStep(board, page));
+  return { puzzle, steps: [{ before, page, after: withStep(board, before, page) }] };
 }
 
 /** @returns {Lesson & {solved: Cells}} The first few hints of a tiny puzzle that is in no Ladder, and its finished board. */

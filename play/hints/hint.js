@@ -29,7 +29,6 @@ function hintFor(puzzle, request) {
     return { pages, steps: [], wrong: { spot, mark: marks[spot] }, request };
   }
   const board = knownBoard(puzzle, marks, proven);
-  board.nextProbe = spot;
   const chain = nextSteps(board, puzzle, { near: board.type.input.placeOfSpot(puzzle, spot) });
   return chain && { ...chain, wrong: null, request };
 }

@@ -1,7 +1,6 @@
 import { cheapest } from '../../engine/lists.js';
-import { advance, TOP_TIER } from '../../engine/solve.js';
-import { applyStep, explainPending, History, offersOf } from '../../engine/steps.js';
-import { findWhatIf } from '../../engine/whatIf.js';
+import { nextExplainedStep } from '../../engine/solve.js';
+import { applyStep, History, offersOf } from '../../engine/steps.js';
 import { distanceBetween } from '../../puzzles/common/places.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
 
@@ -54,15 +53,15 @@ function chainTo(history, step) {
 function chainFromClues(board, puzzle) {
   const replay = boardOf(board.type, puzzle);
   const history = new History();
-  let found = null;
-  const observe = (whatIf) => {
-    const step = whatIf ?? explainPending(replay);
-    if (!step.conclusions.some((fact) => isNews(board, fact))) return;
-    if (isWorthAHint(board, step)) found = chainTo(history, step);
-    else history.add(applyStep(board, step));
-  };
-  while (found === null && replay.open > 0 && advance(replay, TOP_TIER, Infinity, observe));
-  return found;
+  while (replay.open > 0) {
+    const step = nextExplainedStep(replay);
+    if (step === null) break;
+    applyStep(replay, step);
+    if (!step.conclusions.some((fact) => isNews(board, fact))) continue;
+    if (isWorthAHint(board, step)) return chainTo(history, step);
+    history.add(step);
+  }
+  return null;
 }
 
 /**
@@ -90,9 +89,7 @@ export function nextSteps(board, puzzle, { near, allows = () => true }) {
 
   let rounds = 0;
   while (board.open > 0 && rounds < MOST_ROUNDS) {
-    let offers = easiestOffers(board);
-    // One hard-won step is a hint's worth, so a what-if is not searched for on top of it.
-    if (offers.length === 0 && rounds === 0) offers = [findWhatIf(board, TOP_TIER)].filter(Boolean);
+    const offers = easiestOffers(board);
     if (offers.length === 0) break;
     const toRealMarks = chainsTo(offers.filter((step) => makesRealMark(board, step)));
     if (toRealMarks.some(fits)) return cheapest(toRealMarks.filter(fits), costOf);

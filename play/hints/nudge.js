@@ -53,7 +53,6 @@ export function findNudge(game) {
   const avoided = wrongSpots.map((spot) => grow(input.placeOfSpot(puzzle, spot, cells.marks[spot]), 0.25));
   const firstOf = ({ pages }) => pages.find((page) => !page.routine) ?? pages[pages.length - 1];
   const allows = (chain) => avoided.length === 0 || areaFor(board, firstOf(chain), avoided) !== undefined;
-  board.nextProbe = lastSpot(game);
   const chain = nextSteps(board, puzzle, { near: input.placeOfSpot(puzzle, lastSpot(game)), allows });
   const area = chain && areaFor(board, firstOf(chain), avoided);
   return area ? { area, step: firstOf(chain) } : null;

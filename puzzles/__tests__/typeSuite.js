@@ -44,7 +44,7 @@ function describeDifficulty(type, { encode, loosen }, difficulty) {
     for (const puzzle of puzzles) expect(solutionsOf(encode, puzzle)).toEqual([puzzle.solution]);
   });
 
-  test('it needs its tier and nothing higher, with few what-ifs', () => {
+  test('it needs its tier and nothing higher, and no what-if', () => {
     for (const puzzle of puzzles) {
       const { status, tier: needed, steps } = grade(boardOf(type, puzzle));
       expect({ status, needed, stepCount: steps.length }).toEqual({
@@ -52,9 +52,9 @@ function describeDifficulty(type, { encode, loosen }, difficulty) {
         needed: tier,
         stepCount: puzzle.stepCount,
       });
-      expect(steps.filter((step) => step.walk).length).toBeLessThanOrEqual(type.generator.whatIfLimits[tier - 1]);
+      expect(steps.filter((step) => step.walk)).toEqual([]);
       const easier = boardOf(type, puzzle);
-      expect(solve(easier, tier - 1, Infinity)).toBe(false);
+      expect(solve(easier, tier - 1)).toBe(false);
       expect(easier.openShare()).toBeGreaterThanOrEqual(1 / 5);
     }
   });

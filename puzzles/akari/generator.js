@@ -72,7 +72,6 @@ export const generator = {
     squares(8, 9, 10, 11),
     squares(9, 10, 11, 12),
   ],
-  whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 600,
   refuse: (width, height, tier) => refuseSidesOutside([3, 4, 5, 5, 6], tier > 3 ? 20 : 30)(width, height, tier),
   *attempt(job) {

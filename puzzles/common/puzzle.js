@@ -39,7 +39,7 @@ function takeBoard(type, width, height) {
 /** Generates a puzzle, yielding between solves. `size` is `[width, height]`, and Free Play's by default. */
 export function* generateInSlices(type, { difficulty, seed, size }) {
   const tier = tierOf(difficulty);
-  const { freePlaySizes, refuse, whatIfLimits, attempt, attempts = DEFAULT_ATTEMPTS } = type.generator;
+  const { freePlaySizes, refuse, attempt, attempts = DEFAULT_ATTEMPTS } = type.generator;
   const [width, height] = size ?? freePlaySizes[tier - 1];
   const refusal = (reason) => new SizeError(`No ${difficulty} ${type.id} at ${width}x${height}: ${reason}.`);
   const reason = refuse(width, height, tier);
@@ -47,7 +47,7 @@ export function* generateInSlices(type, { difficulty, seed, size }) {
 
   const board = takeBoard(type, width, height);
   const random = new Random(`${type.id} ${tier} ${width} ${height} ${seed}`);
-  const job = { board, random, tier, whatIfLimit: whatIfLimits[tier - 1], attempt: 0 };
+  const job = { board, random, tier, attempt: 0 };
   const clues = yield* searchForPuzzle(job, attempt, size ? attempts : attempts * FREE_PLAY_PATIENCE);
   spareBoards.set(type, board);
   if (!clues) throw refusal(`none was found, so try a size nearer to Free Play's ${freePlaySizes[tier - 1].join('x')}`);

@@ -84,7 +84,6 @@ export const generator = {
     squares(7, 8, 9, 10),
     squares(8, 9, 10, 11),
   ],
-  whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 600,
   refuse: refuseSidesOutside([2, 3, 4, 4, 5], 20),
   *attempt(job) {

@@ -12,7 +12,6 @@ const largestRegion = (size) => (size <= 36 ? 5 : size <= 64 ? 6 : size <= 100 ?
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 9, 9),
   ladderSizes: [squares(4, 5, 6, 7), squares(6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
-  whatIfLimits: [0, 0, 0, 0, 0],
   refuse: refuseSidesOutside([3, 4, 4, 5, 5], 14),
   *attempt(job) {
     const { board, random, tier } = job;

@@ -183,7 +183,6 @@ export const generator = {
     squares(7, 8, 9, 10),
     squares(8, 9, 10, 11),
   ],
-  whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 400,
   refuse: refuseSidesOutside([3, 3, 4, 4, 5], 16),
   *attempt(job) {

@@ -87,7 +87,6 @@ const refuseSides = refuseSidesOutside([3, 4, 5, 6, 7], 14);
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 8, 9),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
-  whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 1000,
   refuse: (width, height, tier) =>
     refuseSides(width, height, tier) ??

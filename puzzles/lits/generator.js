@@ -189,7 +189,6 @@ class Draft {
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 8, 8),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
-  whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 600,
   refuse: refuseSidesOutside([4, 4, 5, 5, 6], 15),
   *attempt(job) {

@@ -42,7 +42,6 @@ export const generator = {
     squares(10, 12, 15),
     squares(12, 13, 15),
   ],
-  whatIfLimits: [0, 0, 0, 0, 0],
   refuse: (width, height, tier) => refuseSidesOutside([3, 5, 5, 6, 7], tier === 1 ? 25 : 30)(width, height, tier),
   attempts: 10000,
   // Painting afresh is quicker than repairing a picture, and keeps its outline clean.

@@ -225,7 +225,6 @@ class Chart {
 export const generator = {
   freePlaySizes: squares(6, 7, 7, 7, 7),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
-  whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 300,
   refuse: refuseSidesOutside([4, 4, 4, 5, 5], 15),
   *attempt(job) {

@@ -149,7 +149,6 @@ export const generator = {
     squares(9, 10, 11, 12),
     squares(10, 11, 12),
   ],
-  whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 1500,
   refuse: refuseSidesOutside([3, 4, 5, 7, 8], 20),
   *attempt(job) {

@@ -23,7 +23,6 @@ export const generator = {
     squares(5, 6, 6, 7),
     squares(6, 6, 7),
   ],
-  whatIfLimits: [0, 0, 0, 0, 0],
   refuse: (width, height, tier) =>
     width === height && width >= SMALLEST_SIDES[tier - 1] && width <= LONGEST_SIDE
       ? null

@@ -40,13 +40,11 @@ export const generator = {
     squares(7, 8, 9, 10),
     squares(8, 9, 10),
   ],
-  whatIfLimits: [0, 0, 0, 0, 0],
   refuse: refuseSidesOutside([2, 3, 4, 4, 5], 20),
   *attempt(job) {
     const { board, random, tier } = job;
     plantDiagonals(board, random);
     const clues = board.touching.slice();
-    board.truth = board.slots.slice();
     if (!solve(board.start(clues), tier)) return null;
     const groups = strippingOrder(job, clues).map((point) => [point]);
     return yield* stripClues(job, clues, groups, HARDEST_SHARED_TIER);

@@ -21,7 +21,6 @@ export const generator = {
     squares(7, 8, 9, 10),
     squares(8, 9, 10, 11),
   ],
-  whatIfLimits: [0, 0, 0, 0, 0],
   refuse: refuseSidesOutside([3, 3, 4, 5, 5], 20),
   *attempt(job) {
     const { board, random, tier } = job;

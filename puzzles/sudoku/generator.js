@@ -100,7 +100,6 @@ function* buildUp(job, digits, clues) {
 export const generator = {
   freePlaySizes: squares(9, 9, 9, 9, 9),
   ladderSizes: [squares(4, 6, 9, 9, 9), squares(6, 9, 9, 9), squares(9), squares(9), squares(9)],
-  whatIfLimits: [0, 0, 0, 0, 0],
   attempts: 10000,
   refuse(width, height, tier) {
     const sides = Object.keys(BOX_WIDTHS).filter((side) => side >= SMALLEST_SIDES[tier - 1]);

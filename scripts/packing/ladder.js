@@ -1,6 +1,5 @@
 import { cheapest, times } from '../../engine/lists.js';
 import { DIFFICULTIES } from '../../engine/solve.js';
-import { WHAT_IF } from '../../engine/whatIf.js';
 import { LEVELS_PER_DIFFICULTY } from '../../play/ladder.js';
 import { entryOf, packBlock } from '../../puzzles/common/packing.js';
 
@@ -31,7 +30,7 @@ async function gatherCandidates(type, run, taken, batchCount) {
 /** For each technique that the levels use, where it first turns up and where it is plainest to see. */
 function techniqueIndex(type, levels) {
   const index = {};
-  for (const id of [...type.techniques.map((technique) => technique.id), WHAT_IF]) {
+  for (const { id } of type.techniques) {
     const using = levels.filter(({ clutter }) => id in clutter);
     const plainest = cheapest(using, ({ clutter }) => clutter[id]);
     if (plainest) index[id] = { firstLevel: levels.indexOf(using[0]) + 1, lessonLevel: levels.indexOf(plainest) + 1 };
