@@ -18,13 +18,11 @@ import { expect, launch, seed, test } from './fixtures.js';
 
 const t = translator('en');
 
-/** Wrong marks, in reading order, up to the first that breaks a rule. */
+/** The same mark on each spot in turn, or one rectangle over the whole board, up to the move that breaks a rule. */
 function movesToBreakARule({ puzzle, cells }) {
   const { type, locked } = viewOf(puzzle, cells);
-  const wrong = type.input
-    .solutionMarks(puzzle)
-    .flatMap((right, spot) => (locked[spot] || right === 1 ? [] : [[spot, type.input.style === 'rectangles' ? 0 : 1]]));
-  const moves = type.input.style === 'rectangles' ? [[0, cells.marks.length]] : wrong;
+  const everywhere = locked.flatMap((isLocked, spot) => (isLocked ? [] : [[spot, 1]]));
+  const moves = type.input.style === 'rectangles' ? [[0, cells.marks.length]] : everywhere;
   const after = (count) =>
     withEdits(
       cells,
