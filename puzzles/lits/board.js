@@ -1,5 +1,6 @@
 import { NO, YES } from '../../engine/board.js';
 import { ConnectedShadeBoard } from '../../engine/connectivity/connectedShade.js';
+import { Flood } from '../../engine/connectivity/flood.js';
 import { Sieve } from './sieve.js';
 import { cellsOfPiece, covers, piecesOf } from './tetrominoes.js';
 
@@ -26,6 +27,7 @@ export class LitsBoard extends ConnectedShadeBoard {
     this.fitting = this.track(size);
     this.shadedIn = this.track(size);
     this.openIn = this.track(size);
+    this.laid = new Flood(this.grid);
     this.sieve = new Sieve(this);
   }
 

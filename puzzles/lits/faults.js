@@ -1,8 +1,9 @@
 import { NO, YES } from '../../engine/board.js';
-import { cellsOfBlock, cornerOf, isBlock } from '../../engine/connectivity/blocks.js';
+import { cellsOfBlock } from '../../engine/connectivity/blocks.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
+import { DOWN, LEFT, RIGHT, UP } from '../../engine/grid.js';
 import { MOST_CASES } from '../common/arrangements.js';
-import { cellsOfPiece, covers } from './tetrominoes.js';
+import { cellsOfPiece } from './tetrominoes.js';
 
 /**
  * What can be wrong with a piece that fits its region. `find(board, piece, region)` gives a witness, or -1 if nothing is.
@@ -24,21 +25,26 @@ export const STARTS_CHAIN = 9;
 // A neighbour with no more options than this can be taken in at once.
 const FEW_OPTIONS = 2;
 
-const isFilled = ({ slots, pieces }, cell, piece, other) =>
-  slots[cell] === YES || covers(pieces, piece, cell) || covers(pieces, other, cell);
+const isFilled = ({ slots, laid }, cell) => cell >= 0 && (slots[cell] === YES || laid.has(cell));
 
 /** A block at `piece` that it fills together with `other` and the shaded cells, or -1. */
 function blockFilledBy(board, piece, other) {
-  const { grid, width, pieces } = board;
+  const { laid } = board;
+  const { cells } = board.pieces;
+  const { beside } = board.grid;
+  laid.clear();
+  for (let i = 0; i < 4; i++) laid.block(cells[piece * 4 + i]).block(cells[other * 4 + i]);
   for (let at = piece * 4; at < piece * 4 + 4; at++) {
-    const cell = pieces.cells[at];
+    const cell = cells[at];
     if (board.slots[cell] === YES) continue;
-    for (let corner = 0; corner < 4; corner++) {
-      const block = cell - cornerOf(width, 0, corner);
-      if (block < 0 || !isBlock(grid, block) || !isFilled(board, cornerOf(width, block, corner ^ 3), piece, other))
-        continue;
-      if (!isFilled(board, cornerOf(width, block, corner ^ 1), piece, other)) continue;
-      if (isFilled(board, cornerOf(width, block, corner ^ 2), piece, other)) return block;
+    for (let across = RIGHT; across <= LEFT; across += 2) {
+      const next = beside[cell * 4 + across];
+      if (!isFilled(board, next)) continue;
+      for (let along = UP; along <= DOWN; along += 2) {
+        const corner = beside[next * 4 + along];
+        const last = beside[cell * 4 + along];
+        if (isFilled(board, corner) && isFilled(board, last)) return Math.min(cell, next, corner, last);
+      }
     }
   }
   return -1;
