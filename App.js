@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { WarmUp } from './components/board/WarmUp.js';
 import { Button } from './components/Button.js';
 import { Message } from './components/Message.js';
 import { SaveNotice } from './components/SaveNotice.js';
@@ -59,6 +60,7 @@ function Content({ storageFailed, onRetry }) {
       <Navigator />
       <SaveNotice />
       <ToastHost />
+      <WarmUp />
     </>
   );
 }

@@ -143,6 +143,21 @@ test('a double tap on Hint spends one, and a double tap on Apply spends no more'
   await expectBalance(page, 4);
 });
 
+test('the board stays in play under a hint, which closes once the player has made its move', async ({ page }) => {
+  const game = gameOf('slant', 'easy');
+  const applied = applyHint(game, findHint(game)).cells.marks;
+  await open(page, game);
+  await page.getByTestId('hint').tap();
+  await expect(page.getByTestId('apply')).toBeInViewport({ ratio: 1 });
+  await playByTouch(
+    page,
+    game,
+    movesToSolve(game).filter(([spot]) => applied[spot] !== 0),
+  );
+  await expect(panel(page)).toBeHidden();
+  expect((await gameOn(page)).hint).toBeNull();
+});
+
 test('the technique links to the guide, and a D-pad works the panel', async ({ page }) => {
   await open(page, gameOf('sudoku', 'easy'));
   await page.getByTestId('hint').tap();

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -7,7 +7,9 @@ import { useSettings } from '../../stores/index.js';
 import { RADIUS, useTheme } from '../../theme/index.js';
 
 const GAP = 6;
-const BORDERS = 2;
+const PADDING = 2;
+// A key's borders and padding.
+const FRAME = 2 * (1 + PADDING);
 
 /** An outlined key that shares a row: an `icon` over its `label`, or large `text`. `on` makes it a switch. */
 export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, dim, span = 1, ...rest }) {
@@ -15,7 +17,7 @@ export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, d
   const tone = on ? 'onPrimary' : dim ? 'muted' : 'text';
   const look = {
     flexGrow: span,
-    flexBasis: span * BORDERS + (span - 1) * GAP,
+    flexBasis: span * FRAME + (span - 1) * GAP,
     borderColor: on ? colors.primary : dim ? colors.divider : colors.border,
     backgroundColor: on ? colors.primary : text && !dim ? colors.raised : undefined,
   };
@@ -41,7 +43,7 @@ export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, d
               </Text>
             )}
           </View>
-          <Text variant="tag" tone={tone} center maxScale={1.2} style={styles.label}>
+          <Text variant="tag" tone={tone} center maxScale={1.2} numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Text>
         </>
@@ -63,9 +65,12 @@ export function ToolRow({ end, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: GAP },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tool: {
     minHeight: 50,
+    // A long label widens its key in a browser. A phone shrinks the label instead.
+    minWidth: Platform.select({ web: 'auto' }),
+    paddingHorizontal: PADDING,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 2,
@@ -73,5 +78,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   face: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  label: { maxWidth: '100%' },
 });
