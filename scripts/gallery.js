@@ -4,31 +4,33 @@ import { Argument, program } from 'commander';
 import { translator } from '../cli/translator.js';
 import { times } from '../engine/lists.js';
 import { Random } from '../engine/random.js';
-import { DIFFICULTIES } from '../engine/solve.js';
 import { newGame } from '../play/game.js';
 import { applyHint, findHint } from '../play/hints/hint.js';
 import { drawBroken, drawPage } from '../play/hints/picture.js';
 import { stepSentence, techniqueName, walkSentences } from '../play/hints/words.js';
 import { mistakesOf, viewOf } from '../play/judge.js';
+import { LADDER_LEVELS, ladderPuzzle, newTechniquesAt } from '../play/ladder.js';
+import { lessonIds, techniqueLesson } from '../play/lessons.js';
 import { partFilledGame } from '../puzzles/__tests__/hintChecks.js';
-import { generate } from '../puzzles/common/puzzle.js';
 import { TYPES, typeById } from '../puzzles/index.js';
 import { buildTheme } from '../theme/buildTheme.js';
 import { photograph, svgOf } from './pictures.js';
 
 const CARDS_A_SHEET = 8;
+const SHOWN_LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 60, 61, 120, 121, 180, 181, 240, 241, 300];
 
 program
-  .description("Pictures of a type's boards, and of a hint for each of its sentences, in out/gallery/.")
+  .description(
+    "Pictures of a Ladder's first levels and changes of difficulty, and of a hint for each sentence, in out/gallery/.",
+  )
   .addArgument(new Argument('<type>').choices(TYPES.map(({ id }) => id)))
-  .option('--seeds <count>', 'puzzles to play for each difficulty', Number, 4)
   .option('--only <techniques...>', 'show these techniques and no boards')
   .option('--theme <name>', 'theme', 'light')
   .option('--lang <language>', 'language', 'en')
   .parse();
 
 const type = typeById(program.args[0]);
-const { seeds, only, theme: themeName, lang } = program.opts();
+const { only, theme: themeName, lang } = program.opts();
 const theme = buildTheme(themeName);
 const t = translator(lang);
 const card = (svg, title, words = '') => `<div>${svg}<h3>${title}</h3>${words}</div>`;
@@ -50,35 +52,38 @@ function hintCard(game, page) {
   return card(svg, title, `${stepSentence(t, type.id, page)}<ol>${walk.join('')}</ol>`);
 }
 
-/** The first hint page that shows each sentence, as a player who only takes hints meets it. */
+/** The first page with each sentence that a player who only takes hints meets, or else the technique's example in the guide. */
 function hintCards(puzzles) {
   const cards = new Map();
+  const show = (game, page) => {
+    const name = `${page.tier} ${page.technique} ${page.key}`;
+    if (!cards.has(name) && (!only || only.includes(page.technique))) cards.set(name, hintCard(game, page));
+  };
   for (const puzzle of puzzles) {
     let game = newGame(puzzle);
     for (let hint = findHint(game); hint; hint = findHint(game)) {
-      for (const page of hint.pages) {
-        const name = `${page.tier} ${page.technique} ${page.key}`;
-        if (!cards.has(name) && (!only || only.includes(page.technique))) cards.set(name, hintCard(game, page));
-      }
+      for (const page of hint.pages) show(game, page);
       game = applyHint(game, hint);
     }
   }
-  const unmet = type.techniques.filter(({ id }) => ![...cards.keys()].some((name) => name.includes(` ${id} `)));
-  if (!only && unmet.length > 0) console.log(`Not met: ${unmet.map(({ id }) => id).join(', ')}`);
+  for (const { puzzle, steps } of lessonIds(type.id).map((id) => techniqueLesson(type.id, id))) {
+    show({ puzzle, cells: steps[0].before }, steps[0].page);
+  }
   return [...cards.keys()].sort().map((name) => cards.get(name));
 }
 
-const byDifficulty = DIFFICULTIES.map((difficulty) =>
-  times(seeds, (i) => generate(type, { difficulty, seed: `gallery-${i}` })),
-);
-const [[easy], , [hard], , [extreme]] = byDifficulty;
+const levelAt = (level) => ladderPuzzle(type.id, level);
+const isNews = (level) => newTechniquesAt(type.id, level).length > 0;
+const played = times(LADDER_LEVELS, (i) => i + 1).filter((level) => SHOWN_LEVELS.includes(level) || isNews(level));
 const boards = [
-  ...byDifficulty.map(([puzzle]) => boardCard(puzzle, {}, puzzle.difficulty)),
-  boardCard(hard, { percent: 50, helpers: true, wrong: 3 }, 'in play, with wrong marks'),
-  boardCard(easy, { percent: 100 }, 'easy, solved'),
-  boardCard(extreme, { percent: 100 }, 'extreme, solved'),
+  ...SHOWN_LEVELS.map((level) =>
+    boardCard(levelAt(level), {}, `Level ${level} <small>${newTechniquesAt(type.id, level).join(', ')}</small>`),
+  ),
+  boardCard(levelAt(150), { percent: 50, helpers: true }, 'Level 150 in play'),
+  boardCard(levelAt(150), { percent: 50, helpers: true, wrong: 3 }, 'Level 150 with wrong marks'),
+  ...[1, 60, 300].map((level) => boardCard(levelAt(level), { percent: 100 }, `Level ${level} solved`)),
 ];
-const cards = [...(only ? [] : boards), ...hintCards(byDifficulty.flat())];
+const cards = [...(only ? [] : boards), ...hintCards(played.map(levelAt))];
 const style = `<style>body{display:grid;grid-template-columns:repeat(4,340px);gap:16px;margin:8px;font:14px Inter,sans-serif;
   background:${theme.colors.page};color:${theme.colors.text}}h3{margin:2px 0}small{font-weight:400}ol{margin:4px 0;font-size:12px}</style>`;
 const sheets = times(Math.ceil(cards.length / CARDS_A_SHEET), (i) => ({
