@@ -15,14 +15,14 @@ function lookOf(kind, accent, { colors, accents }) {
 }
 
 /** `kind` is outline, primary (filled, with the named `accent` if given), danger or link. `busy` shows a spinner. */
-export function Button({ label, icon, kind = 'outline', accent, busy, onPress, style, ...rest }) {
+export function Button({ label, icon, kind = 'outline', accent, busy, maxScale, onPress, style, ...rest }) {
   const theme = useTheme();
   const { tone, box } = lookOf(kind, accent, theme);
   return (
     <Touchable aria-busy={busy} onPress={busy ? undefined : onPress} style={[styles.button, box, style]} {...rest}>
       {busy && <ActivityIndicator aria-label={label} color={theme.colors[tone]} />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
-      <Text variant="label" tone={tone} center style={styles.label}>
+      <Text variant="label" tone={tone} maxScale={maxScale} center style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -50,7 +50,7 @@ function drawEvidence(sketch, view, step, drawnElsewhere) {
 /** Shading and walls hide the tint, so a rim of it goes over them for the outline to show on. */
 function drawOutlined(sketch, place, tint, outline) {
   drawPlace(sketch, place, tint, 0);
-  if (place.w > 0 && place.h > 0) drawPlace(sketch, place, { layer: GRID, stroke: tint.fill, width: 0.13 }, 0.1);
+  if (place.w > 0 && place.h > 0) drawPlace(sketch, place, { layer: GRID, stroke: tint.fill, width: 0.12 });
   drawPlace(sketch, place, outline);
 }
 

@@ -11,14 +11,15 @@ import { useSettings } from '../../stores/index.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/index.js';
 import { useMainFocus } from './useMainFocus.js';
 
-const MOST_HEADING_SCALE = 1.3;
+// Large text goes to the paragraph, which scrolls, rather than to what is round it.
+const MOST_FRAME_SCALE = 1.3;
 // Longer paragraphs are set a size smaller, so that they fit a small phone without scrolling.
 const LONG_PARAGRAPH = 190;
 
 function Heading({ name, onLearn }) {
   const { t } = useTranslation('puzzle');
   const title = (
-    <Text variant="heading" tone={onLearn ? 'primary' : 'error'} maxScale={MOST_HEADING_SCALE} style={styles.shrinks}>
+    <Text variant="heading" tone={onLearn ? 'primary' : 'error'} maxScale={MOST_FRAME_SCALE} style={styles.shrinks}>
       {name}
     </Text>
   );
@@ -36,6 +37,8 @@ function Heading({ name, onLearn }) {
     </Touchable>
   );
 }
+
+const Action = (props) => <Button maxScale={MOST_FRAME_SCALE} style={styles.button} {...props} />;
 
 function Buttons({ session, reading }) {
   const { t } = useTranslation('puzzle');
@@ -60,10 +63,10 @@ function Buttons({ session, reading }) {
         <IconButton icon="chevron-left" label={t('hint.previous')} onPress={() => session.turnTo(previous)} />
       )}
       {hint.wrong && !(previous && next) && (
-        <Button label={t('hint.undoToBefore')} onPress={() => session.undoWrongMark()} style={styles.button} />
+        <Action label={t('hint.undoToBefore')} onPress={() => session.undoWrongMark()} />
       )}
-      {onward && <Button {...apply} style={styles.button} />}
-      <Button ref={main} kind="primary" {...(onward ?? apply)} style={styles.button} />
+      {onward && <Action {...apply} />}
+      <Action ref={main} kind="primary" {...(onward ?? apply)} />
     </View>
   );
 }
@@ -80,7 +83,7 @@ export function HintPanel({ session, commands }) {
       <View style={styles.top}>
         <Heading name={name} onLearn={hint.wrong ? null : () => commands.learn(hint.pages[page].technique)} />
         {hint.pages.length > 1 && (
-          <Text testID="hint-page" variant="tag" tone="muted" maxScale={MOST_HEADING_SCALE}>
+          <Text testID="hint-page" variant="tag" tone="muted" maxScale={MOST_FRAME_SCALE}>
             {t('hint.page', { page: page + 1, pages: hint.pages.length })}
           </Text>
         )}
@@ -126,7 +129,7 @@ const styles = StyleSheet.create({
   },
   close: { borderWidth: 0, marginRight: -10 },
   words: { gap: 6 },
-  buttons: { flexDirection: 'row', gap: 6, paddingTop: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 2 },
   mirrored: { flexDirection: 'row-reverse' },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
 });

@@ -58,7 +58,9 @@ function statusKey({ result, paused, nudge, hand, keyed, view }) {
 function Message({ session }) {
   const { t } = useTranslation('puzzle');
   const key = useStore(session, statusKey);
-  const mistakes = useStore(session, (state) => (state.mistakes.length > 0 && !state.paused ? state.mistakes : null));
+  const mistakes = useStore(session, (state) =>
+    state.mistakes.length > 0 && !state.paused && !state.reading ? state.mistakes : null,
+  );
   return (
     <Text
       testID="status"
