@@ -16,11 +16,9 @@ export function useLessonRoom() {
   return { beside, room: { ...room, largestCell: 72 } };
 }
 
-/** A board that fades from one of its `frames` (`{ cells, page, part }`) to the next. Children lie over it. */
+/** A board that fades from one of its `frames` (`{ cells, page }`) to the next. Children lie over it. */
 export function LessonBoard({ puzzle, frames, index, room, label, children }) {
-  const picture = ({ cells, page, part }) => (
-    <BoardPicture puzzle={puzzle} cells={cells} page={page} part={part} {...room} />
-  );
+  const picture = ({ cells, page }) => <BoardPicture puzzle={puzzle} cells={cells} page={page} {...room} />;
   return (
     <View accessible role="img" aria-label={label} testID="lesson-board" style={styles.board}>
       {picture(frames[Math.max(0, index - 1)])}

@@ -9,18 +9,13 @@ export function Passage({ style, ...rest }) {
   return <View tabIndex={0} style={[styles.passage, style, ring]} {...focusProps} {...rest} />;
 }
 
-/** Sentences behind their numbers, or behind bullets. The one at `current` stands out. */
-export function Sentences({ items, numbered, current }) {
+/** Sentences behind their numbers, or behind bullets. */
+export function Sentences({ items, numbered }) {
   const { colors } = useTheme();
   return items.map((item, index) => (
     <Passage key={index} style={styles.item}>
-      <View
-        style={[
-          styles.marker,
-          numbered && { backgroundColor: index === current ? colors.primary : colors.primaryTint },
-        ]}
-      >
-        <Text aria-hidden={!numbered} variant="tag" tone={index === current ? 'onPrimary' : 'primary'} maxScale={1.3}>
+      <View style={[styles.marker, numbered && { backgroundColor: colors.primaryTint }]}>
+        <Text aria-hidden={!numbered} variant="tag" tone="primary" maxScale={1.3}>
           {numbered ? index + 1 : '•'}
         </Text>
       </View>

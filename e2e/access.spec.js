@@ -115,9 +115,9 @@ for (const [input, connect] of Object.entries(INPUTS)) {
     await expect(page.getByTestId('ladder-slant')).toBeFocused();
 
     await choose('up', button(page, 'Settings'));
-    await choose('down', button(page, 'Color-blind palette'));
+    await choose('down', button(page, 'Colour-blind palette'));
     await choose('down', page.getByRole('radio', { name: 'Protanopia' }));
-    await expect(button(page, 'Color-blind palette')).toContainText('Protanopia');
+    await expect(button(page, 'Colour-blind palette')).toContainText('Protanopia');
     await choose('down', button(page, 'Language'));
     await expect(page.getByRole('dialog')).toBeVisible();
     await press('back');

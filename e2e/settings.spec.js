@@ -5,7 +5,7 @@ test('settings take effect at once and are kept', async ({ page }) => {
   await button(page, 'Settings').tap();
   await page.getByRole('radio', { name: 'Dark' }).tap();
   await expect(page.getByTestId('settings')).toHaveCSS('background-color', 'rgb(18, 18, 18)');
-  await button(page, 'Color-blind palette').tap();
+  await button(page, 'Colour-blind palette').tap();
   await page.getByRole('radio', { name: 'Tritanopia' }).tap();
   for (const name of ['Show mistakes', 'Nudges', 'Left-handed layout', 'Daily play limit', 'Haptics']) {
     await page.getByRole('switch', { name }).tap();
@@ -17,7 +17,7 @@ test('settings take effect at once and are kept', async ({ page }) => {
   await launch(page);
   await button(page, 'Settings').tap();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
-  await expect(button(page, 'Color-blind palette')).toContainText('Tritanopia');
+  await expect(button(page, 'Colour-blind palette')).toContainText('Tritanopia');
   await expect(page.getByRole('switch', { checked: true })).toHaveText([/Left-handed/, /Daily play limit/, /Sounds/]);
   await expect(page.getByText('45 min')).toBeVisible();
   await expect(page.getByText('50%')).toBeVisible();

@@ -32,7 +32,7 @@ for (const outcome of ['failed', 'cancelled']) {
 }
 
 test('a premium theme leads to the Store, applies once bought, and is restored on a new install', async ({ page }) => {
-  const harbor = page.getByRole('radio', { name: 'Harbor' });
+  const harbor = page.getByRole('radio', { name: 'Harbour' });
   await launch(page);
   await button(page, 'Settings').tap();
   await harbor.tap();

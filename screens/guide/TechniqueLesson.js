@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button.js';
 import { FIRST_FOCUS } from '../../components/focus';
 import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/LessonBoard.js';
-import { Passage, Sentences } from '../../components/Passage.js';
+import { Passage } from '../../components/Passage.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
-import { stepSentence, techniqueName, walkSentences } from '../../play/hints/words.js';
+import { stepSentence, techniqueName } from '../../play/hints/words.js';
 import { lessonIds, techniqueLesson } from '../../play/lessons.js';
 
-/** The bare position, then the evidence or each part of a what-if, and last the whole hint, which the words describe. */
-function framesOf({ before: cells, page }) {
-  const reasoning = page.walk
-    ? [page.walk.supposition, ...page.walk.chain, page.walk.broken].map((_, part) => ({ cells, page, part, ms: 1600 }))
-    : [{ cells, page: { ...page, conclusions: [] }, ms: 1200 }];
-  return [{ cells, ms: 700 }, ...reasoning, { cells, page }];
-}
+/** The bare position, then the evidence, and last the whole hint, which the words describe. */
+const framesOf = ({ before: cells, page }) => [
+  { cells, ms: 700 },
+  { cells, page: { ...page, conclusions: [] }, ms: 1200 },
+  { cells, page },
+];
 
 function Example({ type, technique }) {
   const { t } = useTranslation();
@@ -35,7 +34,6 @@ function Example({ type, technique }) {
       <Passage testID="example">
         <Text>{stepSentence(t, type, page)}</Text>
       </Passage>
-      <Sentences numbered items={walkSentences(t, type, page)} current={frames[index].part} />
       <Button kind="link" icon="replay" label={t('guide.replay')} onPress={replay} />
     </LessonLayout>
   );

@@ -16,7 +16,6 @@ import { useColumnWidth } from '../../hooks/useColumnWidth.js';
 import { lessonIds, tutorialOf } from '../../play/lessons.js';
 import { typeById } from '../../puzzles/index.js';
 
-const FIRST_WHAT_IF_TIER = 4;
 const TABS = ['rules', 'techniques', 'controls'];
 const ARROW_ROOM = 32;
 
@@ -48,7 +47,7 @@ function Techniques({ type }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { techniques } = typeById(type);
-  const tierOf = (id) => techniques.find((technique) => technique.id === id)?.tier ?? FIRST_WHAT_IF_TIER;
+  const tierOf = (id) => techniques.find((technique) => technique.id === id)?.tier;
   const groups = DIFFICULTIES.map((difficulty, index) => ({
     difficulty,
     ids: lessonIds(type).filter((id) => tierOf(id) === index + 1),
