@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { LANGUAGES } from '../i18n/languages.js';
 import { button, expect, launch, seed, settings, test } from './fixtures.js';
 
 test('settings take effect at once and are kept', async ({ page }) => {
@@ -56,4 +58,23 @@ test('a damaged record is reported and the app goes on', async ({ page }) => {
   await launch(page);
   await expect(page.getByTestId('toast')).toContainText('could not be read');
   await expect(page.getByTestId('home')).toHaveCSS('background-color', 'rgb(18, 18, 18)');
+});
+
+const stringsOf = (language) => JSON.parse(readFileSync(new URL(`../locales/${language}/app.json`, import.meta.url)));
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-AT' });
+
+  test('the app starts in German, and switches to each other language at once', async ({ page }) => {
+    await launch(page);
+    let words = stringsOf('de').settings;
+    await button(page, words.title).tap();
+    for (const [language, name] of Object.entries(LANGUAGES)) {
+      await button(page, words.language).tap();
+      await page.getByRole('radio', { name }).tap();
+      words = stringsOf(language).settings;
+      await expect(page.getByRole('heading', { name: words.title, exact: true })).toBeVisible();
+      await expect(page.locator('html')).toHaveAttribute('lang', language);
+    }
+  });
 });
