@@ -48,6 +48,14 @@ module.exports = [
         ...['random', 'exp', 'log', 'pow'].map((property) => ({ object: 'Math', property })),
         { object: 'Date', property: 'now' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.object.name=/.Array$/] > :matches(NewExpression, CallExpression[callee.property.name=/^(keys|values|entries)$/])',
+          message: "On Hermes, a typed array's `from` ignores an iterator. Pass an array.",
+        },
+      ],
     },
   },
   {

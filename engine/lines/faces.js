@@ -1,6 +1,6 @@
 import { DOWN, gridOf, RIGHT } from '../grid.js';
 import { latticeOf } from '../lattice.js';
-import { perSize } from '../lists.js';
+import { perSize, range } from '../lists.js';
 
 /**
  * The squares between the edges of a lattice, in reading order, and one more face for all that is `outside`.
@@ -22,6 +22,8 @@ export const facesOf = perSize((columns, rows) => {
     sidesOf.set([top, right, bottom, left], face * 4);
     after[top] = after[left] = before[right] = before[bottom] = face;
   }
-  const rim = Int32Array.from(before.keys()).filter((edge) => before[edge] === outside || after[edge] === outside);
+  const rim = Int32Array.from(range(before.length)).filter(
+    (edge) => before[edge] === outside || after[edge] === outside,
+  );
   return { grid, outside, sidesOf, before, after, rim };
 });

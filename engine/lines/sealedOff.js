@@ -7,13 +7,6 @@ import { coloursOf, PLAIN, walkBetween } from './colouring.js';
 
 const UNKNOWN = 2;
 
-/** Not `lastIndexOf`, which some versions of Hermes get wrong on typed arrays. */
-function lastFaceOn(sides, side) {
-  let face = sides.length - 1;
-  while (face >= 0 && sides[face] !== side) face--;
-  return face;
-}
-
 function scratchOf(board) {
   const count = board.faces.outside + 1;
   if (board.sealing) return board.sealing;
@@ -63,7 +56,7 @@ function spread(board, start) {
 /** A face of `side` that the last face of that side cannot reach, or -1. */
 function strandedFace(board, side) {
   const { sides, reached } = board.sealing;
-  const start = lastFaceOn(sides, side);
+  const start = sides.lastIndexOf(side);
   if (start < 0) return -1;
   spread(board, start);
   for (let face = 0; face < start; face++) if (sides[face] === side && reached[face] === 0) return face;
@@ -79,7 +72,7 @@ function suspectsOf(board, colours) {
   suspects.fill(0);
   assign(board, colours, -1);
   for (let side = 0; side < 2; side++) {
-    const start = lastFaceOn(sides, side);
+    const start = sides.lastIndexOf(side);
     if (start < 0) reached.fill(0);
     else spread(board, start);
     for (let face = 0; face < sides.length; face++) {
@@ -102,7 +95,7 @@ function explainSealing(board, edge, side, drawSides) {
     spread(board, face);
     return range(outside + 1).filter((other) => reached[other] === 1);
   };
-  const pair = [strandedFace(board, side), lastFaceOn(sides, side)];
+  const pair = [strandedFace(board, side), sides.lastIndexOf(side)];
   const [first, second] = pair.map(pieceOf);
   const piece = second.length < first.length && !second.includes(outside) ? second : first;
   const rim = range(board.answerCount).filter((way) => piece.includes(before[way]) !== piece.includes(after[way]));

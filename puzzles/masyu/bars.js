@@ -1,6 +1,6 @@
 import { gridOf } from '../../engine/grid.js';
 import { latticeOf } from '../../engine/lattice.js';
-import { perSize } from '../../engine/lists.js';
+import { perSize, range } from '../../engine/lists.js';
 
 /**
  * A pearl is made of bars: straight runs through three cells. A white pearl takes one of the two bars through it, and a black
@@ -32,7 +32,7 @@ export const barsOf = perSize((width, height) => {
   }
   // The cells whose bars can meet a cell's own.
   const nearby = Array.from(rowOf, (y, cell) =>
-    Int32Array.from(rowOf.keys()).filter((other) => {
+    Int32Array.from(range(rowOf.length)).filter((other) => {
       const distance = Math.abs(rowOf[other] - y) + Math.abs(columnOf[other] - columnOf[cell]);
       return distance > 0 && distance <= 4;
     }),
