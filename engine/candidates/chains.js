@@ -1,8 +1,8 @@
 import { lowestBitIndex } from '../bits.js';
-import { times } from '../lists.js';
+import { times, unique } from '../lists.js';
 import { everyCell } from '../stage.js';
 import { STRIDE, UNWRITTEN } from './board.js';
-import { candidatesFact, confinedFacts, drawingOf, struckDigits, targetsOf } from './evidence.js';
+import { barredCells, candidatesFact, confinedFacts, drawingOf, struckDigits, targetsOf } from './evidence.js';
 import { ANY_UNIT } from './layout.js';
 import { CELL, cellOf, digitOf, KIND_SPAN, linksOf, nodeOf } from './links.js';
 
@@ -79,6 +79,7 @@ function explainChain(board, site, start, end) {
   for (let node = end; node >= 0; node = falseFrom[trueFrom[node]]) nodes.unshift(trueFrom[node], node);
   const spots = nodes.map((node) => [cellOf(node), digitOf(node)]);
   const told = { premises: [], clues: [], focus: [], area: [] };
+  const confined = [];
   for (let i = 1; i < nodes.length; i += 2) {
     const [cell, digit] = spots[i];
     const unit = board.unitsOf[cell].find((own) => board.units[own].kind === trueBy[nodes[i]]);
@@ -88,6 +89,7 @@ function explainChain(board, site, start, end) {
     } else {
       const why = board.explainRequired(unit, 1 << digit);
       told.premises.push(...confinedFacts(board, unit, digit), ...why.premises);
+      confined.push([unit, digit]);
       told.clues.push(...why.clues);
       told.area.push(...board.units[unit].area);
     }
@@ -95,13 +97,17 @@ function explainChain(board, site, start, end) {
   const links = times(spots.length - 1, (i) => ({ from: spots[i], to: spots[i + 1], strong: i % 2 === 0 }));
   const crowded = targetsOf(board).filter(({ cell }) => spots.some(([other]) => other === cell));
   const targets = crowded.map((target) => ({ ...target, kept: 0 }));
+  // A cross names no digit, so it is drawn only where all the tinted units speak of the same one.
+  const barred = unique(confined.map(([, digit]) => digit)).length === 1 ? confined : [];
+  const taken = [...spots.map(([cell]) => cell), ...targetsOf(board).map(({ cell }) => cell)];
+  const crosses = barred.flatMap((pair) => barredCells(board, ...pair)).filter((cell) => !taken.includes(cell));
   const [digit, second, , third] = nodes.map(digitOf);
   const last = digitOf(end);
   return {
     ...told,
     key: digit === last ? 'text' : cellOf(start) === cellOf(end) ? 'oneCell' : 'twoDigits',
     values: { ...board.grid.addressOf(cellOf(start)), digit, second, third, last, struck: struckDigits(board) },
-    draw: drawingOf(board, { spots, links, targets, ends: [spots[0], spots[spots.length - 1]] }),
+    draw: drawingOf(board, { spots, links, targets, crosses, ends: [spots[0], spots[spots.length - 1]] }),
   };
 }
 

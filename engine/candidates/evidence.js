@@ -9,6 +9,7 @@ import { STRIDE } from './board.js';
  * @property {{cell: number, kept: number, struck: number}[]} [targets] Target cells that show more than what they lose.
  * @property {{from: number[], to: number[], strong: boolean}[]} [links] Between spots.
  * @property {[from: number, to: number][]} [beams] From a written digit to an empty cell that it rules out.
+ * @property {number[]} [crosses] Empty cells that are ruled out, where beams would bury the pattern.
  */
 
 export function drawingOf({ type, grid, highest }, pattern) {
@@ -30,7 +31,7 @@ export function targetsOf({ pendingSlots, pendingMasks, pendingCount, slots }) {
   const masks = new Map();
   for (let i = 0; i < pendingCount; i++)
     masks.set(pendingSlots[i], (masks.get(pendingSlots[i]) ?? ~0) & pendingMasks[i]);
-  return [...masks].map(([cell, mask]) => ({ cell, kept: slots[cell] & mask, struck: ~mask }));
+  return [...masks].map(([cell, mask]) => ({ cell, kept: slots[cell] & mask, struck: slots[cell] & ~mask }));
 }
 
 /** The premise that a cell holds one of its candidates. */
@@ -41,6 +42,10 @@ export const confinedFacts = (board, unit, digit) =>
   board.units[unit].cells
     .filter((cell) => ((board.slots[cell] >> digit) & 1) === 0)
     .map((cell) => [cell, ~(1 << digit)]);
+
+/** The empty cells of a unit that cannot hold a digit. */
+export const barredCells = (board, unit, digit) =>
+  board.units[unit].cells.filter((cell) => !board.isDecided(cell) && ((board.slots[cell] >> digit) & 1) === 0);
 
 const isOnBoard = (board, cell) => board.marks === null || board.marks[cell] !== 0 || board.givenAt(cell) > 0;
 

@@ -1,6 +1,6 @@
 import { bitIndexes, lowestBitIndex } from '../bits.js';
 import { STRIDE } from './board.js';
-import { confinedFacts, drawingOf, placesOf } from './evidence.js';
+import { barredCells, confinedFacts, drawingOf, placesOf } from './evidence.js';
 import { SubsetSearch } from './subsets.js';
 
 /** Fish need a square board whose first units are its `lineUnits`. A site is a digit, along the rows or the columns. */
@@ -19,7 +19,7 @@ export function explainLines(board, site, lines) {
     premises: units.flatMap((unit) => confinedFacts(board, unit, digit)),
     focus: [],
     area: units.flatMap((unit) => board.units[unit].area),
-    draw: drawingOf(board, { spots }),
+    draw: drawingOf(board, { spots, crosses: units.flatMap((unit) => barredCells(board, unit, digit)) }),
   };
 }
 

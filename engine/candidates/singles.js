@@ -51,9 +51,12 @@ export const hiddenSingle = ({ kinds = ANY_UNIT, ...fields }) => ({
   },
   explain(board, unit, cell, bit) {
     const { beams, struckEarlier, ...evidence } = confinement(board, unit, bit, [cell]);
+    const [withBeams, without] = struckEarlier
+      ? ['struck', 'allStruck']
+      : [KIND_NAMES[board.units[unit].kind], 'struck'];
     return {
       ...evidence,
-      key: struckEarlier || beams.length === 0 ? 'struck' : KIND_NAMES[board.units[unit].kind],
+      key: beams.length > 0 ? withBeams : without,
       values: { digit: lowestBitIndex(bit) },
       draw: drawingOf(board, { beams }),
     };

@@ -99,9 +99,14 @@ export function hiddenSubset({ size, ...fields }) {
       return search.run(board, unit);
     },
     explain(board, unit, positions, digits) {
-      const { premises, clues, focus, area } = confinement(board, unit, digits, cellsAt(board, unit, positions));
+      const { premises, clues, focus, area, beams } = confinement(board, unit, digits, cellsAt(board, unit, positions));
       const spots = bitIndexes(digits).flatMap((digit) => placesOf(board, unit, digit).map((cell) => [cell, digit]));
-      const draw = drawingOf(board, { spots, targets: targetsOf(board).map((target) => ({ ...target, kept: 0 })) });
+      const draw = drawingOf(board, {
+        spots,
+        // A cell in focus shows the digits that earlier steps struck, which a cross would hide.
+        beams: beams.filter(([, cell]) => !focus.includes(cell)),
+        targets: targetsOf(board).map((target) => ({ ...target, kept: 0 })),
+      });
       return { values: valuesOf(board, digits), premises, clues, focus, area, draw };
     },
     ...fields,

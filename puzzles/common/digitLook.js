@@ -29,10 +29,12 @@ function noteSlot({ grid, highest }, cell, digit) {
   };
 }
 
-/** The slots for a hint that shows `digits` in a cell: one or two have room to be larger than notes. */
+/** The slots for a hint that shows `digits` in a cell: up to four have room to be larger than notes. */
 function slotsFor(digits) {
   const shown = bitIndexes(digits & ~UNWRITTEN);
-  if (shown.length > 2) return noteSlot;
+  if (shown.length > 4) return noteSlot;
+  if (shown.length > 2)
+    return ({ grid }, cell, digit) => noteSlot({ grid, highest: 4 }, cell, shown.indexOf(digit) + 1);
   return ({ grid }, cell, digit) => {
     const offset = shown.length === 1 ? 0.5 : digit === shown[0] ? 0.32 : 0.68;
     return { x: grid.columnOf[cell] + offset, y: grid.rowOf[cell] + offset, size: shown.length === 1 ? 0.5 : 0.38 };
@@ -86,21 +88,27 @@ export function drawFact(sketch, { board }, [cell, mask], { colour, opacity, rol
   } else drawNotes(sketch, board, cell, mask, { layer: CLUE, fill: colour, weight: 'bold' }, slotsFor(mask));
 }
 
+function drawCross(sketch, board, cell) {
+  cover(sketch, board, cell, 'evidenceTint');
+  sketch.cross(...centreOf(board.grid.placeOf(cell)), 0.12, CROSS);
+}
+
 /** A cross on a cell that a digit rules out, and a line to it if they share a row or column. */
 function drawBeam(sketch, board, from, to) {
   const [x1, y1] = centreOf(board.grid.placeOf(from));
   const [x2, y2] = centreOf(board.grid.placeOf(to));
   if (x1 === x2 || y1 === y2) sketch.line(x1 + 0.44 * Math.sign(x2 - x1), y1 + 0.44 * Math.sign(y2 - y1), x2, y2, BEAM);
-  cover(sketch, board, to, 'evidenceTint');
-  sketch.cross(x2, y2, 0.12, CROSS);
+  drawCross(sketch, board, to);
 }
 
 /** @param {import('../../engine/candidates/evidence.js').Pattern} pattern */
-export function drawPattern(sketch, board, { beams = [], links = [], spots = [], ends = [], targets = [] }) {
+export function drawPattern(sketch, board, pattern) {
+  const { beams = [], crosses = [], links = [], spots = [], ends = [], targets = [] } = pattern;
   const shown = new Map(targets.map(({ cell, kept, struck }) => [cell, kept | struck]));
   for (const [cell, digit] of spots) shown.set(cell, (shown.get(cell) ?? 0) | (1 << digit));
   const slotOf = (_, cell, digit) => slotsFor(shown.get(cell))(board, cell, digit);
   for (const [from, to] of beams) drawBeam(sketch, board, from, to);
+  for (const cell of crosses) drawCross(sketch, board, cell);
   for (const cell of shown.keys()) {
     cover(sketch, board, cell, targets.some((target) => target.cell === cell) ? 'hintTint' : 'evidenceTint', OVERLAY);
   }

@@ -98,12 +98,14 @@ const shapeTechnique = (id, tier, harms) => ({
       if (harms !== null) for (const shape of shown) victimOf(board, shapes, shape, harms, 0);
     });
     const group = board.membersOf(root);
+    const alike = range(board.grid.size).filter((cell) => board.numbers[cell] === shapes.number);
     return {
       ...evidence,
       values: { number: shapes.number, count: shown.length },
       draw: showPattern(board, {
         group,
         ways: shown.map((shape) => shapes.cellsOf(shape)),
+        numbered: harms === null ? [...alike, target] : alike,
         rings: victims[0],
         squares: victims[1],
       }),

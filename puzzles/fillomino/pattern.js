@@ -18,26 +18,34 @@ function drawOutline(sketch, grid, cells) {
   }
 }
 
-/** A branching line from the group through the cells that a shape adds. Each shape has a track of its own. */
-function drawWay(sketch, grid, group, added, shift) {
-  const at = (cell) => [grid.columnOf[cell] + 0.5 + shift, grid.rowOf[cell] + 0.5 + shift];
+/**
+ * A branching line through the cells that a shape adds, tied to the equal numbers that it joins. It stops short of the
+ * `numbered` cells, to leave them readable. Each shape has a track of its own.
+ */
+function drawWay(sketch, grid, numbered, added, shift) {
+  const towards = (cell, other) => {
+    const reach = numbered.includes(cell) ? 0.3 : 0;
+    const along = (index) => index[cell] + 0.5 + shift + reach * (index[other] - index[cell]);
+    return [along(grid.columnOf), along(grid.rowOf)];
+  };
   added.forEach((cell, index) => {
-    const from = grid.neighboursOf(cell).find((next) => group.includes(next) || added.slice(0, index).includes(next));
-    const [x, y] = at(cell);
-    const [fromX, fromY] = at(from ?? cell);
-    const reach = group.includes(from) ? 0.65 : 1;
-    sketch.line(x, y, x + (fromX - x) * reach, y + (fromY - y) * reach, WAY);
-    sketch.circle(x, y, 0.08, WAY_STOP);
+    const neighbours = grid.neighboursOf(cell);
+    const joined = neighbours.filter((next) => numbered.includes(next) && !added.includes(next));
+    const earlier = neighbours.filter((next) => added.slice(0, index).includes(next)).slice(0, 1);
+    for (const next of [...joined, ...earlier]) sketch.line(...towards(cell, next), ...towards(next, cell), WAY);
+    if (!numbered.includes(cell)) sketch.circle(...towards(cell, cell), 0.08, WAY_STOP);
   });
 }
 
 /** A step's `draw`: the group in question, its ways to grow, barred cells, counted cells, and what would be harmed. */
 export const showPattern =
-  ({ grid }, { group = [], ways = [], crosses = [], dots = [], rings = [], squares = [] }) =>
+  ({ grid }, { group = [], ways = [], numbered = [], crosses = [], dots = [], rings = [], squares = [] }) =>
   (sketch) => {
     const centre = (cell) => [grid.columnOf[cell] + 0.5, grid.rowOf[cell] + 0.5];
     drawOutline(sketch, grid, group);
-    ways.forEach((added, i) => drawWay(sketch, grid, group, added, (i - (ways.length - 1) / 2) * (0.6 / ways.length)));
+    ways.forEach((added, i) =>
+      drawWay(sketch, grid, numbered, added, (i - (ways.length - 1) / 2) * (0.6 / ways.length)),
+    );
     for (const cell of unique(crosses)) sketch.cross(...centre(cell), 0.14, CROSS);
     for (const cell of dots) sketch.circle(...centre(cell), 0.09, DOT);
     for (const cell of unique(rings)) sketch.circle(...centre(cell), 0.38, RING);

@@ -1,6 +1,6 @@
 import { bitIndexes, highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
 import { everyUnit, UNWRITTEN } from '../../engine/candidates/board.js';
-import { struckDigits } from '../../engine/candidates/evidence.js';
+import { drawingOf, struckDigits, targetsOf } from '../../engine/candidates/evidence.js';
 import { ALL_DIGITS, asSum, HIGHEST } from './combinations.js';
 import { aboutRun } from './sums.js';
 
@@ -117,17 +117,14 @@ export const cannotFit = {
     if (count === 0 || count > MOST_CASES) return false;
     let used = 0;
     for (let i = 0; i < count; i++) used |= board.fitting[i];
-    // Naming what each cell keeps lets the hint show the candidates that the step rests on.
     for (let i = 0; i < emptyCount; i++)
       board.conclude(board.empty[i], board.slots[board.empty[i]] & (used | UNWRITTEN));
     return board.step(count, used);
   },
   explain(board, run, count, used) {
     const candidates = board.units[run].cells.reduce((digits, cell) => digits | board.candidatesAt(cell), 0);
-    return aboutCandidates(board, run, {
-      combinations: fittingSums(board, count),
-      struck: bitIndexes(candidates & ~used),
-    });
+    const values = { combinations: fittingSums(board, count), struck: bitIndexes(candidates & ~used) };
+    return { ...aboutCandidates(board, run, values), draw: drawingOf(board, { targets: targetsOf(board) }) };
   },
 };
 
@@ -151,8 +148,16 @@ export const everyCombination = {
     }
     return false;
   },
-  explain: (board, run, count, digit) =>
-    aboutCandidates(board, run, { combinations: fittingSums(board, count), digit }),
+  explain(board, run, count, digit) {
+    // The step rests on the target's own candidates too, so they show round its digit.
+    const [cell] = board.pendingSlots;
+    const spots = [[cell, digit]];
+    const targets = [{ cell, kept: board.candidatesAt(cell), struck: 0 }];
+    return {
+      ...aboutCandidates(board, run, { combinations: fittingSums(board, count), digit }),
+      draw: drawingOf(board, { spots, ends: spots, targets }),
+    };
+  },
 };
 
 const POSSIBLE = 1;

@@ -1,7 +1,8 @@
 import { bitIndexes, lowestBitIndex } from '../../engine/bits.js';
 import { everyUnit, UNWRITTEN } from '../../engine/candidates/board.js';
 import { struckDigits } from '../../engine/candidates/evidence.js';
-import { asSum } from './combinations.js';
+import { sum } from '../../engine/lists.js';
+import { ALL_DIGITS, asSum } from './combinations.js';
 
 /** Techniques that need only a run's sum and the digits written in it. */
 
@@ -99,5 +100,16 @@ export const tooHighOrLow = {
   routine: true,
   scope: everyUnit,
   find: (board, run) => board.combinationCount[run] > 1 && strikeInRun(board, run, ~board.allowed[run]),
-  explain: (board, run) => aboutRun(board, run, { struck: struckDigits(board) }),
+  explain(board, run) {
+    const struck = struckDigits(board);
+    const rest = board.restOf(run);
+    const free = bitIndexes(ALL_DIGITS & ~board.placed[run]);
+    const otherCells = board.emptyCount(run) - 1;
+    const least = sum(free.slice(0, otherCells));
+    const most = sum(free.slice(free.length - otherCells));
+    const told = (key, others) => ({ ...aboutRun(board, run, { struck, others, limit: rest - others }), key });
+    if (struck.every((digit) => digit + most < rest)) return told('low', most);
+    if (struck.every((digit) => digit + least > rest)) return told('high', least);
+    return aboutRun(board, run, { struck });
+  },
 };

@@ -5,6 +5,7 @@ import { viewOf } from '../../../play/judge.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf } from '../../common/puzzle.js';
 import { kakuro } from '../index.js';
+import { tooHighOrLow } from '../sums.js';
 import * as oracle from './oracle.js';
 
 const _ = null;
@@ -56,3 +57,20 @@ test('a selected cell shows the combinations that hold the digits written so far
     { key: 'down', values: { clue: 5, combinations: ['14', '23'] } },
   ]);
 });
+
+test.each([
+  [15, { key: 'low', values: { others: 9, limit: 6, struck: [1, 2, 3, 4, 5] } }],
+  [5, { key: 'high', values: { others: 1, limit: 4, struck: [5, 6, 7, 8, 9] } }],
+  [10, { values: { struck: [5] } }],
+])(
+  'a hint names the limit that a sum of %i in two cells sets, if that alone is the reason',
+  (total, { key, values }) => {
+    const board = boardOf(kakuro, puzzleOf([wall(total), _, _]));
+    const run = board.totals.indexOf(total);
+    board.step = () => true;
+    tooHighOrLow.find(board, run);
+    const told = tooHighOrLow.explain(board, run);
+    expect(told.key).toBe(key);
+    expect(told.values).toMatchObject(values);
+  },
+);
