@@ -110,8 +110,11 @@ function leadsRound(board, wayThrough, edge, walked) {
   );
 }
 
-/** `wayThrough(board, node, edge)` is the edge by which a clue on a node makes a line leave it, or -1. */
-export const corridorTechnique = (id, tier, wayThrough) => ({
+/**
+ * `wayThrough(board, node, edge)` is the edge by which a clue on a node makes a line leave it, or -1.
+ * `drawPointed(sketch, places)` shows the corridor.
+ */
+export const corridorTechnique = (id, tier, drawPointed, wayThrough) => ({
   id,
   tier,
   sweeping: true,
@@ -131,15 +134,15 @@ export const corridorTechnique = (id, tier, wayThrough) => ({
     const walked = { ends: [], passed: [], clues: [], edges: [] };
     leadsRound(board, wayThrough, edge, walked);
     const { premises } = explainClosing(board, board.linesFrom(walked.ends), [edge]);
+    const area = walked.edges.map((way) => board.placeOfSlot(way));
     return {
       premises: [...premises, ...walked.passed.flatMap((node) => board.edgesRound(node, NO))],
       clues: walked.clues,
-      area: walked.edges.map((way) => board.placeOfSlot(way)),
+      area,
+      draw: (sketch) => drawPointed(sketch, area),
     };
   },
 });
-
-export const loopingCorridor = corridorTechnique('looping-corridor', 3, () => -1);
 
 export const loopRules = [
   ...pathRules,

@@ -6,11 +6,13 @@ import { perSize, unique } from '../lists.js';
  * Fixed patterns, matched in all turns and mirrors. A picture has a character for every cell, edge and corner, and its rows are
  * parted by white space. It needs its clues (by the type's legend), `-` and `|` lines, `x` crosses or the border, and `#` the
  * border itself. It concludes lines at `L` and crosses at `X`. With neither, it shows a broken rule. `.` and `+` are filling.
+ * Hints point out the corner at `o`, and show a line that is ruled out at each `~`.
  */
 
 const BORDER = 0;
 const NEEDED = { '-': YES, '|': YES, x: NO, '#': BORDER };
 const CONCLUDED = { L: YES, X: NO };
+const POINTED = { o: true, '~': true };
 // Cells and edges lie on a plane of half cells, with room round the board, so that a picture is a list of offsets.
 const STRIDE = 96;
 const MARGIN = 12;
@@ -43,11 +45,12 @@ function variantsOf({ picture, key = 'text', witness = null }, legend) {
   const anchor = signs.find(({ sign }) => sign in legend);
   const variants = new Map();
   for (let turn = 0; turn < 8; turn++) {
-    const offsetOf = ({ x, y }) => {
+    const turned = ({ x, y }) => {
       const across = (x - anchor.x) * (turn & 1 ? -1 : 1);
       const down = (y - anchor.y) * (turn & 2 ? -1 : 1);
-      return turn & 4 ? across * STRIDE + down : down * STRIDE + across;
+      return turn & 4 ? { dx: down, dy: across } : { dx: across, dy: down };
     };
+    const offsetOf = (item) => turned(item).dy * STRIDE + turned(item).dx;
     const listOf = (values) =>
       signs
         .filter((item) => item !== anchor && item.sign in values)
@@ -55,7 +58,8 @@ function variantsOf({ picture, key = 'text', witness = null }, legend) {
         .sort((a, b) => a[1] - b[1] || a[0] - b[0])
         .flat();
     const [clues, edges, conclusions] = [legend, NEEDED, CONCLUDED].map(listOf);
-    const variant = { clue: legend[anchor.sign], clues, edges, conclusions, key, witness };
+    const pointed = signs.filter(({ sign }) => sign in POINTED).map((item) => ({ sign: item.sign, ...turned(item) }));
+    const variant = { clue: legend[anchor.sign], clues, edges, conclusions, key, witness, pointed };
     variants.set(JSON.stringify([clues, edges, conclusions]), variant);
   }
   return [...variants.values()];
@@ -94,14 +98,21 @@ function concludeAt(board, cell, spot, variant) {
 const offsetsOf = (list, wanted) =>
   list.filter((_, i) => i % 2 === 0 && (wanted === undefined || list[i + 1] === wanted));
 
-function explainMatch(board, cell, { clues, edges, key, witness }) {
+function explainMatch(board, cell, { clues, edges, key, witness, pointed }, drawPointed) {
   const { spotOfCell, cellAt, edgeAt } = board.plane;
+  const { x, y } = board.grid.placeOf(cell);
+  const places = pointed.flatMap(({ sign, dx, dy }) => {
+    if (sign === 'o') return [{ x: x + (dx + 1) / 2, y: y + (dy + 1) / 2, w: 0, h: 0 }];
+    const edge = edgeAt[spotOfCell[cell] + dy * STRIDE + dx];
+    return edge < 0 ? [] : [board.placeOfSlot(edge)];
+  });
   const at = (items, list) => offsetsOf(list).map((offset) => items[spotOfCell[cell] + offset]);
   return {
     key,
     values: { clue: board.clues[cell] },
     clues: [cell, ...at(cellAt, clues), ...(witness ? [witness(board, cell)] : [])],
     premises: at(edgeAt, edges),
+    draw: places.length > 0 ? (sketch) => drawPointed(sketch, places) : undefined,
   };
 }
 
@@ -151,8 +162,9 @@ function scopeOf(variants, isRule) {
 /**
  * Techniques, or with no `shared.tier` rules, that share one queue. Each has `forms`: a `picture`, its sentence's `key`, and
  * maybe a `witness(board, cell)`, which names one more clue that the argument needs, or -1. `legend` gives clues from 0 to 3.
+ * `drawPointed(sketch, places)` shows a picture's `o` and `~`.
  */
-export function patterns(legend, shared, specs) {
+export function patterns(legend, { drawPointed, ...shared }, specs) {
   const variantLists = specs.map(({ forms }) => forms.flatMap((form) => variantsOf(form, legend)));
   const isRule = shared.tier === undefined;
   const scope = scopeOf(variantLists.flat(), isRule);
@@ -170,7 +182,7 @@ export function patterns(legend, shared, specs) {
         }
         return false;
       },
-      explain: explainMatch,
+      explain: (board, cell, variant) => explainMatch(board, cell, variant, drawPointed),
     };
   });
 }

@@ -1,5 +1,6 @@
+import { drawBadge } from '../../puzzles/common/hintMarks.js';
 import { drawPlace, uniquePlaces } from '../../puzzles/common/places.js';
-import { GRID, MARK, OVERLAY, TINT } from '../../puzzles/common/sketch.js';
+import { GRID, MARK, TINT } from '../../puzzles/common/sketch.js';
 import { evidenceOf } from '../judge.js';
 
 const AREA = { layer: TINT, fill: 'evidenceTint' };
@@ -9,9 +10,6 @@ const TARGET_TINT = { layer: TINT, fill: 'hintTint' };
 const TARGET = { layer: MARK, stroke: 'hint', width: 0.06, dash: 0.13, square: true };
 const BROKEN_TINT = { layer: TINT, fill: 'errorTint' };
 const BROKEN = { layer: MARK, stroke: 'error', width: 0.06 };
-const BADGE = { layer: OVERLAY + 1, fill: 'whatIf' };
-const BADGE_TEXT = { layer: OVERLAY + 1, fill: 'paper', size: 0.3, weight: 'bold' };
-const BADGE_RADIUS = 0.19;
 
 const UNMARKED = { colour: 'evidence', opacity: 0.6, role: 'premise' };
 const CONCLUDED = { colour: 'hint', opacity: 0.85, role: 'conclusion' };
@@ -57,13 +55,6 @@ function drawOutlined(sketch, place, tint, outline) {
 /** Outlines and tints the places of broken rules. */
 export function drawBroken(sketch, places) {
   for (const place of uniquePlaces(places)) drawOutlined(sketch, place, BROKEN_TINT, BROKEN);
-}
-
-function drawBadge(sketch, { x, y, w, h }, number) {
-  const isEdge = w === 0 || h === 0;
-  const at = isEdge ? [x + w / 2 + (w ? 0 : 0.24), y + h / 2 - (h ? 0 : 0.24)] : [x + w - 0.17, y + 0.17];
-  sketch.circle(...at, BADGE_RADIUS, BADGE);
-  sketch.text(...at, number, BADGE_TEXT);
 }
 
 /** A forced step may conclude several things. These are the ones that the walk goes on to use. */

@@ -1,8 +1,10 @@
 import { NO, YES } from '../../engine/board.js';
 import { colouringTechnique, INNER, PLAIN } from '../../engine/lines/colouring.js';
+import { corridorTechnique } from '../../engine/lines/loop.js';
 import { sealedOffTechnique } from '../../engine/lines/sealedOff.js';
 import { cheapest, sum, times } from '../../engine/lists.js';
 import { writeSlotRows } from './format.js';
+import { drawRing, TRIED_LINE } from './hintMarks.js';
 import { HELPER_CROSS, PEN_LINE } from './parts.js';
 import { centreOf } from './places.js';
 import { MARK, OVERLAY } from './sketch.js';
@@ -10,11 +12,20 @@ import { MARK, OVERLAY } from './sketch.js';
 /** How the line types draw and write their edges. */
 
 const CROSS_REACH = 0.085;
+const DOT_RING_RADIUS = 0.17;
 const WALK = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.11 };
 const SIDE_SPOTS = ['paper', 'whatIf'].map((fill) => ({ layer: OVERLAY, fill, stroke: 'whatIf', width: 0.04 }));
 
 export function drawLine(sketch, { x, y, w, h }, paint = PEN_LINE) {
   sketch.line(x, y, x + w, y + h, paint);
+}
+
+/** Rings the points that a sentence speaks of, and dots the edges where it tries a line. */
+export function drawPointed(sketch, places) {
+  for (const place of places) {
+    if (place.w + place.h === 0) drawRing(sketch, place, DOT_RING_RADIUS);
+    else drawLine(sketch, place, { ...TRIED_LINE, layer: OVERLAY });
+  }
 }
 
 function drawCross(sketch, place, paint) {
@@ -87,8 +98,11 @@ function drawSides(sketch, board, sides) {
   }
 }
 
-/** A walk from face to face, as a dotted trail. Where it leaves the board, it runs along just outside. */
-export function drawWalk(sketch, board, { faces, moves, sides }) {
+/**
+ * A walk from face to face, as a dotted trail. Where it leaves the board, it runs along just outside.
+ * If it starts or ends out there, `ends` may give the edges that its two ends lie beyond.
+ */
+export function drawWalk(sketch, board, { faces, moves, sides }, ends = []) {
   const { grid, outside } = board.faces;
   const { nodeOffset } = board.type.input;
   // Clear of the outermost lines, and of any pearls on them.
@@ -109,14 +123,16 @@ export function drawWalk(sketch, board, { faces, moves, sides }) {
   };
   const roundOutside = (exits) =>
     exits.length === 2 ? [exits[0], ...cornersBetween(...exits, frame), exits[1]] : exits;
+  const movesRound = (i) => [moves[i - 1] ?? ends[0], moves[i] ?? ends[1]].filter((move) => move !== undefined);
   const points = faces.flatMap((face, i) => [
-    ...(face === outside ? roundOutside(moves.slice(Math.max(0, i - 1), i + 1).map(exitOf)) : [middleOf(face)]),
+    ...(face === outside ? roundOutside(movesRound(i).map(exitOf)) : [middleOf(face)]),
     ...moves.slice(i, i + 1).map(viaOf),
   ]);
   sketch.polyline(points, WALK);
   drawSides(sketch, board, sides);
 }
 
+export const loopingCorridor = corridorTechnique('looping-corridor', 3, drawPointed, () => -1);
 export const evenCrossings = colouringTechnique('even-crossings', 3, INNER, drawWalk);
 export const insideOutside = colouringTechnique('inside-outside', 4, PLAIN, drawWalk);
 export const sealedOff = sealedOffTechnique(drawSides);

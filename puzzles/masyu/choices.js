@@ -2,15 +2,14 @@ import { EITHER, NO, YES } from '../../engine/board.js';
 import { corridorTechnique } from '../../engine/lines/loop.js';
 import { unique } from '../../engine/lists.js';
 import { everyCell } from '../../engine/stage.js';
-import { drawLine } from '../common/lineLook.js';
-import { OVERLAY } from '../common/sketch.js';
+import { drawBadge } from '../common/hintMarks.js';
+import { drawPointed } from '../common/lineLook.js';
 import { BARS_A_CELL, END_BAR, FIRST_BAR } from './bars.js';
 import { WHITE } from './board.js';
 
 /** Techniques that rule out one of a pearl's two bars, so that it takes the other. */
 
 const LONGEST_CHAIN = 5;
-const TRIED = { layer: OVERLAY, stroke: 'whatIf', width: 0.09, dash: 0.16 };
 
 const cellOf = (bar) => Math.floor(bar / BARS_A_CELL);
 
@@ -33,7 +32,7 @@ const colourKey = (board, cell) => (board.clues[cell] === WHITE ? 'white' : 'bla
 
 function drawTried(board, tried) {
   const places = tried.flatMap((bar) => edgesOf(board, bar)).map((edge) => board.placeOfSlot(edge));
-  return (sketch) => places.forEach((place) => drawLine(sketch, place, TRIED));
+  return (sketch) => drawPointed(sketch, places);
 }
 
 /** A technique's `find`, from `fails(board, bar)`. What that returns, unless it is 0, goes to `explain` after the bar. */
@@ -76,7 +75,7 @@ export const closingPearl = {
   },
 };
 
-export const pearlCorridor = corridorTechnique('pearl-corridor', 4, (board, cell, edge) => {
+export const pearlCorridor = corridorTechnique('pearl-corridor', 4, drawPointed, (board, cell, edge) => {
   if (board.clues[cell] !== WHITE || board.openAt[cell] < 4) return -1;
   return board.edgesAt[board.edgesAt.indexOf(edge, cell * 4) ^ 2];
 });
@@ -151,7 +150,10 @@ export const pearlChain = {
       key: colourKey(board, cell),
       clues: unique(bars.map(cellOf)),
       premises: branches.flatMap((node) => board.edgesRound(node, YES)),
-      draw: drawTried(board, bars),
+      draw(sketch) {
+        drawTried(board, bars)(sketch);
+        bars.forEach((tried, i) => drawBadge(sketch, board.placeOfSlot(edgesOf(board, tried)[1]), i + 1));
+      },
     };
   },
 };

@@ -1,10 +1,10 @@
 import { NO_CLUE } from '../../engine/board.js';
 import { colouringTechnique, LINKED } from '../../engine/lines/colouring.js';
-import { loopDone, loopingCorridor, loopRules } from '../../engine/lines/loop.js';
+import { loopDone, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
 import { toRows } from '../../engine/lists.js';
 import { lineInput } from '../common/inputs.js';
-import { drawWalk, evenCrossings, insideOutside, sealedOff, writeEdges } from '../common/lineLook.js';
+import { drawWalk, evenCrossings, insideOutside, loopingCorridor, sealedOff, writeEdges } from '../common/lineLook.js';
 import { MasyuBoard } from './board.js';
 import { closingPearl, pearlChain, pearlCorridor } from './choices.js';
 import { generator } from './generator.js';

@@ -1,4 +1,5 @@
 import { patterns } from '../../engine/lines/patterns.js';
+import { drawPointed } from '../common/lineLook.js';
 import { BLACK, WHITE } from './board.js';
 
 /** What one pearl, or a few in a fixed pattern, asks of the loop. See engine/lines/patterns.js for how to read a picture. */
@@ -15,7 +16,7 @@ export const pearlBasics = patterns(PEARLS, { tier: 1 }, [
   { id: 'white-must-turn', forms: [form('-.-w-.X')] },
 ]);
 
-export const standardPatterns = patterns(PEARLS, { tier: 2 }, [
+export const standardPatterns = patterns(PEARLS, { tier: 2, drawPointed }, [
   {
     id: 'three-whites',
     forms: [
@@ -26,7 +27,7 @@ export const standardPatterns = patterns(PEARLS, { tier: 2 }, [
     ],
   },
   { id: 'adjacent-blacks', forms: [form('L.LbXbL.L')] },
-  { id: 'black-facing-whites', forms: [form('L.LbX..w.w')] },
+  { id: 'black-facing-whites', forms: [form('L.LbX.~w~w')] },
   {
     id: 'arm-meets-line',
     forms: [
@@ -40,22 +41,22 @@ export const standardPatterns = patterns(PEARLS, { tier: 2 }, [
     forms: [
       form(`
         ...L.L
-        -..w.w
+        -.~w~w
         ...L.L`),
     ],
   },
   {
     id: 'no-room-to-turn',
     forms: [
-      form('...L... -..w..- ...L...'),
-      form('...L.x -..w.. ...L.x'),
-      form('x.L.x ..w.. x.L.x'),
-      form('x.L.. ..w.w x.L..'),
+      form('...L... -.~w~.- ...L...'),
+      form('...L.x -.~w~. ...L.x'),
+      form('x.L.x .~w~. x.L.x'),
+      form('x.L.. .~w~w x.L..'),
     ],
   },
 ]);
 
-export const widerPatterns = patterns(PEARLS, { tier: 3 }, [
+export const widerPatterns = patterns(PEARLS, { tier: 3, drawPointed }, [
   {
     id: 'black-between-whites',
     forms: [
@@ -64,11 +65,12 @@ export const widerPatterns = patterns(PEARLS, { tier: 3 }, [
         .....
         ..L..
         ..b..
-        ..X..
-        w...w`),
+        ~.X.~
+        w...w
+        ~.~.~`),
     ],
   },
-  { id: 'arm-into-white', forms: [form('L.LbX..w..-')] },
+  { id: 'arm-into-white', forms: [form('L.LbX.~w~.-')] },
 ]);
 
 export const pearlRules = patterns(PEARLS, {}, [

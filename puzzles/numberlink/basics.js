@@ -99,7 +99,7 @@ function explainNeighbours(board, cell) {
   const involved = neighbours.filter((a) => neighbours.some((b) => cannotLink(board, a, b)));
   const { clues, premises } = board.explainTips(involved);
   return {
-    key: clues.length > 0 ? 'text' : 'loop',
+    key: board.pendingCount > 1 ? 'both' : clues.length > 0 ? 'text' : 'loop',
     clues,
     premises: [...premises, ...board.edgesRound(cell)],
     draw: ringCells(board, [cell]),

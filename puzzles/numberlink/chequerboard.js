@@ -2,7 +2,7 @@ import { NO, YES } from '../../engine/board.js';
 import { Flood } from '../../engine/connectivity/flood.js';
 import { sum, unique } from '../../engine/lists.js';
 import { drawPlace } from '../common/places.js';
-import { MARK } from '../common/sketch.js';
+import { MARK, SHADE } from '../common/sketch.js';
 
 /**
  * Every line joins a dark cell of a chequerboard to a light one. An area whose cells of one colour need all that the
@@ -10,7 +10,8 @@ import { MARK } from '../common/sketch.js';
  */
 
 const LARGEST_AREA = 20;
-const FRAME = { layer: MARK, stroke: 'whatIf', width: 0.05 };
+const FRAME = { layer: MARK, stroke: 'whatIf', width: 0.06 };
+const FRAME_FILL = { layer: SHADE, fill: 'whatIf', opacity: 0.2 };
 
 export class Chequerboard {
   constructor(board) {
@@ -100,7 +101,10 @@ export const chequerboardCount = {
       ]),
       area: cells.map(board.grid.placeOf),
       draw(sketch) {
-        for (const cell of framed) drawPlace(sketch, board.grid.placeOf(cell), FRAME, 0.08);
+        for (const place of framed.map(board.grid.placeOf)) {
+          drawPlace(sketch, place, FRAME_FILL);
+          drawPlace(sketch, place, FRAME);
+        }
       },
     };
   },

@@ -111,6 +111,7 @@ export const areaCount = {
       values: { clue: board.clues[board.numberOf[rect]], area: cells.length, total },
       clues: numbers,
       premises: drawnFacts(board, cells.flatMap(board.grid.neighboursOf)),
+      focus: [],
       area: cells.map(board.grid.placeOf),
       draw: showSpots(board, cells),
     };

@@ -1,11 +1,11 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
 import { times, unique } from '../../engine/lists.js';
-import { drawPlace } from '../common/places.js';
+import { grow } from '../common/places.js';
 import { MARK, OVERLAY } from '../common/sketch.js';
 import { NOBODY } from './board.js';
 
-const OPTION = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.06, square: true };
-const SPOT = { layer: OVERLAY, stroke: 'evidence', width: 0.07 };
+const OPTION = { layer: MARK, stroke: 'whatIf', width: 0.05, dash: 0.07, square: true };
+const SPOT = { layer: OVERLAY, stroke: 'evidence', width: 0.06 };
 
 export const cellsIn = ({ cellAt }, { x, y, w, h }) => times(w * h, (i) => cellAt(x + (i % w), y + Math.floor(i / w)));
 
@@ -41,12 +41,12 @@ export const drawnFacts = (board, cells) =>
 
 /** A step's `draw` that shows rectangles as dotted outlines, nested so that each can be followed. */
 export function showOptions(board, rects) {
-  const places = rects.map((rect) => board.placeOfSlot(rect));
-  return (sketch) => places.forEach((place, i) => drawPlace(sketch, place, OPTION, 0.12 + 0.07 * (i % 3)));
+  const places = rects.map((rect, i) => grow(board.placeOfSlot(rect), -0.1 - 0.07 * (i % 3)));
+  return (sketch) => places.forEach(({ x, y, w, h }) => sketch.rect(x, y, w, h, OPTION));
 }
 
 /** A step's `draw` that puts a ring in each empty cell that the sentence speaks of. */
 export function showSpots(board, cells) {
   const places = cells.filter((cell) => !board.isNumber(cell)).map(board.grid.placeOf);
-  return (sketch) => places.forEach(({ x, y }) => sketch.circle(x + 0.5, y + 0.5, 0.15, SPOT));
+  return (sketch) => places.forEach(({ x, y }) => sketch.circle(x + 0.5, y + 0.5, 0.29, SPOT));
 }

@@ -65,6 +65,16 @@ function drawFact(sketch, { board }, [slot, mask], { colour, opacity }) {
   else if (mask === NO) drawRuledOut(sketch, place, colour, opacity);
 }
 
+const drawProven = (sketch, view, fact) =>
+  drawFact(sketch, view, fact, { colour: 'helper', opacity: fact[1] === NO ? 0.35 : 1 });
+
+/** The premises that no drawn rectangle shows, for a step that outlines only what its sentence names. */
+export function drawQuietly(sketch, board, premises) {
+  for (const fact of premises) {
+    if (fact[0] >= board.answerCount || fact[1] === NO) drawProven(sketch, { board }, fact);
+  }
+}
+
 /** What hints have proved shows until a rectangle is drawn over it. */
 function provenFacts({ board, proven }, rectangles) {
   const isLive = ([slot]) => !rectangles.some(({ place }) => overlap(place, board.placeOfSlot(slot)));
@@ -91,8 +101,7 @@ export const look = {
       else drawArea(sketch, board, place, area);
       drawPlace(sketch, place, OUTLINE, INSET);
     }
-    for (const fact of provenFacts(view, rectangles))
-      drawFact(sketch, view, fact, { colour: 'helper', opacity: fact[1] === NO ? 0.35 : 1 });
+    for (const fact of provenFacts(view, rectangles)) drawProven(sketch, view, fact);
     board.clues.forEach((clue, cell) => {
       if (!board.isNumber(cell)) return;
       writeInCell(sketch, board.grid, cell, clue, board.drawn[cell] === NOBODY ? CLUE_TEXT : FINISHED_CLUE_TEXT);

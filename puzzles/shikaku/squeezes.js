@@ -1,9 +1,11 @@
 import { EITHER, NO } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
+import { drawBadge } from '../common/hintMarks.js';
 import { centreOf } from '../common/places.js';
-import { OVERLAY } from '../common/sketch.js';
+import { MARK } from '../common/sketch.js';
 import { everyRectangle, NOBODY } from './board.js';
 import { showOptions, showSpots, whyRuledOut } from './evidence.js';
+import { drawQuietly } from './look.js';
 
 /** A rectangle squeezes a cell when it leaves only a few of the ways to cover it. These techniques put squeezes together. */
 
@@ -13,7 +15,7 @@ const MOST_CASES = 6;
 const LONGEST_CHAIN = 5;
 // An entry is the cell, how many ways are left, and those ways.
 const ENTRY = 2 + MOST_LEFT;
-const LINK = { layer: OVERLAY, stroke: 'whatIf', width: 0.06 };
+const LINK = { layer: MARK, stroke: 'whatIf', width: 0.05 };
 
 function listOptions(board) {
   const { squeezes, options } = board;
@@ -76,19 +78,26 @@ function shutsOut(board, rect, entry) {
 
 const waysLeft = ({ squeezes: { entries } }, entry) => entries.slice(entry + 2, entry + 2 + entries[entry + 1]);
 
-function explainEntries(board, rect, entries, drawMore) {
+/** The ways that the `shown` entries have left are dotted. */
+function explainEntries(board, rect, entries, shown = entries) {
   const cells = entries.map((entry) => board.squeezes.entries[entry]);
   const drawWays = showOptions(
     board,
-    entries.flatMap((entry) => waysLeft(board, entry)),
+    shown.flatMap((entry) => waysLeft(board, entry)),
   );
   const drawSpots = showSpots(board, cells);
   const [first, second] = cells.filter((cell) => board.isNumber(cell)).map((cell) => board.clues[cell]);
+  const premises = whyRuledOut(board, cells);
   return {
     values: { clue: board.clues[board.numberOf[rect]], first, second },
     clues: unique([board.numberOf[rect], ...cells]),
-    premises: whyRuledOut(board, cells),
-    draw: (sketch) => [drawWays, drawSpots, drawMore].forEach((draw) => draw?.(sketch)),
+    premises,
+    focus: [],
+    draw(sketch) {
+      drawQuietly(sketch, board, premises);
+      drawWays(sketch);
+      drawSpots(sketch);
+    },
   };
 }
 
@@ -159,15 +168,18 @@ export const forcingChain = {
     const links = [];
     for (let i = last; i > 0; i = parent[i]) links.unshift(cause[i]);
     const stops = [board.numberOf[rect], ...[...links, ending].map((entry) => entries[entry])];
-    const points = stops.map((cell) => centreOf(board.grid.placeOf(cell)));
-    const told = explainEntries(board, rect, links, (sketch) => sketch.polyline(points, LINK));
+    const places = stops.map(board.grid.placeOf);
+    const told = explainEntries(board, rect, [...links, ending], links);
     const end = entries[ending];
     return {
       ...told,
       key: board.isNumber(end) ? 'number' : 'cell',
       values: { clue: told.values.clue, other: board.clues[end] },
-      clues: unique(stops),
-      premises: whyRuledOut(board, stops.slice(1)),
+      draw(sketch) {
+        told.draw(sketch);
+        sketch.polyline(places.map(centreOf), LINK);
+        places.slice(1).forEach((place, i) => drawBadge(sketch, place, i + 1));
+      },
     };
   },
 };

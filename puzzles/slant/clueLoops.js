@@ -1,9 +1,8 @@
 import { EITHER } from '../../engine/board.js';
 import { rootOf } from '../../engine/groups.js';
 import { unique } from '../../engine/lists.js';
-import { centreOf } from '../common/places.js';
-import { MARK } from '../common/sketch.js';
 import { away, toward, unfinishedClues } from './board.js';
+import { showTried } from './look.js';
 import { wayRound } from './loops.js';
 
 /** A clue with one diagonal to give, or one to spare, has a way for each open cell. One of those ways may close a loop. */
@@ -30,8 +29,6 @@ function cornerClosingLoop(board, point, odd, oddOne) {
   }
   return -1;
 }
-
-const LOOP_LINE = { layer: MARK, stroke: 'whatIf', width: 0.08, dash: 0.16 };
 
 /** The board's diagonals with one way tried, the cells that it fills, and the loop that it closes. */
 function tryWay(board, point, odd, oddOne, closing) {
@@ -66,14 +63,15 @@ export const loopChain = {
   },
   explain(board, point, odd, oddOne, closing) {
     const { slots, filled, loop } = tryWay(board, point, odd, oddOne, closing);
-    const endsOf = (cell) => [0, 1].map((end) => centreOf(board.placeOfClue(board.endOf(cell, slots[cell], end))));
-    const segments = filled.map(endsOf);
     return {
       key: oddOne === away ? 'spare' : 'give',
       values: { clue: board.clues[point], length: loop.length },
       clues: [point],
       premises: unique([...board.cellsRound(point), ...loop]),
-      draw: (sketch) => segments.forEach((segment) => sketch.polyline(segment, LOOP_LINE)),
+      draw: showTried(
+        board,
+        filled.map((cell) => [cell, slots[cell]]),
+      ),
     };
   },
 };

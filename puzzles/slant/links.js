@@ -1,7 +1,8 @@
 import { unique } from '../../engine/lists.js';
+import { TRIED_LINE } from '../common/hintMarks.js';
 import { centreOf } from '../common/places.js';
-import { OVERLAY } from '../common/sketch.js';
 import { away, toward, unfinishedClues } from './board.js';
+import { ringPoint } from './look.js';
 
 /** A clue that needs one of its last two cells links them: either one's diagonal fixes the other's. */
 
@@ -63,7 +64,8 @@ function followChain(board, point, corner, chain) {
   return board.step(chain, key);
 }
 
-const LINK_LINE = { layer: OVERLAY, stroke: 'evidence', width: 0.05, dash: 0.12 };
+const LINK_LINE = { ...TRIED_LINE, width: 0.06, dash: 0.12 };
+const END_SPOT = { layer: TRIED_LINE.layer, fill: 'whatIf' };
 
 export const linkedCells = {
   id: 'linked-cells',
@@ -90,7 +92,13 @@ export const linkedCells = {
       clues,
       premises: unique(clues.flatMap((clue) => board.cellsRound(clue))),
       area,
-      draw: (sketch) => sketch.polyline(area.map(centreOf), LINK_LINE),
+      focus: [],
+      draw(sketch) {
+        const centres = area.map(centreOf);
+        sketch.polyline(centres, LINK_LINE);
+        for (const end of [centres[0], centres[chain.length]]) sketch.circle(...end, 0.12, END_SPOT);
+        ringPoint(sketch, board, point);
+      },
     };
   },
 };

@@ -1,10 +1,12 @@
 import { times } from '../../engine/lists.js';
 import { textRows } from '../common/format.js';
+import { drawRing, TRIED_LINE } from '../common/hintMarks.js';
 import { FALLING } from '../common/inputs.js';
 import { CLUE_TEXT, drawGrid, FINISHED_CLUE_TEXT, GRID_LINE, PEN_LINE } from '../common/parts.js';
 import { CLUE, MARK } from '../common/sketch.js';
 
 const DISC_RADIUS = 0.27;
+const RING_RADIUS = 0.37;
 const DISC = { layer: CLUE, fill: 'paper', stroke: 'ink', width: 0.04 };
 const FINISHED_DISC = { layer: CLUE, fill: 'paper', stroke: 'gridLine', width: 0.04 };
 const CORNER_NAMES = ['bottomRight', 'bottomLeft', 'topLeft', 'topRight'];
@@ -13,6 +15,13 @@ function drawDiagonal(sketch, { x, y }, diagonal, paint) {
   if (diagonal === FALLING) sketch.line(x, y, x + 1, y + 1, paint);
   else sketch.line(x, y + 1, x + 1, y, paint);
 }
+
+/** A step's `draw` that dots each `[cell, diagonal]` that it tries. */
+export const showTried = (board, tried) => (sketch) =>
+  tried.forEach(([cell, diagonal]) => drawDiagonal(sketch, board.grid.placeOf(cell), diagonal, TRIED_LINE));
+
+/** Picks out the point that a sentence speaks of, among several that are outlined. */
+export const ringPoint = (sketch, board, point) => drawRing(sketch, board.placeOfClue(point), RING_RADIUS);
 
 export const look = {
   accent: 'olive',

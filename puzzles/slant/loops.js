@@ -2,7 +2,8 @@ import { EITHER } from '../../engine/board.js';
 import { rootOf } from '../../engine/groups.js';
 import { range, unique } from '../../engine/lists.js';
 import { FALLING, RISING } from '../common/inputs.js';
-import { openCells, toward } from './board.js';
+import { away, openCells, toward } from './board.js';
+import { ringPoint, showTried } from './look.js';
 
 /** Techniques from the rule against loops. A network that cannot reach the border would have a loop round it. */
 
@@ -57,6 +58,8 @@ const byEnds = (forbids) => (board, cell) => {
   return false;
 };
 
+const endsOf = (board, cell, diagonal) => [0, 1].map((end) => board.endOf(cell, diagonal, end));
+
 const isInnerOne = (board, point) => board.clues[point] === 1 && board.cellCountAt[point] === 4;
 
 const cellsByClues = {
@@ -72,7 +75,19 @@ export const diagonalOnes = {
   tier: 2,
   scope: cellsByClues,
   find: byEnds((board, first, second) => isInnerOne(board, first) && isInnerOne(board, second)),
-  explain: (board, cell, diagonal) => ({ clues: [board.endOf(cell, diagonal, 0), board.endOf(cell, diagonal, 1)] }),
+  explain(board, cell, diagonal) {
+    const clues = endsOf(board, cell, diagonal);
+    const passing = clues.flatMap((point) =>
+      range(4).map((corner) => [board.cellsAt[point * 4 + corner], away(corner)]),
+    );
+    return {
+      clues,
+      draw: showTried(
+        board,
+        passing.filter(([other]) => other !== cell),
+      ),
+    };
+  },
 };
 
 export const noLoop = {
@@ -113,11 +128,16 @@ export const deadEnds = {
   scope: openCells,
   find: byEnds((board, first, second) => hasOneExit(board, first) && hasOneExit(board, second)),
   explain(board, cell, diagonal) {
-    const roots = [0, 1].map((end) => rootOf(board.networks, board.endOf(cell, diagonal, end)));
+    const ends = endsOf(board, cell, diagonal);
+    const roots = ends.map((end) => rootOf(board.networks, end));
     const points = range(board.points.size).filter((point) => roots.includes(rootOf(board.networks, point)));
     const isLimited = (point) => board.hasClue(point) && board.needs(point) < board.openAt[point];
     const cellsThatMatter = (point) =>
       isLimited(point) ? board.cellsSlanting(point, toward) : board.cellsRound(point);
-    return { clues: points.filter(isLimited), premises: unique(points.flatMap(cellsThatMatter)) };
+    return {
+      clues: points.filter(isLimited),
+      premises: unique(points.flatMap(cellsThatMatter)),
+      draw: (sketch) => ends.forEach((end) => ringPoint(sketch, board, end)),
+    };
   },
 };

@@ -4,7 +4,16 @@ import { latticeOf } from '../../engine/lattice.js';
 import { perSize } from '../../engine/lists.js';
 import { everyCell } from '../../engine/stage.js';
 import { OVERLAY } from '../common/sketch.js';
-import { ACROSS, BOTH_OR_NEITHER, concludeWays, countsAt, EXACTLY_ONE, waysOf, WITH_CORNER } from './ways.js';
+import {
+  ACROSS,
+  BOTH_OR_NEITHER,
+  concludeWays,
+  countsAt,
+  EXACTLY_ONE,
+  pendingMove,
+  waysOf,
+  WITH_CORNER,
+} from './ways.js';
 
 /** Techniques that count the lines at a corner of a number, and pass that count across the dot to the next number. */
 
@@ -98,8 +107,8 @@ const CORNER_LABEL = { layer: OVERLAY + 1, fill: 'paper', size: 0.3, weight: 'bo
 /** A small badge in each corner, with the lines that its two sides can hold. */
 const drawCorners = (grid, marked) => (sketch) => {
   for (const [at, counts] of marked) {
-    const x = grid.columnOf[at >> 2] + (CORNER_X[at & 3] ? 0.85 : 0.15);
-    const y = grid.rowOf[at >> 2] + (CORNER_Y[at & 3] ? 0.88 : 0.12);
+    const x = grid.columnOf[at >> 2] + (CORNER_X[at & 3] ? 0.88 : 0.12);
+    const y = grid.rowOf[at >> 2] + (CORNER_Y[at & 3] ? 0.83 : 0.17);
     const half = 0.1 + 0.065 * LABELS[counts].length;
     sketch.rect(x - half, y - 0.17, 2 * half, 0.34, CORNER_MARK, 0.12);
     sketch.text(x, y, LABELS[counts], CORNER_LABEL);
@@ -114,14 +123,15 @@ function explainChain(board, first, start, length, target) {
     const at = exits[i];
     clues.push(at >> 2);
     const leadsOn = i < length - 1 || target >= 0;
-    if (!leadsOn || (i === 0 && start < 0)) marked.push([at, exitCounts[i]]);
+    // A count that passes through a number unchanged needs no second badge.
+    if (!leadsOn || i === 0 || exitCounts[i] !== ACROSS[exitCounts[i - 1]]) marked.push([at, exitCounts[i]]);
     if (leadsOn) marked.push([diagonal[at] * 4 + ((at & 3) ^ 2), ACROSS[exitCounts[i]]]);
   }
   if (target >= 0) clues.push(target);
-  const kind = { [EXACTLY_ONE]: 'one', [BOTH_OR_NEITHER]: 'even' }[exitCounts[length - 1]] ?? 'most';
+  const kind = { [EXACTLY_ONE]: 'one', [BOTH_OR_NEITHER]: 'even' }[ACROSS[exitCounts[length - 1]]] ?? 'most';
   return {
     key: target < 0 ? `${kind}Out` : kind,
-    values: { first: board.clues[first], clue: board.clues[clues[clues.length - 1]] },
+    values: { first: board.clues[first], clue: board.clues[clues[clues.length - 1]], move: pendingMove(board) },
     clues,
     premises: [
       ...(start < 0 ? [] : marksBeyond(board, first * 4 + start)),

@@ -1,8 +1,8 @@
-import { loopDone, loopingCorridor, loopRules } from '../../engine/lines/loop.js';
+import { loopDone, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { lineInput } from '../common/inputs.js';
-import { evenCrossings, insideOutside, sealedOff, writeEdges } from '../common/lineLook.js';
+import { evenCrossings, insideOutside, loopingCorridor, sealedOff, writeEdges } from '../common/lineLook.js';
 import { SlitherlinkBoard } from './board.js';
 import { cornerChain, diagonalOnes, diagonalRelay, inAndOut, sharedCorner } from './corners.js';
 import { clueFull, clueNeedsAll, countRules } from './counting.js';

@@ -2,7 +2,7 @@ import { EITHER } from '../../engine/board.js';
 import { colouringTechnique, coloursOf, LINKED, PLAIN, walkBetween } from '../../engine/lines/colouring.js';
 import { everyCell } from '../../engine/stage.js';
 import { drawWalk } from '../common/lineLook.js';
-import { concludeWays, waysOf, WITH_SIDE } from './ways.js';
+import { concludeWays, pendingMove, waysOf, WITH_SIDE } from './ways.js';
 
 /** Techniques that set a number against the shape of the whole loop. */
 
@@ -30,12 +30,13 @@ export const colouredClue = {
   },
   explain(board, cell, first, second, difference) {
     const walk = walkBetween(board, board.faceBeyond(cell, first), board.faceBeyond(cell, second), PLAIN);
+    const ends = [first, second].map((side) => board.sidesOf[cell * 4 + side]);
     return {
       key: difference === 1 ? 'opposite' : 'same',
-      values: { clue: board.clues[cell] },
+      values: { clue: board.clues[cell], move: pendingMove(board) },
       clues: [cell],
       premises: [...walk.edges, ...board.sides(cell)],
-      draw: (sketch) => drawWalk(sketch, board, walk),
+      draw: (sketch) => drawWalk(sketch, board, walk, ends),
     };
   },
 };

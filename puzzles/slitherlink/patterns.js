@@ -1,4 +1,5 @@
 import { patterns } from '../../engine/lines/patterns.js';
+import { drawPointed } from '../common/lineLook.js';
 
 /** The patterns that players learn by sight. See engine/lines/patterns.js for how to read a picture. */
 
@@ -35,7 +36,7 @@ export const openings = patterns(NUMBERS, { tier: 1 }, [
   },
 ]);
 
-export const standardPatterns = patterns(NUMBERS, { tier: 2 }, [
+export const standardPatterns = patterns(NUMBERS, { tier: 2, drawPointed }, [
   {
     id: 'adjacent-threes',
     forms: [{ picture: '..X.. +.+.+ L3L3L +.+.+ ..X..', witness: distantNumber }],
@@ -46,39 +47,39 @@ export const standardPatterns = patterns(NUMBERS, { tier: 2 }, [
       form(`
         +L+..
         L3...
-        +.+.+
+        +.o.+
         ...3L
         ..+L+`),
     ],
   },
-  { id: 'three-diagonal-zero', forms: [form('3L. L+. ..0')] },
+  { id: 'three-diagonal-zero', forms: [form('3L. Lo. ..0')] },
   {
     id: 'hidden-corner',
     forms: [
-      form('.x. x+L .L3', 'three'),
-      form('.x. x+X .X1', 'one'),
-      form('.x.. x+X+ .X2| .+L+', 'twoLine'),
-      form('.x.. x+L+ .L2x .+X+', 'twoCross'),
+      form('.x. xoL .L3', 'three'),
+      form('.x. xoX .X1', 'one'),
+      form('.x.. xoX+ .X2| .+L+', 'twoLine'),
+      form('.x.. xoL+ .L2x .+X+', 'twoCross'),
     ],
   },
-  { id: 'line-into-three', forms: [form('.X.. -+.+ ..3L .+L+')] },
-  { id: 'line-into-one', forms: [form('.x.. -+.+ ..1X .+X+')] },
+  { id: 'line-into-three', forms: [form('.X.. -o.+ ..3L .+L+')] },
+  { id: 'line-into-one', forms: [form('.x.. -o.+ ..1X .+X+')] },
   {
     id: 'line-into-two',
-    forms: [form('.X.. -+.+ ..2x .+L+', 'cross'), form('.x.. -+.+ ..2| .+X+', 'line')],
+    forms: [form('.X.. -o.+ ..2x .+L+', 'cross'), form('.x.. -o.+ ..2| .+X+', 'line')],
   },
   {
     id: 'corner-two',
-    forms: [form('.x.x. x+.+L ..2..'), form('.x.L. x+.+x ..2..')],
+    forms: [form('.x.x. x+.oL ..2..'), form('.x.L. x+.ox ..2..')],
   },
   {
     id: 'way-out',
     forms: [
-      form('.x.. L+.+ ..1x .+x+', 'line'),
-      form('.x.. L+.+ ..2| .+x+', 'line'),
-      form('.L.. x+.+ ..2| .+x+', 'line'),
-      form('.x.. L+.+ ..3| .+-+', 'line'),
-      form('.X.. -+.+ ..1x .+x+', 'cross'),
+      form('.x.. Lo.+ ..1x .+x+', 'line'),
+      form('.x.. Lo.+ ..2| .+x+', 'line'),
+      form('.L.. xo.+ ..2| .+x+', 'line'),
+      form('.x.. Lo.+ ..3| .+-+', 'line'),
+      form('.X.. -o.+ ..1x .+x+', 'cross'),
     ],
   },
   {
@@ -86,15 +87,15 @@ export const standardPatterns = patterns(NUMBERS, { tier: 2 }, [
     forms: [
       form(`
         ..x..
-        +L+.+
+        +Lo.+
         .3.1X
         +.+X+`),
     ],
   },
-  { id: 'adjacent-ones', forms: [form('.x. .+. 1X1')] },
+  { id: 'adjacent-ones', forms: [form('.x. .o. 1X1')] },
 ]);
 
-export const widerPatterns = patterns(NUMBERS, { tier: 3 }, [
+export const widerPatterns = patterns(NUMBERS, { tier: 3, drawPointed }, [
   { id: 'two-beside-three', forms: [form('x2.3L')] },
   {
     id: 'three-two-three',
@@ -102,9 +103,9 @@ export const widerPatterns = patterns(NUMBERS, { tier: 3 }, [
       form(`
         +L.....
         L3.....
-        ..+....
+        ..o....
         ...2...
-        ....+..
+        ....o..
         .....3L
         .....L+`),
     ],

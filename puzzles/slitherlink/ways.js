@@ -34,6 +34,12 @@ export const countsAt = (ways, corner) =>
 /** The ways that fit a cell's number and its decided sides. */
 export const waysOf = (board, cell) => WITH_COUNT[board.clues[cell]] & board.waysBySides[cell];
 
+/** What the step at hand writes, as the key of the sentence that says so. */
+export function pendingMove({ pendingMasks, pendingCount }) {
+  const lines = range(pendingCount).filter((i) => pendingMasks[i] === YES).length;
+  return lines === pendingCount ? 'line' : lines === 0 ? 'cross' : 'mixed';
+}
+
 /** Concludes each side on which the ways agree, and tells whether that is news. */
 export function concludeWays(board, cell, ways) {
   if (ways === 0) return false;

@@ -1,4 +1,7 @@
 import { NO as X, YES as L } from '../../../engine/board.js';
+import { stepSentence } from '../../../play/hints/words.js';
+import { techniqueLesson } from '../../../play/lessons.js';
+import { strictT } from '../../__tests__/stepChecks.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { slitherlink } from '../index.js';
 import * as oracle from './oracle.js';
@@ -16,3 +19,13 @@ describeType(slitherlink, oracle, {
     'no-loop': pair([null, null], [X, X, X, X, X, X, X]),
   },
 });
+
+test.each(['in-and-out', 'diagonal-ones', 'shared-corner', 'diagonal-relay', 'corner-chain', 'coloured-clue'])(
+  'a hint by %s ends by naming its marks',
+  (id) => {
+    const { page } = techniqueLesson('slitherlink', id).steps[0];
+    const ending = stepSentence(strictT, 'slitherlink', page).split('. ').pop();
+    const writes = (mark) => page.conclusions.some(([, mask]) => mask === mark);
+    expect([/line/.test(ending), /cross/.test(ending)]).toEqual([writes(L), writes(X)]);
+  },
+);

@@ -1,0 +1,23 @@
+import { centreOf } from './places.js';
+import { MARK, OVERLAY } from './sketch.js';
+
+/** What hints draw to point at a place, or to show what would follow. */
+
+const BADGE = { layer: OVERLAY + 1, fill: 'whatIf' };
+const BADGE_TEXT = { layer: OVERLAY + 1, fill: 'paper', size: 0.3, weight: 'bold' };
+const BADGE_RADIUS = 0.19;
+const RING = { layer: OVERLAY, stroke: 'whatIf', width: 0.07 };
+
+export const TRIED_LINE = { layer: MARK, stroke: 'whatIf', width: 0.08, dash: 0.16 };
+
+/** A small number beside an edge, or in the top right corner of a cell. */
+export function drawBadge(sketch, { x, y, w, h }, number) {
+  const isEdge = w === 0 || h === 0;
+  const at = isEdge ? [x + w / 2 + (w ? 0 : 0.24), y + h / 2 - (h ? 0 : 0.24)] : [x + w - 0.17, y + 0.17];
+  sketch.circle(...at, BADGE_RADIUS, BADGE);
+  sketch.text(...at, number, BADGE_TEXT);
+}
+
+export function drawRing(sketch, place, radius) {
+  sketch.circle(...centreOf(place), radius, RING);
+}
