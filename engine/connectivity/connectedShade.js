@@ -54,7 +54,7 @@ function roomAround({ flood, slots }, cell, blocked = -1) {
   return flood.list();
 }
 
-/** The evidence that a room is walled in while shading lies outside it. */
+/** The evidence that a room is walled in while shading lies outside it. That shading is the last premise. */
 export function explainRoom({ grid, slots }, room) {
   const inside = new Set(room);
   const { rowOf, columnOf } = grid;
@@ -69,6 +69,9 @@ export function explainRoom({ grid, slots }, room) {
     area: room.map(grid.placeOf),
   };
 }
+
+/** Outlining the shading outside the room would leave it unclear which group a hint speaks of. */
+const focusOnRoom = (told) => ({ ...told, focus: told.premises.slice(0, -1) });
 
 const explainSmallerRoom = (board, first, second, blocked) =>
   explainRoom(
@@ -122,7 +125,7 @@ export const onlyExit = {
     board.conclude(exit, YES);
     return board.step(exit);
   },
-  explain: (board, cell, exit) => explainRoom(board, roomAround(board, cell, exit)),
+  explain: (board, cell, exit) => focusOnRoom(explainRoom(board, roomAround(board, cell, exit))),
 };
 
 export const bottleneck = {
@@ -140,7 +143,7 @@ export const bottleneck = {
     }
     return false;
   },
-  explain: (board, site, cell, beyond) => explainSmallerRoom(board, beyond, board.firstShaded(), cell),
+  explain: (board, site, cell, beyond) => focusOnRoom(explainSmallerRoom(board, beyond, board.firstShaded(), cell)),
 };
 
 /** The first cell that holds `mask` and that the first shaded cell cannot reach, or -1. */
@@ -163,7 +166,7 @@ export const walledOff = {
     for (let i = 0; i < flood.count; i++) if (slots[flood.cells[i]] === EITHER) board.conclude(flood.cells[i], NO);
     return board.step(start);
   },
-  explain: (board, site, start) => explainRoom(board, roomAround(board, start)),
+  explain: (board, site, start) => focusOnRoom(explainRoom(board, roomAround(board, start))),
 };
 
 export const cutOffRule = {

@@ -2,8 +2,8 @@ import { NO, YES } from '../../engine/board.js';
 import { toRows } from '../../engine/lists.js';
 import { textRows } from './format.js';
 import { fillCell, HELPER_CROSS, HELPER_DOT, SHADED } from './parts.js';
-import { drawPlace } from './places.js';
-import { GRID } from './sketch.js';
+import { contains, drawPlace } from './places.js';
+import { GRID, TINT } from './sketch.js';
 
 /** The look of the types in which cells are shaded. A helper mark is `(sketch, x, y, colour, opacity)` at a cell's centre. */
 
@@ -36,6 +36,26 @@ const HALO = { layer: GRID, stroke: 'evidenceTint', width: 0.11 };
 export function backShadedOutline(sketch, { board, marks }, place) {
   if (marks[board.grid.cellAt(place.x, place.y)] === YES) drawPlace(sketch, place, HALO, 0.09);
 }
+
+const UNTINTED = { layer: TINT, fill: 'paper' };
+
+/** The technique, with no tint on the evidence outside its area, so that "the tinted area" means one thing. */
+export const tintingAreaAlone = (technique) => ({
+  ...technique,
+  explain(board, ...witnesses) {
+    const told = technique.explain(board, ...witnesses);
+    const { area = [], premises = [], clues = [] } = told;
+    if (area.length === 0) return told;
+    const outside = [...premises.filter((cell) => cell >= 0 && board.isDecided(cell)), ...clues]
+      .map((cell) => board.grid.placeOf(cell))
+      .filter((place) => !area.some((part) => contains(part, place)));
+    const draw = (sketch) => {
+      for (const place of outside) drawPlace(sketch, place, UNTINTED, 0);
+      told.draw?.(sketch);
+    };
+    return { ...told, draw };
+  },
+});
 
 /** `#` for shaded, `·` for unshaded and `_` for undecided. */
 const shadeSymbol = (value) => (value === 1 ? '#' : value === 0 ? '·' : '_');

@@ -33,7 +33,7 @@ function endOfChain(board, start, mostPairs, clashes) {
   return -1;
 }
 
-const chainOf = (id, tier, mostPairs, clashes) => ({
+const chainOf = (id, tier, mostPairs, clashes, linksOf = (pairs) => pairs) => ({
   id,
   tier,
   sweeping: true,
@@ -53,11 +53,14 @@ const chainOf = (id, tier, mostPairs, clashes) => ({
       key: isLoop ? 'loop' : 'wall',
       values: { numbers, number: numbers[0], other: board.clues[end] },
       clues: pairs.flat(),
-      draw: drawTwinLinks(board.grid, pairs),
+      draw: drawTwinLinks(board.grid, linksOf(pairs)),
     };
   },
 });
 
-export const offsetPairs = chainOf('offset-pairs', 3, 2, touches);
+/** Two pairs are told from both ends at once: each starts beside the cell, and their repeats meet. */
+const fromBothEnds = (pairs) => pairs.map(([kept, shaded], index) => (index === 0 ? [kept, shaded] : [shaded, kept]));
+
+export const offsetPairs = chainOf('offset-pairs', 3, 2, touches, fromBothEnds);
 export const twinClosesWall = chainOf('twin-closes-wall', 4, 1, walls);
 export const twinChain = chainOf('twin-chain', 5, 4, touchesOrWalls);

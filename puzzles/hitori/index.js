@@ -1,6 +1,7 @@
 import { toRows } from '../../engine/lists.js';
 import { writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
+import { tintingAreaAlone } from '../common/shadeLook.js';
 import { HitoriBoard } from './board.js';
 import { offsetPairs, twinChain, twinClosesWall } from './chains.js';
 import { generator } from './generator.js';
@@ -39,7 +40,7 @@ export const hitori = {
     twinClosesWall,
     scatteredWall,
     twinChain,
-  ],
+  ].map(tintingAreaAlone),
   generator,
   look,
   schema: ({ z, rows, whole }) => z.object({ cells: rows(whole()) }),

@@ -8,8 +8,8 @@ import { cellsOfPiece } from './tetrominoes.js';
 /**
  * What can be wrong with a piece that fits its region. `find(board, piece, region)` gives a witness, or -1 if nothing is.
  * `mayApply(board, region)`, where there is one, spares the search in regions that cannot have the fault.
- * `evidence(board, piece, region, witness)` lists the cells whose marks show it, and `framed`, where there is one,
- * the part of the board that it troubles. A fault's level is its place in the list, from 1.
+ * `evidence(board, piece, region, witness)` lists the cells whose marks show it. `picture`, with the same arguments, may give
+ * the `frames` round what it troubles, a neighbour's `options` and the cells that are `lost`. A fault's level is its place in the list, from 1.
  */
 
 export const TOUCHES_TWIN = 1;
@@ -101,6 +101,11 @@ function evidenceOfClashes(board, piece, region, neighbour, level) {
   ];
 }
 
+const pictureOfOptions = (board, region, level) => ({
+  frames: [board.cellsIn(region)],
+  options: board.sieve.survivorsOf(region, level),
+});
+
 /** The fault of a piece that clashes with all of a neighbour's survivors of a level, if those are few. */
 const leavesNoPiece = (level, mostOptions) => ({
   find(board, piece, region) {
@@ -116,8 +121,16 @@ const leavesNoPiece = (level, mostOptions) => ({
     return -1;
   },
   evidence: (board, piece, region, neighbour) => evidenceOfClashes(board, piece, region, neighbour, level),
-  framed: (board, piece, region, neighbour) => board.cellsIn(neighbour),
+  picture: (board, piece, region, neighbour) => pictureOfOptions(board, neighbour, level),
 });
+
+/** The options that a piece leaves a neighbour, and what each of those would trouble in turn. */
+function pictureOfChain(board, piece, region, neighbour) {
+  const { sieve } = board;
+  const options = sieve.survivorsOf(neighbour, TOUCHES_KNOWN_TWIN).filter((other) => !clash(board, piece, other));
+  const further = options.flatMap((option) => pictureOfFault(board, option, neighbour).frames);
+  return { frames: [board.cellsIn(neighbour), ...further], options };
+}
 
 function emptyRegion(board, usable, region) {
   for (let cell = board.firstCell[region]; cell >= 0; cell = board.nextCell[cell]) usable[cell] = NO;
@@ -197,7 +210,11 @@ function sideOfCut(board, piece, missed, usable) {
 /** The fault of a piece that parts the cells which `usableOf` leaves for shading. */
 const cutsOff = (usableOf, moreEvidence) => ({
   find: (board, piece, region) => cellMissed(board, piece, usableOf(board, piece, region)),
-  framed: (board, piece, region, missed) => sideOfCut(board, piece, missed, usableOf(board, piece, region)),
+  picture(board, piece, region, missed) {
+    const side = sideOfCut(board, piece, missed, usableOf(board, piece, region));
+    const isLost = (cell) => board.slots[cell] !== NO && board.regionOf[cell] !== region;
+    return { frames: [side], lost: rimOf(board.grid, side).filter(isLost) };
+  },
   evidence(board, piece, region, missed) {
     const { slots, regionOf } = board;
     const rim = rimOf(board.grid, sideOfCut(board, piece, missed, usableOf(board, piece, region)));
@@ -230,7 +247,7 @@ export const FAULTS = [
   {
     find: (board, piece, region) => cellBeside(board, piece, region, isBoundToBe, board.pieces.shapeOf[piece]),
     evidence: (board, piece, region, cell) => board.sieve.evidenceFor(board.regionOf[cell], ISOLATED),
-    framed: (board, piece, region, cell) => board.cellsIn(board.regionOf[cell]),
+    picture: (board, piece, region, cell) => pictureOfOptions(board, board.regionOf[cell], ISOLATED),
   },
   { ...cutsOff(usableWith, () => []), mayApply: liesBetween },
   leavesNoPiece(TOUCHES_KNOWN_TWIN, FEW_OPTIONS),
@@ -240,5 +257,11 @@ export const FAULTS = [
       .filter((neighbour) => board.openIn[neighbour] > 0)
       .flatMap((neighbour) => evidenceOfClashes(board, piece, region, neighbour, TOUCHES_KNOWN_TWIN)),
   ),
-  leavesNoPiece(CROWDS_OUT_MANY, MOST_CASES),
+  { ...leavesNoPiece(CROWDS_OUT_MANY, MOST_CASES), picture: pictureOfChain },
 ];
+
+/** What to draw of the fault at which a piece fell. */
+export function pictureOfFault(board, piece, region) {
+  const { find, picture } = FAULTS[board.sieve.fellAt[piece] - 1];
+  return { frames: [], options: [], lost: [], ...picture?.(board, piece, region, find(board, piece, region)) };
+}

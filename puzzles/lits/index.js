@@ -3,6 +3,7 @@ import { bottleneck, onlyExit } from '../../engine/connectivity/connectedShade.j
 import { unique } from '../../engine/lists.js';
 import { writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
+import { tintingAreaAlone } from '../common/shadeLook.js';
 import { LitsBoard } from './board.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
@@ -45,7 +46,7 @@ export const lits = {
     crowdedOut,
     squeeze,
     regionChain,
-  ],
+  ].map(tintingAreaAlone),
   generator,
   look,
   schema: ({ z, rows, whole }) => z.object({ regions: rows(whole()) }),

@@ -1,5 +1,7 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
+import { unique } from '../../engine/lists.js';
 import { MOST_CASES, traceShapes } from '../common/arrangements.js';
+import { centreOf } from '../common/places.js';
 import { OVERLAY } from '../common/sketch.js';
 import { everyRegion, nearRegions, ownRegion } from './board.js';
 import * as faults from './faults.js';
@@ -21,10 +23,11 @@ function concludeCovered(board, region, covering, count, mask) {
   }
 }
 
-const tracePieces = (board, pieces) =>
+const tracePieces = (board, pieces, style) =>
   traceShapes(
     board.grid,
     pieces.map((piece) => cellsOfPiece(board.pieces, piece)),
+    style,
   );
 
 export const fourCells = {
@@ -98,6 +101,8 @@ function piecesThrough(board, region, cell) {
 }
 
 const FRAME = { layer: OVERLAY, stroke: 'whatIf', width: 0.11 };
+const OPTION = { stroke: 'whatIf', width: 0.06, dash: 0.08, square: true };
+const LOST = { layer: OVERLAY, stroke: 'whatIf', width: 0.08 };
 
 function drawFrame(sketch, grid, cells) {
   for (const cell of cells) {
@@ -115,7 +120,7 @@ function drawFrame(sketch, grid, cells) {
   }
 }
 
-/** Traces the pieces that fell at this level and stood in the way of the pending step, and frames what each would trouble. */
+/** Traces the pieces that fell at this level and stood in the way of the pending step, and shows what each would trouble. */
 function drawFallen(board, region, level, mask) {
   const targets = board.pendingSlots.slice(0, board.pendingCount);
   const fallen = board.piecesIn(region).filter((piece) => board.sieve.fellAt[piece] === level);
@@ -123,11 +128,15 @@ function drawFallen(board, region, level, mask) {
     targets.some((cell) => covers(board.pieces, piece, cell) !== (mask === YES)),
   );
   const shown = (opposed.length > 0 ? opposed : fallen).slice(0, MOST_CASES);
-  const { find, framed } = faults.FAULTS[level - 1];
-  const frames = framed ? shown.map((piece) => framed(board, piece, region, find(board, piece, region))) : [];
+  const pictures = shown.map((piece) => faults.pictureOfFault(board, piece, region));
+  const traceOptions = tracePieces(board, unique(pictures.flatMap(({ options }) => options)), OPTION);
   const trace = tracePieces(board, shown);
   return (sketch) => {
-    for (const cells of frames) drawFrame(sketch, board.grid, cells);
+    for (const { frames, lost } of pictures) {
+      for (const cells of frames) drawFrame(sketch, board.grid, cells);
+      for (const cell of lost) sketch.cross(...centreOf(board.grid.placeOf(cell)), 0.2, LOST);
+    }
+    traceOptions(sketch);
     trace(sketch);
   };
 }

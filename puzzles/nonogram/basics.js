@@ -1,4 +1,4 @@
-import { bitCount } from '../../engine/bits.js';
+import { bitCount, lowestBitIndex } from '../../engine/bits.js';
 import { span } from './line.js';
 import { lineTechnique } from './lineTechnique.js';
 
@@ -47,7 +47,10 @@ export const anchored = lineTechnique({
     const start = to - runs[last];
     return ((yes >> (to - 1)) & 1) === 1 && line.offer(span(start, to), span(start - 1, start), last, 0);
   },
-  tell: (line) => ({ key: line.shade === 0 ? 'whole' : 'text' }),
+  tell: ({ shade, cross, yes, from, first, run, runs }) => ({
+    key: shade === 0 ? 'whole' : 'text',
+    fromStart: run === first && ((yes >> from) & 1) === 1 && lowestBitIndex(shade | cross) <= from + runs[run],
+  }),
 });
 
 export const overlap = lineTechnique({

@@ -30,6 +30,8 @@ export const join = lineTechnique({
   },
 });
 
+const isFocusAtStart = ({ run, first, focus, from }) => run === first && lowestBitIndex(focus) === from;
+
 export const glue = lineTechnique({
   id: 'glue',
   tier: 2,
@@ -42,7 +44,7 @@ export const glue = lineTechnique({
     const start = to - runs[last];
     return line.offer(span(start, highestBitIndex(loose)), 0, last, span(start, to));
   },
-  tell: (line) => ({ lanes: [[line.focus]] }),
+  tell: (line) => ({ lanes: [[line.focus]], fromStart: isFocusAtStart(line) }),
 });
 
 export const outOfReach = lineTechnique({
@@ -76,7 +78,8 @@ export const smallGap = lineTechnique({
     }
     return false;
   },
-  tell: (line) => ({ key: line.run < 0 ? 'text' : 'end', values: { shortest: line.shortest } }),
+  tell: (line) =>
+    line.run < 0 ? { values: { shortest: line.shortest } } : { key: 'end', fromStart: isFocusAtStart(line) },
 });
 
 export const split = lineTechnique({
@@ -112,7 +115,7 @@ export const mercury = lineTechnique({
     const back = startOfStretch(loose, far);
     return far >= to - runs[last] && line.offer(0, span(back + runs[last], to), last, span(back, back + runs[last]));
   },
-  tell: (line) => ({ lanes: [[line.focus]] }),
+  tell: ({ focus, cross }) => ({ lanes: [[focus]], fromStart: lowestBitIndex(cross) < lowestBitIndex(focus) }),
 });
 
 export const bounce = lineTechnique({

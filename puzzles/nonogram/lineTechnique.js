@@ -1,13 +1,17 @@
 import { bitCount, bitIndexes } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
-import { drawPlace } from '../common/places.js';
 import { OVERLAY } from '../common/sketch.js';
 import { everyLine } from './board.js';
 import { Line } from './line.js';
 
 const BAR = { layer: OVERLAY, fill: 'whatIf', stroke: 'paper', width: 0.04 };
-const ON_SHADE = { layer: OVERLAY, stroke: 'onShade', width: 0.05 };
 const BAR_THICKNESS = 0.22;
+// Each corner's depth into the line, and its distance across it.
+const ARROW = [
+  [0, 0.24],
+  [0.36, 0.5],
+  [0, 0.76],
+];
 
 /** Draws each mask of cells as bars along a line, in the lane at its near (0) or far (1) side. */
 function drawBars(sketch, board, index, lanes) {
@@ -25,6 +29,16 @@ function drawBars(sketch, board, index, lanes) {
   });
 }
 
+/** Points into a line from its start or its end. */
+function drawArrow(sketch, board, index, fromStart) {
+  const { x, y, w, h } = board.placeOfLine(index);
+  const along = (depth, length) => (fromStart ? depth : length - depth);
+  const corners = ARROW.map(([depth, across]) =>
+    board.isRow(index) ? [along(depth, w), y + across] : [x + across, along(depth, h)],
+  );
+  sketch.polyline(corners, BAR, true);
+}
+
 /** A copy of a line with every mark taken off that `holds` can do without. */
 export function pare({ length, runs, count, yes, no }, holds) {
   const copy = new Line(length).setClue(runs, 0, count);
@@ -40,7 +54,7 @@ export function pare({ length, runs, count, yes, no }, holds) {
 
 /**
  * A technique within one line. `look(line)` ends with `line.offer`.
- * `tell(line)` may give the sentence's `key` and `values`, and `lanes` of bars to draw.
+ * `tell(line)` may give the sentence's `key` and `values`, `lanes` of bars to draw, and `fromStart` if it counts from one end.
  */
 export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
   ...traits,
@@ -55,7 +69,7 @@ export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
   explain(board, index) {
     const found = board.lines[index];
     const { shade, cross, run, runs, focus } = found;
-    const { key, values, lanes = [] } = tell(found);
+    const { key, values, lanes = [], fromStart } = tell(found);
     // The evidence gives the same picture as the whole line does.
     const { yes, no } = pare(
       found,
@@ -73,9 +87,8 @@ export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
       premises: board.cellsOf(index, yes | no),
       area: [board.placeOfLine(index)],
       draw(sketch) {
-        // The usual outline does not show on shading.
-        for (const cell of board.cellsOf(index, yes)) drawPlace(sketch, board.grid.placeOf(cell), ON_SHADE, 0.24);
         drawBars(sketch, board, index, lanes);
+        if (fromStart !== undefined) drawArrow(sketch, board, index, fromStart);
       },
     };
   },

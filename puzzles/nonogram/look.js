@@ -3,7 +3,7 @@ import { range, sum, times } from '../../engine/lists.js';
 import { textRows } from '../common/format.js';
 import { CLUE_TEXT, drawGrid, FINISHED_CLUE_TEXT } from '../common/parts.js';
 import { centreOf } from '../common/places.js';
-import { drawShading, helperCross, shadeFactDrawer, shadeRows } from '../common/shadeLook.js';
+import { backShadedOutline, drawShading, helperCross, shadeFactDrawer, shadeRows } from '../common/shadeLook.js';
 import { GRID, GROUND, MARK } from '../common/sketch.js';
 import { CLUE_GAP, CLUE_HEIGHT, clueWidth } from './board.js';
 import { coverOf } from './line.js';
@@ -62,6 +62,7 @@ export const look = {
   },
 
   drawFact: shadeFactDrawer(helperCross),
+  backOutline: backShadedOutline,
 
   describe: ({ board }, cell) => [
     { key: 'row', values: { clue: board.labelsOf(board.grid.rowOf[cell]).join(' ') } },

@@ -3,7 +3,7 @@ import { rimOf } from '../../engine/connectivity/flood.js';
 import { fewestOf, range, unique } from '../../engine/lists.js';
 import { MOST_CASES, traceShapes } from '../common/arrangements.js';
 import { endCountOf, endOf, explainDuty, isDuty, kindOf, ringDuties, soleServant } from './duties.js';
-import { fenceOf, FOOTPRINT } from './reach.js';
+import { fenceOf, FOOTPRINT, wideEvidence } from './reach.js';
 import { everyIsland } from './room.js';
 import { MOST_SHAPES } from './shapes.js';
 import { LAND, SEA } from './terrain.js';
@@ -53,7 +53,7 @@ function explainShapes(board, island, premises = [], drawMore = () => {}) {
   const trace = traceShapes(grid, whole);
   return {
     values: { clue: board.clues[island], count: whole.length, ...grid.addressOf(island) },
-    premises: unique([...fenceOf(board, island), ...touched, ...premises]),
+    ...wideEvidence(board, [island], unique([...fenceOf(board, island), ...touched, ...premises])),
     draw(sketch) {
       trace(sketch);
       drawMore(sketch);
@@ -210,6 +210,9 @@ export const shapesLeaveRoom = {
       ...dutiful.flatMap((shape) => evidenceOfCut(board, shape)),
       ...witnesses(whole, islandCrowdedBy).flatMap((rival) => fenceOf(board, rival)),
     ];
-    return explainShapes(board, island, premises, ringDuties(board, duties));
+    return {
+      ...explainShapes(board, island, premises, ringDuties(board, duties)),
+      key: whole.length === shapes.length ? 'room' : 'text',
+    };
   },
 };

@@ -1,8 +1,8 @@
 import { EITHER } from '../../engine/board.js';
 import { cellsOfBlock, cornerOf, couldFill } from '../../engine/connectivity/blocks.js';
 import { everyCell } from '../../engine/stage.js';
-import { OVERLAY } from '../common/sketch.js';
-import { fenceOf, fencesBefore } from './reach.js';
+import { CLUE, OVERLAY } from '../common/sketch.js';
+import { fenceOf, fencesBefore, wideEvidence } from './reach.js';
 import { LAND, SEA } from './terrain.js';
 
 /**
@@ -64,6 +64,8 @@ export function explainDuty(board, duty, servants) {
 }
 
 const RING = { layer: OVERLAY, stroke: 'whatIf', width: 0.08 };
+// Keeps a ring visible where it crosses the sea.
+const RING_CASING = { layer: CLUE, stroke: 'paper', width: 0.16 };
 
 /** An explanation's `draw` that rings stray land, or the middle of a block. */
 export function ringDuties(board, duties) {
@@ -71,7 +73,9 @@ export function ringDuties(board, duties) {
     const { x, y } = board.grid.placeOf(duty);
     return board.slots[duty] === LAND ? [x + 0.5, y + 0.5, 0.32] : [x + 1, y + 1, 0.42];
   });
-  return (sketch) => rings.forEach((ring) => sketch.circle(...ring, RING));
+  return (sketch) => {
+    for (const ring of rings) for (const paint of [RING_CASING, RING]) sketch.circle(...ring, paint);
+  };
 }
 
 const onlyWay = (id, tier, kind) => ({
@@ -88,7 +92,11 @@ const onlyWay = (id, tier, kind) => ({
   },
   explain: (board, duty, island, cell) => ({
     values: { clue: board.clues[island], ...board.grid.addressOf(island) },
-    premises: [...explainDuty(board, duty, [island]), ...fenceOf(board, island, cell, cellsOfDuty(board, duty))],
+    ...wideEvidence(
+      board,
+      [island],
+      [...explainDuty(board, duty, [island]), ...fenceOf(board, island, cell, cellsOfDuty(board, duty))],
+    ),
     draw: ringDuties(board, [duty]),
   }),
 });
@@ -138,11 +146,11 @@ export const spokenFor = {
     return {
       key: kindOf(board, duty),
       values: { clue: board.clues[island], ...board.grid.addressOf(island) },
-      premises: [
-        ...explainDuty(board, duty, [island]),
-        ...fencesBefore(board, lost, [island]),
-        ...fenceOf(board, island),
-      ],
+      ...wideEvidence(
+        board,
+        [island],
+        [...explainDuty(board, duty, [island]), ...fencesBefore(board, lost, [island]), ...fenceOf(board, island)],
+      ),
       draw: ringDuties(board, [duty]),
     };
   },
@@ -174,12 +182,16 @@ export const twoDuties = {
       clue: board.clues[island],
       ...board.grid.addressOf(island),
     },
-    premises: [
-      ...explainDuty(board, duty, [busy]),
-      ...fenceOf(board, busy),
-      ...explainDuty(board, other, [busy, island]),
-      ...fenceOf(board, island, cell, cellsOfDuty(board, other)),
-    ],
+    ...wideEvidence(
+      board,
+      [busy, island],
+      [
+        ...explainDuty(board, duty, [busy]),
+        ...fenceOf(board, busy),
+        ...explainDuty(board, other, [busy, island]),
+        ...fenceOf(board, island, cell, cellsOfDuty(board, other)),
+      ],
+    ),
     draw: ringDuties(board, [duty, other]),
   }),
 };

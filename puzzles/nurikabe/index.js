@@ -2,6 +2,7 @@ import { noBlock } from '../../engine/connectivity/blocks.js';
 import { bottleneck, onlyExit, walledOff } from '../../engine/connectivity/connectedShade.js';
 import { readClueRows, writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
+import { tintingAreaAlone } from '../common/shadeLook.js';
 import { shapesAgree, shapesKeepSea, shapesLeaveRoom, shapesWithDuty } from './agreement.js';
 import { NurikabeBoard } from './board.js';
 import { oneOwner, poolBreaker, spokenFor, twoDuties } from './duties.js';
@@ -47,7 +48,7 @@ export const nurikabe = {
     shapesKeepSea,
     twoDuties,
     shapesLeaveRoom,
-  ],
+  ].map(tintingAreaAlone),
   generator,
   look,
   schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole(1, width * height).nullable()) }),

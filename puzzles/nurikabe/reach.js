@@ -134,6 +134,16 @@ export function fencesBefore(board, targets, spared = []) {
     .flatMap((island) => fenceOf(board, island, -1, targets));
 }
 
+/** Tints the islands that a hint names, and outlines only unfinished land: the sea and finished islands speak for themselves. */
+export function wideEvidence(board, islands, premises) {
+  const isUnfinished = (group) => board.isGrowing(group) || board.isStray(group);
+  return {
+    premises,
+    focus: premises.filter((cell) => board.slots[cell] === LAND && isUnfinished(board.groupOf[cell])),
+    area: islands.flatMap((island) => board.cellsOf(island)).map(board.grid.placeOf),
+  };
+}
+
 /** The places of the cells that an island can reach, to tint. */
 export const areaOfReach = (board, island, blocked = -1) =>
   board.reach.measure(island, blocked).list().map(board.grid.placeOf);

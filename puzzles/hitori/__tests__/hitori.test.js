@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { grade } from '../../../engine/grade.js';
 import { toRows } from '../../../engine/lists.js';
+import { offersOf } from '../../../engine/steps.js';
 import { expectSound } from '../../__tests__/shadeOracle.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf } from '../../common/puzzle.js';
@@ -51,4 +52,18 @@ test('on any small board it concludes only what holds in every solution', () => 
     ),
   );
   fc.assert(property, { seed: 1, numRuns: 60 });
+});
+
+test('offset pairs box the two repeats that touch', () => {
+  const numbers = [3, 1, 2, 4, 5, 6, 2, 1];
+  const board = boardOf(
+    hitori,
+    puzzleOf(2, 4, (cell) => numbers[cell]),
+  );
+  const step = offersOf(board, board.allStages).find(
+    ({ technique, conclusions }) => technique === 'offset-pairs' && conclusions[0][0] === 0,
+  );
+  const boxed = [];
+  step.draw({ circle() {}, line() {}, rect: (x, y) => boxed.push(board.grid.cellAt(Math.floor(x), Math.floor(y))) });
+  expect(boxed.sort()).toEqual([6, 7]);
 });

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
+import { NO, YES } from '../../../engine/board.js';
 import { grade } from '../../../engine/grade.js';
 import { gridOf } from '../../../engine/grid.js';
 import { range, times } from '../../../engine/lists.js';
 import { DIFFICULTIES } from '../../../engine/solve.js';
+import { offersOf } from '../../../engine/steps.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf, generate } from '../../common/puzzle.js';
 import { nonogram } from '../index.js';
@@ -54,4 +56,29 @@ test.each(DIFFICULTIES)('%s pictures are in one piece, and their cells are 18 po
     expect(piece.size).toBe(cells.filter(Boolean).length);
     expect(340 / (puzzle.width + nonogram.look.margins(puzzle).left)).toBeGreaterThanOrEqual(18);
   }
+});
+
+test.each([
+  ['anchored', 0, YES],
+  ['glue', 1, YES],
+  ['small-gap', 1, NO],
+  ['mercury', 3, YES],
+])('%s has an arrow at the end that it counts from', (technique, position, mask) => {
+  const length = 12;
+  const arrowAt = (cell) => {
+    const board = boardOf(
+      nonogram,
+      puzzleOf(
+        [[3, 3]],
+        times(length, () => [1]),
+      ),
+    ).assume([[cell, mask]]);
+    const step = offersOf(board, board.allStages).find(
+      (offer) => offer.technique === technique && offer.area[0].w === length,
+    );
+    const sketch = { rect() {}, polyline: (corners) => (sketch.base = corners[0][0]) };
+    step.draw(sketch);
+    return sketch.base;
+  };
+  expect([arrowAt(position), arrowAt(length - 1 - position)]).toEqual([0, length]);
 });
