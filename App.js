@@ -7,16 +7,16 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import { WarmUp } from './components/board/WarmUp.js';
 import { Button } from './components/Button.js';
+import { GestureRoot } from './components/GestureRoot';
 import { Message } from './components/Message.js';
 import { SaveNotice } from './components/SaveNotice.js';
 import { ToastHost } from './components/Toast.js';
 import { useLanguage } from './hooks/useLanguage.js';
 import './i18n/index.js';
 import { Navigator } from './screens/Navigator.js';
+import { WarmUp } from './screens/Puzzle/WarmUp.js';
 import { setFeedback } from './services/feedback.js';
 import { loadStores, useSettings } from './stores/index.js';
 import { ThemeProvider } from './theme/ThemeProvider.js';
@@ -72,12 +72,12 @@ export default function App() {
   const fontsReady = fontsLoaded || fontError || Platform.OS === 'web';
   if (status === 'loading' || !fontsReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <Content storageFailed={status === 'failed'} onRetry={retry} />
         </ThemeProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

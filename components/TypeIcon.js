@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 import { Sketch } from '../puzzles/common/sketch.js';
 import { typeById } from '../puzzles/index.js';
 import { useTheme } from '../theme/index.js';
 import { Shapes } from './board/Shapes.js';
+import { Svg } from './board/svg';
 
 const PICTURE_SHARE = 0.66;
 const CORNER_SHARE = 0.23;

@@ -2,7 +2,7 @@ import { Random } from '../engine/random.js';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
 import { generateInSlices } from '../puzzles/common/puzzle.js';
-import { TYPES, typeById } from '../puzzles/index.js';
+import { TYPE_IDS, typeById } from '../puzzles/index.js';
 import { DAILIES } from '../puzzles/packed/dailies.js';
 import { dayNumberOf } from './dates.js';
 import { dailyId } from './puzzleIds.js';
@@ -29,10 +29,10 @@ export function dailyPlan(date) {
   const weekday = day % 7;
   const tiers = TIERS_FROM_MONDAY[weekday];
   const dealt = weekday % DAYS_PER_DEAL;
-  const deal = new Random(`${DAILY_SEED} ${day - dealt}`).shuffle(TYPES.slice(0, TYPES_IN_ROTA));
+  const deal = new Random(`${DAILY_SEED} ${day - dealt}`).shuffle(TYPE_IDS.slice(0, TYPES_IN_ROTA));
   return tiers.map((tier, index) => ({
     slot: index + 1,
-    type: deal[(dealt * tiers.length + index) % deal.length].id,
+    type: deal[(dealt * tiers.length + index) % deal.length],
     difficulty: DIFFICULTIES[tier - 1],
   }));
 }

@@ -14,23 +14,32 @@ import { slant } from './slant/index.js';
 import { slitherlink } from './slitherlink/index.js';
 import { sudoku } from './sudoku/index.js';
 
-/** Every puzzle type, in the order of the app's lists. */
-export const TYPES = [
-  sudoku,
-  nonogram,
-  akari,
-  hitori,
-  fillomino,
-  nurikabe,
-  slitherlink,
-  numberlink,
-  shikaku,
-  lits,
-  hakyuu,
-  masyu,
-  slant,
-  skyscrapers,
-  kakuro,
-];
+// The app runs a module when it is first used, so naming each type inside a function keeps it out of the start.
+const LOADERS = {
+  sudoku: () => sudoku,
+  nonogram: () => nonogram,
+  akari: () => akari,
+  hitori: () => hitori,
+  fillomino: () => fillomino,
+  nurikabe: () => nurikabe,
+  slitherlink: () => slitherlink,
+  numberlink: () => numberlink,
+  shikaku: () => shikaku,
+  lits: () => lits,
+  hakyuu: () => hakyuu,
+  masyu: () => masyu,
+  slant: () => slant,
+  skyscrapers: () => skyscrapers,
+  kakuro: () => kakuro,
+};
 
-export const typeById = (id) => TYPES.find((type) => type.id === id);
+/** In the order of the app's lists. */
+export const TYPE_IDS = Object.keys(LOADERS);
+
+export const typeById = (id) => (TYPE_IDS.includes(id) ? LOADERS[id]() : undefined);
+
+/** Every puzzle type, in that order. Each is loaded when it is read. */
+export const TYPES = Object.defineProperties(
+  [],
+  Object.fromEntries(TYPE_IDS.map((id, index) => [index, { enumerable: true, get: LOADERS[id] }])),
+);

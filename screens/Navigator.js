@@ -10,6 +10,9 @@ import { ROUTES } from './routes.js';
 
 const Stack = createNativeStackNavigator();
 
+// On an iPhone, a stroke from the first column would be taken for a swipe back.
+const OPTIONS = { Puzzle: { gestureEnabled: false } };
+
 const ScreenFrame = ({ navigation, children }) => (
   <ErrorBoundary onHome={() => navigation.reset({ routes: [{ name: 'Home' }] })}>{children}</ErrorBoundary>
 );
@@ -39,7 +42,7 @@ export function Navigator() {
         }}
       >
         {Object.entries(ROUTES).map(([name, load]) => (
-          <Stack.Screen key={name} name={name} getComponent={load} />
+          <Stack.Screen key={name} name={name} getComponent={load} options={OPTIONS[name]} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

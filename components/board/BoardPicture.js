@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
 import { blankCells } from '../../play/game.js';
 import { drawPage } from '../../play/hints/picture.js';
 import { frameOf, sketchIn } from '../../play/input/frame.js';
 import { viewOf } from '../../play/judge.js';
 import { useTheme } from '../../theme/index.js';
 import { Shapes } from './Shapes.js';
+import { Svg } from './svg';
 
 /**
  * A still board, as large as fits `width` and `height`. `cells` may be left out, or hold only `marks`. `page` is a hint

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 import { useTheme } from '../../theme/index.js';
 import { Shapes } from './Shapes.js';
+import { Svg } from './svg';
 
 /** A part of the drawing, from `x` and `y` in the frame's pixels, over the window's top left corner. */
 function Pane({ shapes, scale, x, y, width, height, backgroundColor }) {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { Path, Text } from 'react-native-svg';
 import { FONTS } from '../../theme/index.js';
+import { Path, Text } from './svg';
 
 const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' };
 

@@ -62,9 +62,6 @@ function Visit({ params, navigation }) {
   const [{ session, failed }, setOutcome] = useState({});
   const mayOpen = !session && !failed && !isNewcomer && !isOutOfTime;
 
-  // On an iPhone, a stroke from the first column would be taken for a swipe back.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
-
   useEffect(() => {
     if (!isFocused) return;
     // The last second may run out on the winning move, and the result is still the player's to see.

@@ -12,7 +12,20 @@ import { openFreeGameId, useGames } from '../../stores/index.js';
  * What the Puzzle route is opened with.
  */
 
-const open = (id, makePuzzle) => useGames.getState().open(id, async () => newGame(await makePuzzle()));
+const MOST_UNPACKED = 8;
+const unpacked = new Map();
+
+async function prepare(id, unpack) {
+  const puzzle = !unpacked.has(id) && unpack();
+  if (!puzzle) return;
+  // The first game of a type builds its tables.
+  newGame(puzzle);
+  unpacked.set(id, puzzle);
+  if (unpacked.size > MOST_UNPACKED) unpacked.delete(unpacked.keys().next().value);
+}
+
+const open = (id, makePuzzle) =>
+  useGames.getState().open(id, async () => newGame(unpacked.get(id) ?? (await makePuzzle())));
 
 async function openFree({ type, difficulty, fresh }, isWanted) {
   const take = () => takeFreePuzzle(type, difficulty);
@@ -25,15 +38,20 @@ async function openFree({ type, difficulty, fresh }, isWanted) {
   return game;
 }
 
-/** For each source: the type and difficulty without making the puzzle, its game, and the Params of the next, if any. */
+/**
+ * For each source: the type and difficulty without making the puzzle, its game, and the Params of the next, if any.
+ * Bundled puzzles can be unpacked ahead, with `prepare`.
+ */
 export const SOURCES = {
   ladder: {
     plan: ({ type, level }) => ({ type, difficulty: difficultyOfLevel(level) }),
+    prepare: ({ type, level }) => prepare(ladderId(type, level), () => ladderPuzzle(type, level)),
     open: ({ type, level }) => open(ladderId(type, level), () => ladderPuzzle(type, level)),
     next: (params) => (params.level < LADDER_LEVELS ? { ...params, level: params.level + 1 } : null),
   },
   daily: {
     plan: ({ date, slot }) => dailyPlan(date)[slot - 1],
+    prepare: ({ date, slot }) => prepare(dailyId(date, slot), () => bundledDaily(date, slot)),
     open: ({ date, slot }) =>
       open(dailyId(date, slot), () => bundledDaily(date, slot) ?? runInSlices(dailyInSlices(date, slot))),
     next(params, records) {

@@ -12,6 +12,7 @@ import { dailyId } from '../../play/puzzleIds.js';
 import { isSolved } from '../../play/records.js';
 import { typeById } from '../../puzzles/index.js';
 import { useGames, useProgress, useToday } from '../../stores/index.js';
+import { useUnpackedAhead } from '../Puzzle/useUnpackedAhead.js';
 
 /** The Daily puzzles of a date, each with its `state`: new, started or solved. */
 function useDailySet(date) {
@@ -67,6 +68,7 @@ export function DailyTab() {
   const leftOver = useDailySet(addDays(date, -1)).filter(({ state }) => state === 'started');
   const solved = set.filter(({ state }) => state === 'solved').length;
   const next = set.find(({ state }) => state !== 'solved');
+  useUnpackedAhead(set.filter(({ state }) => state !== 'solved').map(({ slot }) => ({ source: 'daily', date, slot })));
 
   return (
     <>

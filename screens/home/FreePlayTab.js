@@ -8,7 +8,7 @@ import { Footer } from '../../components/Screen.js';
 import { Tile, TileGroup } from '../../components/Tile.js';
 import { TypeIcon } from '../../components/TypeIcon.js';
 import { parsePuzzleId } from '../../play/puzzleIds.js';
-import { TYPES, typeById } from '../../puzzles/index.js';
+import { TYPE_IDS, TYPES, typeById } from '../../puzzles/index.js';
 import { openFreeGameId, useGames } from '../../stores/index.js';
 
 /** The ids of the Free Play games in progress, the latest first. */
@@ -19,7 +19,7 @@ const openIds = ({ index }) =>
 
 /** The picked `{ type, difficulty }`, which starts at the game last left open. */
 export const useFreePlayChoice = () =>
-  useState(() => openIds(useGames.getState()).map(parsePuzzleId)[0] ?? { type: TYPES[0].id, difficulty: 'easy' });
+  useState(() => openIds(useGames.getState()).map(parsePuzzleId)[0] ?? { type: TYPE_IDS[0], difficulty: 'easy' });
 
 export function FreePlayTab({ choice, onChange }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +20,7 @@ import { ladderId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
 import { useGames, useProgress } from '../../stores/index.js';
 import { PAGE_PADDING } from '../../theme/index.js';
+import { useUnpackedAhead } from '../Puzzle/useUnpackedAhead.js';
 import { LevelTile, NEW_TECHNIQUE_ICON, STATE_ICONS } from './LevelTile.js';
 
 const ALL_LEVELS = times(LADDER_LEVELS, (index) => index + 1);
@@ -29,10 +30,31 @@ const TILE_WIDTH = 52;
 
 /** The records as of the last time that the screen was in front, since a hidden list cannot scroll to a new level. */
 function useRecordsInView() {
-  const records = useProgress((progress) => progress.records);
-  const [shown, setShown] = useState(records);
-  if (useIsFocused() && shown !== records) setShown(records);
+  const [shown, setShown] = useState(useProgress.getState().records);
+  useFocusEffect(
+    useCallback(() => {
+      setShown(useProgress.getState().records);
+      return useProgress.subscribe(({ records }) => setShown(records));
+    }, []),
+  );
   return shown;
+}
+
+/** It follows the saved games by itself, so that opening a level does not draw the grid again. */
+function PlayButton({ type, level, accent, onOpen }) {
+  const { t } = useTranslation();
+  const started = useGames(({ index }) => Boolean(index[ladderId(type, level)]));
+  useUnpackedAhead([{ source: 'ladder', type, level }]);
+  return (
+    <Button
+      kind="primary"
+      accent={accent}
+      icon="play"
+      label={t(started ? 'ladder.continue' : 'ladder.play', { level })}
+      onPress={() => onOpen(level)}
+      {...FIRST_FOCUS}
+    />
+  );
 }
 
 function Legend() {
@@ -87,7 +109,6 @@ export function LadderScreen({ navigation, route }) {
     techniques: newTechniquesAt(type, level),
   }));
   const current = levels.find(({ level }) => level === next) ?? levels.find(({ state }) => state === 'open');
-  const started = useGames(({ index }) => Boolean(current && index[ladderId(type, current.level)]));
 
   const fitting = useColumnWidth() / (TILE_WIDTH * (0.5 + useTextScale() / 2));
   const columns = COLUMN_CHOICES.find((count) => count <= fitting) ?? COLUMN_CHOICES.at(-1);
@@ -140,14 +161,7 @@ export function LadderScreen({ navigation, route }) {
               onPress={() => read(id)}
             />
           ))}
-          <Button
-            kind="primary"
-            accent={accent}
-            icon="play"
-            label={t(started ? 'ladder.continue' : 'ladder.play', { level: current.level })}
-            onPress={() => open(current.level)}
-            {...FIRST_FOCUS}
-          />
+          <PlayButton type={type} level={current.level} accent={accent} onOpen={open} />
         </Footer>
       )}
     </Page>
