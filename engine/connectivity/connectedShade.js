@@ -13,6 +13,8 @@ export class ConnectedShadeBoard extends Board {
     super(type, width, height, { slotCount: width * height, clueCount: width * height });
     this.flood = new Flood(this.grid);
     this.bottlenecks = new Bottlenecks(this.grid);
+    // The version at which a cell's group was last seen to have no only exit.
+    this.exitSoughtAt = new Int32Array(this.grid.size).fill(-1);
     this.shading = this.track(2);
     // Costly analyses add the cells or cases that they go through.
     this.work = 0;
@@ -97,16 +99,18 @@ const shadedGroups = {
 };
 
 /** The one undecided cell beside a shaded group, or -1. If there is one, the group is left in the flood. */
-function soleExit({ flood, slots, grid }, start) {
+function soleExit({ flood, slots, grid, exitSoughtAt, version }, start) {
   const { beside } = grid;
-  const { cells } = flood.clear().add(start);
+  const { cells, stamps, stamp } = flood.clear().add(start);
   let exit = -1;
   for (let i = 0; i < flood.count; i++) {
-    for (let side = cells[i] * 4; side < cells[i] * 4 + 4; side++) {
+    if (exitSoughtAt[cells[i]] === version) return -1;
+    for (let side = cells[i] * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
-      if (next < 0 || next === exit) continue;
-      if (slots[next] === YES) flood.add(next);
-      else if (slots[next] === EITHER) {
+      if (next < 0 || next === exit || stamps[next] === stamp) continue;
+      const value = slots[next];
+      if (value === YES) flood.add(next);
+      else if (value === EITHER) {
         if (exit >= 0) return -1;
         exit = next;
       }
@@ -120,8 +124,14 @@ export const onlyExit = {
   sweeping: true,
   scope: shadedGroups,
   find(board, cell) {
-    const exit = board.slots[cell] === YES ? soleExit(board, cell) : -1;
-    if (exit < 0 || board.flood.count === board.shadedCount()) return false;
+    const { slots, exitSoughtAt, version } = board;
+    if (slots[cell] !== YES || exitSoughtAt[cell] === version) return false;
+    const exit = soleExit(board, cell);
+    const { cells, count } = board.flood;
+    if (exit < 0 || count === board.shadedCount()) {
+      for (let i = 0; i < count; i++) exitSoughtAt[cells[i]] = version;
+      return false;
+    }
     board.conclude(exit, YES);
     return board.step(exit);
   },

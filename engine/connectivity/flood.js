@@ -31,16 +31,14 @@ export class Flood {
     return this;
   }
 
-  /** Takes in every connected cell whose value has a bit of `mask` and none of `without`. Returns the count. */
-  spread(values, mask, without = 0) {
+  /** Takes in every connected cell whose value has a bit of `mask`. Returns the count. */
+  spread(values, mask) {
     const { beside, cells, stamps, stamp } = this;
     let { count } = this;
     for (let i = 0; i < count; i++) {
-      const first = cells[i] * 4;
-      for (let side = first; side < first + 4; side++) {
+      for (let side = cells[i] * 4, end = side + 4; side < end; side++) {
         const next = beside[side];
-        if (next < 0 || stamps[next] === stamp || (values[next] & mask) === 0 || (values[next] & without) !== 0)
-          continue;
+        if (next < 0 || stamps[next] === stamp || (values[next] & mask) === 0) continue;
         stamps[next] = stamp;
         cells[count++] = next;
       }

@@ -25,25 +25,24 @@ export const STARTS_CHAIN = 9;
 // A neighbour with no more options than this can be taken in at once.
 const FEW_OPTIONS = 2;
 
-const isFilled = ({ slots, laid }, cell) => cell >= 0 && (slots[cell] === YES || laid.has(cell));
-
 /** A block at `piece` that it fills together with `other` and the shaded cells, or -1. */
 function blockFilledBy(board, piece, other) {
-  const { laid } = board;
+  const { slots } = board;
   const { cells } = board.pieces;
   const { beside } = board.grid;
-  laid.clear();
-  for (let i = 0; i < 4; i++) laid.block(cells[piece * 4 + i]).block(cells[other * 4 + i]);
-  for (let at = piece * 4; at < piece * 4 + 4; at++) {
+  const { stamps: laid, stamp } = board.laid.clear();
+  for (let i = 0; i < 4; i++) laid[cells[piece * 4 + i]] = laid[cells[other * 4 + i]] = stamp;
+  for (let at = piece * 4, end = at + 4; at < end; at++) {
     const cell = cells[at];
-    if (board.slots[cell] === YES) continue;
+    if (slots[cell] === YES) continue;
     for (let across = RIGHT; across <= LEFT; across += 2) {
       const next = beside[cell * 4 + across];
-      if (!isFilled(board, next)) continue;
+      if (next < 0 || (laid[next] !== stamp && slots[next] !== YES)) continue;
       for (let along = UP; along <= DOWN; along += 2) {
-        const corner = beside[next * 4 + along];
         const last = beside[cell * 4 + along];
-        if (isFilled(board, corner) && isFilled(board, last)) return Math.min(cell, next, corner, last);
+        if (last < 0 || (laid[last] !== stamp && slots[last] !== YES)) continue;
+        const corner = next + last - cell;
+        if (laid[corner] === stamp || slots[corner] === YES) return Math.min(cell, next, corner, last);
       }
     }
   }
@@ -53,36 +52,43 @@ function blockFilledBy(board, piece, other) {
 const shadedInBlock = (board, block, region) =>
   cellsOfBlock(board.grid, block).filter((cell) => board.slots[cell] === YES && board.regionOf[cell] !== region);
 
-/** A cell beside a piece, outside its region, that passes a test, or -1. */
-function cellBeside(board, piece, region, passes, subject) {
-  const { beside } = board.grid;
-  for (let at = piece * 4; at < piece * 4 + 4; at++) {
-    const cell = board.pieces.cells[at];
-    for (let side = cell * 4; side < cell * 4 + 4; side++) {
-      const next = beside[side];
-      if (next >= 0 && board.regionOf[next] !== region && passes(board, next, subject)) return next;
-    }
+/** A shaded cell beside a piece, in another region, that passes a test for the piece's shape, or -1. */
+function shadedBeside(board, piece, region, passes) {
+  const { slots, regionOf } = board;
+  const { rim, firstRim, shapeOf } = board.pieces;
+  for (let at = firstRim[piece], end = firstRim[piece + 1]; at < end; at++) {
+    const next = rim[at];
+    if (slots[next] === YES && regionOf[next] !== region && passes(board, regionOf[next], shapeOf[piece])) return next;
   }
   return -1;
 }
 
-const isFinishedAs = (board, cell, shape) =>
-  board.slots[cell] === YES && board.finishedShape(board.regionOf[cell]) === shape;
+const isFinishedAs = (board, region, shape) => board.finishedShape(region) === shape;
 
-export const finishedTwinBeside = (board, piece, region) =>
-  cellBeside(board, piece, region, isFinishedAs, board.pieces.shapeOf[piece]);
+export const finishedTwinBeside = (board, piece, region) => shadedBeside(board, piece, region, isFinishedAs);
 
-function isBoundToBe(board, cell, shape) {
+function hasFinishedNeighbour({ firstNeighbour, neighbourList, shadedIn }, region) {
+  for (let n = firstNeighbour[region], end = firstNeighbour[region + 1]; n < end; n++) {
+    if (shadedIn[neighbourList[n]] === 4) return true;
+  }
+  return false;
+}
+
+function isBoundToBe(board, region, shape) {
   const { sieve, pieceList } = board;
-  const region = board.regionOf[cell];
-  if (board.slots[cell] !== YES || sieve.sift(region, ISOLATED) === 0) return false;
+  if (sieve.sift(region, ISOLATED) === 0) return false;
   for (let i = board.firstPiece[region]; i < board.firstPiece[region] + board.fitting[region]; i++) {
     if (board.pieces.shapeOf[pieceList[i]] !== shape && sieve.survives(pieceList[i], ISOLATED)) return false;
   }
   return true;
 }
 
-const mayBeShaded = (board, cell) => board.slots[cell] !== NO;
+function hasWayOut({ slots, regionOf, pieces: { rim, firstRim } }, piece, region) {
+  for (let at = firstRim[piece], end = firstRim[piece + 1]; at < end; at++) {
+    if (slots[rim[at]] !== NO && regionOf[rim[at]] !== region) return true;
+  }
+  return false;
+}
 
 /** Whether two pieces touch, and are equal shapes or fill a block. */
 function clash(board, piece, other) {
@@ -172,8 +178,9 @@ function liesBetween(board, region) {
   usable.set(board.slots);
   emptyRegion(board, usable, region);
   const flood = board.flood.clear();
-  for (let cell = 0; cell < usable.length; cell++) {
-    if (usable[cell] === NO || flood.has(cell)) continue;
+  const { stamps, stamp } = flood;
+  for (let cell = 0, { size } = board.grid; cell < size; cell++) {
+    if (stamps[cell] === stamp || usable[cell] === NO) continue;
     if (flood.count > 0) return true;
     flood.add(cell).spread(usable, YES);
   }
@@ -187,10 +194,11 @@ function cellMissed(board, piece, usable) {
     .clear()
     .add(board.pieces.cells[piece * 4])
     .spread(usable, YES);
+  const { stamps, stamp } = flood;
   for (let region = 0; region < board.regionCount; region++) {
     let isReached = false;
     for (let cell = board.firstCell[region]; cell >= 0; cell = nextCell[cell]) {
-      if (flood.has(cell)) isReached = true;
+      if (stamps[cell] === stamp) isReached = true;
       else if (slots[cell] === YES) return cell;
     }
     if (!isReached) return board.firstCell[region];
@@ -232,6 +240,7 @@ const neighboursOf = ({ neighbourList, firstNeighbour }, region) =>
 export const FAULTS = [
   {
     find: finishedTwinBeside,
+    mayApply: hasFinishedNeighbour,
     evidence: (board, piece, region, cell) => board.shadedCellsIn(board.regionOf[cell]),
   },
   {
@@ -239,13 +248,12 @@ export const FAULTS = [
     evidence: (board, piece, region, block) => shadedInBlock(board, block, region),
   },
   {
-    find: (board, piece, region) =>
-      board.regionCount > 1 && cellBeside(board, piece, region, mayBeShaded, 0) < 0 ? 0 : -1,
+    find: (board, piece, region) => (board.regionCount > 1 && !hasWayOut(board, piece, region) ? 0 : -1),
     evidence: (board, piece, region) =>
       rimOf(board.grid, cellsOfPiece(board.pieces, piece)).filter((cell) => board.regionOf[cell] !== region),
   },
   {
-    find: (board, piece, region) => cellBeside(board, piece, region, isBoundToBe, board.pieces.shapeOf[piece]),
+    find: (board, piece, region) => shadedBeside(board, piece, region, isBoundToBe),
     evidence: (board, piece, region, cell) => board.sieve.evidenceFor(board.regionOf[cell], ISOLATED),
     picture: (board, piece, region, cell) => pictureOfOptions(board, board.regionOf[cell], ISOLATED),
   },

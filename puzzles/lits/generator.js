@@ -38,8 +38,7 @@ class Draft {
     for (let mostContacts = 2; mostContacts <= 4 && layout.count < wanted;) {
       const planted = layout.count;
       for (let i = 0; i < order.length && layout.count < wanted; i++) {
-        const contacts = layout.contactsOf(order[i]);
-        if (contacts > 0 && contacts <= mostContacts) layout.put(order[i], layout.count++);
+        if (layout.canLay(order[i], mostContacts)) layout.put(order[i], layout.count++);
       }
       if (layout.count === planted) mostContacts++;
     }
@@ -65,11 +64,11 @@ class Draft {
   }
 
   fillHoles() {
-    const { order, layout } = this;
+    const { order } = this;
+    const { regionOf } = this.layout;
     for (let isFilling = true; isFilling;) {
       isFilling = false;
-      for (let i = 0; i < order.length; i++)
-        if (layout.regionOf[order[i]] === HOLE && this.fill(order[i])) isFilling = true;
+      for (let i = 0; i < order.length; i++) if (regionOf[order[i]] === HOLE && this.fill(order[i])) isFilling = true;
     }
   }
 
@@ -102,7 +101,7 @@ class Draft {
     layout.paint(own, NO);
     for (let i = 0; i < choices.length; i++) {
       const piece = choices[(start + i) % choices.length];
-      if (piece === own || !layout.canStandIn(piece)) continue;
+      if (piece === own || !layout.canLay(piece)) continue;
       for (let at = 0; at < 4; at++) {
         this.touchBeside(layout.pieces.cells[own * 4 + at]);
         this.touchBeside(layout.pieces.cells[piece * 4 + at]);
@@ -152,7 +151,7 @@ class Draft {
 
   tellHoles() {
     const { regionOf } = this.layout;
-    for (let cell = 0; cell < regionOf.length; cell++) if (regionOf[cell] === HOLE) this.board.narrow(cell, NO);
+    for (let cell = 0; cell < this.grid.size; cell++) if (regionOf[cell] === HOLE) this.board.narrow(cell, NO);
   }
 
   /** The undecided unshaded cell whose region is nearest to being known. */
@@ -171,7 +170,7 @@ class Draft {
   /** Solves, making holes as needed. Returns the flaws, with one more if it is too easy, or any number above `most`. */
   measure(most) {
     const { board, layout, clues, tier } = this;
-    for (let cell = 0; cell < clues.length; cell++) clues[cell] = Math.max(layout.regionOf[cell], 0);
+    for (let cell = 0; cell < board.grid.size; cell++) clues[cell] = Math.max(layout.regionOf[cell], 0);
     board.start(clues);
     this.tellHoles();
     while (!solve(board, tier)) {

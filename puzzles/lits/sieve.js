@@ -2,6 +2,7 @@ import { FAULTS, TOUCHES_KNOWN_TWIN } from './faults.js';
 
 // A person does not put more pieces than this through the harder tests.
 const MOST_TESTED = 24;
+const LEVELS = FAULTS.length + 1;
 
 /**
  * Puts a region's fitting pieces through the faults, from the plainest up. A piece survives level `n` if it has none of the
@@ -15,9 +16,11 @@ export class Sieve {
     this.fellAt = new Int32Array(board.pieces.count);
     this.version = new Int32Array(size).fill(-1);
     this.levelDone = new Int32Array(size);
-    this.survivors = new Int32Array(size * (FAULTS.length + 1));
+    this.survivors = new Int32Array(size * LEVELS);
     // How many survivors cover each cell of the region that was last tallied.
     this.covering = new Int32Array(size);
+    this.tallied = -1;
+    this.talliedAt = -1;
     this.usable = new Int32Array(size);
     // Each cell beside `rimmed` holds that piece's number.
     this.besidePiece = new Int32Array(size).fill(-1);
@@ -26,12 +29,10 @@ export class Sieve {
 
   /** Quick when asked of one piece many times in a row. */
   touch(piece, other) {
-    const { besidePiece, board } = this;
-    const { cells } = board.pieces;
-    for (let i = 0; i < 16 && this.rimmed !== piece; i++) {
-      const next = board.grid.beside[cells[piece * 4 + (i >> 2)] * 4 + (i & 3)];
-      if (next >= 0) besidePiece[next] = piece;
-    }
+    const { besidePiece } = this;
+    const { cells, rim, firstRim } = this.board.pieces;
+    if (this.rimmed !== piece)
+      for (let at = firstRim[piece]; at < firstRim[piece + 1]; at++) besidePiece[rim[at]] = piece;
     this.rimmed = piece;
     for (let at = other * 4; at < other * 4 + 4; at++) if (besidePiece[cells[at]] === piece) return true;
     return false;
@@ -40,11 +41,13 @@ export class Sieve {
   /** Returns how many of the region's pieces survive. */
   sift(region, level) {
     const { board, fellAt, survivors, levelDone } = this;
+    const row = region * LEVELS;
+    const isCurrent = this.version[region] === board.version;
+    if (isCurrent && levelDone[region] >= level) return survivors[row + level];
     const { pieceList } = board;
     const first = board.firstPiece[region];
     const end = first + board.fitting[region];
-    const row = region * (FAULTS.length + 1);
-    if (this.version[region] !== board.version) {
+    if (!isCurrent) {
       this.version[region] = board.version;
       levelDone[region] = 0;
       survivors[row] = end - first;
@@ -74,13 +77,17 @@ export class Sieve {
 
   tally(region, level) {
     const { board, covering } = this;
+    const { pieceList, nextCell } = board;
     const { cells } = board.pieces;
-    const first = board.firstPiece[region];
-    for (let cell = board.firstCell[region]; cell >= 0; cell = board.nextCell[cell]) covering[cell] = 0;
-    for (let i = first; i < first + board.fitting[region]; i++) {
-      const piece = board.pieceList[i];
+    const subject = region * LEVELS + level;
+    if (this.tallied === subject && this.talliedAt === board.version) return covering;
+    this.tallied = subject;
+    this.talliedAt = board.version;
+    for (let cell = board.firstCell[region]; cell >= 0; cell = nextCell[cell]) covering[cell] = 0;
+    for (let i = board.firstPiece[region], end = i + board.fitting[region]; i < end; i++) {
+      const piece = pieceList[i];
       if (level > 0 && !this.survives(piece, level)) continue;
-      for (let at = piece * 4; at < piece * 4 + 4; at++) covering[cells[at]]++;
+      for (let at = piece * 4, last = at + 3; at <= last; at++) covering[cells[at]]++;
     }
     return covering;
   }

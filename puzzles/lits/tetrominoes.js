@@ -3,6 +3,8 @@ import { perSize, range, times } from '../../engine/lists.js';
 
 export const LETTERS = ['L', 'I', 'T', 'S'];
 
+const LONGEST_RIM = 10;
+
 // Each shape's cells as x, y pairs.
 const DRAWINGS = ['00 01 02 12', '00 01 02 03', '00 10 20 11', '10 20 01 11'];
 
@@ -19,12 +21,27 @@ function formsOf(drawing) {
   return [...new Map(forms.map((form) => [String(form), form])).values()];
 }
 
+function rimsOf(pieces, beside) {
+  const rim = new Int32Array(pieces.count * LONGEST_RIM);
+  const firstRim = new Int32Array(pieces.count + 1);
+  let end = 0;
+  for (let piece = 0; piece < pieces.count; piece++) {
+    for (let i = 0; i < 16; i++) {
+      const next = beside[pieces.cells[piece * 4 + (i >> 2)] * 4 + (i & 3)];
+      if (next >= 0 && !covers(pieces, piece, next)) rim[end++] = next;
+    }
+    firstRim[piece + 1] = end;
+  }
+  return { rim, firstRim };
+}
+
 /**
  * Every way to lay a tetromino on a grid. Piece `p` covers `cells[p * 4]` to `cells[p * 4 + 3]`, in reading order.
  * Those that begin at a cell are numbered from `firstAt[cell]`, and `through[cell]` lists all that cover it.
+ * `rim` holds the cell across each of a piece's outer sides, from `firstRim[p]`.
  */
 export const piecesOf = perSize((width, height) => {
-  const { size, cellAt, columnOf, rowOf } = gridOf(width, height);
+  const { size, beside, cellAt, columnOf, rowOf } = gridOf(width, height);
   const forms = DRAWINGS.flatMap((drawing, shape) => formsOf(drawing).map((form) => ({ form, shape })));
   const cells = [];
   const shapes = [];
@@ -40,7 +57,8 @@ export const piecesOf = perSize((width, height) => {
     }
     firstAt[cell + 1] = shapes.length;
   }
-  return { count: shapes.length, cells: Int32Array.from(cells), shapeOf: Int32Array.from(shapes), firstAt, through };
+  const pieces = { count: shapes.length, cells: Int32Array.from(cells), shapeOf: Int32Array.from(shapes) };
+  return { ...pieces, firstAt, through, ...rimsOf(pieces, beside) };
 });
 
 export const covers = ({ cells }, piece, cell) =>

@@ -110,7 +110,8 @@ export const shapesWithDuty = {
 function seaCutOffBy(board, shape) {
   const map = board.shapes.mapWith(shape);
   const flood = board.flood.clear();
-  for (let cell = 0; cell < map.length; cell++) {
+  const { size } = board.grid;
+  for (let cell = 0; cell < size; cell++) {
     if (map[cell] !== SEA || flood.has(cell)) continue;
     if (flood.count > 0) return cell;
     flood.add(cell).spread(map, SEA);

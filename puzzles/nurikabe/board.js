@@ -112,8 +112,10 @@ export class NurikabeBoard extends ConnectedShadeBoard {
 
   /** Whether an island could take a cell: it is no sea, and touches no other island. */
   isFreeFor(cell, island) {
-    if (this.slots[cell] === LAND) return this.groupOf[cell] === island || !this.hasNumber(this.groupOf[cell]);
-    return this.slots[cell] === EITHER && (this.claim[cell] === UNCLAIMED || this.claim[cell] === island);
+    const value = this.slots[cell];
+    if (value === LAND) return this.groupOf[cell] === island || !this.hasNumber(this.groupOf[cell]);
+    const claim = this.claim[cell];
+    return value === EITHER && (claim === UNCLAIMED || claim === island);
   }
 
   /** The undecided cells beside a group. */

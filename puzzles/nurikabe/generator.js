@@ -2,7 +2,6 @@ import { NO_CLUE } from '../../engine/board.js';
 import { cornerOf, isBlock } from '../../engine/connectivity/blocks.js';
 import { Flood } from '../../engine/connectivity/flood.js';
 import { improve } from '../../engine/improve.js';
-import { range } from '../../engine/lists.js';
 import { neededTier } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
@@ -32,24 +31,23 @@ class Chart {
     this.flood = new Flood(grid);
     this.island = new Flood(grid);
     this.shore = new Flood(grid);
-    this.state = new Int32Array(2 * grid.size);
+    this.state = new Int32Array(3 * grid.size + 1);
     this.cells = this.state.subarray(0, grid.size).fill(SEA);
-    this.clues = this.state.subarray(grid.size).fill(NO_CLUE);
-    this.undecided = [];
+    this.clues = this.state.subarray(grid.size, 2 * grid.size).fill(NO_CLUE);
+    // How many cells the solver left open, and then those cells.
+    this.undecided = this.state.subarray(2 * grid.size);
   }
 
   isPool(block) {
     const { cells, grid } = this;
     const below = block + grid.width;
-    return (
-      block >= 0 && isBlock(grid, block) && (cells[block] | cells[block + 1] | cells[below] | cells[below + 1]) === SEA
-    );
+    if (block < 0 || cells[block] !== SEA) return false;
+    return (cells[block + 1] | cells[below] | cells[below + 1]) === SEA && isBlock(grid, block);
   }
 
-  poolsAt(cell) {
-    let pools = 0;
-    for (let corner = 0; corner < 4; corner++) if (this.isPool(cell - cornerOf(this.grid.width, 0, corner))) pools++;
-    return pools;
+  isInPool(cell) {
+    const above = cell - this.grid.width;
+    return this.isPool(cell) || this.isPool(cell - 1) || this.isPool(above) || this.isPool(above - 1);
   }
 
   /** Floods the island of a cell, and returns its size. */
@@ -81,7 +79,7 @@ class Chart {
     for (let tries = 0; island.length < size && tries < 5 * size; tries++) {
       const from = random.chance(70) ? island[island.length - 1] : random.pick(island);
       const next = grid.beside[from * 4 + random.below(4)];
-      if (next < 0 || this.cells[next] === LAND || (this.poolsAt(next) === 0 && random.chance(70))) continue;
+      if (next < 0 || this.cells[next] === LAND || (!this.isInPool(next) && random.chance(70))) continue;
       if (this.raise(next, island.length + 1)) island.push(next);
     }
   }
@@ -124,9 +122,10 @@ class Chart {
   /** Above 0 if too many of the islands are 1s and 2s, or if too little land lies in long ones. */
   flaws() {
     const { clues } = this;
+    const cellCount = this.grid.size;
     let small = -2;
-    let short = Math.floor((clues.length * LONG_PERCENT) / 100);
-    for (let cell = 0; cell < clues.length; cell++) {
+    let short = Math.floor((cellCount * LONG_PERCENT) / 100);
+    for (let cell = 0; cell < cellCount; cell++) {
       const size = clues[cell];
       if (size !== NO_CLUE) small += size === 1 ? 6 : size === 2 ? 4 : -SMALL_ALLOWANCE[this.tier - 1];
       if (size > 3) short -= size - 3;
@@ -162,29 +161,27 @@ class Chart {
 
   change() {
     const { random, undecided, grid } = this;
-    const cell = undecided.length > 0 && random.chance(70) ? random.pick(undecided) : random.below(grid.size);
+    const cell =
+      undecided[0] > 0 && random.chance(70) ? undecided[1 + random.below(undecided[0])] : random.below(grid.size);
     if (this.cells[cell] === SEA || this.clues[cell] !== NO_CLUE || random.chance(70)) return this.flip(cell);
     this.renumber(cell, this.tipAt(cell));
     return true;
   }
 
   /** Whether the map keeps to the rules after the island at `home` has swapped `lost` for `gained`, which it touches. */
-  survivesSwap(home, lost, gained) {
+  survivesSwap(home, lost, gained, seaSize) {
     const { cells, flood } = this;
     cells[gained] = LAND;
-    let isLegal = this.poolsAt(lost) === 0 && this.islandAt(home) === this.clues[home] && flood.has(gained);
-    if (isLegal) {
-      flood.clear().add(lost).spread(cells, SEA);
-      for (let cell = 0; cell < cells.length; cell++) if (cells[cell] === SEA && !flood.has(cell)) isLegal = false;
-    }
+    let isLegal = !this.isInPool(lost) && this.islandAt(home) === this.clues[home] && flood.has(gained);
+    if (isLegal) isLegal = flood.clear().add(lost).spread(cells, SEA) === seaSize;
     cells[gained] = SEA;
     return isLegal;
   }
 
   /** Whether moving one cell of the island at `home` gives a second solution. Most bad changes show this way, without a solve. */
-  canShift(home) {
+  canShift(home, seaSize) {
     const { cells, island, shore } = this;
-    const { beside } = this.grid;
+    const { beside, rowOf, columnOf } = this.grid;
     const size = island.clear().add(home).spread(cells, LAND);
     shore.clear();
     for (let i = 0; i < size * 4; i++) {
@@ -199,7 +196,15 @@ class Chart {
     for (let i = 1; i < size && !isFound; i++) {
       const lost = island.cells[i];
       cells[lost] = SEA;
-      for (let j = 0; j < shore.count && !isFound; j++) isFound = this.survivesSwap(home, lost, shore.cells[j]);
+      // Only a cell next to the lost one can break a pool that it leaves.
+      const farthest = this.isInPool(lost) ? 1 : Infinity;
+      for (let j = 0; j < shore.count && !isFound; j++) {
+        const gained = shore.cells[j];
+        const across = columnOf[gained] - columnOf[lost];
+        const down = rowOf[gained] - rowOf[lost];
+        if (across * across > farthest || down * down > farthest) continue;
+        isFound = this.survivesSwap(home, lost, gained, seaSize);
+      }
       cells[lost] = LAND;
     }
     return isFound;
@@ -207,9 +212,12 @@ class Chart {
 
   measure(most) {
     const { board, tier, clues } = this;
+    const { size } = this.grid;
+    let seaSize = size;
+    for (let cell = 0; cell < size; cell++) if (clues[cell] > 0) seaSize -= clues[cell];
     let shifting = 0;
-    for (let cell = 0; cell < clues.length; cell++) {
-      if (clues[cell] < 2 || !this.canShift(cell)) continue;
+    for (let cell = 0; cell < size; cell++) {
+      if (clues[cell] < 2 || !this.canShift(cell, seaSize)) continue;
       if (most < SHIFTING) return Infinity;
       shifting++;
     }
@@ -217,7 +225,9 @@ class Chart {
     const isSolved = solve(board.start(this.clues), tier);
     const tooEasy = neededTier(board, tier) ? 0 : TOO_EASY;
     const cost = this.flaws() + (isSolved ? tooEasy : UNSOLVED + 2 * board.open);
-    if (cost <= most) this.undecided = isSolved ? [] : range(board.grid.size).filter((cell) => !board.isDecided(cell));
+    if (cost > most) return cost;
+    const undecided = this.undecided.fill(0);
+    for (let cell = 0; cell < size && !isSolved; cell++) if (!board.isDecided(cell)) undecided[++undecided[0]] = cell;
     return cost;
   }
 }

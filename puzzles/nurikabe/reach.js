@@ -1,5 +1,5 @@
 import { Flood } from '../../engine/connectivity/flood.js';
-import { LAND } from './terrain.js';
+import { LAND, SEA } from './terrain.js';
 
 /** In place of one blocked cell: all of `board.footprint`. */
 export const FOOTPRINT = -2;
@@ -23,8 +23,11 @@ export class Reach extends Flood {
   }
 
   offer(cell, cost, from) {
-    if (this.has(cell) && this.cost[cell] <= cost) return;
-    this.add(cell);
+    const { stamps, stamp } = this;
+    if (stamps[cell] !== stamp) {
+      stamps[cell] = stamp;
+      this.cells[this.count++] = cell;
+    } else if (this.cost[cell] <= cost) return;
     this.cost[cell] = cost;
     this.cameFrom[cell] = from;
     this.queue[this.queued++] = cell;
@@ -38,19 +41,22 @@ export class Reach extends Flood {
 
   /** Goes on from the cells offered, never through `blocked`, and stops early once it holds `enough`. */
   explore(blocked, enough) {
-    const { board, beside, queue, cost, island } = this;
-    const { groupOf } = board;
+    const { board, beside, queue, cost, island, stamps, stamp } = this;
+    const { groupOf, slots, claim } = board;
     const needs = board.needs(island);
     for (let head = 0; head < this.queued && this.count < enough; head++) {
       const cell = queue[head];
       const group = groupOf[cell];
-      if (cost[cell] === needs && group < 0 && board.claim[cell] !== island) continue;
-      for (let side = cell * 4; side < cell * 4 + 4; side++) {
+      const spent = cost[cell];
+      if (spent === needs && group < 0 && claim[cell] !== island) continue;
+      for (let side = cell * 4, end = side + 4; side < end; side++) {
         const next = beside[side];
-        if (next < 0 || next === blocked || !board.isFreeFor(next, island)) continue;
-        if (blocked === FOOTPRINT && board.footprint.has(next)) continue;
-        const total = cost[cell] + (group >= 0 && group === groupOf[next] ? 0 : this.priceOf(next));
-        if (total <= needs) this.offer(next, total, cell);
+        if (next < 0 || next === blocked || slots[next] === SEA) continue;
+        if (stamps[next] === stamp && cost[next] <= spent) continue;
+        const nextGroup = groupOf[next];
+        const total = spent + (nextGroup < 0 ? 1 : nextGroup === group ? 0 : this.priceOf(next));
+        if (total > needs || !board.isFreeFor(next, island)) continue;
+        if (blocked !== FOOTPRINT || !board.footprint.has(next)) this.offer(next, total, cell);
       }
     }
     board.work += this.queued;

@@ -54,6 +54,7 @@ export class Shapes {
   /** Redelmeier's enumeration: each frontier cell is taken, and then passed over for good. False means too many. */
   extend(depth, start, end) {
     const { board, frontier, inFrontier, island } = this;
+    const { slots, groupOf } = board;
     const { beside } = board.grid;
     if (depth === this.length) return this.record(start, end);
     for (let i = start; i < end; i++) {
@@ -63,7 +64,7 @@ export class Shapes {
       this.taken[depth] = cell;
       for (let side = cell * 4; side < cell * 4 + 4; side++) {
         const next = beside[side];
-        if (next < 0 || inFrontier[next] === 1 || board.groupOf[next] === island) continue;
+        if (next < 0 || inFrontier[next] === 1 || slots[next] === SEA || groupOf[next] === island) continue;
         if (!board.isFreeFor(next, island)) continue;
         frontier[further++] = next;
         inFrontier[next] = 1;
@@ -71,16 +72,17 @@ export class Shapes {
       if (!this.extend(depth + 1, i + 1, further)) return false;
       while (further > end) inFrontier[frontier[--further]] = 0;
       // Land that the island touches cannot be passed over.
-      if (board.slots[cell] !== EITHER) break;
+      if (slots[cell] !== EITHER) break;
     }
     return true;
   }
 
   record(start, end) {
-    const { board, frontier, length } = this;
-    for (let i = start; i < end; i++) if (board.slots[frontier[i]] !== EITHER) return true;
+    const { frontier, length, cells, taken } = this;
+    const { slots } = this.board;
+    for (let i = start; i < end; i++) if (slots[frontier[i]] !== EITHER) return true;
     if (this.count === this.most) return false;
-    for (let i = 0; i < length; i++) this.cells[this.count * length + i] = this.taken[i];
+    for (let i = 0, at = this.count * length; i < length; i++) cells[at + i] = taken[i];
     this.count++;
     return true;
   }
@@ -90,7 +92,8 @@ export class Shapes {
   }
 
   holds(shape, cell) {
-    for (let i = 0; i < this.length; i++) if (this.cellAt(shape, i) === cell) return true;
+    const { cells, length } = this;
+    for (let at = shape * length, end = at + length; at < end; at++) if (cells[at] === cell) return true;
     return false;
   }
 
@@ -109,9 +112,11 @@ export class Shapes {
     const exits = board.exitsOf(this.island);
     const footprint = board.footprint.clear();
     for (let i = 0; i < exits.count; i++) footprint.add(exits.cells[i]);
-    for (let i = 0; i < this.length * 4; i++) {
-      const next = board.grid.beside[this.cellAt(shape, i >> 2) * 4 + (i & 3)];
-      if (next >= 0) footprint.add(next);
+    const { beside } = board.grid;
+    for (let i = 0; i < this.length; i++) {
+      for (let side = this.cellAt(shape, i) * 4, end = side + 4; side < end; side++) {
+        if (beside[side] >= 0) footprint.add(beside[side]);
+      }
     }
     return footprint;
   }
