@@ -7,7 +7,7 @@ import { DAILIES } from '../puzzles/packed/dailies.js';
 import { dayNumberOf } from './dates.js';
 import { dailyId } from './puzzleIds.js';
 
-const DAILY_SEED = 'sharp-pencil';
+const DAILY_SEED = 'soft-pencil';
 // Types that are added later stay out of the rota, or released dates would change.
 const TYPES_IN_ROTA = 15;
 const TIERS_FROM_MONDAY = [

@@ -35,9 +35,15 @@ export const evidenceOf = (board, { premises, clues }) => [
   ...clues.map((clue) => board.placeOfClue(clue)),
 ];
 
+// A win is checked after every move, and building a board costs more than the check.
+const judgingBoards = new WeakMap();
+
 /** Judged by the rules, with every blank read as a helper mark. */
 export function isWon(puzzle, marks) {
   const type = typeById(puzzle.type);
-  const board = boardOf(type, puzzle).loadMarks(marks.map((mark) => mark || type.input.helperMark));
+  const { helperMark } = type.input;
+  if (!judgingBoards.has(puzzle)) judgingBoards.set(puzzle, boardOf(type, puzzle));
+  const board = judgingBoards.get(puzzle);
+  board.start(board.clues).loadMarks(marks.map((mark) => mark || helperMark));
   return board.open === 0 && !isContradictory(board);
 }

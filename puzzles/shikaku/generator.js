@@ -141,7 +141,7 @@ function draftOf({ board, random, tier }, pieces) {
 }
 
 export const generator = {
-  freePlaySizes: squares(7, 9, 10, 11, 12),
+  freePlaySizes: squares(7, 9, 10, 11, 11),
   ladderSizes: [
     squares(4, 5, 6, 7, 8),
     squares(6, 7, 8, 9, 10),

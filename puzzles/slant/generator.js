@@ -18,17 +18,19 @@ function plantDiagonals(board, random) {
   }
 }
 
-/** How much a clue gives away: 2 if it fixes all its cells, 0 for an inner 2, and otherwise 1. */
-function strengthOf(board, point, clue) {
-  const cells = board.cellCountAt[point];
-  return clue === 0 || clue === cells ? 2 : clue === 2 ? 0 : 1;
+/** The clue that a tier's techniques use most: loop chains mostly start at a 3, and runs pass along 2s. */
+const favouredClue = (tier) => (tier === 5 ? 3 : 2);
+
+/** 2 for a clue that fixes all its cells, 0 for the favoured one, and otherwise 1. */
+function strengthOf({ board, tier }, point, clue) {
+  return clue === 0 || clue === board.cellCountAt[point] ? 2 : clue === favouredClue(tier) ? 0 : 1;
 }
 
 /** Harder puzzles lose their strongest clues first, which leaves the weak ones to be combined. */
-function strippingOrder({ board, random, tier }, clues) {
-  const points = random.order(clues.length);
-  if (tier < 3) return points;
-  return [2, 1, 0].flatMap((strength) => points.filter((point) => strengthOf(board, point, clues[point]) === strength));
+function strippingOrder(job, clues) {
+  const points = job.random.order(clues.length);
+  if (job.tier < 3) return points;
+  return [2, 1, 0].flatMap((strength) => points.filter((point) => strengthOf(job, point, clues[point]) === strength));
 }
 
 export const generator = {
