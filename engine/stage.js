@@ -69,10 +69,13 @@ export class Stage {
     const { ring, queued } = this;
     const { list } = this.scope;
     this.head = 0;
-    this.tail = list === undefined ? count : list(board, ring);
-    for (let i = 0; i < this.tail; i++) {
-      if (list === undefined) ring[i] = i;
-      queued[ring[i]] = 1;
+    if (list === undefined) {
+      this.tail = count;
+      for (let site = 0; site < count; site++) ring[site] = site;
+      queued.fill(1, 0, count);
+    } else {
+      this.tail = list(board, ring);
+      for (let i = 0, end = this.tail; i < end; i++) queued[ring[i]] = 1;
     }
     this.stale = false;
   }
@@ -80,6 +83,7 @@ export class Stage {
   /** Looks until a technique finds something, which is left pending on the board. That site stays first in line. */
   next(board) {
     if (this.stale || this.cursor !== board.trailLength) this.catchUp(board);
+    if (this.head === this.tail) return false;
     const { ring, queued, wrap, tail, techniques } = this;
     const count = techniques.length;
     for (let head = this.head; head < tail; head++) {

@@ -30,6 +30,7 @@ export class DigitBoard extends Board {
     this.placeTable = new Int32Array(mostUnits * STRIDE);
     this.placesVersion = -1;
     this.links = null;
+    this.fruitless = {};
   }
 
   setUp() {
@@ -58,7 +59,7 @@ export class DigitBoard extends Board {
     for (let i = 0; i < own.length; i++) placed[own[i]] |= after;
     const peers = this.peersOf(cell, lowestBitIndex(after));
     const openWithDigit = after | UNWRITTEN;
-    for (let i = 0; i < peers.length; i++) {
+    for (let i = 0, end = peers.length; i < end; i++) {
       if ((slots[peers[i]] & openWithDigit) === openWithDigit) this.narrow(peers[i], ~after);
     }
   }
@@ -141,10 +142,22 @@ export class DigitBoard extends Board {
     return placeTable;
   }
 
+  /** Above 0, and differs whenever a digit's places do. A type may make it change more seldom. */
+  versionOfDigit() {
+    return this.version;
+  }
+
+  /** For a technique that reads one digit's places alone: by site, the digit's version when it last found nothing there. */
+  fruitlessFor(id) {
+    if (this.fruitless[id] === undefined) this.fruitless[id] = new Float64Array(this.answerCount * STRIDE);
+    return this.fruitless[id];
+  }
+
   /** Concludes that an empty cell holds none of `digits`. Only those that it still has are named, for the hint to strike. */
   strike(cell, digits) {
-    const struck = this.candidatesAt(cell) & digits;
-    if (struck !== 0) this.conclude(cell, ~struck);
+    const mask = this.slots[cell];
+    const struck = mask & digits & ~UNWRITTEN;
+    if (struck !== 0 && (mask & UNWRITTEN) !== 0) this.conclude(cell, ~struck);
   }
 
   cellsRuledOutBy(cell, digit) {
@@ -186,9 +199,20 @@ export const everyUnit = {
   wake(board, cell, stage) {
     if (cell >= board.answerCount) return;
     const own = board.unitsOf[cell];
-    for (let i = 0; i < own.length; i++) stage.add(own[i]);
+    const { queued } = stage;
+    for (let i = 0, end = own.length; i < end; i++) if (queued[own[i]] !== 1) stage.add(own[i]);
   },
   wakeClue: ignore,
+};
+
+/** The empty cells, looked at again after any change. */
+export const emptyCells = {
+  count: (board) => board.answerCount,
+  list({ slots, answerCount }, into) {
+    let count = 0;
+    for (let cell = 0; cell < answerCount; cell++) if ((slots[cell] & UNWRITTEN) !== 0) into[count++] = cell;
+    return count;
+  },
 };
 
 /** Every cell, woken when it is down to one candidate or none. */

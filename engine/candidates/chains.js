@@ -1,10 +1,9 @@
 import { lowestBitIndex } from '../bits.js';
 import { times, unique } from '../lists.js';
-import { everyCell } from '../stage.js';
-import { STRIDE, UNWRITTEN } from './board.js';
+import { emptyCells, STRIDE, UNWRITTEN } from './board.js';
 import { barredCells, candidatesFact, confinedFacts, drawingOf, struckDigits, targetsOf } from './evidence.js';
 import { ANY_UNIT } from './layout.js';
-import { CELL, cellOf, digitOf, KIND_SPAN, linksOf, nodeOf } from './links.js';
+import { CELL, cellOf, digitOf, KIND_SPAN, linksOf, nodeOf, ROOT } from './links.js';
 
 /**
  * @typedef {object} Shape The chains that a technique accepts, read from either end. Wings are short chains of a fixed shape.
@@ -16,58 +15,51 @@ import { CELL, cellOf, digitOf, KIND_SPAN, linksOf, nodeOf } from './links.js';
 /** One of the two ends is true, so whatever clashes with both is false. */
 function strikeBetween(board, links, start, end) {
   const { clashes, clashesWithStartIn, searches } = links;
-  for (let i = links.firstClashOf(board, end); clashes[i] >= 0; i++) {
-    if (clashesWithStartIn[clashes[i]] === searches) board.strike(cellOf(clashes[i]), 1 << digitOf(clashes[i]));
+  if (links.markedIn !== searches) {
+    links.markedIn = searches;
+    for (let i = links.firstClashOf(board, start); clashes[i] >= 0; i++) clashesWithStartIn[clashes[i]] = searches;
   }
-  return board.step(start, end);
+  for (let i = links.firstClashOf(board, end), node = clashes[i]; node >= 0; node = clashes[++i]) {
+    if (clashesWithStartIn[node] === searches) board.strike(cellOf(node), 1 << digitOf(node));
+  }
+  return board.pendingCount > 0 && board.step(start, end);
 }
 
-/** Takes `node` as false because `cause` is true, and queues what that makes true. Returns the queue's new length. */
-function crossLinks(links, node, cause, kinds, queued) {
-  const { searches, trueIn, falseIn } = links;
-  falseIn[node] = searches;
-  links.falseFrom[node] = cause;
-  let length = queued;
-  for (let rest = links.kinds[node] & kinds; rest !== 0; rest &= rest - 1) {
-    const partner = links.partners[node * KIND_SPAN + (rest & -rest)];
-    if (trueIn[partner] === searches || falseIn[partner] === searches) continue;
-    trueIn[partner] = searches;
-    links.trueFrom[partner] = node;
-    links.trueBy[partner] = rest & -rest;
-    links.queue[length++] = partner;
-  }
-  return length;
-}
-
-function crossFrom(board, links, node, kinds, mixed, queued) {
-  const { clashes, falseIn, searches, kinds: kindsOf } = links;
-  let length = queued;
-  for (let i = links.firstClashOf(board, node), next = clashes[i]; next >= 0; next = clashes[++i]) {
-    // The other candidates of the node's own cell come last.
-    if (!mixed && (next ^ node) < STRIDE) break;
-    if ((kindsOf[next] & kinds) !== 0 && falseIn[next] !== searches)
-      length = crossLinks(links, next, node, kinds, length);
-  }
-  return length;
-}
-
-/** Breadth first from "start is false", so each end is reached by its shortest chain. */
+/**
+ * Breadth first from "start is false", so each end is reached by its shortest chain. A true node in the queue makes its
+ * clashes false, and their partners true. The loops are in one function because calls are slow on Hermes.
+ */
 function searchFrom(board, links, start, shape) {
-  const { queue, clashes } = links;
+  const { queue, clashes, clashesFrom, kinds, partners, trueIn, falseIn } = links;
   const mixed = shape.mixed === true;
-  links.searches++;
-  for (let i = links.firstClashOf(board, start); clashes[i] >= 0; i++)
-    links.clashesWithStartIn[clashes[i]] = links.searches;
-  const digit = digitOf(start);
-  let from = 0;
-  let length = crossLinks(links, start, -1, shape.links[0], 0);
-  for (let depth = 1; from < length; depth++) {
-    const isLast = depth === shape.links.length;
-    const mayEnd = isLast || (shape.mayStopShort === true && depth > 1);
+  const longest = shape.links.length;
+  const shortest = shape.mayStopShort === true && longest > 1 ? 2 : longest;
+  const search = links.beginSearch(start);
+  for (let depth = 0, from = 0, length = 1; from < length; depth++) {
+    const wanted = depth < longest ? shape.links[depth] : 0;
     for (const to = length; from < to; from++) {
-      if (mayEnd && (mixed || digitOf(queue[from]) === digit) && strikeBetween(board, links, start, queue[from]))
-        return true;
-      if (!isLast) length = crossFrom(board, links, queue[from], shape.links[depth], mixed, length);
+      const node = queue[from];
+      const mayEnd = depth >= shortest && (mixed || ((node ^ start) & (STRIDE - 1)) === 0);
+      if (mayEnd && strikeBetween(board, links, start, node)) return true;
+      if (wanted === 0) continue;
+      let i = clashesFrom[node];
+      if (i < 0) i = links.firstClashOf(board, node);
+      for (let next = clashes[i]; next >= 0; next = clashes[++i]) {
+        let rest = kinds[next] & wanted;
+        if (rest === 0 || falseIn[next] === search) continue;
+        // The other candidates of the node's own cell come last.
+        if (!mixed && depth > 0 && (next ^ node) < STRIDE) break;
+        falseIn[next] = search;
+        for (; rest !== 0; rest &= rest - 1) {
+          const partner = partners[next * KIND_SPAN + (rest & -rest)];
+          if (trueIn[partner] === search || falseIn[partner] === search) continue;
+          trueIn[partner] = search;
+          links.falseFrom[next] = node;
+          links.trueFrom[partner] = next;
+          links.trueBy[partner] = rest & -rest;
+          queue[length++] = partner;
+        }
+      }
     }
   }
   return false;
@@ -76,7 +68,7 @@ function searchFrom(board, links, start, shape) {
 function explainChain(board, site, start, end) {
   const { trueFrom, trueBy, falseFrom } = board.links;
   const nodes = [];
-  for (let node = end; node >= 0; node = falseFrom[trueFrom[node]]) nodes.unshift(trueFrom[node], node);
+  for (let node = end; node !== ROOT; node = falseFrom[trueFrom[node]]) nodes.unshift(trueFrom[node], node);
   const spots = nodes.map((node) => [cellOf(node), digitOf(node)]);
   const told = { premises: [], clues: [], focus: [], area: [] };
   const confined = [];
@@ -112,24 +104,38 @@ function explainChain(board, site, start, end) {
 }
 
 /** @param {{shapes: Shape[]}} fields */
-export const chain = ({ shapes, ...fields }) => ({
-  scope: everyCell,
-  find(board, cell) {
-    if ((board.slots[cell] & UNWRITTEN) === 0) return false;
-    const links = linksOf(board);
-    // One end of every chain is true, so a generator that knows the solution starts only there.
-    const starts = board.candidatesAt(cell) & (board.truth === null ? ~0 : board.truth[cell]);
-    for (let rest = starts; rest !== 0; rest &= rest - 1) {
-      const start = nodeOf(cell, lowestBitIndex(rest));
-      for (let i = 0; i < shapes.length; i++) {
-        if ((links.kinds[start] & shapes[i].links[0]) !== 0 && searchFrom(board, links, start, shapes[i])) return true;
-      }
+export function chain({ shapes, ...fields }) {
+  const firstKinds = shapes.reduce((kinds, shape) => kinds | shape.links[0], 0);
+  const isOneDigit = shapes.every((shape) => shape.links.every((kinds) => (kinds & CELL) === 0) && !shape.mixed);
+
+  function findFrom(board, links, start) {
+    const fruitless = isOneDigit ? board.fruitlessFor(fields.id) : null;
+    const version = isOneDigit ? board.versionOfDigit(digitOf(start)) : 0;
+    if (isOneDigit && fruitless[start] === version) return false;
+    for (let i = 0; i < shapes.length; i++) {
+      if ((links.kinds[start] & shapes[i].links[0]) !== 0 && searchFrom(board, links, start, shapes[i])) return true;
     }
+    // A listener may pass over what was found.
+    if (isOneDigit && board.listener === null) fruitless[start] = version;
     return false;
-  },
-  explain: explainChain,
-  ...fields,
-});
+  }
+
+  return {
+    scope: emptyCells,
+    find(board, cell) {
+      const links = linksOf(board);
+      // One end of every chain is true, so a generator that knows the solution starts only there.
+      const starts = board.slots[cell] & ~UNWRITTEN & (board.truth === null ? ~0 : board.truth[cell]);
+      for (let rest = starts; rest !== 0; rest &= rest - 1) {
+        const start = nodeOf(cell, lowestBitIndex(rest));
+        if ((links.kinds[start] & firstKinds) !== 0 && findFrom(board, links, start)) return true;
+      }
+      return false;
+    },
+    explain: explainChain,
+    ...fields,
+  };
+}
 
 const upTo = (longest, kinds, mixed) => [{ links: times(longest, () => kinds), mayStopShort: true, mixed }];
 

@@ -7,6 +7,9 @@ export const nodeOf = (cell, digit) => cell * STRIDE + digit;
 export const cellOf = (node) => node >> 5;
 export const digitOf = (node) => node & (STRIDE - 1);
 
+/** No candidate, but the node that every search takes as true. It clashes with the search's start alone. */
+export const ROOT = 0;
+
 /** The kind of strong link that joins the last two candidates of a cell. The others are the kinds of unit. */
 export const CELL = BOX << 1;
 export const KIND_SPAN = CELL + 1;
@@ -24,18 +27,26 @@ class StrongLinks {
     this.kinds = new Uint8Array(cellCount * STRIDE);
     this.partners = new Int32Array(cellCount * STRIDE * KIND_SPAN);
     // The candidates that each node clashes with, listed when first asked for: `clashes` from `clashesFrom` up to a -1.
-    this.clashes = [];
+    this.clashes = [-1, -1];
     this.clashCount = 0;
     this.clashesFrom = new Int32Array(cellCount * STRIDE);
     // Room for a search: the true nodes in the order reached, and for each node when and from where it was reached.
     this.queue = new Int32Array(cellCount * STRIDE);
     this.searches = 0;
+    this.markedIn = 0;
     this.clashesWithStartIn = new Int32Array(cellCount * STRIDE);
     this.trueIn = new Int32Array(cellCount * STRIDE);
     this.falseIn = new Int32Array(cellCount * STRIDE);
     this.trueFrom = new Int32Array(cellCount * STRIDE);
     this.trueBy = new Uint8Array(cellCount * STRIDE);
     this.falseFrom = new Int32Array(cellCount * STRIDE);
+  }
+
+  /** Returns the search's number. */
+  beginSearch(start) {
+    this.queue[0] = ROOT;
+    this.clashes[0] = start;
+    return ++this.searches;
   }
 
   firstClashOf(board, node) {
@@ -47,8 +58,8 @@ class StrongLinks {
     const { slots } = board;
     let count = this.clashCount;
     this.clashesFrom[node] = count;
-    for (let i = 0; i < peers.length; i++) {
-      if (((slots[peers[i]] >> digit) & 1) === 1) clashes[count++] = nodeOf(peers[i], digit);
+    for (let i = 0, bit = 1 << digit, end = peers.length; i < end; i++) {
+      if ((slots[peers[i]] & bit) !== 0) clashes[count++] = nodeOf(peers[i], digit);
     }
     for (let rest = board.candidatesAt(cell) & ~(1 << digit); rest !== 0; rest &= rest - 1) {
       clashes[count++] = nodeOf(cell, lowestBitIndex(rest));
@@ -70,7 +81,8 @@ class StrongLinks {
     this.version = board.version;
     this.kinds.fill(0);
     this.clashesFrom.fill(-1);
-    this.clashCount = 0;
+    this.clashesFrom[ROOT] = 0;
+    this.clashCount = 2;
     for (let cell = 0; cell < board.answerCount; cell++) {
       const digits = board.candidatesAt(cell);
       if (isPair(digits)) this.join(nodeOf(cell, lowestBitIndex(digits)), nodeOf(cell, highestBitIndex(digits)), CELL);

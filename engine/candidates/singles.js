@@ -1,5 +1,5 @@
 import { highestBitIndex, lowestBitIndex } from '../bits.js';
-import { everyUnit, isKind, tightCells, UNWRITTEN } from './board.js';
+import { everyUnit, tightCells, UNWRITTEN } from './board.js';
 import { confinement, drawingOf, reasonsAgainst } from './evidence.js';
 import { ANY_UNIT, KIND_NAMES } from './layout.js';
 
@@ -29,13 +29,13 @@ export const hiddenSingle = ({ kinds = ANY_UNIT, ...fields }) => ({
   id: 'hidden-single',
   scope: everyUnit,
   find(board, unit) {
-    const missing = board.missingFrom(unit);
-    if (missing === 0 || !isKind(board, unit, kinds)) return false;
+    const { kind, cells } = board.units[unit];
+    const missing = (kind & kinds) === 0 ? 0 : board.missingFrom(unit);
+    if (missing === 0) return false;
     const { slots } = board;
-    const { cells } = board.units[unit];
     let once = 0;
     let twice = 0;
-    for (let i = 0; i < cells.length; i++) {
+    for (let i = 0, end = cells.length; i < end; i++) {
       const mask = slots[cells[i]];
       twice |= once & mask;
       once |= mask;

@@ -1,7 +1,11 @@
 import { bitCount, bitIndexes, lowestBitIndex } from '../bits.js';
 import { times } from '../lists.js';
-import { everyUnit, STRIDE } from './board.js';
+import { everyUnit, STRIDE, UNWRITTEN } from './board.js';
 import { candidatesFact, cellsAt, confinement, drawingOf, placesOf, struckDigits, targetsOf } from './evidence.js';
+
+// A table spares the call for masks of up to nine digits or cells.
+const SMALL = 1 << 10;
+const BIT_COUNTS = times(SMALL, bitCount);
 
 /** Finds `size` items whose masks have at most `width` bits between them: the search behind subsets and fish. */
 export class SubsetSearch {
@@ -16,23 +20,24 @@ export class SubsetSearch {
   }
 
   offer(item, mask) {
-    if (mask === 0 || bitCount(mask) > this.width) return;
+    if (mask === 0 || (mask < SMALL ? BIT_COUNTS[mask] : bitCount(mask)) > this.width) return;
     this.items[this.count] = item;
     this.masks[this.count++] = mask;
   }
 
   /** Searches what has been offered since the last run. */
   run(board, site) {
-    const stopped = this.extend(board, site, 0, this.size, 0, 0);
+    const stopped = this.count >= this.size && this.extend(board, site, 0, this.size, 0, 0);
     this.count = 0;
     return stopped;
   }
 
   extend(board, site, from, left, items, union) {
     if (left === 0) return this.onFound(board, site, items, union);
-    for (let i = from; i + left <= this.count; i++) {
-      const wider = union | this.masks[i];
-      if (bitCount(wider) > this.width) continue;
+    const { masks, width } = this;
+    for (let i = from, last = this.count - left; i <= last; i++) {
+      const wider = union | masks[i];
+      if ((wider < SMALL ? BIT_COUNTS[wider] : bitCount(wider)) > width) continue;
       if (this.extend(board, site, i + 1, left - 1, items | (1 << this.items[i]), wider)) return true;
     }
     return false;
@@ -42,8 +47,11 @@ export class SubsetSearch {
 const SIZE_NAMES = { 2: 'pair', 3: 'triple' };
 
 function strikeOutside(board, unit, positions, digits) {
+  const { slots } = board;
   const { cells } = board.units[unit];
-  for (let i = 0; i < cells.length; i++) if (((positions >> i) & 1) === 0) board.strike(cells[i], digits);
+  for (let i = 0; i < cells.length; i++) {
+    if ((slots[cells[i]] & digits) !== 0 && ((positions >> i) & 1) === 0) board.strike(cells[i], digits);
+  }
   return board.step(positions, digits);
 }
 
@@ -66,11 +74,15 @@ export function nakedSubset({ size, largest = size, ...fields }) {
     scope: everyUnit,
     find(board, unit) {
       const { cells } = board.units[unit];
+      const { slots } = board;
       const empty = cells.length - bitCount(board.placed[unit]);
       for (let extra = 0; extra < searches.length && size < empty; extra++) {
         // With fewer empty cells, the other cells make a smaller hidden subset.
         if (extra > 0 && empty < 2 * (size + extra)) break;
-        for (let i = 0; i < cells.length; i++) searches[extra].offer(i, board.candidatesAt(cells[i]));
+        for (let i = 0; i < cells.length; i++) {
+          const mask = slots[cells[i]];
+          if ((mask & UNWRITTEN) !== 0) searches[extra].offer(i, mask ^ UNWRITTEN);
+        }
         if (searches[extra].run(board, unit)) return true;
       }
       return false;
@@ -92,9 +104,11 @@ export function hiddenSubset({ size, ...fields }) {
     id: `hidden-${SIZE_NAMES[size]}`,
     scope: everyUnit,
     find(board, unit) {
-      for (let rest = board.missingFrom(unit); rest !== 0; rest &= rest - 1) {
-        const digit = lowestBitIndex(rest);
-        search.offer(digit, board.places()[unit * STRIDE + digit]);
+      const missing = board.missingFrom(unit);
+      if (bitCount(missing) < size) return false;
+      const places = board.places();
+      for (let digit = 1, rest = missing >> 1; rest !== 0; digit++, rest >>= 1) {
+        if ((rest & 1) !== 0) search.offer(digit, places[unit * STRIDE + digit]);
       }
       return search.run(board, unit);
     },

@@ -63,18 +63,17 @@ class Colouring {
   flood(start) {
     const { colours, queue, links } = this;
     const { slots } = this.board;
-    const { outside, sidesOf, rim, before, after } = this.board.faces;
+    const { edgesOf, neighboursOf } = this.board.faces;
     this.queued = 0;
     this.reach(start, start * 2, -1, 0);
     for (let head = 0; head < this.queued; head++) {
       const face = queue[head];
-      const edges = face === outside ? rim : sidesOf;
-      const end = face === outside ? rim.length : face * 4 + 4;
-      for (let i = face === outside ? 0 : face * 4; i < end; i++) {
-        const edge = edges[i];
-        if (slots[edge] === EITHER) continue;
-        const other = before[edge] + after[edge] - face;
-        if (colours[other] < 0) this.reach(other, colours[face] ^ (slots[edge] === YES ? 1 : 0), face, edge);
+      const edges = edgesOf[face];
+      const neighbours = neighboursOf[face];
+      for (let i = 0, end = edges.length; i < end; i++) {
+        if (colours[neighbours[i]] >= 0) continue;
+        const mask = slots[edges[i]];
+        if (mask !== EITHER) this.reach(neighbours[i], colours[face] ^ (mask === YES ? 1 : 0), face, edges[i]);
       }
       for (let link = this.firstLink[face]; link >= 0; link = links[link + 2]) {
         if (colours[links[link]] < 0) this.reach(links[link], colours[face] ^ 1, face, ~links[link + 1]);
@@ -122,11 +121,6 @@ export function walkBetween(board, first, last, kind) {
   return { faces, moves, edges, clues, crossings, sides };
 }
 
-function differenceAcross(board, edge, kind) {
-  const colours = coloursOf(board, kind);
-  return colours[board.faces.before[edge]] ^ colours[board.faces.after[edge]];
-}
-
 /** A technique that settles an open edge between two faces of one group. `drawWalk(sketch, board, walk)` shows why. */
 export const colouringTechnique = (id, tier, kind, drawWalk) => ({
   id,
@@ -134,14 +128,20 @@ export const colouringTechnique = (id, tier, kind, drawWalk) => ({
   sweeping: true,
   scope: wholeBoard,
   find(board) {
-    for (let edge = 0; edge < board.answerCount; edge++) {
-      if (board.slots[edge] !== EITHER) continue;
-      // Other techniques need the plain colouring too, and it mostly spares the inner one.
-      if (kind === INNER && differenceAcross(board, edge, PLAIN) > 1) continue;
-      const difference = differenceAcross(board, edge, kind);
+    const { slots, answerCount } = board;
+    const { before, after } = board.faces;
+    // Other techniques need the plain colouring too, and it mostly spares the inner one.
+    const firstKind = kind === INNER ? PLAIN : kind;
+    let first = coloursOf(board, firstKind);
+    for (let edge = 0; edge < answerCount; edge++) {
+      if (slots[edge] !== EITHER || (first[before[edge]] ^ first[after[edge]]) > 1) continue;
+      const colours = coloursOf(board, kind);
+      const difference = colours[before[edge]] ^ colours[after[edge]];
       if (difference > 1) continue;
       board.conclude(edge, difference === 1 ? YES : NO);
       if (board.step(edge)) return true;
+      // Explaining a step overwrites the colours.
+      first = coloursOf(board, firstKind);
     }
     return false;
   },

@@ -1,10 +1,11 @@
 import { DOWN, gridOf, RIGHT } from '../grid.js';
 import { latticeOf } from '../lattice.js';
-import { perSize, range } from '../lists.js';
+import { perSize, range, times } from '../lists.js';
 
 /**
  * The squares between the edges of a lattice, in reading order, and one more face for all that is `outside`.
  * `sidesOf[face * 4 + direction]` is an edge, and each edge lies between its faces `before` and `after`.
+ * `edgesOf` and `neighboursOf` list what lies round every face, the outside too, in matching order.
  */
 export const facesOf = perSize((columns, rows) => {
   const { nodes, edgesAt, edgeCount } = latticeOf(columns, rows);
@@ -22,8 +23,8 @@ export const facesOf = perSize((columns, rows) => {
     sidesOf.set([top, right, bottom, left], face * 4);
     after[top] = after[left] = before[right] = before[bottom] = face;
   }
-  const rim = Int32Array.from(range(before.length)).filter(
-    (edge) => before[edge] === outside || after[edge] === outside,
-  );
-  return { grid, outside, sidesOf, before, after, rim };
+  const rim = range(edgeCount).filter((edge) => before[edge] === outside || after[edge] === outside);
+  const edgesOf = [...times(grid.size, (face) => times(4, (side) => sidesOf[face * 4 + side])), rim];
+  const neighboursOf = edgesOf.map((edges, face) => edges.map((edge) => before[edge] + after[edge] - face));
+  return { grid, outside, sidesOf, before, after, edgesOf, neighboursOf };
 });

@@ -120,8 +120,8 @@ export const corridorTechnique = (id, tier, drawPointed, wayThrough) => ({
   sweeping: true,
   scope: wholeBoard,
   find(board) {
-    const { slots, linesAt, openAt, from, to } = board;
-    for (let edge = 0; edge < board.answerCount; edge++) {
+    const { slots, linesAt, openAt, from, to, answerCount } = board;
+    for (let edge = 0; edge < answerCount; edge++) {
       if (slots[edge] !== EITHER) continue;
       if (linesAt[from[edge]] + linesAt[to[edge]] === 0 && openAt[from[edge]] > 2 && openAt[to[edge]] > 2) continue;
       if (!leadsRound(board, wayThrough, edge, null)) continue;

@@ -143,8 +143,10 @@ function scopeOf(variants, isRule) {
   const itself = [{ offset: 0, byClue: byFirstClue(variants) }];
   function wakeWatchers(board, changed, watchers, stage) {
     const { cellAt } = board.plane;
-    for (let i = 0; i < watchers.length; i++) {
+    const { clues } = board;
+    for (let i = 0, end = watchers.length; i < end; i++) {
       const spot = changed - watchers[i].offset;
+      if (cellAt[spot] < 0 || clues[cellAt[spot]] === NO_CLUE) continue;
       const watching = variantsAt(board, cellAt[spot], watchers[i].byClue, isRule);
       for (let j = 0; j < watching.length; j++) if (matches(board, spot, watching[j])) stage.add(cellAt[spot]);
     }

@@ -25,27 +25,27 @@ function assign(board, colours, colour) {
   const { outside } = board.faces;
   const { sides } = board.sealing;
   for (let face = 0; face <= outside; face++) {
-    const group = colours[face] >> 1;
-    sides[face] = group === outside ? colours[face] & 1 : group === colour >> 1 ? colours[face] ^ colour : UNKNOWN;
+    const own = colours[face];
+    sides[face] = own >> 1 === outside ? own & 1 : own >> 1 === colour >> 1 ? own ^ colour : UNKNOWN;
   }
 }
 
 /** Marks all that `start` can reach without crossing a line or the other side. */
 function spread(board, start) {
-  const { outside, sidesOf, rim, before, after } = board.faces;
+  const { slots } = board;
+  const { edgesOf, neighboursOf } = board.faces;
   const { sides, reached, previous, queue } = board.sealing;
-  const side = sides[start];
+  const otherSide = sides[start] ^ 1;
   let queued = 1;
   reached.fill(0);
   reached[start] = 1;
   queue[0] = start;
   for (let head = 0; head < queued; head++) {
     const face = queue[head];
-    const edges = face === outside ? rim : sidesOf;
-    const end = face === outside ? rim.length : face * 4 + 4;
-    for (let i = face === outside ? 0 : face * 4; i < end; i++) {
-      const other = before[edges[i]] + after[edges[i]] - face;
-      if (reached[other] === 1 || sides[other] === (side ^ 1) || board.slots[edges[i]] === YES) continue;
+    const neighbours = neighboursOf[face];
+    for (let i = 0, end = neighbours.length; i < end; i++) {
+      const other = neighbours[i];
+      if (reached[other] === 1 || sides[other] === otherSide || slots[edgesOf[face][i]] === YES) continue;
       reached[other] = 1;
       previous[other] = face;
       queue[queued++] = other;
@@ -75,7 +75,7 @@ function suspectsOf(board, colours) {
     const start = sides.lastIndexOf(side);
     if (start < 0) reached.fill(0);
     else spread(board, start);
-    for (let face = 0; face < sides.length; face++) {
+    for (let face = 0, end = sides.length; face < end; face++) {
       if (reached[face] === 0) suspects[colours[face] ^ side] |= 1 << side;
       if (reached[face] === 0 || face === start) continue;
       for (let on = previous[face]; sides[on] === UNKNOWN; on = previous[on]) {

@@ -1,27 +1,26 @@
-import { UNWRITTEN } from '../../engine/candidates/board.js';
+import { emptyCells, UNWRITTEN } from '../../engine/candidates/board.js';
 import { ROW } from '../../engine/candidates/layout.js';
 import { sum } from '../../engine/lists.js';
-import { everyCell } from '../../engine/stage.js';
 import { NO_SUM } from './board.js';
 import { HIGHEST } from './combinations.js';
 
 const MOST_RUNS = 12;
 
 /** Lists in `board.side` the runs that empty cells other than `door` link to `first`. Returns how many, or 0 if they are not a small, closed area. */
-function listSide(board, door, first) {
-  const { side, slots, visited } = board;
+function listSide(board, door, way) {
+  const { side, slots, visited, totals, units } = board;
+  const first = board.unitsOf[door][way];
+  const beyond = board.unitsOf[door][1 - way];
   const visit = ++board.visit;
   visited[first] = visit;
-  const beyond = board.crossingRun(door, first);
   let count = 0;
   side[count++] = first;
   for (let i = 0; i < count; i++) {
-    if (board.totals[side[i]] === NO_SUM) return 0;
-    const { cells } = board.units[side[i]];
-    for (let j = 0; j < cells.length; j++) {
-      if (cells[j] === door || (slots[cells[j]] & UNWRITTEN) === 0) continue;
-      const next = board.crossingRun(cells[j], side[i]);
-      if (visited[next] === visit) continue;
+    if (totals[side[i]] === NO_SUM) return 0;
+    const { cells, crossings } = units[side[i]];
+    for (let j = 0, end = cells.length; j < end; j++) {
+      const next = crossings[j];
+      if (visited[next] === visit || cells[j] === door || (slots[cells[j]] & UNWRITTEN) === 0) continue;
       if (next === beyond || count === MOST_RUNS) return 0;
       visited[next] = visit;
       side[count++] = next;
@@ -35,12 +34,12 @@ export const sumDifference = {
   id: 'sum-difference',
   tier: 5,
   sweeping: true,
-  scope: everyCell,
+  scope: emptyCells,
   find(board, cell) {
     if ((board.slots[cell] & UNWRITTEN) === 0) return false;
     const { side, units } = board;
     for (let way = 0; way < 2; way++) {
-      const count = listSide(board, cell, board.unitsOf[cell][way]);
+      const count = listSide(board, cell, way);
       let digit = 0;
       for (let i = 0; i < count; i++)
         digit += board.restOf(side[i]) * (units[side[i]].kind === units[side[0]].kind ? 1 : -1);

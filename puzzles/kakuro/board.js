@@ -31,6 +31,13 @@ export function runsOf(grid, clues) {
   return runs;
 }
 
+/** Gives each run its `crossings`: for each of its cells, the other run through it. */
+function withCrossings(layout) {
+  const { units, unitsOf } = layout;
+  units.forEach((unit, run) => (unit.crossings = unit.cells.map((cell) => unitsOf[cell][0] + unitsOf[cell][1] - run)));
+  return layout;
+}
+
 export class KakuroBoard extends DigitBoard {
   constructor(type, width, height) {
     const size = width * height;
@@ -60,7 +67,7 @@ export class KakuroBoard extends DigitBoard {
       if (whites[cell] !== white) this.layout = null;
       whites[cell] = white;
     }
-    if (this.layout === null) this.layout = layoutOf(this.grid, runsOf(this.grid, clues));
+    if (this.layout === null) this.layout = withCrossings(layoutOf(this.grid, runsOf(this.grid, clues)));
     return this.layout;
   }
 
@@ -120,10 +127,6 @@ export class KakuroBoard extends DigitBoard {
 
   restOf(run) {
     return this.totals[run] - SUM_OF[this.placed[run]];
-  }
-
-  crossingRun(cell, run) {
-    return this.unitsOf[cell][0] + this.unitsOf[cell][1] - run;
   }
 
   writtenIn(run) {

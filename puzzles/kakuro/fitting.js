@@ -12,8 +12,9 @@ const MOST_CASES = 6;
 function listEmpty(board, run) {
   if (board.combinationCount[run] === 0) return 0;
   const { cells } = board.units[run];
+  const { slots, empty } = board;
   let count = 0;
-  for (let i = 0; i < cells.length; i++) if ((board.slots[cells[i]] & UNWRITTEN) !== 0) board.empty[count++] = cells[i];
+  for (let i = 0, end = cells.length; i < end; i++) if ((slots[cells[i]] & UNWRITTEN) !== 0) empty[count++] = cells[i];
   return count;
 }
 
@@ -74,6 +75,7 @@ export const sumLimits = {
       const digits = board.candidatesAt(empty[i]);
       const ceiling = rest - least + lowestBitIndex(digits);
       const floor = rest - most + highestBitIndex(digits);
+      if (ceiling >= HIGHEST && floor <= 1) continue;
       if (ceiling < HIGHEST) board.strike(empty[i], -2 << Math.max(ceiling, 0));
       if (board.step(empty[i], ceiling, true)) return true;
       if (floor > 1) board.strike(empty[i], ~(-1 << Math.min(floor, HIGHEST + 1)));
@@ -92,14 +94,15 @@ function listFitting(board, run, emptyCount) {
   const { slots, empty, fitting } = board;
   const placed = board.placed[run];
   const combinations = board.combinationsFor(run);
+  let housed = 0;
+  for (let i = 0; i < emptyCount; i++) housed |= slots[empty[i]];
   let count = 0;
-  for (let c = 0; c < combinations.length; c++) {
-    if ((combinations[c] & placed) !== placed) continue;
+  for (let c = 0, end = combinations.length; c < end; c++) {
     const digits = combinations[c] ^ placed;
-    let housed = 0;
+    if ((digits & (placed | ~housed)) !== 0) continue;
     let i = 0;
-    for (; i < emptyCount && (slots[empty[i]] & digits) !== 0; i++) housed |= slots[empty[i]];
-    if (i === emptyCount && (digits & ~housed) === 0) fitting[count++] = digits;
+    while (i < emptyCount && (slots[empty[i]] & digits) !== 0) i++;
+    if (i === emptyCount) fitting[count++] = digits;
   }
   return count;
 }
@@ -141,9 +144,10 @@ export const everyCombination = {
     let needed = ALL_DIGITS;
     for (let i = 0; i < count; i++) needed &= board.fitting[i];
     for (let i = 0, seen = 0; i < emptyCount; seen |= slots[empty[i++]]) needed &= ~(seen & slots[empty[i]]);
-    for (let i = 0; i < emptyCount; i++) {
+    for (let i = 0; i < emptyCount && needed !== 0; i++) {
       const digits = slots[empty[i]] & needed;
-      if (digits !== 0) board.conclude(empty[i], digits & -digits);
+      if (digits === 0) continue;
+      board.conclude(empty[i], digits & -digits);
       if (board.step(count, lowestBitIndex(digits))) return true;
     }
     return false;
@@ -165,17 +169,23 @@ const IMPOSSIBLE = -1;
 
 /** Whether the empty cells from the `index`th on can share out `digits`. Adds what each can take to `board.support`. */
 function canShareOut(board, index, digits) {
-  if (digits === 0) return true;
   const { verdicts } = board;
-  if (verdicts[digits >> 1] === 0) {
-    verdicts[digits >> 1] = IMPOSSIBLE;
-    for (let rest = board.slots[board.empty[index]] & digits; rest !== 0; rest &= rest - 1) {
-      if (!canShareOut(board, index + 1, digits ^ (rest & -rest))) continue;
-      board.support[index] |= rest & -rest;
-      verdicts[digits >> 1] = POSSIBLE;
-    }
+  let taken = 0;
+  for (let rest = board.slots[board.empty[index]] & digits; rest !== 0; rest &= rest - 1) {
+    const bit = rest & -rest;
+    const verdict = digits === bit ? POSSIBLE : verdicts[(digits ^ bit) >> 1];
+    if (verdict === POSSIBLE || (verdict === 0 && canShareOut(board, index + 1, digits ^ bit))) taken |= bit;
   }
-  return verdicts[digits >> 1] === POSSIBLE;
+  board.support[index] |= taken;
+  verdicts[digits >> 1] = taken === 0 ? IMPOSSIBLE : POSSIBLE;
+  return taken !== 0;
+}
+
+/** The digits that some empty cell has as a candidate and has no support for yet. */
+function unsupportedDigits({ slots, empty, support }, emptyCount) {
+  let digits = 0;
+  for (let i = 0; i < emptyCount; i++) digits |= slots[empty[i]] & ~support[i];
+  return digits & ALL_DIGITS;
 }
 
 export const fewCombinations = {
@@ -190,9 +200,14 @@ export const fewCombinations = {
     const { empty, fitting, support } = board;
     board.verdicts.fill(0);
     support.fill(0);
-    for (let i = 0; i < count; i++) canShareOut(board, 0, fitting[i]);
+    for (let i = 0, doubted = ALL_DIGITS; i < count; i++) {
+      if ((fitting[i] & doubted) === 0 || !canShareOut(board, 0, fitting[i])) continue;
+      doubted = unsupportedDigits(board, emptyCount);
+      if (doubted === 0) return false;
+    }
     for (let i = 0; i < emptyCount; i++) {
       const unsupported = board.candidatesAt(empty[i]) & ~support[i];
+      if (unsupported === 0) continue;
       let cases = 0;
       for (let c = 0; c < count; c++) if ((fitting[c] & unsupported) !== 0) cases++;
       if (cases <= MOST_CASES) board.strike(empty[i], unsupported);

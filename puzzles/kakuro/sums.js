@@ -21,7 +21,11 @@ export function aboutRun(board, run, values, premises = board.writtenIn(run)) {
 
 function strikeInRun(board, run, digits) {
   const { cells } = board.units[run];
-  for (let i = 0; i < cells.length; i++) board.strike(cells[i], digits);
+  const { slots } = board;
+  for (let i = 0, end = cells.length; i < end; i++) {
+    const mask = slots[cells[i]];
+    if ((mask & UNWRITTEN) !== 0 && (mask & digits) > UNWRITTEN) board.strike(cells[i], digits);
+  }
   return board.step();
 }
 
@@ -46,15 +50,18 @@ export const crossingRuns = {
   ease: 0.6,
   scope: everyUnit,
   find(board, run) {
-    const { allowed, combinationCount } = board;
-    const { cells } = board.units[run];
-    if (combinationCount[run] === 0 || board.emptyCount(run) < 2) return false;
-    for (let i = 0; i < cells.length; i++) {
-      if ((board.slots[cells[i]] & UNWRITTEN) === 0) continue;
-      const other = board.crossingRun(cells[i], run);
-      const shared = allowed[run] & allowed[other];
-      if (!isSingle(shared) || combinationCount[other] === 0 || board.emptyCount(other) < 2) continue;
-      if (combinationCount[run] > 1 && combinationCount[other] > 1) continue;
+    const { allowed, combinationCount, slots } = board;
+    const { cells, crossings } = board.units[run];
+    const own = allowed[run];
+    if (own === 0 || combinationCount[run] === 0) return false;
+    const hasSeveral = combinationCount[run] > 1;
+    for (let i = 0, end = cells.length; i < end; i++) {
+      if ((slots[cells[i]] & UNWRITTEN) === 0) continue;
+      const other = crossings[i];
+      if (hasSeveral && combinationCount[other] > 1) continue;
+      const shared = own & allowed[other];
+      if (!isSingle(shared) || combinationCount[other] === 0) continue;
+      if (board.emptyCount(run) < 2 || board.emptyCount(other) < 2) continue;
       board.conclude(cells[i], shared);
       if (board.step(other, shared)) return true;
     }

@@ -1,8 +1,7 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
 import { DOWN, gridOf, LEFT, RIGHT, UP } from '../../engine/grid.js';
 import { latticeOf } from '../../engine/lattice.js';
-import { perSize } from '../../engine/lists.js';
-import { everyCell } from '../../engine/stage.js';
+import { perSize, times } from '../../engine/lists.js';
 import { OVERLAY } from '../common/sketch.js';
 import {
   ACROSS,
@@ -10,6 +9,7 @@ import {
   concludeWays,
   countsAt,
   EXACTLY_ONE,
+  liveClues,
   pendingMove,
   waysOf,
   WITH_CORNER,
@@ -43,12 +43,19 @@ export const cornersOf = perSize((width, height) => {
 
 const maskOf = (board, edge) => (edge < 0 ? NO : board.slots[edge]);
 
-/** The counts that the marks on the two edges across its dot leave for a corner. */
-function countsByMarks(board, at) {
-  const first = maskOf(board, board.corners.firstOut[at]);
-  const second = maskOf(board, board.corners.secondOut[at]);
+/** At `first * 4 + second`, the masks of the two edges across a dot. */
+const COUNTS_BY_MASKS = times(16, (masks) => {
+  const first = masks >> 2;
+  const second = masks & EITHER;
   const mixed = (first & YES && second & NO) || (first & NO && second & YES);
   return ACROSS[(first & second & NO ? 1 : 0) | (mixed ? 2 : 0) | (first & second & YES ? 4 : 0)];
+});
+
+/** The counts that the marks on the two edges across its dot leave for a corner. */
+function countsByMarks({ slots, corners }, at) {
+  const first = corners.firstOut[at];
+  const second = corners.secondOut[at];
+  return COUNTS_BY_MASKS[(first < 0 ? NO : slots[first]) * 4 + (second < 0 ? NO : slots[second])];
 }
 
 const marksBeyond = (board, at) => [board.corners.firstOut[at], board.corners.secondOut[at]];
@@ -78,10 +85,10 @@ function isInChain(cell, length) {
 function follow(board, shape, start, index, cell, entry, plain, ways) {
   for (let corner = 0; corner < 4; corner++) {
     if (corner === entry || (shape.straight && index > 0 && corner !== (entry ^ 2))) continue;
+    // "At most one" tells nothing about the far side of the dot.
+    if ((ways & WITH_CORNER[corner * 8 + 1]) !== 0 && (ways & WITH_CORNER[corner * 8 + EXACTLY_ONE]) !== 0) continue;
     const counts = countsAt(ways, corner);
     if (entry >= 0 && counts === countsAt(plain, corner)) continue;
-    // "At most one" tells nothing about the far side of the dot.
-    if ((counts & 0b011) === 0b011) continue;
     const at = cell * 4 + corner;
     exits[index] = at;
     exitCounts[index] = counts;
@@ -149,9 +156,9 @@ function chainTechnique(id, tier, shortest, longest, { straight = false, only = 
     id,
     tier,
     sweeping: longest > 2,
-    scope: everyCell,
+    scope: liveClues,
     find(board, cell) {
-      if (!board.isLive(cell) || (only > 0 && board.clues[cell] !== only)) return false;
+      if (only > 0 && board.clues[cell] !== only) return false;
       const plain = waysOf(board, cell);
       if (longest > 1 && follow(board, shape, -1, 0, cell, -1, plain, plain)) return true;
       for (let corner = 0; corner < 4; corner++) {

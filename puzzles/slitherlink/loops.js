@@ -1,8 +1,7 @@
 import { EITHER } from '../../engine/board.js';
 import { colouringTechnique, coloursOf, LINKED, PLAIN, walkBetween } from '../../engine/lines/colouring.js';
-import { everyCell } from '../../engine/stage.js';
 import { drawWalk } from '../common/lineLook.js';
-import { concludeWays, pendingMove, waysOf, WITH_SIDE } from './ways.js';
+import { concludeWays, liveClues, pendingMove, waysOf, WITH_SIDE } from './ways.js';
 
 /** Techniques that set a number against the shape of the whole loop. */
 
@@ -12,9 +11,8 @@ export const colouredClue = {
   id: 'coloured-clue',
   tier: 4,
   sweeping: true,
-  scope: everyCell,
+  scope: liveClues,
   find(board, cell) {
-    if (!board.isLive(cell)) return false;
     for (let first = 0; first < 3; first++) {
       for (let second = first + 1; second < 4 && isOpenSide(board, cell, first); second++) {
         if (!isOpenSide(board, cell, second)) continue;

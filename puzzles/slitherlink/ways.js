@@ -49,3 +49,13 @@ export function concludeWays(board, cell, ways) {
   }
   return board.pendingCount > 0;
 }
+
+/** The numbers with an undecided side, looked at again after any change. */
+export const liveClues = {
+  count: (board) => board.grid.size,
+  list(board, into) {
+    let count = 0;
+    for (let cell = 0, end = board.grid.size; cell < end; cell++) if (board.isLive(cell)) into[count++] = cell;
+    return count;
+  },
+};

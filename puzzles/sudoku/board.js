@@ -1,4 +1,4 @@
-import { DigitBoard } from '../../engine/candidates/board.js';
+import { DigitBoard, STRIDE } from '../../engine/candidates/board.js';
 import { blockUnit, BOX, layoutOf, lineUnits } from '../../engine/candidates/layout.js';
 import { gridOf } from '../../engine/grid.js';
 import { perSize, times } from '../../engine/lists.js';
@@ -32,11 +32,29 @@ export class SudokuBoard extends DigitBoard {
   constructor(type, side) {
     super(type, side, side, { highest: side, mostUnits: 3 * side, clueCount: side * side + 1 });
     this.overlaps = [];
+    // The rows' places as last seen, and for each digit how often they have changed and when that was checked.
+    this.seenPlaces = new Int32Array(side * STRIDE);
+    this.digitVersions = new Int32Array(side + 1);
+    this.checkedAt = new Float64Array(side + 1);
   }
 
   setUp() {
     this.overlaps = this.layOut().overlaps;
+    this.seenPlaces.fill(-1);
     super.setUp();
+  }
+
+  versionOfDigit(digit) {
+    if (this.checkedAt[digit] === this.version) return this.digitVersions[digit];
+    this.checkedAt[digit] = this.version;
+    const places = this.places();
+    const { seenPlaces } = this;
+    for (let at = digit, end = this.width * STRIDE; at < end; at += STRIDE) {
+      if (seenPlaces[at] === places[at]) continue;
+      seenPlaces[at] = places[at];
+      this.digitVersions[digit]++;
+    }
+    return this.digitVersions[digit];
   }
 
   boxWidth() {

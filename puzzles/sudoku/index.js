@@ -12,7 +12,7 @@ import { SudokuBoard } from './board.js';
 import { generator } from './generator.js';
 import { claiming, pointing } from './intersections.js';
 import { look } from './look.js';
-import { finnedFish, xyzWing } from './patterns.js';
+import { finnedFish, whenPlacesChange, xyzWing } from './patterns.js';
 
 const LONGEST_SIDE = 9;
 
@@ -33,17 +33,17 @@ export const sudoku = {
     hiddenSubset({ tier: 2, size: 2 }),
     nakedSubset({ tier: 3, size: 3, largest: 4 }),
     hiddenSubset({ tier: 3, size: 3 }),
-    fish({ tier: 3, size: 2 }),
+    whenPlacesChange(fish({ tier: 3, size: 2 })),
     chain({ id: 'skyscraper', tier: 3, shapes: [{ links: [ROW, ROW] }, { links: [COLUMN, COLUMN] }] }),
     chain({ id: 'two-string-kite', tier: 3, shapes: [{ links: [ROW, COLUMN] }, { links: [COLUMN, ROW] }] }),
-    fish({ tier: 4, size: 3 }),
+    whenPlacesChange(fish({ tier: 4, size: 3 })),
     chain({ id: 'turbot-fish', tier: 4, shapes: [{ links: [BOX, LINE] }, { links: [LINE, BOX] }] }),
     xyWing({ tier: 4 }),
     xyzWing,
     wWing({ tier: 4 }),
-    finnedFish({ id: 'finned-x-wing', tier: 4, size: 2 }),
+    whenPlacesChange(finnedFish({ id: 'finned-x-wing', tier: 4, size: 2 })),
     xChain({ tier: 5, longest: 4 }),
-    finnedFish({ id: 'finned-swordfish', tier: 5, size: 3 }),
+    whenPlacesChange(finnedFish({ id: 'finned-swordfish', tier: 5, size: 3 })),
     xyChain({ tier: 5, longest: 6 }),
     alternatingChain({ tier: 5, longest: 4 }),
   ],

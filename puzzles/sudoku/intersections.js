@@ -5,7 +5,7 @@ import { BOX, KIND_NAMES, LINE } from '../../engine/candidates/layout.js';
 
 function digitsIn(slots, cells) {
   let digits = 0;
-  for (let i = 0; i < cells.length; i++) digits |= slots[cells[i]];
+  for (let i = cells.length - 1; i >= 0; i--) digits |= slots[cells[i]];
   return digits;
 }
 

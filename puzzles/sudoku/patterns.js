@@ -1,21 +1,20 @@
 import { bitCount, bitIndexes, lowestBitIndex } from '../../engine/bits.js';
-import { STRIDE } from '../../engine/candidates/board.js';
+import { emptyCells, STRIDE } from '../../engine/candidates/board.js';
 import { candidatesFact, drawingOf, placesOf } from '../../engine/candidates/evidence.js';
 import { digitOfSite, digitsByDirection, explainLines, firstLineOfSite } from '../../engine/candidates/fish.js';
 import { SubsetSearch } from '../../engine/candidates/subsets.js';
-import { everyCell } from '../../engine/stage.js';
 
 /** The patterns that need boxes as well as lines. */
 
 const isWingOf = (board, pivot, cell) => {
-  const digits = board.candidatesAt(cell);
-  return (digits & ~board.slots[pivot]) === 0 && bitCount(digits) === 2;
+  const { slots } = board;
+  return (slots[cell] & ~slots[pivot]) === 0 && bitCount(board.candidatesAt(cell)) === 2;
 };
 
 export const xyzWing = {
   id: 'xyz-wing',
   tier: 4,
-  scope: everyCell,
+  scope: emptyCells,
   find(board, pivot) {
     if (bitCount(board.candidatesAt(pivot)) !== 3) return false;
     const peers = board.peers[pivot];
@@ -68,11 +67,25 @@ function strikeTarget(board, siteAndTarget, lines, crossings) {
 function hasFin(places, start, lines, box, index, size) {
   for (let rest = lines; rest !== 0; rest &= rest - 1) {
     const positions = places[start + lowestBitIndex(rest) * STRIDE];
-    const elsewhere = bitCount(positions & ~box);
-    if ((positions & box & ~(1 << index)) !== 0 && elsewhere > 0 && elsewhere < size) return true;
+    const elsewhere = positions & ~box;
+    if ((positions & box & ~(1 << index)) !== 0 && elsewhere !== 0 && bitCount(elsewhere) < size) return true;
   }
   return false;
 }
+
+/** Spares a fish the sites where it found nothing, for as long as their digit keeps its places. */
+export const whenPlacesChange = (technique) => ({
+  ...technique,
+  find(board, site) {
+    const version = board.versionOfDigit(digitOfSite(site));
+    const fruitless = board.fruitlessFor(technique.id);
+    if (fruitless[site] === version) return false;
+    const found = technique.find(board, site);
+    // A listener may pass over what was found.
+    if (!found && board.listener === null) fruitless[site] = version;
+    return found;
+  },
+});
 
 export function finnedFish({ size, ...fields }) {
   const search = new SubsetSearch(size, size - 1, strikeTarget);
@@ -83,15 +96,18 @@ export function finnedFish({ size, ...fields }) {
       const first = firstLineOfSite(board, site);
       const start = first * STRIDE + digitOfSite(site);
       const along = site & 1 ? board.boxHeight() : board.boxWidth();
-      for (let line = 0; line < board.width; line++) {
-        const band = spanAt(line, board.width / along);
+      const { width } = board;
+      for (let line = 0; line < width; line++) {
+        if (places[start + line * STRIDE] === 0) continue;
+        const band = spanAt(line, width / along);
         for (let rest = places[start + line * STRIDE]; rest !== 0; rest &= rest - 1) {
           const index = lowestBitIndex(rest);
           const box = spanAt(index, along);
           if (!hasFin(places, start, band ^ (1 << line), box, index, size)) continue;
-          for (let base = 0; base < board.width; base++) {
-            const seen = (band >> base) & 1 ? box : 1 << index;
-            if (base !== line) search.offer(base, places[start + base * STRIDE] & ~seen);
+          for (let base = 0; base < width; base++) {
+            const positions = places[start + base * STRIDE];
+            if (positions !== 0 && base !== line)
+              search.offer(base, positions & ~((band >> base) & 1 ? box : 1 << index));
           }
           if (search.run(board, site + SITE_SPAN * board.units[first + line].cells[index])) return true;
         }
