@@ -24,4 +24,4 @@ const phone = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/(dist|out)/'],
 });
 
-module.exports = { projects: [logic, server, phone('ios'), phone('android')], testTimeout: 120000 };
+module.exports = { projects: [logic, server, phone('ios'), phone('android')], testTimeout: 120000, maxWorkers: '100%' };

@@ -10,7 +10,7 @@ test('a flood stops at other values, and its rim is what stops it', () => {
   const values = [YES, EITHER, NO, YES, NO, YES];
   expect(flood.clear().add(0).spread(values, YES)).toBe(3);
   expect(rimOf(grid, flood.list()).sort()).toEqual([2, 4]);
-  flood.clear().add(0).spread(values, YES, NO);
+  flood.clear().add(0).block(1).spread(values, YES);
   expect(flood.list()).toEqual([0, 3]);
 });
 
