@@ -48,7 +48,7 @@ const digestsOfDailies = (type) =>
     .flatMap((blocks) => (blocks[type] ? Object.values(unpackBlock(blocks[type])) : []))
     .map((entry) => digestOf(puzzleOf({ type }, entry)));
 
-const tasks = years.flatMap(datesOf).length + types.length * (DIFFICULTIES.length * batches + 1);
+const tasks = years.flatMap(datesOf).length + types.length * ((DIFFICULTIES.length + 1) * batches + 1);
 await onAllCores(new URL('./packing/worker.js', import.meta.url), { label: 'Packing', tasks }, async (run) => {
   for (const year of years) DAILIES[year] = await buildYear(year, run);
   save('dailies.js', 'DAILIES', DAILIES);

@@ -107,7 +107,13 @@ class Necklace {
 
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 9, 10),
-  ladderSizes: [squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10), squares(9, 10, 11)],
+  ladderSizes: [
+    [[5, 4], [6, 5], ...squares(6, 7, 8)],
+    squares(6, 7, 8, 9),
+    squares(7, 8, 9, 10),
+    squares(8, 9, 10),
+    squares(9, 10, 11),
+  ],
   refuse: refuseSidesOutside([4, 5, 5, 6, 6], 20),
   *attempt(job) {
     const necklace = new Necklace(job).enrich();

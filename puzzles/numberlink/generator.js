@@ -85,7 +85,13 @@ function pairsWanted({ width, height }, tier, random) {
 
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 9, 10),
-  ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9), squares(8, 9, 10)],
+  ladderSizes: [
+    [[4, 3], [5, 4], ...squares(5, 6, 7)],
+    squares(5, 6, 7, 8),
+    squares(6, 7, 8, 9),
+    squares(7, 8, 9),
+    squares(8, 9, 10),
+  ],
   attempts: 3000,
   refuse: (width, height, tier) => refuseSidesOutside([3, 4, 5, 5, 6], tier > 3 ? 14 : 16)(width, height, tier),
   *attempt(job) {

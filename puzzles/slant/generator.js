@@ -36,7 +36,7 @@ function strippingOrder(job, clues) {
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 8, 9),
   ladderSizes: [
-    squares(3, 4, 5, 6, 7),
+    [[3, 3], [4, 3], ...squares(4, 5, 6, 7)],
     squares(5, 6, 7, 8),
     squares(6, 7, 8, 9),
     squares(7, 8, 9, 10),

@@ -5,6 +5,8 @@ import { refuseSidesOutside, squares } from '../common/puzzle.js';
 
 // By the lines round a face: flips that lengthen the loop always go ahead, and the others less often.
 const FLIP_PERCENTS = [0, 100, 40, 45];
+// An easy board this small may keep numbers that it could do without, so that a first puzzle needs little but counting.
+const BEGINNER_CELLS = 16;
 
 function numbersOf(loop, { grid, sidesOf }) {
   const clues = new Int32Array(grid.size);
@@ -15,7 +17,7 @@ function numbersOf(loop, { grid, sidesOf }) {
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [
-    squares(4, 5, 6, 7),
+    [[3, 3], [4, 3], [5, 4], ...squares(5, 6, 7)],
     squares(5, 6, 7, 8),
     squares(6, 7, 8, 9),
     squares(7, 8, 9, 10),
@@ -31,6 +33,7 @@ export const generator = {
     if (tier === 1 && !solve(board.start(clues), tier)) return null;
     // By custom the numbers stand alike when the board is turned upside down.
     const groups = random.order((clues.length + 1) >> 1).map((cell) => [cell, clues.length - 1 - cell]);
+    if (tier === 1 && clues.length <= BEGINNER_CELLS) groups.length = random.between(0, groups.length);
     return yield* stripClues(job, clues, groups, tier);
   },
 };

@@ -6,11 +6,14 @@ import { LEVELS_PER_DIFFICULTY } from '../../play/ladder.js';
  * @property {number} number Its seed.
  * @property {import('../../puzzles/common/puzzle.js').PuzzleDef} puzzle
  * @property {number} score
+ * @property {string} shape The same for puzzles whose solutions look alike.
+ * @property {boolean} [isSpare] One of the many small puzzles that widen the choice for the first levels.
  * @property {Record<string, number>} clutter For each technique that it needs, how much there is to see at its first use.
  */
 
 const BEAM_WIDTH = 150;
 const PRACTICE_LEVELS = 3;
+const REMEMBERED_SHAPES = 10;
 // The hardest few of a tier would be a cliff just before the next tier's gentle start.
 const KEPT_SHARE = 0.98;
 const COST = {
@@ -18,18 +21,31 @@ const COST = {
   introducedTooSoon: 8,
   noPractice: 3,
   smallerBoard: 2,
+  sameShape: 6,
   overdue: 2,
-  neverUsed: 1000,
+  neverUsed: 10_000,
 };
 
 const areaOf = ({ puzzle }) => puzzle.width * puzzle.height;
 
-/** Sorted by score and cut into one shelf a level, so that any choice of one from each shelf rises. */
+/** Sorted by score and cut into one shelf a level, so that any choice of one from each shelf rises. Spares do not move the cuts. */
 function shelvesOf(candidates, mustKeep) {
-  const sorted = [...candidates].sort((a, b) => a.score - b.score || a.number - b.number);
+  const sorted = candidates.filter(({ isSpare }) => !isSpare).sort((a, b) => a.score - b.score || a.number - b.number);
   const kept = sorted.filter((candidate, rank) => rank < sorted.length * KEPT_SHARE || mustKeep(candidate));
   const edge = (level) => Math.floor((kept.length * level) / LEVELS_PER_DIFFICULTY);
-  return times(LEVELS_PER_DIFFICULTY, (level) => kept.slice(edge(level), edge(level + 1)));
+  const spares = candidates.filter(({ isSpare }) => isSpare);
+  return times(LEVELS_PER_DIFFICULTY, (level) => {
+    const shelf = kept.slice(edge(level), edge(level + 1));
+    const lowest = level === 0 ? 0 : kept[edge(level) - 1].score;
+    return [...shelf, ...spares.filter(({ score }) => score > lowest && score <= shelf.at(-1).score)];
+  });
+}
+
+function repeatsShape(course, { shape }) {
+  for (let back = 0, at = course; back < REMEMBERED_SHAPES && at.last !== null; back++, at = at.previous) {
+    if (at.last.shape === shape) return true;
+  }
+  return false;
 }
 
 function extend(course, candidate, due) {
@@ -39,10 +55,11 @@ function extend(course, candidate, due) {
   const practising = course.sinceNew < PRACTICE_LEVELS;
   const cost =
     course.cost +
-    COST.extraNewTechnique * Math.max(0, fresh.length - 1) +
+    COST.extraNewTechnique * Math.max(0, fresh.length - 1) ** 2 +
     COST.introducedTooSoon * (fresh.length > 0 ? Math.max(0, PRACTICE_LEVELS - course.sinceNew) : 0) +
     COST.noPractice * Number(practising && !course.newest.some((id) => needed.includes(id))) +
     COST.smallerBoard * Number(course.last !== null && areaOf(candidate) < areaOf(course.last)) +
+    COST.sameShape * Number(repeatsShape(course, candidate)) +
     COST.overdue * due.filter((id) => !known.includes(id)).length;
   const newest = fresh.length > 0 ? fresh : course.newest;
   const sinceNew = fresh.length > 0 ? 0 : Math.min(course.sinceNew + 1, PRACTICE_LEVELS);
@@ -51,7 +68,7 @@ function extend(course, candidate, due) {
 
 /**
  * Chooses a Ladder from each tier's candidates by beam search. It rises in score, brings in one technique at a time with a few
- * levels to practise it, seldom shrinks the board, and uses every technique that the candidates do.
+ * levels to practise it, seldom shrinks the board or repeats a solution, and uses every technique that the candidates do.
  */
 export function chooseCourse(candidatesByTier) {
   const usesOf = (id) => candidatesByTier.flat().filter(({ clutter }) => id in clutter).length;

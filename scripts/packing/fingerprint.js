@@ -8,11 +8,8 @@ const countClues = (part) =>
       ? Object.values(part).reduce((total, inner) => total + countClues(inner), 0)
       : 1;
 
-/**
- * The same for a puzzle and any turned, mirrored or relabelled copy of it: the least of its solution's eight images, with
- * values numbered as they appear, and its count of clues. Unrelated tiny puzzles may share one too, which only costs a candidate.
- */
-export function fingerprintOf(puzzle) {
+/** The least of a solution's eight turned and mirrored images, with values numbered as they appear. */
+export function shapeOf(puzzle) {
   const { input } = typeById(puzzle.type);
   const pieces = input.solutionMarks(puzzle).flatMap((mark, spot) => {
     return mark === 0 ? [] : [{ mark, centre: centreOf(input.placeOfSpot(puzzle, spot, mark)) }];
@@ -27,5 +24,11 @@ export function fingerprintOf(puzzle) {
     const labels = [...new Set(moved.map(({ mark }) => mark))];
     return moved.map(({ mark, position }) => `${position}:${labels.indexOf(mark)}`).join();
   });
-  return `${puzzle.type} ${countClues(puzzle.givens)} ${images.sort()[0]}`;
+  return images.sort()[0];
 }
+
+/**
+ * The same for a puzzle and any turned, mirrored or relabelled copy of it. Unrelated tiny puzzles may share one too, which only
+ * costs a candidate.
+ */
+export const fingerprintOf = (puzzle) => `${puzzle.type} ${countClues(puzzle.givens)} ${shapeOf(puzzle)}`;

@@ -5,16 +5,33 @@ import { entryOf, packBlock } from '../../puzzles/common/packing.js';
 
 const BATCH = 60;
 const TUTORIAL_STEPS = 6;
+// A puzzle with fewer steps is over before it has shown anything.
+const FEWEST_STEPS = 4;
+// Few puzzles need only one or two techniques, so the first levels choose from many more, in the smallest sizes.
+const SPARE_SIZES = 2;
+const SPARES_A_BATCH = 5 * BATCH;
+const FIRST_SPARE = 100_000;
 
 /** Candidates for each difficulty, with no copies among them, and more of those that use a technique still unmet. */
 async function gatherCandidates(type, run, taken, batchCount) {
   const batch = (difficulty, index) =>
     run('candidatesOf', { type: type.id, difficulty, numbers: times(BATCH, (i) => index * BATCH + i) });
-  const isNew = ({ digest }) => !taken.has(digest) && taken.add(digest);
-  const batches = await Promise.all(
-    DIFFICULTIES.map((difficulty) => Promise.all(times(batchCount, (index) => batch(difficulty, index)))),
-  );
-  const byTier = batches.map((ofTier) => ofTier.flat().filter(isNew));
+  const spareBatch = (index) => {
+    const numbers = times(SPARES_A_BATCH, (i) => FIRST_SPARE + index * SPARES_A_BATCH + i);
+    return run('candidatesOf', { type: type.id, difficulty: DIFFICULTIES[0], numbers, sizeCount: SPARE_SIZES });
+  };
+  const isUsable = ({ digest, puzzle }) => puzzle.stepCount >= FEWEST_STEPS && !taken.has(digest) && taken.add(digest);
+  const [spares, ...batches] = await Promise.all([
+    Promise.all(times(batchCount, spareBatch)),
+    ...DIFFICULTIES.map((difficulty) => Promise.all(times(batchCount, (index) => batch(difficulty, index)))),
+  ]);
+  const [easy, ...harder] = batches.map((ofTier) => ofTier.flat());
+  const regular = new Set(easy.map(({ digest }) => digest));
+  // Of those that count as copies, the one with the fewest techniques stays.
+  const gentlestFirst = [...easy, ...spares.flat()]
+    .sort((a, b) => Object.keys(a.clutter).length - Object.keys(b.clutter).length)
+    .map((candidate) => ({ ...candidate, isSpare: !regular.has(candidate.digest) }));
+  const byTier = [gentlestFirst, ...harder].map((ofTier) => ofTier.filter(isUsable));
 
   const unmet = () =>
     type.techniques.filter(({ id }) => byTier.flat().filter(({ clutter }) => id in clutter).length < 3);
@@ -22,7 +39,7 @@ async function gatherCandidates(type, run, taken, batchCount) {
     const wanted = unmet();
     const { tier } = wanted[extra % wanted.length];
     const more = await batch(DIFFICULTIES[tier - 1], batchCount + extra);
-    byTier[tier - 1].push(...more.filter(({ clutter }) => wanted.some(({ id }) => id in clutter)).filter(isNew));
+    byTier[tier - 1].push(...more.filter(({ clutter }) => wanted.some(({ id }) => id in clutter)).filter(isUsable));
   }
   return byTier;
 }
@@ -41,7 +58,10 @@ function techniqueIndex(type, levels) {
 /** One type's packed Ladder. `taken` holds the digests of the puzzles that it must not repeat. */
 export async function buildLadder(type, run, taken, batchCount) {
   const [easy, ...harder] = await gatherCandidates(type, run, taken, batchCount);
-  const tutorial = cheapest(easy, ({ puzzle, score }) => score + (puzzle.stepCount < TUTORIAL_STEPS ? 1000 : 0));
+  const tutorial = cheapest(
+    easy.filter(({ isSpare }) => !isSpare),
+    ({ puzzle, score }) => score + (puzzle.stepCount < TUTORIAL_STEPS ? 1000 : 0),
+  );
   const levels = await run('chooseCourse', [easy.filter((candidate) => candidate !== tutorial), ...harder]);
   const entries = levels.map(({ number, puzzle }) => [number, ...entryOf(puzzle)]);
   return {

@@ -5,11 +5,13 @@ import { dailyInSlices } from '../../play/daily.js';
 import { seedOfCandidate } from '../../play/ladder.js';
 import { boardOf, finish, generate, SizeError } from '../../puzzles/common/puzzle.js';
 import { typeById } from '../../puzzles/index.js';
-import { fingerprintOf } from './fingerprint.js';
+import { fingerprintOf, shapeOf } from './fingerprint.js';
 
 export { chooseCourse } from './course.js';
 
-export const digestOf = (puzzle) => createHash('sha1').update(fingerprintOf(puzzle)).digest('base64');
+const hashOf = (text) => createHash('sha1').update(text).digest('base64');
+
+export const digestOf = (puzzle) => hashOf(fingerprintOf(puzzle));
 
 export const dailiesOf = (date) => [1, 2, 3, 4, 5].map((slot) => finish(dailyInSlices(date, slot)));
 
@@ -20,13 +22,13 @@ function candidateOf(type, difficulty, size, number) {
   for (const { technique, premises, clues, conclusions } of steps) {
     clutter[technique] ??= puzzle.width * puzzle.height + 2 * (premises.length + clues.length) + conclusions.length;
   }
-  return { number, puzzle, score, clutter, digest: digestOf(puzzle) };
+  return { number, puzzle, score, clutter, shape: hashOf(shapeOf(puzzle)), digest: digestOf(puzzle) };
 }
 
-/** @returns {import('./course.js').Candidate[]} The numbers take the tier's sizes in turn. A seed that finds no puzzle is passed over. */
-export function candidatesOf({ type: id, difficulty, numbers }) {
+/** @returns {import('./course.js').Candidate[]} The numbers take the tier's first `sizeCount` sizes in turn. A seed that finds no puzzle is passed over. */
+export function candidatesOf({ type: id, difficulty, numbers, sizeCount }) {
   const type = typeById(id);
-  const sizes = type.generator.ladderSizes[tierOf(difficulty) - 1];
+  const sizes = type.generator.ladderSizes[tierOf(difficulty) - 1].slice(0, sizeCount);
   return sizes.flatMap((size, turn) =>
     numbers
       .filter((number) => number % sizes.length === turn)
