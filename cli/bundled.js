@@ -1,6 +1,7 @@
 import { times } from '../engine/lists.js';
-import { bundledDaily, dailyInSlices, dailyPlan } from '../play/daily.js';
-import { LADDER_LEVELS, ladderPuzzle } from '../play/ladder.js';
+import { bundledDaily, ladderPuzzle } from '../play/bundled.js';
+import { dailyInSlices, dailyPlan } from '../play/daily.js';
+import { LADDER_LEVELS } from '../play/ladder.js';
 import { finish } from '../puzzles/common/puzzle.js';
 import { printPuzzle } from './output.js';
 

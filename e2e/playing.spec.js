@@ -3,7 +3,7 @@ import { translator } from '../cli/translator.js';
 import { range } from '../engine/lists.js';
 import { newGame } from '../play/game.js';
 import { LONG_PRESS_MS } from '../play/input/touches.js';
-import { newTechniquesAt } from '../play/ladder.js';
+import { newTechniquesAt } from '../play/bundled.js';
 import { generate } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
 import {

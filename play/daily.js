@@ -1,9 +1,7 @@
 import { Random } from '../engine/random.js';
 import { DIFFICULTIES } from '../engine/solve.js';
-import { puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
 import { generateInSlices } from '../puzzles/common/puzzle.js';
 import { TYPE_IDS, typeById } from '../puzzles/index.js';
-import { DAILIES } from '../puzzles/packed/dailies.js';
 import { dayNumberOf } from './dates.js';
 import { dailyId } from './puzzleIds.js';
 
@@ -37,24 +35,13 @@ export function dailyPlan(date) {
   }));
 }
 
-function identityOf(date, slot) {
+export function identityOfDaily(date, slot) {
   const { type, difficulty } = dailyPlan(date)[slot - 1];
   return { id: dailyId(date, slot), type, difficulty, source: 'daily', seed: `${DAILY_SEED}-${date}-${slot}` };
 }
 
 /** Derives a Daily from the seed, yielding between solves. */
 export function* dailyInSlices(date, slot) {
-  const identity = identityOf(date, slot);
+  const identity = identityOfDaily(date, slot);
   return { ...(yield* generateInSlices(typeById(identity.type), identity)), ...identity };
-}
-
-/** Dailies are packed in one block for each type and year, under their month and day. */
-export const shelfOf = (date) => ({ year: date.slice(0, 4), day: date.slice(5) });
-
-/** A Daily that was derived ahead, or null for a date that is not bundled. */
-export function bundledDaily(date, slot) {
-  const identity = identityOf(date, slot);
-  const { year, day } = shelfOf(date);
-  const block = DAILIES[year]?.[identity.type];
-  return block ? puzzleOf(identity, unpackBlock(block)[day]) : null;
 }

@@ -1,7 +1,5 @@
 import { times } from '../engine/lists.js';
 import { DIFFICULTIES } from '../engine/solve.js';
-import { puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
-import { LADDERS } from '../puzzles/packed/ladders.js';
 import { ladderId } from './puzzleIds.js';
 import { isRanked, isSolved } from './records.js';
 
@@ -9,28 +7,9 @@ export const LEVELS_PER_DIFFICULTY = 60;
 export const LADDER_LEVELS = LEVELS_PER_DIFFICULTY * DIFFICULTIES.length;
 const LEVELS = times(LADDER_LEVELS, (index) => index + 1);
 
-const blockOfLevel = (level) => Math.floor((level - 1) / LEVELS_PER_DIFFICULTY);
+export const blockOfLevel = (level) => Math.floor((level - 1) / LEVELS_PER_DIFFICULTY);
 
 export const difficultyOfLevel = (level) => DIFFICULTIES[blockOfLevel(level)];
-
-/** A level is one of many candidates, each generated from the seed of its number. */
-export const seedOfCandidate = (number) => `ladder-${number}`;
-
-/** @returns {import('../puzzles/common/puzzle.js').PuzzleDef} */
-export function ladderPuzzle(type, level) {
-  const [candidate, ...entry] = unpackBlock(LADDERS[type].blocks[blockOfLevel(level)])[
-    (level - 1) % LEVELS_PER_DIFFICULTY
-  ];
-  const difficulty = difficultyOfLevel(level);
-  return puzzleOf(
-    { id: ladderId(type, level), type, difficulty, source: 'ladder', seed: seedOfCandidate(candidate) },
-    entry,
-  );
-}
-
-/** The techniques that no earlier level needs. */
-export const newTechniquesAt = (type, level) =>
-  Object.entries(LADDERS[type].techniques).flatMap(([id, { firstLevel }]) => (firstLevel === level ? [id] : []));
 
 /** Solving a level opens the next, and the first level of each difficulty is always open. */
 export function levelState(records, type, level) {

@@ -7,7 +7,7 @@ import { LADDERS } from '../puzzles/packed/ladders.js';
 import { blankCells, MARKS, newGame, withEdits } from './game.js';
 import { applyHint, findHint } from './hints/hint.js';
 import { marksOfStep } from './hints/nextSteps.js';
-import { ladderPuzzle } from './ladder.js';
+import { ladderPuzzle } from './bundled.js';
 
 /**
  * @typedef {object} Lesson Moves on a real board. The techniques themselves find them, so they cannot drift from the hints.

@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { program } from 'commander';
 import { DIFFICULTIES } from '../engine/solve.js';
-import { shelfOf } from '../play/daily.js';
+import { shelfOf } from '../play/bundled.js';
 import { parsePuzzleId } from '../play/puzzleIds.js';
 import { entryOf, packBlock, puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
 import { TYPES } from '../puzzles/index.js';

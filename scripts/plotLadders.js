@@ -2,7 +2,8 @@
 import { writeFileSync } from 'node:fs';
 import { translator } from '../cli/translator.js';
 import { grade } from '../engine/grade.js';
-import { LADDER_LEVELS, newTechniquesAt } from '../play/ladder.js';
+import { newTechniquesAt } from '../play/bundled.js';
+import { LADDER_LEVELS } from '../play/ladder.js';
 import { boardOf } from '../puzzles/common/puzzle.js';
 import { TYPES } from '../puzzles/index.js';
 import { levelsOf } from './packing/bundled.js';

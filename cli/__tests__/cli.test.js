@@ -1,7 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
-import { bundledDaily } from '../../play/daily.js';
-import { ladderPuzzle } from '../../play/ladder.js';
+import { bundledDaily, ladderPuzzle } from '../../play/bundled.js';
 
 const CLI = fileURLToPath(new URL('../puzzles.js', import.meta.url));
 

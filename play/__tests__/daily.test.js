@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { sum, times } from '../../engine/lists.js';
 import { tierOf } from '../../engine/solve.js';
 import { finish } from '../../puzzles/common/puzzle.js';
-import { bundledDaily, dailyInSlices, dailyPlan } from '../daily.js';
+import { bundledDaily } from '../bundled.js';
+import { dailyInSlices, dailyPlan } from '../daily.js';
 import { addDays } from '../dates.js';
 
 const A_MONDAY = '1970-01-05';

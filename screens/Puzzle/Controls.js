@@ -6,7 +6,7 @@ import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { say, techniqueName } from '../../play/hints/words.js';
-import { newTechniquesAt } from '../../play/ladder.js';
+import { newTechniquesAt } from '../../play/bundled.js';
 import { useProgress, useSettings } from '../../stores/index.js';
 import { TEXT_STYLES } from '../../theme/index.js';
 import { Palette } from './Palette.js';

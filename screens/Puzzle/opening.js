@@ -1,6 +1,7 @@
-import { bundledDaily, dailyInSlices, dailyPlan } from '../../play/daily.js';
+import { bundledDaily, ladderPuzzle } from '../../play/bundled.js';
+import { dailyInSlices, dailyPlan } from '../../play/daily.js';
 import { newGame } from '../../play/game.js';
-import { difficultyOfLevel, LADDER_LEVELS, ladderPuzzle } from '../../play/ladder.js';
+import { difficultyOfLevel, LADDER_LEVELS } from '../../play/ladder.js';
 import { dailyId, ladderId } from '../../play/puzzleIds.js';
 import { isSolved } from '../../play/records.js';
 import { prepareFreePuzzle, takeFreePuzzle } from '../../services/freePlay.js';

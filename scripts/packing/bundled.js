@@ -1,7 +1,8 @@
 import { times } from '../../engine/lists.js';
 import { addDays, dayNumberOf } from '../../play/dates.js';
-import { bundledDaily, dailyPlan } from '../../play/daily.js';
-import { LADDER_LEVELS, ladderPuzzle } from '../../play/ladder.js';
+import { bundledDaily, ladderPuzzle } from '../../play/bundled.js';
+import { dailyPlan } from '../../play/daily.js';
+import { LADDER_LEVELS } from '../../play/ladder.js';
 
 export const DAILY_YEARS = [2027, 2028, 2029];
 

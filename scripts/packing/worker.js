@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { grade } from '../../engine/grade.js';
 import { tierOf } from '../../engine/solve.js';
 import { dailyInSlices } from '../../play/daily.js';
-import { seedOfCandidate } from '../../play/ladder.js';
+import { seedOfCandidate } from '../../play/bundled.js';
 import { boardOf, finish, generate, SizeError } from '../../puzzles/common/puzzle.js';
 import { typeById } from '../../puzzles/index.js';
 import { fingerprintOf, shapeOf } from './fingerprint.js';

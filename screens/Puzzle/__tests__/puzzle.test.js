@@ -3,7 +3,7 @@ import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { dispatchAction } from '../../../hooks/actions/stack.js';
 import { newGame } from '../../../play/game.js';
-import { ladderPuzzle } from '../../../play/ladder.js';
+import { ladderPuzzle } from '../../../play/bundled.js';
 import { ladderId } from '../../../play/puzzleIds.js';
 import { TYPES, typeById } from '../../../puzzles/index.js';
 import { loadStores, useGames, useProgress } from '../../../stores/index.js';
