@@ -8,7 +8,7 @@ const MOST_RUNS = 12;
 
 /** Lists in `board.side` the runs that empty cells other than `door` link to `first`. Returns how many, or 0 if they are not a small, closed area. */
 function listSide(board, door, way) {
-  const { side, slots, visited, totals, units } = board;
+  const { side, slots, visited, units } = board;
   const first = board.unitsOf[door][way];
   const beyond = board.unitsOf[door][1 - way];
   const visit = ++board.visit;
@@ -16,7 +16,6 @@ function listSide(board, door, way) {
   let count = 0;
   side[count++] = first;
   for (let i = 0; i < count; i++) {
-    if (totals[side[i]] === NO_SUM) return 0;
     const { cells, crossings } = units[side[i]];
     for (let j = 0, end = cells.length; j < end; j++) {
       const next = crossings[j];
@@ -29,6 +28,8 @@ function listSide(board, door, way) {
   return count;
 }
 
+export const hasHangingArea = (board, cell) => listSide(board, cell, 0) > 1 || listSide(board, cell, 1) > 1;
+
 /** An area's runs one way and its runs the other way cover the same empty cells, but for one. */
 export const sumDifference = {
   id: 'sum-difference',
@@ -37,13 +38,14 @@ export const sumDifference = {
   scope: emptyCells,
   find(board, cell) {
     if ((board.slots[cell] & UNWRITTEN) === 0) return false;
-    const { side, units } = board;
+    const { side, units, totals } = board;
     for (let way = 0; way < 2; way++) {
       const count = listSide(board, cell, way);
       let digit = 0;
-      for (let i = 0; i < count; i++)
-        digit += board.restOf(side[i]) * (units[side[i]].kind === units[side[0]].kind ? 1 : -1);
-      if (count < 2 || digit < 1 || digit > HIGHEST) continue;
+      let known = 0;
+      for (; known < count && totals[side[known]] !== NO_SUM; known++)
+        digit += board.restOf(side[known]) * (units[side[known]].kind === units[side[0]].kind ? 1 : -1);
+      if (count < 2 || known < count || digit < 1 || digit > HIGHEST) continue;
       board.conclude(cell, 1 << digit);
       if (board.step(count, digit)) return true;
     }

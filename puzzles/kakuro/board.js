@@ -1,6 +1,6 @@
 import { NO_CLUE } from '../../engine/board.js';
 import { bitCount } from '../../engine/bits.js';
-import { DigitBoard } from '../../engine/candidates/board.js';
+import { DigitBoard, everyUnit, UNWRITTEN } from '../../engine/candidates/board.js';
 import { blockUnit, COLUMN, layoutOf, ROW } from '../../engine/candidates/layout.js';
 import { DOWN, LEFT, RIGHT, UP } from '../../engine/grid.js';
 import { ALL_DIGITS, combinationsOf, HIGHEST, SUM_OF } from './combinations.js';
@@ -45,8 +45,9 @@ export class KakuroBoard extends DigitBoard {
     super(type, width, height, { highest: HIGHEST, mostUnits, clueCount: 2 * size });
     this.layout = null;
     this.whites = new Uint8Array(size);
-    // By run: its sum or NO_SUM, how many combinations hold its written digits, and the other digits in those.
+    // By run: its sum or NO_SUM, its empty cells, how many combinations hold its written digits, and the other digits in those.
     this.totals = new Int32Array(mostUnits);
+    this.emptyCounts = this.track(mostUnits);
     this.combinationCount = this.track(mostUnits);
     this.allowed = this.track(mostUnits);
     // Scratch space for the techniques.
@@ -88,8 +89,8 @@ export class KakuroBoard extends DigitBoard {
   }
 
   onNarrow(cell, before, after) {
+    if ((after & UNWRITTEN) !== 0) return;
     super.onNarrow(cell, before, after);
-    if (!this.isDecided(cell)) return;
     this.recount(this.unitsOf[cell][0]);
     this.recount(this.unitsOf[cell][1]);
   }
@@ -106,6 +107,7 @@ export class KakuroBoard extends DigitBoard {
       allowed |= combinations[i];
       required &= combinations[i];
     }
+    this.emptyCounts[run] = this.units[run].cells.length - bitCount(placed);
     this.combinationCount[run] = count;
     this.allowed[run] = allowed & ~placed;
     this.required[run] = count > 0 ? required : 0;
@@ -119,10 +121,6 @@ export class KakuroBoard extends DigitBoard {
   combinationsLeft(run) {
     const placed = this.placed[run];
     return this.combinationsFor(run).flatMap((digits) => ((digits & placed) === placed ? [digits ^ placed] : []));
-  }
-
-  emptyCount(run) {
-    return this.units[run].cells.length - bitCount(this.placed[run]);
   }
 
   restOf(run) {
@@ -157,3 +155,24 @@ export class KakuroBoard extends DigitBoard {
     return this.grid.placeOf(clue % this.grid.size);
   }
 }
+
+/** Runs, woken by a change in a cell while they have from `fewest` to `most` empty cells. */
+function runsWithEmpty(fewest, most, { onlyWhenWritten = false } = {}) {
+  return {
+    ...everyUnit,
+    wake(board, cell, stage) {
+      if (onlyWhenWritten && (board.slots[cell] & UNWRITTEN) !== 0) return;
+      const own = board.unitsOf[cell];
+      const { emptyCounts } = board;
+      const { queued } = stage;
+      for (let way = 0; way < 2; way++) {
+        const run = own[way];
+        if (queued[run] !== 1 && emptyCounts[run] >= fewest && emptyCounts[run] <= most) stage.add(run);
+      }
+    },
+  };
+}
+
+export const runsWrittenIn = runsWithEmpty(1, HIGHEST, { onlyWhenWritten: true });
+export const runsOfTwo = runsWithEmpty(2, 2);
+export const longerRuns = runsWithEmpty(3, HIGHEST);

@@ -1,6 +1,7 @@
 import { bitIndexes, highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
-import { everyUnit, UNWRITTEN } from '../../engine/candidates/board.js';
+import { UNWRITTEN } from '../../engine/candidates/board.js';
 import { drawingOf, struckDigits, targetsOf } from '../../engine/candidates/evidence.js';
+import { longerRuns, runsOfTwo } from './board.js';
 import { ALL_DIGITS, asSum, HIGHEST } from './combinations.js';
 import { aboutRun } from './sums.js';
 
@@ -29,9 +30,9 @@ function aboutOthers(board, run, cell, values) {
 export const partners = {
   id: 'partners',
   tier: 2,
-  scope: everyUnit,
+  scope: runsOfTwo,
   find(board, run) {
-    if (board.emptyCount(run) !== 2 || listEmpty(board, run) !== 2) return false;
+    if (board.emptyCounts[run] !== 2 || listEmpty(board, run) !== 2) return false;
     const rest = board.restOf(run);
     for (let i = 0; i < 2; i++) {
       let kept = UNWRITTEN;
@@ -57,7 +58,7 @@ export const sumLimits = {
   id: 'sum-limits',
   tier: 3,
   simple: true,
-  scope: everyUnit,
+  scope: longerRuns,
   find(board, run) {
     const count = listEmpty(board, run);
     if (count < 3) return false;
@@ -113,7 +114,7 @@ export const cannotFit = {
   id: 'cannot-fit',
   tier: 3,
   simple: true,
-  scope: everyUnit,
+  scope: longerRuns,
   find(board, run) {
     const emptyCount = board.combinationCount[run] > 1 ? listEmpty(board, run) : 0;
     const count = emptyCount > 2 ? listFitting(board, run, emptyCount) : 0;
@@ -135,7 +136,7 @@ export const everyCombination = {
   id: 'every-combination',
   tier: 3,
   simple: true,
-  scope: everyUnit,
+  scope: longerRuns,
   find(board, run) {
     const emptyCount = board.combinationCount[run] > 1 ? listEmpty(board, run) : 0;
     const count = emptyCount > 2 ? listFitting(board, run, emptyCount) : 0;
@@ -192,7 +193,7 @@ export const fewCombinations = {
   id: 'few-combinations',
   tier: 4,
   simple: true,
-  scope: everyUnit,
+  scope: longerRuns,
   find(board, run) {
     const emptyCount = listEmpty(board, run);
     const count = emptyCount > 2 ? listFitting(board, run, emptyCount) : 0;

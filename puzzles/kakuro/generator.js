@@ -1,9 +1,8 @@
-import { bitCount } from '../../engine/bits.js';
 import { repair } from '../../engine/repair.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
-import { sumDifference } from './areas.js';
+import { hasHangingArea, sumDifference } from './areas.js';
 import { NO_SUM, WHITE } from './board.js';
-import { combinationsOf, HIGHEST, SUM_OF } from './combinations.js';
+import { Filling } from './filling.js';
 import { layWalls } from './walls.js';
 
 const WALLS = [
@@ -16,68 +15,38 @@ const WALLS = [
 // How far chance outweighs the pull toward sums with few combinations.
 const NOISE = [3, 5, 6, 7, 7];
 const LOOSENING_NOISE = 21;
-const UNDECIDED_PER_CHANGE = 8;
-const SETTLING_ROUNDS = 2;
-
-/** Walls that leave an area hanging on one cell are far likelier to need the hardest tier. */
-function hasHangingArea(board, clues, cells) {
-  board.start(clues);
-  return cells.some((cell) => sumDifference.find(board, cell));
-}
+const UNDECIDED_PER_CHANGE = 6;
+const LOOSENING_CHANGES = 2;
+const TRIES_A_CHANGE = 6;
 
 function draftOf({ board, random, tier }, white) {
   const { size } = board.grid;
-  const clues = Int32Array.from(board.clues, (_, clue) => (white[clue % size] === 1 ? WHITE : NO_SUM));
-  const { units, unitsOf } = board.start(clues);
+  const clues = board.clues.map((_, clue) => (white[clue % size] === 1 ? WHITE : NO_SUM));
   const cells = random.order(size).filter((cell) => white[cell] === 1);
-  const bits = new Int32Array(size);
-  const held = new Int32Array(units.length);
-
-  function write(cell, bit) {
-    for (const run of unitsOf[cell]) {
-      held[run] ^= bits[cell] ^ bit;
-      clues[units[run].clue] = SUM_OF[held[run]];
-    }
-    bits[cell] = bit;
-  }
-  const loosenessOf = (digits) => combinationsOf(bitCount(digits), SUM_OF[digits]).length;
-
-  /** A digit that is free in both of a cell's runs, or else 0. */
-  function pickDigit(cell, noise, mayKeep) {
-    const across = held[unitsOf[cell][0]] ^ bits[cell];
-    const down = held[unitsOf[cell][1]] ^ bits[cell];
-    let best = 0;
-    let lowest = Infinity;
-    for (let bit = 2; bit <= 1 << HIGHEST; bit <<= 1) {
-      if (((across | down) & bit) !== 0 || (bit === bits[cell] && !mayKeep)) continue;
-      const cost = loosenessOf(across | bit) + loosenessOf(down | bit) + random.below(noise);
-      if (cost >= lowest) continue;
-      lowest = cost;
-      best = bit;
-    }
-    return best;
-  }
-
-  for (let round = 0; round < SETTLING_ROUNDS; round++) {
-    for (const cell of cells) write(cell, pickDigit(cell, NOISE[tier - 1], true));
-    if (cells.some((cell) => bits[cell] === 0)) return null;
-  }
-  if (tier === sumDifference.tier && !hasHangingArea(board, clues, cells)) return null;
-  const before = bits.slice();
+  board.start(clues);
+  // Walls that leave an area hanging on one cell are far likelier to need the hardest tier.
+  if (tier === sumDifference.tier && !cells.some((cell) => hasHangingArea(board, cell))) return null;
+  const filling = new Filling(board, clues, random);
+  if (!filling.plant(cells, NOISE[tier - 1])) return null;
+  const changes = [];
   return {
     clues,
     /** The more cells are undecided, the more of them are changed at once. */
     change(undecided) {
-      const isStuck = undecided.length > 0;
-      before.set(bits);
-      for (let left = 1 + Math.floor(undecided.length / UNDECIDED_PER_CHANGE); left > 0; left--) {
-        const cell = random.pick(isStuck ? undecided : cells);
-        write(cell, pickDigit(cell, isStuck ? NOISE[tier - 1] : LOOSENING_NOISE, false) || bits[cell]);
+      const [among, noise, wanted] =
+        undecided.length > 0
+          ? [undecided, NOISE[tier - 1], 1 + Math.floor(undecided.length / UNDECIDED_PER_CHANGE)]
+          : [cells, LOOSENING_NOISE, LOOSENING_CHANGES];
+      changes.length = 0;
+      for (let tries = TRIES_A_CHANGE * wanted; tries > 0 && changes.length < wanted; tries--) {
+        const cell = random.pick(among);
+        const old = filling.digits[cell];
+        if (filling.redraw(cell, noise, 0)) changes.push([cell, old]);
       }
-      return true;
+      return changes.length > 0;
     },
     revert() {
-      for (let i = 0; i < cells.length; i++) if (bits[cells[i]] !== before[cells[i]]) write(cells[i], before[cells[i]]);
+      for (const [cell, old] of changes.reverse()) filling.write(cell, old);
     },
   };
 }
@@ -97,6 +66,6 @@ export const generator = {
     const { board, random, tier } = job;
     const white = layWalls(board.grid, random, WALLS[tier - 1]);
     const draft = white && draftOf(job, white);
-    return draft && (yield* repair(job, draft, { patience: 40 + (board.grid.size >> 3), tooEasyCost: 2 }));
+    return draft && (yield* repair(job, draft, { patience: 20 + (board.grid.size >> 3), tooEasyCost: 2 }));
   },
 };

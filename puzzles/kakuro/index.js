@@ -4,7 +4,7 @@ import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
 import { toRows } from '../../engine/lists.js';
 import { digitInput } from '../common/inputs.js';
 import { sumDifference } from './areas.js';
-import { KakuroBoard, NO_SUM, WHITE } from './board.js';
+import { KakuroBoard, longerRuns, NO_SUM, WHITE } from './board.js';
 import { HIGHEST, HIGHEST_SUM } from './combinations.js';
 import { cannotFit, everyCombination, fewCombinations, partners, sumLimits } from './fitting.js';
 import { generator } from './generator.js';
@@ -25,12 +25,12 @@ export const kakuro = {
     tooHighOrLow,
     hiddenSingle({ id: 'required-digit', tier: 2, ease: 0.6 }),
     partners,
-    nakedSubset({ tier: 3, size: 2 }),
+    nakedSubset({ tier: 3, size: 2, scope: longerRuns }),
     sumLimits,
     everyCombination,
     cannotFit,
-    hiddenSubset({ tier: 3, size: 2 }),
-    nakedSubset({ tier: 4, size: 3 }),
+    hiddenSubset({ tier: 3, size: 2, scope: longerRuns }),
+    nakedSubset({ tier: 4, size: 3, scope: longerRuns }),
     fewCombinations,
     sumDifference,
     alternatingChain({ tier: 5, longest: 6 }),

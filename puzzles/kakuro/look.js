@@ -22,7 +22,7 @@ function writeSum(sketch, grid, clue, total, paint) {
 }
 
 function drawSum(sketch, board, run) {
-  const paint = board.emptyCount(run) === 0 && board.restOf(run) === 0 ? FINISHED_SUM : SUM;
+  const paint = board.emptyCounts[run] === 0 && board.restOf(run) === 0 ? FINISHED_SUM : SUM;
   writeSum(sketch, board.grid, board.units[run].clue, board.totals[run], paint);
 }
 

@@ -18,7 +18,7 @@ export const rules = [
     find: (board, run) => missesSum(board, run) && board.fail(),
     explain: (board, run) => ({
       ...aboutRun(board, run, { written: board.totals[run] - board.restOf(run) }),
-      key: board.emptyCount(run) === 0 ? 'full' : 'text',
+      key: board.emptyCounts[run] === 0 ? 'full' : 'text',
     }),
   },
   noCandidate,

@@ -1,7 +1,8 @@
 import { bitIndexes, lowestBitIndex } from '../../engine/bits.js';
-import { everyUnit, UNWRITTEN } from '../../engine/candidates/board.js';
+import { UNWRITTEN } from '../../engine/candidates/board.js';
 import { struckDigits } from '../../engine/candidates/evidence.js';
 import { sum } from '../../engine/lists.js';
+import { runsWrittenIn } from './board.js';
 import { ALL_DIGITS, asSum } from './combinations.js';
 
 /** Techniques that need only a run's sum and the digits written in it. */
@@ -12,7 +13,7 @@ const isSingle = (digits) => digits !== 0 && (digits & (digits - 1)) === 0;
 export function aboutRun(board, run, values, premises = board.writtenIn(run)) {
   const { clue, area } = board.units[run];
   return {
-    values: { clue: board.totals[run], rest: board.restOf(run), cells: board.emptyCount(run), ...values },
+    values: { clue: board.totals[run], rest: board.restOf(run), cells: board.emptyCounts[run], ...values },
     clues: [clue],
     premises,
     area,
@@ -32,7 +33,7 @@ function strikeInRun(board, run, digits) {
 export const lastCell = {
   id: 'last-cell',
   tier: 1,
-  scope: everyUnit,
+  scope: runsWrittenIn,
   find(board, run) {
     if (board.combinationCount[run] !== 1 || !isSingle(board.allowed[run])) return false;
     const { cells } = board.units[run];
@@ -48,7 +49,7 @@ export const crossingRuns = {
   id: 'crossing-runs',
   tier: 1,
   ease: 0.6,
-  scope: everyUnit,
+  scope: runsWrittenIn,
   find(board, run) {
     const { allowed, combinationCount, slots } = board;
     const { cells, crossings } = board.units[run];
@@ -61,7 +62,7 @@ export const crossingRuns = {
       if (hasSeveral && combinationCount[other] > 1) continue;
       const shared = own & allowed[other];
       if (!isSingle(shared) || combinationCount[other] === 0) continue;
-      if (board.emptyCount(run) < 2 || board.emptyCount(other) < 2) continue;
+      if (board.emptyCounts[run] < 2 || board.emptyCounts[other] < 2) continue;
       board.conclude(cells[i], shared);
       if (board.step(other, shared)) return true;
     }
@@ -89,7 +90,7 @@ export const onlyCombination = {
   id: 'only-combination',
   tier: 2,
   routine: true,
-  scope: everyUnit,
+  scope: runsWrittenIn,
   find(board, run) {
     if (board.combinationCount[run] !== 1) return false;
     const { cells } = board.units[run];
@@ -105,13 +106,13 @@ export const tooHighOrLow = {
   id: 'too-high-or-low',
   tier: 2,
   routine: true,
-  scope: everyUnit,
+  scope: runsWrittenIn,
   find: (board, run) => board.combinationCount[run] > 1 && strikeInRun(board, run, ~board.allowed[run]),
   explain(board, run) {
     const struck = struckDigits(board);
     const rest = board.restOf(run);
     const free = bitIndexes(ALL_DIGITS & ~board.placed[run]);
-    const otherCells = board.emptyCount(run) - 1;
+    const otherCells = board.emptyCounts[run] - 1;
     const least = sum(free.slice(0, otherCells));
     const most = sum(free.slice(free.length - otherCells));
     const told = (key, others) => ({ ...aboutRun(board, run, { struck, others, limit: rest - others }), key });
