@@ -40,6 +40,7 @@ export default {
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withBackupRules.cjs',
+    './plugins/withStorageSize.cjs',
     ['expo-localization', { supportedLocales: Object.keys(LANGUAGES) }],
     [
       'expo-splash-screen',

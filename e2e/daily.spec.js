@@ -1,3 +1,4 @@
+import { DAY_MS } from '../play/dates.js';
 import { gameOn, solveByTouch, TUTORIALS_SEEN } from './board.js';
 import { button, expect, launch, seed, test } from './fixtures.js';
 
@@ -74,6 +75,8 @@ test('a solved Daily starts a streak, and one left open at the change of set can
   await page.clock.fastForward('12:30:00');
   await expect(cards(page)).toHaveText(Array(5).fill(/Not started/));
   await expect(page.getByText(/^New set in 23 h/)).toBeVisible();
+  await expect(page.getByTestId('left-over-2')).toBeVisible();
+  await page.clock.fastForward(7 * DAY_MS);
   await page.getByTestId('left-over-2').tap();
   expect((await gameOn(page)).id).toBe('daily-2027-03-01-2');
 });

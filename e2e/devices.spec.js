@@ -44,7 +44,7 @@ test('a bad code or a missing server is explained, and the code stays in the fie
     await expect(page.getByTestId('code-problem')).toContainText(words);
     await expect(field).toHaveValue(code);
   }
-  await expectProblem('ABC', '10 letters and digits');
+  await expectProblem('ABC', '10 characters long');
   await expectProblem('ABCDE-12345', 'wrong, used or out of date');
   await server.stop();
   await expectProblem('ABCDE-12345', 'can’t be reached');

@@ -77,7 +77,7 @@ test('a new technique links to its example in the guide', async ({ page }) => {
   await expect(page.getByTestId('lesson-board')).toBeVisible();
 });
 
-test('Free Play continues an open game, or starts a new one', async ({ page }) => {
+test('Free Play continues an open game, or starts a new one, asking first if moves would be lost', async ({ page }) => {
   await launch(page);
   await openFreePlay(page, 'Slant', 'Medium');
   const { id } = await gameOn(page);
@@ -87,5 +87,18 @@ test('Free Play continues an open game, or starts a new one', async ({ page }) =
   expect((await gameOn(page)).id).toBe(id);
   await page.keyboard.press('q');
   await button(page, 'New puzzle').tap();
-  expect((await gameOn(page)).id).not.toBe(id);
+  const next = await gameOn(page);
+  expect(next.id).not.toBe(id);
+
+  await page.keyboard.press('Space');
+  await page.keyboard.press('q');
+  await button(page, 'New puzzle').tap();
+  await button(page, 'Cancel').tap();
+  await button(page, 'Continue').tap();
+  expect(await gameOn(page)).toMatchObject({ id: next.id, undoStack: [expect.anything()] });
+  await page.keyboard.press('q');
+  await button(page, 'New puzzle').tap();
+  await page.getByTestId('confirm').getByRole('button', { name: 'New puzzle' }).tap();
+  expect((await gameOn(page)).id).not.toBe(next.id);
+  expect(await page.evaluate((key) => localStorage[key], `game/${next.id}`)).toBeUndefined();
 });

@@ -31,3 +31,17 @@ test('check 8: a 15 minute limit blocks play after 15 minutes, and "15 more" res
   await button(page, 'Stop for today').tap();
   await expect(page.getByTestId('home')).toBeVisible();
 });
+
+test('raising the limit from behind its screen leaves Settings open, and then resumes play', async ({ page }) => {
+  await page.clock.install({ time: '2027-03-01T12:00:00Z' });
+  const used = { 'play-clock': { date: '2027-03-01', playedMs: 15 * 60000, extensionsMs: 0 } };
+  await seed(page, { ...TUTORIALS_SEEN, ...settings({ dailyLimitMin: 15 }), ...used });
+  await launch(page);
+  await page.getByTestId('daily-1').tap();
+  await expect(page.getByTestId('limit-reached')).toBeVisible();
+  await page.keyboard.press('s');
+  await button(page, 'More time').tap();
+  await button(page, 'More time').tap();
+  await button(page, 'Back').tap();
+  await expect(page.getByRole('grid')).toBeVisible();
+});

@@ -32,6 +32,17 @@ export function blankCells(puzzle) {
   };
 }
 
+/** Whether a saved game is of a type that this version has, and fits that type's board. */
+export function fitsItsBoard({ puzzle, cells }) {
+  try {
+    const blank = blankCells(puzzle);
+    const solution = typeById(puzzle.type).input.solutionMarks(puzzle);
+    return solution.length === blank.marks.length && LAYERS.every((name) => cells[name].length === blank[name].length);
+  } catch {
+    return false;
+  }
+}
+
 export const newGame = (puzzle) => ({
   id: puzzle.id,
   puzzle,

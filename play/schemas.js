@@ -81,13 +81,7 @@ export const gameSchema = z
   .check(z.refine((game) => isShallow(game), 'Nested too deeply'));
 
 /** What the list of open games says of each. */
-export const gameSummarySchema = z.object({
-  type: typeId,
-  difficulty,
-  updatedAt: milliseconds,
-  device: deviceId,
-  size: count,
-});
+export const gameSummarySchema = z.object({ updatedAt: milliseconds, device: deviceId, moves: count });
 
 function agreesWithId(result) {
   const { type = result.type, difficulty = result.difficulty } = parsePuzzleId(result.puzzleId) ?? {};

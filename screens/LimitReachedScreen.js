@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
@@ -21,9 +22,11 @@ export function LimitReachedScreen({ navigation }) {
   }, [navigation]);
 
   const blocked = useProgress((progress) => progress.playLeftMs === 0);
+  // Going back closes the top screen, which is Settings while the limit is being changed there.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!blocked) navigation.goBack();
-  }, [blocked, navigation]);
+    if (isFocused && !blocked) navigation.goBack();
+  }, [isFocused, blocked, navigation]);
 
   return (
     <Message

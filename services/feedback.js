@@ -15,7 +15,7 @@ const CUES = {
 };
 
 let preferences = { sounds: false, volume: 0, haptics: false };
-let audioReady;
+let isAudioReady = false;
 const players = {};
 
 /** Takes the player's `sounds`, `volume` and `haptics` settings. */
@@ -25,7 +25,8 @@ export function setFeedback(next) {
 
 async function play(name) {
   // The silent switch is respected, and the player's own music goes on.
-  await (audioReady ??= setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }));
+  if (!isAudioReady) await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+  isAudioReady = true;
   if (!players[name]) {
     const source = await soundSource(CUES[name].sound);
     players[name] ??= createAudioPlayer(source, { keepAudioSessionActive: true });

@@ -13,7 +13,7 @@ import { createVault } from './vault.js';
 const DEVICE_KEY = 'device';
 
 /** One device's stores, over whatever platform it is given. stores/index.js makes the app's own; tests make several. */
-export function createStores({ storage, api, billing, gameCenter, randomId, now }) {
+export function createStores({ storage, api, billing, gameCenter, randomId, now, isPlayable }) {
   const device = { id: null };
   const vault = createVault(storage, now);
   const outbox = createOutbox(vault);
@@ -21,11 +21,16 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now 
   const today = createToday(now);
   const parts = { vault, outbox, ledger, today, device, now };
   const useSettings = createSettings(parts);
-  const games = createGames(parts);
+  const games = createGames({ ...parts, isPlayable });
   const progress = createProgress({ ...parts, useSettings, games, onWin: (result) => rankings.onWin(result) });
   const rankings = createRankings({ outbox, useSettings, useProgress: progress.useProgress });
   const sync = createSync({ ...parts, api, gameCenter, useSettings, games });
   const shop = createShop({ ...parts, billing });
+
+  // The server may still have what could not be read here.
+  function refetchSetAside({ setAside }, before) {
+    if (setAside.length > before.setAside.length && outbox.get().linked) outbox.set({ cursor: null });
+  }
 
   async function load() {
     const keys = await vault.keys();
@@ -36,8 +41,8 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now 
     }
     await Promise.all([outbox.load(), ledger.load(keys), progress.load()]);
     await games.load(keys);
-    // The server may still have what could not be read here.
-    if (outbox.get().cursor && vault.useSaveStatus.getState().setAside.length > 0) outbox.set({ cursor: null });
+    refetchSetAside(vault.useSaveStatus.getState(), { setAside: [] });
+    vault.useSaveStatus.subscribe(refetchSetAside);
     rankings.watchSetting();
     shop.listen();
   }
@@ -53,11 +58,11 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now 
     load,
     /** Takes in a record that another tab has saved. */
     adopt(key, text) {
-      ledger.adopt(key, text);
-      games.adopt(key, text);
+      for (const part of [outbox, ledger, games, progress]) part.adopt(key, text);
     },
     /** The app has come to the front. */
     resume() {
+      vault.wake();
       today.watch();
       sync.wake();
     },
@@ -65,8 +70,7 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now 
     suspend() {
       today.rest();
       sync.sleep();
-      games.measureCurrent();
-      return vault.flush();
+      return vault.sleep();
     },
   };
 }

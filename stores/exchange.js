@@ -25,8 +25,9 @@ export function createExchange({ api, gameCenter, vault, ledger, outbox, games, 
       ledger.receive(progressOf(entriesOf(page.progress).filter(isKnownEntry)));
       page.games.filter(isKnownGame).forEach(games.receive);
       onDevices(page.devices);
-      // The cursor passes only what is safely stored.
-      if (page.cursor !== cursor && (await vault.flush())) outbox.set({ cursor: page.cursor });
+      // The cursor passes only what is safely stored, and stays where it is if it was reset meanwhile.
+      const isStored = page.cursor !== cursor && (await vault.flush());
+      if (isStored && outbox.get().cursor === cursor) outbox.set({ cursor: page.cursor });
       more = page.more && outbox.get().cursor !== cursor;
     }
   }

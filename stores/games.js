@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { isClosed, isNewer, stampAfter } from '../play/merge.js';
-import { parsePuzzleId } from '../play/puzzleIds.js';
 import { hintCount, hintsUsedOn } from '../play/records.js';
 import { gameSchema, gameSummarySchema, puzzleId } from '../play/schemas.js';
 import { decode } from './vault.js';
@@ -10,30 +9,23 @@ const PREFIX = 'game/';
 const INDEX_KEY = 'games';
 const indexSchema = z.record(puzzleId, gameSummarySchema);
 
-/** Characters of JSON that open games may take in all. With a full ledger, this keeps well inside every platform's quota. */
-export const OPEN_GAMES_BUDGET = 1500000;
-
-const summaryOf = ({ puzzle, updatedAt, device }, size) => ({
-  type: puzzle.type,
-  difficulty: puzzle.difficulty,
-  updatedAt,
-  device,
-  size,
-});
-const sizeOf = (game) => JSON.stringify(game).length;
+const summaryOf = ({ updatedAt, device, undoStack }) => ({ updatedAt, device, moves: undoStack.length });
 
 const hasMoved = (game, before) =>
   before?.id === game.id ? game.cells !== before.cells || game.hint !== before.hint : game.undoStack.length > 0;
 
-/** The ids of the open Free Play games of a type and difficulty. */
-const freeGamesIn = (index, type, difficulty) =>
-  Object.keys(index).filter((id) => id.startsWith(`free-${type}-${difficulty}-`));
+/** The ids of the open games that start with `prefix`, from the last played. Those with no move yet come last. */
+export const openGameIds = (index, prefix = '') =>
+  Object.keys(index)
+    .filter((id) => id.startsWith(prefix))
+    .sort((a, b) => index[b].updatedAt - index[a].updatedAt);
 
-/** The id of the open Free Play game of a type and difficulty, if there is one. */
-export const openFreeGameId = (index, type, difficulty) =>
-  freeGamesIn(index, type, difficulty).sort((a, b) => index[b].updatedAt - index[a].updatedAt)[0];
+/** The id of the last played Free Play game of a type and difficulty, if one is open. */
+export const openFreeGameId = (index, type, difficulty) => openGameIds(index, `free-${type}-${difficulty}-`)[0];
 
-export function createGames({ vault, ledger, outbox, today, device, now }) {
+/** A game stays until it is solved or the player abandons it. `isPlayable(game)` says whether this version can show one. */
+export function createGames({ vault, ledger, outbox, device, now, isPlayable }) {
+  const playableGame = gameSchema.check(z.refine(isPlayable));
   const index = () => useGames.getState().index;
   const recordOf = (id) => ledger.get().puzzles[id];
   const lastStamp = (id) => Math.max(index()[id]?.updatedAt ?? 0, recordOf(id)?.closedAt ?? 0);
@@ -43,9 +35,9 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
     vault.write(INDEX_KEY, index);
   }
 
-  function put(game, size) {
+  function put(game) {
     vault.write(PREFIX + game.id, () => game);
-    setIndex({ ...index(), [game.id]: summaryOf(game, size) });
+    setIndex({ ...index(), [game.id]: summaryOf(game) });
   }
 
   function drop(ids) {
@@ -56,51 +48,24 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
 
   const dropClosed = () => drop(Object.keys(index()).filter((id) => isClosed(index()[id], recordOf(id))));
 
-  function close(id) {
-    ledger.change({ puzzles: { [id]: { closedAt: stampAfter(lastStamp(id), now()) } } });
+  function close(...ids) {
+    const closing = (id) => [id, { closedAt: stampAfter(lastStamp(id), now()) }];
+    ledger.change({ puzzles: Object.fromEntries(ids.map(closing)) });
   }
 
+  /** Resolves to undefined if the game is not open, or cannot be read. */
   async function read(id) {
-    if (!index()[id]) return null;
-    return (await vault.read(PREFIX + id, gameSchema)) ?? null;
-  }
-
-  // Past Dailies go first, then the games left longest.
-  function makeRoom() {
-    const isPast = (id) => parsePuzzleId(id).date < today.useToday.getState().utcDate;
-    let excess = Object.values(index()).reduce((sum, { size }) => sum + size, -OPEN_GAMES_BUDGET);
-    if (excess <= 0) return;
-    const oldestFirst = Object.entries(index()).sort(
-      ([idA, a], [idB, b]) => isPast(idB) - isPast(idA) || a.updatedAt - b.updatedAt,
-    );
-    for (const [id, { size }] of oldestFirst) {
-      if (excess <= 0) break;
-      close(id);
-      excess -= size;
-    }
-  }
-
-  // Sizes are measured on leaving a game rather than on each move.
-  function measureCurrent() {
-    const { current } = useGames.getState();
-    const summary = index()[current?.id];
-    if (summary) setIndex({ ...index(), [current.id]: { ...summary, size: sizeOf(current) } });
-  }
-
-  function keep(game) {
-    const { id, puzzle } = game;
-    if (!index()[id]) {
-      if (parsePuzzleId(id).source === 'free') freeGamesIn(index(), puzzle.type, puzzle.difficulty).forEach(close);
-      makeRoom();
-    }
-    outbox.addGame(id);
-    put(game, index()[id]?.size ?? sizeOf(game));
+    const summary = index()[id];
+    if (!summary) return undefined;
+    const game = await vault.read(PREFIX + id, playableGame);
+    // With its stamp forgotten, a damaged game gives way to a sound copy from another device.
+    if (!game && index()[id] === summary && !vault.isUnread(PREFIX + id)) drop([id]);
+    return game;
   }
 
   function save(game) {
     const { id } = game;
     const { current } = useGames.getState();
-    if (current?.id !== id) measureCurrent();
     if (game.hintsUsed > hintsUsedOn(recordOf(id))) ledger.change(hintCount(ledger.get(), id, game.hintsUsed));
     // A running clock alone neither beats another device's moves nor reopens a game that has been closed.
     const moved = hasMoved(game, current);
@@ -108,13 +73,16 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
     const stamped = { ...game, hintsUsed: hintsUsedOn(recordOf(id)), updatedAt, device: device.id };
     if (game.status !== 'in_progress') {
       if (index()[id]) close(id);
-    } else if (moved || index()[id] || current?.id !== id) keep(stamped);
+    } else if (moved || index()[id] || current?.id !== id) {
+      outbox.addGame(id);
+      put(stamped);
+    }
     useGames.setState({ current: stamped });
     return stamped;
   }
 
   const useGames = create(() => ({
-    /** Puzzle id -> `{type, difficulty, updatedAt}`, for every game in progress. */
+    /** Puzzle id -> `{updatedAt, device, moves}`, for every game in progress. */
     index: {},
     /** The game last opened or saved. A newer version from another device replaces it. */
     current: null,
@@ -122,8 +90,14 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
     /** Resumes the saved game of a puzzle, or starts the one that `makeGame` (which may be async) gives. */
     async open(id, makeGame) {
       const saved = await read(id);
-      if (!saved) return save(await makeGame());
-      measureCurrent();
+      if (!saved) {
+        // A blank game in its place would go on to replace it on the player's other devices.
+        if (index()[id]) throw new Error(`The saved game ${id} could not be read`);
+        const started = await makeGame();
+        // An earlier game of this puzzle may still be `current`, and the blank board is no move on it.
+        useGames.setState({ current: null });
+        return save(started);
+      }
       const current = { ...saved, hintsUsed: Math.max(saved.hintsUsed, hintsUsedOn(recordOf(id))) };
       useGames.setState({ current });
       return current;
@@ -131,17 +105,19 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
 
     /** Stamps the game, makes it `current` and returns it at once. The write follows behind the frame. */
     save,
+    /** Gives up games by id, on every linked device. Their hint counts stay. */
     abandon: close,
   }));
 
   ledger.subscribe((progress, before) => progress.puzzles !== before.puzzles && dropClosed());
 
-  /** Takes a game from another device, if it is newer than ours. */
+  /** Takes a game from another device, if it is newer than ours. One that only a newer version can play is passed over. */
   function receive(game) {
     const held = index()[game.id];
     if (isClosed(game, recordOf(game.id)) || (held && !isNewer(game, held))) return;
     if (game.status !== 'in_progress') return drop([game.id]);
-    put(game, sizeOf(game));
+    if (!isPlayable(game)) return;
+    put(game);
     const { current } = useGames.getState();
     if (current?.id === game.id && current.status === 'in_progress') useGames.setState({ current: game });
   }
@@ -158,11 +134,11 @@ export function createGames({ vault, ledger, outbox, today, device, now }) {
     const found = {};
     for (const id of keys.filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length))) {
       const game = saved[id] ? null : await vault.read(PREFIX + id, gameSchema);
-      if (saved[id] || game) found[id] = saved[id] ?? summaryOf(game, sizeOf(game));
+      if (saved[id] || game) found[id] = saved[id] ?? summaryOf(game);
     }
     useGames.setState({ index: found });
     dropClosed();
   }
 
-  return { useGames, load, read, receive, adopt, close, measureCurrent };
+  return { useGames, load, read, receive, adopt, close };
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hex } from '@scure/base';
 import { getRandomBytes } from 'expo-crypto';
 import { AppState } from 'react-native';
+import { fitsItsBoard } from '../play/game.js';
 import { createLocalBilling } from '../services/billing.js';
 import { onReconnect } from '../services/connection.js';
 import { createLocalGameCenter } from '../services/gameCenter.js';
@@ -24,10 +25,12 @@ const stores = createStores({
   api: createSyncApi({ baseURL: API_URL, secretStore, now }),
   gameCenter,
   now,
+  // Named inside a function, the rules of play stay out of the start.
+  isPlayable: (game) => fitsItsBoard(game),
 });
 
 export const { useSettings, useProgress, useGames, useToday, useShop, useSync, useSaveStatus } = stores;
-export { openFreeGameId } from './games.js';
+export { openFreeGameId, openGameIds } from './games.js';
 
 let loading = null;
 

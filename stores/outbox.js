@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 import { createStore } from 'zustand';
 import { puzzleId, resultSchema } from '../play/schemas.js';
+import { decode } from './vault.js';
 
 const KEY = 'outbox';
+const QUEUES = ['entries', 'games', 'results', 'scores'];
 
 const schema = z.object({
   linked: z.boolean(),
@@ -12,6 +14,8 @@ const schema = z.object({
   results: z.array(resultSchema),
   scores: z.array(z.object({ board: z.string(), score: z.number() })),
 });
+
+const restored = (saved) => ({ ...saved, games: saved.games.map((id) => ({ id })) });
 
 /**
  * What waits to be sent, saved across launches. Entries and games are queued by name, so their latest state is what goes.
@@ -32,7 +36,19 @@ export function createOutbox(vault) {
     subscribe: store.subscribe,
     async load() {
       const saved = await vault.read(KEY, schema);
-      if (saved) store.setState({ ...saved, games: saved.games.map((id) => ({ id })) });
+      if (saved) store.setState(restored(saved));
+    },
+    /** The record as another tab saved it. This tab follows its link, and keeps what either has waiting. */
+    adopt(key, text) {
+      const saved = key === KEY && decode(text, schema);
+      if (!saved) return;
+      const theirs = restored(saved);
+      if (theirs.linked !== get().linked) return store.setState(theirs);
+      const joined = (list) => {
+        const held = new Set(get()[list].map((item) => JSON.stringify(item)));
+        return [list, [...get()[list], ...theirs[list].filter((item) => !held.has(JSON.stringify(item)))]];
+      };
+      store.setState(Object.fromEntries(QUEUES.map(joined)));
     },
     addEntries(altered) {
       if (!get().linked) return;

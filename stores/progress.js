@@ -5,6 +5,7 @@ import { hintCount, hintsUsedOn, settleWin } from '../play/records.js';
 import { date, milliseconds } from '../play/schemas.js';
 import { streakOn } from '../play/streak.js';
 import { entitlementsOf, hintSpending, walletOn } from '../play/wallet.js';
+import { decode } from './vault.js';
 
 const CLOCK_KEY = 'play-clock';
 const clockSchema = z.object({ date, playedMs: milliseconds, extensionsMs: milliseconds });
@@ -74,5 +75,13 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
     derive();
   }
 
-  return { useProgress, load };
+  /** The play clock as another tab saved it, so that the daily limit counts both. */
+  function adopt(key, text) {
+    const clock = key === CLOCK_KEY && decode(text, clockSchema);
+    if (!clock) return;
+    savedClock = clock;
+    useProgress.setState(clockView());
+  }
+
+  return { useProgress, load, adopt };
 }

@@ -23,31 +23,37 @@ export function createVault(storage, now) {
   const unread = new Set(); // keys that the platform could not read: writing them would destroy what they hold
   let timer = null;
   let writing = null;
+  let inFront = true;
 
-  /** `failed` is true while something is unsaved; `setAside` lists the records that could not be used. */
-  const useSaveStatus = create(() => ({ failed: false, setAside: [], retry: flush }));
+  /** `failed` is true while something is unsaved, and `full` if a write was refused. `setAside` lists unusable records. */
+  const useSaveStatus = create(() => ({ failed: false, full: false, setAside: [], retry: flush }));
 
   function flushIn(delay) {
     timer ??= setTimeout(flush, delay);
   }
 
-  async function writeBatch() {
+  async function write(texts) {
     for (const [key, text] of toSetAside) {
       await storage.setItem(`${ASIDE}${now()}/${key}`, text);
       toSetAside.delete(key);
     }
+    if (texts.length > 0) await storage.multiSet(texts);
+  }
+
+  const remove = (keys) => keys.length > 0 && storage.multiRemove(keys);
+
+  async function writeBatch() {
     const batch = [...pending].filter(([key]) => !unread.has(key));
     const writes = batch.filter(([, getData]) => getData);
     const removals = batch.filter(([, getData]) => !getData).map(([key]) => key);
     const texts = writes.map(([key, getData]) => [key, JSON.stringify({ version: FORMAT_VERSION, data: getData() })]);
-    try {
-      if (texts.length > 0) await storage.multiSet(texts);
-    } finally {
-      // Also when storage is full, since this is what makes room.
-      if (removals.length > 0) await storage.multiRemove(removals);
-    }
+    // A solved game is removed after its win is written, unless storage is full and the win needs its room.
+    await write(texts).catch(async () => {
+      await remove(removals.filter((key) => !toSetAside.has(key)));
+      await write(texts);
+    });
+    await remove(removals);
     for (const [key, getData] of batch) if (pending.get(key) === getData) pending.delete(key);
-    return ![...unread].some((key) => pending.has(key));
   }
 
   /** Resolves to whether all that was queued before the call is now saved. */
@@ -55,17 +61,23 @@ export function createVault(storage, now) {
     while (writing) await writing;
     clearTimeout(timer);
     timer = null;
-    writing = writeBatch().catch(() => false);
-    const saved = await writing;
+    writing = writeBatch().then(
+      () => false,
+      () => true,
+    );
+    const full = await writing;
     writing = null;
-    useSaveStatus.setState({ failed: !saved });
-    if (!saved) flushIn(RETRY_DELAY_MS);
-    return saved;
+    const failed = full || [...unread].some((key) => pending.has(key));
+    useSaveStatus.setState({ failed, full });
+    if (failed) flushIn(RETRY_DELAY_MS);
+    return !failed;
   }
 
   function queue(key, getData) {
     pending.set(key, getData);
-    flushIn(WRITE_DELAY_MS);
+    // In the background, a timer may never fire.
+    if (inFront) flushIn(WRITE_DELAY_MS);
+    else Promise.resolve().then(flush);
   }
 
   async function read(key, schema) {
@@ -93,9 +105,16 @@ export function createVault(storage, now) {
     flush,
     /** Resolves to undefined when the record is missing, damaged or of a newer version. */
     read,
+    isUnread: (key) => unread.has(key),
     keys: () => storage.getAllKeys(),
     /** `getData` is called when the batch is written, so a burst of changes is serialised once. */
     write: (key, getData) => queue(key, () => getData()),
     remove: (key) => queue(key, null),
+    wake: () => (inFront = true),
+    /** Writes what waits, and from then on each change as it comes. */
+    sleep() {
+      inFront = false;
+      return flush();
+    },
   };
 }

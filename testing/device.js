@@ -28,7 +28,7 @@ export function blankGame(id, fields) {
 export const withMove = (game, value) => ({
   ...game,
   cells: { ...game.cells, marks: [value, ...game.cells.marks.slice(1)] },
-  undoStack: [...game.undoStack, [0, game.cells.marks[0], value]],
+  undoStack: [...game.undoStack, [0, 0, game.cells.marks[0], value]],
 });
 
 /** Launches the app's real stores on a made-up device. Each store's state is a getter: `device.progress.wallet`. */
@@ -39,8 +39,9 @@ export async function launchDevice(options = {}) {
     gameCenter = { submit: async () => {} },
     now = () => Date.now(),
     billing = createLocalBilling({ storage, randomId, delayMs: 0 }),
+    isPlayable = () => true,
   } = options;
-  const stores = createStores({ storage, api, gameCenter, billing, randomId, now });
+  const stores = createStores({ storage, api, gameCenter, billing, randomId, now, isPlayable });
   await stores.load();
 
   const device = {

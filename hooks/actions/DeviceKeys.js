@@ -7,13 +7,21 @@ import { dispatchAction } from './stack.js';
 // Expo Go lacks the module, and importing it there throws. A TV's remote is heard by `listen`.
 const keyEvents = !Platform.isTV && requireOptionalNativeModule('ExpoKeyEvent') && require('expo-key-event');
 const OPTIONS = { captureModifiers: true, preventReload: true };
+const ANDROID_BACK_KEY = '4';
+const BACK_FOLLOWS_WITHIN_MS = 80;
+
+let escaping;
 
 function onKey({ key: code, character, repeat, ...modifiers }) {
+  if (code === ANDROID_BACK_KEY) clearTimeout(escaping);
   const button = actionOfButton(code);
   const { action, shift } = button ? { action: button } : (actionOfKey({ code, character, ...modifiers }) ?? {});
   // Android follows an unclaimed B button with its own Back.
   if (!action || (repeat && !repeats(action)) || button === 'back') return;
-  dispatchAction(action, button ? 'gamepad' : 'keyboard', { shift, repeated: repeat });
+  const dispatch = () => dispatchAction(action, button ? 'gamepad' : 'keyboard', { shift, repeated: repeat });
+  // Some versions do the same for Escape, which must not go back twice.
+  if (action === 'back' && Platform.OS === 'android') escaping = setTimeout(dispatch, BACK_FOLLOWS_WITHIN_MS);
+  else dispatch();
 }
 
 function KeyListener() {

@@ -53,7 +53,8 @@ export const repeats = (action) => DIRECTIONS.includes(action) || action === 'un
  */
 export function actionOfKey({ code, character, shiftKey, ctrlKey, metaKey, altKey }) {
   if (altKey) return null;
-  const position = code.replace(/^(Key|Digit|Numpad(?=Enter))/, '');
+  // A phone gives a key that has no name as its number, and Android's Back is 4.
+  const position = code.replace(/^(Key|Digit|Numpad(?=Enter)|\d+$)/, '');
   const typed = /^[!-~]$/.test(character) ? character.toUpperCase() : null;
   const name = code.startsWith('Digit') ? position : (typed ?? (BY_KEY.has(character) ? character : position));
   const action = BY_KEY.get(ctrlKey || metaKey ? `Ctrl+${shiftKey ? 'Shift+' : ''}${name}` : name);

@@ -32,7 +32,7 @@ async function openFree({ type, difficulty, fresh }, isWanted) {
   const take = () => takeFreePuzzle(type, difficulty);
   const resumed = !fresh && openFreeGameId(useGames.getState().index, type, difficulty);
   const puzzle = resumed ? null : await take();
-  // A new game replaces the open one, which must not happen to a player who gave up waiting.
+  // A player who gave up waiting has not started it.
   if (!isWanted()) return null;
   const game = await (resumed ? open(resumed, take) : open(puzzle.id, () => puzzle));
   prepareFreePuzzle(type, difficulty);

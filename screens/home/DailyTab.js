@@ -2,17 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { FIRST_FOCUS } from '../../components/focus';
 import { Text } from '../../components/Text.js';
 import { CardStatus, TypeCard } from '../../components/TypeCard.js';
 import { useTimeUntil } from '../../hooks/useTimeUntil.js';
 import { dailyPlan } from '../../play/daily.js';
-import { addDays } from '../../play/dates.js';
-import { dailyId } from '../../play/puzzleIds.js';
+import { dailyId, parsePuzzleId } from '../../play/puzzleIds.js';
 import { isSolved } from '../../play/records.js';
 import { typeById } from '../../puzzles/index.js';
-import { useGames, useProgress, useToday } from '../../stores/index.js';
+import { openGameIds, useGames, useProgress, useToday } from '../../stores/index.js';
 import { useUnpackedAhead } from '../Puzzle/useUnpackedAhead.js';
+
+const MOST_LEFT_OVER = 5;
 
 /** The Daily puzzles of a date, each with its `state`: new, started or solved. */
 function useDailySet(date) {
@@ -23,6 +25,17 @@ function useDailySet(date) {
     const unsolved = openSlots.includes(entry.slot) ? 'started' : 'new';
     return { ...entry, date, state: isSolved(records[dailyId(date, entry.slot)]) ? 'solved' : unsolved };
   });
+}
+
+/** The Dailies of other dates that are still open: the few last played, and the rest as those are finished. */
+function useLeftOver(today) {
+  const pick = ({ index }) =>
+    openGameIds(index, 'daily-')
+      .filter((id) => !id.includes(today))
+      .slice(0, MOST_LEFT_OVER);
+  return useGames(useShallow(pick))
+    .map(parsePuzzleId)
+    .map(({ date, slot }) => ({ ...dailyPlan(date)[slot - 1], date, state: 'started' }));
 }
 
 function DailyCard({ entry: { date, slot, type: typeId, difficulty, state }, ...rest }) {
@@ -65,7 +78,7 @@ export function DailyTab() {
   const { t } = useTranslation();
   const date = useToday((today) => today.utcDate);
   const set = useDailySet(date);
-  const leftOver = useDailySet(addDays(date, -1)).filter(({ state }) => state === 'started');
+  const leftOver = useLeftOver(date);
   const solved = set.filter(({ state }) => state === 'solved').length;
   const next = set.find(({ state }) => state !== 'solved');
   useUnpackedAhead(set.filter(({ state }) => state !== 'solved').map(({ slot }) => ({ source: 'daily', date, slot })));
@@ -87,7 +100,7 @@ export function DailyTab() {
         </Text>
       )}
       {leftOver.map((entry) => (
-        <DailyCard key={entry.slot} testID={`left-over-${entry.slot}`} entry={entry} />
+        <DailyCard key={dailyId(entry.date, entry.slot)} testID={`left-over-${entry.slot}`} entry={entry} />
       ))}
     </>
   );

@@ -3,19 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
+import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { DifficultyPicker } from '../../components/DifficultyPicker.js';
 import { Footer } from '../../components/Screen.js';
 import { Tile, TileGroup } from '../../components/Tile.js';
 import { TypeIcon } from '../../components/TypeIcon.js';
 import { parsePuzzleId } from '../../play/puzzleIds.js';
 import { TYPE_IDS, TYPES, typeById } from '../../puzzles/index.js';
-import { openFreeGameId, useGames } from '../../stores/index.js';
+import { openFreeGameId, openGameIds, useGames } from '../../stores/index.js';
 
 /** The ids of the Free Play games in progress, the latest first. */
-const openIds = ({ index }) =>
-  Object.keys(index)
-    .filter((id) => parsePuzzleId(id).source === 'free' && typeById(index[id].type))
-    .sort((a, b) => index[b].updatedAt - index[a].updatedAt);
+const openIds = ({ index }) => openGameIds(index, 'free-');
 
 /** The picked `{ type, difficulty }`, which starts at the game last left open. */
 export const useFreePlayChoice = () =>
@@ -47,6 +45,31 @@ export function FreePlayTab({ choice, onChange }) {
   );
 }
 
+/** Gives up the open game for a new one, and asks first if it has moves. */
+function NewPuzzleButton({ openId, onNew }) {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  function replace() {
+    useGames.getState().abandon(openId);
+    onNew();
+  }
+  const hasMoves = () => useGames.getState().index[openId].moves > 0;
+  return (
+    <>
+      <Button label={t('free.new')} onPress={() => (hasMoves() ? setAsking(true) : replace())} />
+      {isAsking && (
+        <ConfirmSheet
+          question={t('free.replaceQuestion')}
+          about={t('free.replaceAbout')}
+          action={t('free.new')}
+          onConfirm={replace}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 export function FreePlayActions({ choice: { type, difficulty }, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,7 +79,7 @@ export function FreePlayActions({ choice: { type, difficulty }, onChange }) {
   return (
     <Footer>
       <DifficultyPicker value={difficulty} onChange={(picked) => onChange({ type, difficulty: picked })} />
-      {openId && <Button label={t('free.new')} onPress={() => play({ fresh: true })} />}
+      {openId && <NewPuzzleButton openId={openId} onNew={() => play({ fresh: true })} />}
       <Button
         {...main}
         label={openId ? t('home.continue') : t('free.play', { name: t(`${type}:name`) })}

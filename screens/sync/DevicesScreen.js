@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button.js';
+import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
-import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { showToast } from '../../components/Toast.js';
 import { useSync } from '../../stores/index.js';
@@ -47,14 +47,13 @@ function ConfirmedAction({ action, kind }) {
     <>
       <Button kind={kind} label={say('action')} busy={stage === 'busy'} onPress={() => setStage('asking')} />
       {stage === 'asking' && (
-        <Sheet label={say('question')} onClose={() => setStage((now) => (now === 'asking' ? 'idle' : now))}>
-          <Text role="heading" variant="title">
-            {say('question')}
-          </Text>
-          <Text>{say('about')}</Text>
-          <Button label={t('app:common.cancel')} onPress={() => setStage('idle')} />
-          <Button kind="danger" label={say('confirm')} onPress={confirm} />
-        </Sheet>
+        <ConfirmSheet
+          question={say('question')}
+          about={say('about')}
+          action={say('confirm')}
+          onConfirm={confirm}
+          onClose={() => setStage((now) => (now === 'asking' ? 'idle' : now))}
+        />
       )}
     </>
   );

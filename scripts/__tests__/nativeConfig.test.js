@@ -37,6 +37,10 @@ test('iOS is asked for nothing, and plain HTTP stays on the local network', () =
   expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
 });
 
+test("Android's storage has room beyond its default of 6 MB", () => {
+  expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '20' });
+});
+
 test('saved games are in the backups of both platforms', () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   expect(manifest.application[0].$).toMatchObject({

@@ -13,13 +13,14 @@ test('with both settings off a cue is silent and still', async () => {
 
 test('a cue plays at the chosen volume, on one player, and respects the silent switch', async () => {
   setFeedback({ sounds: true, volume: 0.3, haptics: true });
-  await cue('mark');
-  await cue('mark');
+  // As during a phone call. It must not silence the cues that follow.
+  setAudioModeAsync.mockRejectedValueOnce(new Error('busy'));
+  for (let cues = 0; cues < 3; cues++) await cue('mark');
   const [{ value: player }, ...others] = createAudioPlayer.mock.results;
   expect(others).toEqual([]);
   expect(player.volume).toBe(0.3);
   expect(player.play).toHaveBeenCalledTimes(2);
-  expect(Haptics.selectionAsync).toHaveBeenCalledTimes(2);
+  expect(Haptics.selectionAsync).toHaveBeenCalledTimes(3);
   expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
 });
 

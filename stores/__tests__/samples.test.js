@@ -1,6 +1,6 @@
 // Each sample is a device's whole storage as a release left it. Every later release must open them all.
 import { readFileSync } from 'node:fs';
-import { blankCells, newGame, redo, undo } from '../../play/game.js';
+import { blankCells, fitsItsBoard, newGame, redo, undo } from '../../play/game.js';
 import { applyHint, findHint, paidHint } from '../../play/hints/hint.js';
 import { isWon } from '../../play/judge.js';
 import { isRanked } from '../../play/records.js';
@@ -14,7 +14,11 @@ const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1)
 
 function launchSample(version) {
   const records = JSON.parse(readFileSync(new URL(`samples/version-${version}.json`, import.meta.url), 'utf8'));
-  return launchDevice({ storage: createMemoryStorage(records), now: () => new Date(2027, 0, 6, 12).getTime() });
+  return launchDevice({
+    storage: createMemoryStorage(records),
+    isPlayable: fitsItsBoard,
+    now: () => new Date(2027, 0, 6, 12).getTime(),
+  });
 }
 
 describe.each(VERSIONS)('storage of version %d', (version) => {
@@ -54,10 +58,12 @@ describe.each(VERSIONS)('storage of version %d', (version) => {
 test.each(TYPES.map((type) => [type.id, type]))(
   'a %s game with an open hint is the same after a relaunch',
   async (id, type) => {
-    const device = await launchDevice();
+    const device = await launchDevice({ isPlayable: fitsItsBoard });
     const started = newGame(generate(type, { difficulty: 'easy', seed: 'saved' }));
     const game = applyHint(started, findHint(started));
     const saved = device.games.save({ ...game, hint: findHint(game).request });
     expect(await (await device.relaunch()).games.open(game.id)).toEqual(saved);
+    const misfits = [{ cells: { ...game.cells, marks: [] } }, { puzzle: { ...game.puzzle, givens: {} } }];
+    expect(misfits.map((part) => fitsItsBoard({ ...game, ...part }))).toEqual([false, false]);
   },
 );

@@ -1,12 +1,12 @@
 import { jest } from '@jest/globals';
-import { addDays, DAY_MS } from '../../play/dates.js';
+import { addDays } from '../../play/dates.js';
 import { entriesOf } from '../../play/merge.js';
-import { dailyId, freeId, ladderId } from '../../play/puzzleIds.js';
+import { dailyId, ladderId } from '../../play/puzzleIds.js';
 import { isSolved } from '../../play/records.js';
 import { blankGame, launchDevice, withMove } from '../../testing/device.js';
 import { createMemoryStorage } from '../../testing/memoryStorage.js';
 import { createStandInApi } from '../../testing/standInApi.js';
-import { OPEN_GAMES_BUDGET, openFreeGameId } from '../games.js';
+import { openFreeGameId, openGameIds } from '../games.js';
 
 const LEVEL = 'ladder-akari-1';
 const NOW = Date.parse('2027-01-06T12:00:00Z');
@@ -34,7 +34,7 @@ describe('open games', () => {
     await device.move(LEVEL, 1);
     await device.stores.suspend();
     const reads = jest.spyOn(device.storage, 'getItem');
-    expect((await launchDevice({ storage: device.storage })).games.index[LEVEL]).toMatchObject({ type: 'akari' });
+    expect((await launchDevice({ storage: device.storage })).games.index[LEVEL]).toMatchObject({ moves: 1 });
     expect(reads).not.toHaveBeenCalledWith(`game/${LEVEL}`);
   });
 
@@ -46,19 +46,81 @@ describe('open games', () => {
     expect((await device.relaunch()).games.index).toHaveProperty([LEVEL]);
   });
 
-  test('Free Play keeps one for each type and difficulty', async () => {
-    for (const id of ['free-lits-hard-a', 'free-lits-easy-a', 'free-lits-hard-b']) await device.move(id, 1);
-    expect(Object.keys(device.games.index)).toEqual(['free-lits-easy-a', 'free-lits-hard-b']);
+  test('a new Free Play game ends no other, and the last played is the one to continue', async () => {
+    for (const id of ['free-lits-hard-a', 'free-lits-hard-b', 'free-lits-easy-a']) {
+      await jest.advanceTimersByTimeAsync(1);
+      await device.move(id, 1);
+    }
     expect(openFreeGameId(device.games.index, 'lits', 'hard')).toBe('free-lits-hard-b');
+    device.games.abandon('free-lits-hard-b');
+    expect(openFreeGameId(device.games.index, 'lits', 'hard')).toBe('free-lits-hard-a');
   });
 
-  test('two tabs keep each other’s wins', async () => {
-    const tab = await launchDevice({ storage: device.storage });
-    tab.solve('ladder-akari-2');
+  test('a change made on the way to the background is written without waiting for a timer', async () => {
+    const game = await device.move(LEVEL, 1);
+    await device.stores.suspend();
+    device.games.save({ ...game, elapsedMs: 4900 });
+    await jest.advanceTimersByTimeAsync(0);
+    expect((await (await device.crash()).open(LEVEL)).elapsedMs).toBe(4900);
+  });
+
+  test('moves made after the clock is set back are the ones kept', async () => {
+    device.progress.finish(await device.move(LEVEL, 1));
+    jest.setSystemTime(Date.parse('2001-01-01'));
+    await device.move(LEVEL, 2);
+    await device.move(LEVEL, 3);
+    expect((await (await device.relaunch()).open(LEVEL)).cells.marks[0]).toBe(3);
+  });
+});
+
+describe('two tabs', () => {
+  let tab;
+  beforeEach(async () => {
+    await device.stores.suspend();
+    tab = await launchDevice({ storage: device.storage, api: device.api });
+  });
+
+  async function closeTab() {
     await tab.stores.suspend();
-    for (const [key, text] of device.storage.map) device.stores.adopt(key, text);
+    for (const [key, text] of [...device.storage.map]) device.stores.adopt(key, text);
+  }
+
+  test('keep each other’s wins', async () => {
+    tab.solve('ladder-akari-2');
+    await closeTab();
     device.solve(LEVEL);
     expect(Object.keys((await device.relaunch()).progress.records).sort()).toEqual([LEVEL, 'ladder-akari-2']);
+  });
+
+  test('share one play clock', async () => {
+    tab.progress.addPlayTime(60000);
+    await closeTab();
+    device.progress.addPlayTime(5000);
+    expect(device.progress.playClock.playedMs).toBe(65000);
+  });
+
+  test('are linked and unlinked together', async () => {
+    await tab.sync.createCode();
+    await closeTab();
+    device.solve(LEVEL);
+    await device.sync.syncNow();
+    expect((await device.api.pull(null)).progress.puzzles).toHaveProperty([LEVEL]);
+
+    await tab.sync.unlink();
+    await closeTab();
+    device.api.calls.length = 0;
+    device.solve('ladder-akari-2');
+    await device.sync.syncNow();
+    expect(device.api.calls).toEqual([]);
+  });
+
+  test('keep each other’s waiting results', async () => {
+    device.api.failWith = () => new Error('Network Error');
+    tab.settings.update({ gameCenter: true });
+    tab.solve('ladder-akari-2');
+    await closeTab();
+    device.solve(LEVEL);
+    expect((await device.relaunch()).sync.waiting).toBe(2);
   });
 });
 
@@ -106,6 +168,29 @@ describe('records that cannot be used', () => {
     expect(isSolved(hurt.progress.records['ladder-lits-1'])).toBe(true);
   });
 
+  test('a linked device gets a damaged game back from the server', async () => {
+    device.storage.map.set(`game/${LEVEL}`, '{');
+    const hurt = await device.crash();
+    expect((await hurt.open(LEVEL)).undoStack).toEqual([]);
+    await hurt.sync.syncNow();
+    expect(hurt.games.current.undoStack).toHaveLength(1);
+  });
+
+  test('a game that does not fit its board is set aside, and its puzzle can be played again', async () => {
+    const hurt = await device.crash({ isPlayable: (game) => game.undoStack.length === 0 });
+    expect((await hurt.open(LEVEL)).undoStack).toEqual([]);
+    await hurt.sync.syncNow();
+    expect([hurt.saving.setAside, hurt.games.current.undoStack]).toEqual([[`game/${LEVEL}`], []]);
+  });
+
+  test('a game that the platform fails to read is not replaced by a blank one', async () => {
+    const hurt = await device.crash();
+    hurt.storage.unreadable.add(`game/${LEVEL}`);
+    await expect(hurt.open(LEVEL)).rejects.toThrow('could not be read');
+    hurt.storage.unreadable.clear();
+    expect((await hurt.open(LEVEL)).undoStack).toHaveLength(1);
+  });
+
   test('with no room for the copy, the original is not written over', async () => {
     device.storage.map.set('progress/ladder-lits', '{"version":2}');
     const hurt = await device.crash();
@@ -144,11 +229,35 @@ test('with storage full the failure shows, play goes on, and all is saved once t
   ]);
 });
 
+test('with storage full, a win is saved at once in the room that its game leaves', async () => {
+  const game = await device.move(LEVEL, 1);
+  await device.saving.retry();
+  device.storage.quota = device.storage.size();
+  device.progress.finish(game);
+  expect(await device.saving.retry()).toBe(true);
+  expect(isSolved((await device.crash()).progress.records[LEVEL])).toBe(true);
+});
+
+test('with storage full no game goes unasked, and abandoning one makes room, also for a damaged record', async () => {
+  for (const level of [1, 2, 3]) await device.move(ladderId('lits', level), 1);
+  await device.saving.retry();
+  device.storage.map.set('progress/tutorials', '{');
+  const full = await device.crash();
+  full.storage.quota = full.storage.size();
+  await full.move(LEVEL, 1);
+  await full.saving.retry();
+  expect([full.saving.full, openGameIds(full.games.index).length]).toEqual([true, 4]);
+
+  full.games.abandon('ladder-lits-1', 'ladder-lits-2');
+  expect(await full.saving.retry()).toBe(true);
+  expect(openGameIds((await full.crash()).games.index).sort()).toEqual([LEVEL, 'ladder-lits-3']);
+});
+
 describe('storage limits', () => {
   const TYPES = [...'abcdefghijklmno'].map((letter) => `skyscraper${letter}`);
   const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
   const DATES = upTo(1096).map((day) => addDays('2026-12-31', day));
-  const longGame = (id) => blankGame(id, { undoStack: Array(500).fill([224, 0, 1]) });
+  const longGame = (id) => blankGame(id, { undoStack: Array(500).fill([0, 224, 0, 1]) });
 
   // Every record at its longest: solved with hints, and on each date every hint spent and earned back.
   function everythingSolved() {
@@ -163,7 +272,7 @@ describe('storage limits', () => {
     };
   }
 
-  test('4,500 levels, three years of Dailies and any number of open games fit in 3 MB, with no record over 200 KB', async () => {
+  test('4,500 levels, three years of Dailies and 450 long open games are all kept in 4.5 MB, with no record over 200 KB', async () => {
     jest.setSystemTime(Date.parse('2029-12-31T12:00:00Z'));
     const api = createStandInApi();
     await api.push('progress', everythingSolved());
@@ -175,8 +284,8 @@ describe('storage limits', () => {
 
     expect(Object.values(again.progress.records).filter(isSolved)).toHaveLength(4500 + 5 * 1096);
     expect(again.progress.streak.best).toBe(1096);
-    expect(Object.keys(again.games.index).length).toBeGreaterThan(250);
-    expect(again.storage.size()).toBeLessThan(3e6);
+    expect(openGameIds(again.games.index)).toHaveLength(450);
+    expect(again.storage.size()).toBeLessThan(4.5e6);
     expect(Math.max(...[...again.storage.map.values()].map((text) => text.length))).toBeLessThan(200e3);
 
     const joined = await again.crash({ api: createStandInApi() });
@@ -187,16 +296,5 @@ describe('storage limits', () => {
       .filter(([, kind]) => kind === 'progress')
       .map(([, , part]) => entriesOf(part).length);
     expect([Math.max(...pushes), joined.sync.waiting]).toEqual([500, 0]);
-  });
-
-  test('past Dailies make room first, then the games left longest', async () => {
-    const huge = (id) => blankGame(id, { undoStack: [Array(OPEN_GAMES_BUDGET / 5).fill(0)] });
-    const ids = [LEVEL, 'daily-2027-01-05-1', 'daily-2027-01-06-1', freeId('lits', 'easy', 'a'), 'ladder-lits-1'];
-    const openAfter = ids.map((id) => {
-      jest.setSystemTime(Date.now() + DAY_MS / 100);
-      device.games.save(huge(id));
-      return Object.keys(device.games.index);
-    });
-    expect(openAfter.slice(3)).toEqual([[ids[0], ids[2], ids[3]], ids.slice(2)]);
   });
 });

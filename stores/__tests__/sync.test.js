@@ -102,6 +102,7 @@ describe('with a stopped clock', () => {
     const other = await linkAnother();
     await other.move('free-lits-easy-old', 1);
     await syncAll(other, device);
+    device.games.abandon('free-lits-easy-old');
     await device.move('free-lits-easy-new', 1);
     await syncAll(device, other);
     other.games.save({ ...other.games.current, elapsedMs: 999 });

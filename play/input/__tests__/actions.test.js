@@ -12,6 +12,7 @@ test.each([
   ['the keypad', { code: 'Numpad5', character: '5' }, 'digit5', false],
   ['the keypad without Num Lock', { code: 'Numpad8', character: 'ArrowUp' }, 'up', false],
   ["the keypad's Enter", { code: 'NumpadEnter', character: '\n' }, 'select', false],
+  ["a phone's keypad, whose keys have no names", { code: '149', character: '5' }, 'digit5', false],
   ['Space', { code: 'Space', character: ' ' }, 'select', false],
   ['Z on a German layout', { code: 'KeyY', character: 'z' }, 'undo', false],
   ['a layout with no Latin letters', { code: 'KeyH', character: 'ㅗ' }, 'hint', false],
@@ -25,6 +26,7 @@ test("the system's own shortcuts are left alone", () => {
   expect(actionOfKey({ code: 'KeyR', character: 'r', ctrlKey: true })).toBeNull();
   expect(actionOfKey({ code: 'ArrowLeft', character: 'ArrowLeft', altKey: true })).toBeNull();
   expect(actionOfKey({ code: 'Tab', character: 'Tab' })).toBeNull();
+  expect(actionOfKey({ code: '4', character: '' })).toBeNull();
 });
 
 test('controllers and remotes reach the same actions', () => {
