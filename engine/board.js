@@ -70,6 +70,7 @@ export class Board {
     this.stepCount = 0;
     this.probeCount = 0;
     this.nextProbe = 0;
+    this.hadLongWalk = false;
     this.hardest = 0;
     this.openAtHardest = 1;
   }
@@ -102,6 +103,7 @@ export class Board {
     this.stepCount = 0;
     this.probeCount = 0;
     this.nextProbe = 0;
+    this.hadLongWalk = false;
     this.hardest = 0;
     this.openAtHardest = 1;
     this.setUp();

@@ -97,15 +97,19 @@ export function refute(board, slot, bit) {
   return walk && stepOfWalk(board, walk);
 }
 
-/** The first what-if of tier 4, or else the shortest one, or null. Leaves the board as it was. */
+/**
+ * The first what-if of tier 4, or else the shortest one, or null. Once a solve has needed a longer one, its label is settled,
+ * and the first of any length will do. Leaves the board as it was.
+ */
 export function findWhatIf(board) {
   if (board.probeCount * board.slotCount > SEARCH_BUDGET || breaksRule(board)) return null;
   const { slotCount, nextProbe } = board;
   const harmless = new Int32Array(slotCount);
+  const enough = LONGEST_WALK[board.hadLongWalk ? 5 : 4];
   let best = null;
   let longest = LONGEST_WALK[5];
   board.save(0);
-  for (let i = 0; i < slotCount && (best === null || best.chain.length > LONGEST_WALK[4]); i++) {
+  for (let i = 0; i < slotCount && (best === null || best.chain.length > enough); i++) {
     const slot = (nextProbe + i) % slotCount;
     for (let rest = board.supposable(slot); rest !== 0; rest &= rest - 1) {
       const bit = rest & -rest;
@@ -121,6 +125,7 @@ export function findWhatIf(board) {
     }
   }
   if (best === null) return null;
+  if (best.chain.length > LONGEST_WALK[4]) board.hadLongWalk = true;
   board.nextProbe = best.supposition[0];
   return stepOfWalk(board, best);
 }

@@ -2,7 +2,7 @@ import { lowestBitIndex } from '../../engine/bits.js';
 import { Board, NO_CLUE } from '../../engine/board.js';
 import { codeOf, numberOfCode } from '../../engine/codes.js';
 import { Flood } from '../../engine/connectivity/flood.js';
-import { join, rootOf, separateAll } from '../../engine/groups.js';
+import { range } from '../../engine/lists.js';
 import { LARGE, UNWRITTEN } from './numbers.js';
 import { likelyNumbersAt } from './room.js';
 import { Shapes } from './shapes.js';
@@ -24,10 +24,18 @@ export class FillominoBoard extends Board {
     this.beside = this.grid.beside;
     // 0 in an empty cell.
     this.numbers = this.track(size);
-    // Connected equal numbers, as a union-find and as rings of members.
-    this.groups = this.track(size);
+    // Connected equal numbers form a ring, and go by their newest cell, the root.
+    this.roots = this.track(size);
+    this.sizes = this.track(size);
     this.nextMember = this.track(size);
     this.emptySides = this.track(size);
+    // As bits, the numbers on one or more of a cell's sides, and those on two or more.
+    this.touchedOnce = this.track(size);
+    this.touchedTwice = this.track(size);
+    // What the scopes choose from. Each starts with its length.
+    this.growing = this.track(size + 1);
+    this.hemmed = this.track(size + 1);
+    this.allCells = new Int32Array(range(size));
     this.sideCounts = Int32Array.from(this.numbers, (_, cell) => this.grid.neighboursOf(cell).length);
     // While a step is being explained: the cells that were found in the way, and the eliminations used.
     this.seen = null;
@@ -36,15 +44,24 @@ export class FillominoBoard extends Board {
     this.pocket = new Flood(this.grid);
     this.distance = new Int32Array(size);
     this.suspects = new Int32Array(size);
+    // The versions at which a cell or a root was last found to leave too much open.
+    this.severalNumbersAt = new Int32Array(size).fill(-1);
+    this.tooManyShapesAt = new Int32Array(size).fill(-1);
+    // One list for a group, and one for a neighbour that it pushes aside.
     this.shapes = [new Shapes(this), new Shapes(this)];
   }
 
   setUp() {
-    const { clues, nextMember } = this;
+    const { clues, hemmed, sideCounts } = this;
     this.numbers.fill(0);
-    separateAll(this.groups);
-    this.emptySides.set(this.sideCounts);
-    for (let cell = 0; cell < clues.length; cell++) nextMember[cell] = cell;
+    this.sizes.fill(0);
+    this.touchedOnce.fill(0);
+    this.touchedTwice.fill(0);
+    this.roots.set(this.allCells);
+    this.nextMember.set(this.allCells);
+    this.emptySides.set(sideCounts);
+    this.growing[0] = hemmed[0] = 0;
+    for (let cell = 0; cell < clues.length; cell++) if (sideCounts[cell] <= 1) hemmed[++hemmed[0]] = cell;
     for (let cell = 0; cell < clues.length; cell++) if (clues[cell] !== NO_CLUE) this.onClue(cell);
   }
 
@@ -60,18 +77,27 @@ export class FillominoBoard extends Board {
   }
 
   onWritten(cell, bit) {
-    const { numbers, groups, nextMember, beside } = this;
+    const { numbers, roots, nextMember, beside, touchedOnce, growing, hemmed } = this;
     const number = bit < LARGE ? bit : numberOfCode(this.slots[this.answerCount + cell]);
+    let size = 1;
     numbers[cell] = number;
-    for (let side = cell * 4; side < cell * 4 + 4; side++) {
+    for (let side = cell * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
       if (next < 0) continue;
-      this.emptySides[next]--;
-      if (numbers[next] !== number || join(groups, cell, next) < 0) continue;
-      const after = nextMember[cell];
-      nextMember[cell] = nextMember[next];
-      nextMember[next] = after;
+      if (numbers[next] === 0) {
+        if (--this.emptySides[next] === 1) hemmed[++hemmed[0]] = next;
+        this.touchedTwice[next] |= touchedOnce[next] & (1 << bit);
+        touchedOnce[next] |= 1 << bit;
+      } else if (numbers[next] === number && roots[next] !== cell) {
+        size += this.sizes[roots[next]];
+        for (let member = next; roots[member] !== cell; member = nextMember[member]) roots[member] = cell;
+        const after = nextMember[cell];
+        nextMember[cell] = nextMember[next];
+        nextMember[next] = after;
+      }
     }
+    this.sizes[cell] = size;
+    if (size < number) growing[++growing[0]] = cell;
   }
 
   concludeNumber(cell, number) {
@@ -80,17 +106,16 @@ export class FillominoBoard extends Board {
   }
 
   sizeAt(cell) {
-    return -this.groups[rootOf(this.groups, cell)];
+    return this.sizes[this.roots[cell]];
   }
 
   /** Whether a cell stands for a group that still needs cells. */
   isGrowingRoot(cell) {
-    const size = -this.groups[cell];
-    return size > 0 && size < this.numbers[cell];
+    return this.roots[cell] === cell && this.sizes[cell] < this.numbers[cell];
   }
 
   isFinished(cell) {
-    return this.numbers[cell] > 0 && this.sizeAt(cell) >= this.numbers[cell];
+    return this.numbers[cell] > 0 && this.sizes[this.roots[cell]] >= this.numbers[cell];
   }
 
   membersOf(cell) {

@@ -1,5 +1,7 @@
+import { range } from '../../engine/lists.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
+import { bitOf } from './numbers.js';
 
 const SIZES = [
   [1, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 6],
@@ -9,6 +11,7 @@ const SIZES = [
   [2, 2, 3, 3, 3, 3, 4, 4, 4, 4, 5, 5, 5, 6, 6, 7],
 ];
 const LARGEST_PLANTED = 9;
+const SMALLEST_PATCH = 4;
 const HARDEST_SHARED_TIER = 3;
 
 /** Whether any of the first `count` cells touches a number outside them. They must not hold that number yet. */
@@ -75,6 +78,21 @@ export function plantGroups({ board, random, tier }) {
   return numbers;
 }
 
+/**
+ * The cells in a random order in which each half, quarter and so on is one patch. While a patch is stripped, the rest of the
+ * board is then mostly solved already, and the solver has few groups to look at.
+ */
+function patchwise({ size, rowOf, columnOf }, random) {
+  const halved = (cells, along, across) => {
+    if (cells.length <= SMALLEST_PATCH) return random.shuffle(cells);
+    cells.sort((a, b) => along[a] - along[b] || a - b);
+    if (random.chance(50)) cells.reverse();
+    const second = cells.splice(cells.length >> 1);
+    return halved(cells, across, along).concat(halved(second, across, along));
+  };
+  return random.chance(50) ? halved(range(size), rowOf, columnOf) : halved(range(size), columnOf, rowOf);
+}
+
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 9, 9),
   ladderSizes: [
@@ -89,7 +107,8 @@ export const generator = {
   *attempt(job) {
     const clues = plantGroups(job);
     if (clues === null) return null;
-    const groups = job.random.order(clues.length).map((cell) => [cell]);
+    job.board.truth = clues.map(bitOf);
+    const groups = patchwise(job.board.grid, job.random).map((cell) => [cell]);
     return yield* stripClues(job, clues, groups, HARDEST_SHARED_TIER);
   },
 };

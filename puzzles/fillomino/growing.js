@@ -1,24 +1,27 @@
+import { bitOf } from './numbers.js';
 import { showPattern } from './pattern.js';
-import { evidenceFor, fits, isEliminated, measureRoom, noteCell, noteGroup } from './room.js';
+import { evidenceFor, fits, isEliminated, measureRoom, noteGroup } from './room.js';
 import { growingGroups, touchedGroups } from './scopes.js';
 
 /** Techniques that follow one group as it grows. */
 
 const placesOf = (board, cells) => cells.map(board.grid.placeOf);
 
-export const describeGroup = (board, root) => ({ number: board.numbers[root], size: -board.groups[root] });
+export const describeGroup = (board, root) => ({ number: board.numbers[root], size: board.sizes[root] });
 
-/** The one empty cell beside a group that `isExit` lets through, or -1. */
+/** The one empty cell beside a group that it can take, or -1. `isExit` judges those that touch another equal number or have it struck. */
 function soleExit(board, root, isExit) {
-  const { beside, numbers, nextMember } = board;
+  const { beside, numbers, nextMember, slots, touchedTwice, seen } = board;
+  const number = numbers[root];
+  const bit = bitOf(number);
   let exit = -1;
   let cell = root;
   do {
-    for (let side = cell * 4; side < cell * 4 + 4; side++) {
+    for (let side = cell * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
       if (next < 0 || next === exit) continue;
-      if (numbers[next] !== 0) noteCell(board, next);
-      else if (isExit(board, next, numbers[root], root)) {
+      if (numbers[next] !== 0) seen?.cells.push(next);
+      else if ((slots[next] & ~touchedTwice[next] & bit) !== 0 || isExit(board, next, number, root)) {
         if (exit >= 0) return -1;
         exit = next;
       }
@@ -89,7 +92,7 @@ export const exactRoom = {
   scope: growingGroups,
   find(board, root) {
     const number = board.numbers[root];
-    if (!board.isGrowingRoot(root) || measureRoom(board, root, number, -1, number + 1) !== number) return false;
+    if (measureRoom(board, root, number, -1, number + 1) !== number) return false;
     const { cells } = board.room;
     for (let i = 0; i < number; i++) if (board.numbers[cells[i]] === 0) board.concludeNumber(cells[i], number);
     return board.step();
@@ -104,12 +107,15 @@ export const mustPass = {
   sweeping: true,
   scope: growingGroups,
   find(board, root) {
-    const { numbers, room, suspects } = board;
+    const { numbers, room, suspects, truth } = board;
     const number = numbers[root];
-    if (!board.isGrowingRoot(root) || measureRoom(board, root, number, -1, number) < number) return false;
+    if (measureRoom(board, root, number, -1, number) < number) return false;
     // A cell that the group cannot do without lies in every room that is large enough.
     let count = 0;
-    for (let i = number - 1; i >= 0; i--) if (numbers[room.cells[i]] === 0) suspects[count++] = room.cells[i];
+    for (let i = number - 1; i >= 0; i--) {
+      const cell = room.cells[i];
+      if (numbers[cell] === 0 && (truth === null || truth[cell] === truth[root])) suspects[count++] = cell;
+    }
     while (count > 0) {
       const cell = suspects[--count];
       if (measureRoom(board, root, number, cell, number) < number) {
@@ -118,7 +124,7 @@ export const mustPass = {
         continue;
       }
       let kept = 0;
-      for (let i = 0; i < count; i++) if (room.has(suspects[i])) suspects[kept++] = suspects[i];
+      for (let i = 0; i < count; i++) if (room.stamps[suspects[i]] === room.stamp) suspects[kept++] = suspects[i];
       count = kept;
     }
     return false;

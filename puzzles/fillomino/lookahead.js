@@ -1,77 +1,90 @@
-import { rootOf } from '../../engine/groups.js';
 import { range } from '../../engine/lists.js';
+import { MOST_CASES } from '../common/arrangements.js';
 import { showPattern } from './pattern.js';
 import { evidenceFor, hasRoom, isDeadCell } from './room.js';
 import { growingGroups } from './scopes.js';
 
 /**
  * Techniques that go through a group's few shapes, and drop those that harm something beside them.
- * A harm is a function of a cell beside the pencilled shape, and of the numbers that are pencilled in.
+ * A harm is a function of a cell beside the pencilled shape, which is empty or in an unfinished group.
  */
 
 const LARGEST_DEAD_POCKET = 4;
+// Each of these is drawn, besides the shapes that push the neighbour aside.
+const MOST_PUSHED_SHAPES = 3;
 
-const isOtherGrowing = (board, cell, first, second) =>
-  board.numbers[cell] !== 0 &&
-  board.numbers[cell] !== first &&
-  board.numbers[cell] !== second &&
-  !board.isFinished(cell);
+const chokes = (board, cell) => board.numbers[cell] !== 0 && !hasRoom(board, cell, board.numbers[cell]);
 
-function chokes(board, cell, first, second) {
-  return isOtherGrowing(board, cell, first, second) && !hasRoom(board, cell, board.numbers[cell]);
-}
-
-const chokesOrStrands = (board, cell, first, second) =>
-  chokes(board, cell, first, second) || isDeadCell(board, cell, LARGEST_DEAD_POCKET);
+const chokesOrStrands = (board, cell) =>
+  board.numbers[cell] === 0 ? isDeadCell(board, cell, LARGEST_DEAD_POCKET) : !hasRoom(board, cell, board.numbers[cell]);
 
 /** The neighbour could then only be finished in ways that do harm in their turn. */
-function knocksOn(board, cell, first) {
+function knocksOn(board, cell) {
   const { seen } = board;
   board.seen = null;
-  const isDirect = chokesOrStrands(board, cell, first, first);
+  const isDirect = chokesOrStrands(board, cell);
   board.seen = seen;
-  if (isDirect) return seen === null || chokesOrStrands(board, cell, first, first);
+  if (isDirect) return seen === null || chokesOrStrands(board, cell);
   const inner = board.shapes[1];
-  if (!isOtherGrowing(board, cell, first, first) || !inner.list(rootOf(board.groups, cell))) return false;
+  if (board.numbers[cell] === 0 || !inner.list(board.roots[cell], MOST_PUSHED_SHAPES)) return false;
   for (let shape = 0; shape < inner.count; shape++) {
-    if (victimOf(board, inner, shape, chokesOrStrands, first) < 0) return false;
+    if (victimOf(board, inner, shape, chokesOrStrands) < 0) return false;
   }
   return true;
 }
 
 /** The first cell beside a shape that it harms, or -1. Only the harm that is found goes into the evidence. */
-function victimOf(board, shapes, shape, harms, outer) {
-  const { seen } = board;
+function victimOf(board, shapes, shape, harms) {
+  const { seen, beside, numbers, roots, sizes } = board;
+  const { cells, tried, number } = shapes;
+  const outerNumber = board.shapes[0].number;
+  const stamp = ++tried.stamp;
   let victim = -1;
   board.seen = null;
-  shapes.pencilIn(shape);
-  for (let i = 0; i < shapes.lengths[shape] && victim < 0; i++) {
-    for (let side = shapes.cellAt(shape, i) * 4, end = side + 4; side < end && victim < 0; side++) {
-      const next = board.beside[side];
-      if (next >= 0 && harms(board, next, shapes.number, outer)) victim = next;
+  shapes.pencil(shape, number);
+  for (let at = shapes.starts[shape], last = shapes.starts[shape + 1]; at < last && victim < 0; at++) {
+    for (let side = cells[at] * 4, end = side + 4; side < end && victim < 0; side++) {
+      const next = beside[side];
+      if (next < 0 || tried.stamps[roots[next]] === stamp) continue;
+      tried.stamps[roots[next]] = stamp;
+      const held = numbers[next];
+      const isAtRisk = held === 0 || (held !== number && held !== outerNumber && sizes[roots[next]] < held);
+      if (isAtRisk && harms(board, next)) victim = next;
     }
   }
   board.seen = seen;
   if (seen !== null && victim >= 0) {
-    seen.victims[outer === 0 ? 0 : 1].push(victim);
-    harms(board, victim, shapes.number, outer);
+    seen.harms.push({ isOuter: shapes === board.shapes[0], cells: shapes.cellsOf(shape), number, victim });
+    harms(board, victim);
   }
-  shapes.rubOut(shape);
+  shapes.pencil(shape, 0);
   return victim;
 }
 
+const isHarmless = (board, shape, harms) => harms === null || victimOf(board, board.shapes[0], shape, harms) < 0;
+
 /** Concludes each cell that all the harmless shapes fill. */
 function findSharedCell(board, root, harms) {
+  const { suspects, truth, tooManyShapesAt, version } = board;
   const shapes = board.shapes[0];
-  if (!board.isGrowingRoot(root) || !shapes.list(root)) return false;
-  const { suspects } = board;
-  let count = -1;
-  for (let shape = 0; shape < shapes.count && count !== 0; shape++) {
-    if (harms !== null && victimOf(board, shapes, shape, harms, 0) >= 0) continue;
-    let kept = 0;
-    if (count < 0) for (; kept < shapes.lengths[shape]; kept++) suspects[kept] = shapes.cellAt(shape, kept);
-    else for (let i = 0; i < count; i++) if (shapes.holds(shape, suspects[i])) suspects[kept++] = suspects[i];
-    count = kept;
+  if (tooManyShapesAt[root] === version) return false;
+  if (!shapes.list(root, MOST_CASES)) {
+    tooManyShapesAt[root] = version;
+    return false;
+  }
+  let first = 0;
+  while (first < shapes.count && !(truth === null ? isHarmless(board, first, harms) : shapes.isPlanted(first))) first++;
+  if (first === shapes.count) return false;
+  let count = 0;
+  for (let at = shapes.starts[first]; at < shapes.starts[first + 1]; at++) suspects[count++] = shapes.cells[at];
+  // From the far end, since those shapes have least in common with the first.
+  for (let shape = shapes.count - 1; shape >= (truth === null ? first : 0) && count > 0; shape--) {
+    let shared = 0;
+    for (let i = 0; i < count; i++) if (shapes.holds(shape, suspects[i])) shared++;
+    if (shared === count || !isHarmless(board, shape, harms)) continue;
+    shared = 0;
+    for (let i = 0; i < count; i++) if (shapes.holds(shape, suspects[i])) suspects[shared++] = suspects[i];
+    count = shared;
   }
   for (let i = 0; i < count; i++) {
     board.concludeNumber(suspects[i], shapes.number);
@@ -79,6 +92,12 @@ function findSharedCell(board, root, harms) {
   }
   return false;
 }
+
+/** Givens become premises like any other number, and are only tinted, so that the lines and rings stand out. */
+const withoutOutlines = (board, { clues, premises }) => ({
+  premises: [...clues.map((cell) => board.factOfMark(cell, board.numbers[cell])), ...premises],
+  focus: premises.filter((fact) => board.numberOfFact(...fact) === 0).map(([cell]) => cell),
+});
 
 const shapeTechnique = (id, tier, harms) => ({
   id,
@@ -91,23 +110,28 @@ const shapeTechnique = (id, tier, harms) => ({
     const shapes = board.shapes[0];
     const all = range(shapes.count);
     const shown = harms === null ? all : all.filter((shape) => !shapes.holds(shape, target));
-    const victims = [[], []];
+    const done = [];
     const evidence = evidenceFor(board, () => {
-      shapes.list(root);
-      board.seen.victims = victims;
-      if (harms !== null) for (const shape of shown) victimOf(board, shapes, shape, harms, 0);
+      shapes.list(root, MOST_CASES);
+      board.seen.harms = done;
+      if (harms !== null) for (const shape of shown) victimOf(board, shapes, shape, harms);
     });
-    const group = board.membersOf(root);
-    const alike = range(board.grid.size).filter((cell) => board.numbers[cell] === shapes.number);
+    const direct = done.filter(({ isOuter }) => isOuter);
+    const pushed = done.filter(({ isOuter }) => !isOuter);
+    const holding = (number) => range(board.grid.size).filter((cell) => board.numbers[cell] === number);
+    const wayOf = ({ number, cells }) => ({ cells, joined: holding(number) });
+    const { number } = shapes;
+    const agreed = shown.map((shape) => ({ cells: shapes.cellsOf(shape), joined: holding(number), spared: target }));
     return {
-      ...evidence,
-      values: { number: shapes.number, count: shown.length },
+      ...withoutOutlines(board, evidence),
+      key: harms === knocksOn && pushed.length === 0 ? 'stuck' : 'text',
+      values: { number, count: shown.length },
       draw: showPattern(board, {
-        group,
-        ways: shown.map((shape) => shapes.cellsOf(shape)),
-        numbered: harms === null ? [...alike, target] : alike,
-        rings: victims[0],
-        squares: victims[1],
+        group: board.membersOf(root),
+        ways: harms === null ? agreed : direct.map(wayOf),
+        pushedWays: pushed.map(wayOf),
+        rings: direct.map(({ victim }) => victim),
+        squares: pushed.map(({ victim }) => victim),
       }),
     };
   },

@@ -6,7 +6,7 @@ const CROSS = { layer: MARK, stroke: 'evidence', width: 0.06 };
 const DOT = { layer: MARK, fill: 'evidence' };
 const RING = { layer: MARK, stroke: 'error', width: 0.06 };
 const WAY = { layer: MARK, stroke: 'whatIf', width: 0.06 };
-const WAY_STOP = { layer: MARK, fill: 'whatIf' };
+const PUSHED_WAY = { layer: MARK, stroke: 'error', width: 0.06, dash: 0.08, square: true };
 
 function drawOutline(sketch, grid, cells) {
   for (const cell of cells) {
@@ -19,33 +19,38 @@ function drawOutline(sketch, grid, cells) {
 }
 
 /**
- * A branching line through the cells that a shape adds, tied to the equal numbers that it joins. It stops short of the
- * `numbered` cells, to leave them readable. Each shape has a track of its own.
+ * A branching line through the `cells` that a shape adds, tied to the equal numbers that it has `joined`. It stops short of
+ * those and of a `spared` cell, to leave them readable.
  */
-function drawWay(sketch, grid, numbered, added, shift) {
+function drawWay(sketch, grid, { cells, joined, spared }, shift, paint) {
+  const isNumbered = (cell) => cell === spared || joined.includes(cell);
   const towards = (cell, other) => {
-    const reach = numbered.includes(cell) ? 0.3 : 0;
+    const reach = isNumbered(cell) ? 0.3 : 0;
     const along = (index) => index[cell] + 0.5 + shift + reach * (index[other] - index[cell]);
     return [along(grid.columnOf), along(grid.rowOf)];
   };
-  added.forEach((cell, index) => {
+  cells.forEach((cell, index) => {
     const neighbours = grid.neighboursOf(cell);
-    const joined = neighbours.filter((next) => numbered.includes(next) && !added.includes(next));
-    const earlier = neighbours.filter((next) => added.slice(0, index).includes(next)).slice(0, 1);
-    for (const next of [...joined, ...earlier]) sketch.line(...towards(cell, next), ...towards(next, cell), WAY);
-    if (!numbered.includes(cell)) sketch.circle(...towards(cell, cell), 0.08, WAY_STOP);
+    const earlier = neighbours.filter((next) => cells.slice(0, index).includes(next)).slice(0, 1);
+    for (const next of [...neighbours.filter((other) => joined.includes(other)), ...earlier]) {
+      sketch.line(...towards(cell, next), ...towards(next, cell), paint);
+    }
+    if (!isNumbered(cell)) sketch.circle(...towards(cell, cell), 0.08, { layer: MARK, fill: paint.stroke });
   });
 }
 
-/** A step's `draw`: the group in question, its ways to grow, barred cells, counted cells, and what would be harmed. */
+/** Each way has a track of its own. */
+const drawWays = (sketch, grid, ways, paint) =>
+  ways.forEach((way, i) => drawWay(sketch, grid, way, (i - (ways.length - 1) / 2) * (0.6 / ways.length), paint));
+
+/** A step's `draw`: the group in question, its ways to grow and a neighbour's, barred cells, counted cells, and what would be harmed. */
 export const showPattern =
-  ({ grid }, { group = [], ways = [], numbered = [], crosses = [], dots = [], rings = [], squares = [] }) =>
+  ({ grid }, { group = [], ways = [], pushedWays = [], crosses = [], dots = [], rings = [], squares = [] }) =>
   (sketch) => {
     const centre = (cell) => [grid.columnOf[cell] + 0.5, grid.rowOf[cell] + 0.5];
     drawOutline(sketch, grid, group);
-    ways.forEach((added, i) =>
-      drawWay(sketch, grid, numbered, added, (i - (ways.length - 1) / 2) * (0.6 / ways.length)),
-    );
+    drawWays(sketch, grid, ways, WAY);
+    drawWays(sketch, grid, pushedWays, PUSHED_WAY);
     for (const cell of unique(crosses)) sketch.cross(...centre(cell), 0.14, CROSS);
     for (const cell of dots) sketch.circle(...centre(cell), 0.09, DOT);
     for (const cell of unique(rings)) sketch.circle(...centre(cell), 0.38, RING);

@@ -1,15 +1,15 @@
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { showPattern } from './pattern.js';
-import { evidenceFor, largestPocketFor, measurePocket, noteGroup, soleNumberAt } from './room.js';
+import { evidenceFor, largestPocketFor, measurePocket, noteGroup, SEVERAL, soleNumberAt } from './room.js';
 import { hemmedCells, pocketCells } from './scopes.js';
-
-const loneCells = hemmedCells(0);
 
 /** Techniques that ask which numbers an empty cell in a small pocket could hold. */
 
+const loneCells = hemmedCells(0);
+
 /** Whether a pocket of exactly `size` cells has only finished groups round it. */
 function isSealed(board, cell, size) {
-  if (board.numbers[cell] !== 0 || measurePocket(board, cell, size) !== size) return false;
+  if (measurePocket(board, cell, size) !== size) return false;
   for (let i = 0; i < size; i++) {
     for (let side = board.pocket.cells[i] * 4, end = side + 4; side < end; side++) {
       const next = board.beside[side];
@@ -50,8 +50,10 @@ const lastNumber = (fields, largestFor, accepts) => ({
   ...fields,
   sweeping: true,
   find(board, cell) {
-    if (board.numbers[cell] !== 0 || measurePocket(board, cell, largestFor(board, cell)) === 0) return false;
+    const { severalNumbersAt, version } = board;
+    if (severalNumbersAt[cell] === version || measurePocket(board, cell, largestFor(board, cell)) === 0) return false;
     const number = soleNumberAt(board, cell);
+    if (number === SEVERAL) severalNumbersAt[cell] = version;
     if (number <= 0 || !accepts(rimHasGrowing(board, number))) return false;
     board.concludeNumber(cell, number);
     return board.step(number);

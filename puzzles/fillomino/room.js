@@ -1,4 +1,3 @@
-import { rootOf } from '../../engine/groups.js';
 import { unique } from '../../engine/lists.js';
 import { bitOf, LARGE } from './numbers.js';
 
@@ -11,10 +10,6 @@ const NEAR = 3;
 
 export function noteGroup(board, cell) {
   if (board.seen !== null) board.seen.cells.push(...board.membersOf(cell));
-}
-
-export function noteCell(board, cell) {
-  if (board.seen !== null) board.seen.cells.push(cell);
 }
 
 export function noteGroupsBeside(board, cell, number) {
@@ -44,7 +39,7 @@ export function isEliminated(board, cell, number) {
 
 /** The cells of the groups of `number` beside a cell, apart from the group `root`. */
 export function sizeBeside(board, cell, number, root) {
-  const { beside, numbers, groups } = board;
+  const { beside, numbers, roots, sizes } = board;
   let size = 0;
   let first = root;
   let second = root;
@@ -52,9 +47,9 @@ export function sizeBeside(board, cell, number, root) {
   for (let side = cell * 4; side < cell * 4 + 4; side++) {
     const next = beside[side];
     if (next < 0 || numbers[next] !== number) continue;
-    const other = rootOf(groups, next);
+    const other = roots[next];
     if (other === root || other === first || other === second || other === third) continue;
-    size -= groups[other];
+    size += sizes[other];
     third = second;
     second = first;
     first = other;
@@ -65,7 +60,7 @@ export function sizeBeside(board, cell, number, root) {
 /** Whether an empty cell can join the group `root` (or with -1, hold the number at all) without making a group too large. */
 export function fits(board, cell, number, root) {
   if (isEliminated(board, cell, number)) return false;
-  const own = root < 0 ? 0 : -board.groups[root];
+  const own = root < 0 ? 0 : board.sizes[root];
   if (own + sizeBeside(board, cell, number, root) < number) return true;
   noteGroupsBeside(board, cell, number);
   return false;
@@ -73,26 +68,36 @@ export function fits(board, cell, number, root) {
 
 /** Floods `board.room` with the cells that a group of `number` could spread to from a cell, avoiding one. Stops at `enough`. */
 export function measureRoom(board, start, number, avoided, enough) {
-  const { room, beside, numbers, nextMember } = board;
-  const { cells, stamps, stamp } = room.clear();
-  const root = numbers[start] === 0 ? -1 : rootOf(board.groups, start);
-  const explaining = board.seen !== null;
+  const { room, beside, numbers, nextMember, slots, seen } = board;
+  const { cells, stamps } = room;
+  const stamp = ++room.stamp;
+  const root = numbers[start] === 0 ? -1 : board.roots[start];
+  const bit = bitOf(number);
   let count = 0;
+  let member = start;
   do {
-    const member = count === 0 ? start : nextMember[cells[count - 1]];
     stamps[member] = stamp;
     cells[count++] = member;
-  } while (nextMember[cells[count - 1]] !== start);
+    member = nextMember[member];
+  } while (member !== start);
+  if (avoided >= 0) stamps[avoided] = stamp;
+  const own = root < 0 ? 0 : count;
   for (let i = 0; i < count && count < enough; i++) {
-    if (explaining) noteCell(board, cells[i]);
-    for (let side = cells[i] * 4, end = side + 4; side < end && count < enough; side++) {
+    const cell = cells[i];
+    // Only a cell that touches another equal number needs a closer look.
+    const touched = i < own ? board.touchedTwice : board.touchedOnce;
+    if (seen !== null) seen.cells.push(cell);
+    for (let side = cell * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
-      if (next < 0 || next === avoided || stamps[next] === stamp) continue;
-      const isOpen = numbers[next] === 0;
-      if (isOpen ? fits(board, next, number, root) : numbers[next] === number) {
+      if (next < 0 || stamps[next] === stamp) continue;
+      const held = numbers[next];
+      if (
+        held === 0 ? (slots[next] & ~touched[next] & bit) !== 0 || fits(board, next, number, root) : held === number
+      ) {
         stamps[next] = stamp;
         cells[count++] = next;
-      } else if (explaining) noteCell(board, next);
+        if (count === enough) break;
+      } else if (seen !== null) seen.cells.push(next);
     }
   }
   room.count = count;
@@ -104,11 +109,13 @@ export const hasRoom = (board, cell, number) => measureRoom(board, cell, number,
 /** Whether an empty cell could lie in a new group of `number`, or is near enough to one on the board. */
 function isWithinReach(board, start, number) {
   const { room, beside, numbers, distance } = board;
-  room.clear().add(start);
+  const { cells, stamps } = room;
+  const stamp = ++room.stamp;
+  stamps[start] = stamp;
+  cells[0] = start;
   distance[start] = 1;
-  let free = 0;
-  for (let i = 0; i < room.count; i++) {
-    const cell = room.cells[i];
+  for (let i = 0, count = 1, free = 0; i < count; i++) {
+    const cell = cells[i];
     if (isEliminated(board, cell, number)) continue;
     const joined = sizeBeside(board, cell, number, -1);
     if (joined > 0) {
@@ -117,10 +124,11 @@ function isWithinReach(board, start, number) {
       continue;
     }
     if (++free === number) return true;
-    for (let side = cell * 4; side < cell * 4 + 4; side++) {
+    for (let side = cell * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
-      if (next < 0 || numbers[next] !== 0 || room.has(next)) continue;
-      room.add(next);
+      if (next < 0 || numbers[next] !== 0 || stamps[next] === stamp) continue;
+      stamps[next] = stamp;
+      cells[count++] = next;
       distance[next] = distance[cell] + 1;
     }
   }
@@ -131,18 +139,24 @@ const canHold = (board, cell, number) => isWithinReach(board, cell, number) && h
 
 /** Floods `board.pocket` with the empty cells that connect to one. Returns how many, or 0 if there are more than `largest`. */
 export function measurePocket(board, start, largest) {
-  const { pocket, beside, numbers } = board;
-  pocket.clear().add(start);
-  for (let i = 0; i < pocket.count; i++) {
-    for (let side = pocket.cells[i] * 4, end = side + 4; side < end; side++) {
+  const { pocket, beside, numbers, seen } = board;
+  const { cells, stamps } = pocket;
+  const stamp = ++pocket.stamp;
+  let count = 1;
+  stamps[start] = stamp;
+  cells[0] = start;
+  for (let i = 0; i < count && count <= largest; i++) {
+    for (let side = cells[i] * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
-      if (next < 0) continue;
-      if (numbers[next] === 0) pocket.add(next);
-      else noteCell(board, next);
+      if (next < 0 || stamps[next] === stamp) continue;
+      if (numbers[next] === 0) {
+        stamps[next] = stamp;
+        cells[count++] = next;
+      } else if (seen !== null) seen.cells.push(next);
     }
-    if (pocket.count > largest) return 0;
   }
-  return pocket.count;
+  pocket.count = count;
+  return count > largest ? 0 : count;
 }
 
 export const SEVERAL = -1;

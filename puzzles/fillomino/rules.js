@@ -6,7 +6,8 @@ export const rules = [
   {
     id: 'too-large',
     scope: touchedGroups,
-    find: (board, root) => board.numbers[root] > 0 && -board.groups[root] > board.numbers[root] && board.fail(),
+    find: (board, root) =>
+      board.roots[root] === root && board.numbers[root] > 0 && board.sizes[root] > board.numbers[root] && board.fail(),
     explain: (board, root) => ({
       ...evidenceFor(board, () => noteGroup(board, root)),
       values: describeGroup(board, root),
@@ -15,7 +16,7 @@ export const rules = [
   {
     id: 'no-room',
     scope: growingGroups,
-    find: (board, root) => board.isGrowingRoot(root) && !hasRoom(board, root, board.numbers[root]) && board.fail(),
+    find: (board, root) => !hasRoom(board, root, board.numbers[root]) && board.fail(),
     explain: (board, root) => ({
       ...evidenceFor(board, () => hasRoom(board, root, board.numbers[root])),
       values: { number: board.numbers[root], room: board.room.count },

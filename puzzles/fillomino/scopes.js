@@ -1,4 +1,3 @@
-import { rootOf } from '../../engine/groups.js';
 import { UNWRITTEN } from './numbers.js';
 import { LARGEST_POCKET } from './room.js';
 
@@ -9,39 +8,43 @@ export const touchedGroups = {
   count,
   wake(board, cell, stage) {
     if (cell >= board.answerCount) return;
-    const { numbers, groups, beside } = board;
-    if (numbers[cell] !== 0) stage.add(rootOf(groups, cell));
+    const { numbers, roots, beside } = board;
+    if (numbers[cell] !== 0) stage.add(roots[cell]);
     for (let side = cell * 4; side < cell * 4 + 4; side++) {
-      if (beside[side] >= 0 && numbers[beside[side]] !== 0) stage.add(rootOf(groups, beside[side]));
+      if (beside[side] >= 0 && numbers[beside[side]] !== 0) stage.add(roots[beside[side]]);
     }
   },
   wakeClue() {},
 };
 
-/** The next step is likeliest near the last change, so lists begin a row above it and wrap round. */
-function firstCell({ trail, trailLength, answerCount, width }) {
-  return trailLength === 0 ? 0 : Math.max(0, (trail[trailLength - 1] % answerCount) - width - 1);
-}
-
+/** The newest come first, since the next step is likeliest near the last change. */
 export const growingGroups = {
   count,
-  list(board, into) {
-    const { groups, numbers, answerCount } = board;
+  list({ growing, roots }, into) {
     let length = 0;
-    for (let i = 0, cell = firstCell(board); i < answerCount; i++, cell = cell + 1 === answerCount ? 0 : cell + 1) {
-      if (groups[cell] < 0 && -groups[cell] < numbers[cell]) into[length++] = cell;
+    for (let i = 1, last = growing[0]; i <= last; i++) {
+      const cell = growing[i];
+      if (roots[cell] === cell) growing[++length] = cell;
     }
+    growing[0] = length;
+    for (let i = 0; i < length; i++) into[i] = growing[length - i];
     return length;
   },
 };
 
-/** Empty cells with at most `most` empty neighbours. */
+/** Empty cells with at most `most` empty neighbours, where that is 0 or 1. */
 export const hemmedCells = (most) => ({
   count,
-  list({ numbers, emptySides, answerCount }, into) {
+  list({ hemmed, numbers, emptySides }, into) {
+    let kept = 0;
     let length = 0;
-    for (let cell = 0; cell < answerCount; cell++)
-      if (emptySides[cell] <= most && numbers[cell] === 0) into[length++] = cell;
+    for (let i = 1, last = hemmed[0]; i <= last; i++) {
+      const cell = hemmed[i];
+      if (numbers[cell] !== 0) continue;
+      hemmed[++kept] = cell;
+      if (emptySides[cell] <= most) into[length++] = cell;
+    }
+    hemmed[0] = kept;
     return length;
   },
 });
