@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { RADIUS, TOUCH_SIZE, useTheme } from '../theme/index.js';
+import { ActivityIndicator } from 'react-native';
+import { RADIUS, TOUCH_SIZE, createStyles, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -43,7 +43,7 @@ export function IconButton({ icon, label, style, ...rest }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   button: {
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,

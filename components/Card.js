@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, useTheme } from '../theme/index.js';
+import { View } from 'react-native';
+import { RADIUS, createStyles, useTheme } from '../theme/index.js';
 import { Touchable } from './Touchable.js';
 
 /** An outlined panel, and a button when given `onPress`. */
@@ -10,6 +10,6 @@ export function Card({ style, ...rest }) {
   return <Box style={[styles.card, { backgroundColor: colors.card, borderColor }, style]} {...rest} />;
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   card: { padding: 14, borderWidth: 1, borderRadius: RADIUS.card },
 });

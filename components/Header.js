@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { TOUCH_SIZE } from '../theme/index.js';
+import { View } from 'react-native';
+import { TOUCH_SIZE, createStyles } from '../theme/index.js';
 import { IconButton } from './Button.js';
 import { Text } from './Text.js';
 
@@ -31,7 +31,7 @@ export function Header({ title, subtitle, left = <BackButton />, right, style })
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8 },
   side: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, flexDirection: 'row', gap: 8 },
   titles: { flex: 1 },

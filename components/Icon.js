@@ -1,8 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useTheme } from '../theme/index.js';
+import { scaled, useTheme } from '../theme/index.js';
 
 /** A decorative MaterialCommunityIcons glyph, in a `tone` of the theme or a given `color`. */
 export function Icon({ name, size = 22, tone = 'text', color, style }) {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? colors[tone]} style={style} />;
+  return (
+    <MaterialCommunityIcons aria-hidden name={name} size={scaled(size)} color={color ?? colors[tone]} style={style} />
+  );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useColumnWidth } from '../hooks/useColumnWidth.js';
+import { createStyles, scaled } from '../theme/index.js';
 import { BoardPicture } from './board/BoardPicture.js';
 
 const FADE_IN = { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, animationDuration: 300 };
@@ -13,7 +14,7 @@ export function useLessonRoom() {
   const room = beside
     ? { width: column * 0.45, height: window.height - 160 }
     : { width: column, height: window.height * 0.42 };
-  return { beside, room: { ...room, largestCell: 72 } };
+  return { beside, room: { ...room, largestCell: scaled(72) } };
 }
 
 /** A board that fades from one of its `frames` (`{ cells, page }`) to the next. Children lie over it. */
@@ -42,7 +43,7 @@ export function LessonLayout({ beside, board, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   board: { alignSelf: 'center' },
   layout: { gap: 16 },
   beside: { flexDirection: 'row' },

@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { PAGE_PADDING, useTheme } from '../theme/index.js';
+import { ScrollView, View } from 'react-native';
+import { PAGE_PADDING, createStyles, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Column, Page } from './Screen.js';
 import { Text } from './Text.js';
@@ -27,7 +27,7 @@ export function Message({ icon, title, body, children, testID }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   middle: { flexGrow: 1, justifyContent: 'center', paddingVertical: PAGE_PADDING },
   column: { gap: 12, maxWidth: 420 },
   disc: {

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, useTheme } from '../theme/index.js';
+import { View } from 'react-native';
+import { RADIUS, createStyles, useTheme } from '../theme/index.js';
 import { useFocusRing } from './Touchable.js';
 import { Text } from './Text.js';
 
@@ -24,7 +24,7 @@ export function Sentences({ items, numbered }) {
   ));
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   passage: { gap: 6, borderRadius: RADIUS.control / 2 },
   item: { flexDirection: 'row', gap: 10 },
   marker: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },

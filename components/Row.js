@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTextScale } from '../hooks/useTextScale.js';
-import { RADIUS, useTheme } from '../theme/index.js';
+import { RADIUS, createStyles, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -48,7 +48,7 @@ export function SwitchRow({ value, onChange, ...row }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   row: {
     minHeight: 54,
     flexDirection: 'row',

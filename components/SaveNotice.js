@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { i18n } from '../i18n/index.js';
 import { openGameIds, useGames, useSaveStatus } from '../stores/index.js';
-import { useTheme } from '../theme/index.js';
+import { createStyles, useTheme } from '../theme/index.js';
 import { announce } from './announce';
 import { Button } from './Button.js';
 import { ConfirmSheet } from './ConfirmSheet.js';
@@ -82,7 +82,7 @@ export function SaveNotice() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   strip: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: 8, borderTopWidth: 2 },
   text: { flex: 1 },
   retry: { maxWidth: '40%' },

@@ -1,7 +1,7 @@
 import { Children } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, PAGE_PADDING, useTheme } from '../theme/index.js';
+import { COLUMN_WIDTH, PAGE_PADDING, createStyles, useTheme } from '../theme/index.js';
 import { Header } from './Header.js';
 
 /** The whole window in the page colour, with its content clear of notches and system bars. */
@@ -48,7 +48,7 @@ export function Screen({ children, footer, scrollRef, testID, ...header }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: PAGE_PADDING },
   content: { gap: 12, paddingTop: 8, paddingBottom: PAGE_PADDING },

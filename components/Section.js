@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme/index.js';
+import { View } from 'react-native';
+import { createStyles, useTheme } from '../theme/index.js';
 import { Card } from './Card.js';
 import { Text } from './Text.js';
 
@@ -30,7 +30,7 @@ export function Section({ title, children, ...rest }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   title: { marginTop: 8 },
   card: { padding: 0 },
   line: { height: 1, marginHorizontal: 14 },

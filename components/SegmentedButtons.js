@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, useTheme } from '../theme/index.js';
+import { View } from 'react-native';
+import { RADIUS, createStyles, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -37,7 +37,7 @@ export function SegmentedButtons({ label, options, value, onChange, tabs, style 
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   group: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderWidth: 1, borderRadius: RADIUS.card },
   segment: {
     flexGrow: 1,

@@ -5,7 +5,7 @@ import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActions } from '../hooks/useActions.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
-import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, useTheme } from '../theme/index.js';
+import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, createStyles, scaled, useTheme } from '../theme/index.js';
 import { steerFocus } from './focus';
 
 const SLIDE = { duration: 220 };
@@ -35,10 +35,13 @@ function Panel({ height, onClose, children, contentStyle, ...contentProps }) {
       enablePanDownToClose
       topInset={insets.top}
       onClose={onClose}
-      style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
+      style={{ marginHorizontal: Math.max(0, (width - scaled(COLUMN_WIDTH)) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: insets.bottom + PAGE_PADDING }, contentStyle]} {...contentProps}>
+        <View
+          style={[styles.content, { paddingBottom: insets.bottom + scaled(PAGE_PADDING) }, contentStyle]}
+          {...contentProps}
+        >
           {children}
         </View>
       </BottomSheetScrollView>
@@ -82,7 +85,7 @@ export function Sheet({ label, modal = true, overlay, ...panel }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   background: {
     borderWidth: 1,
     borderBottomWidth: 0,

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { MAX_TEXT_SCALE, TEXT_STYLES, useTheme } from '../theme/index.js';
+import { MAX_TEXT_SCALE, TEXT_STYLES, scaled, useTheme } from '../theme/index.js';
 import { pageTextScale, typeface } from '../theme/typeface';
 
 /**
@@ -24,7 +24,7 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       style={[
         typeface(weight ?? usualWeight),
-        { color: colors[tone], fontSize: size * scale, lineHeight: line * scale },
+        { color: colors[tone], fontSize: scaled(size) * scale, lineHeight: scaled(line) * scale },
         center && { textAlign: 'center' },
         tabular && { fontVariant: ['tabular-nums'] },
         style,

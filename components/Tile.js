@@ -1,8 +1,8 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useColumnWidth } from '../hooks/useColumnWidth.js';
 import { useTextScale } from '../hooks/useTextScale.js';
-import { RADIUS, useTheme } from '../theme/index.js';
+import { RADIUS, createStyles, scaled, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -19,7 +19,7 @@ const widthOfWord = (word) => word.length * (/[\u2e80-\uffef]/.test(word) ? CJK_
 export function TileGroup({ label, columnChoices, children }) {
   const words = Children.toArray(children).flatMap((tile) => tile.props.label.split(' '));
   const widest = Math.max(...words.map(widthOfWord)) * useTextScale() + FRAME_WIDTH;
-  const fitting = useColumnWidth() / Math.max(widest, NARROWEST_TILE);
+  const fitting = useColumnWidth() / scaled(Math.max(widest, NARROWEST_TILE));
   const columns = columnChoices.find((count) => count <= fitting) ?? columnChoices.at(-1);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -55,7 +55,7 @@ export function Tile({ label, chosen, badge, children, ...rest }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   group: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
   slot: { padding: 2 },
   tile: {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, useTheme } from '../theme/index.js';
+import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, createStyles, useTheme } from '../theme/index.js';
 import { announce } from './announce';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -41,7 +41,7 @@ export function ToastHost() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   host: { position: 'absolute', left: PAGE_PADDING, right: PAGE_PADDING, alignItems: 'center', pointerEvents: 'none' },
   toast: {
     maxWidth: '100%',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTextScale } from '../hooks/useTextScale.js';
-import { useTheme } from '../theme/index.js';
+import { createStyles, useTheme } from '../theme/index.js';
 import { Card } from './Card.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -51,7 +51,7 @@ export function CardStatus({ type, action, detail }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   stack: { gap: 8 },
   corner: { position: 'absolute', top: 28, right: 14 },

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sketch } from '../puzzles/common/sketch.js';
 import { typeById } from '../puzzles/index.js';
-import { useTheme } from '../theme/index.js';
+import { scaled, useTheme } from '../theme/index.js';
 import { Shapes } from './board/Shapes.js';
 import { Svg } from './board/svg';
 
@@ -10,7 +10,8 @@ const PICTURE_SHARE = 0.66;
 const CORNER_SHARE = 0.23;
 
 /** A type's picture on a tile of its accent. `type` is the type's id. */
-export const TypeIcon = memo(function TypeIcon({ type, size = 52, style }) {
+export const TypeIcon = memo(function TypeIcon({ type, size: designSize = 52, style }) {
+  const size = scaled(designSize);
   const { accents, colors } = useTheme();
   const { look } = typeById(type);
   const inset = Math.round((size * (1 - PICTURE_SHARE)) / 2);

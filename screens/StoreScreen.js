@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../components/Button.js';
 import { Card } from '../components/Card.js';
 import { Icon } from '../components/Icon.js';
@@ -10,6 +10,7 @@ import { ThemeSwatch } from '../components/ThemeSwatch.js';
 import { usePurchases } from '../hooks/usePurchases.js';
 import { HINT_PACK, PREMIUM_THEMES } from '../play/wallet.js';
 import { useProgress, useShop } from '../stores/index.js';
+import { createStyles } from '../theme/index.js';
 import { THEME_CHOICES, isPremiumTheme } from '../theme/palettes.js';
 
 /** The store's prices by product id: undefined while they load, null when the store cannot be reached. */
@@ -98,7 +99,7 @@ export function StoreScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   product: { gap: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   grow: { flex: 1 },

@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { buildTheme } from './buildTheme.js';
 
 export * from './metrics.js';
+export { createStyles, scaled } from './scale.js';
 
 export const ThemeContext = createContext(buildTheme('light'));
 

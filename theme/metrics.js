@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 export const FONTS = { regular: 'Inter_400Regular', medium: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
 
 export const TEXT_STYLES = {
@@ -13,7 +11,7 @@ export const TEXT_STYLES = {
 };
 
 export const MAX_TEXT_SCALE = 2;
-export const COLUMN_WIDTH = Platform.isTVOS ? 1000 : 600;
+export const COLUMN_WIDTH = 600;
 export const PAGE_PADDING = 20;
 export const TOUCH_SIZE = 46;
 export const RADIUS = { control: 10, card: 12, sheet: 20 };

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { times } from '../../engine/lists.js';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
-import { useTheme } from '../../theme/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 import { useOnce } from './effects.js';
 
 const PIECES = 22;
@@ -38,7 +38,7 @@ export function Confetti() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   window: { overflow: 'hidden', pointerEvents: 'none' },
   piece: { position: 'absolute', width: 8, height: 11, borderRadius: 2 },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ACTIONS } from '../../play/input/actions.js';
 import { styleOf } from '../../play/input/styles/index.js';
 import { typeById } from '../../puzzles/index.js';
-import { useTheme } from '../../theme/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 import { Card } from '../Card.js';
 import { Passage } from '../Passage.js';
 import { Text } from '../Text.js';
@@ -60,7 +60,7 @@ export function ControlsHelp({ type: id }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   part: { gap: 8 },
   shortcut: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   key: { minWidth: 32, paddingHorizontal: 8, paddingVertical: 3, borderWidth: 1, borderRadius: 6 },

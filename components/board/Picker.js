@@ -1,18 +1,18 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { digitOf } from '../../play/input/actions.js';
 import { PICKER_COLUMNS } from '../../play/input/hand.js';
 import { edgeKindOf } from '../../play/input/speech.js';
 import { styleOf } from '../../play/input/styles/index.js';
-import { RADIUS, TOUCH_SIZE, useTheme } from '../../theme/index.js';
+import { RADIUS, TOUCH_SIZE, createStyles, scaled, useTheme } from '../../theme/index.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 import { takeFocus } from './takeFocus.js';
 
 const PADDING = 4;
-const EDGE = PADDING + 1;
+const EDGE = scaled(PADDING) + scaled(1);
 
 /** How the keys that are not digits look, on the picker and on the pad. */
 export const KEY_FACES = {
@@ -66,8 +66,8 @@ export function Picker({ view, hand, box, frame, onChoose }) {
   const { t } = useTranslation('puzzle');
   const { colors } = useTheme();
   const choices = styleOf(view).choices(view, hand.picker.cell);
-  const width = PICKER_COLUMNS * TOUCH_SIZE + 2 * EDGE;
-  const height = Math.ceil(choices.length / PICKER_COLUMNS) * TOUCH_SIZE + 2 * EDGE;
+  const width = PICKER_COLUMNS * scaled(TOUCH_SIZE) + 2 * EDGE;
+  const height = Math.ceil(choices.length / PICKER_COLUMNS) * scaled(TOUCH_SIZE) + 2 * EDGE;
   const below = box.top + box.height;
   const place = {
     width,
@@ -94,7 +94,7 @@ export function Picker({ view, hand, box, frame, onChoose }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   picker: {
     position: 'absolute',
     flexDirection: 'row',

@@ -24,7 +24,7 @@ import { gridOfView } from '../../play/input/styles/common.js';
 import { styleOf } from '../../play/input/styles/index.js';
 import { boxInWindow } from '../../play/input/zoom.js';
 import { grow } from '../../puzzles/common/places.js';
-import { useTheme } from '../../theme/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 import { staysInGrid } from './useKeys.js';
 import { useMainFocus } from './useMainFocus.js';
 import { useZoom } from './useZoom.js';
@@ -162,7 +162,7 @@ export function Board({ session, frame }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   clipped: { overflow: 'hidden' },
   grid: { position: 'absolute' },
   cover: { alignItems: 'center', justifyContent: 'center', gap: 12 },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
@@ -8,7 +8,7 @@ import { useTextScale } from '../../hooks/useTextScale.js';
 import { say, techniqueName } from '../../play/hints/words.js';
 import { newTechniquesAt } from '../../play/bundled.js';
 import { useProgress, useSettings } from '../../stores/index.js';
-import { TEXT_STYLES } from '../../theme/index.js';
+import { TEXT_STYLES, createStyles, scaled } from '../../theme/index.js';
 import { Palette } from './Palette.js';
 import { NextButton } from './ResultSheet.js';
 import { Tool, ToolRow } from './Tool.js';
@@ -23,7 +23,7 @@ function Remarks({ session }) {
     session,
     useShallow((state) => [state.view, state.hand.cursor, state.paused]),
   );
-  const minHeight = REMARK_LINES * TEXT_STYLES.tag.line * Math.min(useTextScale(), MOST_REMARK_SCALE);
+  const minHeight = REMARK_LINES * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_REMARK_SCALE);
   const remarks = paused ? [] : (view.type.look.remark(view, cursor) ?? []);
   return (
     <View testID="remarks" style={[styles.remarks, { minHeight }]}>
@@ -129,7 +129,7 @@ export function Controls({ session, commands, params, toolsRef }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   fill: { flex: 1 },
   remarks: { justifyContent: 'flex-end' },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 4 },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { Button, IconButton } from '../../components/Button.js';
@@ -8,7 +8,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { stopAfter, wordsOf } from '../../play/hints/reading.js';
 import { useSettings } from '../../stores/index.js';
-import { RADIUS, TOUCH_SIZE } from '../../theme/index.js';
+import { RADIUS, TOUCH_SIZE, createStyles } from '../../theme/index.js';
 import { useMainFocus } from './useMainFocus.js';
 
 // Large text goes to the paragraph, which scrolls, rather than to what is round it.
@@ -115,7 +115,7 @@ export function HintPanel({ session, commands }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   fill: { flex: 1 },
   shrinks: { flexShrink: 1 },
   top: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -8,15 +8,16 @@ import { Sheet } from '../../components/Sheet.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { frameOf } from '../../play/input/frame.js';
 import { useSettings } from '../../stores/index.js';
-import { COLUMN_WIDTH } from '../../theme/index.js';
+import { COLUMN_WIDTH, createStyles, scaled } from '../../theme/index.js';
 
 export const GUTTER = 10;
+const MARGIN = scaled(GUTTER);
 const GAP = 8;
 const WIDE_FROM = 1.15;
-const SIDE_WIDTH = { least: 300, most: 420 };
-const HINT_HEIGHT = 256;
+const SIDE_WIDTH = { least: scaled(300), most: scaled(420) };
+const HINT_HEIGHT = scaled(256);
 // With less than this left for the header and the status strip, a hint takes the strip's room before the board's.
-const ROOM_ABOVE_BOARD = 116;
+const ROOM_ABOVE_BOARD = scaled(116);
 const DOCK_MOST_SHARE = 0.48;
 // A board of this many cells across would fill the window, so that a tiny one is not blown up.
 const FEWEST_CELLS_ACROSS = 5.5;
@@ -44,8 +45,8 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
   const { bottom } = useSafeAreaInsets();
   const [boardHeight, setBoardHeight] = useState(Infinity);
   const [dockHeight, setDockHeight] = useState(0);
-  const fullSize = useFrame(puzzle, room.width - 2 * GUTTER, Infinity);
-  const frame = useFrame(puzzle, room.width - 2 * GUTTER, boardHeight < fullSize.height - 1 ? boardHeight : Infinity);
+  const fullSize = useFrame(puzzle, room.width - 2 * MARGIN, Infinity);
+  const frame = useFrame(puzzle, room.width - 2 * MARGIN, boardHeight < fullSize.height - 1 ? boardHeight : Infinity);
   const maxHeight = Math.floor(room.height * DOCK_MOST_SHARE);
   const hintHeight = Math.min(HINT_HEIGHT * useTextScale(), maxHeight);
   const isCramped = room.height - fullSize.height - hintHeight < ROOM_ABOVE_BOARD;
@@ -78,7 +79,7 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
           modal={false}
           label={t('hint.label')}
           height={sheetHeight + bottom}
-          contentStyle={[styles.hint, { height: sheetHeight + bottom, paddingBottom: bottom + GUTTER }]}
+          contentStyle={[styles.hint, { height: sheetHeight + bottom, paddingBottom: bottom + MARGIN }]}
           onClose={onCloseHint}
         >
           {hint}
@@ -92,9 +93,9 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
 function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
   const { t } = useTranslation('puzzle');
   const leftHanded = useSettings((settings) => settings.leftHanded);
-  const height = room.height - 2 * GUTTER;
-  const sideWidth = Math.min(Math.max(room.width - height - 4 * GUTTER, SIDE_WIDTH.least), SIDE_WIDTH.most);
-  const frame = useFrame(puzzle, room.width - sideWidth - 4 * GUTTER, height);
+  const height = room.height - 2 * MARGIN;
+  const sideWidth = Math.min(Math.max(room.width - height - 4 * MARGIN, SIDE_WIDTH.least), SIDE_WIDTH.most);
+  const frame = useFrame(puzzle, room.width - sideWidth - 4 * MARGIN, height);
   const isLow = height < 2 * HINT_HEIGHT;
   return (
     <View style={[styles.wide, leftHanded && styles.mirrored]}>
@@ -136,7 +137,7 @@ export function Layout({ onTouch, children, ...parts }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
   boardRoom: { flexShrink: 1, marginVertical: GAP, alignItems: 'center', justifyContent: 'center', zIndex: 1 },

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { isFocusVisible } from '../../components/focus';
 import { Header } from '../../components/Header.js';
@@ -9,7 +9,7 @@ import { Message } from '../../components/Message.js';
 import { Page } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useProgress } from '../../stores/index.js';
-import { useTheme } from '../../theme/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 import { GUTTER } from './Layout.js';
 import { SOURCES } from './opening.js';
 import { Play } from './Play.js';
@@ -88,7 +88,7 @@ export const PuzzleScreen = ({ route: { params }, navigation }) => (
   <Visit key={JSON.stringify(params)} params={params} navigation={navigation} />
 );
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   header: { paddingHorizontal: GUTTER },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
 });

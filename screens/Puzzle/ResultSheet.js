@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Confetti } from '../../components/board/Confetti.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -9,6 +9,7 @@ import { Text } from '../../components/Text.js';
 import { TypeIcon } from '../../components/TypeIcon.js';
 import { clockText } from '../../play/dates.js';
 import { typeById } from '../../puzzles/index.js';
+import { createStyles } from '../../theme/index.js';
 import { useMainFocus } from './useMainFocus.js';
 
 function Figure({ name, value, tone }) {
@@ -88,7 +89,7 @@ export function ResultSheet({ session, commands, subtitle }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   wraps: { flexWrap: 'wrap' },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Card } from '../../components/Card.js';
@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { clockText } from '../../play/dates.js';
 import { useSettings } from '../../stores/index.js';
-import { RADIUS, TEXT_STYLES, TOUCH_SIZE } from '../../theme/index.js';
+import { RADIUS, TEXT_STYLES, TOUCH_SIZE, createStyles, scaled } from '../../theme/index.js';
 import { mistakeSentence } from './commentary.js';
 
 const MESSAGE_LINES = 3;
@@ -100,7 +100,7 @@ function PauseButton({ session, onPress }) {
 /** The clock, a line on the controls or on the rule just broken, and Pause. Its height is fixed, so the board never shifts. */
 export function StatusStrip({ session, commands }) {
   const leftHanded = useSettings((settings) => settings.leftHanded);
-  const height = MESSAGE_LINES * TEXT_STYLES.tag.line * Math.min(useTextScale(), MOST_TEXT_SCALE) + 6;
+  const height = MESSAGE_LINES * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_TEXT_SCALE) + scaled(6);
   return (
     <Card style={[styles.strip, { height }, leftHanded && styles.mirrored]}>
       <Clock session={session} onSetTimer={commands.timer} />
@@ -110,7 +110,7 @@ export function StatusStrip({ session, commands }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   strip: { flexDirection: 'row', alignItems: 'center', padding: 0 },
   mirrored: { flexDirection: 'row-reverse' },
   button: {

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
 import { FIRST_FOCUS } from '../../components/focus';
 import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { minutesText } from '../../hooks/useTimeUntil.js';
+import { createStyles } from '../../theme/index.js';
 import { useMainFocus } from './useMainFocus.js';
 
 const STEP_MIN = 5;
@@ -83,7 +84,7 @@ export function TimeUpSheet({ session, commands }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useSettings } from '../../stores/index.js';
-import { RADIUS, useTheme } from '../../theme/index.js';
+import { RADIUS, createStyles, scaled, useTheme } from '../../theme/index.js';
 
 const GAP = 6;
 const PADDING = 2;
@@ -17,7 +17,7 @@ export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, d
   const tone = on ? 'onPrimary' : dim ? 'muted' : 'text';
   const look = {
     flexGrow: span,
-    flexBasis: span * FRAME + (span - 1) * GAP,
+    flexBasis: scaled(span * FRAME + (span - 1) * GAP),
     borderColor: on ? colors.primary : dim ? colors.divider : colors.border,
     backgroundColor: on ? colors.primary : text && !dim ? colors.raised : undefined,
   };
@@ -64,7 +64,7 @@ export function ToolRow({ end, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tool: {
     minHeight: 50,

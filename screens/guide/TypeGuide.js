@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BoardPicture } from '../../components/board/BoardPicture.js';
 import { ControlsHelp } from '../../components/board/ControlsHelp.js';
 import { Button } from '../../components/Button.js';
@@ -15,6 +15,7 @@ import { DIFFICULTIES } from '../../engine/solve.js';
 import { useColumnWidth } from '../../hooks/useColumnWidth.js';
 import { lessonIds, tutorialOf } from '../../play/lessons.js';
 import { typeById } from '../../puzzles/index.js';
+import { createStyles, scaled } from '../../theme/index.js';
 
 const TABS = ['rules', 'techniques', 'controls'];
 const ARROW_ROOM = 32;
@@ -23,7 +24,7 @@ function Rules({ type }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { puzzle, solved } = useMemo(() => tutorialOf(type), [type]);
-  const room = { width: (useColumnWidth() - ARROW_ROOM) / 2, largestCell: 44 };
+  const room = { width: (useColumnWidth() - scaled(ARROW_ROOM)) / 2, largestCell: scaled(44) };
   return (
     <>
       <View accessible role="img" aria-label={t('guide.beforeAndAfter')} style={styles.pictures}>
@@ -88,6 +89,6 @@ export function TypeGuide({ type }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   pictures: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5, marginVertical: 4 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { FIRST_FOCUS } from '../../components/focus';
 import { Text } from '../../components/Text.js';
@@ -12,6 +12,7 @@ import { dailyId, parsePuzzleId } from '../../play/puzzleIds.js';
 import { isSolved } from '../../play/records.js';
 import { typeById } from '../../puzzles/index.js';
 import { openGameIds, useGames, useProgress, useToday } from '../../stores/index.js';
+import { createStyles } from '../../theme/index.js';
 import { useUnpackedAhead } from '../Puzzle/useUnpackedAhead.js';
 
 const MOST_LEFT_OVER = 5;
@@ -106,6 +107,6 @@ export function DailyTab() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12, marginTop: 4 },
 });

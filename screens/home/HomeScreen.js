@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Column, Page } from '../../components/Screen.js';
@@ -8,7 +8,7 @@ import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { Text } from '../../components/Text.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { useProgress } from '../../stores/index.js';
-import { PAGE_PADDING } from '../../theme/index.js';
+import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
 import { DailyTab } from './DailyTab.js';
 import { FreePlayActions, FreePlayTab, useFreePlayChoice } from './FreePlayTab.js';
 import { LaddersTab } from './LaddersTab.js';
@@ -21,7 +21,7 @@ function Streak() {
   const textScale = useTextScale();
   const { current, best } = useProgress((progress) => progress.streak);
   return (
-    <View testID="streak" style={[styles.streak, { flexBasis: STREAK_WIDTH * textScale }]}>
+    <View testID="streak" style={[styles.streak, { flexBasis: scaled(STREAK_WIDTH) * textScale }]}>
       <Icon name="fire" size={26} tone={current > 0 ? 'primary' : 'muted'} />
       <View style={styles.shrink}>
         <Text variant="label">{current > 0 ? t('home.streak', { count: current }) : t('home.noStreak')}</Text>
@@ -80,7 +80,7 @@ export function HomeScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   column: { gap: 10, paddingTop: 14, paddingBottom: PAGE_PADDING },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   wrap: { flexWrap: 'wrap' },

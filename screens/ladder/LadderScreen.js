@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
 import { DifficultyPicker } from '../../components/DifficultyPicker.js';
 import { FIRST_FOCUS } from '../../components/focus';
@@ -20,7 +20,7 @@ import { LADDER_LEVELS, difficultyOfLevel, ladderProgress, levelState } from '..
 import { ladderId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
 import { useGames, useProgress } from '../../stores/index.js';
-import { PAGE_PADDING } from '../../theme/index.js';
+import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
 import { useUnpackedAhead } from '../Puzzle/useUnpackedAhead.js';
 import { LevelTile, NEW_TECHNIQUE_ICON, STATE_ICONS } from './LevelTile.js';
 
@@ -111,7 +111,7 @@ export function LadderScreen({ navigation, route }) {
   }));
   const current = levels.find(({ level }) => level === next) ?? levels.find(({ state }) => state === 'open');
 
-  const fitting = useColumnWidth() / (TILE_WIDTH * (0.5 + useTextScale() / 2));
+  const fitting = useColumnWidth() / (scaled(TILE_WIDTH) * (0.5 + useTextScale() / 2));
   const columns = COLUMN_CHOICES.find((count) => count <= fitting) ?? COLUMN_CHOICES.at(-1);
   // Two rows of what came before stay in view.
   const topIndex = Math.max(0, Math.floor(levels.indexOf(current) / columns) - 2) * columns;
@@ -169,7 +169,7 @@ export function LadderScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   grid: { flex: 1, marginTop: 6, paddingHorizontal: 0 },
   gridContent: { paddingHorizontal: PAGE_PADDING - 3, paddingTop: 3, paddingBottom: PAGE_PADDING },
   notes: { gap: 12, marginHorizontal: 3, marginTop: 10 },

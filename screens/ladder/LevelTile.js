@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { RADIUS, useTheme } from '../../theme/index.js';
+import { RADIUS, createStyles, useTheme } from '../../theme/index.js';
 
 // Each state has a sign of its own, so that none is told by colour alone.
 export const STATE_ICONS = {
@@ -41,7 +41,7 @@ export const LevelTile = memo(function LevelTile({ level, state, teaches, accent
   );
 });
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   tile: {
     flexGrow: 1,
     margin: 3,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { announce } from '../../components/announce';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -8,7 +8,7 @@ import { SectionTitle } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { showToast } from '../../components/Toast.js';
 import { useSync } from '../../stores/index.js';
-import { MAX_TEXT_SCALE, RADIUS, TEXT_STYLES, TOUCH_SIZE, useTheme } from '../../theme/index.js';
+import { MAX_TEXT_SCALE, RADIUS, TEXT_STYLES, TOUCH_SIZE, createStyles, scaled, useTheme } from '../../theme/index.js';
 import { pageTextScale, typeface } from '../../theme/typeface';
 
 export function EnterCode() {
@@ -31,7 +31,7 @@ export function EnterCode() {
 
   const look = {
     ...typeface('medium'),
-    fontSize: TEXT_STYLES.heading.size * Math.min(pageTextScale, MAX_TEXT_SCALE),
+    fontSize: scaled(TEXT_STYLES.heading.size) * Math.min(pageTextScale, MAX_TEXT_SCALE),
     color: colors.text,
     backgroundColor: colors.page,
     borderColor: problem ? colors.error : colors.border,
@@ -68,7 +68,7 @@ export function EnterCode() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   card: { gap: 10 },
   field: {
     minHeight: TOUCH_SIZE,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
@@ -11,7 +11,7 @@ import { clockText } from '../../play/dates.js';
 import { dailyId } from '../../play/puzzleIds.js';
 import { TYPES } from '../../puzzles/index.js';
 import { useSync, useToday } from '../../stores/index.js';
-import { useTheme } from '../../theme/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 import { ChoiceRow } from '../settings/ChoiceRow.js';
 
 const FAMILIES = ['daily', 'ladder', 'streak', 'time'];
@@ -127,7 +127,7 @@ export function Leaderboards() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   standing: {
     minHeight: 44,
     flexDirection: 'row',

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { announce } from '../../components/announce';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -10,6 +9,7 @@ import { Text } from '../../components/Text.js';
 import { showToast } from '../../components/Toast.js';
 import { MINUTE_MS } from '../../play/dates.js';
 import { useSync } from '../../stores/index.js';
+import { createStyles } from '../../theme/index.js';
 
 const WATCH_MS = 3000;
 
@@ -74,6 +74,6 @@ export function ShowCode() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   card: { gap: 10 },
 });

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { announce } from '../../components/announce';
 import { Button, IconButton } from '../../components/Button.js';
 import { FIRST_FOCUS } from '../../components/focus';
@@ -16,6 +16,7 @@ import { frameOf } from '../../play/input/frame.js';
 import { tutorialOf } from '../../play/lessons.js';
 import { typeById } from '../../puzzles/index.js';
 import { useProgress } from '../../stores/index.js';
+import { createStyles } from '../../theme/index.js';
 import { gestureMs } from './gestureAnimation.js';
 import { GestureCue } from './GestureCue.js';
 import { gesturePath } from './gesturePath.js';
@@ -131,7 +132,7 @@ export function TutorialScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = createStyles({
   gesture: { flexDirection: 'row', gap: 6, marginTop: 4 },
   grow: { flex: 1 },
 });
