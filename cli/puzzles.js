@@ -3,7 +3,7 @@ import { InvalidArgumentError, Option, program } from 'commander';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { isDate } from '../play/dates.js';
 import { SizeError } from '../puzzles/common/puzzle.js';
-import { TYPES } from '../puzzles/index.js';
+import { TYPE_IDS } from '../puzzles/index.js';
 import { languages } from './languages.js';
 
 const MOST_PUZZLES = 100_000;
@@ -24,12 +24,7 @@ const upTo = (most) =>
   parsed((text) => /^\d+$/.test(text) && text <= most && Number(text), `a whole number from 1 to ${most}`);
 const size = parsed((text) => /^(\d+) ?[x×] ?(\d+)$/.exec(text)?.slice(1).map(Number), 'WxH, such as 10x8');
 const date = parsed((text) => isDate(text) && text, 'a date from 1970 on, as YYYY-MM-DD');
-const type = () =>
-  oneOf(
-    '--type <type>',
-    'the puzzle type',
-    TYPES.map(({ id }) => id),
-  ).makeOptionMandatory();
+const type = () => oneOf('--type <type>', 'the puzzle type', TYPE_IDS).makeOptionMandatory();
 
 // A command loads its own module, so that none waits for another's libraries or packed puzzles.
 const command = (name, description, load) =>
@@ -66,12 +61,14 @@ command(
   .argument('[file]', 'one puzzle as JSON a line (default: standard input)')
   .addOption(oneOf('--lang <language>', 'the language of the explanations', languages()).default('en'));
 
+const fail = ({ message }) => program.error(`error: ${message}`);
+
 // A reader such as `head` may leave early.
-process.stdout.on('error', (error) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+process.stdout.on('error', (error) => (error.code === 'EPIPE' ? process.exit() : fail(error)));
 
 try {
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof SizeError) && !error.syscall) throw error;
-  program.error(`error: ${error.message}`);
+  fail(error);
 }

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
+import { Readable } from 'node:stream';
 import { ZodError } from 'zod';
 import { grade } from '../engine/grade.js';
 import { DIFFICULTIES } from '../engine/solve.js';
@@ -28,7 +29,8 @@ function reportOf(puzzle, t) {
     walk: step.walk && walkSentences(t, type.id, step),
   }));
   const solution = type.writeSolution(board);
-  return { status, difficulty: DIFFICULTIES[tier - 1], score, stepCount: steps.length, solution, steps: told };
+  const difficulty = DIFFICULTIES[tier - 1];
+  return { id: puzzle.id, status, difficulty, score, stepCount: steps.length, solution, steps: told };
 }
 
 function reportText(puzzle, { status, difficulty, score, solution, steps }) {
@@ -44,18 +46,30 @@ function reportText(puzzle, { status, difficulty, score, solution, steps }) {
 function readLine(line) {
   if (line.length > LONGEST_LINE) return { error: `the line is longer than ${LONGEST_LINE} characters` };
   try {
-    const json = JSON.parse(line);
-    return { puzzle: parsePuzzle(json), id: json.id };
+    return { puzzle: parsePuzzle(JSON.parse(line)) };
   } catch (error) {
-    if (!(error instanceof ZodError)) return { error: `not JSON: ${error.message}` };
+    if (!(error instanceof ZodError))
+      return { error: `not JSON (each puzzle must be on one line, in UTF-8): ${error.message}` };
     const [{ path, message }] = error.issues;
     return { error: `${path.join('.') || 'puzzle'}: ${message}` };
   }
 }
 
+/** Drops the middle of a line that is already too long, so that it is refused without being held in memory. */
+async function* withLinesClipped(chunks) {
+  let unbroken = 0;
+  for await (const chunk of chunks) {
+    if (/[\r\n]/.test(chunk)) unbroken = 0;
+    else if (unbroken > LONGEST_LINE) continue;
+    else unbroken += chunk.length;
+    yield chunk;
+  }
+}
+
 export async function printSolved(file, { json, lang }) {
   const t = translator(lang);
-  const input = file && file !== '-' ? createReadStream(file) : process.stdin;
+  const source = file && file !== '-' ? createReadStream(file) : process.stdin;
+  const input = Readable.from(withLinesClipped(source.setEncoding('utf8')));
   const bar = outputProgressBar('Solving');
   let number = 0;
   try {
@@ -63,9 +77,9 @@ export async function printSolved(file, { json, lang }) {
       number++;
       // Trimming also takes off a byte-order mark.
       if (line.trim() === '') continue;
-      const { puzzle, id, error } = readLine(line.trim());
+      const { puzzle, error } = readLine(line.trim());
       if (error) process.exitCode = 1;
-      const report = error ? { status: 'invalid', error: `line ${number}: ${error}` } : { id, ...reportOf(puzzle, t) };
+      const report = error ? { status: 'invalid', error: `line ${number}: ${error}` } : reportOf(puzzle, t);
       await printLine(
         json ? JSON.stringify(report) : error ? `invalid: ${report.error}\n` : reportText(puzzle, report),
       );

@@ -11,6 +11,8 @@ export async function createGroup(trx) {
   return id;
 }
 
+const changedMeanwhile = () => refusal(503, 'The group changed meanwhile. Try again.');
+
 /** A write locks the row in PostgreSQL, and in SQLite takes the write lock before anything is read. */
 export async function lockGroup(trx, id) {
   const group = await trx
@@ -19,8 +21,18 @@ export async function lockGroup(trx, id) {
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
-  if (!group) throw refusal(503, 'The group changed meanwhile. Try again.');
+  if (!group) throw changedMeanwhile();
   return group;
+}
+
+/** A device's group is looked up before its call is read, and it may have left since. Needs the group's lock. */
+export async function confirmMember(trx, { id, groupId }) {
+  const member = await trx
+    .selectFrom('devices')
+    .select('id')
+    .where((eb) => eb.and({ id, group_id: groupId }))
+    .executeTakeFirst();
+  if (!member) throw changedMeanwhile();
 }
 
 /** Saves the counters that writes have advanced on `group`, unless it has grown beyond its quota. */
@@ -29,10 +41,11 @@ export async function saveGroup(trx, { id, seq, size }) {
   await trx.updateTable('groups').set({ seq, size }).where('id', '=', id).execute();
 }
 
-/** Runs `work(trx, group)` in a transaction that holds the group's lock. */
-export const withGroup = (db, id, work) =>
+/** Runs `work(trx, group)` in a transaction that holds the lock of the device's group. */
+export const withGroup = (db, device, work) =>
   db.transaction().execute(async (trx) => {
-    const group = await lockGroup(trx, id);
+    const group = await lockGroup(trx, device.groupId);
+    await confirmMember(trx, device);
     const { seq, size } = group;
     const answer = await work(trx, group);
     if (group.seq !== seq || group.size !== size) await saveGroup(trx, group);

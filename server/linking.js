@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH, showLinkCode } from '../play/linkCodes.js';
-import { countDevices, createGroup, deleteGroup, lockGroup, saveGroup, withGroup } from './groups.js';
+import { confirmMember, countDevices, createGroup, deleteGroup, lockGroup, saveGroup, withGroup } from './groups.js';
 import { clearItems, mergeItems, readItems } from './items.js';
 import { refusal } from './refusal.js';
 import { mergeResults, withdrawResults } from './scores.js';
@@ -18,7 +18,7 @@ const dropCodesOf = (trx, device) =>
 export async function issueCode(db, device, hash) {
   const code = Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
   await db.deleteFrom('link_codes').where('expires_at', '<=', Date.now()).execute();
-  await withGroup(db, device.groupId, async (trx, group) => {
+  await withGroup(db, device, async (trx, group) => {
     await dropCodesOf(trx, device);
     const row = { hash: hash(code), group_id: group.id, device_id: device.id, expires_at: Date.now() + CODE_LIFE_MS };
     await trx.insertInto('link_codes').values(row).execute();
@@ -55,6 +55,7 @@ export async function joinGroup(db, device, hash) {
     const groups = {};
     // Always in the same order, so that two joins cannot wait for each other.
     for (const id of [device.groupId, code.group_id].sort()) groups[id] = await lockGroup(trx, id);
+    await confirmMember(trx, device);
     if (!(await trx.deleteFrom('link_codes').where(valid).returning('hash').executeTakeFirst())) throw unknown();
     if (device.groupId !== code.group_id) await mergeGroups(trx, groups[device.groupId], groups[code.group_id]);
     return { devices: await countDevices(trx, code.group_id) };
@@ -63,7 +64,7 @@ export async function joinGroup(db, device, hash) {
 
 /** The device goes on alone. The last device keeps its group's place on the boards, and the synced data is deleted. */
 export const leaveGroup = (db, device) =>
-  withGroup(db, device.groupId, async (trx, group) => {
+  withGroup(db, device, async (trx, group) => {
     await dropCodesOf(trx, device);
     if ((await countDevices(trx, group.id)) === 1) return clearItems(trx, group);
     await trx

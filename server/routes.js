@@ -59,7 +59,7 @@ export function deviceRoutes(app, { db, perMinute, hash }) {
     { schema: { body: z.strictObject({ progress: progressSchema }) } },
     async ({ body, device }) => {
       limitCount(entriesOf(body.progress), MAX_ENTRIES_A_CALL);
-      await withGroup(db, device.groupId, (trx, group) => putProgress(trx, group, body.progress));
+      await withGroup(db, device, (trx, group) => putProgress(trx, group, body.progress));
       return { ok: true };
     },
   );
@@ -69,7 +69,7 @@ export function deviceRoutes(app, { db, perMinute, hash }) {
     { schema: { body: z.strictObject({ games: z.array(gameSchema) }) } },
     async ({ body, device }) => {
       limitCount(body.games, MAX_GAMES_A_CALL);
-      await withGroup(db, device.groupId, (trx, group) => putGames(trx, group, body.games));
+      await withGroup(db, device, (trx, group) => putGames(trx, group, body.games));
       return { ok: true };
     },
   );
@@ -84,7 +84,7 @@ export function deviceRoutes(app, { db, perMinute, hash }) {
   });
 
   app.post('/results', { schema: { body: resultSchema } }, ({ body, device }) =>
-    withGroup(db, device.groupId, async (trx, group) => {
+    withGroup(db, device, async (trx, group) => {
       const { puzzles } = await readItems(trx, group, [['puzzles', body.puzzleId]]);
       if (puzzles?.[body.puzzleId].aided) throw refusal(409, 'A hint was used on this puzzle.');
       await addResult(trx, group, body.puzzleId, boardValuesOf(body));
@@ -111,7 +111,7 @@ export function deviceRoutes(app, { db, perMinute, hash }) {
   });
 
   app.delete('/group', async ({ device }) => {
-    await withGroup(db, device.groupId, (trx, group) => deleteGroup(trx, group.id));
+    await withGroup(db, device, (trx, group) => deleteGroup(trx, group.id));
     return { ok: true };
   });
 }

@@ -102,6 +102,24 @@ describe('solve', () => {
     expect(status).toBe(1);
   });
 
+  test('refuses an endless line and passes over an id of any shape, and solves the lines after them', () => {
+    const nested = `${'['.repeat(1e5)}${']'.repeat(1e5)}`;
+    const withId = (id) => SOLVABLE.replace('{', `{"id":${id},`);
+    const { lines } = puzzles('solve --json', ['x'.repeat(5e6), withId(nested), withId('"a"')].join('\n'));
+    expect(lines.map(({ status, id, error }) => [status, id ?? error])).toEqual([
+      ['invalid', expect.stringMatching(/^line 1: .*longer than/)],
+      ['solved', undefined],
+      ['solved', 'a'],
+    ]);
+  });
+
+  test.each([
+    ['indented', JSON.stringify(JSON.parse(SOLVABLE), null, 2)],
+    ['UTF-16', Buffer.from(`\uFEFF${SOLVABLE}`, 'utf16le')],
+  ])('says how to save a file that is %s', (name, input) => {
+    expect(puzzles('solve --json', input).lines[0].error).toContain('on one line, in UTF-8');
+  });
+
   test('explains in words, in the language asked for', () => {
     expect(puzzles('solve', SOLVABLE).stdout).toMatch(
       /1\. Border clue \(row 1, column 1\): A corner has only one cell/,
@@ -115,6 +133,15 @@ describe('solve', () => {
       stderr: expect.stringContaining('nowhere.jsonl'),
     });
   });
+});
+
+test('a reader that leaves early is no error, and output that cannot be written is one', () => {
+  const into = (sink) =>
+    spawnSync('bash', ['-o', 'pipefail', '-c', `"$0" "$1" ladder --type slant --json ${sink}`, process.execPath, CLI], {
+      encoding: 'utf8',
+    });
+  expect(into('| head -1')).toMatchObject({ status: 0, stderr: '' });
+  expect(into(`1< "$1"`)).toMatchObject({ status: 1, stderr: expect.stringMatching(/^error: .*write/) });
 });
 
 test('ladder prints every level in order, or one', () => {

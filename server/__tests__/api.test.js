@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 import { jwtDecode } from 'jwt-decode';
 import { blankGame } from '../../testing/device.js';
 import { readConfig } from '../config.js';
@@ -221,6 +224,39 @@ describe.each(DATABASES)('on %s', (database) => {
       await ann.call('DELETE /link');
       expect(await db.selectFrom('items').selectAll().execute()).toEqual([]);
     });
+
+    /** Starts a call whose body is slow to come. Calling what it resolves to sends the rest, and gives the status. */
+    async function slowCall({ token }, route, body) {
+      const [method, path] = route.split(' ');
+      const text = JSON.stringify(body);
+      const headers = {
+        authorization: `Bearer ${token}`,
+        'content-type': 'application/json',
+        'content-length': text.length,
+      };
+      const call = request(server.url + path, { method, headers, agent: false });
+      const answered = once(call, 'response');
+      call.write(text[0]);
+      await setTimeout(200);
+      return async () => {
+        call.end(text.slice(1));
+        return (await answered)[0].resume().statusCode;
+      };
+    }
+
+    test.each(['DELETE /link', 'DELETE /group', 'PUT /sync/progress', 'POST /link'])(
+      'a slow %s does nothing to the group that its device has since left',
+      async (route) => {
+        await link(ann, bob);
+        await ann.call('PUT /sync/progress', solved(LEVEL));
+        const { code } = (await (await register(server)).call('POST /link/codes')).body;
+        const before = await stored(ann);
+        const finish = await slowCall(bob, route, route === 'POST /link' ? { code } : solved('ladder-akari-2'));
+        await bob.call('DELETE /link');
+        await finish();
+        expect(await stored(ann)).toEqual({ ...before, devices: 1 });
+      },
+    );
 
     test('deleting removes all of a group, and tells its other devices', async () => {
       await link(ann, bob);
