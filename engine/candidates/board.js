@@ -29,12 +29,18 @@ export class DigitBoard extends Board {
     this.required = this.track(mostUnits);
     this.placeTable = new Int32Array(mostUnits * STRIDE);
     this.placesVersion = -1;
+    this.tabledDigits = new Int32Array(mostUnits * STRIDE);
+    this.tabledAt = new Float64Array(mostUnits);
     this.links = null;
     this.fruitless = {};
   }
 
   setUp() {
     const { units, unitsOf, peers } = this.layOut();
+    if (units !== this.units) {
+      this.placeTable.fill(0);
+      this.tabledDigits.fill(0);
+    }
     this.units = units;
     this.unitsOf = unitsOf;
     this.peers = peers;
@@ -126,18 +132,27 @@ export class DigitBoard extends Board {
 
   /** At `unit * STRIDE + digit`, the empty cells that can take a missing digit, as bits by their order in the unit. */
   places() {
-    const { placeTable, units, slots } = this;
-    if (this.placesVersion === this.version) return placeTable;
+    if (this.placesVersion === this.version) return this.placeTable;
     this.placesVersion = this.version;
-    placeTable.fill(0, 0, units.length * STRIDE);
-    for (let unit = 0; unit < units.length; unit++) {
-      const { cells } = units[unit];
-      const missing = this.missingFrom(unit);
-      for (let i = 0; i < cells.length && missing !== 0; i++) {
-        for (let rest = slots[cells[i]] & missing; rest !== 0; rest &= rest - 1) {
-          placeTable[unit * STRIDE + lowestBitIndex(rest)] |= 1 << i;
-        }
-      }
+    for (let unit = 0, end = this.units.length; unit < end; unit++) this.placesIn(unit);
+    return this.placeTable;
+  }
+
+  /** The table of `places`, in which only this unit's part is sure to be up to date. */
+  placesIn(unit) {
+    const { placeTable, tabledDigits, slots } = this;
+    if (this.tabledAt[unit] === this.version) return placeTable;
+    this.tabledAt[unit] = this.version;
+    const { cells } = this.units[unit];
+    const missing = this.required[unit] & ~this.placed[unit];
+    const row = unit * STRIDE;
+    // Each cell's candidates are compared with those in the table, since few change between two looks.
+    for (let i = 0, end = cells.length; i < end; i++) {
+      const digits = slots[cells[i]] & missing;
+      let changed = digits ^ tabledDigits[row + i];
+      if (changed === 0) continue;
+      tabledDigits[row + i] = digits;
+      for (; changed !== 0; changed &= changed - 1) placeTable[row + lowestBitIndex(changed)] ^= 1 << i;
     }
     return placeTable;
   }

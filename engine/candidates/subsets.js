@@ -106,7 +106,7 @@ export function hiddenSubset({ size, ...fields }) {
     find(board, unit) {
       const missing = board.missingFrom(unit);
       if (bitCount(missing) < size) return false;
-      const places = board.places();
+      const places = board.placesIn(unit);
       for (let digit = 1, rest = missing >> 1; rest !== 0; digit++, rest >>= 1) {
         if ((rest & 1) !== 0) search.offer(digit, places[unit * STRIDE + digit]);
       }

@@ -11,22 +11,34 @@ class Planting {
     this.grid = grid;
     this.random = random;
     this.largest = largest;
-    this.numbers = new Int32Array(grid.size);
+    // For each number and line, where the number is, as bits. A region is left out of them while it grows.
+    this.inRows = new Int32Array((largest + 1) * grid.height);
+    this.inColumns = new Int32Array((largest + 1) * grid.width);
     // Each cell's region, as its cells in the order of their numbers.
     this.regionOf = new Array(grid.size).fill(null);
     this.free = random.order(grid.size);
     this.triedNumbers = 0;
   }
 
-  fits(cell, number, region) {
-    const { beside } = this.grid;
-    for (let direction = 0; direction < 4; direction++) {
-      let other = beside[cell * 4 + direction];
-      for (let gap = 0; gap < number && other >= 0; gap++, other = beside[other * 4 + direction]) {
-        if (this.numbers[other] === number && this.regionOf[other] !== region) return false;
-      }
+  /** Adds a region's numbers to the masks of the lines, or takes them out. */
+  toggle(region) {
+    const { rowOf, columnOf, height, width } = this.grid;
+    const { inRows, inColumns } = this;
+    for (let number = region.length; number > 0; number--) {
+      const cell = region[number - 1];
+      inRows[number * height + rowOf[cell]] ^= 1 << columnOf[cell];
+      inColumns[number * width + columnOf[cell]] ^= 1 << rowOf[cell];
     }
-    return true;
+  }
+
+  /** Whether the number is nowhere within its reach of a cell. */
+  fits(cell, number) {
+    const { rowOf, columnOf, height, width } = this.grid;
+    const x = columnOf[cell];
+    const y = rowOf[cell];
+    const across = (this.inRows[number * height + y] << number) >> x;
+    const down = (this.inColumns[number * width + x] << number) >> y;
+    return ((across | down) & ((2 << (2 * number)) - 1)) === 0;
   }
 
   /** Finds a cell a number up to `size`, moving the region's other numbers along if that helps. */
@@ -34,11 +46,10 @@ class Planting {
     const first = this.random.below(size);
     for (let i = 0; i < size; i++) {
       const number = ((first + i) % size) + 1;
-      if (((this.triedNumbers >> number) & 1) === 1 || !this.fits(cell, number, region)) continue;
+      if (((this.triedNumbers >> number) & 1) === 1 || !this.fits(cell, number)) continue;
       this.triedNumbers |= 1 << number;
       if (number < size && !this.seat(region[number - 1], region, size)) continue;
       region[number - 1] = cell;
-      this.numbers[cell] = number;
       return true;
     }
     return false;
@@ -64,6 +75,7 @@ class Planting {
       const next = this.neighbour(this.random.pick(region));
       if (next >= 0 && this.regionOf[next] === null) this.add(next, region);
     }
+    this.toggle(region);
     return true;
   }
 
@@ -71,14 +83,19 @@ class Planting {
     const first = this.random.below(4);
     for (let turn = 0; turn < 4; turn++) {
       const other = this.grid.beside[cell * 4 + ((first + turn) & 3)];
-      if (other >= 0 && this.regionOf[other] !== null && this.add(cell, this.regionOf[other])) return true;
+      const region = other < 0 ? null : this.regionOf[other];
+      if (region === null || region.length >= this.largest) continue;
+      this.toggle(region);
+      const hasJoined = this.add(cell, region);
+      this.toggle(region);
+      if (hasJoined) return true;
     }
     return false;
   }
 
   dissolve(region) {
+    this.toggle(region);
     for (let i = 0; i < region.length; i++) {
-      this.numbers[region[i]] = 0;
       this.regionOf[region[i]] = null;
       this.free.push(region[i]);
     }
@@ -104,5 +121,12 @@ export function plantRegions(grid, random, largest) {
   const regions = unique(planting.regionOf);
   const lone = regions.filter((region) => region.length === 1).length;
   if (100 * (lone - 1) > MOST_LONE_PERCENT * grid.size) return null;
-  return Int32Array.from([...planting.numbers, ...planting.regionOf.map((region) => regions.indexOf(region))]);
+  const clues = new Int32Array(2 * grid.size);
+  regions.forEach((region, id) => {
+    region.forEach((cell, index) => {
+      clues[cell] = index + 1;
+      clues[grid.size + cell] = id;
+    });
+  });
+  return clues;
 }

@@ -1,4 +1,4 @@
-import { lowestBitIndex } from '../../engine/bits.js';
+import { highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
 import { everyUnit, STRIDE } from '../../engine/candidates/board.js';
 import { explainPlaces } from '../../engine/candidates/evidence.js';
 
@@ -11,34 +11,36 @@ function isSeenByAll(board, target, cells, positions, digit) {
   return true;
 }
 
-function areInLine({ rowOf, columnOf }, cells, positions) {
-  const first = cells[lowestBitIndex(positions)];
-  let oneRow = true;
-  let oneColumn = true;
-  for (let rest = positions; rest !== 0; rest &= rest - 1) {
-    const cell = cells[lowestBitIndex(rest)];
-    if (rowOf[cell] !== rowOf[first]) oneRow = false;
-    if (columnOf[cell] !== columnOf[first]) oneColumn = false;
-  }
-  return oneRow || oneColumn;
-}
+/** Whether all `positions` share the row or the column of the region's `index`th cell. */
+const areInLine = ({ rowMates, columnMates }, index, positions) =>
+  (positions & ~rowMates[index]) === 0 || (positions & ~columnMates[index]) === 0;
 
 const sharedRipple = (id, inLine) => ({
   id,
   tier: 2,
   scope: everyUnit,
   find(board, unit) {
-    const { cells } = board.units[unit];
-    for (let rest = board.missingFrom(unit); rest !== 0; rest &= rest - 1) {
-      const digit = lowestBitIndex(rest);
-      const positions = board.places()[unit * STRIDE + digit];
-      if (positions === 0 || areInLine(board.grid, cells, positions) !== inLine) continue;
-      const peers = board.peersOf(cells[lowestBitIndex(positions)], digit);
-      for (let i = cells.length - 1; i < peers.length; i++) {
-        const hasDigit = ((board.slots[peers[i]] >> digit) & 1) === 1;
-        if (hasDigit && isSeenByAll(board, peers[i], cells, positions, digit)) board.strike(peers[i], 1 << digit);
+    const missing = board.missingFrom(unit);
+    if (missing === 0) return false;
+    const region = board.units[unit];
+    const { cells } = region;
+    const { slots } = board;
+    const { rowOf, columnOf } = board.grid;
+    const places = board.placesIn(unit);
+    for (let digit = 1; missing >> digit !== 0; digit++) {
+      const positions = places[unit * STRIDE + digit];
+      if (positions === 0) continue;
+      const first = lowestBitIndex(positions);
+      if (areInLine(region, first, positions) !== inLine) continue;
+      const last = cells[highestBitIndex(positions)];
+      const peers = board.peersOf(cells[first], digit);
+      for (let i = cells.length - 1, end = peers.length; i < end; i++) {
+        const target = peers[i];
+        if (((slots[target] >> digit) & 1) === 0) continue;
+        if (rowOf[target] !== rowOf[last] && columnOf[target] !== columnOf[last]) continue;
+        if (isSeenByAll(board, target, cells, positions, digit)) board.strike(target, 1 << digit);
       }
-      if (board.step(digit)) return true;
+      if (board.pendingCount > 0 && board.step(digit)) return true;
     }
     return false;
   },

@@ -1,4 +1,4 @@
-import { DigitBoard, STRIDE } from '../../engine/candidates/board.js';
+import { DigitBoard, everyUnit, STRIDE, UNWRITTEN } from '../../engine/candidates/board.js';
 import { blockUnit, BOX, layoutOf, lineUnits } from '../../engine/candidates/layout.js';
 import { gridOf } from '../../engine/grid.js';
 import { perSize, times } from '../../engine/lists.js';
@@ -84,3 +84,24 @@ export class SudokuBoard extends DigitBoard {
     return clue < this.answerCount;
   }
 }
+
+/** Every unit, of which a lost candidate wakes only the cell's box. A written digit wakes its lines too. */
+export const boxesFirst = {
+  ...everyUnit,
+  wake(board, cell, stage) {
+    const box = board.unitsOf[cell][2];
+    if ((board.slots[cell] & UNWRITTEN) === 0) everyUnit.wake(board, cell, stage);
+    else if (stage.queued[box] !== 1) stage.add(box);
+  },
+};
+
+export const everyLine = {
+  ...everyUnit,
+  count: (board) => 2 * board.width,
+  wake(board, cell, stage) {
+    const own = board.unitsOf[cell];
+    const { queued } = stage;
+    if (queued[own[0]] !== 1) stage.add(own[0]);
+    if (queued[own[1]] !== 1) stage.add(own[1]);
+  },
+};

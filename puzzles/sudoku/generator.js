@@ -1,10 +1,13 @@
 import { bitCount } from '../../engine/bits.js';
 import { NO_CLUE } from '../../engine/board.js';
 import { masksOf, plantDigits } from '../../engine/candidates/plant.js';
-import { solve } from '../../engine/solve.js';
+import { cheapest, unique } from '../../engine/lists.js';
+import { LEAST_OPEN_SHARE } from '../../engine/search.js';
+import { advance, solve } from '../../engine/solve.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { squares } from '../common/puzzle.js';
 import { layoutOfBoxes } from './board.js';
+import { cellsOfRival } from './rival.js';
 import { swapsOf } from './swaps.js';
 
 const BOX_WIDTHS = { 4: 2, 6: 3, 8: 4, 9: 3 };
@@ -15,19 +18,23 @@ const EASY_PERCENT_TRIED = [55, 90];
 const FIRST_PAIRS = { 6: 5, 8: 10, 9: 13 };
 const MOST_CANDIDATES_PERCENT = 145;
 const TRIES_A_SOLUTION = 4;
-// How often the next pair of givens may turn out to make the puzzle too easy.
-const MOST_SETBACKS = 3;
 
 /** Givens come in pairs that a half turn swaps. */
 const twinOf = (board, cell) => board.answerCount - 1 - cell;
 
+/** Solves on, and tells whether `tier` gets stuck while enough is left for a harder one to do. */
+function staysOpen(board, tier) {
+  while (board.openShare() >= LEAST_OPEN_SHARE) if (!advance(board, tier)) return true;
+  return false;
+}
+
 function give(board, digits, cell) {
   board.addClue(cell, digits[cell]);
   board.addClue(twinOf(board, cell), digits[twinOf(board, cell)]);
-  solve(board, 1);
+  return staysOpen(board, 1);
 }
 
-/** Starts the board with a given in every swap, and then with more where the most candidates are left. */
+/** Starts the board with a given in every swap, and then with more where the most candidates are left. Tells whether it stays open. */
 function giveFirstPairs({ board, random }, digits, swaps, clues) {
   clues.fill(NO_CLUE, 0, board.answerCount);
   let pairs = 0;
@@ -39,13 +46,11 @@ function giveFirstPairs({ board, random }, digits, swaps, clues) {
     pairs++;
   }
   solve(board.start(clues), 1);
-  const width = (cell) => bitCount(board.slots[cell]) + bitCount(board.slots[twinOf(board, cell)]);
-  const wider = (best, cell) => (width(cell) > width(best) ? cell : best);
+  const narrowness = (cell) => -bitCount(board.slots[cell]) - bitCount(board.slots[twinOf(board, cell)]);
   const cells = random.order((board.answerCount + 1) >> 1);
-  for (; pairs < FIRST_PAIRS[board.width]; pairs++) give(board, digits, cells.reduce(wider));
+  for (; pairs < FIRST_PAIRS[board.width]; pairs++) give(board, digits, cheapest(cells, narrowness));
+  return staysOpen(board, 1);
 }
-
-const isNearlyDone = (board) => 5 * board.open < board.answerCount;
 
 /** Wings and chains are costly among many candidates, and almost never finish such a board. */
 function isTooOpen({ board, tier }) {
@@ -54,45 +59,42 @@ function isTooOpen({ board, tier }) {
   return tier >= 4 && 100 * candidates > MOST_CANDIDATES_PERCENT * board.answerCount;
 }
 
-/** Solves on with the easier tiers, and tells whether they leave the puzzle's own tier enough to do. */
-function staysHard(job) {
-  const { board, tier } = job;
-  solve(board, Math.min(tier - 1, 2));
-  if (isNearlyDone(board)) return false;
-  return isTooOpen(job) || (!solve(board, tier - 1) && !isNearlyDone(board));
-}
-
-/** From where the easier tiers were stuck, gives a pair that the puzzle's own tier left open, such that they stay stuck. */
-function giveNextPair(job, digits) {
-  const { board, random } = job;
-  const cells = random.order(board.answerCount).filter((cell) => !board.isDecided(cell));
-  for (let i = 0, setbacks = 0; i < cells.length && setbacks < MOST_SETBACKS; i++) {
+/** From the board saved at level 1, gives the pair of one of `cells` such that the simple tiers stay stuck. */
+function giveNextPair({ board, tier }, digits, cells) {
+  for (const cell of unique(cells.map((each) => Math.min(each, twinOf(board, each))))) {
     board.restore(1);
-    give(board, digits, cells[i]);
-    if (isNearlyDone(board)) continue;
-    if (staysHard(job)) return true;
-    setbacks++;
+    if (give(board, digits, cell) && staysOpen(board, Math.min(tier - 1, 2))) return true;
   }
   return false;
 }
 
+/** Adds pairs of givens until the tier solves the puzzle. False if the easier tiers would get through first. */
+function* giveUntilSolved(job, digits) {
+  const { board, random, tier } = job;
+  const openCells = () => random.order(board.answerCount).filter((cell) => !board.isDecided(cell));
+  for (;;) {
+    yield;
+    board.save(1);
+    // No technique can settle the cells in which another solution differs, so the next given goes there.
+    const rivalled = cellsOfRival(board, openCells(), 1);
+    if (rivalled === null && !isTooOpen(job)) {
+      if (!staysOpen(board, tier - 1)) return false;
+      board.save(1);
+      if (solve(board, tier)) return true;
+    }
+    if (!giveNextPair(job, digits, rivalled ?? openCells())) return false;
+  }
+}
+
 /** Stripping a full board mostly ends in an easy puzzle. So harder ones are built up, never letting the easier tiers through. */
 function* buildUp(job, digits, clues) {
-  const { board, tier } = job;
+  const { board } = job;
   const boxWidth = BOX_WIDTHS[board.width];
   const boxHeight = board.width / boxWidth;
   const swaps = swapsOf(layoutOfBoxes(boxWidth, boxHeight), digits, boxWidth, boxHeight);
   board.truth = masksOf(digits);
   for (let tries = 0; tries < TRIES_A_SOLUTION; tries++) {
-    giveFirstPairs(job, digits, swaps, clues);
-    for (let isHard = staysHard(job); isHard; isHard = giveNextPair(job, digits)) {
-      yield;
-      board.save(1);
-      const steps = board.stepCount;
-      if (!isTooOpen(job) && solve(board, tier)) return board.clues.slice();
-      // A small remainder in which the tier finds nothing is merely ambiguous, and more givens seldom make it hard.
-      if (board.stepCount === steps && 5 * board.open < 2 * board.answerCount) break;
-    }
+    if (giveFirstPairs(job, digits, swaps, clues) && (yield* giveUntilSolved(job, digits))) return board.clues.slice();
   }
   return null;
 }

@@ -1,4 +1,3 @@
-import { everyUnit } from '../../engine/candidates/board.js';
 import { alternatingChain, chain, wWing, xChain, xyChain, xyWing } from '../../engine/candidates/chains.js';
 import { fish } from '../../engine/candidates/fish.js';
 import { BOX, COLUMN, LINE, ROW } from '../../engine/candidates/layout.js';
@@ -8,7 +7,7 @@ import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
 import { writeDigits } from '../common/digitLook.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { digitInput } from '../common/inputs.js';
-import { SudokuBoard } from './board.js';
+import { boxesFirst, everyLine, SudokuBoard } from './board.js';
 import { generator } from './generator.js';
 import { claiming, pointing } from './intersections.js';
 import { look } from './look.js';
@@ -22,10 +21,10 @@ export const sudoku = {
   input: digitInput({ highestDigit: ({ width }) => width, copiesOfDigit: ({ width }) => width }),
   rules: [duplicate, noCandidate, noPlace],
   techniques: [
-    lastCell({ tier: 1 }),
-    hiddenSingle({ id: 'box-single', tier: 1, kinds: BOX }),
-    // A scope of its own, so that boxes are exhausted first, as people do.
-    hiddenSingle({ tier: 1, kinds: LINE, ease: 0.5, scope: { ...everyUnit } }),
+    lastCell({ tier: 1, scope: boxesFirst }),
+    hiddenSingle({ id: 'box-single', tier: 1, kinds: BOX, scope: boxesFirst }),
+    // Boxes are exhausted first, as people do.
+    hiddenSingle({ tier: 1, ease: 0.5, scope: everyLine }),
     nakedSingle({ tier: 1, ease: 0.1 }),
     pointing,
     claiming,

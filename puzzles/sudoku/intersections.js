@@ -1,7 +1,8 @@
 import { lowestBitIndex } from '../../engine/bits.js';
-import { everyUnit, isKind } from '../../engine/candidates/board.js';
+import { isKind } from '../../engine/candidates/board.js';
 import { explainPlaces } from '../../engine/candidates/evidence.js';
 import { BOX, KIND_NAMES, LINE } from '../../engine/candidates/layout.js';
+import { boxesFirst, everyLine } from './board.js';
 
 function digitsIn(slots, cells) {
   let digits = 0;
@@ -10,11 +11,10 @@ function digitsIn(slots, cells) {
 }
 
 /** A digit's places in a unit of `kinds` all lie where a second unit overlaps it, so the rest of that one loses it. */
-const lockedCandidates = (id, kinds) => ({
+const lockedCandidates = (id, kinds, scope) => ({
   id,
   tier: 2,
-  // A scope of its own, so that all the pointing is tried before any claiming.
-  scope: { ...everyUnit },
+  scope,
   find(board, unit) {
     const missing = board.missingFrom(unit);
     if (missing === 0 || !isKind(board, unit, kinds)) return false;
@@ -32,5 +32,5 @@ const lockedCandidates = (id, kinds) => ({
   explain: (board, unit, digit, line) => ({ ...explainPlaces(board, unit, digit), key: KIND_NAMES[line] }),
 });
 
-export const pointing = lockedCandidates('pointing', BOX);
-export const claiming = lockedCandidates('claiming', LINE);
+export const pointing = lockedCandidates('pointing', BOX, boxesFirst);
+export const claiming = lockedCandidates('claiming', LINE, everyLine);
