@@ -1,4 +1,4 @@
-import { NO, NO_CLUE } from '../../engine/board.js';
+import { EITHER, NO, NO_CLUE } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
 import { centreOf } from '../common/places.js';
 import { MARK } from '../common/sketch.js';
@@ -38,14 +38,14 @@ function extend(board, links, start, bulb) {
 }
 
 function findChain(board, start, longest) {
-  if (!board.isOpen(start)) return false;
   const links = linksOf(board);
   links.lit[start] = ++links.visit;
   for (let i = links.listRivals(board, start); links.rivals[i] >= 0; i++)
     links.besideStart[links.rivals[i]] = links.visit;
   links.queue[0] = start;
   links.queueLength = 1;
-  for (let length = 1, head = 0; length <= longest; length++) {
+  let head = 0;
+  for (let length = 1; length <= longest && head < links.queueLength; length++) {
     for (const end = links.queueLength; head < end; head++) {
       const last = extend(board, links, start, links.queue[head]);
       if (last < 0) continue;
@@ -53,6 +53,7 @@ function findChain(board, start, longest) {
       return board.step(last);
     }
   }
+  if (head === links.queueLength) links.isExhausted[start] = 1;
   return false;
 }
 
@@ -95,10 +96,22 @@ function explainChain(board, start, last) {
   };
 }
 
+/** The free cells that may yet start a chain, looked at again after any change. */
+const chainStarts = {
+  count: numbers.count,
+  list(board, into) {
+    const { slots, size } = board;
+    const { isExhausted } = linksOf(board);
+    let count = 0;
+    for (let cell = 0; cell < size; cell++) if (slots[cell] === EITHER && isExhausted[cell] === 0) into[count++] = cell;
+    return count;
+  },
+};
+
 const chainOf = (id, tier, longest) => ({
   id,
   tier,
-  scope: { count: numbers.count },
+  scope: chainStarts,
   find: (board, cell) => findChain(board, cell, longest),
   explain: explainChain,
 });

@@ -1,3 +1,4 @@
+import { bitCount } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
 import { concludeBeside } from './basics.js';
 import { numbers } from './board.js';
@@ -69,15 +70,28 @@ export const adjacentClues = {
   explain,
 };
 
+/** The demands, looked at again after any change. */
+const everyDemand = {
+  count: numbers.count,
+  list(board, into) {
+    const { demands, demandCount } = linksOf(board);
+    for (let i = 0; i < demandCount; i++) into[i] = demands[i];
+    return demandCount;
+  },
+};
+
 const sharing = (id, tier, betweenNumbers) => ({
   id,
   tier,
-  scope: { count: numbers.count },
+  scope: everyDemand,
   find(board, first) {
-    const { cells, cellCount, demands, demandCount } = linksOf(board);
-    if (cellCount[first] === 0) return false;
+    if (betweenNumbers && !board.isNumber(first)) return false;
+    const { cells, cellCount, demands, demandCount, rows, columns } = linksOf(board);
     for (let i = 0; i < demandCount && demands[i] < first; i++) {
       const second = demands[i];
+      const sharedRows = rows[first] & rows[second];
+      const sharedColumns = columns[first] & columns[second];
+      if ((sharedRows | sharedColumns) === 0 || bitCount(sharedRows) + bitCount(sharedColumns) < 2) continue;
       if ((board.isNumber(first) && board.isNumber(second)) !== betweenNumbers) continue;
       if (shareCorridors(board, cells, first, cellCount[first], second, cellCount[second])) return true;
     }

@@ -5,7 +5,9 @@ import { explainDark, stateOf } from './basics.js';
  * Either way, of any two of its cells at least one holds a bulb. It is named by its own cell.
  */
 class Links {
-  constructor(size) {
+  constructor(grid) {
+    const { size } = grid;
+    this.grid = grid;
     this.version = -1;
     this.demands = new Int32Array(size);
     this.demandCount = 0;
@@ -14,6 +16,9 @@ class Links {
     this.cells = new Int32Array(size * 4);
     this.firstEntry = new Int32Array(size);
     this.nextEntry = new Int32Array(size * 4);
+    // For each demand, a bit for each row and each column that it has a cell in.
+    this.rows = new Int32Array(size);
+    this.columns = new Int32Array(size);
     // For the search of chains.
     this.visit = 0;
     this.lit = new Int32Array(size);
@@ -23,6 +28,8 @@ class Links {
     this.forcedBy = new Int32Array(size);
     this.queue = new Int32Array(size);
     this.queueLength = 0;
+    // The cells from which no chain of any length leads back.
+    this.isExhausted = new Uint8Array(size);
     // Each cell's rivals, listed when first asked for and ended by -1.
     this.rivals = [];
     this.rivalCount = 0;
@@ -34,28 +41,32 @@ class Links {
     this.cells[entry] = cell;
     this.nextEntry[entry] = this.firstEntry[cell];
     this.firstEntry[cell] = entry;
-  }
-
-  addRival(cell, other) {
-    if (other >= 0 && other !== cell && this.firstEntry[other] >= 0) this.rivals[this.rivalCount++] = other;
+    this.rows[demand] |= 1 << this.grid.rowOf[cell];
+    this.columns[demand] |= 1 << this.grid.columnOf[cell];
   }
 
   /** Where in `rivals` the cells of demands that cannot hold a bulb together with this one begin. */
   listRivals(board, cell) {
     if (this.firstRival[cell] >= 0) return this.firstRival[cell];
-    this.firstRival[cell] = this.rivalCount;
+    const { rivals, firstEntry } = this;
+    const { corridors, corridorEnd, beside, clues, bulbsBeside } = board;
+    let count = this.rivalCount;
+    this.firstRival[cell] = count;
     for (let i = cell * 2; i < cell * 2 + 2; i++) {
-      const corridor = board.corridors[i];
-      const stride = board.strideOf(corridor);
-      for (let other = board.firstOf(corridor); other < board.corridorEnd[corridor]; other += stride)
-        this.addRival(cell, other);
+      const stride = board.strideOf(corridors[i]);
+      for (let other = board.firstOf(corridors[i]), end = corridorEnd[corridors[i]]; other < end; other += stride) {
+        if (firstEntry[other] >= 0 && other !== cell) rivals[count++] = other;
+      }
     }
     for (let i = cell * 4; i < cell * 4 + 4; i++) {
-      const wall = board.beside[i];
-      if (!board.isNumber(wall) || board.needs(wall) !== 1) continue;
-      for (let j = wall * 4; j < wall * 4 + 4; j++) this.addRival(cell, board.beside[j]);
+      const wall = beside[i];
+      if (wall < 0 || clues[wall] - bulbsBeside[wall] !== 1) continue;
+      for (let j = wall * 4; j < wall * 4 + 4; j++) {
+        if (beside[j] >= 0 && firstEntry[beside[j]] >= 0 && beside[j] !== cell) rivals[count++] = beside[j];
+      }
     }
-    this.rivals[this.rivalCount++] = -1;
+    rivals[count++] = -1;
+    this.rivalCount = count;
     return this.firstRival[cell];
   }
 
@@ -66,11 +77,17 @@ class Links {
     this.firstRival.fill(-1);
     this.cellCount.fill(0);
     this.firstEntry.fill(-1);
-    for (let site = 0; site < board.size; site++) {
-      if (board.sparesOne(site)) {
+    this.rows.fill(0);
+    this.columns.fill(0);
+    this.isExhausted.fill(0);
+    const { size, clues, corridors, openIn } = board;
+    for (let site = 0; site < size; site++) {
+      // A free cell counts in both of its corridors.
+      const open = openIn[corridors[site * 2]] + openIn[corridors[site * 2 + 1]];
+      if (clues[site] > 0 && board.sparesOne(site)) {
         for (let i = site * 4; i < site * 4 + 4; i++)
           if (board.isOpen(board.beside[i])) this.enter(site, board.beside[i]);
-      } else if (board.isDark(site) && board.sourceCount(site) === 2) {
+      } else if ((open === 2 || open === 3) && board.isDark(site) && board.sourceCount(site) === 2) {
         for (let way = 0; way < 2; way++) {
           const corridor = board.corridors[site * 2 + way];
           for (let cell = board.nextOpenIn(corridor, -1); cell >= 0; cell = board.nextOpenIn(corridor, cell)) {
@@ -84,7 +101,7 @@ class Links {
 }
 
 export function linksOf(board) {
-  if (board.links === null) board.links = new Links(board.size);
+  if (board.links === null) board.links = new Links(board.grid);
   if (board.links.version !== board.version) board.links.update(board);
   return board.links;
 }

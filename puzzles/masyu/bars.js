@@ -1,6 +1,6 @@
 import { gridOf } from '../../engine/grid.js';
 import { latticeOf } from '../../engine/lattice.js';
-import { perSize, range } from '../../engine/lists.js';
+import { perSize } from '../../engine/lists.js';
 
 /**
  * A pearl is made of bars: straight runs through three cells. A white pearl takes one of the two bars through it, and a black
@@ -14,7 +14,7 @@ const DIRECTIONS = [0, 1, 0, 2, 1, 3];
 
 /** `lines[bar * 2]` and the next are a bar's edges, and `crosses[bar * 3]` on are those that it rules out. Off the board is -1. */
 export const barsOf = perSize((width, height) => {
-  const { size, beside, rowOf, columnOf } = gridOf(width, height);
+  const { size, beside } = gridOf(width, height);
   const { edgesAt } = latticeOf(width, height);
   const count = size * BARS_A_CELL;
   const lines = new Int32Array(count * 2).fill(-1);
@@ -30,12 +30,5 @@ export const barsOf = perSize((width, height) => {
     lines.set([edgeTo(2), edgeTo(0)], bar * 2);
     crosses.set([edgeTo(1), edgeTo(3), isArm ? edgesAt[cell * 4 + (direction ^ 2)] : -1], bar * 3);
   }
-  // The cells whose bars can meet a cell's own.
-  const nearby = Array.from(rowOf, (y, cell) =>
-    Int32Array.from(range(rowOf.length)).filter((other) => {
-      const distance = Math.abs(rowOf[other] - y) + Math.abs(columnOf[other] - columnOf[cell]);
-      return distance > 0 && distance <= 4;
-    }),
-  );
-  return { lines, crosses, middle, nearby };
+  return { lines, crosses, middle };
 });

@@ -10,6 +10,7 @@ export class MasyuBoard extends LoopBoard {
   constructor(type, width, height) {
     super(type, width, height);
     this.bars = barsOf(width, height);
+    this.openBars = null;
   }
 
   /** Once the loop is drawn through a pearl and both of its next cells. */

@@ -1,7 +1,6 @@
-import { EITHER, NO, YES } from '../../engine/board.js';
+import { EITHER, NO, NO_CLUE, YES } from '../../engine/board.js';
 import { corridorTechnique } from '../../engine/lines/loop.js';
 import { unique } from '../../engine/lists.js';
-import { everyCell } from '../../engine/stage.js';
 import { drawBadge } from '../common/hintMarks.js';
 import { drawPointed } from '../common/lineLook.js';
 import { BARS_A_CELL, END_BAR, FIRST_BAR } from './bars.js';
@@ -35,9 +34,19 @@ function drawTried(board, tried) {
   return (sketch) => drawPointed(sketch, places);
 }
 
+/** The pearls with a choice left, looked at again after any change. */
+const openPearls = {
+  count: (board) => board.nodeCount,
+  list({ clues, openAt, nodeCount }, into) {
+    let count = 0;
+    for (let cell = 0; cell < nodeCount; cell++) if (clues[cell] !== NO_CLUE && openAt[cell] > 1) into[count++] = cell;
+    return count;
+  },
+};
+
 /** A technique's `find`, from `fails(board, bar)`. What that returns, unless it is 0, goes to `explain` after the bar. */
 const byBars = (fails) => (board, cell) => {
-  if (!board.hasPearl(cell) || board.openAt[cell] < 2) return false;
+  if (!board.hasPearl(cell)) return false;
   const colour = board.clues[cell];
   for (let bar = cell * BARS_A_CELL + FIRST_BAR[colour]; bar < cell * BARS_A_CELL + END_BAR[colour]; bar++) {
     const reason = isOpenChoice(board, bar) ? fails(board, bar) : 0;
@@ -62,7 +71,7 @@ export const closingPearl = {
   id: 'closing-pearl',
   tier: 3,
   sweeping: true,
-  scope: everyCell,
+  scope: openPearls,
   find: byBars((board, bar) => (closesEarly(board, bar) ? 1 : 0)),
   explain(board, cell, bar) {
     const lines = board.linesFrom(edgesOf(board, bar).flatMap((edge) => [board.from[edge], board.to[edge]]));
@@ -105,6 +114,38 @@ function branchOf(board, bar, other) {
 const clashes = (board, bar, other) =>
   rulesOut(board.bars, bar, other) || rulesOut(board.bars, other, bar) || branchOf(board, bar, other) >= 0;
 
+/** The bars that are open choices, and for each one that has been asked about, those of other pearls that it clashes with. */
+function openBarsOf(board) {
+  if (board.openBars?.version === board.version) return board.openBars;
+  const bars = [];
+  for (let cell = 0; cell < board.nodeCount; cell++) {
+    const colour = board.clues[cell];
+    if (colour === NO_CLUE || board.openAt[cell] < 2) continue;
+    for (let bar = cell * BARS_A_CELL + FIRST_BAR[colour]; bar < cell * BARS_A_CELL + END_BAR[colour]; bar += 2) {
+      if (isOpenChoice(board, bar)) bars.push(bar, bar + 1);
+    }
+  }
+  board.openBars = { version: board.version, bars, rivals: new Map() };
+  return board.openBars;
+}
+
+function rivalsOf(board, bar) {
+  const { bars, rivals } = openBarsOf(board);
+  if (rivals.has(bar)) return rivals.get(bar);
+  const { middle } = board.bars;
+  const { rowOf, columnOf } = board.grid;
+  const found = [];
+  for (let i = 0; i < bars.length; i++) {
+    // Bars whose middles lie further apart share no cell.
+    const down = rowOf[middle[bars[i]]] - rowOf[middle[bar]];
+    const across = columnOf[middle[bars[i]]] - columnOf[middle[bar]];
+    if (down * down + across * across > 4 || cellOf(bars[i]) === cellOf(bar)) continue;
+    if (clashes(board, bar, bars[i])) found.push(bars[i]);
+  }
+  rivals.set(bar, found);
+  return found;
+}
+
 // The bars that follow from the first, each because the one before it clashes with its other choice.
 const chain = new Int32Array(LONGEST_CHAIN);
 
@@ -115,19 +156,14 @@ function isChosen(bar, length) {
 
 /** The length of a chain whose last bar clashes with an earlier one, or 0. */
 function extend(board, length) {
-  const last = chain[length - 1];
-  const nearby = board.bars.nearby[cellOf(last)];
-  for (let i = 0; i < nearby.length; i++) {
-    const cell = nearby[i];
-    if (!board.hasPearl(cell) || board.openAt[cell] < 2) continue;
-    const colour = board.clues[cell];
-    for (let bar = cell * BARS_A_CELL + FIRST_BAR[colour]; bar < cell * BARS_A_CELL + END_BAR[colour]; bar++) {
-      if (!isOpenChoice(board, bar) || isChosen(bar, length) || !clashes(board, last, bar)) continue;
-      chain[length] = bar ^ 1;
-      for (let earlier = 0; earlier < length; earlier++) if (clashes(board, chain[earlier], bar ^ 1)) return length + 1;
-      const found = length + 1 < LONGEST_CHAIN ? extend(board, length + 1) : 0;
-      if (found > 0) return found;
-    }
+  const rivals = rivalsOf(board, chain[length - 1]);
+  for (let i = 0; i < rivals.length; i++) {
+    if (isChosen(rivals[i], length)) continue;
+    chain[length] = rivals[i] ^ 1;
+    const ruledOut = rivalsOf(board, chain[length]);
+    for (let earlier = 0; earlier < length; earlier++) if (ruledOut.includes(chain[earlier])) return length + 1;
+    const found = length + 1 < LONGEST_CHAIN ? extend(board, length + 1) : 0;
+    if (found > 0) return found;
   }
   return 0;
 }
@@ -135,7 +171,7 @@ function extend(board, length) {
 export const pearlChain = {
   id: 'pearl-chain',
   tier: 4,
-  scope: everyCell,
+  scope: openPearls,
   find: byBars((board, bar) => {
     chain[0] = bar;
     return extend(board, 1);

@@ -1,4 +1,4 @@
-import { NO, YES } from '../../engine/board.js';
+import { EITHER, NO, YES } from '../../engine/board.js';
 import { Flood } from '../../engine/connectivity/flood.js';
 import { sum, unique } from '../../engine/lists.js';
 import { drawPlace } from '../common/places.js';
@@ -24,22 +24,29 @@ export class Chequerboard {
     this.cameBy = new Int32Array(size);
     this.area = new Flood(board.grid);
     this.isMatched = false;
+    // The cells whose area is known to be too large. So is that of any cell of their colour that reaches them.
+    this.isSprawling = new Uint8Array(size);
   }
 
   /** Follows unchosen ways from cells of the start's colour, and chosen ways from the others, to a cell that lacks a line. */
   explore(start, limit) {
-    const { board, colours, isChosen, area } = this;
+    const { colours, isChosen, area, cameBy, lacking, isSprawling } = this;
+    const { edgesAt, beside, slots } = this.board;
     area.clear().add(start);
-    for (let head = 0; head < area.count && area.count <= limit; head++) {
+    for (let head = 0; head < area.count; head++) {
       const cell = area.cells[head];
-      const wanted = colours[cell] === colours[start] ? 0 : 1;
+      const wanted = colours[cell] ^ colours[start];
+      if (area.count > limit || (wanted === 0 && isSprawling[cell] === 1)) {
+        isSprawling[start] = 1;
+        break;
+      }
       for (let i = cell * 4; i < cell * 4 + 4; i++) {
-        const edge = board.edgesAt[i];
-        const next = board.beside[i];
-        if (!board.isOpen(edge) || isChosen[edge] !== wanted || area.has(next)) continue;
+        const edge = edgesAt[i];
+        const next = beside[i];
+        if (edge < 0 || slots[edge] !== EITHER || isChosen[edge] !== wanted || area.has(next)) continue;
         area.add(next);
-        this.cameBy[next] = edge;
-        if (wanted === 0 && this.lacking[next] > 0) return next;
+        cameBy[next] = edge;
+        if (wanted === 0 && lacking[next] > 0) return next;
       }
     }
     return -1;
@@ -49,10 +56,19 @@ export class Chequerboard {
   match() {
     const { board, lacking, isChosen, cameBy } = this;
     if (this.version === board.version) return this.isMatched;
+    const { slots, from, to } = board;
     this.version = board.version;
     this.isMatched = false;
     isChosen.fill(0);
+    this.isSprawling.fill(0);
     for (let cell = 0; cell < board.nodeCount; cell++) lacking[cell] = board.needs(cell);
+    // Most ways can be chosen as they come, which leaves few to search for.
+    for (let edge = 0; edge < board.answerCount; edge++) {
+      if (slots[edge] !== EITHER || lacking[from[edge]] <= 0 || lacking[to[edge]] <= 0) continue;
+      isChosen[edge] = 1;
+      lacking[from[edge]]--;
+      lacking[to[edge]]--;
+    }
     for (let start = 0; start < board.nodeCount; start++) {
       for (; lacking[start] > 0; lacking[start]--) {
         let cell = this.explore(start, board.nodeCount);
@@ -75,7 +91,7 @@ export const chequerboardCount = {
     if (board.openAt[start] === 0 || !chequerboard.match()) return false;
     const { area, colours } = chequerboard;
     chequerboard.explore(start, LARGEST_AREA);
-    if (area.count > LARGEST_AREA) return false;
+    if (chequerboard.isSprawling[start] === 1) return false;
     for (let head = 0; head < area.count; head++) {
       const cell = area.cells[head];
       for (let i = cell * 4; i < cell * 4 + 4; i++) {

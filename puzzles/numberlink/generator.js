@@ -1,3 +1,4 @@
+import { range, times } from '../../engine/lists.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { cluesOf } from './board.js';
 
@@ -6,14 +7,15 @@ const CELLS_A_PAIR = [6, 7, 8, 8, 10];
 
 /** Paths that cover the board and never touch themselves, so that each is known from which cells are in it. */
 class Paths {
-  constructor({ size, beside }, random, wanted, shortest) {
+  constructor({ size, beside }, wanted, shortest) {
     this.beside = beside;
-    this.random = random;
     this.wanted = wanted;
     this.shortest = shortest;
     this.count = size;
-    this.pathOf = Int32Array.from({ length: size }, (unused, cell) => cell);
+    this.pathOf = Int32Array.from(range(size));
     this.lengths = new Int32Array(size).fill(1);
+    // The paths are 0 to `count - 1`, with their ends at `path * 2` and the next.
+    this.ends = Int32Array.from(times(2 * size, (end) => end >> 1));
     this.taken = new Int32Array(size);
   }
 
@@ -26,50 +28,67 @@ class Paths {
     return -1;
   }
 
-  isEnd(cell) {
-    const path = this.pathOf[cell];
-    return this.neighbourIn(path, cell, this.neighbourIn(path, cell, -1)) < 0;
-  }
-
-  /** Lets the path that ends at `end` take over a neighbour, and all of that cell's path on one side of it. */
-  takeOver(end) {
-    const { pathOf, lengths, taken, random } = this;
-    const first = this.beside[end * 4 + random.below(4)];
-    if (first < 0 || pathOf[first] === pathOf[end] || !this.isEnd(end)) return false;
-    const path = pathOf[end];
+  /** Lets an end of a path take over its neighbour in a direction, and all of that cell's path on one `side` of it. */
+  takeOver(end, direction, side) {
+    const { pathOf, lengths, ends, taken } = this;
+    const path = end >> 1;
+    const first = this.beside[ends[end] * 4 + direction];
+    if (first < 0 || pathOf[first] === path || this.neighbourIn(path, first, ends[end]) >= 0) return;
     const victim = pathOf[first];
     let count = 0;
-    let previous = random.chance(50) ? this.neighbourIn(victim, first, -1) : -1;
+    let previous = side === 0 ? this.neighbourIn(victim, first, -1) : -1;
     for (let cell = first; cell >= 0;) {
-      if (this.neighbourIn(path, cell, cell === first ? end : -1) >= 0) return false;
+      if (count > 0 && this.neighbourIn(path, cell, -1) >= 0) return;
       taken[count++] = cell;
       const next = this.neighbourIn(victim, cell, previous);
       previous = cell;
       cell = next;
     }
     const left = lengths[victim] - count;
-    if (left < this.shortest && this.count <= this.wanted) return false;
+    if (left < this.shortest && this.count <= this.wanted) return;
     for (let i = 0; i < count; i++) pathOf[taken[i]] = path;
     lengths[path] += count;
     lengths[victim] = left;
-    if (left === 0) this.count--;
-    return true;
+    ends[end] = previous;
+    if (left === 0) this.moveLastTo(victim);
+    else ends[2 * victim + (ends[2 * victim] === previous ? 0 : 1)] = this.neighbourIn(victim, first, -1);
+  }
+
+  moveLastTo(emptied) {
+    const { pathOf, lengths, ends } = this;
+    const last = --this.count;
+    lengths[emptied] = lengths[last];
+    ends[2 * emptied] = ends[2 * last];
+    ends[2 * emptied + 1] = ends[2 * last + 1];
+    for (let cell = ends[2 * last]; cell >= 0 && last !== emptied; cell = this.neighbourIn(last, cell, -1))
+      pathOf[cell] = emptied;
+  }
+
+  /** Tries about one take-over for each end. */
+  stir(random) {
+    for (let i = 2 * this.count; i > 0; i--) {
+      const choice = random.below(16 * this.count);
+      this.takeOver(choice >> 3, choice & 3, choice & 4);
+    }
   }
 
   isSettled() {
-    return this.count <= this.wanted && this.lengths.every((length) => length === 0 || length >= this.shortest);
+    if (this.count > this.wanted) return false;
+    for (let path = 0; path < this.count; path++) if (this.lengths[path] < this.shortest) return false;
+    return true;
   }
 
   /** The pairs are numbered in reading order. */
   clues() {
-    const met = [];
-    return cluesOf(
-      Array.from(this.pathOf, (path, cell) => {
-        if (!this.isEnd(cell)) return null;
-        if (!met.includes(path)) met.push(path);
-        return met.indexOf(path) + 1;
-      }),
-    );
+    const { pathOf, ends } = this;
+    const labels = new Array(pathOf.length).fill(null);
+    let pairs = 0;
+    for (let cell = 0; cell < labels.length; cell++) {
+      const path = pathOf[cell];
+      if (cell === Math.min(ends[2 * path], ends[2 * path + 1]))
+        labels[ends[2 * path]] = labels[ends[2 * path + 1]] = ++pairs;
+    }
+    return cluesOf(labels);
   }
 }
 
@@ -99,10 +118,8 @@ export const generator = {
     const { size } = board.grid;
     const wanted = pairsWanted(board, tier, random);
     // Three-cell paths solve themselves, so a board with room has none.
-    const paths = new Paths(board.grid, random, wanted, size >= 7 * wanted ? 4 : 3);
-    for (let round = 0; round < 400 && !paths.isSettled(); round++) {
-      for (let i = 0; i < size; i++) paths.takeOver(random.below(size));
-    }
+    const paths = new Paths(board.grid, wanted, size >= 7 * wanted ? 4 : 3);
+    for (let round = 0; round < 400 && !paths.isSettled(); round++) paths.stir(random);
     return paths.isSettled() ? paths.clues() : null;
   },
 };

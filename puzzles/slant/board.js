@@ -1,6 +1,6 @@
 import { Board, EITHER, NO_CLUE } from '../../engine/board.js';
 import { gridOf } from '../../engine/grid.js';
-import { join, separateAll } from '../../engine/groups.js';
+import { join, rootOf, separateAll } from '../../engine/groups.js';
 import { perSize } from '../../engine/lists.js';
 import { FALLING, RISING } from '../common/inputs.js';
 
@@ -42,7 +42,10 @@ export class SlantBoard extends Board {
     this.openAt = this.track(points.size);
     this.networks = this.track(points.size);
     this.closesLoop = this.track(width * height);
-    this.exits = { version: -1, room: new Int32Array(points.size) };
+    this.rootsVersion = -1;
+    this.roots = new Int32Array(points.size);
+    this.room = new Int32Array(points.size);
+    this.exitLabels = new Int32Array(points.size);
   }
 
   setUp() {
@@ -53,7 +56,8 @@ export class SlantBoard extends Board {
   }
 
   onNarrow(cell, before, diagonal) {
-    for (let corner = 0; corner < 4; corner++) this.openAt[this.pointsOf[cell * 4 + corner]]--;
+    const { openAt, pointsOf } = this;
+    for (let i = cell * 4; i < cell * 4 + 4; i++) openAt[pointsOf[i]]--;
     const first = this.endOf(cell, diagonal, 0);
     const second = this.endOf(cell, diagonal, 1);
     this.touching[first]++;
@@ -64,6 +68,17 @@ export class SlantBoard extends Board {
   /** The lower (`end` 0) or upper (`end` 1) point of a diagonal. */
   endOf(cell, diagonal, end) {
     return this.pointsOf[cell * 4 + (diagonal === FALLING ? 0 : 1) + end * 2];
+  }
+
+  /** For each point, the root of its network. */
+  networkRoots() {
+    const { roots, networks } = this;
+    if (this.rootsVersion === this.version) return roots;
+    this.rootsVersion = this.version;
+    for (let point = 0, end = roots.length; point < end; point++) {
+      roots[point] = networks[point] < 0 ? point : rootOf(networks, networks[point]);
+    }
+    return roots;
   }
 
   /** How many more diagonals a clue needs. */
@@ -106,33 +121,28 @@ export class SlantBoard extends Board {
   }
 }
 
-export const cluePoints = {
+/** Clues, woken when a cell of theirs changes and `isReady(needs, open)` holds. */
+export const scopeOfClues = (isReady) => ({
   count: (board) => board.points.size,
-  wake(board, cell, stage) {
-    for (let corner = 0; corner < 4; corner++) {
-      const point = board.pointsOf[cell * 4 + corner];
-      if (board.clues[point] !== NO_CLUE) stage.add(point);
+  wake({ pointsOf, clues, touching, openAt }, cell, stage) {
+    for (let i = cell * 4; i < cell * 4 + 4; i++) {
+      const point = pointsOf[i];
+      if (clues[point] !== NO_CLUE && isReady(clues[point] - touching[point], openAt[point])) stage.add(point);
     }
   },
-  wakeClue: (board, point, stage) => stage.add(point),
-};
+  wakeClue(board, point, stage) {
+    if (isReady(board.needs(point), board.openAt[point])) stage.add(point);
+  },
+});
 
-/** Looked at again after any change. */
-export const unfinishedClues = {
-  count: cluePoints.count,
+/** The clues with at least `fewest` open cells, looked at again after any change. */
+export const unfinishedClues = (fewest) => ({
+  count: (board) => board.points.size,
   list({ clues, openAt, points }, into) {
     let count = 0;
-    for (let point = 0; point < points.size; point++)
-      if (openAt[point] > 1 && clues[point] !== NO_CLUE) into[count++] = point;
+    for (let point = 0, end = points.size; point < end; point++) {
+      if (openAt[point] >= fewest && clues[point] !== NO_CLUE) into[count++] = point;
+    }
     return count;
   },
-};
-
-export const openCells = {
-  count: (board) => board.slotCount,
-  list({ slots, slotCount }, into) {
-    let count = 0;
-    for (let cell = 0; cell < slotCount; cell++) if (slots[cell] === EITHER) into[count++] = cell;
-    return count;
-  },
-};
+});

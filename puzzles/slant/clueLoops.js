@@ -1,5 +1,4 @@
 import { EITHER } from '../../engine/board.js';
-import { rootOf } from '../../engine/groups.js';
 import { unique } from '../../engine/lists.js';
 import { away, toward, unfinishedClues } from './board.js';
 import { showTried } from './look.js';
@@ -12,13 +11,16 @@ const merges = new Int32Array(8);
 
 /** The first corner whose diagonal closes a loop when one open cell takes `oddOne` and the others its opposite, or -1. */
 function cornerClosingLoop(board, point, odd, oddOne) {
+  const { cellsAt, pointsOf, slots } = board;
+  const roots = board.networkRoots();
   let count = 0;
   for (let corner = 0; corner < 4; corner++) {
-    const cell = board.cellsAt[point * 4 + corner];
-    if (!board.isOpen(cell)) continue;
-    const diagonal = corner === odd ? oddOne(corner) : EITHER ^ oddOne(corner);
-    let first = rootOf(board.networks, board.endOf(cell, diagonal, 0));
-    let second = rootOf(board.networks, board.endOf(cell, diagonal, 1));
+    const cell = cellsAt[point * 4 + corner];
+    if (cell < 0 || slots[cell] !== EITHER) continue;
+    const touches = (corner === odd) === (oddOne === toward);
+    const end = touches ? corner : corner ^ 1;
+    let first = roots[pointsOf[cell * 4 + end]];
+    let second = roots[pointsOf[cell * 4 + (end ^ 2)]];
     for (let i = 0; i < count; i += 2) {
       if (first === merges[i]) first = merges[i + 1];
       if (second === merges[i]) second = merges[i + 1];
@@ -48,7 +50,7 @@ export const loopChain = {
   id: 'loop-chain',
   tier: 5,
   sweeping: true,
-  scope: unfinishedClues,
+  scope: unfinishedClues(2),
   find(board, point) {
     const needs = board.needs(point);
     const oddOne = needs === board.openAt[point] - 1 ? away : needs === 1 ? toward : null;

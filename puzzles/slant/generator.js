@@ -18,19 +18,26 @@ function plantDiagonals(board, random) {
   }
 }
 
-/** The clue that a tier's techniques use most: loop chains mostly start at a 3, and runs pass along 2s. */
-const favouredClue = (tier) => (tier === 5 ? 3 : 2);
+// From Hard on, by tier: how much an inner 0 to 4 tells, and a clue on the border. What a tier's techniques use most ranks 0.
+const STRENGTHS = {
+  3: { inner: [3, 2, 0, 1, 3], border: 0 },
+  4: { inner: [3, 1, 0, 1, 3], border: 2 },
+  5: { inner: [3, 2, 0, 0, 3], border: 2 },
+};
 
-/** 2 for a clue that fixes all its cells, 0 for the favoured one, and otherwise 1. */
+/** 3 for a clue that fixes all its cells. */
 function strengthOf({ board, tier }, point, clue) {
-  return clue === 0 || clue === board.cellCountAt[point] ? 2 : clue === favouredClue(tier) ? 0 : 1;
+  const cells = board.cellCountAt[point];
+  return cells === 4 ? STRENGTHS[tier].inner[clue] : clue === 0 || clue === cells ? 3 : STRENGTHS[tier].border;
 }
 
 /** Harder puzzles lose their strongest clues first, which leaves the weak ones to be combined. */
 function strippingOrder(job, clues) {
   const points = job.random.order(clues.length);
   if (job.tier < 3) return points;
-  return [2, 1, 0].flatMap((strength) => points.filter((point) => strengthOf(job, point, clues[point]) === strength));
+  const byStrength = [[], [], [], []];
+  for (const point of points) byStrength[strengthOf(job, point, clues[point])].push(point);
+  return byStrength.reverse().flat();
 }
 
 export const generator = {

@@ -3,21 +3,13 @@ import { readClueRows, writeClueRows } from '../common/format.js';
 import { diagonalInput, FALLING, RISING } from '../common/inputs.js';
 import { SlantBoard } from './board.js';
 import { loopChain } from './clueLoops.js';
-import {
-  adjacentOnes,
-  adjacentThrees,
-  clueFull,
-  clueNeedsAll,
-  edgeClue,
-  fullOrEmpty,
-  runOfClues,
-  sharedPair,
-} from './counting.js';
+import { clueFull, clueNeedsAll, edgeClue, fullOrEmpty } from './counting.js';
 import { generator } from './generator.js';
 import { linkedCells } from './links.js';
 import { look } from './look.js';
 import { deadEnds, diagonalOnes, diamond, noLoop } from './loops.js';
 import { rules } from './rules.js';
+import { adjacentOnes, adjacentThrees, runOfClues, sharedPair } from './runs.js';
 
 const SYMBOLS = { [FALLING]: '\\', [RISING]: '/' };
 

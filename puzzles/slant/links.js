@@ -1,3 +1,4 @@
+import { EITHER } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
 import { TRIED_LINE } from '../common/hintMarks.js';
 import { centreOf } from '../common/places.js';
@@ -8,14 +9,18 @@ import { ringPoint } from './look.js';
 
 const MOST_LINKS = 6;
 
-const isLink = (board, point) => board.hasClue(point) && board.openAt[point] === 2 && board.needs(point) === 1;
+const isLink = ({ openAt, clues, touching }, point) => openAt[point] === 2 && clues[point] - touching[point] === 1;
 
-function startsChain(board, point, corner) {
-  const cell = board.cellsAt[point * 4 + corner];
-  for (let side = 0; side < 4 && board.isOpen(cell); side++) {
-    if (side !== corner && isLink(board, board.pointsOf[cell * 4 + side])) return true;
+/** A bit for each corner of a point whose cell has a link. */
+function linkedCorners(board, point) {
+  const { cellsAt, pointsOf, slots } = board;
+  let corners = 0;
+  for (let corner = 0; corner < 4; corner++) {
+    const cell = cellsAt[point * 4 + corner];
+    if (cell < 0 || slots[cell] !== EITHER) continue;
+    for (let i = cell * 4; i < cell * 4 + 4; i++) if (isLink(board, pointsOf[i])) corners |= 1 << corner;
   }
-  return false;
+  return corners;
 }
 
 const openCornerBesides = (board, point, corner) => {
@@ -29,16 +34,18 @@ const openCornerBesides = (board, point, corner) => {
  * `flipped` tells whether its two ends slant differently.
  */
 function chainFrom(board, point, corner) {
-  const reached = [{ cell: board.cellsAt[point * 4 + corner], flipped: false, length: 0, link: -1, previous: null }];
+  const cells = [board.cellsAt[point * 4 + corner]];
+  const reached = [{ cell: cells[0], flipped: false, length: 0, link: -1, previous: null }];
   for (let i = 0; i < reached.length; i++) {
     const here = reached[i];
     for (let side = 0; side < 4; side++) {
       const link = board.pointsOf[here.cell * 4 + side];
       if (link === point && side > corner && here.length > 1) return { ...here, corner: side };
-      if (link === point || here.length === MOST_LINKS || !isLink(board, link)) continue;
+      if (link === point || link === here.link || here.length === MOST_LINKS || !isLink(board, link)) continue;
       const otherSide = openCornerBesides(board, link, side);
       const cell = board.cellsAt[link * 4 + otherSide];
-      if (reached.some((earlier) => earlier.cell === cell)) continue;
+      if (cells.includes(cell)) continue;
+      cells.push(cell);
       // Side by side, exactly one touches when they are parallel. Facing each other, when they are not.
       const flipped = here.flipped !== ((side ^ otherSide) === 2);
       reached.push({ cell, flipped, length: here.length + 1, link, previous: here });
@@ -70,10 +77,12 @@ const END_SPOT = { layer: TRIED_LINE.layer, fill: 'whatIf' };
 export const linkedCells = {
   id: 'linked-cells',
   tier: 4,
-  scope: unfinishedClues,
+  // A clue with two open cells is itself a link, and has no other cell to settle.
+  scope: unfinishedClues(3),
   find(board, point) {
-    for (let corner = 0; corner < 3; corner++) {
-      if (!startsChain(board, point, corner)) continue;
+    const corners = linkedCorners(board, point);
+    for (let corner = 0; corners >> corner > 1; corner++) {
+      if (((corners >> corner) & 1) === 0) continue;
       const chain = chainFrom(board, point, corner);
       if (chain && followChain(board, point, corner, chain)) return true;
     }

@@ -1,8 +1,8 @@
-import { EITHER } from '../../engine/board.js';
-import { rootOf } from '../../engine/groups.js';
+import { EITHER, NO_CLUE } from '../../engine/board.js';
 import { range, unique } from '../../engine/lists.js';
+import { wholeBoard } from '../../engine/stage.js';
 import { FALLING, RISING } from '../common/inputs.js';
-import { away, openCells, toward } from './board.js';
+import { away, toward } from './board.js';
 import { ringPoint, showTried } from './look.js';
 
 /** Techniques from the rule against loops. A network that cannot reach the border would have a loop round it. */
@@ -47,25 +47,30 @@ export const diamond = {
   explain: (board, point) => ({ premises: board.cellsRound(point) }),
 };
 
-/** A technique that rules out a diagonal by its two ends. */
-const byEnds = (forbids) => (board, cell) => {
-  if (!board.isOpen(cell)) return false;
-  for (let diagonal = FALLING; diagonal <= RISING; diagonal++) {
-    if (!forbids(board, board.endOf(cell, diagonal, 0), board.endOf(cell, diagonal, 1))) continue;
-    board.conclude(cell, EITHER ^ diagonal);
-    return board.step(diagonal);
+/** Rules out each open diagonal whose two ends have the same label, unless that is negative. */
+function ruleOutBetween(board, labels) {
+  const { slots, pointsOf, slotCount } = board;
+  for (let cell = 0; cell < slotCount; cell++) {
+    if (slots[cell] !== EITHER) continue;
+    for (let corner = 0; corner < 2; corner++) {
+      const label = labels[pointsOf[cell * 4 + corner]];
+      if (label < 0 || label !== labels[pointsOf[cell * 4 + corner + 2]]) continue;
+      board.conclude(cell, away(corner));
+      if (board.step(cell, toward(corner))) return true;
+    }
   }
   return false;
-};
+}
 
 const endsOf = (board, cell, diagonal) => [0, 1].map((end) => board.endOf(cell, diagonal, end));
 
 const isInnerOne = (board, point) => board.clues[point] === 1 && board.cellCountAt[point] === 4;
 
 const cellsByClues = {
-  count: openCells.count,
+  count: (board) => board.slotCount,
   wake() {},
   wakeClue(board, point, stage) {
+    if (!isInnerOne(board, point)) return;
     for (let corner = 0; corner < 4; corner++) stage.add(board.cellsAt[point * 4 + corner]);
   },
 };
@@ -74,7 +79,15 @@ export const diagonalOnes = {
   id: 'diagonal-ones',
   tier: 2,
   scope: cellsByClues,
-  find: byEnds((board, first, second) => isInnerOne(board, first) && isInnerOne(board, second)),
+  find(board, cell) {
+    for (let diagonal = FALLING; diagonal <= RISING && board.isOpen(cell); diagonal++) {
+      if (!isInnerOne(board, board.endOf(cell, diagonal, 0)) || !isInnerOne(board, board.endOf(cell, diagonal, 1)))
+        continue;
+      board.conclude(cell, EITHER ^ diagonal);
+      return board.step(diagonal);
+    }
+    return false;
+  },
   explain(board, cell, diagonal) {
     const clues = endsOf(board, cell, diagonal);
     const passing = clues.flatMap((point) =>
@@ -95,9 +108,9 @@ export const noLoop = {
   sweeping: true,
   tier: 3,
   simple: true,
-  scope: openCells,
-  find: byEnds((board, first, second) => rootOf(board.networks, first) === rootOf(board.networks, second)),
-  explain(board, cell, diagonal) {
+  scope: wholeBoard,
+  find: (board) => ruleOutBetween(board, board.networkRoots()),
+  explain(board, site, cell, diagonal) {
     const way = wayRound(board, cell, diagonal);
     return { values: { length: way.length }, premises: way };
   },
@@ -105,32 +118,31 @@ export const noLoop = {
 
 const ON_BORDER = 1000;
 
-/** For each network's root: how many more diagonals its clues allow it (`room`). One on the border has plenty. */
-function roomOfNetworks(board) {
-  const { exits } = board;
-  if (exits.version === board.version) return exits.room;
-  exits.version = board.version;
-  exits.room.fill(0);
-  for (let point = 0; point < board.points.size; point++) {
-    const open = board.openAt[point];
-    const room = board.hasClue(point) ? Math.min(open, board.needs(point)) : open;
-    exits.room[rootOf(board.networks, point)] += board.cellCountAt[point] < 4 ? ON_BORDER : room;
+/** Labels a point 0 if the clues allow its network just one more diagonal, and otherwise -1. One on the border has plenty of room. */
+function pointsWithOneExit(board) {
+  const { room, exitLabels, clues, openAt, touching, cellCountAt } = board;
+  const roots = board.networkRoots();
+  const count = roots.length;
+  room.fill(0);
+  for (let point = 0; point < count; point++) {
+    const needs = clues[point] - touching[point];
+    const isLimited = clues[point] !== NO_CLUE && needs < openAt[point];
+    room[roots[point]] += cellCountAt[point] < 4 ? ON_BORDER : isLimited ? needs : openAt[point];
   }
-  return exits.room;
+  for (let point = 0; point < count; point++) exitLabels[point] = room[roots[point]] === 1 ? 0 : -1;
+  return exitLabels;
 }
-
-const hasOneExit = (board, point) => roomOfNetworks(board)[rootOf(board.networks, point)] === 1;
 
 export const deadEnds = {
   id: 'dead-ends',
   sweeping: true,
   tier: 4,
-  scope: openCells,
-  find: byEnds((board, first, second) => hasOneExit(board, first) && hasOneExit(board, second)),
-  explain(board, cell, diagonal) {
+  scope: wholeBoard,
+  find: (board) => ruleOutBetween(board, pointsWithOneExit(board)),
+  explain(board, site, cell, diagonal) {
     const ends = endsOf(board, cell, diagonal);
-    const roots = ends.map((end) => rootOf(board.networks, end));
-    const points = range(board.points.size).filter((point) => roots.includes(rootOf(board.networks, point)));
+    const roots = board.networkRoots();
+    const points = range(roots.length).filter((point) => ends.some((end) => roots[end] === roots[point]));
     const isLimited = (point) => board.hasClue(point) && board.needs(point) < board.openAt[point];
     const cellsThatMatter = (point) =>
       isLimited(point) ? board.cellsSlanting(point, toward) : board.cellsRound(point);

@@ -1,5 +1,5 @@
 import { everyCell } from '../../engine/stage.js';
-import { away, cluePoints, toward } from './board.js';
+import { away, scopeOfClues, toward } from './board.js';
 import { wayRound } from './loops.js';
 
 const explainCount = (board, point, diagonalOf) => ({
@@ -8,16 +8,18 @@ const explainCount = (board, point, diagonalOf) => ({
   premises: board.cellsSlanting(point, diagonalOf),
 });
 
+const brokenClues = scopeOfClues((needs, open) => needs < 0 || needs > open);
+
 export const rules = [
   {
     id: 'too-many',
-    scope: cluePoints,
+    scope: brokenClues,
     find: (board, point) => board.hasClue(point) && board.needs(point) < 0 && board.fail(),
     explain: (board, point) => explainCount(board, point, toward),
   },
   {
     id: 'too-few',
-    scope: cluePoints,
+    scope: brokenClues,
     find: (board, point) => board.needs(point) > board.openAt[point] && board.fail(),
     explain: (board, point) => explainCount(board, point, away),
   },
