@@ -11,12 +11,11 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Button } from './components/Button.js';
 import { GestureRoot } from './components/GestureRoot';
 import { Message } from './components/Message.js';
-import { SaveNotice } from './components/SaveNotice.js';
 import { ToastHost } from './components/Toast.js';
 import { useLanguage } from './hooks/useLanguage.js';
 import './i18n/index.js';
 import { Navigator } from './screens/Navigator.js';
-import { WarmUp } from './screens/Puzzle/WarmUp.js';
+import { useLater } from './screens/useLater';
 import { setFeedback } from './services/feedback.js';
 import { loadStores, useSettings } from './stores/index.js';
 import { ThemeProvider } from './theme/ThemeProvider.js';
@@ -40,6 +39,17 @@ function useSavedData() {
   return [status, () => setStatus('loading')];
 }
 
+function AfterHome() {
+  const { later } = useLater();
+  if (!later) return null;
+  return (
+    <>
+      <later.SaveNotice />
+      <later.WarmUp />
+    </>
+  );
+}
+
 function Content({ storageFailed, onRetry }) {
   const { t } = useTranslation();
   const ready = useLanguage();
@@ -58,9 +68,8 @@ function Content({ storageFailed, onRetry }) {
   return (
     <>
       <Navigator />
-      <SaveNotice />
+      <AfterHome />
       <ToastHost />
-      <WarmUp />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { times } from '../engine/lists.js';
 import { clockText } from '../play/dates.js';
 import { MARKS, newGame, play } from '../play/game.js';
-import { ladderPuzzle } from '../play/ladder.js';
+import { ladderPuzzle } from '../play/bundled.js';
 import { gameOn, movesToSolve, openLevel, playByTouch, savedGame, TUTORIALS_SEEN } from './board.js';
 import { button, expect, launch, seed, test } from './fixtures.js';
 

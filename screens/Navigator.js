@@ -41,8 +41,8 @@ export function Navigator() {
           fullScreenGestureEnabled: false,
         }}
       >
-        {Object.entries(ROUTES).map(([name, load]) => (
-          <Stack.Screen key={name} name={name} getComponent={load} options={OPTIONS[name]} />
+        {Object.entries(ROUTES).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen} options={OPTIONS[name]} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

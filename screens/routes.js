@@ -1,13 +1,37 @@
-/** Every screen, by route name. Each is loaded when it is first opened, which keeps the start quick. */
-export const ROUTES = {
-  Home: () => require('./home/HomeScreen.js').HomeScreen,
-  Puzzle: () => require('./Puzzle/PuzzleScreen.js').PuzzleScreen,
-  Tutorial: () => require('./tutorial/TutorialScreen.js').TutorialScreen,
-  Guide: () => require('./guide/GuideScreen.js').GuideScreen,
-  Ladder: () => require('./ladder/LadderScreen.js').LadderScreen,
-  Settings: () => require('./settings/SettingsScreen.js').SettingsScreen,
-  Store: () => require('./StoreScreen.js').StoreScreen,
-  LimitReached: () => require('./LimitReachedScreen.js').LimitReachedScreen,
-  Devices: () => require('./sync/DevicesScreen.js').DevicesScreen,
-  GameCenter: () => require('./sync/GameCenterScreen.js').GameCenterScreen,
-};
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button } from '../components/Button.js';
+import { Message } from '../components/Message.js';
+import { Page } from '../components/Screen.js';
+import { useTheme } from '../theme/index.js';
+import { HomeScreen } from './home/HomeScreen.js';
+import { useLater } from './useLater';
+
+const LATER = ['Puzzle', 'Tutorial', 'Guide', 'Ladder', 'Settings', 'Store', 'LimitReached', 'Devices', 'GameCenter'];
+
+function Arriving({ failed, onRetry, onBack }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return failed ? (
+    <Message icon="puzzle-remove-outline" title={t('offline.title')} body={t('offline.body')}>
+      <Button kind="primary" label={t('common.retry')} onPress={onRetry} />
+      <Button label={t('common.back')} onPress={onBack} />
+    </Message>
+  ) : (
+    <Page style={styles.middle}>
+      <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+    </Page>
+  );
+}
+
+function LaterScreen({ route, navigation }) {
+  const { later, failed, retry } = useLater();
+  if (!later) return <Arriving failed={failed} onRetry={retry} onBack={() => navigation.goBack()} />;
+  const Screen = later[route.name];
+  return <Screen route={route} navigation={navigation} />;
+}
+
+/** Every screen, by route name. */
+export const ROUTES = { Home: HomeScreen, ...Object.fromEntries(LATER.map((name) => [name, LaterScreen])) };
+
+const styles = StyleSheet.create({ middle: { justifyContent: 'center' } });

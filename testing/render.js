@@ -15,8 +15,8 @@ export function renderRoute(name, params) {
     <GestureHandlerRootView>
       <NavigationContainer initialState={{ routes }}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries(ROUTES).map(([route, load]) => (
-            <Stack.Screen key={route} name={route} getComponent={load} />
+          {Object.entries(ROUTES).map(([route, screen]) => (
+            <Stack.Screen key={route} name={route} component={screen} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

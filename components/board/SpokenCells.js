@@ -1,11 +1,9 @@
-import { memo, startTransition, useEffect, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { times } from '../../engine/lists.js';
 import { phrasesOfCells, spoken } from '../../play/input/speech.js';
 
-// Labels follow a move this much later, so that they cost the move's own frame nothing.
-const LAG_MS = 120;
 const IS_WEB = Platform.OS === 'web';
 const ACTIVATE = [{ name: 'activate' }];
 
@@ -25,33 +23,30 @@ const SpokenCell = memo(function SpokenCell({ id, cell, phrases, onActivate, t }
   return <View id={id} aria-label={spoken(t, JSON.parse(phrases))} style={styles.cell} {...behaviour} />;
 });
 
-const Rows = memo(function Rows({ view, mistakes, targets, onActivate }) {
-  const { t } = useTranslation();
-  const { puzzle } = view;
-  const phrasesOf = phrasesOfCells(view, { mistakes, targets });
-  return times(puzzle.height, (row) => (
-    <View key={row} role={IS_WEB ? 'row' : undefined} style={styles.row}>
+// A row of its own lets React pause between rows for a tap.
+function SpokenRow({ puzzle, row, phrasesOf, ...shared }) {
+  return (
+    <View role={IS_WEB ? 'row' : undefined} style={styles.row}>
       {times(puzzle.width, (column) => row * puzzle.width + column).map((cell) => (
         // As a string, the phrases of a cell that has not changed compare equal.
         <SpokenCell
           key={cell}
           id={cellId(puzzle, cell)}
+          cell={cell}
           phrases={JSON.stringify(phrasesOf(cell))}
-          {...{ cell, onActivate, t }}
+          {...shared}
         />
       ))}
     </View>
-  ));
-});
+  );
+}
 
 /** A labelled view over each cell, since shapes in an SVG can be neither described nor operated. */
-export function SpokenCells({ view, mistakes, targets, onActivate }) {
-  const [described, setDescribed] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setDescribed({ view, mistakes, targets })), LAG_MS);
-    return () => clearTimeout(timer);
-  }, [view, mistakes, targets]);
-  return described && <Rows {...described} onActivate={onActivate} />;
-}
+export const SpokenCells = memo(function SpokenCells({ view, mistakes, targets, onActivate }) {
+  const { t } = useTranslation();
+  const { puzzle } = view;
+  const phrasesOf = phrasesOfCells(view, { mistakes, targets });
+  return times(puzzle.height, (row) => <SpokenRow key={row} {...{ puzzle, row, phrasesOf, onActivate, t }} />);
+});
 
 const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, cell: { flex: 1 } });

@@ -6,9 +6,12 @@ import { trackTouches } from '../../play/input/touches.js';
 const RIGHT_BUTTON = 2;
 
 // Chrome takes a quick stroke for a fling, though nothing scrolls, and then swallows the next tap on a button to stop it.
-function preventFlings(element) {
-  if (Platform.OS === 'web')
-    element?.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
+// After a tap it would act out a mouse's click, which holds up the frame.
+function keepTouchesFromBrowser(element) {
+  if (Platform.OS !== 'web') return;
+  for (const name of ['touchmove', 'touchend']) {
+    element?.addEventListener(name, (event) => event.cancelable && event.preventDefault(), { passive: false });
+  }
 }
 
 function gestureFor(board) {
@@ -35,7 +38,7 @@ export const TouchSurface = memo(function TouchSurface({ board }) {
   return (
     <GestureDetector gesture={gesture}>
       <View
-        ref={preventFlings}
+        ref={keepTouchesFromBrowser}
         testID="board"
         aria-hidden
         collapsable={false}

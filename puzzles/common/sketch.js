@@ -33,9 +33,13 @@ export class Sketch {
     this.top = top;
     this.paths = new Map();
     this.texts = new Map();
+    this.lastPaint = null;
+    this.lastPath = null;
   }
 
   pathOf(paint) {
+    // Shapes mostly come in runs of one paint.
+    if (paint === this.lastPaint) return this.lastPath;
     const { layer, fill, stroke, width, square, dash, opacity } = paint;
     const key = `${layer}|${fill}|${stroke}|${width}|${square}|${dash}|${opacity}`;
     let path = this.paths.get(key);
@@ -44,6 +48,8 @@ export class Sketch {
       path = { key, layer, d: '', fill, stroke, strokeWidth, square, dash: dash && tenths(dash * this.cell), opacity };
       this.paths.set(key, path);
     }
+    this.lastPaint = paint;
+    this.lastPath = path;
     return path;
   }
 
@@ -89,8 +95,9 @@ export class Sketch {
   text(x, y, text, { layer, fill, size, weight = 'regular', opacity }) {
     const key = `${layer}|${x}|${y}|${size}`;
     const fontSize = tenths(size * this.cell);
-    const at = { x: tenths(this.left + x * this.cell), y: tenths(this.top + y * this.cell + fontSize * BASELINE_DROP) };
-    this.texts.set(key, { key, layer, text: String(text), ...at, fontSize, weight, fill, opacity });
+    const across = tenths(this.left + x * this.cell);
+    const down = tenths(this.top + y * this.cell + fontSize * BASELINE_DROP);
+    this.texts.set(key, { key, layer, text: String(text), x: across, y: down, fontSize, weight, fill, opacity });
   }
 
   /** Paths (with `d`) and texts (with `text`), bottom first. In a layer, texts lie over paths. Keys are stable between drawings. */

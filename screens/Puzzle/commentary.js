@@ -11,6 +11,8 @@ import { edgesAtNode } from '../../play/input/styles/lines.js';
 import { distanceBetween } from '../../puzzles/common/places.js';
 import { cue } from '../../services/feedback.js';
 
+const AFTER_PAINT_MS = 10;
+
 /** The sentence of the broken rule nearest the last move. */
 export function mistakeSentence(t, { game, view: { type, puzzle } }, mistakes) {
   const last = type.input.placeOfSpot(puzzle, lastSpot(game));
@@ -62,6 +64,6 @@ export const commentate = (session, t) =>
         const [sound, ...sentences] = commentOn(t, now, before);
         if (sound) cue(sound);
         sentences.forEach((sentence) => announce(sentence));
-      }),
+      }, AFTER_PAINT_MS),
     );
   });

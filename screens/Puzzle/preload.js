@@ -19,6 +19,8 @@ import './Board.js';
 import './clock.js';
 import './commentary.js';
 import './Controls.js';
+import './Effects.js';
+import './Grid.js';
 import './Layout.js';
 import './Palette.js';
 import './Play.js';

@@ -13,7 +13,7 @@ import { isSolved } from '../../play/records.js';
 import { typeById } from '../../puzzles/index.js';
 import { openGameIds, useGames, useProgress, useToday } from '../../stores/index.js';
 import { createStyles } from '../../theme/index.js';
-import { useUnpackedAhead } from '../Puzzle/useUnpackedAhead.js';
+import { useUnpackedAhead } from '../useUnpackedAhead.js';
 
 const MOST_LEFT_OVER = 5;
 

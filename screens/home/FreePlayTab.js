@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
-import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { DifficultyPicker } from '../../components/DifficultyPicker.js';
 import { Footer } from '../../components/Screen.js';
 import { Tile, TileGroup } from '../../components/Tile.js';
@@ -11,6 +10,7 @@ import { TypeIcon } from '../../components/TypeIcon.js';
 import { parsePuzzleId } from '../../play/puzzleIds.js';
 import { TYPE_IDS, TYPES, typeById } from '../../puzzles/index.js';
 import { openFreeGameId, openGameIds, useGames } from '../../stores/index.js';
+import { useLater } from '../useLater';
 
 /** The ids of the Free Play games in progress, the latest first. */
 const openIds = ({ index }) => openGameIds(index, 'free-');
@@ -48,6 +48,7 @@ export function FreePlayTab({ choice, onChange }) {
 /** Gives up the open game for a new one, and asks first if it has moves. */
 function NewPuzzleButton({ openId, onNew }) {
   const { t } = useTranslation();
+  const { later } = useLater();
   const [isAsking, setAsking] = useState(false);
   function replace() {
     useGames.getState().abandon(openId);
@@ -57,8 +58,8 @@ function NewPuzzleButton({ openId, onNew }) {
   return (
     <>
       <Button label={t('free.new')} onPress={() => (hasMoves() ? setAsking(true) : replace())} />
-      {isAsking && (
-        <ConfirmSheet
+      {isAsking && later && (
+        <later.ConfirmSheet
           question={t('free.replaceQuestion')}
           about={t('free.replaceAbout')}
           action={t('free.new')}

@@ -21,7 +21,7 @@ import { ladderId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
 import { useGames, useProgress } from '../../stores/index.js';
 import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
-import { useUnpackedAhead } from '../Puzzle/useUnpackedAhead.js';
+import { useUnpackedAhead } from '../useUnpackedAhead.js';
 import { LevelTile, NEW_TECHNIQUE_ICON, STATE_ICONS } from './LevelTile.js';
 
 const ALL_LEVELS = times(LADDER_LEVELS, (index) => index + 1);

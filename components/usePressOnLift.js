@@ -1,0 +1,2 @@
+/** A phone presses as the finger lifts. */
+export const usePressOnLift = (handlers) => handlers;

@@ -1,0 +1,17 @@
+// For its effect: it installs the loader behind `import()`.
+import 'expo';
+import { create } from 'zustand';
+
+function load() {
+  useLater.setState({ failed: false });
+  import('./later.js').then(
+    (later) => useLater.setState({ later }),
+    () => useLater.setState({ failed: true }),
+  );
+}
+
+/** The exports of later.js as `later`, which is null until they have arrived. If they have `failed` to, there is `retry`. */
+export const useLater = create(() => ({ later: null, failed: false, retry: load }));
+
+// Asked for this early, they are in by the time that the page counts as loaded, and the app then plays offline.
+load();
