@@ -1,12 +1,11 @@
-import { times } from '../engine/lists.js';
 import { bundledDaily, ladderPuzzle } from '../play/bundled.js';
 import { dailyInSlices, dailyPlan } from '../play/daily.js';
-import { LADDER_LEVELS } from '../play/ladder.js';
+import { LEVELS } from '../play/ladder.js';
 import { finish } from '../puzzles/common/puzzle.js';
 import { printPuzzle } from './output.js';
 
 export async function printLadder(options) {
-  const levels = options.level ? [options.level] : times(LADDER_LEVELS, (index) => index + 1);
+  const levels = options.level ? [options.level] : LEVELS;
   for (const level of levels) await printPuzzle(ladderPuzzle(options.type, level), options);
 }
 

@@ -2,12 +2,12 @@
 import { InvalidArgumentError, Option, program } from 'commander';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { isDate } from '../play/dates.js';
+import { LADDER_LEVELS } from '../play/ladder.js';
 import { SizeError } from '../puzzles/common/puzzle.js';
 import { TYPE_IDS } from '../puzzles/index.js';
 import { languages } from './languages.js';
 
 const MOST_PUZZLES = 100_000;
-const LADDER_LEVELS = 300;
 
 const parsed = (parse, expectation) => (text) => {
   const value = parse(text.trim().toLowerCase());

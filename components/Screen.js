@@ -34,13 +34,13 @@ export function Footer({ children }) {
 }
 
 /** A page with a header, a scrolling column, and an optional `footer` that stays in view. */
-export function Screen({ children, footer, scrollRef, testID, ...header }) {
+export function Screen({ children, footer, testID, ...header }) {
   return (
     <Page testID={testID}>
       <Column>
         <Header {...header} />
       </Column>
-      <ScrollView ref={scrollRef} automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
+      <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
         <Column style={styles.content}>{children}</Column>
       </ScrollView>
       {footer && <Footer>{footer}</Footer>}

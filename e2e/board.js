@@ -148,7 +148,7 @@ function pickNumber(mark) {
 }
 
 /** The actions that solve a blank game from `cursor`. Unless `types`, they are only the D-pad, Select and Back. */
-export function actionsToSolve(game, cursor, types) {
+function actionsToSolve(game, cursor, types) {
   const view = viewOf(game.puzzle, game.cells);
   const { grid, offset } = styleOf(view).nodes(view);
   let at = grid.placeOf(cursor);

@@ -1,4 +1,4 @@
-import { parsePuzzleId } from './puzzleIds.js';
+import { ANY_DIFFICULTY, ANY_TYPE, parsePuzzleId } from './puzzleIds.js';
 import { bestKey } from './records.js';
 
 // A leaderboard's name starts with its family, which says how a player's results add up and which way is better.
@@ -14,10 +14,10 @@ export const ladderBoard = (type) => `ladder-${type}`;
 export const timeBoard = (type, difficulty) => `time-${bestKey(type, difficulty)}`;
 export const familyOf = (board) => FAMILIES[board.split('-')[0]];
 
+const NAMED_BOARD = new RegExp(`^(${STREAK_BOARD}|${ladderBoard(ANY_TYPE)}|${timeBoard(ANY_TYPE, ANY_DIFFICULTY)})$`);
+
 /** A Daily puzzle's board has that puzzle's id. */
-export const isBoard = (board) =>
-  /^(streak|ladder-[a-z]{1,24}|time-[a-z]{1,24}-(easy|medium|hard|expert|extreme))$/.test(board) ||
-  parsePuzzleId(board)?.source === 'daily';
+export const isBoard = (board) => NAMED_BOARD.test(board) || parsePuzzleId(board)?.source === 'daily';
 
 /** The boards that a ranked result counts on, as `{board, value}`. */
 export function boardValuesOf({ puzzleId, type, difficulty, timeMs, streak }) {

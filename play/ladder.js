@@ -5,7 +5,7 @@ import { isRanked, isSolved } from './records.js';
 
 export const LEVELS_PER_DIFFICULTY = 60;
 export const LADDER_LEVELS = LEVELS_PER_DIFFICULTY * DIFFICULTIES.length;
-const LEVELS = times(LADDER_LEVELS, (index) => index + 1);
+export const LEVELS = times(LADDER_LEVELS, (index) => index + 1);
 
 export const blockOfLevel = (level) => Math.floor((level - 1) / LEVELS_PER_DIFFICULTY);
 

@@ -2,7 +2,7 @@ import { MINUTE_MS } from './dates.js';
 
 /** @typedef {{date: string, playedMs: number, extensionsMs: number}} PlayClock */
 
-export const EXTENSION_MIN = 15;
+const EXTENSION_MIN = 15;
 
 export const playClockOn = (clock, date) => (clock?.date === date ? clock : { date, playedMs: 0, extensionsMs: 0 });
 

@@ -1,10 +1,15 @@
+import { DIFFICULTIES } from '../engine/solve.js';
+
 export const ladderId = (type, level) => `ladder-${type}-${level}`;
 export const dailyId = (date, slot) => `daily-${date}-${slot}`;
-export const freeId = (type, difficulty, seed) => `free-${type}-${difficulty}-${seed}`;
 
-const LADDER = /^ladder-([a-z]{1,24})-([1-9]\d?|[12]\d\d|300)$/;
+// As patterns. Any word passes for a type, so that an older server keeps what a newer app has added.
+export const ANY_TYPE = '([a-z]{1,24})';
+export const ANY_DIFFICULTY = `(${DIFFICULTIES.join('|')})`;
+
+const LADDER = new RegExp(`^ladder-${ANY_TYPE}-([1-9]\\d?|[12]\\d\\d|300)$`);
 const DAILY = /^daily-(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))-([1-5])$/;
-const FREE = /^free-([a-z]{1,24})-(easy|medium|hard|expert|extreme)-([!-~]{1,64})$/;
+const FREE = new RegExp(`^free-${ANY_TYPE}-${ANY_DIFFICULTY}-([!-~]{1,64})$`);
 
 /**
  * @returns {{source: 'ladder', type, level} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, seed} | null}

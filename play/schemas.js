@@ -1,7 +1,8 @@
 // The shapes of all that is saved or synced. The app checks what it loads against them, and the server what it is sent.
 import * as z from 'zod/mini';
+import { DIFFICULTIES } from '../engine/solve.js';
 import { isDate } from './dates.js';
-import { parsePuzzleId } from './puzzleIds.js';
+import { ANY_TYPE, parsePuzzleId } from './puzzleIds.js';
 
 const upTo = (most) => z.int().check(z.gte(0), z.lte(most));
 const text = (pattern) => z.string().check(z.regex(pattern));
@@ -13,8 +14,8 @@ export const milliseconds = upTo(Number.MAX_SAFE_INTEGER);
 export const date = z.string().check(z.refine(isDate, 'Not a date'));
 export const puzzleId = z.string().check(z.refine((id) => parsePuzzleId(id) !== null, 'Not a puzzle id'));
 export const deviceId = text(/^[0-9a-f]{8,32}$/);
-const typeId = text(/^[a-z]{1,24}$/);
-const difficulty = z.enum(['easy', 'medium', 'hard', 'expert', 'extreme']);
+const typeId = text(new RegExp(`^${ANY_TYPE}$`));
+const difficulty = z.enum(DIFFICULTIES);
 const name = text(/^[a-z][\w-]{0,47}$/);
 
 const purse = z.partial(

@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
 
 export const COLOR_BLIND_MODES = ['off', 'deuteranopia', 'protanopia', 'tritanopia'];
+/** In minutes. */
+export const DAILY_LIMITS = { min: 15, max: 240, step: 15 };
 
 const FIELDS = {
   theme: [z.string(), 'system'],
@@ -11,7 +13,7 @@ const FIELDS = {
   language: [z.nullable(z.string()), null],
   showMistakes: [z.boolean(), true],
   nudges: [z.boolean(), true],
-  dailyLimitMin: [z.nullable(z.int().check(z.gte(15), z.lte(240))), null],
+  dailyLimitMin: [z.nullable(z.int().check(z.gte(DAILY_LIMITS.min), z.lte(DAILY_LIMITS.max))), null],
   colorBlindMode: [z.enum(COLOR_BLIND_MODES), 'off'],
   gameCenter: [z.boolean(), false],
 };

@@ -1,8 +1,8 @@
 // Balances are never stored: the larger of two balances would bring spent hints back. A purse holds only what grows.
 /** @typedef {{credits?: string[], spent?: Object<string, number>, forgiven?: number, lapsed?: number}} Purse */
 
-export const FREE_HINTS_A_DAY = 5;
-export const HINTS_IN_A_PACK = 5;
+const FREE_HINTS_A_DAY = 5;
+const HINTS_IN_A_PACK = 5;
 export const HINT_PACK = 'hint-pack';
 export const PREMIUM_THEMES = 'premium-themes';
 

@@ -14,6 +14,9 @@ const summaryOf = ({ updatedAt, device, undoStack }) => ({ updatedAt, device, mo
 const hasMoved = (game, before) =>
   before?.id === game.id ? game.cells !== before.cells || game.hint !== before.hint : game.undoStack.length > 0;
 
+const positionOf = ({ cells: { marks, notes, proven }, undoStack, hint }) =>
+  JSON.stringify([marks, notes, proven, undoStack.length, hint]);
+
 /** The ids of the open games that start with `prefix`, from the last played. Those with no move yet come last. */
 export const openGameIds = (index, prefix = '') =>
   Object.keys(index)
@@ -84,7 +87,7 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
   const useGames = create(() => ({
     /** Puzzle id -> `{updatedAt, device, moves}`, for every game in progress. */
     index: {},
-    /** The game last opened or saved. A newer version from another device replaces it. */
+    /** The game last opened or saved. Newer moves from another device replace it. */
     current: null,
 
     /** Resumes the saved game of a puzzle, or starts the one that `makeGame` (which may be async) gives. */
@@ -119,7 +122,9 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
     if (!isPlayable(game)) return;
     put(game);
     const { current } = useGames.getState();
-    if (current?.id === game.id && current.status === 'in_progress') useGames.setState({ current: game });
+    const isInHand = current?.id === game.id && current.status === 'in_progress';
+    // A clock that runs in another window must not end the stroke or close the hint in this one.
+    if (isInHand && positionOf(game) !== positionOf(current)) useGames.setState({ current: game });
   }
 
   /** A record that another tab saved. */

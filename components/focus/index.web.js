@@ -63,7 +63,7 @@ function focusLastOrFirst(controls) {
 }
 
 /** Moves the focus up, down, left or right: within the list that it is in, and then out of it. */
-export function moveFocus(direction) {
+function moveFocus(direction) {
   const from = document.activeElement;
   pointing = false;
   const controls = controlsInReach();
@@ -86,7 +86,7 @@ export function moveFocus(direction) {
   return true;
 }
 
-export function pressFocused() {
+function pressFocused() {
   pointing = false;
   const controls = controlsInReach();
   if (controls.includes(document.activeElement)) document.activeElement.click();

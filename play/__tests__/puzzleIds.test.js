@@ -1,9 +1,9 @@
-import { dailyId, freeId, ladderId, parsePuzzleId } from '../puzzleIds.js';
+import { dailyId, ladderId, parsePuzzleId } from '../puzzleIds.js';
 
 test('ids read back as what made them', () => {
   expect(parsePuzzleId(ladderId('lits', 300))).toEqual({ source: 'ladder', type: 'lits', level: 300 });
   expect(parsePuzzleId(dailyId('2027-12-31', 5))).toEqual({ source: 'daily', date: '2027-12-31', slot: 5 });
-  expect(parsePuzzleId(freeId('lits', 'hard', 'a-1'))).toEqual({
+  expect(parsePuzzleId('free-lits-hard-a-1')).toEqual({
     source: 'free',
     type: 'lits',
     difficulty: 'hard',

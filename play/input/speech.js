@@ -29,7 +29,7 @@ export function edgePhrases({ type, marks }, edges, kind) {
 
 export const edgeKindOf = ({ type }) => (type.input.through === 'corners' ? 'side' : 'way');
 
-export function spanValues({ x, y, w, h }) {
+function spanValues({ x, y, w, h }) {
   return { row: y + 1, lastRow: y + h, column: x + 1, lastColumn: x + w, area: w * h };
 }
 

@@ -12,11 +12,10 @@ import { LinkRow } from '../../components/Row.js';
 import { Column, Footer, Page } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
-import { times } from '../../engine/lists.js';
 import { useColumnWidth } from '../../hooks/useColumnWidth.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { newTechniquesAt } from '../../play/bundled.js';
-import { LADDER_LEVELS, difficultyOfLevel, ladderProgress, levelState } from '../../play/ladder.js';
+import { LADDER_LEVELS, LEVELS, difficultyOfLevel, ladderProgress, levelState } from '../../play/ladder.js';
 import { ladderId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
 import { useGames, useProgress } from '../../stores/index.js';
@@ -24,7 +23,6 @@ import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
 import { useUnpackedAhead } from '../useUnpackedAhead.js';
 import { LevelTile, NEW_TECHNIQUE_ICON, STATE_ICONS } from './LevelTile.js';
 
-const ALL_LEVELS = times(LADDER_LEVELS, (index) => index + 1);
 // Each divides a difficulty's levels into whole rows.
 const COLUMN_CHOICES = [10, 6, 5, 4, 3];
 const TILE_WIDTH = 52;
@@ -104,7 +102,7 @@ export function LadderScreen({ navigation, route }) {
   const [picked, setPicked] = useState(null);
   const difficulty = picked ?? difficultyOfLevel(next ?? LADDER_LEVELS);
 
-  const levels = ALL_LEVELS.filter((level) => difficultyOfLevel(level) === difficulty).map((level) => ({
+  const levels = LEVELS.filter((level) => difficultyOfLevel(level) === difficulty).map((level) => ({
     level,
     state: levelState(records, type, level),
     techniques: newTechniquesAt(type, level),

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text.js';
 import { usePurchases } from '../../hooks/usePurchases.js';
 import { minutesText } from '../../hooks/useTimeUntil.js';
 import { LANGUAGES } from '../../i18n/languages.js';
-import { COLOR_BLIND_MODES } from '../../play/settings.js';
+import { COLOR_BLIND_MODES, DAILY_LIMITS } from '../../play/settings.js';
 import { cue } from '../../services/feedback.js';
 import { useSettings } from '../../stores/index.js';
 import { useTheme } from '../../theme/index.js';
@@ -68,9 +68,7 @@ export function SettingsScreen({ navigation }) {
         {settings.dailyLimitMin !== null && (
           <StepperRow
             icon="clock-outline"
-            min={15}
-            max={240}
-            step={15}
+            {...DAILY_LIMITS}
             describe={(minutes) => minutesText(t, minutes)}
             lessLabel={t('settings.lessTime')}
             moreLabel={t('settings.moreTime')}

@@ -92,6 +92,17 @@ describe('two tabs', () => {
     expect(Object.keys((await device.relaunch()).progress.records).sort()).toEqual([LEVEL, 'ladder-akari-2']);
   });
 
+  test('follow each other’s moves, and are not disturbed by each other’s clocks', async () => {
+    await device.open(LEVEL);
+    const moved = await tab.move(LEVEL, 1);
+    await closeTab();
+    const inHand = device.games.current;
+    expect(inHand.cells).toEqual(moved.cells);
+    tab.games.save({ ...moved, elapsedMs: 5000 });
+    await closeTab();
+    expect(device.games.current).toBe(inHand);
+  });
+
   test('share one play clock', async () => {
     tab.progress.addPlayTime(60000);
     await closeTab();

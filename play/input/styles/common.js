@@ -25,7 +25,7 @@ import { editsOfMark } from '../../marking.js';
 
 export const gridOfView = ({ puzzle }) => gridOf(puzzle.width, puzzle.height);
 
-export const cellAtPoint = (view, { x, y }) => gridOfView(view).cellAt(Math.floor(x), Math.floor(y));
+const cellAtPoint = (view, { x, y }) => gridOfView(view).cellAt(Math.floor(x), Math.floor(y));
 
 export const writeAll = (view, spots, mark) => spots.flatMap((spot) => editsOfMark(view, spot, mark));
 
