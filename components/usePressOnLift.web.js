@@ -4,7 +4,7 @@ import { useRef } from 'react';
  * A browser clicks only after acting out a mouse, some frames after the finger has lifted. These handlers press at the
  * lift instead. A finger that has moved is left to the browser, which knows a scroll from a tap.
  */
-export function usePressOnLift({ onPress, onLongPress, disabled }) {
+export function usePressOnLift({ onPress, onLongPress, onTouchStart, disabled }) {
   const isTap = useRef(false);
   return {
     onPress,
@@ -15,7 +15,10 @@ export function usePressOnLift({ onPress, onLongPress, disabled }) {
         isTap.current = false;
         onLongPress();
       }),
-    onTouchStart: () => (isTap.current = true),
+    onTouchStart() {
+      isTap.current = true;
+      onTouchStart?.();
+    },
     onTouchMove: () => (isTap.current = false),
     onTouchEnd(event) {
       if (!isTap.current || disabled || !event.cancelable) return;

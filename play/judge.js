@@ -47,3 +47,24 @@ export function isWon(puzzle, marks) {
   board.start(board.clues).loadMarks(marks.map((mark) => mark || helperMark));
   return board.open === 0 && !isContradictory(board);
 }
+
+const areSame = (a, b) => a === b || a.every((value, index) => value === b[index]);
+
+/**
+ * Judges one puzzle's positions. A verdict is `{view, mistakes(), isWon()}`, each worked out once. The last verdict is
+ * kept, so a move that was judged while the finger was down costs nothing more when it lifts.
+ */
+export function createJudge(puzzle) {
+  let verdict = null;
+  return (cells) => {
+    if (verdict && Object.keys(cells).every((layer) => areSame(cells[layer], verdict.view[layer]))) return verdict;
+    const view = viewOf(puzzle, cells);
+    let mistakes, won;
+    verdict = {
+      view,
+      mistakes: () => (mistakes ??= mistakesOf(view)),
+      isWon: () => (won ??= isWon(puzzle, cells.marks)),
+    };
+    return verdict;
+  };
+}

@@ -37,6 +37,14 @@ export class Sketch {
     this.lastPath = null;
   }
 
+  /** Another sketch that starts from what this one holds. */
+  copy() {
+    const copy = new Sketch(this.cell, this.left, this.top);
+    this.paths.forEach((path, key) => copy.paths.set(key, { ...path }));
+    copy.texts = new Map(this.texts);
+    return copy;
+  }
+
   pathOf(paint) {
     // Shapes mostly come in runs of one paint.
     if (paint === this.lastPaint) return this.lastPath;

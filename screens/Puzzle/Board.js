@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,12 +16,12 @@ import { boxInWindow } from '../../play/input/zoom.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Effects } from './Effects.js';
 import { Grid } from './Grid.js';
-import { shapesSelector } from './picture.js';
+import { createPicture } from './picture.js';
 import { useMainFocus } from './useMainFocus.js';
 import { useZoom } from './useZoom.js';
 
-function LiveShapes({ session, selector }) {
-  return <Shapes shapes={useStore(session, selector)} colours={useTheme().board} />;
+function LiveShapes({ session, picture }) {
+  return <Shapes shapes={useStore(session, picture.select)} colours={useTheme().board} />;
 }
 
 function OpenPicker({ session, frame, zoom }) {
@@ -36,12 +36,13 @@ function OpenPicker({ session, frame, zoom }) {
 function LiveBoard({ session, frame }) {
   const { width, height } = session.getState().game.puzzle;
   const { zoom, pinned, touches } = useZoom(session, frame);
-  const selector = useMemo(() => shapesSelector(frame), [frame]);
+  const picture = useMemo(() => createPicture(frame), [frame]);
+  useEffect(() => session.subscribe(picture.drawAhead), [session, picture]);
   return (
     <>
       <View style={[StyleSheet.absoluteFill, zoom.scale > 1 && styles.clipped]}>
         <Drawing {...{ frame, zoom, pinned }}>
-          <LiveShapes {...{ session, selector }} />
+          <LiveShapes {...{ session, picture }} />
         </Drawing>
         <Grid session={session} box={boxInWindow(frame, zoom, { x: 0, y: 0, w: width, h: height })} />
         <Effects {...{ session, frame, zoom }} />

@@ -52,6 +52,7 @@ const PadKey = memo(function PadKey({ session, action, usedUp, on, span, t }) {
       text={String(digit)}
       spoken={usedUp ? t('palette.usedUp', { digit }) : undefined}
       dim={usedUp}
+      onTouchStart={() => session.foresee(action)}
       onPress={onPress}
       onLongPress={() => session.press(action, { shift: true })}
     />

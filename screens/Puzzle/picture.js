@@ -5,10 +5,9 @@ import { styleOf } from '../../play/input/styles/index.js';
 
 const DRAWN = ['view', 'draft', 'mistakes', 'hand', 'keyed', 'inGrid', 'reading', 'result'];
 
-function shapesOf(frame, { view, draft, mistakes, hand, keyed, inGrid, reading, result }) {
-  const sketch = sketchIn(frame);
+function shapesOf(sketchOf, { view, draft, mistakes, hand, keyed, inGrid, reading, result }) {
   const shown = draft?.view ?? view;
-  view.type.look.draw(sketch, shown);
+  const sketch = sketchOf(shown).copy();
   if (result) return sketch.shapes();
   if (reading) drawPage(sketch, shown, reading.hint.pages[reading.page], reading.part);
   else {
@@ -25,13 +24,28 @@ function shapesOf(frame, { view, draft, mistakes, hand, keyed, inGrid, reading, 
   return sketch.shapes();
 }
 
-/** A selector of a session's shapes, which draws again only when something that shows has changed. */
-export function shapesSelector(frame) {
+/** Draws a session in a frame. `select` gives a state's shapes, and draws again only what has changed. */
+export function createPicture(frame) {
+  const sketches = new WeakMap();
   let drawn;
   let shapes;
-  return (state) => {
-    if (!drawn || DRAWN.some((field) => state[field] !== drawn[field])) shapes = shapesOf(frame, state);
-    drawn = state;
-    return shapes;
+
+  /** The board alone, without the cursor, mistakes or a hint. */
+  function sketchOf(view) {
+    if (!sketches.has(view)) {
+      const sketch = sketchIn(frame);
+      view.type.look.draw(sketch, view);
+      sketches.set(view, sketch);
+    }
+    return sketches.get(view);
+  }
+
+  return {
+    drawAhead: ({ foreseen }) => foreseen && sketchOf(foreseen),
+    select(state) {
+      if (!drawn || DRAWN.some((field) => state[field] !== drawn[field])) shapes = shapesOf(sketchOf, state);
+      drawn = state;
+      return shapes;
+    },
   };
 }

@@ -5,7 +5,7 @@ import { applyHint, findHint, isHintPending, paidHint } from '../../play/hints/h
 import { activate, AT_REST, choose, newHand, press } from '../../play/input/hand.js';
 import { beginStroke, editsOfStroke, extendStroke } from '../../play/input/stroke.js';
 import { styleOf } from '../../play/input/styles/index.js';
-import { isWon, mistakesOf, viewOf } from '../../play/judge.js';
+import { createJudge } from '../../play/judge.js';
 import { useGames, useProgress, useSettings } from '../../stores/index.js';
 import { createClock } from './clock.js';
 
@@ -16,6 +16,7 @@ import { createClock } from './clock.js';
  * @property {object[]} mistakes The broken rules that are shown.
  * @property {import('../../play/input/hand.js').Hand} hand
  * @property {{view: object, span?: number[]} | null} draft The board under a finger that has not lifted.
+ * @property {import('../../play/judge.js').View} [foreseen] The board that a finger on its way up is likely to leave.
  * @property {boolean} keyed Keys were used last, so the cursor shows.
  * @property {boolean} inGrid Directions move the cursor, and not the focus between controls.
  * @property {{hint: object, page: number, part?: number} | null} reading The open hint.
@@ -32,15 +33,22 @@ import { createClock } from './clock.js';
 export function createSession(opened, keyed) {
   const store = createStore(() => ({}));
   const { getState: get, setState: set } = store;
-  const shownMistakes = (view) => (useSettings.getState().showMistakes ? mistakesOf(view) : []);
+  const judge = createJudge(opened.puzzle);
+  const shownMistakes = ({ cells }) => (useSettings.getState().showMistakes ? judge(cells).mistakes() : []);
   const isLive = () => !get().result && !get().paused;
   let stroke = null;
   let paid = null;
   let saving = false;
 
-  function positionOf(game) {
-    const view = viewOf(game.puzzle, game.cells);
-    return { game, view, mistakes: shownMistakes(view), draft: null };
+  const positionOf = (game) => ({ game, view: judge(game.cells).view, mistakes: shownMistakes(game), draft: null });
+
+  /** A finger rests for longer than its move takes to judge and draw, so that is done before it lifts. */
+  function foresee(edits = []) {
+    if (edits.length === 0) return;
+    const { view, mistakes, isWon } = judge(withEdits(get().game.cells, edits));
+    mistakes();
+    isWon();
+    set({ foreseen: view });
   }
 
   function save(game) {
@@ -63,7 +71,7 @@ export function createSession(opened, keyed) {
     const isPending = pendingHint(next) !== null;
     const game = isPending ? next : { ...next, hint: null };
     const changes = { cause, ...more, ...(!isPending && get().reading && { reading: null, inGrid: true }) };
-    if (!isWon(game.puzzle, game.cells.marks)) return set({ ...positionOf(save(game)), ...changes });
+    if (!judge(game.cells).isWon()) return set({ ...positionOf(save(game)), ...changes });
 
     const solved = { ...game, elapsedMs: clock.elapsedMs(), status: 'solved' };
     const result = useProgress.getState().finish(solved);
@@ -101,7 +109,7 @@ export function createSession(opened, keyed) {
     const ends = [stroke.path[0], stroke.path[stroke.path.length - 1]];
     const style = styleOf(view);
     const draft = {
-      view: viewOf(game.puzzle, withEdits(game.cells, editsOfStroke(view, stroke))),
+      view: judge(withEdits(game.cells, editsOfStroke(view, stroke))).view,
       span: style.anchors && !stroke.other ? ends : undefined,
     };
     set({ draft, ...(style.selects && { hand: { ...hand, cursor: ends[1] } }) });
@@ -111,6 +119,7 @@ export function createSession(opened, keyed) {
     begin: input((point, other) => {
       const { view, hand } = get();
       stroke = beginStroke(view, point, hand.other !== other);
+      if (stroke) foresee(editsOfStroke(view, stroke));
     }),
     extend(point) {
       const before = stroke;
@@ -171,7 +180,7 @@ export function createSession(opened, keyed) {
   function follow() {
     const stops = [
       useSettings.subscribe(
-        (now, before) => now.showMistakes !== before.showMistakes && set({ mistakes: shownMistakes(get().view) }),
+        (now, before) => now.showMistakes !== before.showMistakes && set({ mistakes: shownMistakes(get().game) }),
       ),
       useGames.subscribe(({ current }, before) => {
         if (saving || current === before.current || current?.id !== opened.id || get().result) return;
@@ -210,6 +219,8 @@ export function createSession(opened, keyed) {
       if (outcome) carryOut(outcome, more);
       return outcome !== null;
     }),
+    /** A finger has landed on the pad's key for this action. */
+    foresee: input((action) => foresee(press(get().view, get().hand, action)?.edits)),
     choose: input((index) => get().hand.picker && carryOut(choose(get().view, get().hand, index))),
     activate: input((cell) => carryOut(activate(get().view, get().hand, cell), { keyed: true })),
     undo: rewrite(undo, 'undone'),
