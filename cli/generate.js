@@ -1,7 +1,7 @@
 import { generate, SizeError } from '../puzzles/common/puzzle.js';
-import { typeById } from '../puzzles/index.js';
 import { printPuzzle } from './output.js';
 import { outputProgressBar } from './progress.js';
+import { loadType } from './types.js';
 
 // A tiny board holds only so many puzzles.
 const MOST_REPEATS_IN_A_ROW = 500;
@@ -9,7 +9,7 @@ const MOST_REPEATS_IN_A_ROW = 500;
 /** The first puzzle takes the seed itself, and each further one the seed and a number. Each prints the seed that makes it alone. */
 export async function printGenerated(options) {
   const { difficulty, seed, size, count } = options;
-  const type = typeById(options.type);
+  const type = await loadType(options.type);
   const bar = outputProgressBar('Generating', count);
   const seen = new Set();
   try {

@@ -4,8 +4,8 @@ import { DIFFICULTIES } from '../engine/solve.js';
 import { isDate } from '../play/dates.js';
 import { LADDER_LEVELS } from '../play/ladder.js';
 import { SizeError } from '../puzzles/common/puzzle.js';
-import { TYPE_IDS } from '../puzzles/index.js';
 import { languages } from './languages.js';
+import { typeIds } from './types.js';
 
 const MOST_PUZZLES = 100_000;
 
@@ -24,7 +24,7 @@ const upTo = (most) =>
   parsed((text) => /^\d+$/.test(text) && text <= most && Number(text), `a whole number from 1 to ${most}`);
 const size = parsed((text) => /^(\d+) ?[x×] ?(\d+)$/.exec(text)?.slice(1).map(Number), 'WxH, such as 10x8');
 const date = parsed((text) => isDate(text) && text, 'a date from 1970 on, as YYYY-MM-DD');
-const type = () => oneOf('--type <type>', 'the puzzle type', TYPE_IDS).makeOptionMandatory();
+const type = () => oneOf('--type <type>', 'the puzzle type', typeIds()).makeOptionMandatory();
 
 // A command loads its own module, so that none waits for another's libraries or packed puzzles.
 const command = (name, description, load) =>

@@ -8,10 +8,10 @@ import { targetsOf } from '../play/hints/picture.js';
 import { placeName, stepSentence, techniqueName, walkSentences } from '../play/hints/words.js';
 import { boardOf } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
-import { boardText, printLine } from './output.js';
+import { printLine } from './output.js';
 import { outputProgressBar } from './progress.js';
 import { parsePuzzle } from './puzzleSchema.js';
-import { translator } from './translator.js';
+import { remembering, translator } from './translator.js';
 
 // Twenty times the longest line that a 30×30 board needs.
 const LONGEST_LINE = 1_000_000;
@@ -38,8 +38,9 @@ function reportText(puzzle, { status, difficulty, score, solution, steps }) {
     `${index + 1}. ${name} (${where}): ${text}`,
     ...walk.map((sentence, part) => `    ${part + 1}) ${sentence}`),
   ]);
+  const { look } = typeById(puzzle.type);
   const verdict = `${puzzle.type}: ${status} (${difficulty}, score ${score}, ${steps.length} steps)`;
-  return `${[boardText(puzzle, null), lines.join('\n'), boardText(puzzle, solution), verdict].filter(Boolean).join('\n\n')}\n`;
+  return `${[look.text(puzzle, null), lines.join('\n'), look.text(puzzle, solution), verdict].filter(Boolean).join('\n\n')}\n`;
 }
 
 /** The puzzle on a line, or the `error` that keeps it from being one. */
@@ -67,7 +68,7 @@ async function* withLinesClipped(chunks) {
 }
 
 export async function printSolved(file, { json, lang }) {
-  const t = translator(lang);
+  const t = remembering(translator(lang));
   const source = file && file !== '-' ? createReadStream(file) : process.stdin;
   const input = Readable.from(withLinesClipped(source.setEncoding('utf8')));
   const bar = outputProgressBar('Solving');

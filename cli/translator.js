@@ -15,3 +15,16 @@ export function translator(language = 'en', options = {}) {
   });
   return i18n.t;
 }
+
+const MOST_REMEMBERED = 20_000;
+
+/** A solve says the same few sentences again and again, and translating one costs as much as finding its step. */
+export function remembering(t) {
+  const said = new Map();
+  return (key, values) => {
+    const id = key + JSON.stringify(values);
+    if (said.size === MOST_REMEMBERED) said.clear();
+    if (!said.has(id)) said.set(id, t(key, values));
+    return said.get(id);
+  };
+}

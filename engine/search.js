@@ -1,4 +1,4 @@
-import { isContradictory, solve } from './solve.js';
+import { advance, isContradictory, solve } from './solve.js';
 
 /**
  * @typedef {object} Job One request to a type's generator.
@@ -13,10 +13,18 @@ export const LEAST_OPEN_SHARE = 1 / 5;
 /** Whether the solve that just ended needed `tier`, and did so while a good part of the board was open. */
 export const neededTier = (board, tier) => board.hardest === tier && board.openAtHardest >= LEAST_OPEN_SHARE;
 
+/** Solves on, and tells whether `tier` gets stuck while enough is left for a harder one to do. */
+export function staysOpen(board, tier) {
+  while (board.openShare() >= LEAST_OPEN_SHARE && board.clash < 0) if (!advance(board, tier)) return true;
+  return false;
+}
+
 /** The one gate for every puzzle: solved blind by named techniques, within the rules, at exactly its tier. The solution stays on the board. */
 export function isAcceptable({ board, tier }, clues) {
   board.truth = null;
-  return solve(board.start(clues), tier) && neededTier(board, tier) && !isContradictory(board);
+  board.start(clues);
+  if (tier > 1 && !staysOpen(board, tier - 1)) return false;
+  return solve(board, tier) && neededTier(board, tier) && !isContradictory(board);
 }
 
 /** Yields between solves, so that a caller can slice the work. Returns the clues, or null after `attempts` failures. */

@@ -11,6 +11,10 @@ export class Stage {
   constructor(first) {
     this.techniques = [first];
     this.scope = first.scope;
+    // Techniques and scopes come in many shapes, so reading a function off one each time is slow.
+    this.finds = [first.find];
+    this.wake = first.scope.wake;
+    this.wakeClue = first.scope.wakeClue;
     this.tier = first.tier;
     this.simple = isSimple(first);
     this.ring = new Int32Array(0);
@@ -21,6 +25,11 @@ export class Stage {
     // How much of the board's trail has been read. Hard stages catch up only when they are reached.
     this.cursor = 0;
     this.stale = true;
+  }
+
+  include(technique) {
+    this.techniques.push(technique);
+    this.finds.push(technique.find);
   }
 
   add(site) {
@@ -45,7 +54,7 @@ export class Stage {
   /** Queues the sites that the trail wakes, and tells whether that is all of them. */
   catchUp(board) {
     const { trail, trailLength } = board;
-    const { wake, wakeClue } = this.scope;
+    const { wake, wakeClue } = this;
     let stale = this.stale;
     for (let i = this.cursor; i < trailLength && !stale; i++) {
       const changed = trail[i];
@@ -84,13 +93,13 @@ export class Stage {
   next(board) {
     if (this.stale || this.cursor !== board.trailLength) this.catchUp(board);
     if (this.head === this.tail) return false;
-    const { ring, queued, wrap, tail, techniques } = this;
-    const count = techniques.length;
+    const { ring, queued, wrap, tail, finds } = this;
+    const count = finds.length;
     for (let head = this.head; head < tail; head++) {
       const site = ring[head & wrap];
       for (let i = 0; i < count; i++) {
-        if (!techniques[i].find(board, site)) continue;
-        board.technique = techniques[i];
+        if (!finds[i](board, site)) continue;
+        board.technique = this.techniques[i];
         board.site = site;
         this.head = head;
         return true;
@@ -134,7 +143,7 @@ export function stagesOf(techniques) {
   for (const technique of techniques) {
     const last = stages[stages.length - 1];
     const fits = last?.scope === technique.scope && last.tier === technique.tier && last.simple === isSimple(technique);
-    if (fits) last.techniques.push(technique);
+    if (fits) last.include(technique);
     else stages.push(new Stage(technique));
   }
   return stages;

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { bundledDaily, ladderPuzzle } from '../../play/bundled.js';
+import { TYPE_IDS } from '../../puzzles/index.js';
 
 const CLI = fileURLToPath(new URL('../puzzles.js', import.meta.url));
 
@@ -44,7 +45,7 @@ describe('generate', () => {
   });
 
   test.each([
-    ['--type chess --difficulty easy', /one of sudoku/],
+    ['--type chess --difficulty easy', `one of ${[...TYPE_IDS].sort().join(', ')}.`],
     ['--type slant', /--difficulty/],
     ['--type slant --difficulty easy --size big', /WxH/],
     ['--type slant --difficulty easy --count 0', /whole number/],

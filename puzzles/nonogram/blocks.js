@@ -10,7 +10,7 @@ export const runDone = lineTechnique({
   id: 'run-done',
   tier: 2,
   look(line) {
-    for (let rest = line.loose(); rest !== 0;) {
+    for (let rest = line.loose; rest !== 0;) {
       const start = lowestBitIndex(rest);
       const end = endOfStretch(rest, start);
       if (end - start === line.longest && line.offer(0, endsOf(start, end), -1, span(start, end))) return true;
@@ -24,7 +24,7 @@ export const join = lineTechnique({
   id: 'join',
   tier: 2,
   look(line) {
-    const loose = line.loose();
+    const { loose } = line;
     if (line.first !== line.last || loose === 0) return false;
     return line.offer(span(lowestBitIndex(loose), highestBitIndex(loose)), 0, line.first, 0);
   },
@@ -37,7 +37,7 @@ export const glue = lineTechnique({
   tier: 2,
   look(line) {
     const { from, to, first, last, runs } = line;
-    const loose = line.loose();
+    const { loose } = line;
     if (loose === 0 || first > last) return false;
     const end = from + runs[first];
     if (line.offer(span(lowestBitIndex(loose), end), 0, first, span(from, end))) return true;
@@ -51,7 +51,7 @@ export const outOfReach = lineTechnique({
   id: 'out-of-reach',
   tier: 2,
   look(line) {
-    const loose = line.loose();
+    const { loose } = line;
     if (line.first !== line.last || loose === 0) return false;
     const length = line.runs[line.first];
     const reach = span(highestBitIndex(loose) - length + 1, lowestBitIndex(loose) + length);
@@ -87,7 +87,7 @@ export const split = lineTechnique({
   tier: 2,
   ease: 0.6,
   look(line) {
-    const loose = line.loose();
+    const { loose } = line;
     for (let rest = (loose << 1) & (loose >> 1) & line.open; rest !== 0; rest &= rest - 1) {
       const between = lowestBitIndex(rest);
       const start = startOfStretch(loose, between);
@@ -105,7 +105,7 @@ export const mercury = lineTechnique({
   simple: true,
   look(line) {
     const { from, to, first, last, runs } = line;
-    const loose = line.loose();
+    const { loose } = line;
     if (loose === 0 || first > last) return false;
     const near = lowestBitIndex(loose);
     const end = endOfStretch(loose, near);
@@ -126,7 +126,7 @@ export const bounce = lineTechnique({
     const { shortest } = line;
     if (shortest < 2 || line.first > line.last) return false;
     const room = line.full & ~line.no;
-    for (let rest = line.loose(); rest !== 0;) {
+    for (let rest = line.loose; rest !== 0;) {
       const cell = lowestBitIndex(rest);
       const start = startOfStretch(room, cell);
       const end = endOfStretch(room, cell);

@@ -46,7 +46,10 @@ export class NonogramBoard extends Board {
   }
 
   lineAt(index) {
-    return this.lines[index].setMarks(this.shaded[index], this.crossed[index]);
+    const line = this.lines[index];
+    const yes = this.shaded[index];
+    const no = this.crossed[index];
+    return yes === line.yes && no === line.no ? line : line.setMarks(yes, no);
   }
 
   isRow(index) {
@@ -108,5 +111,16 @@ export const everyLine = {
   wake(board, cell, stage) {
     stage.add(board.grid.rowOf[cell]);
     stage.add(board.height + board.grid.columnOf[cell]);
+  },
+};
+
+/** As `everyLine`, but a line that has been filled is left asleep. */
+export const openLines = {
+  count: everyLine.count,
+  wake({ grid, height, width, shaded, crossed }, cell, stage) {
+    const row = grid.rowOf[cell];
+    const column = height + grid.columnOf[cell];
+    if ((shaded[row] | crossed[row]) !== (1 << width) - 1) stage.add(row);
+    if ((shaded[column] | crossed[column]) !== (1 << height) - 1) stage.add(column);
   },
 };

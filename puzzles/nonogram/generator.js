@@ -11,6 +11,7 @@ const STYLES = [
   { shadedPercent: 37, bodyPercent: 32, thickPercent: 35 },
   { shadedPercent: 32, bodyPercent: 30, thickPercent: 55 },
 ];
+const MOST_OVERLAP_PERCENT = [100, 40, 23, 16, 13];
 
 /** The picture's clues. Null if a line is empty, or has so many runs that the margins would crowd the grid. */
 function cluesOf(board, { rows }) {
@@ -33,6 +34,25 @@ function cluesOf(board, { rows }) {
   return clues;
 }
 
+/** A puzzle whose first overlaps give much of its shading is seldom hard, and that is quicker to count than to solve. */
+function givesTooMuchAway(board, clues, tier) {
+  let shaded = 0;
+  let given = 0;
+  for (let index = 0; index < board.lineCount; index++) {
+    const first = board.clueOfRun(index, 0);
+    const end = first + clues[index];
+    let slack = board.lines[index].length + 1;
+    for (let clue = first; clue < end; clue++) slack -= clues[clue] + 1;
+    for (let clue = first; clue < end; clue++) {
+      shaded += clues[clue];
+      given += Math.max(0, clues[clue] - slack);
+    }
+  }
+  // Short lines overlap more, however hard the puzzle.
+  const allowance = Math.max(0, 30 - board.lineCount);
+  return 100 * given > (MOST_OVERLAP_PERCENT[tier - 1] + allowance) * shaded;
+}
+
 export const generator = {
   freePlaySizes: squares(8, 10, 12, 15, 15),
   ladderSizes: [
@@ -46,6 +66,7 @@ export const generator = {
   attempts: 10000,
   // Painting afresh is quicker than repairing a picture, and keeps its outline clean.
   *attempt({ board, random, tier }) {
-    return cluesOf(board, new Picture(board.width, board.height, random).paint(STYLES[tier - 1]));
+    const clues = cluesOf(board, new Picture(board.width, board.height, random).paint(STYLES[tier - 1]));
+    return clues && !givesTooMuchAway(board, clues, tier) ? clues : null;
   },
 };

@@ -10,7 +10,7 @@ export function span(from, to) {
 export const endOfStretch = (mask, from) => from + lowestBitIndex(~(mask >> from));
 
 /** Where the stretch of set bits that ends before `to` starts. */
-export const startOfStretch = (mask, to) => highestBitIndex(~mask & span(0, to)) + 1;
+export const startOfStretch = (mask, to) => 32 - Math.clz32(~mask & ((1 << to) - 1));
 
 /** The cells that a run covers from any of these starts. */
 export function coverOf(starts, length) {
@@ -47,6 +47,8 @@ export class Line {
     this.shortest = 0;
     this.longest = 0;
     this.slack = 0;
+    // The shaded cells that belong to no finished run at an end.
+    this.loose = 0;
     // From `arrange`: where each run can start, and the cells that can stay blank.
     this.starts = new Int32Array(length + 1);
     this.blanks = 0;
@@ -73,7 +75,6 @@ export class Line {
   }
 
   setMarks(yes, no) {
-    if (yes === this.yes && no === this.no) return this;
     const { runs, full } = this;
     this.yes = yes;
     this.no = no;
@@ -106,12 +107,8 @@ export class Line {
     this.to = to;
     this.first = first;
     this.last = last;
+    this.loose = yes & span(from, to);
     return this;
-  }
-
-  /** The shaded cells that belong to no finished run at an end. */
-  loose() {
-    return this.yes & span(this.from, this.to);
   }
 
   /** Finds every arrangement of the runs that covers `yes` and avoids `no`, and tells whether there is one. */

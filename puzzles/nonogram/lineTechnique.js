@@ -1,7 +1,7 @@
 import { bitCount, bitIndexes } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
 import { OVERLAY } from '../common/sketch.js';
-import { everyLine } from './board.js';
+import { openLines } from './board.js';
 import { Line } from './line.js';
 
 const BAR = { layer: OVERLAY, fill: 'whatIf', stroke: 'paper', width: 0.04 };
@@ -58,7 +58,7 @@ export function pare({ length, runs, count, yes, no }, holds) {
  */
 export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
   ...traits,
-  scope: everyLine,
+  scope: openLines,
   find(board, index) {
     const line = board.lineAt(index);
     if (line.open === 0 || !look(line)) return false;

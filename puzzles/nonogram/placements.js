@@ -16,7 +16,7 @@ const tellExtremes = (line) => ({
 });
 
 /** Heeds the crosses and the finished runs at the ends, but no other shading. */
-const arrangeRoundCrosses = (line) => line.arrange(line.yes & ~line.loose(), line.no);
+const arrangeRoundCrosses = (line) => line.arrange(line.yes & ~line.loose, line.no);
 
 export const forcing = lineTechnique({
   id: 'forcing',
@@ -51,7 +51,7 @@ function weighOwners(line, start, end, alone) {
 }
 
 function findOwners(line, alone) {
-  let rest = line.loose();
+  let rest = line.loose;
   if (rest === 0 || !arrangeRoundCrosses(line)) return false;
   while (rest !== 0) {
     const start = lowestBitIndex(rest);

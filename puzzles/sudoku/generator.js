@@ -2,8 +2,8 @@ import { bitCount } from '../../engine/bits.js';
 import { NO_CLUE } from '../../engine/board.js';
 import { masksOf, plantDigits } from '../../engine/candidates/plant.js';
 import { cheapest, unique } from '../../engine/lists.js';
-import { LEAST_OPEN_SHARE } from '../../engine/search.js';
-import { advance, solve } from '../../engine/solve.js';
+import { staysOpen } from '../../engine/search.js';
+import { solve } from '../../engine/solve.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { squares } from '../common/puzzle.js';
 import { layoutOfBoxes } from './board.js';
@@ -21,12 +21,6 @@ const TRIES_A_SOLUTION = 4;
 
 /** Givens come in pairs that a half turn swaps. */
 const twinOf = (board, cell) => board.answerCount - 1 - cell;
-
-/** Solves on, and tells whether `tier` gets stuck while enough is left for a harder one to do. */
-function staysOpen(board, tier) {
-  while (board.openShare() >= LEAST_OPEN_SHARE) if (!advance(board, tier)) return true;
-  return false;
-}
 
 function give(board, digits, cell) {
   board.addClue(cell, digits[cell]);
