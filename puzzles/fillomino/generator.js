@@ -8,10 +8,10 @@ const SIZES = [
   [1, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 7, 8],
   [1, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 7, 7, 8, 9],
   [1, 2, 2, 3, 3, 3, 4, 4, 4, 4, 5, 5, 5, 6, 6, 7, 8],
-  [2, 2, 3, 3, 3, 3, 4, 4, 4, 4, 5, 5, 5, 6, 6, 7],
+  [2, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 6, 7, 7],
 ];
 const LARGEST_PLANTED = 9;
-const SMALLEST_PATCH = 4;
+const SMALLEST_PATCH = 8;
 const HARDEST_SHARED_TIER = 3;
 
 /** Whether any of the first `count` cells touches a number outside them. They must not hold that number yet. */

@@ -2,7 +2,8 @@ import { EITHER } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { fewestOf, range, unique } from '../../engine/lists.js';
 import { MOST_CASES, traceShapes } from '../common/arrangements.js';
-import { endCountOf, endOf, explainDuty, isDuty, kindOf, ringDuties, soleServant } from './duties.js';
+import { endCountOf, endOf, explainDuty, kindOf } from './duties.js';
+import { pointOut } from './pointers.js';
 import { fenceOf, FOOTPRINT, wideEvidence } from './reach.js';
 import { everyIsland } from './room.js';
 import { MOST_SHAPES } from './shapes.js';
@@ -10,31 +11,42 @@ import { LAND, SEA } from './terrain.js';
 
 /** Techniques that list an island's shapes, drop those that cannot work, and take what the rest have in common. */
 
-function concludeIfAgreed(board, cell) {
-  if (cell < 0 || board.slots[cell] !== EITHER) return;
-  const { shapes } = board;
-  const isLand = shapes.holds(shapes.kept[0], cell);
-  for (let i = 0; i < shapes.keptCount; i++) {
-    if (!(isLand ? shapes.holds(shapes.kept[i], cell) : shapes.borders(shapes.kept[i], cell))) return;
+/** Lists the undecided cells in and beside the first shape that is kept. */
+function startAgreement({ shapes, slots }, shape) {
+  const { cells, count } = shapes.footprintOf(shape);
+  shapes.agreed.clear();
+  for (let i = 0; i < count; i++) if (slots[cells[i]] === EITHER) shapes.agreed.add(cells[i]);
+}
+
+/** Drops the cells that a further shape would not make what the first does. */
+function narrowAgreement({ shapes }, shape) {
+  const { agreed, kept } = shapes;
+  let count = 0;
+  for (let i = 0; i < agreed.count; i++) {
+    const cell = agreed.cells[i];
+    if (shapes.holds(kept[0], cell) ? shapes.holds(shape, cell) : shapes.borders(shape, cell))
+      agreed.cells[count++] = cell;
   }
-  board.conclude(cell, isLand ? LAND : SEA);
+  agreed.count = count;
 }
 
 /** Keeps the shapes that pass a test, and concludes what they agree on if they are few. */
-function concludeFromShapes(board, island, passes, subject) {
-  const { shapes, grid } = board;
+function concludeFromShapes(board, passes, subject) {
+  const { shapes } = board;
+  const { agreed, kept, count } = shapes;
   shapes.keptCount = 0;
-  for (let shape = 0; shape < shapes.count; shape++) {
+  for (let i = 0; i < count; i++) {
+    // The two ends of the list differ most, so taking turns between them soon ends an agreement.
+    const shape = i & 1 ? count - 1 - (i >> 1) : i >> 1;
     if (!passes(board, shape, subject)) continue;
     if (shapes.keptCount === MOST_CASES) return;
-    shapes.kept[shapes.keptCount++] = shape;
+    kept[shapes.keptCount++] = shape;
+    if (shapes.keptCount === 1) startAgreement(board, shape);
+    else narrowAgreement(board, shape);
+    if (agreed.count === 0) return;
   }
-  if (shapes.keptCount === 0) return;
-  const exits = board.exitsOf(island);
-  for (let i = 0; i < exits.count; i++) concludeIfAgreed(board, exits.cells[i]);
-  for (let i = 0; i < shapes.length; i++) {
-    const cell = shapes.cellAt(shapes.kept[0], i);
-    for (let side = cell * 4; side < cell * 4 + 4; side++) concludeIfAgreed(board, grid.beside[side]);
+  for (let i = 0; i < agreed.count && shapes.keptCount > 0; i++) {
+    board.conclude(agreed.cells[i], shapes.holds(kept[0], agreed.cells[i]) ? LAND : SEA);
   }
 }
 
@@ -42,7 +54,7 @@ const countShapes = (board, island, most) => (board.isGrowing(island) ? board.sh
 
 const keptOf = ({ shapes }) => Array.from(shapes.kept.subarray(0, shapes.keptCount));
 
-function explainShapes(board, island, premises = [], drawMore = () => {}) {
+function explainShapes(board, island, premises = [], pointers = {}) {
   const { shapes, grid } = board;
   const whole = keptOf(board).map((shape) => [...board.cellsOf(island), ...shapes.cellsOf(shape)]);
   // Land just beyond the island's reach rules out the shapes that would touch it.
@@ -51,12 +63,13 @@ function explainShapes(board, island, premises = [], drawMore = () => {}) {
     .list()
     .flatMap((cell) => board.groupsBeside(cell).flatMap((group) => board.cellsOf(group)));
   const trace = traceShapes(grid, whole);
+  const point = pointOut(board, pointers);
   return {
     values: { clue: board.clues[island], count: whole.length, ...grid.addressOf(island) },
     ...wideEvidence(board, [island], unique([...fenceOf(board, island), ...touched, ...premises])),
     draw(sketch) {
       trace(sketch);
-      drawMore(sketch);
+      point(sketch);
     },
   };
 }
@@ -71,7 +84,7 @@ export const shapesAgree = {
   find(board, site) {
     const island = board.islands[site];
     if (countShapes(board, island, MOST_CASES) === 0) return false;
-    concludeFromShapes(board, island, always, 0);
+    concludeFromShapes(board, always, 0);
     return board.step(island);
   },
   explain: (board, site, island) => explainShapes(board, island),
@@ -91,17 +104,18 @@ export const shapesWithDuty = {
   find(board, site) {
     const island = board.islands[site];
     if (!board.isGrowing(island)) return false;
-    board.reachMap.update();
-    for (let duty = 0; duty < board.grid.size; duty++) {
-      if (!isDuty(board, duty) || soleServant(board, duty, -1) !== island) continue;
+    const { cells, count, servantOf } = board.duties.update();
+    for (let i = 0; i < count; i++) {
+      const duty = cells[i];
+      if (servantOf[duty] !== island) continue;
       if (countShapes(board, island, MOST_SHAPES) === 0) return false;
-      concludeFromShapes(board, island, doesDuty, duty);
+      concludeFromShapes(board, doesDuty, duty);
       if (board.step(island, duty)) return true;
     }
     return false;
   },
   explain: (board, site, island, duty) => ({
-    ...explainShapes(board, island, explainDuty(board, duty, [island]), ringDuties(board, [duty])),
+    ...explainShapes(board, island, explainDuty(board, duty, [island]), { duties: [duty] }),
     key: kindOf(board, duty),
   }),
 };
@@ -110,9 +124,10 @@ export const shapesWithDuty = {
 function seaCutOffBy(board, shape) {
   const map = board.shapes.mapWith(shape);
   const flood = board.flood.clear();
+  const { stamps, stamp } = flood;
   const { size } = board.grid;
   for (let cell = 0; cell < size; cell++) {
-    if (map[cell] !== SEA || flood.has(cell)) continue;
+    if (map[cell] !== SEA || stamps[cell] === stamp) continue;
     if (flood.count > 0) return cell;
     flood.add(cell).spread(map, SEA);
   }
@@ -121,16 +136,24 @@ function seaCutOffBy(board, shape) {
 
 const keepsSeaWhole = (board, shape) => seaCutOffBy(board, shape) < 0;
 
-/** A sea cell on each side of the cut, and the land round the smaller side. */
-function evidenceOfCut(board, shape) {
+/** For shapes that cut the sea: a sea cell on each side and the land round the smaller one, and a few cells that stand for those sides. */
+function explainCuts(board, cutting) {
   const { flood, shapes, grid } = board;
-  const beyond = seaCutOffBy(board, shape);
-  if (beyond < 0) return [];
-  const near = flood.list();
-  flood.clear().add(beyond).spread(shapes.map, SEA);
-  const side = flood.count < near.length ? flood.list() : near;
-  return [near[0], beyond, ...rimOf(grid, side)];
+  const premises = [];
+  const cutOff = [];
+  for (const shape of cutting) {
+    const beyond = seaCutOffBy(board, shape);
+    const near = flood.list();
+    flood.clear().add(beyond).spread(shapes.map, SEA);
+    const side = flood.count < near.length ? flood.list() : near;
+    premises.push(near[0], beyond, ...rimOf(grid, side));
+    if (!side.some((cell) => cutOff.includes(cell)))
+      cutOff.push(side.find((cell) => board.slots[cell] === SEA) ?? side[0]);
+  }
+  return { premises, cutOff };
 }
+
+const cutsSea = (board) => (shape) => !keepsSeaWhole(board, shape);
 
 export const shapesKeepSea = {
   id: 'shapes-keep-sea',
@@ -139,27 +162,23 @@ export const shapesKeepSea = {
   scope: everyIsland,
   find(board, site) {
     const island = board.islands[site];
-    if (countShapes(board, island, MOST_SHAPES) > 0) concludeFromShapes(board, island, keepsSeaWhole, 0);
+    if (countShapes(board, island, MOST_SHAPES) > 0) concludeFromShapes(board, keepsSeaWhole, 0);
     return board.step(island);
   },
-  explain: (board, site, island) =>
-    explainShapes(
-      board,
-      island,
-      range(board.shapes.count).flatMap((shape) => evidenceOfCut(board, shape)),
-    ),
+  explain(board, site, island) {
+    const { premises, cutOff } = explainCuts(board, range(board.shapes.count).filter(cutsSea(board)));
+    return explainShapes(board, island, premises, { cutOff });
+  },
 };
 
 /** Lists the duties that only this island can do, and the islands that compete with it for a cell. */
 function listConcerns(board, island) {
-  const { duties, rivals, reachMap, islands } = board;
-  reachMap.update();
+  const { ownDuties, rivals, islands } = board;
+  const { cells, count, servantOf } = board.duties.update();
   board.work += board.grid.size >> 2;
-  duties.clear();
+  ownDuties.clear();
   rivals.clear();
-  for (let duty = 0; duty < board.grid.size; duty++) {
-    if (isDuty(board, duty) && soleServant(board, duty, -1) === island) duties.add(duty);
-  }
+  for (let i = 0; i < count; i++) if (servantOf[cells[i]] === island) ownDuties.add(cells[i]);
   const { rowOf, columnOf } = board.grid;
   for (let i = 0; i < board.islandCount; i++) {
     const other = islands[i];
@@ -169,7 +188,7 @@ function listConcerns(board, island) {
 }
 
 function dutyMissedBy(board, shape) {
-  const { cells, count } = board.duties;
+  const { cells, count } = board.ownDuties;
   for (let i = 0; i < count; i++) if (!doesDuty(board, shape, cells[i])) return cells[i];
   return -1;
 }
@@ -194,7 +213,7 @@ export const shapesLeaveRoom = {
     const island = board.islands[site];
     if (countShapes(board, island, MOST_SHAPES) === 0) return false;
     listConcerns(board, island);
-    concludeFromShapes(board, island, suitsNeighbours, 0);
+    concludeFromShapes(board, suitsNeighbours, 0);
     return board.step(island);
   },
   explain(board, site, island) {
@@ -206,14 +225,17 @@ export const shapesLeaveRoom = {
     const rulesOutAll = (some) =>
       shapes.every((shape) => dutiful.includes(shape) || some.some((duty) => !doesDuty(board, shape, duty)));
     const duties = fewestOf(witnesses(shapes, dutyMissedBy), rulesOutAll);
+    const cuts = explainCuts(board, dutiful.filter(cutsSea(board)));
+    const crowded = witnesses(whole, islandCrowdedBy);
     const premises = [
       ...duties.flatMap((duty) => explainDuty(board, duty, [island])),
-      ...dutiful.flatMap((shape) => evidenceOfCut(board, shape)),
-      ...witnesses(whole, islandCrowdedBy).flatMap((rival) => fenceOf(board, rival)),
+      ...cuts.premises,
+      ...crowded.flatMap((rival) => fenceOf(board, rival)),
     ];
+    const isOnlyDuties = dutiful.length === board.shapes.keptCount;
     return {
-      ...explainShapes(board, island, premises, ringDuties(board, duties)),
-      key: whole.length === shapes.length ? 'room' : 'text',
+      ...explainShapes(board, island, premises, { duties, cutOff: cuts.cutOff, crowded }),
+      key: whole.length === shapes.length ? 'room' : isOnlyDuties ? 'duties' : 'text',
     };
   },
 };

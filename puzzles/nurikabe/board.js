@@ -1,12 +1,10 @@
 import { EITHER, NO_CLUE } from '../../engine/board.js';
 import { ConnectedShadeBoard } from '../../engine/connectivity/connectedShade.js';
 import { Flood } from '../../engine/connectivity/flood.js';
+import { Duties } from './duties.js';
 import { Reach, ReachMap } from './reach.js';
 import { Shapes } from './shapes.js';
-import { LAND } from './terrain.js';
-
-const UNCLAIMED = -1;
-const DISPUTED = -2;
+import { BARRED, LAND, UNCLAIMED } from './terrain.js';
 
 /** Known land falls into groups. A group with a number is an island and goes by that cell. One without is stray land. */
 export class NurikabeBoard extends ConnectedShadeBoard {
@@ -17,13 +15,15 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     this.sizeOf = this.track(grid.size);
     // Each group's cells form a ring.
     this.nextInGroup = this.track(grid.size);
-    // The island that a cell lies beside, or UNCLAIMED or DISPUTED.
+    // The island that a cell lies in or beside. Sea, and cells beside two islands, are BARRED.
     this.claim = this.track(grid.size);
     this.islands = new Int32Array(grid.size);
     this.islandCount = 0;
     this.exits = new Flood(grid);
     this.footprint = new Flood(grid);
-    this.duties = new Flood(grid);
+    this.ownDuties = new Flood(grid);
+    this.way = new Flood(grid);
+    this.suspects = new Int32Array(grid.size);
     this.rivals = new Flood(grid);
     this.cellsBehind = new Int32Array(grid.size);
     this.exitsGroup = -1;
@@ -32,6 +32,7 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     this.reachFromDuty = new Reach(this);
     this.reachWithDuty = new Reach(this);
     this.reachMap = new ReachMap(this);
+    this.duties = new Duties(this);
     this.shapes = new Shapes(this);
   }
 
@@ -49,7 +50,10 @@ export class NurikabeBoard extends ConnectedShadeBoard {
 
   onNarrow(cell, before, after) {
     super.onNarrow(cell, before, after);
-    if (after !== LAND) return;
+    if (after !== LAND) {
+      this.claim[cell] = BARRED;
+      return;
+    }
     const { groupOf, grid } = this;
     groupOf[cell] = cell;
     this.sizeOf[cell] = 1;
@@ -79,9 +83,10 @@ export class NurikabeBoard extends ConnectedShadeBoard {
 
   claimBeside(cell, island) {
     const { claim, grid } = this;
+    claim[cell] = island;
     for (let side = cell * 4; side < cell * 4 + 4; side++) {
       const next = grid.beside[side];
-      if (next >= 0 && claim[next] !== island) claim[next] = claim[next] === UNCLAIMED ? island : DISPUTED;
+      if (next >= 0 && claim[next] !== island) claim[next] = claim[next] === UNCLAIMED ? island : BARRED;
     }
   }
 
@@ -106,16 +111,9 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     return this.groupOf[cell] === cell && this.clues[cell] > this.sizeOf[cell];
   }
 
-  isDisputed(cell) {
-    return this.claim[cell] === DISPUTED;
-  }
-
   /** Whether an island could take a cell: it is no sea, and touches no other island. */
   isFreeFor(cell, island) {
-    const value = this.slots[cell];
-    if (value === LAND) return this.groupOf[cell] === island || !this.hasNumber(this.groupOf[cell]);
-    const claim = this.claim[cell];
-    return value === EITHER && (claim === UNCLAIMED || claim === island);
+    return this.claim[cell] === UNCLAIMED || this.claim[cell] === island;
   }
 
   /** The undecided cells beside a group. */

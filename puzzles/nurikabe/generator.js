@@ -12,6 +12,10 @@ const LONGEST_ISLAND = [7, 8, 9, 10, 11];
 const SMALL_ALLOWANCE = [3, 3, 2, 2, 2];
 // Of a hundred cells, at least this many are the fourth or a later one of their island.
 const LONG_PERCENT = 12;
+// A draft with more flaws than this has far to go, so it must get by without the costly techniques.
+const ROUGH = 10;
+const ROUGH_TIER = 2;
+// Costs, besides the flaws.
 const TOO_EASY = 3;
 const UNSOLVED = 1000;
 const SHIFTING = 10000;
@@ -215,16 +219,17 @@ class Chart {
     const { size } = this.grid;
     let seaSize = size;
     for (let cell = 0; cell < size; cell++) if (clues[cell] > 0) seaSize -= clues[cell];
+    const flaws = this.flaws();
     let shifting = 0;
     for (let cell = 0; cell < size; cell++) {
       if (clues[cell] < 2 || !this.canShift(cell, seaSize)) continue;
       if (most < SHIFTING) return Infinity;
       shifting++;
     }
-    if (shifting > 0) return SHIFTING + 8 * shifting + this.flaws();
-    const isSolved = solve(board.start(this.clues), tier);
+    if (shifting > 0) return SHIFTING + 8 * shifting + flaws;
+    const isSolved = solve(board.start(clues), flaws > ROUGH ? Math.min(tier, ROUGH_TIER) : tier);
     const tooEasy = neededTier(board, tier) ? 0 : TOO_EASY;
-    const cost = this.flaws() + (isSolved ? tooEasy : UNSOLVED + 2 * board.open);
+    const cost = flaws + (isSolved ? tooEasy : UNSOLVED + 2 * board.open);
     if (cost > most) return cost;
     const undecided = this.undecided.fill(0);
     for (let cell = 0; cell < size && !isSolved; cell++) if (!board.isDecided(cell)) undecided[++undecided[0]] = cell;
@@ -240,7 +245,7 @@ export const generator = {
   *attempt(job) {
     const chart = new Chart(job);
     if (!chart.plant()) return null;
-    const cost = yield* improve(chart, (most) => chart.measure(most), 6 * job.board.grid.size);
+    const cost = yield* improve(chart, (most) => chart.measure(most), 9 * job.board.grid.size);
     return cost === 0 ? chart.clues : null;
   },
 };

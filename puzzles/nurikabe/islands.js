@@ -1,6 +1,6 @@
 import { EITHER } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
-import { LAND, SEA } from './terrain.js';
+import { BARRED, LAND, SEA } from './terrain.js';
 
 /** Techniques that look no further than the cells beside a group of land. */
 
@@ -45,7 +45,7 @@ export const betweenIslands = {
     if (!board.isIsland(island)) return false;
     const { cells, count } = board.exitsOf(island);
     for (let i = 0; i < count; i++) {
-      if (!board.isDisputed(cells[i])) continue;
+      if (board.claim[cells[i]] !== BARRED) continue;
       board.conclude(cells[i], SEA);
       if (board.step(cells[i])) return true;
     }

@@ -1,5 +1,5 @@
 import { Flood } from '../../engine/connectivity/flood.js';
-import { LAND, SEA } from './terrain.js';
+import { LAND, UNCLAIMED } from './terrain.js';
 
 /** In place of one blocked cell: all of `board.footprint`. */
 export const FOOTPRINT = -2;
@@ -12,25 +12,22 @@ export class Reach extends Flood {
     this.cost = new Int32Array(board.grid.size);
     this.cameFrom = new Int32Array(board.grid.size);
     this.queue = [];
-    this.queued = 0;
     this.island = -1;
   }
 
   begin(island) {
     this.island = island;
-    this.queued = 0;
-    return this.clear();
+    this.stamp++;
+    this.count = 0;
+    return this;
   }
 
-  offer(cell, cost, from) {
-    const { stamps, stamp } = this;
-    if (stamps[cell] !== stamp) {
-      stamps[cell] = stamp;
-      this.cells[this.count++] = cell;
-    } else if (this.cost[cell] <= cost) return;
+  /** Adds a starting cell, which must be a new one. */
+  setOutFrom(cell, cost) {
+    this.stamps[cell] = this.stamp;
     this.cost[cell] = cost;
-    this.cameFrom[cell] = from;
-    this.queue[this.queued++] = cell;
+    this.cameFrom[cell] = -1;
+    this.queue[this.count] = this.cells[this.count++] = cell;
   }
 
   /** What it costs to take a cell. Stray land comes whole. */
@@ -39,27 +36,38 @@ export class Reach extends Flood {
     return group < 0 ? 1 : group === this.island ? 0 : this.board.sizeOf[group];
   }
 
-  /** Goes on from the cells offered, never through `blocked`, and stops early once it holds `enough`. */
+  /** Goes on from the starting cells, never through `blocked`, and stops early once it holds `enough`. */
   explore(blocked, enough) {
-    const { board, beside, queue, cost, island, stamps, stamp } = this;
-    const { groupOf, slots, claim } = board;
+    const { board, beside, queue, cost, cameFrom, cells, island, stamps, stamp } = this;
+    const { groupOf, sizeOf, claim } = board;
+    const { stamps: footprint, stamp: inFootprint } = board.footprint;
     const needs = board.needs(island);
-    for (let head = 0; head < this.queued && this.count < enough; head++) {
+    let { count } = this;
+    let queued = count;
+    for (let head = 0; head < queued && count < enough; head++) {
       const cell = queue[head];
       const group = groupOf[cell];
       const spent = cost[cell];
       if (spent === needs && group < 0 && claim[cell] !== island) continue;
       for (let side = cell * 4, end = side + 4; side < end; side++) {
         const next = beside[side];
-        if (next < 0 || next === blocked || slots[next] === SEA) continue;
-        if (stamps[next] === stamp && cost[next] <= spent) continue;
+        if (next < 0) continue;
+        const holder = claim[next];
+        if ((holder !== UNCLAIMED && holder !== island) || next === blocked) continue;
         const nextGroup = groupOf[next];
-        const total = spent + (nextGroup < 0 ? 1 : nextGroup === group ? 0 : this.priceOf(next));
-        if (total > needs || !board.isFreeFor(next, island)) continue;
-        if (blocked !== FOOTPRINT || !board.footprint.has(next)) this.offer(next, total, cell);
+        const total = spent + (nextGroup < 0 ? 1 : nextGroup === group || nextGroup === island ? 0 : sizeOf[nextGroup]);
+        if (total > needs || (blocked === FOOTPRINT && footprint[next] === inFootprint)) continue;
+        if (stamps[next] !== stamp) {
+          stamps[next] = stamp;
+          cells[count++] = next;
+        } else if (cost[next] <= total) continue;
+        cost[next] = total;
+        cameFrom[next] = cell;
+        queue[queued++] = next;
       }
     }
-    board.work += this.queued;
+    this.count = count;
+    board.work += queued;
     return this;
   }
 
@@ -68,7 +76,7 @@ export class Reach extends Flood {
     this.begin(island);
     let cell = island;
     do {
-      this.offer(cell, 0, -1);
+      this.setOutFrom(cell, 0);
       cell = nextInGroup[cell];
     } while (cell !== island);
     return this.explore(blocked, enough);
@@ -88,6 +96,12 @@ export class ReachMap {
     this.count = new Int32Array(board.grid.size);
     this.first = new Int32Array(board.grid.size);
     this.last = new Int32Array(board.grid.size);
+    this.byIsland = [];
+  }
+
+  /** All that a growing island can reach, as of the last `update`. */
+  of(island) {
+    return this.byIsland[this.board.islands.indexOf(island)];
   }
 
   update() {
@@ -98,7 +112,7 @@ export class ReachMap {
     for (let i = 0; i < board.islandCount; i++) {
       const island = board.islands[i];
       if (!board.isGrowing(island)) continue;
-      const { cells, count: reached } = board.reach.measure(island);
+      const { cells, count: reached } = (this.byIsland[i] ??= new Reach(board)).measure(island);
       for (let j = 0; j < reached; j++) {
         if (count[cells[j]]++ === 0) first[cells[j]] = island;
         last[cells[j]] = island;

@@ -30,9 +30,10 @@ export const outOfReach = {
   sweeping: true,
   scope: wholeBoard,
   find(board) {
-    board.reachMap.update();
-    for (let cell = 0; cell < board.grid.size; cell++) {
-      if (!isBeyondReach(board, cell)) continue;
+    const { count: reachedBy } = board.reachMap.update();
+    const { slots, grid } = board;
+    for (let cell = 0; cell < grid.size; cell++) {
+      if (slots[cell] !== EITHER || reachedBy[cell] > 0) continue;
       const { cells, count } = patchAround(board, cell);
       for (let i = 0; i < count; i++) board.conclude(cells[i], SEA);
       if (board.step(cell)) return true;
@@ -83,9 +84,9 @@ export const needsRoom = {
   find(board, site) {
     const island = board.islands[site];
     if (!board.isGrowing(island)) return false;
-    // A sample of its room, as a tree, clears every cell that has little of the sample behind it.
+    // Its reach, as a tree, clears every cell that has little behind it.
     const { cellsBehind } = board;
-    const { cells, count, cameFrom } = board.reachFromDuty.measure(island, -1, 2 * board.clues[island]);
+    const { cells, count, cameFrom } = board.reachMap.update().of(island);
     const spare = count - board.clues[island];
     for (let i = 0; i < count; i++) cellsBehind[cells[i]] = 0;
     for (let i = 0; i < count; i++) for (let cell = cells[i]; cell >= 0; cell = cameFrom[cell]) cellsBehind[cell]++;

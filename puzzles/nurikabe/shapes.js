@@ -1,6 +1,8 @@
 import { EITHER } from '../../engine/board.js';
+import { Flood } from '../../engine/connectivity/flood.js';
 import { times } from '../../engine/lists.js';
-import { LAND, SEA } from './terrain.js';
+import { MOST_CASES } from '../common/arrangements.js';
+import { LAND, SEA, UNCLAIMED } from './terrain.js';
 
 // Beyond these, an island has too many ways to grow for a person to go through them.
 export const MOST_SHAPES = 150;
@@ -24,8 +26,10 @@ export class Shapes {
     this.map = new Int32Array(board.grid.size);
     this.inFrontier = new Uint8Array(board.grid.size);
     // The indexes of the shapes that a technique has not ruled out.
-    this.kept = new Int32Array(MOST_SHAPES);
+    this.kept = new Int32Array(MOST_CASES);
     this.keptCount = 0;
+    // The undecided cells on which the kept shapes agree.
+    this.agreed = new Flood(board.grid);
   }
 
   /** Returns how many shapes there are, or 0 if there are more than `most`. */
@@ -54,7 +58,7 @@ export class Shapes {
   /** Redelmeier's enumeration: each frontier cell is taken, and then passed over for good. False means too many. */
   extend(depth, start, end) {
     const { board, frontier, inFrontier, island } = this;
-    const { slots, groupOf } = board;
+    const { slots, groupOf, claim } = board;
     const { beside } = board.grid;
     if (depth === this.length) return this.record(start, end);
     for (let i = start; i < end; i++) {
@@ -64,8 +68,8 @@ export class Shapes {
       this.taken[depth] = cell;
       for (let side = cell * 4; side < cell * 4 + 4; side++) {
         const next = beside[side];
-        if (next < 0 || inFrontier[next] === 1 || slots[next] === SEA || groupOf[next] === island) continue;
-        if (!board.isFreeFor(next, island)) continue;
+        if (next < 0 || inFrontier[next] === 1 || groupOf[next] === island) continue;
+        if (claim[next] !== UNCLAIMED && claim[next] !== island) continue;
         frontier[further++] = next;
         inFrontier[next] = 1;
       }
