@@ -1,4 +1,8 @@
-import { Platform, TVFocusGuideView, View } from 'react-native';
+import { Platform, Pressable, TVFocusGuideView, View } from 'react-native';
+import { dispatchAction } from '../../hooks/actions/stack.js';
+
+// Apple TV reports Select after the button under it has acted, so a Select heard everywhere would go on to mark the board.
+const select = () => dispatchAction('select', 'remote');
 
 /**
  * The grid as one stop for the focus. A TV keeps its focus here while the cursor can move, as `canMove(direction)`
@@ -20,17 +24,17 @@ export function GridFocus({ ref, canMove, onFocus, onBlur, style, children }) {
       trapFocusLeft={canMove('left')}
       style={style}
     >
-      <View
+      <Pressable
         ref={ref}
-        focusable
-        isTVSelectable
+        accessible={false}
+        onPress={select}
         hasTVPreferredFocus
         onFocus={onFocus}
         onBlur={onBlur}
         style={{ flex: 1 }}
       >
         {children}
-      </View>
+      </Pressable>
     </TVFocusGuideView>
   );
 }

@@ -3,14 +3,14 @@ import { times } from '../../engine/lists.js';
 /**
  * Everything that a keyboard, a game controller or a TV remote can ask for.
  * `keys` are characters or key names. `button` is a controller's button: its place in the web's standard layout, and
- * its name on Android. `remote` lists a TV's events.
+ * its name on Android. `remote` lists a TV's events. Its Select comes from the grid, and its Back from the system.
  */
 export const ACTIONS = {
   up: { keys: ['ArrowUp'], button: [12], remote: ['up', 'swipeUp'] },
   right: { keys: ['ArrowRight'], button: [15], remote: ['right', 'swipeRight'] },
   down: { keys: ['ArrowDown'], button: [13], remote: ['down', 'swipeDown'] },
   left: { keys: ['ArrowLeft'], button: [14], remote: ['left', 'swipeLeft'] },
-  select: { keys: ['Space', 'Enter'], button: [0, 'ButtonA'], remote: ['select'] },
+  select: { keys: ['Space', 'Enter'], button: [0, 'ButtonA'] },
   back: { keys: ['Escape'], button: [1, 'ButtonB'] },
   other: { keys: ['X'], button: [2, 'ButtonX'] },
   tool: { keys: ['N'], button: [10, 'ButtonThumbL'] },
