@@ -1,20 +1,24 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useColumnWidth } from '../hooks/useColumnWidth.js';
+import { useRoom } from '../hooks/useRoom.js';
 import { createStyles, scaled } from '../theme/index.js';
 import { BoardPicture } from './board/BoardPicture.js';
 
 const FADE_IN = { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, animationDuration: 300 };
 
-/** The room for a lesson's board, and whether its words go `beside` it, as on a phone turned sideways. */
+// What the header and the footer leave.
+const FRAME_HEIGHT = 175;
+const FEWEST_CELLS_ACROSS = 5;
+
+/** The room for a lesson's board, and whether its words go `beside` it, as they do in a wide window. */
 export function useLessonRoom() {
-  const window = useWindowDimensions();
-  const column = useColumnWidth();
-  const beside = window.height < 500 && window.width > window.height;
+  const { width, height, isWide: beside } = useRoom();
+  const column = useColumnWidth(beside);
   const room = beside
-    ? { width: column * 0.45, height: window.height - 160 }
-    : { width: column, height: window.height * 0.42 };
-  return { beside, room: { ...room, largestCell: scaled(72) } };
+    ? { width: column * 0.48, height: height - scaled(FRAME_HEIGHT) }
+    : { width: column, height: height * 0.42 };
+  return { beside, room: { ...room, largestCell: Math.min(width, height) / FEWEST_CELLS_ACROSS } };
 }
 
 /** A board that fades from one of its `frames` (`{ cells, page }`) to the next. Children lie over it. */
@@ -46,7 +50,7 @@ export function LessonLayout({ beside, board, children }) {
 const styles = createStyles({
   board: { alignSelf: 'center' },
   layout: { gap: 16 },
-  beside: { flexDirection: 'row' },
+  beside: { flexDirection: 'row', gap: 24, marginVertical: 'auto' },
   words: { gap: 8 },
   grow: { flex: 1 },
 });

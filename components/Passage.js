@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { RADIUS, createStyles, useTheme } from '../theme/index.js';
+import { useTextScale } from '../hooks/useTextScale.js';
+import { RADIUS, TEXT_STYLES, createStyles, scaled, useTheme } from '../theme/index.js';
 import { useFocusRing } from './Touchable.js';
 import { Text } from './Text.js';
 
@@ -12,10 +13,11 @@ export function Passage({ style, ...rest }) {
 /** Sentences behind their numbers, or behind bullets. */
 export function Sentences({ items, numbered }) {
   const { colors } = useTheme();
+  const marker = { height: scaled(TEXT_STYLES.body.line) * useTextScale(), aspectRatio: 1 };
   return items.map((item, index) => (
     <Passage key={index} style={styles.item}>
-      <View style={[styles.marker, numbered && { backgroundColor: colors.primaryTint }]}>
-        <Text aria-hidden={!numbered} variant="tag" tone="primary" maxScale={1.3}>
+      <View style={[styles.marker, marker, numbered && { backgroundColor: colors.primaryTint }]}>
+        <Text aria-hidden={!numbered} variant="tag" tone="primary">
           {numbered ? index + 1 : '•'}
         </Text>
       </View>
@@ -27,6 +29,6 @@ export function Sentences({ items, numbered }) {
 const styles = createStyles({
   passage: { gap: 6, borderRadius: RADIUS.control / 2 },
   item: { flexDirection: 'row', gap: 10 },
-  marker: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
+  marker: { borderRadius: 22, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -4,22 +4,19 @@ import { useColumnWidth } from '../hooks/useColumnWidth.js';
 import { useTextScale } from '../hooks/useTextScale.js';
 import { RADIUS, createStyles, scaled, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
-import { Text } from './Text.js';
+import { lettersIn, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const NARROWEST_TILE = 68;
 const FRAME_WIDTH = 8;
-const LETTER_WIDTH = 6.9;
-const CJK_LETTER_WIDTH = 12;
-
 // An estimate, so that the grid does not shift after it is measured.
-const widthOfWord = (word) => word.length * (/[\u2e80-\uffef]/.test(word) ? CJK_LETTER_WIDTH : LETTER_WIDTH);
+const LETTER_WIDTH = 6.9;
 
 /** One choice among Tiles, in the first of `columnChoices` that leaves each tile room for the longest word. */
-export function TileGroup({ label, columnChoices, children }) {
+export function TileGroup({ label, columnChoices, wide, children }) {
   const words = Children.toArray(children).flatMap((tile) => tile.props.label.split(' '));
-  const widest = Math.max(...words.map(widthOfWord)) * useTextScale() + FRAME_WIDTH;
-  const fitting = useColumnWidth() / scaled(Math.max(widest, NARROWEST_TILE));
+  const widest = Math.max(...words.map(lettersIn)) * LETTER_WIDTH * useTextScale() + FRAME_WIDTH;
+  const fitting = useColumnWidth(wide) / scaled(Math.max(widest, NARROWEST_TILE));
   const columns = columnChoices.find((count) => count <= fitting) ?? columnChoices.at(-1);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

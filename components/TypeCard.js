@@ -1,14 +1,31 @@
+import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useColumnWidth } from '../hooks/useColumnWidth.js';
+import { useRoom } from '../hooks/useRoom.js';
 import { useTextScale } from '../hooks/useTextScale.js';
-import { createStyles, useTheme } from '../theme/index.js';
+import { createStyles, scaled, useTheme } from '../theme/index.js';
 import { Card } from './Card.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { TypeIcon } from './TypeIcon.js';
 
-/** A puzzle type's card: its tile and name, its children beneath, and a chevron or a tick once `done`. */
-export function TypeCard({ type, done, children, ...rest }) {
+const NARROWEST_CARD = 310;
+
+/** TypeCards under each other, or two to a row in a wide window. */
+export function TypeCards({ children }) {
+  const fitting = useColumnWidth(useRoom().isWide) / (scaled(NARROWEST_CARD) * useTextScale());
+  return (
+    <View style={styles.cards}>
+      {Children.map(children, (card) => (
+        <View style={[styles.slot, { width: fitting >= 2 ? '50%' : '100%' }]}>{card}</View>
+      ))}
+    </View>
+  );
+}
+
+/** A puzzle type's card: its tile, name and `tagline` if asked, its children beneath, and a chevron or a tick once `done`. */
+export function TypeCard({ type, tagline, done, children, ...rest }) {
   const { t } = useTranslation(type.id);
   const stacked = useTextScale() >= 1.5;
   const mark = (
@@ -24,6 +41,11 @@ export function TypeCard({ type, done, children, ...rest }) {
       <TypeIcon type={type.id} />
       <View style={[styles.words, !stacked && styles.grow]}>
         <Text variant="title">{t('name')}</Text>
+        {tagline && (
+          <Text variant="caption" tone="muted">
+            {t('tagline')}
+          </Text>
+        )}
         {children}
       </View>
       {mark}
@@ -44,7 +66,7 @@ export function CardStatus({ type, action, detail }) {
           </Text>
         </View>
       )}
-      <Text variant="caption" tone="muted" tabular style={styles.shrink}>
+      <Text variant="caption" weight="medium" tone="muted" tabular style={styles.shrink}>
         {detail}
       </Text>
     </View>
@@ -52,13 +74,15 @@ export function CardStatus({ type, action, detail }) {
 }
 
 const styles = createStyles({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  stack: { gap: 8 },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
+  slot: { padding: 5 },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stack: { flexGrow: 1, gap: 8 },
   corner: { position: 'absolute', top: 28, right: 14 },
   words: { gap: 3 },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2, marginTop: 2 },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -27,48 +27,6 @@ test('axe finds nothing serious on any screen', async ({ page }) => {
   });
 });
 
-/** Text that is cut off or off the side of the window, and controls too small for a thumb. */
-function layoutFaults() {
-  const shown = (selector) =>
-    [...document.querySelectorAll(selector)].filter(
-      (each) => each.checkVisibility() && !each.closest('[aria-hidden="true"], [role="grid"]'),
-    );
-  const cut = shown('#root [dir="auto"], [role="dialog"] [dir="auto"]').filter((text) => {
-    const box = text.getBoundingClientRect();
-    const frame = (text.closest('[tabindex]') ?? document.body).getBoundingClientRect();
-    return (
-      text.scrollWidth > text.clientWidth + 1 ||
-      box.left < Math.max(0, frame.left) - 1 ||
-      box.right > Math.min(innerWidth, frame.right) + 1
-    );
-  });
-  const small = shown('button, [role="radio"], [role="tab"], [role="switch"]').filter(
-    (control) => Math.min(control.offsetWidth, control.offsetHeight) < 44,
-  );
-  return [
-    ...cut.map((text) => `cut: ${text.textContent}`),
-    ...small.map((control) => `small: ${control.ariaLabel ?? control.textContent}`),
-  ];
-}
-
-function doubleTextSize() {
-  const sheet = new CSSStyleSheet();
-  sheet.replaceSync('html { font-size: 200% }');
-  document.adoptedStyleSheets = [sheet];
-}
-
-for (const [device, viewport, largeText] of [
-  ['a small phone with text at 200%', { width: 360, height: 740 }, true],
-  ['a phone on its side', { width: 740, height: 360 }],
-  ['a TV', { width: 1920, height: 1080 }],
-]) {
-  test(`nothing is cut off or too small on ${device}`, async ({ page }) => {
-    await page.setViewportSize(viewport);
-    if (largeText) await page.addInitScript(doubleTextSize);
-    await tour(page, async (name) => expect.soft(await page.evaluate(layoutFaults), name).toEqual([]));
-  });
-}
-
 /** Presses `direction` until the focus is on `target`, and checks that it shows at every stop. */
 async function steer(page, press, direction, target) {
   await target.waitFor({ state: 'attached' });

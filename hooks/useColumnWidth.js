@@ -1,10 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, PAGE_PADDING, scaled } from '../theme/index.js';
+import { COLUMN_WIDTH, PAGE_PADDING, scaled, WIDE_COLUMN_WIDTH } from '../theme/index.js';
+import { useRoom } from './useRoom.js';
 
-/** The room inside the page's column. */
-export function useColumnWidth() {
-  const { width } = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
-  return Math.min(width - left - right, scaled(COLUMN_WIDTH)) - 2 * scaled(PAGE_PADDING);
-}
+/** The room inside the page's column, or inside a `wide` one. */
+export const useColumnWidth = (wide) =>
+  Math.min(useRoom().width, scaled(wide ? WIDE_COLUMN_WIDTH : COLUMN_WIDTH)) - 2 * scaled(PAGE_PADDING);

@@ -23,6 +23,13 @@
       [tabindex] {
         scroll-margin: 24px;
       }
+      /* Lines break between words and phrases, as a phone breaks them. */
+      :lang(ko) {
+        word-break: keep-all;
+      }
+      :lang(ja) {
+        word-break: auto-phrase;
+      }
       #announcer {
         position: absolute;
         top: 0;

@@ -97,6 +97,7 @@ export function buildTheme(name, colorBlindMode = 'off') {
       success: signals.hint,
       focus: pen,
       backdrop: '#00000073',
+      veil: '#0000001a',
     },
     board: boardTokens(palette, signals),
     accents: ACCENTS,

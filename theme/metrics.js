@@ -4,7 +4,9 @@ export const TEXT_STYLES = {
   display: { size: 32, line: 40, weight: 'bold' },
   title: { size: 20, line: 26, weight: 'bold' },
   heading: { size: 16, line: 22, weight: 'medium' },
+  lead: { size: 17, line: 25, weight: 'regular' },
   body: { size: 15, line: 22, weight: 'regular' },
+  small: { size: 14, line: 18, weight: 'regular' },
   label: { size: 14, line: 18, weight: 'medium' },
   caption: { size: 13, line: 18, weight: 'regular' },
   tag: { size: 12, line: 16, weight: 'medium' },
@@ -12,6 +14,7 @@ export const TEXT_STYLES = {
 
 export const MAX_TEXT_SCALE = 2;
 export const COLUMN_WIDTH = 600;
+export const WIDE_COLUMN_WIDTH = 920;
 export const PAGE_PADDING = 20;
 export const TOUCH_SIZE = 46;
 export const RADIUS = { control: 10, card: 12, sheet: 20 };

@@ -62,7 +62,7 @@ export function ControlsHelp({ type: id }) {
 
 const styles = createStyles({
   part: { gap: 8 },
-  shortcut: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  shortcut: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   key: { minWidth: 32, paddingHorizontal: 8, paddingVertical: 3, borderWidth: 1, borderRadius: 6 },
-  meaning: { flex: 1 },
+  meaning: { maxWidth: '100%' },
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { say, techniqueName } from '../../play/hints/words.js';
 import { newTechniquesAt } from '../../play/bundled.js';
@@ -13,7 +14,8 @@ import { Palette } from './Palette.js';
 import { NextButton } from './ResultSheet.js';
 import { Tool, ToolRow } from './Tool.js';
 
-const REMARK_LINES = 4;
+const REMARK_LINES = { usual: 4, low: 2.5 };
+const MOST_NOTICE_SCALE = 1.4;
 const MOST_REMARK_SCALE = 1.25;
 
 /** What the type has to say about the selected cell. Its room is kept, so that the pad never shifts. */
@@ -23,16 +25,22 @@ function Remarks({ session }) {
     session,
     useShallow((state) => [state.view, state.hand.cursor, state.paused]),
   );
-  const minHeight = REMARK_LINES * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_REMARK_SCALE);
+  const lines = REMARK_LINES[useRoom().isLow ? 'low' : 'usual'];
+  const height = lines * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_REMARK_SCALE);
   const remarks = paused ? [] : (view.type.look.remark(view, cursor) ?? []);
   return (
-    <View testID="remarks" style={[styles.remarks, { minHeight }]}>
+    <ScrollView
+      testID="remarks"
+      nestedScrollEnabled
+      style={[styles.fixed, { height }]}
+      contentContainerStyle={styles.remarks}
+    >
       {remarks.map(({ key, values }) => (
         <Text key={key} variant="tag" weight="regular" tone="muted" center maxScale={MOST_REMARK_SCALE}>
           {say(t, `${view.type.id}:remarks.${key}`, values)}
         </Text>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -46,6 +54,7 @@ function NewTechniques({ type, level, onLearn }) {
       testID="new-technique"
       kind="link"
       icon="school-outline"
+      maxScale={MOST_NOTICE_SCALE}
       label={t('newTechnique', { technique })}
       onPress={() => onLearn(techniques[0])}
     />
@@ -56,10 +65,17 @@ function EmptyWallet({ onStore }) {
   const { t } = useTranslation('puzzle');
   return (
     <View testID="no-hints" style={styles.notice}>
-      <Text variant="caption" tone="muted" style={styles.fill}>
+      <Text variant="caption" tone="muted" maxScale={MOST_NOTICE_SCALE} style={styles.fill}>
         {t('hint.empty')}
       </Text>
-      <Button kind="link" role="link" icon="storefront-outline" label={t('hint.store')} onPress={onStore} />
+      <Button
+        kind="link"
+        role="link"
+        icon="storefront-outline"
+        maxScale={MOST_NOTICE_SCALE}
+        label={t('hint.store')}
+        onPress={onStore}
+      />
     </View>
   );
 }
@@ -131,6 +147,7 @@ export function Controls({ session, commands, params, toolsRef }) {
 
 const styles = createStyles({
   fill: { flex: 1 },
-  remarks: { justifyContent: 'flex-end' },
+  fixed: { flexGrow: 0, flexShrink: 0 },
+  remarks: { flexGrow: 1, justifyContent: 'flex-end' },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 4 },
 });

@@ -4,17 +4,15 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { Button, IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
-import { Text } from '../../components/Text.js';
+import { paragraphVariant, Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { stopAfter, wordsOf } from '../../play/hints/reading.js';
 import { useSettings } from '../../stores/index.js';
-import { RADIUS, TOUCH_SIZE, createStyles } from '../../theme/index.js';
+import { RADIUS, TOUCH_SIZE, createStyles, useTheme } from '../../theme/index.js';
 import { useMainFocus } from './useMainFocus.js';
 
 // Large text goes to the paragraph, which scrolls, rather than to what is round it.
 const MOST_FRAME_SCALE = 1.3;
-// Longer paragraphs are set a size smaller, so that they fit a small phone without scrolling.
-const LONG_PARAGRAPH = 190;
 
 function Heading({ name, onLearn }) {
   const { t } = useTranslation('puzzle');
@@ -74,6 +72,7 @@ function Buttons({ session, reading }) {
 /** The open hint: its technique, why the move is forced, where, and what to do with it. */
 export function HintPanel({ session, commands }) {
   const { t } = useTranslation('puzzle');
+  const { board } = useTheme();
   const reading = useStore(session, (state) => state.reading);
   if (!reading) return null;
   const { hint, page, part } = reading;
@@ -102,13 +101,18 @@ export function HintPanel({ session, commands }) {
         style={styles.fill}
         contentContainerStyle={styles.words}
       >
-        <Text testID="hint-text" variant={text.length > LONG_PARAGRAPH ? 'label' : 'body'} weight="regular">
+        <Text testID="hint-text" variant={paragraphVariant(text)}>
           {text}
         </Text>
         {others && <Text variant="label">{others}</Text>}
-        <Text testID="hint-place" variant="tag" weight="regular" tone="muted">
-          {where}
-        </Text>
+        <View style={styles.place}>
+          {part === undefined && (
+            <View style={[styles.sample, { borderColor: board.hint, backgroundColor: board.hintTint }]} />
+          )}
+          <Text testID="hint-place" variant="tag" weight="regular" tone="muted" style={styles.fill}>
+            {where}
+          </Text>
+        </View>
       </ScrollView>
       <Buttons session={session} reading={reading} />
     </>
@@ -129,6 +133,8 @@ const styles = createStyles({
   },
   close: { borderWidth: 0, marginRight: -10 },
   words: { gap: 6 },
+  place: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  sample: { width: 16, height: 16, borderWidth: 2, borderRadius: 4, borderStyle: 'dashed' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 2 },
   mirrored: { flexDirection: 'row-reverse' },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card.js';
 import { Page } from '../../components/Screen.js';
 import { Sheet } from '../../components/Sheet.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { frameOf } from '../../play/input/frame.js';
 import { useSettings } from '../../stores/index.js';
@@ -13,14 +14,16 @@ import { COLUMN_WIDTH, createStyles, scaled } from '../../theme/index.js';
 export const GUTTER = 10;
 const MARGIN = scaled(GUTTER);
 const GAP = 8;
-const WIDE_FROM = 1.15;
 const SIDE_WIDTH = { least: scaled(300), most: scaled(420) };
+const SIDE_HEIGHT = scaled(460);
 const HINT_HEIGHT = scaled(256);
 // With less than this left for the header and the status strip, a hint takes the strip's room before the board's.
 const ROOM_ABOVE_BOARD = scaled(116);
+// The tallest controls, which a board that is moved down towards the middle leaves room for.
+const CONTROLS_HEIGHT = scaled(310);
 const DOCK_MOST_SHARE = 0.48;
 // A board of this many cells across would fill the window, so that a tiny one is not blown up.
-const FEWEST_CELLS_ACROSS = 5.5;
+const FEWEST_CELLS_ACROSS = 5;
 const DOUBLE_TAP_MS = 400;
 
 /** The hint and the tools take each other's place, so the second tap of a double tap must reach neither. */
@@ -48,7 +51,9 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
   const fullSize = useFrame(puzzle, room.width - 2 * MARGIN, Infinity);
   const frame = useFrame(puzzle, room.width - 2 * MARGIN, boardHeight < fullSize.height - 1 ? boardHeight : Infinity);
   const maxHeight = Math.floor(room.height * DOCK_MOST_SHARE);
-  const hintHeight = Math.min(HINT_HEIGHT * useTextScale(), maxHeight);
+  const textScale = useTextScale();
+  const hintHeight = Math.min(HINT_HEIGHT * textScale, maxHeight);
+  const spare = Math.max(0, room.height - fullSize.height - (ROOM_ABOVE_BOARD + CONTROLS_HEIGHT) * textScale);
   const isCramped = room.height - fullSize.height - hintHeight < ROOM_ABOVE_BOARD;
   const sheetHeight = Math.min(Math.max(dockHeight, hintHeight), hintHeight * 1.25);
   return (
@@ -59,7 +64,7 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
       </View>
       <View
         onLayout={({ nativeEvent }) => setBoardHeight(Math.round(nativeEvent.layout.height))}
-        style={[styles.boardRoom, { height: fullSize.height }]}
+        style={[styles.boardRoom, { height: fullSize.height + 2 * Math.floor(spare / 3) }]}
       >
         {board(frame)}
       </View>
@@ -95,14 +100,14 @@ function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const height = room.height - 2 * MARGIN;
   const sideWidth = Math.min(Math.max(room.width - height - 4 * MARGIN, SIDE_WIDTH.least), SIDE_WIDTH.most);
+  const sideHeight = Math.min(room.height, SIDE_HEIGHT * useTextScale());
   const frame = useFrame(puzzle, room.width - sideWidth - 4 * MARGIN, height);
-  const isLow = height < 2 * HINT_HEIGHT;
   return (
     <View style={[styles.wide, leftHanded && styles.mirrored]}>
       {board(frame)}
-      <View style={[styles.side, { width: sideWidth, height: Math.min(room.height, 2.4 * HINT_HEIGHT) }]}>
+      <View style={[styles.side, { width: sideWidth, height: sideHeight }]}>
         {header}
-        {!(hint && isLow) && status}
+        {!(hint && room.isLow) && status}
         <View style={styles.fill}>
           {hint ? (
             <Card role="dialog" aria-label={t('hint.label')} style={[styles.fill, styles.hint]}>
@@ -120,10 +125,8 @@ function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
 
 /** Places the parts of the screen: the controls under the board, or beside it in a wide window. `board` takes the Frame. */
 export function Layout({ onTouch, children, ...parts }) {
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const room = { width: width - insets.left - insets.right, height: height - insets.top - insets.bottom };
-  const Arrangement = room.width > room.height * WIDE_FROM ? Wide : Tall;
+  const room = useRoom();
+  const Arrangement = room.isWide ? Wide : Tall;
   const guard = useTapGuard(Boolean(parts.hint));
   const noticeTouch = () => {
     onTouch();

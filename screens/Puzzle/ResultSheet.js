@@ -2,31 +2,46 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Confetti } from '../../components/board/Confetti.js';
 import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { Card } from '../../components/Card.js';
 import { FIRST_FOCUS } from '../../components/focus';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { TypeIcon } from '../../components/TypeIcon.js';
+import { useTextScale } from '../../hooks/useTextScale.js';
 import { clockText } from '../../play/dates.js';
+import { parsePuzzleId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
-import { createStyles } from '../../theme/index.js';
+import { useSettings } from '../../stores/index.js';
+import { createStyles, scaled } from '../../theme/index.js';
+import { DailyProgress } from '../home/DailyProgress.js';
+import { useDailySet } from '../home/useDailySet.js';
 import { useMainFocus } from './useMainFocus.js';
 
-function Figure({ name, value, tone }) {
+const FIGURE_WIDTH = 88;
+
+function Figure({ name, value, variant = 'title', tone }) {
+  const flexBasis = scaled(FIGURE_WIDTH) * useTextScale();
   return (
-    <View accessible style={styles.figure}>
-      <Text tone={tone ?? 'muted'} style={styles.fill}>
-        {name}
-      </Text>
-      <Text variant="heading" tone={tone} tabular>
+    <Card accessible style={[styles.figure, { flexBasis }]}>
+      <Text variant={variant} tone={tone} center tabular style={styles.value}>
         {value}
       </Text>
-    </View>
+      <Text variant="tag" weight={tone ? 'medium' : 'regular'} tone={tone ?? 'muted'} center>
+        {name}
+      </Text>
+    </Card>
   );
 }
 
+function Day({ result: { puzzleId, streak } }) {
+  const { t } = useTranslation();
+  const set = useDailySet(parsePuzzleId(puzzleId).date);
+  return <DailyProgress set={set} aside={streak > 0 && t('home.streak', { count: streak })} />;
+}
+
 /** On to the next puzzle of the same source, or back when none is left. */
-export function NextButton({ session, commands, style }) {
+export function NextButton({ session, commands }) {
   const { result } = session.getState();
   const ref = useMainFocus(session);
   const { t } = useTranslation('puzzle');
@@ -38,7 +53,6 @@ export function NextButton({ session, commands, style }) {
       accent={typeById(result.type).look.accent}
       label={t(commands.hasNext() ? `result.next.${result.source}` : 'app:common.done')}
       onPress={commands.next}
-      style={style}
     />
   );
 }
@@ -47,9 +61,16 @@ export function ResultSheet({ session, commands, subtitle }) {
   const { t } = useTranslation('puzzle');
   const { result } = session.getState();
   const { timeMs, hintsUsed, bestMs, newBest, ranked, firstSolve } = result;
+  const leftHanded = useSettings((settings) => settings.leftHanded);
   const close = () => session.showSheet(null);
   return (
-    <Sheet testID="result" label={t('result.title')} onClose={close} overlay={<Confetti />}>
+    <Sheet
+      testID="result"
+      label={t('result.title')}
+      onClose={close}
+      side={leftHanded ? 'left' : 'right'}
+      overlay={<Confetti />}
+    >
       <View style={styles.row}>
         <TypeIcon type={result.type} />
         <View style={styles.fill}>
@@ -61,16 +82,17 @@ export function ResultSheet({ session, commands, subtitle }) {
           </Text>
         </View>
       </View>
-      <Card style={styles.figures}>
+      <View style={styles.figures}>
         <Figure name={t('result.time')} value={clockText(timeMs)} />
         <Figure name={t('result.hints')} value={hintsUsed} />
         <Figure
           name={t(newBest ? 'result.newBest' : 'result.best')}
           value={bestMs === null ? t('result.noBest') : clockText(bestMs)}
+          variant={bestMs === null ? 'label' : undefined}
           tone={newBest ? 'success' : undefined}
         />
-        {result.source === 'daily' && <Figure name={t('result.streak')} value={result.streak} />}
-      </Card>
+      </View>
+      {result.source === 'daily' && <Day result={result} />}
       <View>
         <Text variant="caption" tone="muted" center>
           {t(ranked ? 'result.ranked' : firstSolve ? 'result.hinted' : 'result.repeated')}
@@ -81,10 +103,10 @@ export function ResultSheet({ session, commands, subtitle }) {
           </Text>
         )}
       </View>
-      <View style={[styles.row, styles.wraps]}>
-        <Button label={t('app:common.close')} onPress={close} style={styles.close} />
-        <NextButton session={session} commands={commands} style={styles.next} />
-      </View>
+      <ButtonRow>
+        <Button label={t('app:common.close')} onPress={close} />
+        <NextButton session={session} commands={commands} />
+      </ButtonRow>
     </Sheet>
   );
 }
@@ -92,9 +114,7 @@ export function ResultSheet({ session, commands, subtitle }) {
 const styles = createStyles({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  wraps: { flexWrap: 'wrap' },
-  figures: { gap: 6 },
-  figure: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  close: { flexGrow: 1 },
-  next: { flexGrow: 3 },
+  value: { marginVertical: 'auto' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  figure: { flexGrow: 1, paddingVertical: 8, paddingHorizontal: 4 },
 });

@@ -65,8 +65,8 @@ function Message({ session }) {
     <Text
       testID="status"
       variant="tag"
-      weight={mistakes ? 'medium' : 'regular'}
-      tone={mistakes ? 'error' : 'muted'}
+      weight={mistakes || key === 'nudge' ? 'medium' : 'regular'}
+      tone={mistakes ? 'error' : key === 'nudge' ? 'text' : 'muted'}
       center
       numberOfLines={MESSAGE_LINES}
       adjustsFontSizeToFit

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { FIRST_FOCUS } from '../../components/focus';
 import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { Sheet } from '../../components/Sheet.js';
@@ -17,7 +18,7 @@ const LONGEST_MIN = Math.max(...PRESETS_MIN);
 
 function MainButton({ session, ...rest }) {
   const ref = useMainFocus(session);
-  return <Button ref={ref} {...FIRST_FOCUS} kind="primary" style={styles.fill} {...rest} />;
+  return <Button ref={ref} {...FIRST_FOCUS} kind="primary" {...rest} />;
 }
 
 function Titles({ title, body }) {
@@ -55,14 +56,13 @@ export function TimerSheet({ session }) {
         value={minutes}
         onChange={setMinutes}
       />
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           label={t(isSet ? 'timer.off' : 'app:common.cancel')}
           onPress={isSet ? () => session.setTimer(null) : close}
-          style={styles.fill}
         />
         <MainButton session={session} label={t('timer.set')} onPress={() => session.setTimer(minutes)} />
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 }
@@ -76,10 +76,10 @@ export function TimeUpSheet({ session, commands }) {
   return (
     <Sheet label={t('timer.upTitle')} onClose={session.continueAfterTimer}>
       <Titles title={t('timer.upTitle')} body={t('timer.upBody')} />
-      <View style={styles.row}>
-        <Button label={t('timer.leave')} onPress={leave} style={styles.fill} />
+      <ButtonRow>
+        <Button label={t('timer.leave')} onPress={leave} />
         <MainButton session={session} label={t('timer.continue')} onPress={session.continueAfterTimer} />
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/Lesso
 import { Passage } from '../../components/Passage.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
 import { stepSentence, techniqueName } from '../../play/hints/words.js';
 import { lessonIds, techniqueLesson } from '../../play/lessons.js';
@@ -17,6 +18,15 @@ const framesOf = ({ before: cells, page }) => [
   { cells, page: { ...page, conclusions: [] }, ms: 1200 },
   { cells, page },
 ];
+
+function About({ type, technique }) {
+  const { t } = useTranslation();
+  return (
+    <Passage>
+      <Text variant="heading">{t(`${type}:techniques.${technique}.about`)}</Text>
+    </Passage>
+  );
+}
 
 function Example({ type, technique }) {
   const { t } = useTranslation();
@@ -31,6 +41,7 @@ function Example({ type, technique }) {
   );
   return (
     <LessonLayout beside={beside} board={board}>
+      <About type={type} technique={technique} />
       <Passage testID="example">
         <Text>{stepSentence(t, type, page)}</Text>
       </Passage>
@@ -43,12 +54,14 @@ function Example({ type, technique }) {
 export function TechniqueLesson({ type, technique }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isWide } = useRoom();
   const ids = lessonIds(type);
   const place = ids.indexOf(technique);
   const turn = (by) => navigation.setParams({ technique: ids.at((place + by) % ids.length) });
   return (
     <Screen
       testID="technique"
+      wide={isWide}
       title={techniqueName(t, type, technique)}
       subtitle={t(`${type}:name`)}
       right={
@@ -63,10 +76,7 @@ export function TechniqueLesson({ type, technique }) {
         <Button key="next" label={t('common.next')} onPress={() => turn(1)} {...FIRST_FOCUS} />,
       ]}
     >
-      <Passage>
-        <Text weight="medium">{t(`${type}:techniques.${technique}.about`)}</Text>
-      </Passage>
-      {place >= 0 && <Example type={type} technique={technique} />}
+      {place >= 0 ? <Example type={type} technique={technique} /> : <About type={type} technique={technique} />}
     </Screen>
   );
 }

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
 import { DifficultyPicker } from '../../components/DifficultyPicker.js';
+import { LinkRow } from '../../components/Row.js';
 import { Footer } from '../../components/Screen.js';
+import { Section } from '../../components/Section.js';
 import { Tile, TileGroup } from '../../components/Tile.js';
 import { TypeIcon } from '../../components/TypeIcon.js';
 import { parsePuzzleId } from '../../play/puzzleIds.js';
@@ -19,29 +21,40 @@ const openIds = ({ index }) => openGameIds(index, 'free-');
 export const useFreePlayChoice = () =>
   useState(() => openIds(useGames.getState()).map(parsePuzzleId)[0] ?? { type: TYPE_IDS[0], difficulty: 'easy' });
 
-export function FreePlayTab({ choice, onChange }) {
+export function FreePlayTab({ choice, onChange, wide }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   // Home stays mounted under the puzzle, and must not render again on every move.
   const open = useGames(useShallow(openIds)).map(parsePuzzleId);
   return (
-    <TileGroup label={t('free.type')} columnChoices={[5, 4, 3, 2, 1]}>
-      {TYPES.map((type) => {
-        const name = t(`${type.id}:name`);
-        const game = open.find((each) => each.type === type.id);
-        return (
-          <Tile
-            key={type.id}
-            label={name}
-            aria-label={game ? t('free.started', { name }) : name}
-            badge={game && 'play'}
-            chosen={type.id === choice.type}
-            onPress={() => onChange(game ?? { ...choice, type: type.id })}
-          >
-            <TypeIcon type={type.id} size={44} />
-          </Tile>
-        );
-      })}
-    </TileGroup>
+    <>
+      <TileGroup label={t('free.type')} wide={wide} columnChoices={[8, 5, 4, 3, 2, 1]}>
+        {TYPES.map((type) => {
+          const name = t(`${type.id}:name`);
+          const game = open.find((each) => each.type === type.id);
+          return (
+            <Tile
+              key={type.id}
+              label={name}
+              aria-label={game ? t('free.started', { name }) : name}
+              badge={game && 'play'}
+              chosen={type.id === choice.type}
+              onPress={() => onChange(game ?? { ...choice, type: type.id })}
+            >
+              <TypeIcon type={type.id} size={48} />
+            </Tile>
+          );
+        })}
+      </TileGroup>
+      <Section>
+        <LinkRow
+          icon="book-open-variant"
+          label={t('free.howToPlay', { name: t(`${choice.type}:name`) })}
+          detail={t(`${choice.type}:tagline`)}
+          onPress={() => navigation.navigate('Guide', { type: choice.type })}
+        />
+      </Section>
+    </>
   );
 }
 
@@ -71,14 +84,14 @@ function NewPuzzleButton({ openId, onNew }) {
   );
 }
 
-export function FreePlayActions({ choice: { type, difficulty }, onChange }) {
+export function FreePlayActions({ choice: { type, difficulty }, onChange, wide }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openId = useGames(({ index }) => openFreeGameId(index, type, difficulty));
   const play = (params) => navigation.navigate('Puzzle', { source: 'free', type, difficulty, ...params });
   const main = { kind: 'primary', accent: typeById(type).look.accent, icon: 'play' };
   return (
-    <Footer>
+    <Footer wide={wide}>
       <DifficultyPicker value={difficulty} onChange={(picked) => onChange({ type, difficulty: picked })} />
       {openId && <NewPuzzleButton openId={openId} onNew={() => play({ fresh: true })} />}
       <Button

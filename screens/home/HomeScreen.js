@@ -6,6 +6,8 @@ import { Icon } from '../../components/Icon.js';
 import { Column, Page } from '../../components/Screen.js';
 import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { Text } from '../../components/Text.js';
+import { useColumnWidth } from '../../hooks/useColumnWidth.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { useProgress } from '../../stores/index.js';
 import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
@@ -15,6 +17,7 @@ import { LaddersTab } from './LaddersTab.js';
 
 const TABS = ['daily', 'ladders', 'free'];
 const STREAK_WIDTH = 160;
+const STANDING_WIDTH = 330;
 
 function Streak() {
   const { t } = useTranslation();
@@ -33,36 +36,49 @@ function Streak() {
   );
 }
 
+/** The title, the streak, the hints and Settings: on two lines, or on one where `isWide` and the text leaves room. */
+function Masthead({ navigation, isWide }) {
+  const { t } = useTranslation();
+  const hints = t('home.hints', { count: useProgress((progress) => progress.wallet.total) });
+  const textScale = useTextScale();
+  const isOneLine = useColumnWidth(isWide) >= 2 * scaled(STANDING_WIDTH) * textScale;
+  const standing = (
+    <View style={[styles.line, styles.wrap, isOneLine && { width: scaled(STANDING_WIDTH) * textScale }]}>
+      <Streak />
+      <Button
+        testID="hint-balance"
+        icon="lightbulb-on-outline"
+        label={hints}
+        accessibilityHint={t('home.opensStore')}
+        onPress={() => navigation.navigate('Store')}
+      />
+    </View>
+  );
+  return (
+    <>
+      <View style={styles.line}>
+        <Text role="heading" variant="display" maxScale={1.25} style={styles.fill}>
+          {t('title')}
+        </Text>
+        {isOneLine && standing}
+        <IconButton icon="cog-outline" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
+      </View>
+      {!isOneLine && standing}
+    </>
+  );
+}
+
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState(TABS[0]);
   const [choice, setChoice] = useFreePlayChoice();
-  const hints = t('home.hints', { count: useProgress((progress) => progress.wallet.total) });
+  const { isWide } = useRoom();
 
   return (
     <Page testID="home">
       <ScrollView>
-        <Column style={styles.column}>
-          <View style={styles.line}>
-            <Text role="heading" variant="display" maxScale={1.25} style={styles.title}>
-              {t('title')}
-            </Text>
-            <IconButton
-              icon="cog-outline"
-              label={t('settings.title')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          </View>
-          <View style={[styles.line, styles.wrap]}>
-            <Streak />
-            <Button
-              testID="hint-balance"
-              icon="lightbulb-on-outline"
-              label={hints}
-              accessibilityHint={t('home.opensStore')}
-              onPress={() => navigation.navigate('Store')}
-            />
-          </View>
+        <Column wide={isWide} style={styles.column}>
+          <Masthead navigation={navigation} isWide={isWide} />
           <SegmentedButtons
             tabs
             label={t('home.modes')}
@@ -72,10 +88,10 @@ export function HomeScreen({ navigation }) {
           />
           {tab === 'daily' && <DailyTab />}
           {tab === 'ladders' && <LaddersTab />}
-          {tab === 'free' && <FreePlayTab choice={choice} onChange={setChoice} />}
+          {tab === 'free' && <FreePlayTab wide={isWide} choice={choice} onChange={setChoice} />}
         </Column>
       </ScrollView>
-      {tab === 'free' && <FreePlayActions choice={choice} onChange={setChoice} />}
+      {tab === 'free' && <FreePlayActions wide={isWide} choice={choice} onChange={setChoice} />}
     </Page>
   );
 }
@@ -84,7 +100,7 @@ const styles = createStyles({
   column: { gap: 10, paddingTop: 14, paddingBottom: PAGE_PADDING },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   wrap: { flexWrap: 'wrap' },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   streak: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
 });

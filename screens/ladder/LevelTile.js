@@ -21,7 +21,7 @@ export const LevelTile = memo(function LevelTile({ level, state, teaches, accent
   const filled = { backgroundColor: accents[accent], borderColor: accents[accent] };
   const { box, tone } = {
     locked: { box: { borderColor: colors.divider }, tone: 'muted' },
-    open: { box: { borderColor: colors.text, borderWidth: 2, backgroundColor: colors.raised }, tone: 'text' },
+    open: { box: { borderColor: colors.primary, borderWidth: 2, backgroundColor: colors.raised }, tone: 'primary' },
     solved: { box: filled, tone: 'onAccent' },
     hinted: { box: filled, tone: 'onAccent' },
   }[state];

@@ -7,8 +7,9 @@ import { FIRST_FOCUS } from '../../components/focus';
 import { Icon } from '../../components/Icon.js';
 import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/LessonBoard.js';
 import { Passage, Sentences } from '../../components/Passage.js';
+import { ProgressSteps } from '../../components/Progress.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
+import { paragraphVariant, Text } from '../../components/Text.js';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
 import { stepSentence, techniqueName } from '../../play/hints/words.js';
@@ -22,7 +23,7 @@ import { GestureCue } from './GestureCue.js';
 import { gesturePath } from './gesturePath.js';
 import { useLottieView } from './lottie';
 
-/** The rules, a slide for each of the first moves, and the finished board. Each slide has the frames that it plays. */
+/** The rules over the goal, a slide for each of the first moves, and the finished board. Each slide has the frames that it plays. */
 function slidesOf(type) {
   const { input } = typeById(type);
   const { puzzle, steps, solved } = tutorialOf(type);
@@ -39,7 +40,7 @@ function slidesOf(type) {
     return { kind: 'move', page, frames };
   });
   const slides = [
-    { kind: 'rules', frames: [{}] },
+    { kind: 'rules', frames: [{ ms: 1200 }, { cells: solved }] },
     ...moves,
     { kind: 'finish', frames: [{ cells: steps.at(-1).after, ms: 500 }, { cells: solved }] },
   ];
@@ -69,6 +70,7 @@ export function TutorialScreen({ navigation, route }) {
   const [index, replay] = useTimeline(frames);
   const { title, rules, body, gesture } = wordsOf(t, type, slides[step]);
   const { path } = frames[index];
+  const { accent } = typeById(type).look;
   const isLast = step === slides.length - 1;
 
   function finish() {
@@ -77,9 +79,10 @@ export function TutorialScreen({ navigation, route }) {
     else navigation.goBack();
   }
 
-  function advance() {
-    setStep(step + 1);
-    announce(wordsOf(t, type, slides[step + 1]).body);
+  function turn(by) {
+    const words = wordsOf(t, type, slides[step + by]);
+    setStep(step + by);
+    announce(words.body ?? words.title);
   }
 
   const board = (
@@ -95,19 +98,24 @@ export function TutorialScreen({ navigation, route }) {
       testID="tutorial"
       title={t(`${type}:name`)}
       subtitle={t('tutorial.step', { step: step + 1, total: slides.length })}
-      right={step > 0 && <IconButton icon="replay" label={t('guide.replay')} onPress={replay} />}
+      wide={beside}
+      right={<IconButton icon="replay" label={t('guide.replay')} onPress={replay} />}
       footer={[
         !isLast && <Button key="skip" label={t('tutorial.skip')} onPress={finish} />,
-        <Button
-          key="next"
-          kind="primary"
-          accent={typeById(type).look.accent}
-          label={t(isLast ? 'common.done' : 'common.next')}
-          onPress={isLast ? finish : advance}
-          {...FIRST_FOCUS}
-        />,
+        <View key="turn" style={styles.turn}>
+          <IconButton icon="chevron-left" label={t('guide.previous')} disabled={step === 0} onPress={() => turn(-1)} />
+          <Button
+            kind="primary"
+            accent={accent}
+            label={t(isLast ? 'common.done' : 'common.next')}
+            onPress={isLast ? finish : () => turn(1)}
+            style={styles.next}
+            {...FIRST_FOCUS}
+          />
+        </View>,
       ]}
     >
+      <ProgressSteps parts={slides.map((_, each) => each <= step && accent)} />
       <LessonLayout beside={beside} board={board}>
         <Text role="heading" aria-level={2} variant="title">
           {title}
@@ -116,7 +124,7 @@ export function TutorialScreen({ navigation, route }) {
           <Sentences numbered items={rules} />
         ) : (
           <Passage>
-            <Text>{body}</Text>
+            <Text variant={paragraphVariant(body)}>{body}</Text>
             {gesture && (
               <View style={styles.gesture}>
                 <Icon name="gesture-tap" size={18} tone="muted" />
@@ -135,4 +143,6 @@ export function TutorialScreen({ navigation, route }) {
 const styles = createStyles({
   gesture: { flexDirection: 'row', gap: 6, marginTop: 4 },
   grow: { flex: 1 },
+  turn: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  next: { flexGrow: 1, flexShrink: 1 },
 });
