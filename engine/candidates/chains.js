@@ -1,9 +1,9 @@
 import { lowestBitIndex } from '../bits.js';
-import { times, unique } from '../lists.js';
+import { times } from '../lists.js';
 import { emptyCells, STRIDE, UNWRITTEN } from './board.js';
-import { barredCells, candidatesFact, confinedFacts, drawingOf, struckDigits, targetsOf } from './evidence.js';
+import { explainChain } from './chainEvidence.js';
 import { ANY_UNIT } from './layout.js';
-import { CELL, cellOf, digitOf, KIND_SPAN, linksOf, nodeOf, ROOT } from './links.js';
+import { CELL, cellOf, digitOf, KIND_SPAN, linksOf, nodeOf } from './links.js';
 
 /**
  * @typedef {object} Shape The chains that a technique accepts, read from either end. Wings are short chains of a fixed shape.
@@ -65,48 +65,11 @@ function searchFrom(board, links, start, shape) {
   return false;
 }
 
-function explainChain(board, site, start, end) {
-  const { trueFrom, trueBy, falseFrom } = board.links;
-  const nodes = [];
-  for (let node = end; node !== ROOT; node = falseFrom[trueFrom[node]]) nodes.unshift(trueFrom[node], node);
-  const spots = nodes.map((node) => [cellOf(node), digitOf(node)]);
-  const told = { premises: [], clues: [], focus: [], area: [] };
-  const confined = [];
-  for (let i = 1; i < nodes.length; i += 2) {
-    const [cell, digit] = spots[i];
-    const unit = board.unitsOf[cell].find((own) => board.units[own].kind === trueBy[nodes[i]]);
-    if (unit === undefined) {
-      told.premises.push(candidatesFact(board, cell));
-      told.focus.push(cell);
-    } else {
-      const why = board.explainRequired(unit, 1 << digit);
-      told.premises.push(...confinedFacts(board, unit, digit), ...why.premises);
-      confined.push([unit, digit]);
-      told.clues.push(...why.clues);
-      told.area.push(...board.units[unit].area);
-    }
-  }
-  const links = times(spots.length - 1, (i) => ({ from: spots[i], to: spots[i + 1], strong: i % 2 === 0 }));
-  const crowded = targetsOf(board).filter(({ cell }) => spots.some(([other]) => other === cell));
-  const targets = crowded.map((target) => ({ ...target, kept: 0 }));
-  // A cross names no digit, so it is drawn only where all the tinted units speak of the same one.
-  const barred = unique(confined.map(([, digit]) => digit)).length === 1 ? confined : [];
-  const taken = [...spots.map(([cell]) => cell), ...targetsOf(board).map(({ cell }) => cell)];
-  const crosses = barred.flatMap((pair) => barredCells(board, ...pair)).filter((cell) => !taken.includes(cell));
-  const [digit, second, , third] = nodes.map(digitOf);
-  const last = digitOf(end);
-  return {
-    ...told,
-    key: digit === last ? 'text' : cellOf(start) === cellOf(end) ? 'oneCell' : 'twoDigits',
-    values: { ...board.grid.addressOf(cellOf(start)), digit, second, third, last, struck: struckDigits(board) },
-    draw: drawingOf(board, { spots, links, targets, crosses, ends: [spots[0], spots[spots.length - 1]] }),
-  };
-}
-
-/** @param {{shapes: Shape[]}} fields */
+/** @param {{shapes: Shape[]}} fields A chain that has no fixed shape is too long to describe, so its hint letters the cells. */
 export function chain({ shapes, ...fields }) {
   const firstKinds = shapes.reduce((kinds, shape) => kinds | shape.links[0], 0);
   const isOneDigit = shapes.every((shape) => shape.links.every((kinds) => (kinds & CELL) === 0) && !shape.mixed);
+  const isLettered = shapes[0].mayStopShort === true;
 
   function findFrom(board, links, start) {
     const fruitless = isOneDigit ? board.fruitlessFor(fields.id) : null;
@@ -132,7 +95,7 @@ export function chain({ shapes, ...fields }) {
       }
       return false;
     },
-    explain: explainChain,
+    explain: (board, cell, start, end) => explainChain(board, start, end, isLettered),
     ...fields,
   };
 }

@@ -6,6 +6,7 @@ import { STRIDE } from './board.js';
  * @typedef {object} Pattern What a hint draws besides its facts, through the look's `drawPattern`.
  * @property {[cell: number, digit: number][]} [spots] Circled candidates.
  * @property {number[][]} [ends] The spots at a chain's two ends, which are filled in.
+ * @property {[cell: number, letter: string][]} [letters] The names by which the sentence calls cells.
  * @property {{cell: number, kept: number, struck: number}[]} [targets] Target cells that show more than what they lose.
  * @property {{from: number[], to: number[], strong: boolean}[]} [links] Between spots.
  * @property {[from: number, to: number][]} [beams] From a written digit to an empty cell that it rules out.

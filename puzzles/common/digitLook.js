@@ -1,6 +1,7 @@
 import { bitIndexes } from '../../engine/bits.js';
 import { UNWRITTEN } from '../../engine/candidates/board.js';
 import { toRows } from '../../engine/lists.js';
+import { drawBadge } from './hintMarks.js';
 import { CLUE_TEXT, PEN_TEXT, writeInCell } from './parts.js';
 import { centreOf } from './places.js';
 import { CLUE, MARK, OVERLAY } from './sketch.js';
@@ -103,7 +104,7 @@ function drawBeam(sketch, board, from, to) {
 
 /** @param {import('../../engine/candidates/evidence.js').Pattern} pattern */
 export function drawPattern(sketch, board, pattern) {
-  const { beams = [], crosses = [], links = [], spots = [], ends = [], targets = [] } = pattern;
+  const { beams = [], crosses = [], links = [], spots = [], ends = [], targets = [], letters = [] } = pattern;
   const shown = new Map(targets.map(({ cell, kept, struck }) => [cell, kept | struck]));
   for (const [cell, digit] of spots) shown.set(cell, (shown.get(cell) ?? 0) | (1 << digit));
   const slotOf = (_, cell, digit) => slotsFor(shown.get(cell))(board, cell, digit);
@@ -138,6 +139,7 @@ export function drawPattern(sketch, board, pattern) {
       size: radius * 1.6,
     });
   }
+  for (const [cell, letter] of letters) drawBadge(sketch, board.grid.placeOf(cell), letter);
 }
 
 export const describeGiven = ({ board }, cell) =>

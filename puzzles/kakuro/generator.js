@@ -12,6 +12,9 @@ const WALLS = [
   { longestRun: 6, whitePercent: 74 },
   { longestRun: 5, whitePercent: 74 },
 ];
+// A small board has few layouts with one share of white cells, so its share varies.
+const SMALL_BOARD = 30;
+const SMALL_BOARD_SPARE_PERCENT = [-8, 18];
 // How far chance outweighs the pull toward sums with few combinations.
 const NOISE = [3, 5, 6, 7, 7];
 const LOOSENING_NOISE = 21;
@@ -55,7 +58,25 @@ const refuseSides = refuseSidesOutside([3, 4, 5, 6, 7], 14);
 
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 8, 9),
-  ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
+  ladderSizes: [
+    [
+      [5, 4],
+      [5, 5],
+      [4, 4],
+      [4, 5],
+      [6, 5],
+      [5, 6],
+      [6, 6],
+      [7, 6],
+      [7, 7],
+    ],
+    squares(5, 6, 7, 8),
+    squares(6, 7, 8, 9),
+    squares(7, 8, 9, 10),
+    squares(8, 9, 10),
+  ],
+  /** Boards with the same run lengths look alike, whatever their digits. */
+  shapeOf: ({ units }) => String(units.map(({ cells }) => cells.length).sort((a, b) => a - b)),
   attempts: 1000,
   refuse: (width, height, tier) =>
     refuseSides(width, height, tier) ??
@@ -64,7 +85,9 @@ export const generator = {
       : null),
   *attempt(job) {
     const { board, random, tier } = job;
-    const white = layWalls(board.grid, random, WALLS[tier - 1]);
+    const { longestRun, whitePercent } = WALLS[tier - 1];
+    const spare = board.grid.size <= SMALL_BOARD ? random.between(...SMALL_BOARD_SPARE_PERCENT) : 0;
+    const white = layWalls(board.grid, random, { longestRun, whitePercent: whitePercent + spare });
     const draft = white && draftOf(job, white);
     return draft && (yield* repair(job, draft, { patience: 20 + (board.grid.size >> 3), tooEasyCost: 2 }));
   },

@@ -10,7 +10,7 @@ import { cannotFit, everyCombination, fewCombinations, partners, sumLimits } fro
 import { generator } from './generator.js';
 import { look, withLitSums } from './look.js';
 import { rules } from './rules.js';
-import { crossingRuns, lastCell, onlyCombination, tooHighOrLow } from './sums.js';
+import { crossingRuns, lastCell, onlyCombination, tooHighOrLow, withCombinations } from './sums.js';
 
 export const kakuro = {
   id: 'kakuro',
@@ -23,13 +23,13 @@ export const kakuro = {
     nakedSingle({ tier: 2 }),
     onlyCombination,
     tooHighOrLow,
-    hiddenSingle({ id: 'required-digit', tier: 2, ease: 0.6 }),
+    withCombinations(hiddenSingle({ id: 'required-digit', tier: 2, ease: 0.6 })),
     partners,
     nakedSubset({ tier: 3, size: 2, scope: longerRuns }),
     sumLimits,
     everyCombination,
     cannotFit,
-    hiddenSubset({ tier: 3, size: 2, scope: longerRuns }),
+    withCombinations(hiddenSubset({ tier: 3, size: 2, scope: longerRuns })),
     nakedSubset({ tier: 4, size: 3, scope: longerRuns }),
     fewCombinations,
     sumDifference,

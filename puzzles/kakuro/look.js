@@ -12,6 +12,8 @@ const SUM = { layer: CLUE, fill: 'onWall', size: 0.37, weight: 'bold' };
 const FINISHED_SUM = { layer: CLUE, fill: 'dimOnWall', size: 0.37 };
 const LIT_HALF = { layer: GRID, fill: 'evidenceTint' };
 const LIT_SUM = { ...SUM, fill: 'ink' };
+// A longer list of combinations goes without its plus signs, to fit under the board.
+const MOST_DIGITS_ADDED = 28;
 
 const directionOf = ({ kind }) => (kind === ROW ? 'across' : 'down');
 
@@ -95,7 +97,8 @@ export const look = {
   /** The combinations that hold the digits written so far. */
   remark: ({ board }, cell) =>
     summedRunsAt(board, cell).map((run) => {
-      const combinations = board.combinationsLeft(run).map((rest) => bitIndexes(rest | board.placed[run]).join(''));
+      const left = board.combinationsLeft(run).map((rest) => bitIndexes(rest | board.placed[run]));
+      const combinations = left.map((digits) => digits.join(left.flat().length <= MOST_DIGITS_ADDED ? '+' : ''));
       const key = `${directionOf(board.units[run])}${combinations.length > 0 ? '' : 'None'}`;
       return { key, values: { clue: board.totals[run], combinations } };
     }),

@@ -20,6 +20,16 @@ export function aboutRun(board, run, values, premises = board.writtenIn(run)) {
   };
 }
 
+/** Makes a shared technique's sentence list the ways to make a run's sum, which show why it needs a digit. */
+export const withCombinations = (technique) => ({
+  ...technique,
+  explain(board, run, ...witnesses) {
+    const told = technique.explain(board, run, ...witnesses);
+    const combinations = board.combinationsLeft(run).map(asSum);
+    return { ...told, values: { ...told.values, rest: board.restOf(run), combinations } };
+  },
+});
+
 function strikeInRun(board, run, digits) {
   const { cells } = board.units[run];
   const { slots } = board;
@@ -118,6 +128,6 @@ export const tooHighOrLow = {
     const told = (key, others) => ({ ...aboutRun(board, run, { struck, others, limit: rest - others }), key });
     if (struck.every((digit) => digit + most < rest)) return told('low', most);
     if (struck.every((digit) => digit + least > rest)) return told('high', least);
-    return aboutRun(board, run, { struck });
+    return aboutRun(board, run, { struck, combinations: board.combinationsLeft(run).map(asSum) });
   },
 };

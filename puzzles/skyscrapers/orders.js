@@ -61,7 +61,7 @@ export const fewOrders = {
     const inReadingOrder = (order) =>
       cells.map((cell) => lowestBitIndex(orders[order * ROW + board.views[view].indexOf(cell)]));
     return {
-      values: { count: found, orders: times(found, (order) => inReadingOrder(order).join('')) },
+      values: { count: found, orders: times(found, (order) => inReadingOrder(order).join('-')) },
       premises: cells,
       clues: [view, view ^ 1].filter((end) => board.hasClue(end)).map((end) => board.answerCount + end),
       area,

@@ -22,7 +22,8 @@ function candidateOf(type, difficulty, size, number) {
   for (const { technique, premises, clues, conclusions } of steps) {
     clutter[technique] ??= puzzle.width * puzzle.height + 2 * (premises.length + clues.length) + conclusions.length;
   }
-  return { number, puzzle, score, clutter, shape: hashOf(shapeOf(puzzle)), digest: digestOf(puzzle) };
+  const shape = hashOf(type.generator.shapeOf?.(boardOf(type, puzzle)) ?? shapeOf(puzzle));
+  return { number, puzzle, score, clutter, shape, digest: digestOf(puzzle) };
 }
 
 /** @returns {import('./course.js').Candidate[]} The numbers take the tier's first `sizeCount` sizes in turn. A seed that finds no puzzle is passed over. */

@@ -53,8 +53,8 @@ test('a selected cell shows the combinations that hold the digits written so far
   const puzzle = square(9, 7, 5, 11);
   const view = viewOf(puzzle, { ...blankCells(puzzle), marks: inSquare(0, 7, 0, 0) });
   expect(kakuro.look.remark(view, 4)).toEqual([
-    { key: 'across', values: { clue: 9, combinations: ['27'] } },
-    { key: 'down', values: { clue: 5, combinations: ['14', '23'] } },
+    { key: 'across', values: { clue: 9, combinations: ['2+7'] } },
+    { key: 'down', values: { clue: 5, combinations: ['1+4', '2+3'] } },
   ]);
 });
 
