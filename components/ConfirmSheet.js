@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Sheet } from './Sheet.js';
 import { Text } from './Text.js';
@@ -16,8 +18,13 @@ export function ConfirmSheet({ question, about, action, onConfirm, onClose }) {
         {question}
       </Text>
       <Text>{about}</Text>
-      <Button label={t('common.cancel')} onPress={onClose} />
-      <Button kind="danger" label={action} onPress={confirm} />
+      <View style={styles.buttons}>
+        <Button label={t('common.cancel')} onPress={onClose} />
+        <Button kind="danger" label={action} onPress={confirm} />
+      </View>
     </Sheet>
   );
 }
+
+// Cancel is first for the focus, and lowest for the second tap of a double tap.
+const styles = createStyles({ buttons: { flexDirection: 'column-reverse', gap: 12 } });

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../play/dates.js';
-import { gameOn, solveByTouch, TUTORIALS_SEEN } from './board.js';
+import { gameOn, movesToSolve, playByTouch, solveByTouch, TUTORIALS_SEEN } from './board.js';
 import { button, expect, launch, seed, test } from './fixtures.js';
 
 const MONDAY_NOON = '2027-03-01T12:00:00Z';
@@ -70,6 +70,8 @@ test('a solved Daily starts a streak, and one left open at the change of set can
   await expect(cards(page).first()).toHaveAccessibleName(/Solved/);
   await expect(page.getByTestId('streak')).toContainText('1-day streak');
   await openDaily(page, 2);
+  const game = await gameOn(page);
+  await playByTouch(page, game, movesToSolve(game).slice(0, 1));
   await page.keyboard.press('q');
 
   await page.clock.fastForward('12:30:00');

@@ -2,8 +2,9 @@ import { Random } from '../engine/random.js';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { generateInSlices } from '../puzzles/common/puzzle.js';
 import { TYPE_IDS, typeById } from '../puzzles/index.js';
-import { dayNumberOf } from './dates.js';
-import { dailyId } from './puzzleIds.js';
+import { addDays, dayNumberOf } from './dates.js';
+import { dailyId, parsePuzzleId } from './puzzleIds.js';
+import { isSolved } from './records.js';
 
 const DAILY_SEED = 'soft-pencil';
 // Types that are added later stay out of the rota, or released dates would change.
@@ -44,4 +45,10 @@ export function identityOfDaily(date, slot) {
 export function* dailyInSlices(date, slot) {
   const identity = identityOfDaily(date, slot);
   return { ...(yield* generateInSlices(typeById(identity.type), identity)), ...identity };
+}
+
+/** Whether an open Daily of another date is still offered: while unsolved, and for one day only if it has no moves. */
+export function isLeftOver(id, { moves }, record, today) {
+  const { date } = parsePuzzleId(id);
+  return date !== today && !isSolved(record) && (moves > 0 || date === addDays(today, -1));
 }

@@ -9,7 +9,11 @@ const PREFIX = 'game/';
 const INDEX_KEY = 'games';
 const indexSchema = z.record(puzzleId, gameSummarySchema);
 
-const summaryOf = ({ updatedAt, device, undoStack }) => ({ updatedAt, device, moves: undoStack.length });
+const summaryOf = ({ updatedAt, device, undoStack, redoStack }) => ({
+  updatedAt,
+  device,
+  moves: undoStack.length + redoStack.length,
+});
 
 const hasMoved = (game, before) =>
   before?.id === game.id ? game.cells !== before.cells || game.hint !== before.hint : game.undoStack.length > 0;

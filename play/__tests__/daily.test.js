@@ -3,7 +3,7 @@ import { sum, times } from '../../engine/lists.js';
 import { tierOf } from '../../engine/solve.js';
 import { finish } from '../../puzzles/common/puzzle.js';
 import { bundledDaily } from '../bundled.js';
-import { dailyInSlices, dailyPlan } from '../daily.js';
+import { dailyInSlices, dailyPlan, isLeftOver } from '../daily.js';
 import { addDays } from '../dates.js';
 
 const A_MONDAY = '1970-01-05';
@@ -35,4 +35,15 @@ test('a date past the bundled ones is derived, the same each time', () => {
   const puzzle = finish(dailyInSlices('2040-01-02', 1));
   expect(puzzle).toMatchObject({ id: 'daily-2040-01-02-1', source: 'daily', type: dailyPlan('2040-01-02')[0].type });
   expect(finish(dailyInSlices('2040-01-02', 1))).toEqual(puzzle);
+});
+
+test.each([
+  ["today's", '2027-03-10', 3, undefined, false],
+  ["yesterday's, only looked at", '2027-03-09', 0, undefined, true],
+  ['an older one, only looked at', '2027-03-08', 0, undefined, false],
+  ['an old one with moves', '2026-01-01', 3, undefined, true],
+  ["tomorrow's, after the clock was set back", '2027-03-11', 3, undefined, true],
+  ['a solved one, opened again', '2027-03-09', 3, { bestMs: 1 }, false],
+])('left over or not: %s', (name, date, moves, record, expected) => {
+  expect(isLeftOver(`daily-${date}-1`, { moves }, record, '2027-03-10')).toBe(expected);
 });

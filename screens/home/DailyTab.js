@@ -5,7 +5,7 @@ import { FIRST_FOCUS } from '../../components/focus';
 import { SectionTitle } from '../../components/Section.js';
 import { CardStatus, TypeCard, TypeCards } from '../../components/TypeCard.js';
 import { useTimeUntil } from '../../hooks/useTimeUntil.js';
-import { dailyPlan } from '../../play/daily.js';
+import { dailyPlan, isLeftOver } from '../../play/daily.js';
 import { dailyId, parsePuzzleId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
 import { openGameIds, useGames, useProgress, useToday } from '../../stores/index.js';
@@ -17,9 +17,10 @@ const MOST_LEFT_OVER = 5;
 
 /** The Dailies of other dates that are still open: the few last played, and the rest as those are finished. */
 function useLeftOver(today) {
+  const records = useProgress((progress) => progress.records);
   const pick = ({ index }) =>
     openGameIds(index, 'daily-')
-      .filter((id) => !id.includes(today))
+      .filter((id) => isLeftOver(id, index[id], records[id], today))
       .slice(0, MOST_LEFT_OVER);
   return useGames(useShallow(pick))
     .map(parsePuzzleId)
