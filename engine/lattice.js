@@ -1,5 +1,5 @@
 import { DOWN, gridOf, LEFT, RIGHT, UP } from './grid.js';
-import { perSize } from './lists.js';
+import { perSize, range } from './lists.js';
 
 /**
  * The edges between the nodes of a grid: the horizontal ones in reading order, then the vertical ones.
@@ -26,5 +26,7 @@ export const latticeOf = perSize((columns, rows) => {
       edgesAt[next * 4 + back] = edge++;
     }
   }
-  return { nodes, horizontalCount, edgeCount, from, to, edgesAt };
+  const nodeIndexes = Int32Array.from(range(nodes.size));
+  const degrees = nodeIndexes.map((node) => nodes.neighboursOf(node).length);
+  return { nodeIndexes, degrees, nodes, horizontalCount, edgeCount, from, to, edgesAt };
 });

@@ -17,12 +17,7 @@ export class LineBoard extends Board {
     this.from = lattice.from;
     this.to = lattice.to;
     this.edgesAt = lattice.edgesAt;
-    this.degrees = new Int32Array(nodeCount);
-    this.ownEnds = new Int32Array(nodeCount);
-    for (let node = 0; node < nodeCount; node++) {
-      this.degrees[node] = this.edgesRound(node).length;
-      this.ownEnds[node] = node;
-    }
+    this.degrees = lattice.degrees;
     // The most lines at a node. A type sets 1 in `setUp` where a path may stop.
     this.capacity = new Int32Array(nodeCount).fill(2);
     this.linesAt = this.track(nodeCount);
@@ -38,7 +33,7 @@ export class LineBoard extends Board {
   setUp() {
     this.linesAt.fill(0);
     this.openAt.set(this.degrees);
-    this.farEnd.set(this.ownEnds);
+    this.farEnd.set(this.lattice.nodeIndexes);
     this.pathLength.fill(0);
     this.totals.fill(-1);
     this.totals[LINE_COUNT] = 0;

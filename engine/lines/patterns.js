@@ -1,6 +1,6 @@
 import { NO, NO_CLUE, YES } from '../board.js';
 import { latticeOf } from '../lattice.js';
-import { perSize, unique } from '../lists.js';
+import { perSize } from '../lists.js';
 
 /**
  * Fixed patterns, matched in all turns and mirrors. A picture has a character for every cell, edge and corner, and its rows are
@@ -16,7 +16,8 @@ const POINTED = { o: true, '~': true };
 // Cells and edges lie on a plane of half cells, with room round the board, so that a picture is a list of offsets.
 const STRIDE = 96;
 const MARGIN = 12;
-const NOTHING = [];
+// A site is a cell and one of the techniques that share its queue.
+const SITES_A_CELL = 16;
 
 const planeOf = (extra) =>
   perSize((width, height) => {
@@ -39,28 +40,29 @@ const planeOf = (extra) =>
 export const PLANES = { corners: planeOf(1), centres: planeOf(0) };
 
 /** The different turns and mirrors of a form, as flat lists of offset and value, from the picture's first clue. */
-function variantsOf({ picture, key = 'text', witness = null }, legend) {
+function variantsOf({ picture, key = 'text', witness = null }, legend, owner) {
   const rows = picture.trim().split(/\s+/);
   const signs = rows.flatMap((row, y) => [...row].map((sign, x) => ({ sign, x, y })));
   const anchor = signs.find(({ sign }) => sign in legend);
+  const partOf = (values) => signs.filter((item) => item !== anchor && item.sign in values);
+  const parts = [legend, NEEDED, CONCLUDED].map((values) => ({ values, items: partOf(values) }));
   const variants = new Map();
   for (let turn = 0; turn < 8; turn++) {
-    const turned = ({ x, y }) => {
+    const turned = ({ sign, x, y }) => {
       const across = (x - anchor.x) * (turn & 1 ? -1 : 1);
       const down = (y - anchor.y) * (turn & 2 ? -1 : 1);
-      return turn & 4 ? { dx: down, dy: across } : { dx: across, dy: down };
+      return turn & 4 ? { sign, dx: down, dy: across } : { sign, dx: across, dy: down };
     };
-    const offsetOf = (item) => turned(item).dy * STRIDE + turned(item).dx;
-    const listOf = (values) =>
-      signs
-        .filter((item) => item !== anchor && item.sign in values)
-        .map((item) => [offsetOf(item), values[item.sign]])
+    const [clues, edges, conclusions] = parts.map(({ values, items }) =>
+      items
+        .map(turned)
+        .map(({ sign, dx, dy }) => [dy * STRIDE + dx, values[sign]])
         .sort((a, b) => a[1] - b[1] || a[0] - b[0])
-        .flat();
-    const [clues, edges, conclusions] = [legend, NEEDED, CONCLUDED].map(listOf);
-    const pointed = signs.filter(({ sign }) => sign in POINTED).map((item) => ({ sign: item.sign, ...turned(item) }));
-    const variant = { clue: legend[anchor.sign], clues, edges, conclusions, key, witness, pointed };
-    variants.set(JSON.stringify([clues, edges, conclusions]), variant);
+        .flat(),
+    );
+    const pointed = partOf(POINTED).map(turned);
+    const variant = { owner, clue: legend[anchor.sign], clues, edges, conclusions, key, witness, pointed };
+    variants.set(`${clues} ${edges} ${conclusions}`, variant);
   }
   return [...variants.values()];
 }
@@ -95,8 +97,7 @@ function concludeAt(board, cell, spot, variant) {
   return board.step(variant);
 }
 
-const offsetsOf = (list, wanted) =>
-  list.filter((_, i) => i % 2 === 0 && (wanted === undefined || list[i + 1] === wanted));
+const offsetsOf = (list) => list.filter((_, i) => i % 2 === 0);
 
 function explainMatch(board, cell, { clues, edges, key, witness, pointed }, drawPointed) {
   const { spotOfCell, cellAt, edgeAt } = board.plane;
@@ -120,41 +121,65 @@ const VALUES = [0, 1, 2, 3];
 const byFirstClue = (variants) => VALUES.map((clue) => variants.filter((variant) => variant.clue === clue));
 
 /** For each value that a part of a picture needs: where such parts lie, and the variants that look there. */
-const watchList = (variants, part) =>
-  VALUES.map((value) =>
-    unique(variants.flatMap((variant) => offsetsOf(variant[part], value))).map((offset) => ({
-      offset,
-      byClue: byFirstClue(variants.filter((variant) => offsetsOf(variant[part], value).includes(offset))),
-    })),
+function watchList(variants, part) {
+  const byValue = VALUES.map(() => new Map());
+  for (const variant of variants) {
+    const list = variant[part];
+    for (let i = 0; i < list.length; i += 2) {
+      const byOffset = byValue[list[i + 1]];
+      byOffset.set(list[i], [...(byOffset.get(list[i]) ?? []), variant]);
+    }
+  }
+  return byValue.map((byOffset) =>
+    [...byOffset].map(([offset, watching]) => ({ offset, byClue: byFirstClue(watching) })),
   );
-
-/** The variants to try at a cell. Techniques pass over a settled clue, since simpler ones then do the same. */
-function variantsAt(board, cell, byClue, isRule) {
-  const clue = cell < 0 ? NO_CLUE : board.clues[cell];
-  return clue === NO_CLUE || byClue[clue].length === 0 || (!isRule && board.isClueSettled(cell))
-    ? NOTHING
-    : byClue[clue];
 }
 
-/** Few changes complete a picture, so a cell is queued only when one does. */
-function scopeOf(variants, isRule) {
-  const byEdge = watchList(variants, 'edges');
-  const byOtherClue = watchList(variants, 'clues');
-  const itself = [{ offset: 0, byClue: byFirstClue(variants) }];
-  function wakeWatchers(board, changed, watchers, stage) {
+function compile(specs, legend) {
+  const byOwner = specs.map(({ forms }, owner) => forms.flatMap((form) => variantsOf(form, legend, owner)));
+  const variants = byOwner.flat();
+  return {
+    byOwner: byOwner.map(byFirstClue),
+    byEdge: watchList(variants, 'edges'),
+    byOtherClue: watchList(variants, 'clues'),
+    itself: [{ offset: 0, byClue: byFirstClue(variants) }],
+  };
+}
+
+/** Few changes complete a picture, so a site is queued only when one does. */
+function scopeOf(tablesOf, isRule) {
+  function wakeWatchers(board, changed, watchers, queue) {
     const { cellAt } = board.plane;
     const { clues } = board;
     for (let i = 0, end = watchers.length; i < end; i++) {
       const spot = changed - watchers[i].offset;
-      if (cellAt[spot] < 0 || clues[cellAt[spot]] === NO_CLUE) continue;
-      const watching = variantsAt(board, cellAt[spot], watchers[i].byClue, isRule);
-      for (let j = 0; j < watching.length; j++) if (matches(board, spot, watching[j])) stage.add(cellAt[spot]);
+      const cell = cellAt[spot];
+      if (cell < 0 || clues[cell] === NO_CLUE) continue;
+      const watching = watchers[i].byClue[clues[cell]];
+      // Techniques pass over a settled clue, since simpler ones then do the same.
+      if (watching.length === 0 || (!isRule && board.isClueSettled(cell))) continue;
+      for (let j = 0, count = watching.length; j < count; j++) {
+        if (matches(board, spot, watching[j])) queue.add(cell * SITES_A_CELL + watching[j].owner);
+      }
     }
   }
   return {
-    count: (board) => board.grid.size,
-    wake: (board, edge, stage) => wakeWatchers(board, board.plane.spotOfEdge[edge], byEdge[board.slots[edge]], stage),
+    count: (board) => board.grid.size * SITES_A_CELL,
+    list(board, into) {
+      const { itself } = tablesOf();
+      const { spotOfCell } = board.plane;
+      const sites = new Set();
+      for (let cell = 0, end = board.grid.size; cell < end; cell++) {
+        if (board.clues[cell] !== NO_CLUE) wakeWatchers(board, spotOfCell[cell], itself, sites);
+      }
+      into.set([...sites]);
+      return sites.size;
+    },
+    wake(board, edge, stage) {
+      wakeWatchers(board, board.plane.spotOfEdge[edge], tablesOf().byEdge[board.slots[edge]], stage);
+    },
     wakeClue(board, cell, stage) {
+      const { itself, byOtherClue } = tablesOf();
       wakeWatchers(board, board.plane.spotOfCell[cell], itself, stage);
       wakeWatchers(board, board.plane.spotOfCell[cell], byOtherClue[board.clues[cell]], stage);
     },
@@ -167,24 +192,26 @@ function scopeOf(variants, isRule) {
  * `drawPointed(sketch, places)` shows a picture's `o` and `~`.
  */
 export function patterns(legend, { drawPointed, ...shared }, specs) {
-  const variantLists = specs.map(({ forms }) => forms.flatMap((form) => variantsOf(form, legend)));
+  // Turning every picture takes long enough to delay opening a puzzle, so it waits for the first solve.
+  let tables = null;
+  const tablesOf = () => (tables ??= compile(specs, legend));
   const isRule = shared.tier === undefined;
-  const scope = scopeOf(variantLists.flat(), isRule);
-  return specs.map(({ forms, ...spec }, index) => {
-    const byClue = byFirstClue(variantLists[index]);
-    return {
-      ...shared,
-      ...spec,
-      scope,
-      find(board, cell) {
-        const variants = variantsAt(board, cell, byClue, isRule);
-        const spot = board.plane.spotOfCell[cell];
-        for (let i = 0; i < variants.length; i++) {
-          if (matches(board, spot, variants[i]) && concludeAt(board, cell, spot, variants[i])) return true;
-        }
-        return false;
-      },
-      explain: (board, cell, variant) => explainMatch(board, cell, variant, drawPointed),
-    };
-  });
+  const scope = scopeOf(tablesOf, isRule);
+  return specs.map(({ forms, ...spec }, owner) => ({
+    ...shared,
+    ...spec,
+    scope,
+    find(board, site) {
+      if (site % SITES_A_CELL !== owner) return false;
+      const cell = (site - owner) / SITES_A_CELL;
+      if (board.clues[cell] === NO_CLUE || (!isRule && board.isClueSettled(cell))) return false;
+      const variants = tablesOf().byOwner[owner][board.clues[cell]];
+      const spot = board.plane.spotOfCell[cell];
+      for (let i = 0; i < variants.length; i++) {
+        if (matches(board, spot, variants[i]) && concludeAt(board, cell, spot, variants[i])) return true;
+      }
+      return false;
+    },
+    explain: (board, site, variant) => explainMatch(board, (site - owner) / SITES_A_CELL, variant, drawPointed),
+  }));
 }

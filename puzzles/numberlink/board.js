@@ -33,6 +33,7 @@ export class NumberlinkBoard extends LineBoard {
     this.numberCells = new Int32Array(2 * size);
     this.freeSpace = new FreeSpace(this);
     this.chequerboard = new Chequerboard(this);
+    this.traced = null;
   }
 
   setUp() {

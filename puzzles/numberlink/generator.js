@@ -1,95 +1,39 @@
-import { range, times } from '../../engine/lists.js';
+import { repair } from '../../engine/repair.js';
+import { neededTier } from '../../engine/search.js';
+import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
-import { cluesOf } from './board.js';
+import { Paths } from './paths.js';
 
 // On big boards, the cells to a pair. Longer paths leave more to work out.
 const CELLS_A_PAIR = [6, 7, 8, 8, 10];
 
-/** Paths that cover the board and never touch themselves, so that each is known from which cells are in it. */
-class Paths {
-  constructor({ size, beside }, wanted, shortest) {
-    this.beside = beside;
-    this.wanted = wanted;
-    this.shortest = shortest;
-    this.count = size;
-    this.pathOf = Int32Array.from(range(size));
-    this.lengths = new Int32Array(size).fill(1);
-    // The paths are 0 to `count - 1`, with their ends at `path * 2` and the next.
-    this.ends = Int32Array.from(times(2 * size, (end) => end >> 1));
-    this.taken = new Int32Array(size);
-  }
+// Most boards leave the basic techniques with little to do, and those are seldom solved at all. These are shares of the board that
+// the basics leave open: the one to steer for, and the most that is worth a full solve.
+const BEST_OPEN_PERCENT = 55;
+const MOST_OPEN_PERCENT = 75;
+const STIRS_A_CHANGE = 4;
 
-  /** A neighbour of `cell` in `path` other than `except`, or -1. */
-  neighbourIn(path, cell, except) {
-    const { beside, pathOf } = this;
-    for (let i = cell * 4; i < cell * 4 + 4; i++) {
-      if (beside[i] >= 0 && beside[i] !== except && pathOf[beside[i]] === path) return beside[i];
-    }
-    return -1;
-  }
-
-  /** Lets an end of a path take over its neighbour in a direction, and all of that cell's path on one `side` of it. */
-  takeOver(end, direction, side) {
-    const { pathOf, lengths, ends, taken } = this;
-    const path = end >> 1;
-    const first = this.beside[ends[end] * 4 + direction];
-    if (first < 0 || pathOf[first] === path || this.neighbourIn(path, first, ends[end]) >= 0) return;
-    const victim = pathOf[first];
-    let count = 0;
-    let previous = side === 0 ? this.neighbourIn(victim, first, -1) : -1;
-    for (let cell = first; cell >= 0;) {
-      if (count > 0 && this.neighbourIn(path, cell, -1) >= 0) return;
-      taken[count++] = cell;
-      const next = this.neighbourIn(victim, cell, previous);
-      previous = cell;
-      cell = next;
-    }
-    const left = lengths[victim] - count;
-    if (left < this.shortest && this.count <= this.wanted) return;
-    for (let i = 0; i < count; i++) pathOf[taken[i]] = path;
-    lengths[path] += count;
-    lengths[victim] = left;
-    ends[end] = previous;
-    if (left === 0) this.moveLastTo(victim);
-    else ends[2 * victim + (ends[2 * victim] === previous ? 0 : 1)] = this.neighbourIn(victim, first, -1);
-  }
-
-  moveLastTo(emptied) {
-    const { pathOf, lengths, ends } = this;
-    const last = --this.count;
-    lengths[emptied] = lengths[last];
-    ends[2 * emptied] = ends[2 * last];
-    ends[2 * emptied + 1] = ends[2 * last + 1];
-    for (let cell = ends[2 * last]; cell >= 0 && last !== emptied; cell = this.neighbourIn(last, cell, -1))
-      pathOf[cell] = emptied;
-  }
-
-  /** Tries about one take-over for each end. */
-  stir(random) {
-    for (let i = 2 * this.count; i > 0; i--) {
-      const choice = random.below(16 * this.count);
-      this.takeOver(choice >> 3, choice & 3, choice & 4);
-    }
-  }
-
-  isSettled() {
-    if (this.count > this.wanted) return false;
-    for (let path = 0; path < this.count; path++) if (this.lengths[path] < this.shortest) return false;
-    return true;
-  }
-
-  /** The pairs are numbered in reading order. */
-  clues() {
-    const { pathOf, ends } = this;
-    const labels = new Array(pathOf.length).fill(null);
-    let pairs = 0;
-    for (let cell = 0; cell < labels.length; cell++) {
-      const path = pathOf[cell];
-      if (cell === Math.min(ends[2 * path], ends[2 * path + 1]))
-        labels[ends[2 * path]] = labels[ends[2 * path + 1]] = ++pairs;
-    }
-    return cluesOf(labels);
-  }
+/** Planted paths as a draft for `repair`. */
+function draftOf({ board, random, tier }, paths) {
+  const kept = paths.state.slice();
+  const draft = {
+    clues: paths.clues(),
+    stuckAt: () => [],
+    change() {
+      kept.set(paths.state);
+      for (let i = 0; i < STIRS_A_CHANGE; i++) paths.stir(random);
+      draft.clues = paths.clues();
+      return true;
+    },
+    revert: () => paths.state.set(kept),
+    measure() {
+      solve(board.start(draft.clues), Math.min(tier - 1, 2));
+      const openPercent = Math.floor((100 * board.open) / board.answerCount);
+      if (openPercent <= MOST_OPEN_PERCENT && solve(board, tier) && neededTier(board, tier)) return 0;
+      return 1 + Math.abs(openPercent - BEST_OPEN_PERCENT);
+    },
+  };
+  return draft;
 }
 
 /** About as many pairs as a side has cells, and more on boards so big that paths would wander too freely. */
@@ -111,7 +55,7 @@ export const generator = {
     squares(7, 8, 9),
     squares(8, 9, 10),
   ],
-  attempts: 3000,
+  attempts: 600,
   refuse: (width, height, tier) => refuseSidesOutside([3, 4, 5, 5, 6], tier > 3 ? 14 : 16)(width, height, tier),
   *attempt(job) {
     const { board, random, tier } = job;
@@ -120,6 +64,7 @@ export const generator = {
     // Three-cell paths solve themselves, so a board with room has none.
     const paths = new Paths(board.grid, wanted, size >= 7 * wanted ? 4 : 3);
     for (let round = 0; round < 400 && !paths.isSettled(); round++) paths.stir(random);
-    return paths.isSettled() ? paths.clues() : null;
+    if (!paths.isSettled()) return null;
+    return tier === 1 ? paths.clues() : yield* repair(job, draftOf(job, paths), { patience: 20, worsePercent: 20 });
   },
 };

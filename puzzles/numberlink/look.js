@@ -1,5 +1,6 @@
-import { NO_CLUE } from '../../engine/board.js';
-import { range, unique } from '../../engine/lists.js';
+import { NO_CLUE, YES } from '../../engine/board.js';
+import { join, rootOf, separateAll } from '../../engine/groups.js';
+import { times } from '../../engine/lists.js';
 import { drawEdgeFact, drawEdgeMarks, latticeText } from '../common/lineLook.js';
 import { CLUE_TEXT, drawGrid, fillCell, noMargins, PEN_LINE, writeInCell } from '../common/parts.js';
 import { centreOf } from '../common/places.js';
@@ -13,15 +14,23 @@ const TIP = { radius: 0.22, size: 0.3 };
 
 const hueOf = (pair) => `hue${pair % HUE_COUNT}`;
 
-/** Each cell's pair: that of the numbers that its lines lead to, or -1 if there are none or they differ. */
-function pairsOfCells(board) {
-  const pairs = range(board.nodeCount).map(() => -1);
-  for (const start of range(board.nodeCount).filter((cell) => board.clues[cell] !== NO_CLUE)) {
-    const cells = [start, ...board.linesFrom([start]).flatMap((edge) => [board.from[edge], board.to[edge]])];
-    const reached = unique(cells.map((cell) => board.clues[cell])).filter((pair) => pair !== NO_CLUE);
-    if (reached.length === 1) for (const cell of cells) pairs[cell] = reached[0];
+/** For each cell, the pair of the numbers that its lines lead to, or -1 if there are none or they differ. */
+function tracePairs(board) {
+  const { nodeCount, answerCount, slots, clues, from, to } = board;
+  const paths = separateAll(new Int32Array(nodeCount));
+  for (let edge = 0; edge < answerCount; edge++) if (slots[edge] === YES) join(paths, from[edge], to[edge]);
+  const pairOfPath = new Map();
+  for (let cell = 0; cell < nodeCount; cell++) {
+    if (clues[cell] === NO_CLUE) continue;
+    const path = rootOf(paths, cell);
+    pairOfPath.set(path, (pairOfPath.get(path) ?? clues[cell]) === clues[cell] ? clues[cell] : -1);
   }
-  return pairs;
+  return times(nodeCount, (cell) => pairOfPath.get(rootOf(paths, cell)) ?? -1);
+}
+
+function pairsOfCells(board) {
+  if (board.traced?.version !== board.version) board.traced = { version: board.version, pairs: tracePairs(board) };
+  return board.traced.pairs;
 }
 
 const isJoined = (board, pair) => board.tipOf(pair, 0) === board.numberCells[2 * pair + 1];

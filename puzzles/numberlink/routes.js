@@ -65,8 +65,9 @@ function findAtBottlenecks(board, pair, look) {
     kinds[board.tipOf(pair, 1)] = 0;
     space.searchedPair = pair;
   }
-  for (let cell = 0; cell < board.nodeCount; cell++) {
-    if (bottlenecks.order[cell] < 2 || bottlenecks.farSide[cell] < 0 || board.openAt[cell] === 0) continue;
+  const { order, farSide } = bottlenecks;
+  for (let cell = 0, end = board.nodeCount; cell < end; cell++) {
+    if (farSide[cell] < 0 || order[cell] < 2 || board.openAt[cell] === 0) continue;
     if (kinds[cell] === FREE && look(board, pair, cell)) return true;
   }
   return false;

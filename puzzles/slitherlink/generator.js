@@ -7,6 +7,7 @@ import { refuseSidesOutside, squares } from '../common/puzzle.js';
 const FLIP_PERCENTS = [0, 100, 40, 45];
 // An easy board this small may keep numbers that it could do without, so that a first puzzle needs little but counting.
 const BEGINNER_CELLS = 16;
+const HARDEST_SHARED_TIER = 3;
 
 function numbersOf(loop, { grid, sidesOf }) {
   const clues = new Int32Array(grid.size);
@@ -34,6 +35,6 @@ export const generator = {
     // By custom the numbers stand alike when the board is turned upside down.
     const groups = random.order((clues.length + 1) >> 1).map((cell) => [cell, clues.length - 1 - cell]);
     if (tier === 1 && clues.length <= BEGINNER_CELLS) groups.length = random.between(0, groups.length);
-    return yield* stripClues(job, clues, groups, tier);
+    return yield* stripClues(job, clues, groups, HARDEST_SHARED_TIER);
   },
 };
