@@ -10,10 +10,10 @@ import { drawBroken, drawPage } from '../play/hints/picture.js';
 import { stepSentence, techniqueName, walkSentences } from '../play/hints/words.js';
 import { mistakesOf, viewOf } from '../play/judge.js';
 import { ladderPuzzle, newTechniquesAt } from '../play/bundled.js';
-import { LADDER_LEVELS } from '../play/ladder.js';
+import { LEVELS } from '../play/ladder.js';
 import { lessonIds, techniqueLesson } from '../play/lessons.js';
 import { partFilledGame } from '../puzzles/__tests__/hintChecks.js';
-import { TYPES, typeById } from '../puzzles/index.js';
+import { TYPE_IDS, typeById } from '../puzzles/index.js';
 import { buildTheme } from '../theme/buildTheme.js';
 import { photograph, svgOf } from './pictures.js';
 
@@ -24,7 +24,7 @@ program
   .description(
     "Pictures of a Ladder's first levels and changes of difficulty, and of a hint for each sentence, in out/gallery/.",
   )
-  .addArgument(new Argument('<type>').choices(TYPES.map(({ id }) => id)))
+  .addArgument(new Argument('<type>').choices(TYPE_IDS))
   .option('--only <techniques...>', 'show these techniques and no boards')
   .option('--theme <name>', 'theme', 'light')
   .option('--lang <language>', 'language', 'en')
@@ -75,7 +75,7 @@ function hintCards(puzzles) {
 
 const levelAt = (level) => ladderPuzzle(type.id, level);
 const isNews = (level) => newTechniquesAt(type.id, level).length > 0;
-const played = times(LADDER_LEVELS, (i) => i + 1).filter((level) => SHOWN_LEVELS.includes(level) || isNews(level));
+const played = LEVELS.filter((level) => SHOWN_LEVELS.includes(level) || isNews(level));
 const boards = [
   ...SHOWN_LEVELS.map((level) =>
     boardCard(levelAt(level), {}, `Level ${level} <small>${newTechniquesAt(type.id, level).join(', ')}</small>`),

@@ -1,11 +1,11 @@
 #!/usr/bin/env node
 import { writeFileSync } from 'node:fs';
-import { program } from 'commander';
+import { Option, program } from 'commander';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { shelfOf } from '../play/bundled.js';
 import { parsePuzzleId } from '../play/puzzleIds.js';
 import { entryOf, packBlock, puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
-import { TYPES } from '../puzzles/index.js';
+import { TYPE_IDS, TYPES } from '../puzzles/index.js';
 import { DAILIES } from '../puzzles/packed/dailies.js';
 import { LADDERS } from '../puzzles/packed/ladders.js';
 import { DAILY_YEARS, datesOf } from './packing/bundled.js';
@@ -13,12 +13,14 @@ import { buildLadder } from './packing/ladder.js';
 import { digestOf } from './packing/worker.js';
 import { onAllCores } from './pool.js';
 
+const NAMES = [...TYPE_IDS, ...DAILY_YEARS.map(String)];
+
 program
   .description(
     'Builds the bundled Dailies and Ladders from their seeds. Released ones must not change, so by default it only adds what is missing.',
   )
-  .option('--rebuild [names...]', 'build these types and years again, or everything')
-  .option('--only <names...>', 'leave all other types and years as they are')
+  .addOption(new Option('--rebuild [names...]', 'build these types and years again, or everything').choices(NAMES))
+  .addOption(new Option('--only <names...>', 'leave all other types and years as they are').choices(NAMES))
   .option('--batches <count>', 'how many batches of 60 candidates each difficulty chooses from', Number, 10)
   .parse();
 

@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import which from 'which';
+import playwright from '../playwright.config.cjs';
 import { Sketch } from '../puzzles/common/sketch.js';
 
 /** Boards as pictures, outside the app: the same drawing data, as an SVG string. */
@@ -33,8 +33,7 @@ export function svgOf(view, colours, drawOver, width = 340) {
 
 /** Saves each `{file, html}` as a PNG, cropped to its content. */
 export async function photograph(pages, width) {
-  const executablePath = which.sync(process.env.CHROMIUM ?? 'chromium');
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(playwright.use.launchOptions);
   const page = await browser.newPage({ viewport: { width, height: 100 } });
   for (const { file, html } of pages) {
     await page.setContent(html);

@@ -2,14 +2,15 @@
 import { Argument, program } from 'commander';
 import { sum, times } from '../engine/lists.js';
 import { DIFFICULTIES } from '../engine/solve.js';
-import { TYPES } from '../puzzles/index.js';
+import { LADDER_LEVELS } from '../play/ladder.js';
+import { TYPE_IDS } from '../puzzles/index.js';
 import { DAILY_YEARS } from './packing/bundled.js';
 import { onAllCores } from './pool.js';
 
 program
   .description('Proves puzzles unique with the independent counter, or plays generated ones through by hints.')
   .addArgument(new Argument('<what>').choices(['ladders', 'dailies', 'generated', 'hints']))
-  .argument('[types...]')
+  .addArgument(new Argument('[types...]').choices(TYPE_IDS))
   .option('--count <count>', 'puzzles for each type and difficulty (default: 200 generated, 2 by hints)', Number)
   .parse();
 
@@ -21,12 +22,12 @@ const chunksOf = (total) =>
 const byDifficulty = (chunks) =>
   DIFFICULTIES.flatMap((difficulty) => chunks.map((chunk) => ({ difficulty, ...chunk })));
 const parts = {
-  ladders: chunksOf(300),
+  ladders: chunksOf(LADDER_LEVELS),
   dailies: DAILY_YEARS.map((year) => ({ year })),
   generated: byDifficulty(chunksOf(count)),
   hints: byDifficulty(chunksOf(count)),
 }[what];
-const types = TYPES.map(({ id }) => id).filter((id) => named.length === 0 || named.includes(id));
+const types = named.length > 0 ? named : TYPE_IDS;
 
 const worker = new URL('./verifyWorker.js', import.meta.url);
 const reports = await onAllCores(worker, { label: 'Verifying', tasks: types.length * parts.length }, (run) =>
