@@ -6,7 +6,7 @@ import { boardOf } from '../../puzzles/common/puzzle.js';
 
 export const MOST_PAGES = 4;
 // Rounds of groundwork after which a real mark is surely too far off.
-const MOST_ROUNDS = 12;
+const MOST_ROUNDS = 48;
 // Above the easy tiers, steps are costly to find and there are few to choose from.
 const EASY_TIER = 2;
 const MOST_HARD_OFFERS = 6;

@@ -1,9 +1,12 @@
 import { Board, EITHER, NO, NO_CLUE, YES } from '../../engine/board.js';
 import { ANY_CODE, codeOf, numberOfCode } from '../../engine/codes.js';
+import { times } from '../../engine/lists.js';
 
 export const NOBODY = -1;
 // Nobody tries out the rectangles of a large number that still has many.
 const MOST_CELLS_TRIED = 100;
+
+export const cellsIn = ({ cellAt }, { x, y, w, h }) => times(w * h, (i) => cellAt(x + (i % w), y + Math.floor(i / w)));
 
 /**
  * One slot for each rectangle that a number could take, then one a cell for the number that owns it.
@@ -33,8 +36,11 @@ export class ShikakuBoard extends Board {
     this.owner = this.track(size);
     // The drawn rectangle over each cell, or NOBODY.
     this.drawn = this.track(size);
+    this.drawnByPlayer = null;
     // Scratch space for the techniques.
     this.options = [];
+    // The version at which two numbers were last seen to want a cell.
+    this.contestedAt = new Int32Array(size).fill(-1);
     this.pocket = new Int32Array(size);
     this.visited = new Int32Array(size);
     this.visit = 0;
@@ -46,6 +52,7 @@ export class ShikakuBoard extends Board {
   setUp() {
     const { clues, numbers, numbersBefore, width, height } = this;
     let total = 0;
+    this.drawnByPlayer = null;
     this.numberCount = 0;
     for (let y = 0, cell = 0; y < height; y++) {
       for (let x = 0, inRow = 0; x < width; x++, cell++) {
@@ -219,18 +226,23 @@ export class ShikakuBoard extends Board {
     return { key: 'text', values: { clue: this.clues[this.numberOf[rect]] } };
   }
 
+  /** A rectangle is marked in its first cell, by one more than its last. */
   markOfRectangle(rect) {
-    const { cellAt } = this.grid;
-    return [cellAt(this.left[rect], this.top[rect]), cellAt(this.right[rect] - 1, this.bottom[rect] - 1) + 1];
+    return (this.bottom[rect] - 1) * this.width + this.right[rect];
+  }
+
+  spotOfRectangle(rect) {
+    return this.top[rect] * this.width + this.left[rect];
   }
 
   factOfMark(spot, mark) {
-    const rect = this.rectanglesOver(spot).find((over) => String(this.markOfRectangle(over)) === `${spot},${mark}`);
+    const isMarked = (rect) => this.spotOfRectangle(rect) === spot && this.markOfRectangle(rect) === mark;
+    const rect = this.rectanglesOver(spot).find(isMarked);
     return rect === undefined ? null : [rect, YES];
   }
 
   markOfFact(slot, mask) {
-    return slot < this.answerCount && mask === YES ? this.markOfRectangle(slot) : null;
+    return slot < this.answerCount && mask === YES ? [this.spotOfRectangle(slot), this.markOfRectangle(slot)] : null;
   }
 
   isLocked() {
@@ -248,32 +260,18 @@ export class ShikakuBoard extends Board {
     return clue < 0 ? this.placeOfMark(~clue) : this.grid.placeOf(clue);
   }
 
+  /** What the player has drawn, whether or not it has a slot. */
+  playersRectangles() {
+    return (this.drawnByPlayer ??= this.marks.flatMap((mark, spot) => {
+      if (mark === 0) return [];
+      const place = this.placeOfMark(spot);
+      const numbers = cellsIn(this.grid, place).filter((cell) => this.isNumber(cell));
+      const area = place.w * place.h;
+      return [{ spot, place, numbers, area, fits: numbers.length === 1 && this.clues[numbers[0]] === area }];
+    }));
+  }
+
   placeOfMark(spot) {
     return this.type.input.placeOfSpot(this, spot, this.marks?.[spot] || spot + 1);
   }
 }
-
-/** Sites are indexes into `board.numbers`. */
-export const openNumbers = {
-  count: (board) => board.numberCount,
-  wake(board, slot, stage) {
-    if (slot >= board.answerCount) return;
-    const number = board.numberOf[slot];
-    if (board.drawn[number] === NOBODY) stage.add(board.indexOfNumber[number]);
-  },
-};
-
-export const openCells = {
-  count: (board) => board.grid.size,
-  wake(board, slot, stage) {
-    if (slot >= board.answerCount) return;
-    const { width, drawn } = board;
-    for (let y = board.top[slot]; y < board.bottom[slot]; y++) {
-      for (let cell = y * width + board.left[slot], end = y * width + board.right[slot]; cell < end; cell++) {
-        if (drawn[cell] === NOBODY) stage.add(cell);
-      }
-    }
-  },
-};
-
-export const everyRectangle = { count: (board) => board.answerCount };

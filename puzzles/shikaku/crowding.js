@@ -1,8 +1,9 @@
-import { EITHER, NO } from '../../engine/board.js';
+import { EITHER, NO, YES } from '../../engine/board.js';
 import { STEP_X, STEP_Y } from '../../engine/grid.js';
 import { sum, unique } from '../../engine/lists.js';
-import { everyRectangle, NOBODY, openCells } from './board.js';
+import { NOBODY } from './board.js';
 import { drawnFacts, openOver, showOptions, showSpots, whyRuledOut } from './evidence.js';
+import { everyRectangle, openCells } from './scopes.js';
 
 /** Techniques that rule a rectangle out by what it would leave for the others. */
 
@@ -83,11 +84,20 @@ function listOpenings(board, rect) {
   return count;
 }
 
+/** Only a drawn rectangle changes the pockets. */
+const rectanglesAmongWalls = {
+  ...everyRectangle,
+  wake({ slots, answerCount }, slot, stage) {
+    if (slots[slot] !== YES) return;
+    for (let rect = 0; rect < answerCount; rect++) if (slots[rect] === EITHER) stage.add(rect);
+  },
+};
+
 export const areaCount = {
   id: 'area-count',
   tier: 3,
   sweeping: true,
-  scope: everyRectangle,
+  scope: rectanglesAmongWalls,
   find(board, rect) {
     const openings = board.slots[rect] === EITHER ? listOpenings(board, rect) : 0;
     if (openings < 2) return false;

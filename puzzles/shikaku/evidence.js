@@ -1,13 +1,13 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
-import { times, unique } from '../../engine/lists.js';
-import { grow } from '../common/places.js';
-import { MARK, OVERLAY } from '../common/sketch.js';
-import { NOBODY } from './board.js';
+import { unique } from '../../engine/lists.js';
+import { centreOf, grow } from '../common/places.js';
+import { MARK, OVERLAY, SHADE } from '../common/sketch.js';
+import { cellsIn, NOBODY } from './board.js';
 
 const OPTION = { layer: MARK, stroke: 'whatIf', width: 0.05, dash: 0.07, square: true };
 const SPOT = { layer: OVERLAY, stroke: 'evidence', width: 0.06 };
-
-export const cellsIn = ({ cellAt }, { x, y, w, h }) => times(w * h, (i) => cellAt(x + (i % w), y + Math.floor(i / w)));
+const SPOT_RADIUS = 0.29;
+const STRANDED = { layer: OVERLAY, stroke: 'error', width: 0.09 };
 
 export const openOver = (board, cell) => board.rectanglesOver(cell).filter((rect) => board.slots[rect] === EITHER);
 
@@ -48,5 +48,30 @@ export function showOptions(board, rects) {
 /** A step's `draw` that puts a ring in each empty cell that the sentence speaks of. */
 export function showSpots(board, cells) {
   const places = cells.filter((cell) => !board.isNumber(cell)).map(board.grid.placeOf);
-  return (sketch) => places.forEach(({ x, y }) => sketch.circle(x + 0.5, y + 0.5, 0.29, SPOT));
+  return (sketch) => places.forEach(({ x, y }) => sketch.circle(x + 0.5, y + 0.5, SPOT_RADIUS, SPOT));
+}
+
+/** A step's `draw` for cells that each have a few `rects` left. A cell's ring and its rectangles share a hue, and a wash shows where they meet. */
+export function showRivals(board, rivals) {
+  const drawings = rivals.map(({ cell, rects }, index) => ({
+    hue: `hue${index & 1}`,
+    ring: board.isNumber(cell) ? null : centreOf(board.grid.placeOf(cell)),
+    places: rects.map((rect, i) => grow(board.placeOfSlot(rect), -0.08 - 0.06 * (i + (index & 1) / 2))),
+  }));
+  return (sketch) => {
+    for (const { hue, ring, places } of drawings) {
+      for (const { x, y, w, h } of places) {
+        sketch.rect(x, y, w, h, { layer: SHADE, fill: hue, opacity: 0.16 });
+        sketch.rect(x, y, w, h, { ...OPTION, stroke: hue });
+      }
+      if (ring) sketch.circle(...ring, SPOT_RADIUS, { ...SPOT, stroke: hue });
+    }
+  };
+}
+
+/** A step's `draw` that crosses a cell which nothing would cover. On a number, the cross stands in the corner. */
+export function showStranded(board, cell) {
+  const [x, y] = centreOf(board.grid.placeOf(cell));
+  const at = board.isNumber(cell) ? [x + 0.3, y - 0.3, 0.15] : [x, y, 0.24];
+  return (sketch) => sketch.cross(...at, STRANDED);
 }

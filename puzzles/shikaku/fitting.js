@@ -1,6 +1,7 @@
-import { EITHER, YES } from '../../engine/board.js';
-import { NOBODY, openCells, openNumbers } from './board.js';
+import { EITHER, NO_CLUE, YES } from '../../engine/board.js';
+import { NOBODY } from './board.js';
 import { drawnFacts, openOver, showOptions, showSpots, whyRuledOut } from './evidence.js';
+import { openCells, openNumbers } from './scopes.js';
 
 /** Techniques that look at one number's rectangles, or at the rectangles over one cell. */
 
@@ -28,13 +29,17 @@ export const onlyRectangle = {
 
 /** How many open rectangles cover an empty cell, if they all belong to one number, and otherwise 0. */
 function coversByOneNumber(board, cell) {
-  if (board.owner[cell] !== NOBODY || board.isNumber(cell)) return 0;
+  if (board.owner[cell] !== NOBODY || board.clues[cell] !== NO_CLUE || board.contestedAt[cell] === board.version)
+    return 0;
   const { slots, nextLink, linked, numberOf, options } = board;
   let count = 0;
   for (let link = board.firstLink[cell]; link >= 0; link = nextLink[link]) {
     const rect = linked[link];
     if (slots[rect] !== EITHER) continue;
-    if (count > 0 && numberOf[rect] !== numberOf[options[0]]) return 0;
+    if (count > 0 && numberOf[rect] !== numberOf[options[0]]) {
+      board.contestedAt[cell] = board.version;
+      return 0;
+    }
     options[count++] = rect;
   }
   return count;
@@ -90,7 +95,8 @@ export const cornerOwner = {
   id: 'corner-owner',
   tier: 2,
   scope: openCells,
-  find: (board, cell) => board.owner[cell] === NOBODY && cornerSide(board, cell) >= 0 && findSoleOwner(board, cell),
+  find: (board, cell) =>
+    coversByOneNumber(board, cell) > 0 && cornerSide(board, cell) >= 0 && findSoleOwner(board, cell),
   explain(board, cell, number) {
     const told = explainSoleOwner(board, cell, number);
     const side = cornerSide(board, cell);

@@ -4,24 +4,15 @@ import { toRows } from '../../engine/lists.js';
 import { textRows } from '../common/format.js';
 import { CLUE_TEXT, drawGrid, FINISHED_CLUE_TEXT, noMargins, writeInCell } from '../common/parts.js';
 import { centreOf, contains, drawPlace, grow, overlap } from '../common/places.js';
-import { CLUE, GROUND, MARK } from '../common/sketch.js';
-import { NOBODY } from './board.js';
-import { cellsIn } from './evidence.js';
+import { CLUE, GROUND, MARK, TINT } from '../common/sketch.js';
+import { cellsIn, NOBODY } from './board.js';
 
 const TINTS = 8;
 const INSET = 0.06;
 const OUTLINE = { layer: MARK, stroke: 'pen', width: 0.06 };
 const AREA_TEXT = { layer: CLUE, fill: 'pen', size: 0.32, weight: 'bold' };
+const UNTINTED = { layer: TINT, fill: 'paper' };
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
-
-const drawnRectangles = ({ board, marks }) =>
-  marks.flatMap((mark, spot) => {
-    if (mark === 0) return [];
-    const place = board.placeOfMark(spot);
-    const numbers = cellsIn(board.grid, place).filter((cell) => board.isNumber(cell));
-    const area = place.w * place.h;
-    return [{ place, numbers, area, fits: numbers.length === 1 && board.clues[numbers[0]] === area }];
-  });
 
 /** A number's tint follows from where it stands, so that it never changes and near numbers seldom share one. */
 const tintOf = (board, number) => `tint${(board.indexOfNumber[number] * 3) % TINTS}`;
@@ -68,10 +59,11 @@ function drawFact(sketch, { board }, [slot, mask], { colour, opacity }) {
 const drawProven = (sketch, view, fact) =>
   drawFact(sketch, view, fact, { colour: 'helper', opacity: fact[1] === NO ? 0.35 : 1 });
 
-/** The premises that no drawn rectangle shows, for a step that outlines only what its sentence names. */
+/** Draws the premises that no drawn rectangle shows, and takes their tint off, so that only what the sentence names stands out. */
 export function drawQuietly(sketch, board, premises) {
-  for (const fact of premises) {
-    if (fact[0] >= board.answerCount || fact[1] === NO) drawProven(sketch, { board }, fact);
+  for (const fact of premises.filter(([slot, mask]) => slot >= board.answerCount || mask === NO)) {
+    drawPlace(sketch, board.placeOfSlot(fact[0]), UNTINTED, 0);
+    drawProven(sketch, { board }, fact);
   }
 }
 
@@ -94,7 +86,7 @@ export const look = {
 
   draw(sketch, view) {
     const { puzzle, board } = view;
-    const rectangles = drawnRectangles(view);
+    const rectangles = board.playersRectangles();
     drawGrid(sketch, puzzle);
     for (const { place, numbers, area, fits } of rectangles) {
       if (fits) drawPlace(sketch, place, { layer: GROUND, fill: tintOf(board, numbers[0]) }, INSET);
@@ -112,7 +104,7 @@ export const look = {
 
   describe(view, cell) {
     const { board, proven } = view;
-    const around = drawnRectangles(view).find(({ place }) => contains(place, board.grid.placeOf(cell)));
+    const around = board.playersRectangles().find(({ place }) => contains(place, board.grid.placeOf(cell)));
     const code = proven[board.answerCount + cell];
     const owner = code && numberOfCode(code);
     return [

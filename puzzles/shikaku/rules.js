@@ -1,33 +1,25 @@
 import { NO } from '../../engine/board.js';
 import { overlap } from '../common/places.js';
-import { openCells, openNumbers } from './board.js';
-import { cellsIn, showSpots, whyRuledOut } from './evidence.js';
+import { showSpots, whyRuledOut } from './evidence.js';
+import { openCells, openNumbers } from './scopes.js';
 
 /** Marks are only there on a player's board, and never change under it. */
 const drawnMarks = { count: (board) => board.marks?.length ?? 0, wake() {} };
 
-const numbersUnder = (board, spot) =>
-  cellsIn(board.grid, board.placeOfMark(spot)).filter((cell) => board.isNumber(cell));
-
-function areaOf(board, spot) {
-  const { w, h } = board.placeOfMark(spot);
-  return w * h;
-}
+const drawnAt = (board, spot) => board.playersRectangles().find((drawn) => drawn.spot === spot);
 
 const ruleOnMarks = (id, isBroken) => ({
   id,
   scope: drawnMarks,
-  find: (board, spot) => board.marks[spot] !== 0 && isBroken(board, spot, numbersUnder(board, spot)) && board.fail(),
+  find: (board, spot) => board.marks[spot] !== 0 && isBroken(board, drawnAt(board, spot)) && board.fail(),
   explain(board, spot) {
-    const numbers = numbersUnder(board, spot);
-    return { values: { area: areaOf(board, spot), clue: board.clues[numbers[0]] }, clues: [~spot] };
+    const { area, numbers } = drawnAt(board, spot);
+    return { values: { area, clue: board.clues[numbers[0]] }, clues: [~spot] };
   },
 });
 
-const overlapsAnother = (board, spot) =>
-  board.marks.some(
-    (mark, other) => mark !== 0 && other !== spot && overlap(board.placeOfMark(spot), board.placeOfMark(other)),
-  );
+const overlapsAnother = (board, drawn) =>
+  board.playersRectangles().some((other) => other !== drawn && overlap(drawn.place, other.place));
 
 function isUncoverable({ firstLink, nextLink, linked, slots }, cell) {
   for (let link = firstLink[cell]; link >= 0; link = nextLink[link]) if (slots[linked[link]] !== NO) return false;
@@ -35,12 +27,9 @@ function isUncoverable({ firstLink, nextLink, linked, slots }, cell) {
 }
 
 export const rules = [
-  ruleOnMarks('no-number', (board, spot, numbers) => numbers.length === 0),
-  ruleOnMarks('two-numbers', (board, spot, numbers) => numbers.length > 1),
-  ruleOnMarks(
-    'wrong-area',
-    (board, spot, numbers) => numbers.length === 1 && board.clues[numbers[0]] !== areaOf(board, spot),
-  ),
+  ruleOnMarks('no-number', (board, { numbers }) => numbers.length === 0),
+  ruleOnMarks('two-numbers', (board, { numbers }) => numbers.length > 1),
+  ruleOnMarks('wrong-area', (board, { numbers, fits }) => numbers.length === 1 && !fits),
   ruleOnMarks('overlap', overlapsAnother),
   {
     id: 'no-room',

@@ -1,11 +1,10 @@
 import { EITHER, NO } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
 import { drawBadge } from '../common/hintMarks.js';
-import { centreOf } from '../common/places.js';
-import { MARK } from '../common/sketch.js';
-import { everyRectangle, NOBODY } from './board.js';
-import { showOptions, showSpots, whyRuledOut } from './evidence.js';
+import { NOBODY } from './board.js';
+import { showRivals, showStranded, whyRuledOut } from './evidence.js';
 import { drawQuietly } from './look.js';
+import { everyRectangle } from './scopes.js';
 
 /** A rectangle squeezes a cell when it leaves only a few of the ways to cover it. These techniques put squeezes together. */
 
@@ -15,8 +14,10 @@ const MOST_CASES = 6;
 const LONGEST_CHAIN = 5;
 // An entry is the cell, how many ways are left, and those ways.
 const ENTRY = 2 + MOST_LEFT;
-const LINK = { layer: MARK, stroke: 'whatIf', width: 0.05 };
 
+const spanOf = (from, to) => (1 << to) - (1 << from);
+
+/** Lists each cell with few options as: the cell, how many, the columns and the rows that they span as bits, and the options. */
 function listOptions(board) {
   const { squeezes, options } = board;
   const { cells } = squeezes;
@@ -28,7 +29,16 @@ function listOptions(board) {
     if (count < 2 || count > MOST_OPTIONS) continue;
     cells[length++] = cell;
     cells[length++] = count;
-    for (let i = 0; i < count; i++) cells[length++] = options[i];
+    let columns = 0;
+    let rows = 0;
+    for (let i = 0; i < count; i++) {
+      cells[length + 2 + i] = options[i];
+      columns |= spanOf(board.left[options[i]], board.right[options[i]]);
+      rows |= spanOf(board.top[options[i]], board.bottom[options[i]]);
+    }
+    cells[length++] = columns;
+    cells[length++] = rows;
+    length += count;
   }
   squeezes.cellsLength = length;
   for (let rect = 0; rect < board.answerCount; rect++) squeezes.from[rect] = squeezes.to[rect] = -1;
@@ -53,10 +63,15 @@ function squeezesBy(board, rect) {
   if (squeezes.from[rect] >= 0) return squeezes;
   const { cells, entries, cellsLength } = squeezes;
   squeezes.from[rect] = squeezes.length;
-  for (let at = 0; at < cellsLength; at += 2 + cells[at + 1]) {
+  const columns = spanOf(board.left[rect], board.right[rect]);
+  const rows = spanOf(board.top[rect], board.bottom[rect]);
+  for (let at = 0; at < cellsLength; at += 4 + cells[at + 1]) {
+    if ((cells[at + 2] & columns) === 0 || (cells[at + 3] & rows) === 0 || board.covers(rect, cells[at])) continue;
     const count = cells[at + 1];
     let left = 0;
-    for (let i = 0; i < count; i++) if (!board.overlaps(rect, cells[at + 2 + i])) options[left++] = cells[at + 2 + i];
+    for (let i = at + 4, end = i + count; i < end && left <= MOST_LEFT; i++) {
+      if (!board.overlaps(rect, cells[i])) options[left++] = cells[i];
+    }
     if (left === 0 || left === count || left > MOST_LEFT) continue;
     if (!board.isNumber(cells[at]) && repeatsEntry(board, squeezes.from[rect], left)) continue;
     entries[squeezes.length++] = cells[at];
@@ -78,14 +93,14 @@ function shutsOut(board, rect, entry) {
 
 const waysLeft = ({ squeezes: { entries } }, entry) => entries.slice(entry + 2, entry + 2 + entries[entry + 1]);
 
-/** The ways that the `shown` entries have left are dotted. */
+/** The `shown` entries have their cell ringed, and the ways that it has left dotted. */
 function explainEntries(board, rect, entries, shown = entries) {
-  const cells = entries.map((entry) => board.squeezes.entries[entry]);
-  const drawWays = showOptions(
+  const cellOf = (entry) => board.squeezes.entries[entry];
+  const cells = entries.map(cellOf);
+  const drawWays = showRivals(
     board,
-    shown.flatMap((entry) => waysLeft(board, entry)),
+    shown.map((entry) => ({ cell: cellOf(entry), rects: waysLeft(board, entry) })),
   );
-  const drawSpots = showSpots(board, cells);
   const [first, second] = cells.filter((cell) => board.isNumber(cell)).map((cell) => board.clues[cell]);
   const premises = whyRuledOut(board, cells);
   return {
@@ -96,7 +111,6 @@ function explainEntries(board, rect, entries, shown = entries) {
     draw(sketch) {
       drawQuietly(sketch, board, premises);
       drawWays(sketch);
-      drawSpots(sketch);
     },
   };
 }
@@ -167,8 +181,7 @@ export const forcingChain = {
     const { cause, parent } = board.chain;
     const links = [];
     for (let i = last; i > 0; i = parent[i]) links.unshift(cause[i]);
-    const stops = [board.numberOf[rect], ...[...links, ending].map((entry) => entries[entry])];
-    const places = stops.map(board.grid.placeOf);
+    const places = links.map((entry) => board.grid.placeOf(entries[entry]));
     const told = explainEntries(board, rect, [...links, ending], links);
     const end = entries[ending];
     return {
@@ -177,8 +190,8 @@ export const forcingChain = {
       values: { clue: told.values.clue, other: board.clues[end] },
       draw(sketch) {
         told.draw(sketch);
-        sketch.polyline(places.map(centreOf), LINK);
-        places.slice(1).forEach((place, i) => drawBadge(sketch, place, i + 1));
+        showStranded(board, end)(sketch);
+        places.forEach((place, i) => drawBadge(sketch, place, i + 1));
       },
     };
   },

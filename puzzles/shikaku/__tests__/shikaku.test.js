@@ -1,7 +1,12 @@
+import * as fc from 'fast-check';
 import { grade } from '../../../engine/grade.js';
+import { gridOf } from '../../../engine/grid.js';
 import { toRows } from '../../../engine/lists.js';
+import { solutionsOf } from '../../__tests__/counter.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf } from '../../common/puzzle.js';
+import { cellsIn } from '../board.js';
+import { canRecut, flushPairs } from '../cuts.js';
 import { shikaku } from '../index.js';
 import * as oracle from './oracle.js';
 
@@ -34,4 +39,22 @@ describe('any valid input is graded', () => {
   ])('%s', (name, puzzle, status) => {
     expect(grade(boardOf(shikaku, puzzle)).status).toBe(status);
   });
+});
+
+test('a flush pair can be cut anew just when it has a second solution', () => {
+  const side = fc.integer({ min: 1, max: 4 });
+  const property = fc.property(side, side, side, fc.nat(), fc.nat(), fc.boolean(), (w1, w2, h, a, b, isTurned) => {
+    const [width, height] = isTurned ? [h, w1 + w2] : [w1 + w2, h];
+    const grid = gridOf(width, height);
+    const pieceOf = (start, length, pick) => {
+      const place = isTurned ? { x: 0, y: start, w: h, h: length } : { x: start, y: 0, w: length, h };
+      return { ...place, cell: cellsIn(grid, place)[pick % (length * h)] };
+    };
+    const pieces = [pieceOf(0, w1, a), pieceOf(w1, w2, b)];
+    const clues = new Map(pieces.map((piece) => [piece.cell, piece.w * piece.h]));
+    const puzzle = puzzleOf(...toRows(width, height, (cell) => clues.get(cell) ?? _));
+    expect(flushPairs(pieces)).toEqual([pieces]);
+    expect(canRecut(grid, pieces)).toBe(solutionsOf(oracle.encode, puzzle).length > 1);
+  });
+  fc.assert(property, { seed: 1, numRuns: 100 });
 });

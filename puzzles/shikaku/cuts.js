@@ -1,0 +1,86 @@
+/** @typedef {{x: number, y: number, w: number, h: number, cell: number}} Piece A planted rectangle, and the cell of its number. */
+
+// Middling blocks have the most shapes, and so make the hardest boards. A few larger ones are let in for the look.
+const LARGEST_AREA = [9, 12, 12, 10, 8];
+const BLOCK_WEIGHT = [16, 24, 60, 70, 70];
+
+function weightOf(w, h, tier) {
+  const area = w * h;
+  if (area === 1 || area > LARGEST_AREA[tier - 1] + 4) return 0;
+  if (area > LARGEST_AREA[tier - 1]) return w > 1 && h > 1 ? 2 : 0;
+  if (w > 1 && h > 1) return BLOCK_WEIGHT[tier - 1] >> (area === 9 ? 1 : 0);
+  return area === 2 ? 4 : area <= 4 ? 10 : area <= 6 ? 4 : 1;
+}
+
+/** Leftover strips gather at the far sides, so those are chosen at random. */
+function mirrored(pieces, random, width, height) {
+  if (random.chance(50)) for (const piece of pieces) piece.x = width - piece.x - piece.w;
+  if (random.chance(50)) for (const piece of pieces) piece.y = height - piece.y - piece.h;
+  for (const piece of pieces) piece.cell = piece.y * width + piece.x;
+  return pieces;
+}
+
+/** Cuts the board into rectangles from the top left on, or gives null where a single cell is left over. */
+export function cutUp({ board: { width, height }, random, tier }) {
+  const filledTo = new Int32Array(width);
+  const pieces = [];
+  const largest = Math.min(16, Math.max(6, (width * height) >> 2));
+  for (;;) {
+    let x = 0;
+    for (let column = 1; column < width; column++) if (filledTo[column] < filledTo[x]) x = column;
+    const y = filledTo[x];
+    if (y === height) return mirrored(pieces, random, width, height);
+    let gap = 1;
+    while (x + gap < width && filledTo[x + gap] === y) gap++;
+    const piece = { x, y, w: 0, h: 0, cell: 0 };
+    let total = 0;
+    for (let w = 1; w <= gap; w++) {
+      for (let h = 1; y + h <= height && w * h <= largest; h++) {
+        if (y + 1 === height && gap - w === 1) continue;
+        // Pieces that end level with a neighbour or leave one row over tend to make dull, ambiguous boards.
+        const isAwkward = y + h + 1 === height || (y + h < height && x > 0 && filledTo[x - 1] === y + h);
+        const weight = weightOf(w, h, tier) * (isAwkward ? 1 : 2);
+        total += weight;
+        if (weight === 0 || random.below(total) >= weight) continue;
+        piece.w = w;
+        piece.h = h;
+      }
+    }
+    if (total === 0) return null;
+    filledTo.fill(y + piece.h, x, x + piece.w);
+    pieces.push(piece);
+  }
+}
+
+/** The pairs of pieces that together make a rectangle. No other pair's space can be cut in a second way. */
+export function flushPairs(pieces) {
+  const pairs = [];
+  for (let i = 0; i < pieces.length; i++) {
+    const a = pieces[i];
+    for (let j = 0; j < pieces.length; j++) {
+      const b = pieces[j];
+      if (a.y === b.y ? a.h === b.h && a.x + a.w === b.x : a.x === b.x && a.w === b.w && a.y + a.h === b.y)
+        pairs.push([a, b]);
+    }
+  }
+  return pairs;
+}
+
+/** Whether the numbers of a flush pair also suit another cut, which would be a second solution. */
+export function canRecut({ columnOf, rowOf }, pair) {
+  const first = pair[0];
+  const second = pair[1];
+  const across = second.x + second.w - first.x;
+  const down = second.y + second.h - first.y;
+  const area = first.w * first.h;
+  // The first number could take the near end of the pair's span, or the far end.
+  const takesEnd = (along, start, span, length, isPlanted) => {
+    const own = along[first.cell] - start;
+    const other = along[second.cell] - start;
+    return (!isPlanted && own < length && other >= length) || (own >= span - length && other < span - length);
+  };
+  return (
+    (area % down === 0 && takesEnd(columnOf, first.x, across, area / down, first.h === down)) ||
+    (area % across === 0 && takesEnd(rowOf, first.y, down, area / across, first.w === across))
+  );
+}
