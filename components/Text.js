@@ -29,6 +29,7 @@ export function Text({
   const scale = Math.min(pageTextScale, maxScale);
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxScale}
       style={[
         typeface(weight ?? usualWeight),

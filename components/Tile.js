@@ -8,6 +8,7 @@ import { lettersIn, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const NARROWEST_TILE = 68;
+const MOST_TEXT_SCALE = 1.8;
 const FRAME_WIDTH = 8;
 // An estimate, so that the grid does not shift after it is measured.
 const LETTER_WIDTH = 6.9;
@@ -15,7 +16,8 @@ const LETTER_WIDTH = 6.9;
 /** One choice among Tiles, in the first of `columnChoices` that leaves each tile room for the longest word. */
 export function TileGroup({ label, columnChoices, wide, children }) {
   const words = Children.toArray(children).flatMap((tile) => tile.props.label.split(' '));
-  const widest = Math.max(...words.map(lettersIn)) * LETTER_WIDTH * useTextScale() + FRAME_WIDTH;
+  const widest =
+    Math.max(...words.map(lettersIn)) * LETTER_WIDTH * Math.min(useTextScale(), MOST_TEXT_SCALE) + FRAME_WIDTH;
   const fitting = useColumnWidth(wide) / scaled(Math.max(widest, NARROWEST_TILE));
   const columns = columnChoices.find((count) => count <= fitting) ?? columnChoices.at(-1);
   return (
@@ -45,7 +47,7 @@ export function Tile({ label, chosen, badge, children, ...rest }) {
           </View>
         )}
       </View>
-      <Text variant="tag" center style={styles.name}>
+      <Text variant="tag" center maxScale={MOST_TEXT_SCALE} style={styles.name}>
         {label}
       </Text>
     </Touchable>

@@ -23,12 +23,9 @@
       [tabindex] {
         scroll-margin: 24px;
       }
-      /* Lines break between words and phrases, as a phone breaks them. */
+      /* Korean reads best when lines break between words. */
       :lang(ko) {
         word-break: keep-all;
-      }
-      :lang(ja) {
-        word-break: auto-phrase;
       }
       #announcer {
         position: absolute;
