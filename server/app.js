@@ -9,11 +9,14 @@ import { deviceRoutes, openRoutes } from './routes.js';
 const MAX_BODY_BYTES = 1024 * 1024;
 const MAX_MESSAGE_LENGTH = 500;
 
-const validatorFor =
+export const validatorFor =
   ({ schema }) =>
   (input) => {
-    const { data, error } = z.safeParse(schema, input);
-    return error ? { error: new Error(z.prettifyError(error).slice(0, MAX_MESSAGE_LENGTH)) } : { value: data };
+    // Listing every fault of a large body would hold up all other calls for many seconds.
+    const { data, error } = z.safeParse(schema, input, { abortEarly: true });
+    if (!error) return { value: data };
+    const [{ path, message }] = error.issues;
+    return { error: new Error(`${path.join('.') || 'body'}: ${message}`.slice(0, MAX_MESSAGE_LENGTH)) };
   };
 
 function answerError(error, request, reply) {

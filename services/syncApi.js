@@ -3,9 +3,11 @@ import { jwtDecode } from 'jwt-decode';
 
 const TIMEOUT_MS = 20000;
 const RENEW_AHEAD_MS = 60000;
+// A proxy's or a hotspot's own page is no answer, whatever its status.
+const JSON_ONLY = { responseType: 'json', transitional: { silentJSONParsing: false } };
 
-/** The HTTP status of a failed call; undefined when no answer came. */
-export const statusOf = (error) => error.response?.status;
+/** The HTTP status of a failed call; undefined when no answer came from the server itself. */
+export const statusOf = ({ response }) => (response?.data?.error ? response.status : undefined);
 
 /** Whether sending the same again could never work. 401, 408 and 429 mean "later". */
 export const isRefusal = (error) =>
@@ -20,7 +22,7 @@ export const isGone = (error) => statusOf(error) === 410;
  */
 export function createSyncApi({ baseURL, secretStore, now }) {
   // Made for each call, so that a player who never syncs never loads axios.
-  const http = () => createHttp({ baseURL, timeout: TIMEOUT_MS });
+  const http = () => createHttp({ baseURL, timeout: TIMEOUT_MS, ...JSON_ONLY });
   let session = null;
   let registering = null;
 

@@ -1,6 +1,7 @@
 import { emptyProgress, isClosed, isNewer, mergeProgress } from '../play/merge.js';
 
-export const httpError = (status) => Object.assign(new Error(`Status ${status}`), { response: { status } });
+export const httpError = (status) =>
+  Object.assign(new Error(`Status ${status}`), { response: { status, data: { error: 'Refused' } } });
 
 /**
  * The sync server in memory, as one group that every device is in. It records `calls` as `[method, ...arguments]`.

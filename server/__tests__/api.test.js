@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 import { jwtDecode } from 'jwt-decode';
+import * as z from 'zod';
+import { gameSchema } from '../../play/schemas.js';
 import { blankGame } from '../../testing/device.js';
+import { validatorFor } from '../app.js';
 import { readConfig } from '../config.js';
 import { openDatabase } from '../database.js';
 import { caller, createSite, DATABASES, link, pullAll, rankedResult, register } from '../testing/harness.js';
@@ -339,4 +342,17 @@ test('a bad setting stops the start and is named', async () => {
     'TOKEN_SECRET',
   );
   await site.remove();
+});
+
+test('a large body is checked no further than its first fault', () => {
+  const games = [
+    {},
+    {
+      get id() {
+        throw new Error('Read on');
+      },
+    },
+  ];
+  const check = validatorFor({ schema: z.object({ games: z.array(gameSchema) }) });
+  expect(check({ games }).error.message).toMatch(/^games\.0\.id: /);
 });

@@ -1,4 +1,6 @@
 // The app's own stores and HTTP client against the real server.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import * as fc from 'fast-check';
 import { DAY_MS } from '../../play/dates.js';
 import { createSyncApi } from '../../services/syncApi.js';
@@ -79,6 +81,29 @@ describe.each(DATABASES)('on %s', (database) => {
     await emptySite.remove();
     expect(Object.keys(progress.puzzles)).toEqual(['ladder-akari-1']);
   });
+
+  test.each([200, 403, 404])(
+    'a proxy’s own page with status %d loses neither the queue nor the group',
+    async (status) => {
+      const secretStore = memorySecretStore();
+      const device = await launchDevice({ api: makeApi(Date.now, secretStore) });
+      await device.sync.createCode();
+      await device.sync.syncNow();
+      device.settings.update({ gameCenter: true });
+      device.solve('ladder-akari-1');
+      await device.move('ladder-akari-2', 1);
+      const [{ waiting }, { secret }] = [device.sync, secretStore];
+
+      await server.stop();
+      const proxy = createServer((request, response) => response.writeHead(status).end('<html>Sign in</html>'));
+      await once(proxy.listen(new URL(server.url).port, '127.0.0.1'), 'listening');
+      const relaunched = await device.relaunch({ api: makeApi(Date.now, secretStore) });
+      for (const each of [device, relaunched]) await each.sync.syncNow();
+      proxy.close().closeAllConnections();
+      expect([device.sync, relaunched.sync]).toMatchObject(Array(2).fill({ waiting, problem: 'unreachable' }));
+      expect(secretStore.secret).toBe(secret);
+    },
+  );
 
   test('once one device deletes the data, the others stop sending and keep their progress', async () => {
     const [one, two] = await linkedPair();
