@@ -21,3 +21,14 @@ export function drawBadge(sketch, { x, y, w, h }, number) {
 export function drawRing(sketch, place, radius) {
   sketch.circle(...centreOf(place), radius, RING);
 }
+
+/** A line round the outside of some cells. */
+export function drawFrame(sketch, grid, cells, paint) {
+  for (const cell of cells) {
+    const { x, y } = grid.placeOf(cell);
+    const corners = [x, y, x + 1, y, x + 1, y + 1, x, y + 1, x, y];
+    for (let side = 0; side < 4; side++) {
+      if (!cells.includes(grid.beside[cell * 4 + side])) sketch.line(...corners.slice(side * 2, side * 2 + 4), paint);
+    }
+  }
+}

@@ -1,4 +1,5 @@
 import { unique } from '../../engine/lists.js';
+import { drawFrame } from '../common/hintMarks.js';
 import { MARK } from '../common/sketch.js';
 
 const GROUP = { layer: MARK, stroke: 'evidence', width: 0.1, square: true };
@@ -7,16 +8,6 @@ const DOT = { layer: MARK, fill: 'evidence' };
 const RING = { layer: MARK, stroke: 'error', width: 0.06 };
 const WAY = { layer: MARK, stroke: 'whatIf', width: 0.06 };
 const PUSHED_WAY = { layer: MARK, stroke: 'error', width: 0.06, dash: 0.08, square: true };
-
-function drawOutline(sketch, grid, cells) {
-  for (const cell of cells) {
-    const { x, y } = grid.placeOf(cell);
-    const corners = [x, y, x + 1, y, x + 1, y + 1, x, y + 1, x, y];
-    for (let side = 0; side < 4; side++) {
-      if (!cells.includes(grid.beside[cell * 4 + side])) sketch.line(...corners.slice(side * 2, side * 2 + 4), GROUP);
-    }
-  }
-}
 
 /**
  * A branching line through the `cells` that a shape adds, tied to the equal numbers that it has `joined`. It stops short of
@@ -48,7 +39,7 @@ export const showPattern =
   ({ grid }, { group = [], ways = [], pushedWays = [], crosses = [], dots = [], rings = [], squares = [] }) =>
   (sketch) => {
     const centre = (cell) => [grid.columnOf[cell] + 0.5, grid.rowOf[cell] + 0.5];
-    drawOutline(sketch, grid, group);
+    drawFrame(sketch, grid, group, GROUP);
     drawWays(sketch, grid, ways, WAY);
     drawWays(sketch, grid, pushedWays, PUSHED_WAY);
     for (const cell of unique(crosses)) sketch.cross(...centre(cell), 0.14, CROSS);

@@ -106,4 +106,21 @@ export const cellsThatBecome = (mask) => ({
 /** For patterns in the numbers alone, which no mark changes. */
 export const numbersAlone = { count: cellCount, wake() {} };
 
+/** The same, only where the numbers so many steps `before` and `after` a cell are equal. A row's end may let a few more in. */
+export const equalsAt = (before, after) => ({
+  ...numbersAlone,
+  list({ clues, width }, into) {
+    let length = 0;
+    for (let cell = 0, { length: size } = clues; cell < size; cell++) {
+      const inRow = cell >= before && cell + after < size && clues[cell - before] === clues[cell + after];
+      const inColumn =
+        cell >= before * width &&
+        cell + after * width < size &&
+        clues[cell - before * width] === clues[cell + after * width];
+      if (inRow || inColumn) into[length++] = cell;
+    }
+    return length;
+  },
+});
+
 export const lineKey = (axis) => (axis === 0 ? 'row' : 'column');

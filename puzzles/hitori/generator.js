@@ -1,7 +1,7 @@
 import { Flood } from '../../engine/connectivity/flood.js';
 import { repair } from '../../engine/repair.js';
-import { neededTier } from '../../engine/search.js';
-import { solve } from '../../engine/solve.js';
+import { LEAST_OPEN_SHARE } from '../../engine/search.js';
+import { advance } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { KEPT, SHADED } from './board.js';
 import { addToFences, clearFences, wouldClose } from './fences.js';
@@ -12,6 +12,8 @@ const SANDWICH_PERCENT = [100, 30, 25, 15, 10];
 const FIRST_TIER_WITH_WALLS = 3;
 // The share of a solve, in cells of a hundred, that comes before its hard step.
 const EARLY_PERCENT = 30;
+// A solve that gets this far without its hard step is given up.
+const LATEST_PERCENT = 60;
 const SEALS_AN_ATTEMPT = 30;
 const TRIES_A_CELL = 10;
 const LEAST_PATIENCE = 6;
@@ -27,8 +29,7 @@ class Draft {
     this.clues = new Float64Array(board.grid.size);
     this.early = new Flood(board.grid);
     this.shaded = [];
-    this.changed = 0;
-    this.earlierNumber = 0;
+    this.earlierClues = new Float64Array(board.grid.size);
   }
 
   isFree(cell) {
@@ -139,38 +140,54 @@ class Draft {
     }
   }
 
-  /** Keeps the start of the last solve, and renumbers the other shaded cells so that no easy step leads on to them. */
-  seal() {
+  /** Renumbers a shaded cell so that no easy step leads on to it from the early cells. */
+  detach(cell) {
+    for (let tries = 0; tries < TRIES_A_CELL; tries++) {
+      this.renumber(cell, 1);
+      if (!this.repeatsEarly(cell, this.clues[cell])) return;
+    }
+  }
+
+  /** Keeps the start of the last solve, and detaches the other shaded cells: all of them, or only those that it got to. */
+  seal(isThorough) {
     const { board, early, shaded, grid } = this;
     const length = Math.min(board.trailLength, Math.floor((grid.size * EARLY_PERCENT) / 100));
     this.noteEarly(length);
     const lacksStart = 6 * length < grid.size;
     for (let i = 0; i < shaded.length; i++) {
       const cell = shaded[i];
-      for (let tries = 0; tries < TRIES_A_CELL && !early.has(cell); tries++) {
-        this.renumber(cell, lacksStart ? SANDWICH_PERCENT[this.tier - 1] : 1);
-        if (lacksStart || !this.repeatsEarly(cell, this.clues[cell])) break;
-      }
+      if (early.has(cell)) continue;
+      if (lacksStart) this.renumber(cell, SANDWICH_PERCENT[this.tier - 1]);
+      else if (isThorough || board.slots[cell] === SHADED) this.detach(cell);
     }
   }
 
-  /** Leads the solve on: a stuck cell repeats a number that is decided, but only after the hard step. */
-  change(undecided) {
-    const { random, cells, clues } = this;
-    const stuck = undecided.filter((cell) => cells[cell] === SHADED);
-    if (stuck.length === 0) return false;
-    for (let tries = 1; ; tries++) {
-      const cell = random.pick(stuck);
-      this.changed = cell;
-      this.earlierNumber = clues[cell];
+  /** Makes a stuck cell repeat a number that is decided, but only after the hard step. Tells whether it found one. */
+  attach(cell, undecided) {
+    const { clues } = this;
+    const earlier = clues[cell];
+    for (let tries = 0; tries < TRIES_A_CELL; tries++) {
       const twin = this.renumber(cell, 30);
-      if (tries === TRIES_A_CELL || (!undecided.includes(twin) && !this.repeatsEarly(cell, clues[cell]))) return true;
-      this.revert();
+      if (!undecided.includes(twin) && !this.repeatsEarly(cell, clues[cell])) return true;
     }
+    clues[cell] = earlier;
+    return false;
+  }
+
+  /** Leads the solve on at one cell, which leaves room for further hard steps. The last few cells are all led to at once. */
+  change(undecided) {
+    const stuck = this.random.shuffle(undecided.filter((cell) => this.cells[cell] === SHADED));
+    const isEnding = undecided.length < this.grid.size * LEAST_OPEN_SHARE;
+    let isChanged = false;
+    this.earlierClues.set(this.clues);
+    for (let i = 0; i < stuck.length && (isEnding || !isChanged); i++)
+      isChanged = this.attach(stuck[i], undecided) || isChanged;
+    if (!isChanged && stuck.length > 0) this.renumber(stuck[0], 30);
+    return stuck.length > 0;
   }
 
   revert() {
-    this.clues[this.changed] = this.earlierNumber;
+    this.clues.set(this.earlierClues);
   }
 }
 
@@ -190,12 +207,14 @@ export const generator = {
     if (!draft.plantShading()) return null;
     draft.plantNumbers();
     const { board, tier } = job;
+    const leastOpen = (board.grid.size * (100 - LATEST_PERCENT)) / 100;
     // Random numbers nearly always give way to easy steps, so the hard step is found first, and the rest is mended after it.
     for (let seals = 0; seals < SEALS_AN_ATTEMPT; seals++) {
-      const isSolved = solve(board.start(draft.clues), tier);
-      if (neededTier(board, tier)) {
-        if (isSolved) return draft.clues;
-        draft.noteEarly(tier === 1 ? 0 : board.grid.size - Math.round(board.openAtHardest * board.grid.size));
+      board.start(draft.clues);
+      while (board.open > leastOpen && advance(board, tier - 1));
+      const isStuck = board.open > leastOpen;
+      if (isStuck && advance(board, tier)) {
+        draft.noteEarly(board.grid.size - Math.round(board.openAtHardest * board.grid.size));
         return yield* repair(job, draft, {
           patience: Math.max(LEAST_PATIENCE, board.grid.size >> 4),
           tooEasyCost: board.grid.size,
@@ -203,7 +222,7 @@ export const generator = {
         });
       }
       yield;
-      draft.seal();
+      draft.seal(seals === 0 || isStuck);
     }
     return null;
   },

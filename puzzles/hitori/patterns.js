@@ -1,5 +1,5 @@
 import { DOWN, RIGHT } from '../../engine/grid.js';
-import { cellsThatBecome, KEPT, lineKey, numbersAlone, SHADED } from './board.js';
+import { cellsThatBecome, equalsAt, KEPT, lineKey, numbersAlone, SHADED } from './board.js';
 
 /** The two basic moves, and patterns that show in the numbers before any mark is made. */
 
@@ -49,10 +49,12 @@ export const repeatOfKept = {
   explain: (board, cell, axis) => ({ ...explainLine(board, cell, axis), premises: [cell] }),
 };
 
+const flanked = equalsAt(1, 1);
+
 const betweenTwins = (id, isTriple) => ({
   id,
   tier: 1,
-  scope: numbersAlone,
+  scope: flanked,
   find(board, cell) {
     const { clues, grid } = board;
     if (!board.isOpen(cell)) return false;
@@ -80,7 +82,7 @@ export const sandwich = betweenTwins('sandwich', false);
 export const pairAndThird = {
   id: 'pair-and-third',
   tier: 2,
-  scope: numbersAlone,
+  scope: equalsAt(0, 1),
   find(board, cell) {
     for (let axis = 0; axis < 2; axis++) {
       const partner = board.grid.beside[cell * 4 + forwardOn(axis)];

@@ -1,11 +1,9 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
-import { unique } from '../../engine/lists.js';
-import { MOST_CASES, traceShapes } from '../common/arrangements.js';
-import { centreOf } from '../common/places.js';
-import { OVERLAY } from '../common/sketch.js';
+import { MOST_CASES } from '../common/arrangements.js';
 import { everyRegion, nearRegions, ownRegion } from './board.js';
-import * as faults from './faults.js';
-import { cellsOfPiece, covers } from './tetrominoes.js';
+import * as levels from './levels.js';
+import { fallenPieces, showFaults, tracePieces } from './pictures.js';
+import { covers } from './tetrominoes.js';
 
 /** Techniques about where a region's tetromino can lie. */
 
@@ -22,13 +20,6 @@ function concludeCovered(board, region, covering, count, mask) {
     if (board.slots[cell] === EITHER && covering[cell] === count) board.conclude(cell, mask);
   }
 }
-
-const tracePieces = (board, pieces, style) =>
-  traceShapes(
-    board.grid,
-    pieces.map((piece) => cellsOfPiece(board.pieces, piece)),
-    style,
-  );
 
 export const fourCells = {
   id: 'four-cells',
@@ -100,53 +91,12 @@ function piecesThrough(board, region, cell) {
   return count;
 }
 
-const FRAME = { layer: OVERLAY, stroke: 'whatIf', width: 0.11 };
-const OPTION = { stroke: 'whatIf', width: 0.06, dash: 0.08, square: true };
-const LOST = { layer: OVERLAY, stroke: 'whatIf', width: 0.08 };
-
-function drawFrame(sketch, grid, cells) {
-  for (const cell of cells) {
-    const { x, y } = grid.placeOf(cell);
-    const corners = [
-      [x, y],
-      [x + 1, y],
-      [x + 1, y + 1],
-      [x, y + 1],
-    ];
-    corners.forEach((corner, direction) => {
-      if (!cells.includes(grid.beside[cell * 4 + direction]))
-        sketch.line(...corner, ...corners[(direction + 1) & 3], FRAME);
-    });
-  }
-}
-
-/** Traces the pieces that fell at this level and stood in the way of the pending step, and shows what each would trouble. */
-function drawFallen(board, region, level, mask) {
-  const targets = board.pendingSlots.slice(0, board.pendingCount);
-  const fallen = board.piecesIn(region).filter((piece) => board.sieve.fellAt[piece] === level);
-  const opposed = fallen.filter((piece) =>
-    targets.some((cell) => covers(board.pieces, piece, cell) !== (mask === YES)),
-  );
-  const shown = (opposed.length > 0 ? opposed : fallen).slice(0, MOST_CASES);
-  const pictures = shown.map((piece) => faults.pictureOfFault(board, piece, region));
-  const traceOptions = tracePieces(board, unique(pictures.flatMap(({ options }) => options)), OPTION);
-  const trace = tracePieces(board, shown);
-  return (sketch) => {
-    for (const { frames, lost } of pictures) {
-      for (const cells of frames) drawFrame(sketch, board.grid, cells);
-      for (const cell of lost) sketch.cross(...centreOf(board.grid.placeOf(cell)), 0.2, LOST);
-    }
-    traceOptions(sketch);
-    trace(sketch);
-  };
-}
-
 /** Drops the pieces with a fault. Either few are left, and they agree, or the few through one cell have all been dropped. */
 const withoutFaults = (id, tier, level) => ({
   id,
   tier,
   sweeping: true,
-  scope: level <= faults.MAKES_BLOCK ? nearRegions : everyRegion,
+  scope: level <= levels.MAKES_BLOCK ? nearRegions : everyRegion,
   find(board, region) {
     if (board.openIn[region] === 0) return false;
     const { sieve } = board;
@@ -162,20 +112,26 @@ const withoutFaults = (id, tier, level) => ({
     }
     return false;
   },
-  explain: (board, region, mask) => ({
-    key: mask === YES ? 'shade' : 'dot',
-    premises: board.sieve.evidenceFor(region, level),
-    area: board.areaOf(region),
-    draw: drawFallen(board, region, level, mask),
-  }),
+  explain(board, region, mask) {
+    const fallen = fallenPieces(board, region, level, mask);
+    const left = board.sieve.survivorsOf(region, level);
+    // Most pieces fail as a bridge, so it is plainer to show the few that serve.
+    const showsLeft = level === levels.CUTS_OFF && left.length < fallen.length;
+    return {
+      key: `${mask === YES ? 'shade' : 'dot'}${showsLeft ? 'ByRest' : ''}`,
+      premises: board.sieve.evidenceFor(region, level),
+      area: board.areaOf(region),
+      draw: showFaults(board, region, fallen, showsLeft ? left : fallen),
+    };
+  },
 });
 
-export const makesBlock = withoutFaults('makes-block', 2, faults.MAKES_BLOCK);
-export const twinShape = withoutFaults('twin-shape', 1, faults.TOUCHES_TWIN);
-export const knownShape = withoutFaults('known-shape', 3, faults.TOUCHES_KNOWN_TWIN);
-export const isolated = withoutFaults('isolated', 2, faults.ISOLATED);
-export const bridge = withoutFaults('bridge', 3, faults.CUTS_OFF);
-export const twoRegions = withoutFaults('two-regions', 4, faults.CROWDS_OUT);
-export const crowdedOut = withoutFaults('crowded-out', 5, faults.CROWDS_OUT_MANY);
-export const squeeze = withoutFaults('squeeze', 5, faults.SQUEEZES_OFF);
-export const regionChain = withoutFaults('region-chain', 5, faults.STARTS_CHAIN);
+export const makesBlock = withoutFaults('makes-block', 2, levels.MAKES_BLOCK);
+export const twinShape = withoutFaults('twin-shape', 1, levels.TOUCHES_TWIN);
+export const knownShape = withoutFaults('known-shape', 3, levels.TOUCHES_KNOWN_TWIN);
+export const isolated = withoutFaults('isolated', 2, levels.ISOLATED);
+export const bridge = withoutFaults('bridge', 3, levels.CUTS_OFF);
+export const twoRegions = withoutFaults('two-regions', 4, levels.CROWDS_OUT);
+export const crowdedOut = withoutFaults('crowded-out', 5, levels.CROWDS_OUT_MANY);
+export const squeeze = withoutFaults('squeeze', 5, levels.SQUEEZES_OFF);
+export const regionChain = withoutFaults('region-chain', 5, levels.STARTS_CHAIN);

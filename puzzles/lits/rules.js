@@ -1,7 +1,8 @@
 import { blockRule } from '../../engine/connectivity/blocks.js';
 import { cutOffRule } from '../../engine/connectivity/connectedShade.js';
 import { nearRegions, ownRegion } from './board.js';
-import { finishedTwinBeside, MAKES_BLOCK } from './faults.js';
+import { finishedTwinBeside } from './faults.js';
+import { MAKES_BLOCK } from './levels.js';
 import { LETTERS } from './tetrominoes.js';
 
 export const rules = [

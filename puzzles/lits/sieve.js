@@ -1,4 +1,5 @@
-import { FAULTS, TOUCHES_KNOWN_TWIN } from './faults.js';
+import { FAULTS } from './faults.js';
+import { TOUCHES_KNOWN_TWIN } from './levels.js';
 
 // A person does not put more pieces than this through the harder tests.
 const MOST_TESTED = 24;
