@@ -1,17 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActions } from '../hooks/useActions.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
-import { useRoom } from '../hooks/useRoom.js';
 import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, createStyles, scaled, useTheme } from '../theme/index.js';
 import { steerFocus } from './focus';
 
 const SLIDE = { duration: 220 };
-const SIDE_WIDTH = 460;
-const SIDE_SHARE = 0.5;
 
 // The library's own background and handle are spoken as sliders.
 function Background({ style }) {
@@ -19,17 +16,8 @@ function Background({ style }) {
   return <View style={[style, styles.background, { backgroundColor: colors.page, borderColor: colors.border }]} />;
 }
 
-function useMargins(side) {
-  const { width, isWide } = useRoom();
-  const { left, right } = useSafeAreaInsets();
-  const isAside = side && isWide;
-  const spare = width - (isAside ? Math.min(width * SIDE_SHARE, scaled(SIDE_WIDTH)) : scaled(COLUMN_WIDTH));
-  const share = isAside ? { left: 0.02, right: 0.98 }[side] : 0.5;
-  return { marginLeft: left + Math.max(0, spare) * share, marginRight: right + Math.max(0, spare) * (1 - share) };
-}
-
-function Panel({ height, side, onClose, children, contentStyle, ...contentProps }) {
-  const margins = useMargins(side);
+function Panel({ height, margins, onClose, children, contentStyle, ...contentProps }) {
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   return (
@@ -47,7 +35,7 @@ function Panel({ height, side, onClose, children, contentStyle, ...contentProps 
       enablePanDownToClose
       topInset={insets.top}
       onClose={onClose}
-      style={margins}
+      style={margins ?? { marginHorizontal: Math.max(0, (width - scaled(COLUMN_WIDTH)) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -64,10 +52,10 @@ function Panel({ height, side, onClose, children, contentStyle, ...contentProps 
 /**
  * A bottom sheet, as tall as its content or `height`. Render it only while it is open: `onClose` asks the owner to stop.
  * It dims the screen, keeps the focus and closes on Escape or Back, with `overlay` drawn above it all.
- * With a `side`, left or right, it leaves a board in view: it hardly dims, and keeps to that side of a wide window.
+ * A `clear` one hardly dims. It is centred unless given `margins`.
  * With `modal={false}` it only lies over the bottom of its parent, and the screen stays in use.
  */
-export function Sheet({ label, modal = true, overlay, ...panel }) {
+export function Sheet({ label, modal = true, clear, overlay, ...panel }) {
   const { colors } = useTheme();
   useActions((action) => {
     if (action === 'back') panel.onClose();
@@ -89,7 +77,7 @@ export function Sheet({ label, modal = true, overlay, ...panel }) {
         <View
           onStartShouldSetResponder={() => true}
           onResponderRelease={panel.onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: panel.side ? colors.veil : colors.backdrop }]}
+          style={[StyleSheet.absoluteFill, { backgroundColor: clear ? colors.veil : colors.backdrop }]}
         />
         <Panel onAccessibilityEscape={panel.onClose} {...panel} />
         {overlay}

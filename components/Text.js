@@ -20,7 +20,7 @@ export function Text({
   weight,
   center,
   tabular,
-  maxScale = MAX_TEXT_SCALE,
+  maxScale = TEXT_STYLES[variant].mostScale ?? MAX_TEXT_SCALE,
   style,
   ...rest
 }) {

@@ -7,7 +7,7 @@ export async function tour(page, look, chosen = {}) {
   const t = translator(chosen.language, { defaultNS: 'app' });
   const named = (role, key, values) => page.getByRole(role, { name: t(key, values), exact: true });
   const tab = (key) => named('tab', key).click();
-  const press = (key, values) => named('button', key, values).first().click();
+  const press = (key, values) => named('button', key, values).last().click();
   const back = () => press('common.back');
   async function at(testId, name = testId) {
     await page.getByTestId(testId).waitFor();

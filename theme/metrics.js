@@ -1,10 +1,11 @@
 export const FONTS = { regular: 'Inter_400Regular', medium: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
 
+/** What is large already grows by `mostScale` at most, as on a phone's own screens. */
 export const TEXT_STYLES = {
-  display: { size: 32, line: 40, weight: 'bold' },
-  title: { size: 20, line: 26, weight: 'bold' },
+  display: { size: 32, line: 40, weight: 'bold', mostScale: 1.1 },
+  title: { size: 20, line: 26, weight: 'bold', mostScale: 1.6 },
   heading: { size: 16, line: 22, weight: 'medium' },
-  lead: { size: 17, line: 25, weight: 'regular' },
+  lead: { size: 17, line: 25, weight: 'regular', mostScale: 1.8 },
   body: { size: 15, line: 22, weight: 'regular' },
   small: { size: 14, line: 18, weight: 'regular' },
   label: { size: 14, line: 18, weight: 'medium' },

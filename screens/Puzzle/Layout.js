@@ -55,6 +55,8 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
   const hintHeight = Math.min(HINT_HEIGHT * textScale, maxHeight);
   const spare = Math.max(0, room.height - fullSize.height - (ROOM_ABOVE_BOARD + CONTROLS_HEIGHT) * textScale);
   const isCramped = room.height - fullSize.height - hintHeight < ROOM_ABOVE_BOARD;
+  // The room that the controls had, so that the board stays as it is under a hint.
+  const keptHeight = Math.min(Math.max(dockHeight, hintHeight), maxHeight);
   const sheetHeight = Math.min(Math.max(dockHeight, hintHeight), hintHeight * 1.25);
   return (
     <>
@@ -70,7 +72,7 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
       </View>
       <View
         onLayout={({ nativeEvent }) => setDockHeight(Math.floor(nativeEvent.layout.height))}
-        style={[styles.dock, hint && { minHeight: hintHeight }]}
+        style={[styles.dock, hint && { minHeight: isCramped ? hintHeight : keptHeight }]}
       >
         {!hint && (
           <ScrollView style={{ maxHeight }} contentContainerStyle={[styles.column, styles.controls]}>
@@ -95,13 +97,25 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
   );
 }
 
-function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
-  const { t } = useTranslation('puzzle');
+/** A wide window's board `frame`, and the width and `margins` in the window of what goes beside it. */
+export function useSideBySide(puzzle) {
+  const room = useRoom();
+  const { left, right } = useSafeAreaInsets();
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const height = room.height - 2 * MARGIN;
   const sideWidth = Math.min(Math.max(room.width - height - 4 * MARGIN, SIDE_WIDTH.least), SIDE_WIDTH.most);
-  const sideHeight = Math.min(room.height, SIDE_HEIGHT * useTextScale());
   const frame = useFrame(puzzle, room.width - sideWidth - 4 * MARGIN, height);
+  const outer = (room.width - sideWidth - frame.width) / 2 - 2 * MARGIN;
+  const gaps = [outer + frame.width + 2 * MARGIN, outer];
+  const [before, after] = leftHanded ? gaps.reverse() : gaps;
+  const margins = room.isWide ? { marginLeft: left + before, marginRight: right + after } : undefined;
+  return { frame, sideWidth, margins, leftHanded };
+}
+
+function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
+  const { t } = useTranslation('puzzle');
+  const { frame, sideWidth, leftHanded } = useSideBySide(puzzle);
+  const sideHeight = Math.min(room.height, SIDE_HEIGHT * useTextScale());
   return (
     <View style={[styles.wide, leftHanded && styles.mirrored]}>
       {board(frame)}

@@ -12,10 +12,10 @@ import { useTextScale } from '../../hooks/useTextScale.js';
 import { clockText } from '../../play/dates.js';
 import { parsePuzzleId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
-import { useSettings } from '../../stores/index.js';
 import { createStyles, scaled } from '../../theme/index.js';
 import { DailyProgress } from '../home/DailyProgress.js';
 import { useDailySet } from '../home/useDailySet.js';
+import { useSideBySide } from './Layout.js';
 import { useMainFocus } from './useMainFocus.js';
 
 const FIGURE_WIDTH = 88;
@@ -61,16 +61,10 @@ export function ResultSheet({ session, commands, subtitle }) {
   const { t } = useTranslation('puzzle');
   const { result } = session.getState();
   const { timeMs, hintsUsed, bestMs, newBest, ranked, firstSolve } = result;
-  const leftHanded = useSettings((settings) => settings.leftHanded);
+  const { margins } = useSideBySide(session.getState().game.puzzle);
   const close = () => session.showSheet(null);
   return (
-    <Sheet
-      testID="result"
-      label={t('result.title')}
-      onClose={close}
-      side={leftHanded ? 'left' : 'right'}
-      overlay={<Confetti />}
-    >
+    <Sheet testID="result" label={t('result.title')} onClose={close} clear margins={margins} overlay={<Confetti />}>
       <View style={styles.row}>
         <TypeIcon type={result.type} />
         <View style={styles.fill}>

@@ -28,7 +28,7 @@ export function FreePlayTab({ choice, onChange, wide }) {
   const open = useGames(useShallow(openIds)).map(parsePuzzleId);
   return (
     <>
-      <TileGroup label={t('free.type')} wide={wide} columnChoices={[8, 5, 4, 3, 2, 1]}>
+      <TileGroup label={t('free.type')} wide={wide} columnChoices={[8, 5, 4, 3, 2]}>
         {TYPES.map((type) => {
           const name = t(`${type.id}:name`);
           const game = open.find((each) => each.type === type.id);

@@ -57,7 +57,7 @@ function Masthead({ navigation, isWide }) {
   return (
     <>
       <View style={styles.line}>
-        <Text role="heading" variant="display" maxScale={1.25} style={styles.fill}>
+        <Text role="heading" variant="display" style={styles.fill}>
           {t('title')}
         </Text>
         {isOneLine && standing}

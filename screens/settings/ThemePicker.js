@@ -15,7 +15,7 @@ export function ThemePicker() {
   const dark = useColorScheme() === 'dark';
   const ownsPremium = useProgress((progress) => progress.entitlements.premiumThemes);
   return (
-    <TileGroup label={t('settings.theme')} columnChoices={[4, 3, 2, 1]}>
+    <TileGroup label={t('settings.theme')} columnChoices={[4, 3, 2]}>
       {THEME_CHOICES.map((choice) => {
         const locked = isPremiumTheme(choice) && !ownsPremium;
         const name = t(`themes.${choice}`);

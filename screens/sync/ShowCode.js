@@ -54,7 +54,7 @@ export function ShowCode() {
       <Card style={styles.card}>
         {offer && (
           <>
-            <Text testID="link-code" variant="display" center selectable maxScale={1.15}>
+            <Text testID="link-code" variant="display" center selectable>
               {offer.code}
             </Text>
             <Text variant="caption" tone="muted" center>
