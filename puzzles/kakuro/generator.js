@@ -59,17 +59,7 @@ const refuseSides = refuseSidesOutside([3, 4, 5, 6, 7], 14);
 export const generator = {
   freePlaySizes: squares(6, 7, 8, 8, 9),
   ladderSizes: [
-    [
-      [5, 4],
-      [5, 5],
-      [4, 4],
-      [4, 5],
-      [6, 5],
-      [5, 6],
-      [6, 6],
-      [7, 6],
-      [7, 7],
-    ],
+    [[5, 5], [6, 5], [5, 4], [5, 6], [7, 5], [7, 6], [6, 7], ...squares(4, 6, 6, 7, 7)],
     squares(5, 6, 7, 8),
     squares(6, 7, 8, 9),
     squares(7, 8, 9, 10),

@@ -11,6 +11,8 @@ const STYLES = [
   { shadedPercent: 37, bodyPercent: 32, thickPercent: 35 },
   { shadedPercent: 32, bodyPercent: 30, thickPercent: 55 },
 ];
+// Any more is a block with specks in it.
+const MOST_SHADED_PERCENT = 74;
 const MOST_OVERLAP_PERCENT = [100, 40, 23, 16, 13];
 
 /** The picture's clues. Null if a line is empty, or has so many runs that the margins would crowd the grid. */
@@ -56,7 +58,7 @@ function givesTooMuchAway(board, clues, tier) {
 export const generator = {
   freePlaySizes: squares(8, 10, 12, 15, 15),
   ladderSizes: [
-    squares(5, 6, 7, 8, 10),
+    [[5, 5], [6, 5], ...squares(6, 7, 8, 10)],
     squares(7, 8, 10, 12),
     squares(8, 10, 12, 15),
     squares(10, 12, 15),
@@ -66,7 +68,9 @@ export const generator = {
   attempts: 10000,
   // Painting afresh is quicker than repairing a picture, and keeps its outline clean.
   *attempt({ board, random, tier }) {
-    const clues = cluesOf(board, new Picture(board.width, board.height, random).paint(STYLES[tier - 1]));
+    const picture = new Picture(board.width, board.height, random).paint(STYLES[tier - 1]);
+    if (100 * picture.shadedCount() > MOST_SHADED_PERCENT * board.grid.size) return null;
+    const clues = cluesOf(board, picture);
     return clues && !givesTooMuchAway(board, clues, tier) ? clues : null;
   },
 };

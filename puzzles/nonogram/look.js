@@ -9,6 +9,7 @@ import { CLUE_GAP, CLUE_HEIGHT, clueWidth } from './board.js';
 import { coverOf } from './line.js';
 
 const HEAVY_EVERY = 5;
+const SHORTEST_DIVIDED = 8;
 const HEAVY_LINE = { layer: GRID, stroke: 'ink', width: 0.09, square: true };
 const CLUE_BAND = { layer: GROUND, fill: 'paper' };
 const HEART = ['.#.#.', '#####', '#####', '.###.', '..#..'];
@@ -36,6 +37,10 @@ function drawClue(sketch, board, index) {
   });
 }
 
+/** A short side is counted at a glance, and one heavy line would only make it lopsided. */
+const heavyLinesOf = (side) =>
+  side < SHORTEST_DIVIDED ? [] : range(side).filter((at) => at > 0 && at % HEAVY_EVERY === 0);
+
 export const look = {
   accent: 'pink',
   pinsClues: true,
@@ -55,8 +60,8 @@ export const look = {
   draw(sketch, view) {
     const { width, height } = view.puzzle;
     drawGrid(sketch, view.puzzle, HEAVY_LINE);
-    for (let x = HEAVY_EVERY; x < width; x += HEAVY_EVERY) sketch.line(x, 0, x, height, HEAVY_LINE);
-    for (let y = HEAVY_EVERY; y < height; y += HEAVY_EVERY) sketch.line(0, y, width, y, HEAVY_LINE);
+    for (const x of heavyLinesOf(width)) sketch.line(x, 0, x, height, HEAVY_LINE);
+    for (const y of heavyLinesOf(height)) sketch.line(0, y, width, y, HEAVY_LINE);
     drawShading(sketch, view, helperCross);
     for (let index = 0; index < view.board.lineCount; index++) drawClue(sketch, view.board, index);
   },

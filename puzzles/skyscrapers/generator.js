@@ -7,6 +7,9 @@ const SMALLEST_SIDES = [3, 4, 4, 5, 5];
 const LONGEST_SIDE = 9;
 // The share of the clues that may go, by tier. Lower tiers keep more than they need, to give a beginner ways in.
 const PERCENT_TRIED = [0, 50, 80, 100, 100];
+// A tiny Easy board may keep heights that it could do without, so that the first levels need few techniques.
+const TINY_SIDE = 4;
+const MOST_SPARE_GIVENS = 6;
 
 function seenIn(cells, heights) {
   let seen = 0;
@@ -36,6 +39,7 @@ export const generator = {
     for (let view = 0; view < views.length; view++) clues[answerCount + view] = seenIn(views[view], clues);
     board.truth = masksOf(clues.subarray(0, answerCount));
     const givens = random.order(answerCount).map((cell) => [cell]);
+    if (tier === 1 && board.width <= TINY_SIDE) givens.length -= random.between(0, MOST_SPARE_GIVENS);
     const edges = random.order(views.length).map((view) => [answerCount + view]);
     edges.length = Math.floor((views.length * PERCENT_TRIED[tier - 1]) / 100);
     return yield* stripClues(job, clues, givens.concat(edges));

@@ -1,9 +1,11 @@
+import * as fc from 'fast-check';
 import { grade } from '../../../engine/grade.js';
-import { toRows } from '../../../engine/lists.js';
+import { range, toRows } from '../../../engine/lists.js';
 import { blankCells } from '../../../play/game.js';
 import { viewOf } from '../../../play/judge.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf } from '../../common/puzzle.js';
+import { Filling } from '../filling.js';
 import { kakuro } from '../index.js';
 import { tooHighOrLow } from '../sums.js';
 import * as oracle from './oracle.js';
@@ -74,3 +76,18 @@ test.each([
     expect(told.values).toMatchObject(values);
   },
 );
+
+test('a square of four digits is swappable just when other digits make the same sums', () => {
+  const hasNoRepeat = ([a, b, c, d]) => a !== b && a !== c && b !== d && c !== d;
+  const isFilling = (digits) => digits.every((digit) => digit >= 1 && digit <= 9) && hasNoRepeat(digits);
+  const fillings = fc.array(fc.integer({ min: 1, max: 9 }), { minLength: 4, maxLength: 4 }).filter(hasNoRepeat);
+  const property = fc.property(fillings, ([a, b, c, d]) => {
+    const board = boardOf(kakuro, square(3, 3, 3, 3));
+    const filling = new Filling(board, board.clues.slice());
+    inSquare(a, b, c, d).forEach((digit, cell) => digit > 0 && filling.write(cell, digit));
+    const rises = range(17).map((i) => i - 8);
+    const hasSecond = rises.some((rise) => rise !== 0 && isFilling([a + rise, b - rise, c - rise, d + rise]));
+    expect(filling.rectangles.map((rectangle) => filling.isSwappable(rectangle))).toEqual([hasSecond]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

@@ -1,9 +1,10 @@
 import { parsePuzzle } from '../../../cli/puzzleSchema.js';
 import { grade } from '../../../engine/grade.js';
-import { toRows } from '../../../engine/lists.js';
+import { range, toRows } from '../../../engine/lists.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf, generate } from '../../common/puzzle.js';
 import { sudoku } from '../index.js';
+import { cellsOfRival } from '../rival.js';
 import * as oracle from './oracle.js';
 
 function boardWith(boxWidth, boxHeight, digits = {}) {
@@ -40,4 +41,23 @@ test.each([4, 6, 8, 9])('givens of side %i are the same after a half turn', (sid
   const { givens } = generate(sudoku, { difficulty: 'easy', seed: 'turn', size: [side, side] });
   const given = givens.cells.flat().map((digit) => digit !== null);
   expect(given).toEqual([...given].reverse());
+});
+
+test.each([
+  ['four cells that can trade digits', [0, 1, 8, 9], [0, 1, 8, 9]],
+  ['three of them', [0, 1, 8], null],
+])('a rival solution is looked for with %s left empty', (_, empty, differing) => {
+  const digits = [1, 2, 3, 4, 3, 4, 1, 2, 2, 1, 4, 3, 4, 3, 2, 1];
+  const board = boardOf(
+    sudoku,
+    boardWith(
+      2,
+      2,
+      digits.map((digit, cell) => (empty.includes(cell) ? null : digit)),
+    ),
+  );
+  board.truth = digits.map((digit) => 1 << digit);
+  board.save(1);
+  expect(cellsOfRival(board, empty, 1)).toEqual(differing);
+  expect(range(16).filter((cell) => !board.isDecided(cell))).toEqual(empty);
 });
