@@ -14,8 +14,8 @@ import { TYPE_IDS, TYPES, typeById } from '../../puzzles/index.js';
 import { openFreeGameId, openGameIds, useGames } from '../../stores/index.js';
 import { useLater } from '../useLater';
 
-/** The ids of the Free Play games in progress, the latest first. */
-const openIds = ({ index }) => openGameIds(index, 'free-');
+/** The ids of the Free Play games in progress, the latest first. A newer version may have left some of other types. */
+const openIds = ({ index }) => openGameIds(index, 'free-').filter((id) => TYPE_IDS.includes(parsePuzzleId(id).type));
 
 /** The picked `{ type, difficulty }`, which starts at the game last left open. */
 export const useFreePlayChoice = () =>
