@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../theme/index.js';
 import { isFocusVisible } from './focus';
+import { usePressOnLift } from './usePressOnLift';
 
 /** Focus handlers, and the `ring` style to wear while keys or a remote hold the focus. */
 export function useFocusRing({ onFocus, onBlur, inside } = {}) {
@@ -23,6 +24,7 @@ export function useFocusRing({ onFocus, onBlur, inside } = {}) {
 /** The base of every control: it dims when pressed or disabled, and shows the focus. */
 export function Touchable({ style, disabled, ringInside, onFocus, onBlur, ...rest }) {
   const { ring, ...focusProps } = useFocusRing({ onFocus, onBlur, inside: ringInside });
+  const pressing = usePressOnLift(rest, disabled);
   return (
     <Pressable
       role="button"
@@ -30,6 +32,7 @@ export function Touchable({ style, disabled, ringInside, onFocus, onBlur, ...res
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled, ring]}
       {...focusProps}
       {...rest}
+      {...pressing}
     />
   );
 }

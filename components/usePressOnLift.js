@@ -1,2 +1,2 @@
-/** A phone presses as the finger lifts. */
-export const usePressOnLift = (handlers) => handlers;
+/** A phone presses as the finger lifts, and needs no handlers for it. */
+export const usePressOnLift = () => null;

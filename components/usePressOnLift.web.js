@@ -4,11 +4,9 @@ import { useRef } from 'react';
  * A browser clicks only after acting out a mouse, some frames after the finger has lifted. These handlers press at the
  * lift instead. A finger that has moved is left to the browser, which knows a scroll from a tap.
  */
-export function usePressOnLift({ onPress, onLongPress, onTouchStart, disabled }) {
+export function usePressOnLift({ onPress, onLongPress, onTouchStart }, disabled) {
   const isTap = useRef(false);
   return {
-    onPress,
-    disabled,
     onLongPress:
       onLongPress &&
       (() => {
@@ -21,10 +19,10 @@ export function usePressOnLift({ onPress, onLongPress, onTouchStart, disabled })
     },
     onTouchMove: () => (isTap.current = false),
     onTouchEnd(event) {
-      if (!isTap.current || disabled || !event.cancelable) return;
+      if (!isTap.current || disabled || !event.cancelable || event.isDefaultPrevented()) return;
       isTap.current = false;
       event.preventDefault();
-      onPress();
+      onPress?.(event);
     },
   };
 }

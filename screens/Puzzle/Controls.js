@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -20,11 +21,16 @@ const MOST_REMARK_SCALE = 1.25;
 
 /** What the type has to say about the selected cell. Its room is kept, so that the pad never shifts. */
 function Remarks({ session }) {
-  const { t } = useTranslation();
-  const [view, cursor, paused] = useStore(
+  const selected = useStore(
     session,
     useShallow((state) => [state.view, state.hand.cursor, state.paused]),
   );
+  // The board shows a move first.
+  return <RemarkLines shown={useDeferredValue(selected)} />;
+}
+
+const RemarkLines = memo(function RemarkLines({ shown: [view, cursor, paused] }) {
+  const { t } = useTranslation();
   const lines = REMARK_LINES[useRoom().isLow ? 'low' : 'usual'];
   const height = lines * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_REMARK_SCALE);
   const remarks = paused ? [] : (view.type.look.remark(view, cursor) ?? []);
@@ -42,7 +48,7 @@ function Remarks({ session }) {
       ))}
     </ScrollView>
   );
-}
+});
 
 function NewTechniques({ type, level, onLearn }) {
   const { t } = useTranslation('puzzle');

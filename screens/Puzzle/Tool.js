@@ -3,7 +3,6 @@ import { Platform, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { usePressOnLift } from '../../components/usePressOnLift';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, createStyles, scaled, useTheme } from '../../theme/index.js';
 
@@ -14,7 +13,6 @@ const FRAME = 2 * (1 + PADDING);
 
 /** An outlined key that shares a row: an `icon` over its `label`, or large `text`. `on` makes it a switch. */
 export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, dim, span = 1, ...rest }) {
-  const pressing = usePressOnLift(rest);
   const { colors } = useTheme();
   const tone = on ? 'onPrimary' : dim ? 'muted' : 'text';
   const look = {
@@ -30,7 +28,6 @@ export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, d
       ringInside={!on}
       style={[styles.tool, look]}
       {...rest}
-      {...pressing}
     >
       {text ? (
         <Text variant="title" weight={dim ? 'regular' : 'medium'} tone={tone} maxScale={1.5}>
