@@ -193,9 +193,9 @@ export const generator = {
   *attempt(job) {
     const draft = new Draft(job);
     if (!draft.plant()) return null;
-    const patience = 2 * job.board.grid.size;
+    const { size } = job.board.grid;
     // Most holes can be closed without asking the solver.
-    yield* improve(draft, () => draft.flaws(), patience);
-    return (yield* improve(draft, (most) => draft.measure(most), patience)) === 0 ? draft.clues : null;
+    yield* improve(draft, () => draft.flaws(), size);
+    return (yield* improve(draft, (most) => draft.measure(most), 6 * size)) === 0 ? draft.clues : null;
   },
 };

@@ -2,6 +2,8 @@ import { EITHER } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { fewestOf, range, unique } from '../../engine/lists.js';
 import { MOST_CASES, traceShapes } from '../common/arrangements.js';
+import { centreOf } from '../common/places.js';
+import { CLUE } from '../common/sketch.js';
 import { endCountOf, endOf, explainDuty, kindOf } from './duties.js';
 import { pointOut } from './pointers.js';
 import { fenceOf, FOOTPRINT, wideEvidence } from './reach.js';
@@ -52,6 +54,8 @@ function concludeFromShapes(board, passes, subject) {
 
 const countShapes = (board, island, most) => (board.isGrowing(island) ? board.shapes.list(island, most) : 0);
 
+const BEHIND_NUMBER = { layer: CLUE, fill: 'evidenceTint' };
+
 const keptOf = ({ shapes }) => Array.from(shapes.kept.subarray(0, shapes.keptCount));
 
 function explainShapes(board, island, premises = [], pointers = {}) {
@@ -69,6 +73,7 @@ function explainShapes(board, island, premises = [], pointers = {}) {
     ...wideEvidence(board, [island], unique([...fenceOf(board, island), ...touched, ...premises])),
     draw(sketch) {
       trace(sketch);
+      sketch.circle(...centreOf(grid.placeOf(island)), 0.27, BEHIND_NUMBER);
       point(sketch);
     },
   };
