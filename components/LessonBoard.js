@@ -17,7 +17,7 @@ export function useLessonRoom() {
   const column = useColumnWidth(beside);
   const room = beside
     ? { width: column * 0.48, height: height - scaled(FRAME_HEIGHT) }
-    : { width: column, height: height * 0.42 };
+    : { width: column, height: height * 0.4 };
   return { beside, room: { ...room, largestCell: Math.min(width, height) / FEWEST_CELLS_ACROSS } };
 }
 

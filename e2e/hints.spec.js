@@ -187,6 +187,22 @@ for (const [width, height] of [
   });
 }
 
+for (const [type, width, height] of [
+  ['kakuro', 360, 740],
+  ['sudoku', 390, 844],
+  ['sudoku', 820, 1180],
+]) {
+  test(`a ${type} board stays where it is under a hint at ${width}x${height}`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
+    await open(page, gameOf(type, 'expert'));
+    await gameOn(page);
+    const before = await page.getByTestId('board').boundingBox();
+    await page.getByTestId('hint').tap();
+    await expect(page.getByTestId('apply')).toBeInViewport({ ratio: 1 });
+    expect(await page.getByTestId('board').boundingBox()).toEqual(before);
+  });
+}
+
 test('the nudge comes after 90 s of running clock, is spoken, costs nothing and goes on any input', async ({
   page,
 }) => {

@@ -48,5 +48,7 @@ export function tutorialOf(type) {
     game = applyHint(game, hint);
     steps.push({ before, page: hint.pages[hint.pages.length - 1], after: game.cells });
   }
-  return { puzzle, steps: steps.slice(0, TUTORIAL_MOVES), solved: game.cells };
+  // Dots and crosses are no part of a solution, and the rules do not mention them.
+  const marks = game.cells.marks.map((mark) => (mark === typeById(type).input.helperMark ? 0 : mark));
+  return { puzzle, steps: steps.slice(0, TUTORIAL_MOVES), solved: { ...game.cells, marks } };
 }

@@ -17,10 +17,12 @@ const GAP = 8;
 const SIDE_WIDTH = { least: scaled(300), most: scaled(420) };
 const SIDE_HEIGHT = scaled(460);
 const HINT_HEIGHT = scaled(256);
-// With less than this left for the header and the status strip, a hint takes the strip's room before the board's.
-const ROOM_ABOVE_BOARD = scaled(116);
+// The header, the status strip and the board's margins. With less left, a hint takes the strip's room before the board's.
+const ROOM_ROUND_BOARD = scaled(132);
+// A board gives up this much of its size for good, if it then need not move for a hint.
+const MOST_GIVEN_UP = 0.1;
 // The tallest controls, which a board that is moved down towards the middle leaves room for.
-const CONTROLS_HEIGHT = scaled(310);
+const CONTROLS_HEIGHT = scaled(300);
 const DOCK_MOST_SHARE = 0.48;
 // A board of this many cells across would fill the window, so that a tiny one is not blown up.
 const FEWEST_CELLS_ACROSS = 5;
@@ -48,13 +50,16 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
   const { bottom } = useSafeAreaInsets();
   const [boardHeight, setBoardHeight] = useState(Infinity);
   const [dockHeight, setDockHeight] = useState(0);
-  const fullSize = useFrame(puzzle, room.width - 2 * MARGIN, Infinity);
-  const frame = useFrame(puzzle, room.width - 2 * MARGIN, boardHeight < fullSize.height - 1 ? boardHeight : Infinity);
   const maxHeight = Math.floor(room.height * DOCK_MOST_SHARE);
   const textScale = useTextScale();
   const hintHeight = Math.min(HINT_HEIGHT * textScale, maxHeight);
-  const spare = Math.max(0, room.height - fullSize.height - (ROOM_ABOVE_BOARD + CONTROLS_HEIGHT) * textScale);
-  const isCramped = room.height - fullSize.height - hintHeight < ROOM_ABOVE_BOARD;
+  const width = room.width - 2 * MARGIN;
+  const overHint = room.height - hintHeight - ROOM_ROUND_BOARD;
+  const isCramped = overHint < (1 - MOST_GIVEN_UP) * useFrame(puzzle, width, Infinity).height;
+  const fullHeight = isCramped ? Infinity : overHint;
+  const fullSize = useFrame(puzzle, width, fullHeight);
+  const frame = useFrame(puzzle, width, boardHeight < fullSize.height - 1 ? boardHeight : fullHeight);
+  const spare = Math.max(0, room.height - fullSize.height - (ROOM_ROUND_BOARD + CONTROLS_HEIGHT) * textScale);
   // The room that the controls had, so that the board stays as it is under a hint.
   const keptHeight = Math.min(Math.max(dockHeight, hintHeight), maxHeight);
   const sheetHeight = Math.min(Math.max(dockHeight, hintHeight), hintHeight * 1.25);

@@ -24,7 +24,7 @@ function Figure({ name, value, variant = 'title', tone }) {
   const flexBasis = scaled(FIGURE_WIDTH) * useTextScale();
   return (
     <Card accessible style={[styles.figure, { flexBasis }]}>
-      <Text variant={variant} tone={tone} center tabular style={styles.value}>
+      <Text variant={variant} tone={tone} center tabular style={variant === 'label' && styles.words}>
         {value}
       </Text>
       <Text variant="tag" weight={tone ? 'medium' : 'regular'} tone={tone ?? 'muted'} center>
@@ -108,7 +108,7 @@ export function ResultSheet({ session, commands, subtitle }) {
 const styles = createStyles({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  value: { marginVertical: 'auto' },
+  words: { paddingVertical: 4 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { flexGrow: 1, paddingVertical: 8, paddingHorizontal: 4 },
 });

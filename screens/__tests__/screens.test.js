@@ -65,6 +65,9 @@ test.each(TYPES.map(({ id }) => id))(
     await renderRoute('Tutorial', { type });
     expect(screen.getByText(/^Step 1 of [3-6]$/)).toBeOnTheScreen();
     await press('Next');
+    await press('Previous');
+    expect(screen.getByText('The rules')).toBeOnTheScreen();
+    await press('Next');
     for (let frame = 0; frame < 4; frame++) await pass(1000);
     expect(screen.getByTestId('gesture-cue')).toBeOnTheScreen();
     while (screen.queryByText('Next')) await press('Next');

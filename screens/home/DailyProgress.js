@@ -16,7 +16,7 @@ export function DailyProgress({ set, aside }) {
         <Text role="heading" aria-level={2} variant="label">
           {solved < set.length ? t('daily.progress', { solved, total: set.length }) : t('daily.allSolved')}
         </Text>
-        <Text variant="caption" tone="muted" tabular>
+        <Text variant="caption" tone="muted">
           {aside}
         </Text>
       </View>

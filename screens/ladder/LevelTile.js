@@ -52,5 +52,5 @@ const styles = createStyles({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  star: { position: 'absolute', top: 2, right: 2 },
+  star: { position: 'absolute', bottom: 3, right: 3 },
 });
