@@ -7,9 +7,6 @@ const WIDE_LETTERS = /[\u2e80-\uffef]/g;
 /** The length of a text in Latin letters, of which a Chinese, Japanese or Korean one is as wide as about two. */
 export const lettersIn = (text) => text.length + 0.75 * (text.match(WIDE_LETTERS)?.length ?? 0);
 
-/** The largest variant in which a paragraph fits under a board on a small phone. */
-export const paragraphVariant = (text) => (lettersIn(text) > 190 ? 'small' : lettersIn(text) > 135 ? 'body' : 'lead');
-
 /**
  * All text. `variant` is a key of TEXT_STYLES and `tone` a key of the theme's `colors`. `maxScale` caps the player's
  * text size where the room is fixed, and `tabular` keeps a clock's digits from shifting.

@@ -11,6 +11,8 @@ import { Text } from './Text.js';
 import { TypeIcon } from './TypeIcon.js';
 
 const NARROWEST_CARD = 310;
+// In less room, the words go under the tile.
+const NARROWEST_ROW = 230;
 
 /** TypeCards under each other, or two to a row in a wide window. */
 export function TypeCards({ children }) {
@@ -27,7 +29,7 @@ export function TypeCards({ children }) {
 /** A puzzle type's card: its tile, name and `tagline` if asked, its children beneath, and a chevron or a tick once `done`. */
 export function TypeCard({ type, tagline, done, children, ...rest }) {
   const { t } = useTranslation(type.id);
-  const stacked = useTextScale() >= 1.5;
+  const stacked = useColumnWidth() < scaled(NARROWEST_ROW) * useTextScale();
   const mark = (
     <Icon
       name={done ? 'check-circle' : 'chevron-right'}

@@ -4,7 +4,8 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { Button, IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
-import { paragraphVariant, Text } from '../../components/Text.js';
+import { Paragraph } from '../../components/Paragraph.js';
+import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { stopAfter, wordsOf } from '../../play/hints/reading.js';
 import { useSettings } from '../../stores/index.js';
@@ -101,9 +102,7 @@ export function HintPanel({ session, commands }) {
         style={styles.fill}
         contentContainerStyle={styles.words}
       >
-        <Text testID="hint-text" variant={paragraphVariant(text)}>
-          {text}
-        </Text>
+        <Paragraph testID="hint-text">{text}</Paragraph>
         {others && <Text variant="label">{others}</Text>}
         <View style={styles.place}>
           {part === undefined && (

@@ -19,15 +19,30 @@ import { useSideBySide } from './Layout.js';
 import { useMainFocus } from './useMainFocus.js';
 
 const FIGURE_WIDTH = 88;
+// Figures grow less than other text, so that Next stays in view.
+const MOST_FIGURE_SCALE = 1.4;
 
 function Figure({ name, value, variant = 'title', tone }) {
-  const flexBasis = scaled(FIGURE_WIDTH) * useTextScale();
+  const flexBasis = scaled(FIGURE_WIDTH) * Math.min(useTextScale(), MOST_FIGURE_SCALE);
   return (
     <Card accessible style={[styles.figure, { flexBasis }]}>
-      <Text variant={variant} tone={tone} center tabular style={variant === 'label' && styles.words}>
+      <Text
+        variant={variant}
+        tone={tone}
+        center
+        tabular
+        maxScale={MOST_FIGURE_SCALE}
+        style={variant === 'label' && styles.words}
+      >
         {value}
       </Text>
-      <Text variant="tag" weight={tone ? 'medium' : 'regular'} tone={tone ?? 'muted'} center>
+      <Text
+        variant="tag"
+        weight={tone ? 'medium' : 'regular'}
+        tone={tone ?? 'muted'}
+        center
+        maxScale={MOST_FIGURE_SCALE}
+      >
         {name}
       </Text>
     </Card>
@@ -71,7 +86,7 @@ export function ResultSheet({ session, commands, subtitle }) {
           <Text role="heading" variant="title">
             {t('result.title')}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" maxScale={MOST_FIGURE_SCALE}>
             {subtitle}
           </Text>
         </View>

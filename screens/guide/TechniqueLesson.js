@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button.js';
 import { FIRST_FOCUS } from '../../components/focus';
 import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/LessonBoard.js';
+import { Paragraph } from '../../components/Paragraph.js';
 import { Passage } from '../../components/Passage.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
@@ -43,7 +44,7 @@ function Example({ type, technique }) {
     <LessonLayout beside={beside} board={board}>
       <About type={type} technique={technique} />
       <Passage testID="example">
-        <Text>{stepSentence(t, type, page)}</Text>
+        <Paragraph>{stepSentence(t, type, page)}</Paragraph>
       </Passage>
       <Button kind="link" icon="replay" label={t('guide.replay')} onPress={replay} />
     </LessonLayout>

@@ -13,6 +13,7 @@ import { Column, Footer, Page } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { useColumnWidth } from '../../hooks/useColumnWidth.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { newTechniquesAt } from '../../play/bundled.js';
 import { LADDER_LEVELS, LEVELS, difficultyOfLevel, ladderProgress, levelState } from '../../play/ladder.js';
@@ -111,8 +112,9 @@ export function LadderScreen({ navigation, route }) {
 
   const fitting = useColumnWidth() / (scaled(TILE_WIDTH) * (0.5 + useTextScale() / 2));
   const columns = COLUMN_CHOICES.find((count) => count <= fitting) ?? COLUMN_CHOICES.at(-1);
-  // Two rows of what came before stay in view.
-  const topIndex = Math.max(0, Math.floor(levels.indexOf(current) / columns) - 2) * columns;
+  // Some of what came before stays in view.
+  const rowsBefore = useRoom().isLow ? 1 : 2;
+  const topIndex = Math.max(0, Math.floor(levels.indexOf(current) / columns) - rowsBefore) * columns;
 
   const open = useCallback(
     (level) => navigation.navigate('Puzzle', { source: 'ladder', type, level }),

@@ -5,11 +5,12 @@ import { announce } from '../../components/announce';
 import { Button, IconButton } from '../../components/Button.js';
 import { FIRST_FOCUS } from '../../components/focus';
 import { Icon } from '../../components/Icon.js';
+import { Paragraph } from '../../components/Paragraph.js';
 import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/LessonBoard.js';
 import { Passage, Sentences } from '../../components/Passage.js';
 import { ProgressSteps } from '../../components/Progress.js';
 import { Screen } from '../../components/Screen.js';
-import { paragraphVariant, Text } from '../../components/Text.js';
+import { Text } from '../../components/Text.js';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
 import { stepSentence, techniqueName } from '../../play/hints/words.js';
@@ -124,7 +125,7 @@ export function TutorialScreen({ navigation, route }) {
           <Sentences numbered items={rules} />
         ) : (
           <Passage>
-            <Text variant={paragraphVariant(body)}>{body}</Text>
+            <Paragraph>{body}</Paragraph>
             {gesture && (
               <View style={styles.gesture}>
                 <Icon name="gesture-tap" size={18} tone="muted" />
