@@ -1,5 +1,5 @@
 import { EITHER, NO, YES } from '../board.js';
-import { range, unique } from '../lists.js';
+import { cheapest, range, unique } from '../lists.js';
 import { wholeBoard } from '../stage.js';
 import { coloursOf, PLAIN, walkBetween } from './colouring.js';
 
@@ -87,7 +87,7 @@ function suspectsOf(board, colours) {
 }
 
 /** The evidence that a piece is cut off: what walls it in, and why its walls, itself and a face beyond lie on their sides. */
-function explainSealing(board, edge, side, drawSides) {
+function explainSealing(board, edge, side, drawSealing) {
   const { outside, before, after, grid } = board.faces;
   const colours = coloursOf(board, PLAIN).slice();
   const { sides, reached } = board.sealing;
@@ -95,28 +95,39 @@ function explainSealing(board, edge, side, drawSides) {
     spread(board, face);
     return range(outside + 1).filter((other) => reached[other] === 1);
   };
-  const pair = [strandedFace(board, side), sides.lastIndexOf(side)];
-  const [first, second] = pair.map(pieceOf);
+  const [first, second] = [strandedFace(board, side), sides.lastIndexOf(side)].map(pieceOf);
   const piece = second.length < first.length && !second.includes(outside) ? second : first;
   const rim = range(board.answerCount).filter((way) => piece.includes(before[way]) !== piece.includes(after[way]));
-  const walls = rim
-    .filter((way) => board.slots[way] !== YES)
-    .map((way) => (piece.includes(before[way]) ? after[way] : before[way]));
-  const unknown = colours[before[edge]] >> 1 === outside ? after[edge] : before[edge];
-  const proofOf = (face) => walkBetween(board, face, colours[face] >> 1 === outside ? outside : unknown, PLAIN).edges;
-  const faces = unique([before[edge], after[edge], ...pair, ...walls]);
-  const shown = faces.map((face) => [face, sides[face]]);
+  const [lines, gaps] = [true, false].map((isLine) => rim.filter((way) => (board.slots[way] === YES) === isLine));
+  const walls = gaps.map((way) => (piece.includes(before[way]) ? after[way] : before[way]));
+
+  const isSupposed = (face) => colours[face] >> 1 !== outside;
+  const unknown = isSupposed(before[edge]) ? before[edge] : after[edge];
+  const proofOf = (face) => walkBetween(board, face, isSupposed(face) ? unknown : outside, PLAIN).edges;
+  const distanceOf = (face) =>
+    Math.abs(grid.columnOf[face] - grid.columnOf[unknown]) + Math.abs(grid.rowOf[face] - grid.rowOf[unknown]);
+  // The face that is nearest and plainest to see, among those of the side.
+  const plainestOf = (faces) => {
+    const ofSide = faces.filter((face) => sides[face] === side);
+    return cheapest(ofSide, (face) => (face === outside ? 0 : distanceOf(face) + 2 * proofOf(face).length));
+  };
+  const rest = range(outside + 1).filter((face) => !piece.includes(face));
+  const faces = unique([before[edge], after[edge], plainestOf(piece), plainestOf(rest), ...walls]);
+  const premises = unique([...lines, ...faces.flatMap(proofOf)]);
+  const shown = { sides: faces.map((face) => [face, sides[face]]), supposed: faces.filter(isSupposed), gaps };
   const shift = board.type.input.nodeOffset;
   return {
     key: `${side === 1 ? 'inside' : 'outside'}${board.pendingMasks[0] === YES ? 'Line' : 'Cross'}`,
-    premises: unique([...rim.filter((way) => board.slots[way] === YES), ...faces.flatMap(proofOf)]),
+    premises,
+    // Outlining every line would bury the spots.
+    focus: premises.filter((way) => board.slots[way] === NO),
     area: piece.map((face) => ({ x: grid.columnOf[face] + shift, y: grid.rowOf[face] + shift, w: 1, h: 1 })),
-    draw: (sketch) => drawSides(sketch, board, shown),
+    draw: (sketch) => drawSealing(sketch, board, shown),
   };
 }
 
 /** Settles an edge beside a face whose side is known, if one choice for the face beyond would cut a side in two. */
-export const sealedOffTechnique = (drawSides) => ({
+export const sealedOffTechnique = (drawSealing) => ({
   id: 'sealed-off',
   tier: 5,
   sweeping: true,
@@ -147,5 +158,5 @@ export const sealedOffTechnique = (drawSides) => ({
     }
     return false;
   },
-  explain: (board, site, edge, side) => explainSealing(board, edge, side, drawSides),
+  explain: (board, site, edge, side) => explainSealing(board, edge, side, drawSealing),
 });

@@ -1,5 +1,6 @@
 import { EITHER, NO, NO_CLUE } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
+import { drawBadge } from '../common/hintMarks.js';
 import { centreOf } from '../common/places.js';
 import { MARK } from '../common/sketch.js';
 import { bulbsOf } from './basics.js';
@@ -66,6 +67,8 @@ const limitsBetween = (board, a, b) =>
         .filter((wall) => board.isNumber(wall) && board.needs(wall) === 1 && board.whiteBeside(wall).includes(b))
         .slice(0, 1);
 
+const LONGEST_UNNUMBERED = 2;
+
 function explainChain(board, start, last) {
   const { cells, forcedBy, ruledOutBy } = board.links;
   const demands = [];
@@ -92,6 +95,8 @@ function explainChain(board, start, last) {
       for (const link of notBoth) sketch.polyline(link.map(centre), NOT_BOTH);
       for (const link of either) sketch.polyline(link.map(centre), AT_LEAST_ONE);
       for (const cell of either.flat()) sketch.circle(...centre(cell), 0.11, JOINT);
+      if (either.length <= LONGEST_UNNUMBERED) return;
+      either.forEach(([bulb], i) => drawBadge(sketch, board.grid.placeOf(bulb), either.length - i));
     },
   };
 }

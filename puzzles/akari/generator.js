@@ -66,7 +66,7 @@ function plainestFirst(board, walls) {
 export const generator = {
   freePlaySizes: squares(7, 8, 10, 10, 10),
   ladderSizes: [
-    squares(4, 5, 6, 7, 8),
+    squares(5, 6, 7, 8),
     squares(6, 7, 8, 9),
     squares(7, 8, 9, 10),
     squares(8, 9, 10, 11),

@@ -13,6 +13,7 @@ import { MARK, OVERLAY } from './sketch.js';
 
 const CROSS_REACH = 0.085;
 const DOT_RING_RADIUS = 0.17;
+const SPOT_RING_RADIUS = 0.24;
 const WALK = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.11 };
 const SIDE_SPOTS = ['paper', 'whatIf'].map((fill) => ({ layer: OVERLAY, fill, stroke: 'whatIf', width: 0.04 }));
 
@@ -89,13 +90,25 @@ function cornersBetween(first, last, { left, top, right, bottom }) {
   return cheapest([clockwise(first, last), clockwise(last, first).reverse()], lengthOf);
 }
 
-/** A solid spot on each face inside the loop and a hollow one on each outside, to one side of any number there. */
+/** Where a face's spot goes: to one side of any number there. */
+function spotOf({ faces: { grid }, type }, face) {
+  const shift = type.input.nodeOffset > 0 ? 1 : 0.26;
+  return [grid.columnOf[face] + shift, grid.rowOf[face] + shift];
+}
+
+/** A solid spot on each face inside the loop and a hollow one on each outside. */
 function drawSides(sketch, board, sides) {
-  const { grid, outside } = board.faces;
-  const shift = board.type.input.nodeOffset > 0 ? 1 : 0.24;
   for (const [face, side] of sides) {
-    if (face !== outside) sketch.circle(grid.columnOf[face] + shift, grid.rowOf[face] + shift, 0.12, SIDE_SPOTS[side]);
+    if (face !== board.faces.outside) sketch.circle(...spotOf(board, face), 0.12, SIDE_SPOTS[side]);
   }
+}
+
+/** The sides of some faces, a ring round those that are only supposed, and a dotted wall across the gaps round a piece. */
+function drawSealing(sketch, board, { sides, supposed, gaps }) {
+  drawSides(sketch, board, sides);
+  for (const [x, y] of supposed.map((face) => spotOf(board, face)))
+    drawRing(sketch, { x, y, w: 0, h: 0 }, SPOT_RING_RADIUS);
+  for (const gap of gaps) drawLine(sketch, board.placeOfSlot(gap), TRIED_LINE);
 }
 
 /**
@@ -135,4 +148,4 @@ export function drawWalk(sketch, board, { faces, moves, sides }, ends = []) {
 export const loopingCorridor = corridorTechnique('looping-corridor', 3, drawPointed, () => -1);
 export const evenCrossings = colouringTechnique('even-crossings', 3, INNER, drawWalk);
 export const insideOutside = colouringTechnique('inside-outside', 4, PLAIN, drawWalk);
-export const sealedOff = sealedOffTechnique(drawSides);
+export const sealedOff = sealedOffTechnique(drawSealing);

@@ -3,6 +3,7 @@ import { LineBoard } from '../../engine/lines/board.js';
 import { unique } from '../../engine/lists.js';
 import { Chequerboard } from './chequerboard.js';
 import { FreeSpace } from './freeSpace.js';
+import { Traffic } from './gaps.js';
 
 // A pair's number can be any whole number, so it is kept as two digits of this base.
 const LABEL_BASE = 1 << 26;
@@ -33,6 +34,7 @@ export class NumberlinkBoard extends LineBoard {
     this.numberCells = new Int32Array(2 * size);
     this.freeSpace = new FreeSpace(this);
     this.chequerboard = new Chequerboard(this);
+    this.traffic = new Traffic(this);
     this.traced = null;
   }
 

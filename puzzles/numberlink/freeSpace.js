@@ -92,11 +92,15 @@ export class FreeSpace {
 
   /** For explanations: the room that a cell can reach without passing `blocked`, and the marks that wall it in. */
   explainRoom(start, blocked) {
-    const room = this.floodFrom(start, blocked).list();
+    return this.explainWalls(this.floodFrom(start, blocked).list(), [blocked]);
+  }
+
+  /** For explanations: a room, and the marks that leave it no way out but into `exits`. */
+  explainWalls(room, exits) {
     const inside = new Set(room);
     const isWall = (cell, direction) => {
       const other = this.board.beside[cell * 4 + direction];
-      return !inside.has(other) && (other !== blocked || this.beside[cell * 4 + direction] < 0);
+      return !inside.has(other) && (!exits.includes(other) || this.beside[cell * 4 + direction] < 0);
     };
     const walls = room.flatMap((cell) =>
       [0, 1, 2, 3].flatMap((direction) => (isWall(cell, direction) ? this.reasonsAgainst(cell, direction) : [])),

@@ -42,6 +42,12 @@ function drawDisc(sketch, board, cell, pair, { radius, size }) {
 
 export const drawTip = (sketch, board, cell, pair) => drawDisc(sketch, board, cell, pair, TIP);
 
+export function drawFaintPath(sketch, board, cells, pair) {
+  const points = cells.map((cell) => centreOf(board.grid.placeOf(cell)));
+  if (points.length > 0)
+    sketch.polyline(points, { ...PEN_LINE, stroke: hueOf(pair), width: PATH_WIDTH, opacity: 0.35 });
+}
+
 export const look = {
   accent: 'red',
   margins: noMargins,

@@ -2,7 +2,7 @@ import { NO } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
 import { centreOf } from '../common/places.js';
 import { FREE } from './freeSpace.js';
-import { drawTip } from './look.js';
+import { drawFaintPath, drawTip } from './look.js';
 import { ringCells, TRAIL } from './pointers.js';
 
 /**
@@ -99,7 +99,24 @@ function setTaken(space, tip, next, isTaken) {
     previous = cell;
     cell = after;
   }
-  space.tips[end] = isTaken ? space.tips[tip] : -1;
+  const pair = space.board.pairAt(tip);
+  space.tips[tip] = isTaken ? -1 : pair;
+  space.tips[end] = isTaken ? pair : -1;
+}
+
+/** The cells of one way to join a pair's tips, or none. */
+function shortestRoute(space, pair) {
+  const [start, goal] = [space.tips.indexOf(pair), space.tips.lastIndexOf(pair)];
+  const routes = new Map([[start, [start]]]);
+  for (const [cell, route] of routes) {
+    for (let step = cell * 4; step < cell * 4 + 4; step++) {
+      if (!isWay(space, step)) continue;
+      const next = space.beside[step];
+      if (next === goal) return [...route, next];
+      if (space.tips[next] < 0 && !routes.has(next)) routes.set(next, [...route, next]);
+    }
+  }
+  return [];
 }
 
 export const borderOrder = {
@@ -123,15 +140,22 @@ export const borderOrder = {
     return false;
   },
   explain(board, tip, next) {
-    setTaken(board.freeSpace, tip, next, 1);
+    const space = board.freeSpace;
+    setTaken(space, tip, next, 1);
+    // The sentence draws a route for the first pair, so one that has a route goes first.
+    if (shortestRoute(space, space.waiting[0]).length === 0) space.waiting.subarray(0, 2).reverse();
     const told = explainRim(board, [tip, next]);
-    setTaken(board.freeSpace, tip, next, 0);
+    const divider = space.waiting[0];
+    const route = shortestRoute(space, divider);
+    setTaken(space, tip, next, 0);
     const pair = board.pairAt(tip);
     const end = board.farEnd[next];
     return {
       ...told,
+      key: route.length > 0 ? 'route' : 'text',
       values: { ...told.values, pair: board.labelOf(pair) },
       draw(sketch) {
+        drawFaintPath(sketch, board, route, divider);
         told.draw(sketch);
         drawTip(sketch, board, end, pair);
       },

@@ -4,6 +4,7 @@ import { range } from '../../engine/lists.js';
 import { wholeBoard } from '../../engine/stage.js';
 import { changedCells } from './board.js';
 import { FREE } from './freeSpace.js';
+import { narrowGap } from './gaps.js';
 import { explainRim, isTangledAt } from './rims.js';
 import { smallerRoom, withTips } from './routes.js';
 
@@ -103,4 +104,5 @@ export const rules = [
     find: (board, cell) => board.pairAt(cell) >= 0 && isTangledAt(board.freeSpace.update(), cell) && board.fail(),
     explain: (board) => explainRim(board),
   },
+  narrowGap,
 ];

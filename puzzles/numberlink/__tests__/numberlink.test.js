@@ -21,6 +21,7 @@ describeType(numberlink, oracle, {
     unpaired: unmarked(puzzleOf([1, _, 2])),
     'cut-off': unmarked(puzzleOf([1, 2, 2, 1])),
     tangled: unmarked(puzzleOf([_, 1, _], [2, _, 2], [_, 1, _])),
+    'narrow-gap': unmarked(puzzleOf([1, _, 3, _, 1], [_, _, _, _, _], [2, _, 3, _, 2])),
   },
 });
 
