@@ -1,4 +1,4 @@
-import { NO_CLUE } from '../../engine/board.js';
+import { NO_CLUE, YES } from '../../engine/board.js';
 import { drawEdgeFact, drawEdgeMarks, latticeText } from '../common/lineLook.js';
 import { drawGrid, noMargins } from '../common/parts.js';
 import { GRID, MARK } from '../common/sketch.js';
@@ -8,7 +8,21 @@ const RADIUS = 0.33;
 // Under the line, which shows how it passes through.
 const WHITE_PEARL = { layer: GRID, fill: 'pearlWhite', stroke: 'ink', width: 0.05 };
 const BLACK_PEARL = { ...WHITE_PEARL, fill: 'pearlBlack' };
+const CASING = { layer: GRID, stroke: 'paper', width: 0.21 };
+const CASING_REACH = 0.24;
 const SYMBOLS = { white: '○', black: '●' };
+
+/** In every theme one of the two pearls is about as light as the line, so a line gets a rim of paper where it lies on a pearl. */
+function drawCasing(sketch, board, edge) {
+  const { columnOf, rowOf } = board.grid;
+  for (const cell of [board.from[edge], board.to[edge]]) {
+    if (!board.hasPearl(cell)) continue;
+    const other = board.across(edge, cell);
+    const [x, y] = [columnOf[cell] + 0.5, rowOf[cell] + 0.5];
+    const [right, down] = [columnOf[other] - columnOf[cell], rowOf[other] - rowOf[cell]];
+    sketch.line(x, y, x + CASING_REACH * right, y + CASING_REACH * down, CASING);
+  }
+}
 
 export const look = {
   accent: 'brown',
@@ -43,10 +57,14 @@ export const look = {
         pearl === WHITE ? WHITE_PEARL : BLACK_PEARL,
       );
     });
+    view.marks.forEach((mark, edge) => mark === YES && drawCasing(sketch, view.board, edge));
     drawEdgeMarks(sketch, view);
   },
 
-  drawFact: drawEdgeFact,
+  drawFact(sketch, view, fact, style) {
+    if (fact[1] === YES) drawCasing(sketch, view.board, fact[0]);
+    drawEdgeFact(sketch, view, fact, style);
+  },
 
   describe: ({ board }, cell) =>
     board.hasPearl(cell) ? [{ key: board.clues[cell] === WHITE ? 'white' : 'black', values: {} }] : [],
