@@ -10,7 +10,7 @@ export const cornerOf = (width, block, corner) => block + (corner & 1) + (corner
 
 export const cellsOfBlock = ({ width }, block) => [block, block + 1, block + width, block + width + 1];
 
-export const placeOfBlock = (grid, block) => ({ ...grid.placeOf(block), w: 2, h: 2 });
+const placeOfBlock = (grid, block) => ({ ...grid.placeOf(block), w: 2, h: 2 });
 
 /** Whether no cell of the block is known to be unshaded. */
 export const couldFill = ({ slots, grid, width }, block) =>
@@ -18,7 +18,7 @@ export const couldFill = ({ slots, grid, width }, block) =>
   (slots[block] & slots[block + 1] & slots[block + width] & slots[block + width + 1] & YES) !== 0;
 
 /** In a block that could fill. */
-export const openInBlock = ({ slots, width }, block) =>
+const openInBlock = ({ slots, width }, block) =>
   (slots[block] >> 1) + (slots[block + 1] >> 1) + (slots[block + width] >> 1) + (slots[block + width + 1] >> 1);
 
 const fillingBlocks = {

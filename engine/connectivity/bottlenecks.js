@@ -12,24 +12,29 @@ export class Bottlenecks {
     this.earliest = cells();
     this.certainBelow = cells();
     this.path = cells();
-    this.sidesTried = cells();
+    this.nextSide = cells();
     this.count = 0;
   }
 
   /** Walks over the cells whose value has a bit of `mask`. Returns how many it reached. */
   search(root, values, mask) {
-    const { beside, order, lostCount, farSide, earliest, certainBelow, path, sidesTried } = this;
+    const { beside, order, lostCount, farSide, earliest, certainBelow, path, nextSide } = this;
     order.fill(0);
     this.count = 0;
     this.enter(root, 0, 0);
     for (let depth = 0; depth >= 0;) {
       const cell = path[depth];
-      if (sidesTried[depth] < 4) {
-        const next = beside[cell * 4 + sidesTried[depth]++];
+      let side = nextSide[depth];
+      let fresh = -1;
+      for (const end = cell * 4 + 4; side < end && fresh < 0; side++) {
+        const next = beside[side];
         if (next < 0 || ((values[next] & mask) === 0 && next !== root)) continue;
-        if (order[next] === 0) this.enter(next, ++depth, values[next] === mask ? 1 : 0);
+        if (order[next] === 0) fresh = next;
         else if (order[next] < earliest[cell]) earliest[cell] = order[next];
-      } else if (--depth >= 0) {
+      }
+      nextSide[depth] = side;
+      if (fresh >= 0) this.enter(fresh, ++depth, values[fresh] === mask ? 1 : 0);
+      else if (--depth >= 0) {
         const parent = path[depth];
         certainBelow[parent] += certainBelow[cell];
         if (earliest[cell] < earliest[parent]) earliest[parent] = earliest[cell];
@@ -48,6 +53,6 @@ export class Bottlenecks {
     this.farSide[cell] = -1;
     this.certainBelow[cell] = certain;
     this.path[depth] = cell;
-    this.sidesTried[depth] = 0;
+    this.nextSide[depth] = cell * 4;
   }
 }

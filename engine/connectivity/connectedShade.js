@@ -13,6 +13,7 @@ export class ConnectedShadeBoard extends Board {
     super(type, width, height, { slotCount: width * height, clueCount: width * height });
     this.flood = new Flood(this.grid);
     this.bottlenecks = new Bottlenecks(this.grid);
+    this.waysVersion = -1;
     // The version at which a cell's group was last seen to have no only exit.
     this.exitSoughtAt = new Int32Array(this.grid.size).fill(-1);
     this.shading = this.track(2);
@@ -39,6 +40,13 @@ export class ConnectedShadeBoard extends Board {
     return this.shading[1];
   }
 
+  /** The bottlenecks on the ways from the first shaded cell, of which there must be one. */
+  shadingWays() {
+    if (this.waysVersion !== this.version) this.bottlenecks.search(this.firstShaded(), this.slots, YES);
+    this.waysVersion = this.version;
+    return this.bottlenecks;
+  }
+
   supposable(cell) {
     return this.work < MOST_WORK ? super.supposable(cell) : 0;
   }
@@ -57,7 +65,7 @@ function roomAround({ flood, slots }, cell, blocked = -1) {
 }
 
 /** The evidence that a room is walled in while shading lies outside it. That shading is the last premise. */
-export function explainRoom({ grid, slots }, room) {
+function explainRoom({ grid, slots }, room) {
   const inside = new Set(room);
   const { rowOf, columnOf } = grid;
   const distanceOf = (cell) => Math.abs(rowOf[cell] - rowOf[room[0]]) + Math.abs(columnOf[cell] - columnOf[room[0]]);
@@ -143,9 +151,8 @@ export const bottleneck = {
   scope: wholeBoard,
   find(board) {
     if (board.shadedCount() < 2) return false;
-    const { bottlenecks, slots, grid } = board;
-    const { order, farSide } = bottlenecks;
-    bottlenecks.search(board.firstShaded(), slots, YES);
+    const { slots, grid } = board;
+    const { order, farSide } = board.shadingWays();
     for (let cell = 0; cell < grid.size; cell++) {
       if (slots[cell] !== EITHER || order[cell] === 0 || farSide[cell] < 0) continue;
       board.conclude(cell, YES);
@@ -158,10 +165,10 @@ export const bottleneck = {
 
 /** The first cell that holds `mask` and that the first shaded cell cannot reach, or -1. */
 function firstOutOfReach(board, mask) {
-  const { flood, slots, grid } = board;
+  const { slots, grid } = board;
   if (board.shadedCount() === 0) return -1;
-  flood.clear().add(board.firstShaded()).spread(slots, YES);
-  for (let cell = 0; cell < grid.size; cell++) if (slots[cell] === mask && !flood.has(cell)) return cell;
+  const { order } = board.shadingWays();
+  for (let cell = 0; cell < grid.size; cell++) if (slots[cell] === mask && order[cell] === 0) return cell;
   return -1;
 }
 

@@ -1,5 +1,5 @@
-import { centreOf } from './places.js';
-import { MARK, OVERLAY } from './sketch.js';
+import { centreOf, drawPlace } from './places.js';
+import { MARK, OVERLAY, TINT } from './sketch.js';
 
 /** What hints draw to point at a place, or to show what would follow. */
 
@@ -21,6 +21,9 @@ export function drawBadge(sketch, { x, y, w, h }, number) {
 export function drawRing(sketch, place, radius) {
   sketch.circle(...centreOf(place), radius, RING);
 }
+
+/** Takes the tint off a piece of evidence that would only distract. */
+export const untint = (sketch, place) => drawPlace(sketch, place, { layer: TINT, fill: 'paper' }, 0);
 
 /** A line round the outside of some cells. */
 export function drawFrame(sketch, grid, cells, paint) {

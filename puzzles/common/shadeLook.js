@@ -1,9 +1,10 @@
 import { NO, YES } from '../../engine/board.js';
 import { toRows } from '../../engine/lists.js';
 import { textRows } from './format.js';
+import { untint } from './hintMarks.js';
 import { fillCell, HELPER_CROSS, HELPER_DOT, SHADED } from './parts.js';
 import { contains, drawPlace } from './places.js';
-import { GRID, TINT } from './sketch.js';
+import { GRID } from './sketch.js';
 
 /** The look of the types in which cells are shaded. A helper mark is `(sketch, x, y, colour, opacity)` at a cell's centre. */
 
@@ -37,8 +38,6 @@ export function backShadedOutline(sketch, { board, marks }, place) {
   if (marks[board.grid.cellAt(place.x, place.y)] === YES) drawPlace(sketch, place, HALO, 0.09);
 }
 
-const UNTINTED = { layer: TINT, fill: 'paper' };
-
 /** The technique, with no tint on the evidence outside its area, so that "the tinted area" means one thing. */
 export const tintingAreaAlone = (technique) => ({
   ...technique,
@@ -50,7 +49,7 @@ export const tintingAreaAlone = (technique) => ({
       .map((cell) => board.grid.placeOf(cell))
       .filter((place) => !area.some((part) => contains(part, place)));
     const draw = (sketch) => {
-      for (const place of outside) drawPlace(sketch, place, UNTINTED, 0);
+      for (const place of outside) untint(sketch, place);
       told.draw?.(sketch);
     };
     return { ...told, draw };

@@ -38,7 +38,7 @@ export function isEliminated(board, cell, number) {
 }
 
 /** The cells of the groups of `number` beside a cell, apart from the group `root`. */
-export function sizeBeside(board, cell, number, root) {
+function sizeBeside(board, cell, number, root) {
   const { beside, numbers, roots, sizes } = board;
   let size = 0;
   let first = root;

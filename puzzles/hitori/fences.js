@@ -29,7 +29,7 @@ export function clearFences(fences) {
   fences[fences.length - 1] = -1;
 }
 
-export const isInFence = (fences, item) => item >= 0 && fences[item] !== UNSHADED;
+const isInFence = (fences, item) => item >= 0 && fences[item] !== UNSHADED;
 
 /** Adds a shaded cell, and tells whether it closes a fence. */
 export function addToFences(fences, contacts, cell) {

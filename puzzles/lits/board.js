@@ -34,6 +34,7 @@ export class LitsBoard extends ConnectedShadeBoard {
   setUp() {
     super.setUp();
     this.numberRegions();
+    this.sieve.planted.fill(-1);
     this.scratch.fill(-1);
     for (let region = 0; region < this.regionCount; region++) {
       this.listPieces(region);

@@ -172,6 +172,10 @@ class Draft {
     const { board, layout, clues, tier } = this;
     for (let cell = 0; cell < board.grid.size; cell++) clues[cell] = Math.max(layout.regionOf[cell], 0);
     board.start(clues);
+    for (let region = 0; region < layout.count; region++) {
+      const piece = layout.pieceOf[region];
+      board.sieve.planted[board.regionOf[layout.pieces.cells[piece * 4]]] = piece;
+    }
     this.tellHoles();
     while (!solve(board, tier)) {
       const hole = this.nextHole();

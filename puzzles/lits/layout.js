@@ -83,7 +83,12 @@ export class Layout {
     const { cells, regionOf, pieceOf } = this;
     const { cells: covered, shapeOf, rim, firstRim } = this.pieces;
     let contacts = 0;
-    for (let at = piece * 4, end = at + 4; at < end; at++) if (cells[covered[at]] === YES) return -1;
+    const first = piece * 4;
+    if (
+      (cells[covered[first]] & cells[covered[first + 1]] & cells[covered[first + 2]] & cells[covered[first + 3]]) !==
+      NO
+    )
+      return -1;
     for (let at = firstRim[piece], end = firstRim[piece + 1]; at < end; at++) {
       if (cells[rim[at]] !== YES) continue;
       if (shapeOf[pieceOf[regionOf[rim[at]]]] === shapeOf[piece]) return -1;

@@ -16,6 +16,8 @@ export class Sieve {
     // The level at which a piece fell, or 0.
     this.fellAt = new Int32Array(board.pieces.count);
     this.version = new Int32Array(size).fill(-1);
+    // While generating, each region's own piece, which has no fault. Otherwise -1.
+    this.planted = new Int32Array(size).fill(-1);
     this.levelDone = new Int32Array(size);
     this.survivors = new Int32Array(size * LEVELS);
     // How many survivors cover each cell of the region that was last tallied.
@@ -54,14 +56,16 @@ export class Sieve {
       survivors[row] = end - first;
       for (let i = first; i < end; i++) fellAt[pieceList[i]] = 0;
     }
+    const planted = this.planted[region];
     while (levelDone[region] < level) {
       const next = levelDone[region] + 1;
       let left = survivors[row + next - 1];
       const { find, mayApply } = FAULTS[next - 1];
       const isTested = (next <= TOUCHES_KNOWN_TWIN || left <= MOST_TESTED) && (!mayApply || mayApply(board, region));
       for (let i = first; i < end && isTested; i++) {
-        if (fellAt[pieceList[i]] !== 0 || find(board, pieceList[i], region) < 0) continue;
-        fellAt[pieceList[i]] = next;
+        const piece = pieceList[i];
+        if (fellAt[piece] !== 0 || piece === planted || find(board, piece, region) < 0) continue;
+        fellAt[piece] = next;
         left--;
       }
       board.work += end - first;

@@ -5,6 +5,7 @@ import { improve } from '../../engine/improve.js';
 import { neededTier } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
+import { canShift } from './shifts.js';
 import { LAND, SEA } from './terrain.js';
 
 const LONGEST_ISLAND = [7, 8, 9, 10, 11];
@@ -172,48 +173,6 @@ class Chart {
     return true;
   }
 
-  /** Whether the map keeps to the rules after the island at `home` has swapped `lost` for `gained`, which it touches. */
-  survivesSwap(home, lost, gained, seaSize) {
-    const { cells, flood } = this;
-    cells[gained] = LAND;
-    let isLegal = !this.isInPool(lost) && this.islandAt(home) === this.clues[home] && flood.has(gained);
-    if (isLegal) isLegal = flood.clear().add(lost).spread(cells, SEA) === seaSize;
-    cells[gained] = SEA;
-    return isLegal;
-  }
-
-  /** Whether moving one cell of the island at `home` gives a second solution. Most bad changes show this way, without a solve. */
-  canShift(home, seaSize) {
-    const { cells, island, shore } = this;
-    const { beside, rowOf, columnOf } = this.grid;
-    const size = island.clear().add(home).spread(cells, LAND);
-    shore.clear();
-    for (let i = 0; i < size * 4; i++) {
-      const next = beside[island.cells[i >> 2] * 4 + (i & 3)];
-      let isFree = next >= 0 && cells[next] === SEA;
-      for (let side = next * 4; isFree && side < next * 4 + 4; side++) {
-        isFree = beside[side] < 0 || cells[beside[side]] === SEA || island.has(beside[side]);
-      }
-      if (isFree) shore.add(next);
-    }
-    let isFound = false;
-    for (let i = 1; i < size && !isFound; i++) {
-      const lost = island.cells[i];
-      cells[lost] = SEA;
-      // Only a cell next to the lost one can break a pool that it leaves.
-      const farthest = this.isInPool(lost) ? 1 : Infinity;
-      for (let j = 0; j < shore.count && !isFound; j++) {
-        const gained = shore.cells[j];
-        const across = columnOf[gained] - columnOf[lost];
-        const down = rowOf[gained] - rowOf[lost];
-        if (across * across > farthest || down * down > farthest) continue;
-        isFound = this.survivesSwap(home, lost, gained, seaSize);
-      }
-      cells[lost] = LAND;
-    }
-    return isFound;
-  }
-
   measure(most) {
     const { board, tier, clues } = this;
     const { size } = this.grid;
@@ -222,7 +181,7 @@ class Chart {
     const flaws = this.flaws();
     let shifting = 0;
     for (let cell = 0; cell < size; cell++) {
-      if (clues[cell] < 2 || !this.canShift(cell, seaSize)) continue;
+      if (clues[cell] < 2 || !canShift(this, cell, seaSize)) continue;
       if (most < SHIFTING) return Infinity;
       shifting++;
     }

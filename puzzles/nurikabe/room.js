@@ -64,7 +64,7 @@ export const exactRoom = {
   find(board, site) {
     const island = board.islands[site];
     if (!board.isGrowing(island)) return false;
-    const { cells, count } = board.reach.measure(island, -1, board.clues[island] + 1);
+    const { cells, count } = board.reachMap.update().of(island);
     for (let i = 0; i < count && count === board.clues[island]; i++) board.conclude(cells[i], LAND);
     return board.step(island);
   },

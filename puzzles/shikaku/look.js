@@ -2,16 +2,16 @@ import { NO, YES } from '../../engine/board.js';
 import { numberOfCode } from '../../engine/codes.js';
 import { toRows } from '../../engine/lists.js';
 import { textRows } from '../common/format.js';
+import { untint } from '../common/hintMarks.js';
 import { CLUE_TEXT, drawGrid, FINISHED_CLUE_TEXT, noMargins, writeInCell } from '../common/parts.js';
 import { centreOf, contains, drawPlace, grow, overlap } from '../common/places.js';
-import { CLUE, GROUND, MARK, TINT } from '../common/sketch.js';
+import { CLUE, GROUND, MARK } from '../common/sketch.js';
 import { cellsIn, NOBODY } from './board.js';
 
 const TINTS = 8;
 const INSET = 0.06;
 const OUTLINE = { layer: MARK, stroke: 'pen', width: 0.06 };
 const AREA_TEXT = { layer: CLUE, fill: 'pen', size: 0.32, weight: 'bold' };
-const UNTINTED = { layer: TINT, fill: 'paper' };
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
 /** A number's tint follows from where it stands, so that it never changes and near numbers seldom share one. */
@@ -62,7 +62,7 @@ const drawProven = (sketch, view, fact) =>
 /** Draws the premises that no drawn rectangle shows, and takes their tint off, so that only what the sentence names stands out. */
 export function drawQuietly(sketch, board, premises) {
   for (const fact of premises.filter(([slot, mask]) => slot >= board.answerCount || mask === NO)) {
-    drawPlace(sketch, board.placeOfSlot(fact[0]), UNTINTED, 0);
+    untint(sketch, board.placeOfSlot(fact[0]));
     drawProven(sketch, { board }, fact);
   }
 }
