@@ -16,6 +16,8 @@ const HEADINGS = [
   [0, 1],
 ];
 const UNSEEN = -2;
+// In pairs times cells. Every what-if repeats the search, which on larger boards would take many seconds.
+const LARGEST_SEARCH = 7000;
 
 /** A cell is two stops, its way in at `2 * cell` and its way out after that, so that only one route passes it. */
 export class Traffic {
@@ -102,7 +104,8 @@ export const narrowGap = {
       for (let heading = 0; heading < HEADINGS.length && !isIdle; heading++) stage.add(heading);
     },
   },
-  find: (board, heading) => board.traffic.isJammed(HEADINGS[heading]) && board.fail(),
+  find: (board, heading) =>
+    board.pairCount * board.nodeCount <= LARGEST_SEARCH && board.traffic.isJammed(HEADINGS[heading]) && board.fail(),
   explain(board) {
     const { traffic, freeSpace } = board;
     const cells = range(board.nodeCount);
