@@ -72,7 +72,7 @@ export const generator = {
     squares(8, 9, 10, 11),
     squares(9, 10, 11, 12),
   ],
-  attempts: 600,
+  attempts: 1500,
   refuse: (width, height, tier) => refuseSidesOutside([3, 4, 5, 5, 6], tier > 3 ? 20 : 30)(width, height, tier),
   *attempt(job) {
     const { board, random, tier } = job;
@@ -88,6 +88,8 @@ export const generator = {
       plantBulbs(board, random);
       for (const wall of walls) clues[wall] = board.bulbsBeside[wall];
       if (solve(board.start(clues), tier)) {
+        // What is easy with all its numbers is less likely to end among the hardest.
+        if (tier > 3 && board.hardest === 1) return null;
         const count = Math.ceil((walls.length * STRIPPED_PERCENT[tier - 1]) / 100);
         const groups = random.shuffle(walls).slice(0, count);
         const order = tier < 3 ? groups : plainestFirst(board, groups);
