@@ -23,8 +23,8 @@ function ShapeElement({ shape, colours }) {
   return <Path d={d} fill={fill} opacity={opacity} {...stroke} />;
 }
 
-const looksTheSame = ({ shape: a, colours }, { shape: b, colours: nextColours }) =>
-  colours === nextColours &&
+const looksTheSame = (a, b) =>
+  a.key === b.key &&
   a.d === b.d &&
   a.text === b.text &&
   a.fill === b.fill &&
@@ -35,9 +35,30 @@ const looksTheSame = ({ shape: a, colours }, { shape: b, colours: nextColours })
   a.fontSize === b.fontSize &&
   a.strokeWidth === b.strokeWidth;
 
-const Shape = memo(ShapeElement, looksTheSame);
+const Shape = memo(ShapeElement, (a, b) => a.colours === b.colours && looksTheSame(a.shape, b.shape));
+
+const Run = memo(
+  function Run({ shapes, colours }) {
+    return shapes.map((shape) => <Shape key={shape.key} shape={shape} colours={colours} />);
+  },
+  (a, b) =>
+    a.colours === b.colours &&
+    a.shapes.length === b.shapes.length &&
+    a.shapes.every((shape, index) => looksTheSame(shape, b.shapes[index])),
+);
+
+/** Each layer's paths, and then its texts a line at a time. React passes over a whole run that has not changed. */
+function runsOf(shapes) {
+  const runs = new Map();
+  for (const shape of shapes) {
+    const key = shape.d === undefined ? `${shape.layer} ${shape.y}` : shape.layer;
+    if (runs.has(key)) runs.get(key).push(shape);
+    else runs.set(key, [shape]);
+  }
+  return [...runs];
+}
 
 /** A sketch's shapes, for inside an `Svg`. Only those that changed are drawn again. */
 export const Shapes = memo(function Shapes({ shapes, colours }) {
-  return shapes.map((shape) => <Shape key={shape.key} shape={shape} colours={colours} />);
+  return runsOf(shapes).map(([key, run]) => <Run key={key} shapes={run} colours={colours} />);
 });

@@ -1,18 +1,9 @@
 import { memo, useEffect, useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, MouseButton } from 'react-native-gesture-handler';
 import { trackTouches } from '../../play/input/touches.js';
 
 const RIGHT_BUTTON = 2;
-
-// Chrome takes a quick stroke for a fling, though nothing scrolls, and then swallows the next tap on a button to stop it.
-// After a tap it would act out a mouse's click, which holds up the frame.
-function keepTouchesFromBrowser(element) {
-  if (Platform.OS !== 'web') return;
-  for (const name of ['touchmove', 'touchend']) {
-    element?.addEventListener(name, (event) => event.cancelable && event.preventDefault(), { passive: false });
-  }
-}
 
 function gestureFor(board) {
   const touches = trackTouches(board);
@@ -37,14 +28,7 @@ export const TouchSurface = memo(function TouchSurface({ board }) {
   useEffect(() => cancel, [cancel]);
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        ref={keepTouchesFromBrowser}
-        testID="board"
-        aria-hidden
-        collapsable={false}
-        onPointerDown={noteButton}
-        style={StyleSheet.absoluteFill}
-      />
+      <View testID="board" aria-hidden collapsable={false} onPointerDown={noteButton} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 });

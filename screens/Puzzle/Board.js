@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Drawing } from '../../components/board/Drawing.js';
 import { Picker } from '../../components/board/Picker.js';
 import { Shapes } from '../../components/board/Shapes.js';
-import { TouchSurface } from '../../components/board/TouchSurface.js';
+import { TouchSurface } from '../../components/board/TouchSurface';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { FIRST_FOCUS } from '../../components/focus';

@@ -4,7 +4,7 @@ import '../../components/board/Drawing.js';
 import '../../components/board/GridFocus';
 import '../../components/board/Picker.js';
 import '../../components/board/SpokenCells.js';
-import '../../components/board/TouchSurface.js';
+import '../../components/board/TouchSurface';
 import '../../components/board/effects.js';
 import '../../play/hints/picture.js';
 import '../../play/input/frame.js';
