@@ -7,7 +7,7 @@
  */
 
 /** Techniques that share a scope, with the queue of sites that have changed since they last looked. */
-export class Stage {
+class Stage {
   constructor(first) {
     this.techniques = [first];
     this.scope = first.scope;

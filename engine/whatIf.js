@@ -2,7 +2,7 @@ import { EITHER } from './board.js';
 import { unique } from './lists.js';
 import { applyStep, breaksRule, explainPending, History } from './steps.js';
 
-export const WHAT_IF = 'what-if';
+const WHAT_IF = 'what-if';
 /** The most forced steps that a what-if may show, by tier. */
 export const LONGEST_WALK = { 4: 4, 5: 10 };
 // A supposition also forces steps that have no part in its contradiction, so the search follows more than it shows.

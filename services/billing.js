@@ -14,7 +14,7 @@ import { HINT_PACK, PREMIUM_THEMES } from '../play/wallet.js';
  * @property {(transactionId: string) => Promise<void>} acknowledge
  */
 
-export class BillingError extends Error {
+class BillingError extends Error {
   /** @param {'cancelled' | 'failed'} code */
   constructor(code) {
     super(`The purchase ${code === 'cancelled' ? 'was cancelled' : 'failed'}`);

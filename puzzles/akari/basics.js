@@ -61,7 +61,7 @@ export const clueFull = {
   }),
 };
 
-export const nearlyDark = darkCells(1);
+const nearlyDark = darkCells(1);
 
 export const lightsItself = {
   id: 'lights-itself',

@@ -17,7 +17,7 @@ const SPOT_RING_RADIUS = 0.24;
 const WALK = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.11 };
 const SIDE_SPOTS = ['paper', 'whatIf'].map((fill) => ({ layer: OVERLAY, fill, stroke: 'whatIf', width: 0.04 }));
 
-export function drawLine(sketch, { x, y, w, h }, paint = PEN_LINE) {
+function drawLine(sketch, { x, y, w, h }, paint = PEN_LINE) {
   sketch.line(x, y, x + w, y + h, paint);
 }
 

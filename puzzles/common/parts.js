@@ -16,7 +16,7 @@ export const PEN_TEXT = { layer: CLUE, fill: 'pen', size: 0.56 };
 /** Room for the frame alone. */
 export const noMargins = () => ({ left: 0, top: 0, right: 0, bottom: 0 });
 
-export function drawPaper(sketch, { width, height }) {
+function drawPaper(sketch, { width, height }) {
   sketch.rect(0, 0, width, height, PAPER);
 }
 

@@ -2,7 +2,7 @@ const columnsOf = (rows) => rows[0].map((first, x) => rows.map((row) => row[x]))
 
 export const runsOf = (cells) => (cells.join('').match(/1+/g) ?? []).map((run) => run.length);
 
-export const givensOf = (cells) => ({ rows: cells.map(runsOf), cols: columnsOf(cells).map(runsOf) });
+const givensOf = (cells) => ({ rows: cells.map(runsOf), cols: columnsOf(cells).map(runsOf) });
 
 /** Nonogram's rules for the independent counter: each run has one start, and a cell is shaded if a run covers it. */
 export function encode({ width, height, givens }, { Logic, solver, bit, oneOf }) {
