@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -36,6 +36,8 @@ export function Play({ session, params }) {
   const isInPlay = useStore(session, ({ paused, result }) => !paused && !result);
   const hasSheet = useStore(session, ({ sheet }) => sheet !== null);
   const isReading = useStore(session, ({ reading }) => reading !== null);
+  // The board opens first, and the controls a frame behind it.
+  const showsControls = useDeferredValue(true, false);
 
   useEffect(() => session.follow(), [session]);
   useEffect(() => commentate(session, t), [session, t]);
@@ -56,7 +58,7 @@ export function Play({ session, params }) {
       header={<Header title={t(`${puzzle.type}:name`)} subtitle={subtitle} right={settings} />}
       status={<StatusStrip session={session} commands={commands} />}
       board={(frame) => <Board session={session} frame={frame} />}
-      controls={<Controls {...{ session, commands, params, toolsRef }} />}
+      controls={showsControls && <Controls {...{ session, commands, params, toolsRef }} />}
       hint={isReading && <HintPanel session={session} commands={commands} />}
       onCloseHint={session.closeHint}
       onTouch={session.clock.stir}

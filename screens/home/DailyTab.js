@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { FIRST_FOCUS } from '../../components/focus';
@@ -27,7 +28,7 @@ function useLeftOver(today) {
     .map(({ date, slot }) => ({ ...dailyPlan(date)[slot - 1], date, state: 'started' }));
 }
 
-function DailyCard({ entry: { date, slot, type: typeId, difficulty, state }, isNext, testID }) {
+const DailyCard = memo(function DailyCard({ date, slot, type: typeId, difficulty, state, isNext, testID }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const type = typeById(typeId);
@@ -54,7 +55,7 @@ function DailyCard({ entry: { date, slot, type: typeId, difficulty, state }, isN
       )}
     </TypeCard>
   );
-}
+});
 
 function Progress({ set }) {
   const { t } = useTranslation();
@@ -75,7 +76,7 @@ export function DailyTab() {
       <Progress set={set} />
       <TypeCards>
         {set.map((entry) => (
-          <DailyCard key={entry.slot} testID={`daily-${entry.slot}`} entry={entry} isNext={entry === next} />
+          <DailyCard key={entry.slot} testID={`daily-${entry.slot}`} {...entry} isNext={entry === next} />
         ))}
       </TypeCards>
       {leftOver.length > 0 && (
@@ -83,7 +84,7 @@ export function DailyTab() {
           <SectionTitle>{t('daily.leftOver')}</SectionTitle>
           <TypeCards>
             {leftOver.map((entry) => (
-              <DailyCard key={dailyId(entry.date, entry.slot)} testID={`left-over-${entry.slot}`} entry={entry} />
+              <DailyCard key={dailyId(entry.date, entry.slot)} testID={`left-over-${entry.slot}`} {...entry} />
             ))}
           </TypeCards>
         </>

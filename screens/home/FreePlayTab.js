@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
@@ -10,7 +10,7 @@ import { Section } from '../../components/Section.js';
 import { Tile, TileGroup } from '../../components/Tile.js';
 import { TypeIcon } from '../../components/TypeIcon.js';
 import { parsePuzzleId } from '../../play/puzzleIds.js';
-import { TYPE_IDS, TYPES, typeById } from '../../puzzles/index.js';
+import { TYPE_IDS, typeById } from '../../puzzles/index.js';
 import { openFreeGameId, openGameIds, useGames } from '../../stores/index.js';
 import { useLater } from '../useLater';
 
@@ -21,6 +21,22 @@ const openIds = ({ index }) => openGameIds(index, 'free-').filter((id) => TYPE_I
 export const useFreePlayChoice = () =>
   useState(() => openIds(useGames.getState()).map(parsePuzzleId)[0] ?? { type: TYPE_IDS[0], difficulty: 'easy' });
 
+/** `openAt` is the difficulty of the type's open game, if it has one. */
+const TypeTile = memo(function TypeTile({ type, label, chosen, openAt, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Tile
+      label={label}
+      aria-label={openAt ? t('free.started', { name: label }) : label}
+      badge={openAt && 'play'}
+      chosen={chosen}
+      onPress={() => onChange(({ difficulty }) => ({ type, difficulty: openAt ?? difficulty }))}
+    >
+      <TypeIcon type={type} size={48} />
+    </Tile>
+  );
+});
+
 export function FreePlayTab({ choice, onChange, wide }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -29,22 +45,16 @@ export function FreePlayTab({ choice, onChange, wide }) {
   return (
     <>
       <TileGroup label={t('free.type')} wide={wide} columnChoices={[8, 5, 4, 3, 2]}>
-        {TYPES.map((type) => {
-          const name = t(`${type.id}:name`);
-          const game = open.find((each) => each.type === type.id);
-          return (
-            <Tile
-              key={type.id}
-              label={name}
-              aria-label={game ? t('free.started', { name }) : name}
-              badge={game && 'play'}
-              chosen={type.id === choice.type}
-              onPress={() => onChange(game ?? { ...choice, type: type.id })}
-            >
-              <TypeIcon type={type.id} size={48} />
-            </Tile>
-          );
-        })}
+        {TYPE_IDS.map((type) => (
+          <TypeTile
+            key={type}
+            type={type}
+            label={t(`${type}:name`)}
+            chosen={type === choice.type}
+            openAt={open.find((game) => game.type === type)?.difficulty}
+            onChange={onChange}
+          />
+        ))}
       </TileGroup>
       <Section>
         <LinkRow
