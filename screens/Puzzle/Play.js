@@ -36,8 +36,9 @@ export function Play({ session, params }) {
   const isInPlay = useStore(session, ({ paused, result }) => !paused && !result);
   const hasSheet = useStore(session, ({ sheet }) => sheet !== null);
   const isReading = useStore(session, ({ reading }) => reading !== null);
-  // The board opens first, and the controls a frame behind it.
-  const showsControls = useDeferredValue(true, false);
+  // The board opens first, and the controls a frame behind it, unless keys may be about to move the focus to them.
+  const hasOpened = useDeferredValue(true, false);
+  const showsControls = useStore(session, ({ keyed }) => hasOpened || keyed);
 
   useEffect(() => session.follow(), [session]);
   useEffect(() => commentate(session, t), [session, t]);
