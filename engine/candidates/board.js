@@ -1,4 +1,4 @@
-import { bitCount, lowestBitIndex } from '../bits.js';
+import { bitCount, bitIndexes, lowestBitIndex } from '../bits.js';
 import { Board } from '../board.js';
 
 /** Bit 0 stays in a cell until its digit is written. Bit `d` is the candidate `d`. */
@@ -11,6 +11,7 @@ export const STRIDE = 32;
 const MOST_SUPPOSED = 5;
 
 export const digitsUpTo = (highest) => ((1 << highest) - 1) << 1;
+export const maskOf = (indexes) => indexes.reduce((mask, index) => mask | (1 << index), 0);
 
 /**
  * One slot a cell, holding its candidates. Writing a digit takes it from the cells that see it.
@@ -123,6 +124,13 @@ export class DigitBoard extends Board {
   candidatesAt(cell) {
     const mask = this.slots[cell];
     return (mask & UNWRITTEN) === 0 ? 0 : mask ^ UNWRITTEN;
+  }
+
+  /** The candidates that the written digits leave a cell by the rules alone, whatever steps have struck. 0 in a written cell. */
+  candidatesByRules(cell) {
+    if (this.isDecided(cell)) return 0;
+    const isFree = (digit) => !this.peersOf(cell, digit).some((peer) => this.slots[peer] === 1 << digit);
+    return maskOf(bitIndexes(this.digitsOf(cell)).filter(isFree));
   }
 
   /** The digits that a unit must hold and does not yet. */

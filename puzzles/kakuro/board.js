@@ -123,6 +123,10 @@ export class KakuroBoard extends DigitBoard {
     return this.combinationsFor(run).flatMap((digits) => ((digits & placed) === placed ? [digits ^ placed] : []));
   }
 
+  candidatesByRules(cell) {
+    return this.unitsOf[cell].reduce((digits, run) => digits & this.allowed[run], super.candidatesByRules(cell));
+  }
+
   restOf(run) {
     return this.totals[run] - SUM_OF[this.placed[run]];
   }
