@@ -1,6 +1,7 @@
 import { drawBadge } from '../../puzzles/common/hintMarks.js';
 import { drawPlace, uniquePlaces } from '../../puzzles/common/places.js';
-import { GRID, MARK, TINT } from '../../puzzles/common/sketch.js';
+import { MARK, TINT } from '../../puzzles/common/sketch.js';
+import { drawBroken, drawOutlined } from '../flags/picture.js';
 import { evidenceOf } from '../judge.js';
 
 const AREA = { layer: TINT, fill: 'evidenceTint' };
@@ -8,10 +9,6 @@ const AREA = { layer: TINT, fill: 'evidenceTint' };
 const EVIDENCE = { layer: MARK, stroke: 'evidence', width: 0.03 };
 const TARGET_TINT = { layer: TINT, fill: 'hintTint' };
 const TARGET = { layer: MARK, stroke: 'hint', width: 0.06, dash: 0.13, square: true };
-const BROKEN_TINT = { layer: TINT, fill: 'errorTint' };
-const BROKEN = { layer: MARK, stroke: 'error', width: 0.06 };
-// On small cells, an outline of one pixel is lost beside shading.
-const LEAST_OUTLINE_PIXELS = 2;
 
 const UNMARKED = { colour: 'evidence', opacity: 0.6, role: 'premise' };
 const CONCLUDED = { colour: 'hint', opacity: 0.85, role: 'conclusion' };
@@ -45,19 +42,6 @@ function drawEvidence(sketch, view, step, drawnElsewhere) {
   const premises = step.premises.filter(isShown);
   drawFacts(sketch, view, premises, UNMARKED);
   step.draw?.(sketch);
-}
-
-/** Shading and walls hide the tint, so a rim of it goes over them for the outline to show on. */
-function drawOutlined(sketch, place, tint, outline) {
-  const width = Math.max(outline.width, LEAST_OUTLINE_PIXELS / sketch.cell);
-  drawPlace(sketch, place, tint, 0);
-  if (place.w > 0 && place.h > 0) drawPlace(sketch, place, { layer: GRID, stroke: tint.fill, width: 2 * width }, width);
-  drawPlace(sketch, place, { ...outline, width, dash: outline.dash && (outline.dash * width) / outline.width }, width);
-}
-
-/** Outlines and tints the places of broken rules. */
-export function drawBroken(sketch, places) {
-  for (const place of uniquePlaces(places)) drawOutlined(sketch, place, BROKEN_TINT, BROKEN);
 }
 
 /** A forced step may conclude several things. These are the ones that the walk goes on to use. */

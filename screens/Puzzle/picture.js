@@ -1,4 +1,5 @@
-import { drawBroken, drawPage } from '../../play/hints/picture.js';
+import { drawBroken } from '../../play/flags/picture.js';
+import { drawPage } from '../../play/hints/picture.js';
 import { sketchIn } from '../../play/input/frame.js';
 import { drawCursor, drawSelection, drawSpan } from '../../play/input/picture.js';
 import { styleOf } from '../../play/input/styles/index.js';

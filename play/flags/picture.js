@@ -1,0 +1,20 @@
+import { drawPlace, uniquePlaces } from '../../puzzles/common/places.js';
+import { GRID, MARK, TINT } from '../../puzzles/common/sketch.js';
+
+const BROKEN_TINT = { layer: TINT, fill: 'errorTint' };
+const BROKEN = { layer: MARK, stroke: 'error', width: 0.06 };
+// On small cells, an outline of one pixel is lost beside shading.
+const LEAST_OUTLINE_PIXELS = 2;
+
+/** Shading and walls hide the tint, so a rim of it goes over them for the outline to show on. */
+export function drawOutlined(sketch, place, tint, outline) {
+  const width = Math.max(outline.width, LEAST_OUTLINE_PIXELS / sketch.cell);
+  drawPlace(sketch, place, tint, 0);
+  if (place.w > 0 && place.h > 0) drawPlace(sketch, place, { layer: GRID, stroke: tint.fill, width: 2 * width }, width);
+  drawPlace(sketch, place, { ...outline, width, dash: outline.dash && (outline.dash * width) / outline.width }, width);
+}
+
+/** Outlines and tints the places of broken rules. */
+export function drawBroken(sketch, places) {
+  for (const place of uniquePlaces(places)) drawOutlined(sketch, place, BROKEN_TINT, BROKEN);
+}
