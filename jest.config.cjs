@@ -7,6 +7,9 @@ const logic = {
   sandboxInjectedGlobals: ['Math'],
 };
 
+// The checks that take minutes, such as those over every bundled puzzle.
+const sweeps = { ...logic, displayName: 'sweeps', testMatch: ['<rootDir>/**/__tests__/**/*.sweep.js'] };
+
 const server = {
   ...logic,
   displayName: 'server',
@@ -24,4 +27,8 @@ const phone = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/(dist|out)/'],
 });
 
-module.exports = { projects: [logic, server, phone('ios'), phone('android')], testTimeout: 120000, maxWorkers: '100%' };
+module.exports = {
+  projects: [logic, sweeps, server, phone('ios'), phone('android')],
+  testTimeout: 120000,
+  maxWorkers: '100%',
+};

@@ -8,6 +8,7 @@ import { blankCells, MARKS, newGame, withEdits } from './game.js';
 import { applyHint, findHint } from './hints/hint.js';
 import { marksOfStep } from './hints/nextSteps.js';
 import { ladderPuzzle } from './bundled.js';
+import { LEVELS } from './ladder.js';
 
 /**
  * @typedef {object} Lesson Moves on a real board. The techniques themselves find them, so they cannot drift from the hints.
@@ -26,15 +27,25 @@ const withStep = (board, cells, step) =>
     marksOfStep(board, step).map((mark) => [MARKS, ...mark]),
   );
 
-/** @returns {Lesson} The first use of a technique in the small level that shows it best. */
-export function techniqueLesson(type, id) {
-  const puzzle = ladderPuzzle(type, LADDERS[type].techniques[id].lessonLevel);
-  const board = boardOf(typeById(type), puzzle);
+function firstUse(puzzle, id) {
+  const board = boardOf(typeById(puzzle.type), puzzle);
   let before = blankCells(puzzle);
-  let page = nextExplainedStep(board);
-  for (; page.technique !== id; page = nextExplainedStep(board))
+  while (board.open > 0) {
+    const page = nextExplainedStep(board);
+    if (page.technique === id) return { puzzle, steps: [{ before, page, after: withStep(board, before, page) }] };
     before = withStep(board, before, applyStep(board, page));
-  return { puzzle, steps: [{ before, page, after: withStep(board, before, page) }] };
+  }
+  return null;
+}
+
+/** @returns {Lesson} The first use of a technique in the level that was packed for it, or in the next one that needs it. */
+export function techniqueLesson(type, id) {
+  const { lessonLevel, firstLevel } = LADDERS[type].techniques[id];
+  for (const level of [lessonLevel, ...LEVELS.slice(firstLevel - 1)]) {
+    const lesson = firstUse(ladderPuzzle(type, level), id);
+    if (lesson) return lesson;
+  }
+  throw new Error(`No ${type} level uses "${id}"`);
 }
 
 /** @returns {Lesson & {solved: Cells}} The first few hints of a tiny puzzle that is in no Ladder, and its finished board. */
