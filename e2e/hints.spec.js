@@ -66,7 +66,7 @@ test('a chain is one hint of several pages, and Apply is one move', async ({ pag
 });
 
 test('the what-if behind a wrong mark is walked part by part, by keyboard', async ({ page }) => {
-  const { game, hint } = positionWhere(withOneWrongDiagonal(), ({ pages }) => pages[0].walk?.chain.length > 1);
+  const { game, hint } = positionWhere(withOneWrongDiagonal(), ({ pages }) => pages[0].walk?.length > 3);
   await open(page, game);
   await page.keyboard.press('h');
   await expect(panel(page)).toContainText('It forces the numbered steps');

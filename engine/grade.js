@@ -31,7 +31,7 @@ export function grade(board) {
   while (!isContradictory(board) && board.open > 0) {
     const step = nextExplainedStep(board);
     if (step === null) break;
-    effort += board.open / (step.walk ? 1 : movesOnOffer(board, step.tier));
+    effort += board.open / (step.isWhatIf ? 1 : movesOnOffer(board, step.tier));
     steps.push(applyStep(board, step));
   }
 

@@ -1,8 +1,11 @@
+import { Snapshot } from './snapshot.js';
+
 /**
  * @typedef {object} Step A deduction with its evidence. A broken rule has the same shape and no conclusions.
  * @property {string} technique
  * @property {number} tier
  * @property {boolean} routine
+ * @property {number} ease
  * @property {string} key Which of the technique's sentences to show.
  * @property {object} values The numbers in that sentence.
  * @property {import('./board.js').Fact[]} conclusions
@@ -12,12 +15,11 @@
  * @property {number[]} [focus] The slots to outline, if not all the premises. The other premises are only tinted.
  * @property {(sketch) => void} [draw]
  * @property {import('./board.js').Fact[]} [removed] Once applied: the values that it took from each slot, implied ones too.
- * @property {{supposition: Fact, chain: Step[], broken: Step}} [walk] For a what-if.
+ * @property {boolean} [isWhatIf] No named technique found it.
+ * @property {import('./walk.js').Stop[]} [walk] The proof of a step that argues by cases or by a chain.
  */
 
-/** Explains the step or broken rule that was just found, before the board changes. */
-export function explainPending(board) {
-  const { technique, site, witnessA, witnessB, witnessC, witnessD } = board;
+function pendingConclusions(board) {
   const conclusions = [];
   for (let i = 0; i < board.pendingCount; i++) {
     const slot = board.pendingSlots[i];
@@ -25,16 +27,32 @@ export function explainPending(board) {
     if (earlier) earlier[1] &= board.pendingMasks[i];
     else conclusions.push([slot, board.pendingMasks[i]]);
   }
-  const told = technique.explain(board, site, witnessA, witnessB, witnessC, witnessD);
-  const premises = [];
-  for (const premise of told.premises ?? []) {
-    if (typeof premise !== 'number') premises.push(premise);
-    else if (premise >= 0 && board.slots[premise] !== board.openMask) premises.push([premise, board.slots[premise]]);
+  return conclusions;
+}
+
+/** A premise that is only a slot stands for all that is known of it. */
+function factsOf(board, premises = []) {
+  const facts = [];
+  for (const premise of premises) {
+    if (typeof premise !== 'number') facts.push(premise);
+    else if (premise >= 0 && board.slots[premise] !== board.openMask) facts.push([premise, board.slots[premise]]);
   }
+  return facts;
+}
+
+/** Explains the step or broken rule that was just found, before the board changes. A `brief` one only says that it has a walk. */
+export function explainPending(board, brief = false) {
+  const { technique, site, witnessA, witnessB, witnessC, witnessD } = board;
+  const conclusions = pendingConclusions(board);
+  const told = technique.explain(board, site, witnessA, witnessB, witnessC, witnessD);
+  const premises = factsOf(board, told.premises);
+  const isDeferred = typeof told.walk === 'function';
+  const walk = isDeferred ? !brief && told.walk() : told.walk;
   return {
     technique: technique.id,
     tier: technique.tier,
     routine: technique.routine === true,
+    ease: technique.ease ?? 1,
     key: told.key ?? 'text',
     values: told.values ?? {},
     conclusions,
@@ -43,6 +61,8 @@ export function explainPending(board) {
     area: told.area ?? [],
     focus: told.focus,
     draw: told.draw,
+    walk: walk?.length > 0 ? walk.map((stop) => ({ ...stop, premises: factsOf(board, stop.premises) })) : undefined,
+    lacksWalk: isDeferred && brief,
   };
 }
 
@@ -105,6 +125,37 @@ export function offersOf(board, stages, limit = Infinity) {
   const offers = [];
   stages.some((stage) => stage.survey(board, () => offers.push(explainPending(board)) >= limit));
   return offers;
+}
+
+/**
+ * As `offersOf`, for a hint, which weighs many steps and shows few. A walk that is costly is left to the step's `inFull()`,
+ * which takes the board back to this moment and finds the step again.
+ */
+export function briefOffersOf(board, stage, limit) {
+  const offers = [];
+  let moment;
+  stage.survey(board, () => {
+    const { technique, site } = board;
+    const step = explainPending(board, true);
+    if (step.lacksWalk) step.inFull = () => findAgain(board, moment, { stage, technique, site }, step);
+    return offers.push(step) >= limit;
+  });
+  if (offers.some((step) => step.lacksWalk)) (moment = new Snapshot(board)).save(board);
+  return offers;
+}
+
+function findAgain(board, moment, { stage, technique, site }, brief) {
+  let full = brief;
+  moment.restore(board);
+  stage.reset(board.trailLength, true);
+  const sought = String(brief.conclusions);
+  stage.survey(board, () => {
+    if (board.site !== site || board.technique !== technique || String(pendingConclusions(board)) !== sought)
+      return false;
+    full = explainPending(board);
+    return true;
+  });
+  return full;
 }
 
 /** Leaves the first broken rule pending, if there is one. */

@@ -1,6 +1,7 @@
 import { EITHER } from './board.js';
 import { unique } from './lists.js';
 import { applyStep, breaksRule, explainPending, History } from './steps.js';
+import { asStop, suppose } from './walk.js';
 
 const WHAT_IF = 'what-if';
 /** The most forced steps that a what-if may show, by tier. */
@@ -37,8 +38,7 @@ function leadsToContradiction(board, slot, bit, harmless) {
 
 /** The ending in which a step needs a value that its slot can no longer take. */
 const clashAt = (board, slot) => ({
-  technique: null,
-  key: 'clash',
+  key: 'hints:clash',
   values: {},
   conclusions: [],
   premises: [[slot, board.slots[slot]]],
@@ -64,6 +64,16 @@ function walkToContradiction(board, slot, bit) {
   return { supposition: [slot, bit], chain, broken };
 }
 
+/** A forced step may conclude several things. Its stop shows those that the walk goes on to use. */
+function stopsOf({ supposition, chain, broken }) {
+  const forced = chain.map((step, index) => {
+    const later = [...chain.slice(index + 1), broken].flatMap(({ premises }) => premises.map(([slot]) => slot));
+    const used = step.conclusions.filter(([slot]) => later.includes(slot));
+    return { ...asStop('follow', step), ...(used.length > 0 && { facts: used }) };
+  });
+  return [suppose('hints:suppose', { facts: [supposition] }), ...forced, asStop('clash', broken)];
+}
+
 function stepOfWalk(board, walk) {
   const [slot, bit] = walk.supposition;
   const parts = [...walk.chain, walk.broken];
@@ -78,13 +88,15 @@ function stepOfWalk(board, walk) {
     technique: WHAT_IF,
     tier: walk.chain.length <= LONGEST_WALK[4] ? 4 : 5,
     routine: false,
+    ease: 1,
     key,
     values: { ...values, count: walk.chain.length + 1 },
     conclusions: [[slot, twoValued ? EITHER ^ bit : ~bit]],
     premises,
     clues: unique(parts.flatMap((part) => part.clues)),
     area: [],
-    walk,
+    walk: stopsOf(walk),
+    isWhatIf: true,
   };
 }
 

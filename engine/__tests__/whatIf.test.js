@@ -21,7 +21,7 @@ function harderPuzzlesOf(type) {
         const harder = { ...puzzle, givens: type.writeGivens(board) };
         return { puzzle: harder, ...grade(boardOf(type, harder)) };
       })
-      .filter(({ steps }) => steps.some((step) => step.walk));
+      .filter(({ steps }) => steps.some((step) => step.isWhatIf));
   });
 }
 
@@ -34,7 +34,7 @@ describe.each(['slant', 'slitherlink'])('in %s', (id) => {
 
   test('a what-if is as short as its tier says, and each of its steps rests on what is shown', () => {
     const whatIfs = graded.flatMap(({ puzzle, steps }) =>
-      steps.filter((step) => step.walk).map((step) => ({ puzzle, step })),
+      steps.filter((step) => step.isWhatIf).map((step) => ({ puzzle, step })),
     );
     expect(new Set(whatIfs.map(({ step }) => step.tier))).toEqual(new Set([4, 5]));
     expect(whatIfs.flatMap(({ puzzle, step }) => stepFaults(type, puzzle, step)).slice(0, 2)).toEqual([]);

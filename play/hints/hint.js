@@ -30,7 +30,13 @@ function hintFor(puzzle, request) {
   }
   const board = knownBoard(puzzle, marks, proven);
   const chain = nextSteps(board, puzzle, { near: board.type.input.placeOfSpot(puzzle, spot) });
-  return chain && { ...chain, wrong: null, request };
+  const pages =
+    chain &&
+    [...chain.pages]
+      .reverse()
+      .map((page) => page.inFull?.() ?? page)
+      .reverse();
+  return chain && { ...chain, pages, wrong: null, request };
 }
 
 /** A new hint for the board as it stands: its earliest wrong mark, or else the next step. Null if it is solved. */

@@ -1,6 +1,6 @@
 import { cheapest } from '../../engine/lists.js';
 import { nextExplainedStep } from '../../engine/solve.js';
-import { applyStep, History, offersOf } from '../../engine/steps.js';
+import { applyStep, briefOffersOf, History } from '../../engine/steps.js';
 import { distanceBetween } from '../../puzzles/common/places.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
 
@@ -26,7 +26,7 @@ const isWorthAHint = (board, step) => !step.routine || makesRealMark(board, step
 function offersAt(board, stage, limit) {
   if (!stage.next(board)) return [];
   board.pendingCount = 0;
-  return offersOf(board, [stage], limit);
+  return briefOffersOf(board, stage, limit);
 }
 
 /** All that the easiest tier offers, or a few of what the easiest hard technique does. */
@@ -71,13 +71,12 @@ function chainFromClues(board, puzzle) {
  */
 export function nextSteps(board, puzzle, { near, allows = () => true }) {
   const history = new History();
-  const easeOf = (step) => board.type.techniques.find(({ id }) => id === step.technique)?.ease ?? 1;
   const costOf = ({ pages, steps }) => {
     const last = pages[pages.length - 1];
     const evidence = steps.reduce((total, step) => total + step.premises.length + step.clues.length, 0);
     const groundwork = pages.filter((step) => step !== last && !step.routine).length;
     const distance = distanceBetween(near, board.placeOfSlot(last.conclusions[0][0]));
-    return 40 * groundwork + 10 * (1 - easeOf(last)) + evidence + distance / 100;
+    return 40 * groundwork + 10 * (1 - last.ease) + evidence + distance / 100;
   };
   const chainsTo = (steps) => steps.map((step) => chainTo(history, step)).filter(allows);
   const fits = ({ pages }) => pages.length <= MOST_PAGES;

@@ -1,3 +1,4 @@
+import { caseUpTo } from '../../engine/walk.js';
 import { drawBadge } from '../../puzzles/common/hintMarks.js';
 import { drawPlace, uniquePlaces } from '../../puzzles/common/places.js';
 import { MARK, TINT } from '../../puzzles/common/sketch.js';
@@ -41,43 +42,61 @@ function drawEvidence(sketch, view, step, drawnElsewhere) {
   const isShown = ([slot]) => focus.includes(slot) && !drawnElsewhere.some(([other]) => other === slot);
   const premises = step.premises.filter(isShown);
   drawFacts(sketch, view, premises, UNMARKED);
-  step.draw?.(sketch);
-}
-
-/** A forced step may conclude several things. These are the ones that the walk goes on to use. */
-function usedConclusions({ chain, broken }, step) {
-  const later = [...chain.slice(chain.indexOf(step) + 1), broken].flatMap(({ premises }) =>
-    premises.map(([slot]) => slot),
-  );
-  const used = step.conclusions.filter(([slot]) => later.includes(slot));
-  return used.length > 0 ? used : step.conclusions;
-}
-
-/** The parts of a walk are numbered from 0 as `walkSentences` lists them. Without `part`, all of it is shown. */
-function drawWalk(sketch, view, page, part) {
-  const { supposition, chain, broken } = page.walk;
-  const forced = [[supposition], ...chain.map((step) => usedConclusions(page.walk, step))];
-  const shown = part === undefined ? forced : forced.slice(0, part + 1);
-  const focus = part === undefined ? page : [null, ...chain, broken][part];
-  if (focus) drawEvidence(sketch, view, focus, shown.flat());
-  drawFacts(sketch, view, shown.flat(), SUPPOSED);
-  shown.forEach(([[slot]], index) => drawBadge(sketch, view.board.placeOfSlot(slot), index + 1));
-  if (part === undefined || part >= forced.length) drawBroken(sketch, placesOfBroken(view.board, broken));
 }
 
 /** A dead end with a `focus` lies in its area, and its premises only show why. */
-const placesOfBroken = (board, broken) => {
-  const places = evidenceOf(board, broken);
-  return places.length > 0 && !broken.focus ? places : broken.area;
-};
+function placesOfClash(board, stop) {
+  const places = evidenceOf(board, stop);
+  return stop.at ?? (places.length > 0 && !stop.focus ? places : stop.area);
+}
 
-/** Draws a hint page over a board: evidence tinted and thinly outlined, unmarked premises faint, and the target dashed. */
+const factsOfStop = (page, stop) => (stop.kind === 'agree' && stop.facts.length === 0 ? page.conclusions : stop.facts);
+
+/** The places that a stop of a page's walk is about. */
+export const placesOfStop = (board, page, stop) =>
+  uniquePlaces(
+    stop.kind === 'clash'
+      ? placesOfClash(board, stop)
+      : (stop.at ?? factsOfStop(page, stop).map(([slot]) => board.placeOfSlot(slot))),
+  );
+
+function drawTargets(sketch, places) {
+  for (const place of places) drawOutlined(sketch, place, TARGET_TINT, TARGET);
+}
+
+/** One stop alone: its own evidence, over what its case has forced so far. */
+function drawStop(sketch, view, page, index) {
+  const stop = page.walk[index];
+  const supposed = caseUpTo(page.walk, index).flatMap(({ kind, facts }) => (kind === 'given' ? [] : facts));
+  const own = factsOfStop(page, stop);
+  drawEvidence(sketch, view, stop, [...supposed, ...own]);
+  drawFacts(sketch, view, supposed, SUPPOSED);
+  if (stop.kind === 'agree') drawFacts(sketch, view, own, CONCLUDED);
+  else if (stop.kind === 'given' || supposed.length === 0) drawFacts(sketch, view, own, UNMARKED);
+  (stop.kind === 'clash' ? drawBroken : drawTargets)(sketch, placesOfStop(view.board, page, stop));
+  stop.draw?.(sketch);
+}
+
+/** A what-if has no picture of its own, so its first page numbers all that it forces. */
+function drawWhatIf(sketch, view, page) {
+  const forced = page.walk.slice(0, -1).map(({ facts }) => facts);
+  drawEvidence(sketch, view, page, forced.flat());
+  drawFacts(sketch, view, forced.flat(), SUPPOSED);
+  forced.forEach(([[slot]], index) => drawBadge(sketch, view.board.placeOfSlot(slot), index + 1));
+  drawBroken(sketch, placesOfClash(view.board, page.walk[page.walk.length - 1]));
+}
+
+/**
+ * Draws a hint page over a board: evidence tinted and thinly outlined, unmarked premises faint, and the target dashed.
+ * With `part`, it draws that stop of the page's walk instead.
+ */
 export function drawPage(sketch, view, page, part) {
-  if (page.walk) drawWalk(sketch, view, page, part);
+  if (part !== undefined) return drawStop(sketch, view, page, part);
+  if (page.isWhatIf) drawWhatIf(sketch, view, page);
   else {
     drawEvidence(sketch, view, page, page.conclusions);
+    page.draw?.(sketch);
     drawFacts(sketch, view, page.conclusions, CONCLUDED);
   }
-  const inFocus = page.walk?.chain[part - 1] ?? page;
-  for (const place of targetsOf(view.board, inFocus)) drawOutlined(sketch, place, TARGET_TINT, TARGET);
+  return drawTargets(sketch, targetsOf(view.board, page));
 }

@@ -1,16 +1,14 @@
 import { times } from '../../engine/lists.js';
-import { uniquePlaces } from '../../puzzles/common/places.js';
-import { evidenceOf } from '../judge.js';
-import { targetsOf } from './picture.js';
-import { placeName, stepSentence, techniqueName, walkSentences } from './words.js';
+import { placesOfStop, targetsOf } from './picture.js';
+import { placeName, stepSentence, stopSentence, techniqueName } from './words.js';
 
-/** @typedef {{hint: import('./hint.js').Hint, page: number, part?: number}} Reading A page of a hint, or a part of its what-if. */
+/** @typedef {{hint: import('./hint.js').Hint, page: number, part?: number}} Reading A page of a hint, or a part of its walk. */
 
 const MOST_PLACES_NAMED = 2;
 
-const partCount = ({ walk }) => (walk ? walk.chain.length + 2 : 0);
+const partCount = ({ walk }) => walk?.length ?? 0;
 
-/** Every stop of a hint in order: each page, followed by the parts of its what-if. */
+/** Every stop of a hint in order: each page, followed by the parts of its walk. */
 const stopsOf = ({ pages }) =>
   pages.flatMap((step, page) => [{ page }, ...times(partCount(step), (part) => ({ page, part }))]);
 
@@ -24,19 +22,20 @@ export function stopAfter({ hint, page, part }, steps) {
 export function placesInFocus(board, { hint, page, part }) {
   const step = hint.pages[page];
   if (part === undefined) return targetsOf(board, step);
-  const { supposition, chain, broken } = step.walk;
-  const forced = [{ conclusions: [supposition] }, ...chain][part];
-  return forced ? targetsOf(board, forced) : uniquePlaces([...evidenceOf(board, broken), ...broken.area]);
+  return placesOfStop(board, step, step.walk[part]);
 }
 
 function whereSentence(t, { puzzle, board }, reading, mostNamed) {
   const { hint, page, part } = reading;
-  if (part === partCount(hint.pages[page]) - 1) return t('puzzle:hint.walkEnd');
+  const step = hint.pages[page];
+  const isClash = step.walk?.[part]?.kind === 'clash';
+  if (isClash && step.isWhatIf) return t('puzzle:hint.walkEnd');
   const all = placesInFocus(board, reading).map((place) => placeName(t, puzzle, place));
-  const places = (part === undefined ? all.slice(0, mostNamed) : all).join(t('puzzle:hint.placeSeparator'));
-  if (part !== undefined) return t('puzzle:hint.walkStep', { number: part + 1, places });
+  if (all.length === 0) return null;
+  const places = all.slice(0, mostNamed).join(t('puzzle:hint.placeSeparator'));
   const count = all.length - mostNamed;
-  return count > 0 ? t('puzzle:hint.whereAndMore', { places, count }) : t('puzzle:hint.where', { places });
+  const key = isClash ? 'hints:clashAt' : 'puzzle:hint.where';
+  return count > 0 ? t(`${key}AndMore`, { places, count }) : t(key, { places });
 }
 
 /** What the panel says at a stop. `spoken` is all of it for a screen reader, with every place named. */
@@ -44,7 +43,7 @@ export function wordsOf(t, view, reading) {
   const step = reading.hint.pages[reading.page];
   const { id } = view.type;
   const name = techniqueName(t, id, step.technique);
-  const text = reading.part === undefined ? stepSentence(t, id, step) : walkSentences(t, id, step)[reading.part];
+  const text = reading.part === undefined ? stepSentence(t, id, step) : stopSentence(t, id, step.walk[reading.part]);
   const others = step.otherWrongMarks > 0 ? t('puzzle:hint.otherWrongMarks', { count: step.otherWrongMarks }) : null;
   return {
     name,

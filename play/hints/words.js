@@ -11,7 +11,7 @@ export function say(t, key, values) {
 }
 
 export const brokenRuleSentence = (t, typeId, { technique, key, values }) =>
-  technique === null ? t('hints:clash') : say(t, `${typeId}:mistakes.${technique}.${key}`, values);
+  say(t, `${typeId}:mistakes.${technique}.${key}`, values);
 
 export function stepSentence(t, typeId, step) {
   if (step.technique !== WRONG_MARK) return say(t, `${typeId}:techniques.${step.technique}.${step.key}`, step.values);
@@ -21,15 +21,13 @@ export function stepSentence(t, typeId, step) {
 export const techniqueName = (t, typeId, technique) =>
   t(technique === WRONG_MARK ? 'hints:wrongMark.name' : `${typeId}:techniques.${technique}.name`);
 
-/** One sentence for each part of a what-if: the supposed mark, each forced step, and the broken rule. */
-export const walkSentences = (t, typeId, { walk }) =>
-  walk
-    ? [
-        t('hints:suppose'),
-        ...walk.chain.map((step) => stepSentence(t, typeId, step)),
-        brokenRuleSentence(t, typeId, walk.broken),
-      ]
-    : [];
+export function stopSentence(t, typeId, stop) {
+  const { kind, technique, key, values } = stop;
+  if (technique) return (kind === 'clash' ? brokenRuleSentence : stepSentence)(t, typeId, stop);
+  return say(t, key.includes(':') ? key : `${typeId}:walk.${key}`, values);
+}
+
+export const walkSentences = (t, typeId, { walk = [] }) => walk.map((stop) => stopSentence(t, typeId, stop));
 
 /** Names a cell, an edge, a point or a block of cells. */
 export function placeName(t, { width, height }, { x, y, w, h }) {

@@ -28,7 +28,7 @@ function reasonAgainst(type, puzzle, rightMarks, spot, mark) {
   const board = boardOf(type, puzzle).loadMarks(rightMarks);
   const fact = board.factOfMark(spot, mark);
   const whatIf = fact && refute(board, ...fact);
-  return whatIf && whatIf.walk.chain.length <= LONGEST_REASON ? { ...whatIf, key: 'leads' } : null;
+  return whatIf && whatIf.walk.length - 2 <= LONGEST_REASON ? { ...whatIf, key: 'leads' } : null;
 }
 
 /** The page that points out a wrong mark. It has a `target` instead of conclusions. */

@@ -8,7 +8,7 @@ import { isWon, mistakesOf, viewOf } from '../../play/judge.js';
 import { editsOfMark } from '../../play/marking.js';
 import { centreOf, contains, overlap } from '../common/places.js';
 import { Sketch } from '../common/sketch.js';
-import { sentenceFaults, stepFaults, strictT } from './stepChecks.js';
+import { isMisdrawn, sentenceFaults, stepFaults, strictT } from './stepChecks.js';
 
 /** A mark that differs from the right one at a spot. */
 export function wrongMarkAt(type, puzzle, spot, random) {
@@ -67,9 +67,7 @@ function hintFaults(type, game, hint) {
   for (const page of hint.pages) drawPage(sketch, view, page);
   const isReal = marksOfStep(view.board, last).some((mark) => isRealMark(view.board, mark));
   const faults = [
-    /NaN|undefined/.test(
-      JSON.stringify(sketch.shapes().map((shape) => shape.d ?? [shape.text, `${shape.x + shape.y}`])),
-    ) && `${last.technique} is drawn wrongly`,
+    isMisdrawn(sketch) && `${last.technique} is drawn wrongly`,
     hint.pages.length > MOST_PAGES && `${hint.pages.length} pages`,
     !hint.wrong && last.routine && !isReal && `${last.technique} is only bookkeeping`,
     !hint.wrong && mistakesOf(view).length > 0 && `right marks are flagged: ${mistakesOf(view)[0].technique}`,

@@ -52,7 +52,7 @@ function describeDifficulty(type, { encode, loosen }, difficulty) {
         needed: tier,
         stepCount: puzzle.stepCount,
       });
-      expect(steps.filter((step) => step.walk)).toEqual([]);
+      expect(steps.filter((step) => step.isWhatIf)).toEqual([]);
       const easier = boardOf(type, puzzle);
       expect(solve(easier, tier - 1)).toBe(false);
       expect(easier.openShare()).toBeGreaterThanOrEqual(1 / 5);

@@ -77,7 +77,8 @@ describe('a wrong mark', () => {
   test('that breaks none yet is walked to one', () => {
     const { wrong, pages } = findHint(after([2, FALLING]));
     expect(wrong).toEqual({ spot: 2, mark: FALLING });
-    expect(pages[0]).toMatchObject({ key: 'leads', walk: { supposition: [2, FALLING] } });
+    expect(pages[0].key).toBe('leads');
+    expect(pages[0].walk[0]).toMatchObject({ kind: 'suppose', facts: [[2, FALLING]] });
   });
 
   test('is the earliest of several, and Apply removes only it', () => {
