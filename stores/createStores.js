@@ -55,6 +55,14 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now,
     useShop: shop.useShop,
     useSync: sync.useSync,
     useSaveStatus: vault.useSaveStatus,
+    /** @type {import('../play/visit.js').VisitStores} */
+    visitStores: {
+      save: games.save,
+      follow: games.follow,
+      hasHints: () => progress.useProgress.getState().wallet.total > 0,
+      spendHint: (id) => progress.useProgress.getState().spendHint(id),
+      finish: (game) => progress.useProgress.getState().finish(game),
+    },
     load,
     /** Takes in a record that another tab has saved. */
     adopt(key, text) {

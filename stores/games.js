@@ -15,12 +15,6 @@ const summaryOf = ({ updatedAt, device, undoStack, redoStack }) => ({
   moves: undoStack.length + redoStack.length,
 });
 
-const hasMoved = (game, before) =>
-  before?.id === game.id ? game.cells !== before.cells || game.hint !== before.hint : game.undoStack.length > 0;
-
-const positionOf = ({ cells: { marks, notes, proven }, undoStack, hint }) =>
-  JSON.stringify([marks, notes, proven, undoStack.length, hint]);
-
 /** The ids of the open games that start with `prefix`, from the last played. Those with no move yet come last. */
 export const openGameIds = (index, prefix = '') =>
   Object.keys(index)
@@ -33,6 +27,7 @@ export const openFreeGameId = (index, type, difficulty) => openGameIds(index, `f
 /** A game stays until it is solved or the player abandons it. `isPlayable(game)` says whether this version can show one. */
 export function createGames({ vault, ledger, outbox, device, now, isPlayable }) {
   const playableGame = gameSchema.check(z.refine(isPlayable));
+  const followers = new Set();
   const index = () => useGames.getState().index;
   const recordOf = (id) => ledger.get().puzzles[id];
   const lastStamp = (id) => Math.max(index()[id]?.updatedAt ?? 0, recordOf(id)?.closedAt ?? 0);
@@ -70,48 +65,44 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
     return game;
   }
 
-  function save(game) {
+  const withHintCount = (game) => ({ ...game, hintsUsed: Math.max(game.hintsUsed, hintsUsedOn(recordOf(game.id))) });
+  const stamped = (game, time) => ({ ...game, updatedAt: stampAfter(lastStamp(game.id), time), device: device.id });
+
+  function keep(game) {
+    outbox.addGame(game.id);
+    put(game);
+    return game;
+  }
+
+  function save(played, { moved }) {
+    const game = withHintCount(played);
     const { id } = game;
-    const { current } = useGames.getState();
     if (game.hintsUsed > hintsUsedOn(recordOf(id))) ledger.change(hintCount(ledger.get(), id, game.hintsUsed));
+    if (moved) return keep(stamped(game, now()));
     // A running clock alone neither beats another device's moves nor reopens a game that has been closed.
-    const moved = hasMoved(game, current);
-    const updatedAt = stampAfter(lastStamp(id), moved ? now() : 0);
-    const stamped = { ...game, hintsUsed: hintsUsedOn(recordOf(id)), updatedAt, device: device.id };
-    if (game.status !== 'in_progress') {
-      if (index()[id]) close(id);
-    } else if (moved || index()[id] || current?.id !== id) {
-      outbox.addGame(id);
-      put(stamped);
-    }
-    useGames.setState({ current: stamped });
-    return stamped;
+    return index()[id] && !isNewer(index()[id], game) ? keep(game) : game;
+  }
+
+  function follow({ id }, listener) {
+    const follower = { id, listener };
+    followers.add(follower);
+    return () => followers.delete(follower);
   }
 
   const useGames = create(() => ({
     /** Puzzle id -> `{updatedAt, device, moves}`, for every game in progress. */
     index: {},
-    /** The game last opened or saved. Newer moves from another device replace it. */
-    current: null,
 
     /** Resumes the saved game of a puzzle, or starts the one that `makeGame` (which may be async) gives. */
     async open(id, makeGame) {
       const saved = await read(id);
-      if (!saved) {
-        // A blank game in its place would go on to replace it on the player's other devices.
-        if (index()[id]) throw new Error(`The saved game ${id} could not be read`);
-        const started = await makeGame();
-        // An earlier game of this puzzle may still be `current`, and the blank board is no move on it.
-        useGames.setState({ current: null });
-        return save(started);
-      }
-      const current = { ...saved, hintsUsed: Math.max(saved.hintsUsed, hintsUsedOn(recordOf(id))) };
-      useGames.setState({ current });
-      return current;
+      if (saved) return withHintCount(saved);
+      // A blank game in its place would go on to replace it on the player's other devices.
+      if (index()[id]) throw new Error(`The saved game ${id} could not be read`);
+      // Stamped as early as can be, a blank board beats no move.
+      return keep(stamped(withHintCount(await makeGame()), 0));
     },
 
-    /** Stamps the game, makes it `current` and returns it at once. The write follows behind the frame. */
-    save,
     /** Gives up games by id, on every linked device. Their hint counts stay. */
     abandon: close,
   }));
@@ -125,10 +116,7 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
     if (game.status !== 'in_progress') return drop([game.id]);
     if (!isPlayable(game)) return;
     put(game);
-    const { current } = useGames.getState();
-    const isInHand = current?.id === game.id && current.status === 'in_progress';
-    // A clock that runs in another window must not end the stroke or close the hint in this one.
-    if (isInHand && positionOf(game) !== positionOf(current)) useGames.setState({ current: game });
+    for (const { id, listener } of followers) if (id === game.id) listener({ game });
   }
 
   /** A record that another tab saved. */
@@ -149,5 +137,5 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
     dropClosed();
   }
 
-  return { useGames, load, read, receive, adopt, close };
+  return { useGames, load, read, save, follow, receive, adopt, close };
 }

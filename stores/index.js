@@ -29,7 +29,7 @@ const stores = createStores({
   isPlayable: (game) => fitsItsBoard(game),
 });
 
-export const { useSettings, useProgress, useGames, useToday, useShop, useSync, useSaveStatus } = stores;
+export const { useSettings, useProgress, useGames, useToday, useShop, useSync, useSaveStatus, visitStores } = stores;
 export { openFreeGameId, openGameIds } from './games.js';
 
 let loading = null;

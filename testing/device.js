@@ -49,7 +49,9 @@ export async function launchDevice(options = {}) {
     api,
     stores,
     open: (id) => device.games.open(id, () => blankGame(id)),
-    move: async (id, value) => device.games.save(withMove(await device.open(id), value)),
+    save: (game) => stores.visitStores.save(game, { moved: true }),
+    saveClock: (game, elapsedMs) => stores.visitStores.save({ ...game, elapsedMs }, { moved: false }),
+    move: async (id, value) => device.save(withMove(await device.open(id), value)),
     solve: (id, fields) => device.progress.finish(blankGame(id, { elapsedMs: 60000, status: 'solved', ...fields })),
     /** Starts again from what is in storage now, without letting this launch save any more. */
     crash: (changes) => launchDevice({ ...options, api, storage: storage.snapshot(), ...changes }),

@@ -1,16 +1,15 @@
 import { createStore } from 'zustand';
 import { MINUTE_MS } from '../../play/dates.js';
 import { play, redo, restart, undo, undoToBefore, withEdits } from '../../play/game.js';
-import { applyHint, findHint, isHintPending, paidHint } from '../../play/hints/hint.js';
 import { activate, AT_REST, choose, newHand, press } from '../../play/input/hand.js';
 import { beginStroke, editsOfStroke, extendStroke } from '../../play/input/stroke.js';
 import { styleOf } from '../../play/input/styles/index.js';
-import { createJudge } from '../../play/judge.js';
-import { useGames, useProgress, useSettings } from '../../stores/index.js';
+import { createVisit } from '../../play/visit.js';
+import { useSettings, visitStores } from '../../stores/index.js';
 import { createClock } from './clock.js';
 
 /**
- * @typedef {object} Session One visit to a puzzle: a zustand store with the state below, and the actions on it.
+ * @typedef {object} Session What the screen shows of a visit (play/visit.js): a zustand store with the state below, and the actions on it.
  * @property {object} game
  * @property {import('../../play/judge.js').View} view
  * @property {object[]} mistakes The broken rules that are shown.
@@ -29,16 +28,15 @@ import { createClock } from './clock.js';
  * @property {string | null} cause What changed the game last: move, undone, redone, restarted, applied or synced.
  */
 
-/** `keyed` says that the player came here by keys. */
-export function createSession(opened, keyed) {
+/** `keyed` says that the player came here by keys. `stores` are the visit's. */
+export function createSession(opened, keyed, stores = visitStores) {
   const store = createStore(() => ({}));
   const { getState: get, setState: set } = store;
-  const judge = createJudge(opened.puzzle);
+  const visit = createVisit(opened, stores, () => clock.elapsedMs());
+  const { judge } = visit;
   const shownMistakes = ({ cells }) => (useSettings.getState().showMistakes ? judge(cells).mistakes() : []);
   const isLive = () => !get().result && !get().paused;
   let stroke = null;
-  let paid = null;
-  let saving = false;
 
   const positionOf = (game) => ({ game, view: judge(game.cells).view, mistakes: shownMistakes(game), draft: null });
 
@@ -51,46 +49,28 @@ export function createSession(opened, keyed) {
     set({ foreseen: view });
   }
 
-  function save(game) {
-    saving = true;
-    const saved = useGames.getState().save({ ...game, elapsedMs: clock.elapsedMs() });
-    saving = false;
-    return saved;
-  }
-
-  /** The hint that was paid for, if it has yet to be acted on. */
-  function pendingHint(game) {
-    if (!game.hint) return null;
-    if (paid?.request !== game.hint) paid = paidHint(game);
-    return paid && isHintPending(game, paid) ? paid : null;
-  }
-
-  function commit(next, cause, more) {
+  /** Shows what a move of the visit's has done, if it `moved` anything. */
+  function show(moved, cause, more) {
     stroke = null;
-    if (next === get().game) return set({ draft: null, ...more });
-    const isPending = pendingHint(next) !== null;
-    const game = isPending ? next : { ...next, hint: null };
-    const changes = { cause, ...more, ...(!isPending && get().reading && { reading: null, inGrid: true }) };
-    if (!judge(game.cells).isWon()) return set({ ...positionOf(save(game)), ...changes });
-
-    const solved = { ...game, elapsedMs: clock.elapsedMs(), status: 'solved' };
-    const result = useProgress.getState().finish(solved);
+    if (!moved) return set({ draft: null, ...more });
+    const putsHintAway = get().reading && !visit.hasPendingHint() && { reading: null, inGrid: true };
+    const changes = { ...positionOf(visit.game()), cause, ...more, ...putsHintAway };
+    const result = visit.result();
+    if (!result) return set(changes);
     const hand = { ...get().hand, ...AT_REST };
-    return set({
-      ...positionOf(save(solved)),
-      ...changes,
-      hand,
-      reading: null,
-      result,
-      celebrating: true,
-      clockMs: result.timeMs,
-    });
+    return set({ ...changes, hand, reading: null, result, celebrating: true, clockMs: result.timeMs });
+  }
+
+  function saveClock(fields) {
+    visit.saveClock(fields);
+    set({ game: visit.game() });
   }
 
   function carryOut({ edits = [], hand }, more) {
     // The hint lies where the pad does, so choosing a cell to write in puts it away.
     const makesWay = get().reading && styleOf(get().view).selects && { reading: null };
-    commit(play(get().game, edits), 'move', { hand: { ...get().hand, ...hand }, ...makesWay, ...more });
+    const moved = visit.move((game) => play(game, edits));
+    show(moved, 'move', { hand: { ...get().hand, ...hand }, ...makesWay, ...more });
   }
 
   /** Wraps an action of the player's, which needs a board in play and puts the nudge out. */
@@ -102,7 +82,7 @@ export function createSession(opened, keyed) {
       return action(...values);
     };
   const rewrite = (change, cause) =>
-    input(() => commit(change(get().game), cause, { hand: { ...get().hand, ...AT_REST } }));
+    input(() => show(visit.move(change), cause, { hand: { ...get().hand, ...AT_REST } }));
 
   function showStroke() {
     const { view, game, hand } = get();
@@ -145,36 +125,25 @@ export function createSession(opened, keyed) {
 
   /** Returns 'open', or why not: the wallet is 'empty', or there is 'none' to give. */
   function openHint() {
-    const { game, reading, hand } = get();
-    if (reading) return 'open';
-    let hint = pendingHint(game);
-    if (!hint) {
-      if (useProgress.getState().wallet.total === 0) return 'empty';
-      hint = findHint(game);
-      if (!hint) return 'none';
-      if (!useProgress.getState().spendHint(game.id)) return 'empty';
-      paid = hint;
-      set({ game: save({ ...game, hint: hint.request }) });
-    }
-    set({ reading: { hint, page: 0 }, hand: { ...hand, ...AT_REST }, inGrid: false });
+    if (get().reading) return 'open';
+    const { hint, refusal } = visit.takeHint();
+    if (!hint) return refusal;
+    set({ game: visit.game(), reading: { hint, page: 0 }, hand: { ...get().hand, ...AT_REST }, inGrid: false });
     return 'open';
   }
 
-  const withHint = (change, cause) =>
-    input(() => get().reading && commit(change(get().game, get().reading.hint), cause));
+  const withHint = (act, cause) => input(() => get().reading && show(act(get().reading.hint), cause));
 
   const showSheet = (sheet) => set({ sheet, celebrating: false, inGrid: sheet === null && !get().reading });
 
   function setTimer(minutes) {
     const timerLimitMs = minutes === null ? null : clock.elapsedMs() + minutes * MINUTE_MS;
-    set({ game: save({ ...get().game, timerLimitMs }), clockMs: clock.elapsedMs() });
+    saveClock({ timerLimitMs });
+    set({ clockMs: clock.elapsedMs() });
     showSheet(null);
   }
 
-  const clock = createClock(store, {
-    startMs: opened.elapsedMs,
-    save: () => !get().result && set({ game: save(get().game) }),
-  });
+  const clock = createClock(store, { startMs: opened.elapsedMs, save: saveClock });
 
   /** Follows the settings, and a newer version of the game from another device. Returns the way to stop. */
   function follow() {
@@ -182,11 +151,10 @@ export function createSession(opened, keyed) {
       useSettings.subscribe(
         (now, before) => now.showMistakes !== before.showMistakes && set({ mistakes: shownMistakes(get().game) }),
       ),
-      useGames.subscribe(({ current }, before) => {
-        if (saving || current === before.current || current?.id !== opened.id || get().result) return;
+      visit.follow(({ game }) => {
         stroke = null;
-        clock.reset(current.elapsedMs);
-        set({ ...positionOf(current), cause: 'synced', reading: null });
+        clock.reset(game.elapsedMs);
+        set({ ...positionOf(game), cause: 'synced', reading: null });
       }),
     ];
     return () => stops.forEach((stop) => stop());
@@ -229,8 +197,8 @@ export function createSession(opened, keyed) {
     openHint: input(openHint),
     turnTo: input((place) => set({ reading: { hint: get().reading.hint, ...place } })),
     closeHint: () => set({ reading: null, inGrid: true }),
-    applyHint: withHint(applyHint, 'applied'),
-    undoWrongMark: withHint((game, { wrong }) => undoToBefore(game, wrong.spot), 'undone'),
+    applyHint: withHint(visit.applyHint, 'applied'),
+    undoWrongMark: withHint(({ wrong }) => visit.move((game) => undoToBefore(game, wrong.spot)), 'undone'),
     setPaused: (paused) => !get().result && set({ paused, reading: null, draft: null, inGrid: !paused }),
     showSheet,
     setTimer,

@@ -61,7 +61,7 @@ test.each(TYPES.map((type) => [type.id, type]))(
     const device = await launchDevice({ isPlayable: fitsItsBoard });
     const started = newGame(generate(type, { difficulty: 'easy', seed: 'saved' }));
     const game = applyHint(started, findHint(started));
-    const saved = device.games.save({ ...game, hint: findHint(game).request });
+    const saved = device.save({ ...game, hint: findHint(game).request });
     expect(await (await device.relaunch()).games.open(game.id)).toEqual(saved);
     const misfits = [{ cells: { ...game.cells, marks: [] } }, { puzzle: { ...game.puzzle, givens: {} } }];
     expect(misfits.map((part) => fitsItsBoard({ ...game, ...part }))).toEqual([false, false]);

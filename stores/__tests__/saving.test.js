@@ -23,7 +23,7 @@ describe('open games', () => {
   test('a burst of moves writes nothing during the taps, then all of it once', async () => {
     let game = await device.open(LEVEL);
     const writes = jest.spyOn(device.storage, 'multiSet');
-    for (let move = 1; move <= 5000; move++) game = device.games.save(withMove(game, move));
+    for (let move = 1; move <= 5000; move++) game = device.save(withMove(game, move));
     expect(writes).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(100);
     expect(writes).toHaveBeenCalledTimes(1);
@@ -59,7 +59,7 @@ describe('open games', () => {
   test('a change made on the way to the background is written without waiting for a timer', async () => {
     const game = await device.move(LEVEL, 1);
     await device.stores.suspend();
-    device.games.save({ ...game, elapsedMs: 4900 });
+    device.saveClock(game, 4900);
     await jest.advanceTimersByTimeAsync(0);
     expect((await (await device.crash()).open(LEVEL)).elapsedMs).toBe(4900);
   });
@@ -96,11 +96,12 @@ describe('two tabs', () => {
     await device.open(LEVEL);
     const moved = await tab.move(LEVEL, 1);
     await closeTab();
-    const inHand = device.games.current;
-    expect(inHand.cells).toEqual(moved.cells);
-    tab.games.save({ ...moved, elapsedMs: 5000 });
+    const told = jest.fn();
+    device.stores.visitStores.follow(moved, told);
+    expect((await device.open(LEVEL)).cells).toEqual(moved.cells);
+    tab.saveClock(moved, 5000);
     await closeTab();
-    expect(device.games.current).toBe(inHand);
+    expect(told).not.toHaveBeenCalled();
   });
 
   test('share one play clock', async () => {
@@ -184,14 +185,14 @@ describe('records that cannot be used', () => {
     const hurt = await device.crash();
     expect((await hurt.open(LEVEL)).undoStack).toEqual([]);
     await hurt.sync.syncNow();
-    expect(hurt.games.current.undoStack).toHaveLength(1);
+    expect((await hurt.open(LEVEL)).undoStack).toHaveLength(1);
   });
 
   test('a game that does not fit its board is set aside, and its puzzle can be played again', async () => {
     const hurt = await device.crash({ isPlayable: (game) => game.undoStack.length === 0 });
     expect((await hurt.open(LEVEL)).undoStack).toEqual([]);
     await hurt.sync.syncNow();
-    expect([hurt.saving.setAside, hurt.games.current.undoStack]).toEqual([[`game/${LEVEL}`], []]);
+    expect([hurt.saving.setAside, (await hurt.open(LEVEL)).undoStack]).toEqual([[`game/${LEVEL}`], []]);
   });
 
   test('a game that the platform fails to read is not replaced by a blank one', async () => {
@@ -290,7 +291,7 @@ describe('storage limits', () => {
     const full = await launchDevice({ api, storage: createMemoryStorage() });
     await full.sync.createCode();
     await full.sync.syncNow();
-    for (const type of TYPES) for (const level of upTo(30)) full.games.save(longGame(ladderId(type, level)));
+    for (const type of TYPES) for (const level of upTo(30)) full.save(longGame(ladderId(type, level)));
     const again = await full.relaunch();
 
     expect(Object.values(again.progress.records).filter(isSolved)).toHaveLength(4500 + 5 * 1096);

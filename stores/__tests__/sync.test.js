@@ -93,19 +93,19 @@ describe('with a stopped clock', () => {
     await pass(1);
     await device.move(LEVEL, 2);
     await pass(1);
-    other.games.save({ ...(await other.open(LEVEL)), elapsedMs: 999 });
+    other.saveClock(await other.open(LEVEL), 999);
     await syncAll(other, device, other);
-    expect([device.games.current.cells.marks[0], other.games.current.cells.marks[0]]).toEqual([2, 2]);
+    for (const each of [device, other]) expect((await each.open(LEVEL)).cells.marks[0]).toBe(2);
   });
 
   test('a clock still running on one device does not bring back a game that the other has replaced', async () => {
     const other = await linkAnother();
-    await other.move('free-lits-easy-old', 1);
+    const old = await other.move('free-lits-easy-old', 1);
     await syncAll(other, device);
     device.games.abandon('free-lits-easy-old');
     await device.move('free-lits-easy-new', 1);
     await syncAll(device, other);
-    other.games.save({ ...other.games.current, elapsedMs: 999 });
+    other.saveClock(old, 999);
     await syncAll(other, device);
     expect(Object.keys(device.games.index)).toEqual(['free-lits-easy-new']);
   });

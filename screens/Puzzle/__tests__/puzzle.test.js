@@ -4,15 +4,19 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { dispatchAction } from '../../../hooks/actions/stack.js';
 import { newGame } from '../../../play/game.js';
 import { ladderPuzzle } from '../../../play/bundled.js';
+import * as visits from '../../../play/visit.js';
 import { ladderId } from '../../../play/puzzleIds.js';
 import { TYPES, typeById } from '../../../puzzles/index.js';
 import { loadStores, useGames, useProgress } from '../../../stores/index.js';
+import { onSavedElsewhere } from '../../../stores/otherWindows';
 import { renderRoute } from '../../../testing/render.js';
 
 jest.useFakeTimers();
+jest.mock('../../../stores/otherWindows');
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-const game = () => useGames.getState().current;
+const createVisit = jest.spyOn(visits, 'createVisit');
+const game = () => createVisit.mock.results.at(-1).value.game();
 const written = () => game().cells.marks.filter(Boolean).length;
 const cell = (row, column) => screen.getByLabelText(new RegExp(`^Row ${row}, column ${column}(,|$)`));
 const activate = (element) => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
@@ -24,8 +28,10 @@ async function open(params) {
 }
 const openLevel = (type, level = 1) => open({ source: 'ladder', type, level });
 
+let adopt;
 beforeAll(async () => {
   await loadStores();
+  [[adopt]] = onSavedElsewhere.mock.calls;
   TYPES.forEach(({ id }) => useProgress.getState().markTutorialSeen(id));
 });
 
@@ -112,7 +118,8 @@ test("a newer version of the game, as another device's would, replaces the board
   await openLevel('slant', 6);
   const other = newGame(ladderPuzzle('slant', 6));
   other.cells.marks[0] = 2;
-  await act(() => useGames.getState().save({ ...other, elapsedMs: 125000 }));
+  const data = { ...other, elapsedMs: 125000, updatedAt: Date.now(), device: 'aaaaaaaa' };
+  await act(() => adopt(`game/${other.id}`, JSON.stringify({ version: 1, data })));
   await pass(200);
   expect(cell(1, 1)).toHaveAccessibleName(/rising/);
   expect(screen.getByTestId('clock')).toHaveTextContent('2:05');
