@@ -12,6 +12,7 @@ import { Snapshot } from './snapshot.js';
  * @property {import('./board.js').Fact[]} premises
  * @property {number[]} clues
  * @property {import('./grid.js').Place[]} area
+ * @property {import('./grid.js').Place[]} [home] Its own line, box, run, region or island, where the nudge glows.
  * @property {number[]} [focus] The slots to outline, if not all the premises. The other premises are only tinted.
  * @property {(sketch) => void} [draw]
  * @property {import('./board.js').Fact[]} [removed] Once applied: the values that it took from each slot, implied ones too.
@@ -59,6 +60,7 @@ export function explainPending(board, brief = false) {
     premises,
     clues: told.clues ?? [],
     area: told.area ?? [],
+    home: told.home,
     focus: told.focus,
     draw: told.draw,
     walk: walk?.length > 0 ? walk.map((stop) => ({ ...stop, premises: factsOf(board, stop.premises) })) : undefined,
