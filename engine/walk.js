@@ -7,6 +7,7 @@
  * @property {import('./board.js').Fact[]} facts What it shows, supposes or forces.
  * @property {import('./grid.js').Place[]} [at] The places to outline. By default its facts, or the evidence of a clash.
  * @property {boolean} [partial] The case supposes more than its facts can say.
+ * @property {import('./board.js').Fact[]} [known] Facts to draw faintly if they are not marked, with no tint or outline.
  */
 
 const stopOf = (kind) => (key, fields) => ({
@@ -28,6 +29,8 @@ export const suppose = stopOf('suppose');
 export const follow = stopOf('follow');
 /** Ends a case in a contradiction. */
 export const clash = stopOf('clash');
+/** A whole case in one stop: its `facts` are supposed, and break a rule at once. */
+export const ruleOut = (key, fields) => ({ ...clash(key, fields), isWholeCase: true });
 /** What the cases share, or what is left. */
 export const agree = stopOf('agree');
 
@@ -41,8 +44,8 @@ export function caseUpTo(walk, index) {
   if (walk[index].kind === 'agree') return [];
   const start = walk
     .slice(0, index + 1)
-    .map(({ kind }) => kind)
-    .lastIndexOf('suppose');
+    .map(({ kind, isWholeCase }) => kind === 'suppose' || isWholeCase)
+    .lastIndexOf(true);
   const stops = start < 0 ? [] : walk.slice(start, index + 1);
   const isOver = walk[index].kind === 'given' && stops.some(({ kind }) => kind === 'clash');
   return isOver ? [] : stops;

@@ -70,6 +70,7 @@ function drawStop(sketch, view, page, index) {
   const supposed = caseUpTo(page.walk, index).flatMap(({ kind, facts }) => (kind === 'given' ? [] : facts));
   const own = factsOfStop(page, stop);
   drawEvidence(sketch, view, stop, [...supposed, ...own]);
+  drawFacts(sketch, view, stop.known ?? [], UNMARKED);
   drawFacts(sketch, view, supposed, SUPPOSED);
   if (stop.kind === 'agree') drawFacts(sketch, view, own, CONCLUDED);
   else if (stop.kind === 'given' || supposed.length === 0) drawFacts(sketch, view, own, UNMARKED);
