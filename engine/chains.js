@@ -92,6 +92,17 @@ class Chains {
     return this.reachedIn[node] === this.searches;
   }
 
+  /** Whether `clashes(board, a, b)` holds on the way to `end`, other than between the two ends. A shorter chain then says as much. */
+  clashesOnTheWay(board, end, clashes) {
+    const { before } = this;
+    for (let later = end; later >= 0; later = before[later]) {
+      for (let earlier = before[later]; earlier >= 0; earlier = before[earlier]) {
+        if ((later !== end || before[earlier] >= 0) && clashes(board, earlier, later)) return true;
+      }
+    }
+    return false;
+  }
+
   /**
    * The proof that the start implies these nodes, to pass to `board.step`. Each link comes after the one that it rests on.
    * @returns {Chain}

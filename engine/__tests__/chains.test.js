@@ -79,6 +79,13 @@ test('a search tells whether a longer one could find more', () => {
   expect(board.chains.isExhausted).toBe(true);
 });
 
+test('a clash on the way is one between any two nodes of a chain but its ends', () => {
+  const board = boardWith(5, FORK);
+  chainsFrom(board, 0, anyLinks(3));
+  const isOnTheWay = (pair) => board.chains.clashesOnTheWay(board, 4, (_, a, b) => `${a}${b}` === pair);
+  expect(['03', '14', '04', '12'].map(isOnTheWay)).toEqual([true, true, false, false]);
+});
+
 test('a proof of two ends tells their shared links once, and its walk gathers the evidence', () => {
   const board = boardWith(5, FORK);
   chainsFrom(board, 0, anyLinks(3));

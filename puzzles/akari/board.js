@@ -20,7 +20,8 @@ export class AkariBoard extends Board {
     this.openIn = this.track(2 * size);
     this.bulbsBeside = this.track(size);
     this.openBeside = this.track(size);
-    this.links = null;
+    this.demands = null;
+    this.chains = null;
   }
 
   setUp() {

@@ -1,104 +1,95 @@
-import { EITHER, NO, NO_CLUE } from '../../engine/board.js';
-import { unique } from '../../engine/lists.js';
-import { drawBadge } from '../common/hintMarks.js';
-import { centreOf } from '../common/places.js';
-import { MARK } from '../common/sketch.js';
+import { EITHER, NO, YES } from '../../engine/board.js';
+import { anyLinks, chainsOf, explainChain } from '../../engine/chains.js';
+import { clash, follow, suppose } from '../../engine/walk.js';
 import { bulbsOf } from './basics.js';
 import { numbers } from './board.js';
-import { explainDemands, linksOf } from './links.js';
-import { pointAt } from './pointers.js';
+import { demandsOf, explainDemand } from './demands.js';
+import { showBeam } from './pointers.js';
 
-/** Chains of links that alternate between "at least one of these two" and "not both of these two". */
+/** A bulb shuts a cell of a demand, which forces another bulb, and so on until one clashes with the first. */
 
-const AT_LEAST_ONE = { layer: MARK, stroke: 'evidence', width: 0.09 };
-const NOT_BOTH = { layer: MARK, stroke: 'whatIf', width: 0.06, dash: 0.1, square: true };
-const JOINT = { layer: MARK, fill: 'evidence' };
+/** Links to the other cells of each demand that loses `shut`. The reason is that cell's entry in the demand. */
+function linkPast({ cells, cellCount, firstEntry, nextEntry }, shut, chains) {
+  for (let entry = firstEntry[shut]; entry >= 0; entry = nextEntry[entry]) {
+    for (let i = entry & ~3, end = i + cellCount[entry >> 2]; i < end; i++)
+      if (i !== entry) chains.link(cells[i], entry);
+  }
+}
 
-/** Follows one more pair of links from a bulb. Returns the chain's last cell if it is a rival of `start`, or else -1. */
-function extend(board, links, start, bulb) {
-  const { rivals, ruledOut, ruledOutBy, lit, cells, visit } = links;
-  const first = links.listRivals(board, bulb);
-  for (let i = first; rivals[i] >= 0; i++) {
-    const rival = rivals[i];
-    if (ruledOut[rival] === visit || rival === start) continue;
-    ruledOut[rival] = visit;
-    ruledOutBy[rival] = bulb;
-    for (let entry = links.firstEntry[rival]; entry >= 0; entry = links.nextEntry[entry]) {
-      const demand = entry >> 2;
-      for (let j = demand * 4; j < demand * 4 + links.cellCount[demand]; j++) {
-        const forced = cells[j];
-        if (j === entry || lit[forced] === visit) continue;
-        lit[forced] = visit;
-        links.forcedBy[forced] = entry;
-        if (links.besideStart[forced] === visit) return forced;
-        links.queue[links.queueLength++] = forced;
+/** A node is a cell that holds a bulb. */
+const bulbGraph = {
+  count: numbers.count,
+  list(board, bulb, chains) {
+    const { corridors, corridorEnd, beside, clues, bulbsBeside, demands } = board;
+    const { firstEntry } = demands;
+    for (let i = bulb * 2; i < bulb * 2 + 2; i++) {
+      const stride = board.strideOf(corridors[i]);
+      for (let lit = board.firstOf(corridors[i]), end = corridorEnd[corridors[i]]; lit < end; lit += stride) {
+        if (firstEntry[lit] >= 0 && lit !== bulb) linkPast(demands, lit, chains);
       }
     }
+    for (let i = bulb * 4; i < bulb * 4 + 4; i++) {
+      const wall = beside[i];
+      if (wall < 0 || clues[wall] - bulbsBeside[wall] !== 1) continue;
+      for (let j = wall * 4; j < wall * 4 + 4; j++) {
+        if (beside[j] >= 0 && firstEntry[beside[j]] >= 0 && beside[j] !== bulb) linkPast(demands, beside[j], chains);
+      }
+    }
+  },
+};
+
+/** The number beside two cells that has room for only one more bulb, or -1. */
+function limitBetween({ beside, clues, bulbsBeside }, a, b) {
+  for (let i = a * 4; i < a * 4 + 4; i++) {
+    const wall = beside[i];
+    if (wall < 0 || clues[wall] - bulbsBeside[wall] !== 1) continue;
+    for (let j = wall * 4; j < wall * 4 + 4; j++) if (beside[j] === b) return wall;
   }
   return -1;
 }
 
-function findChain(board, start, longest) {
-  const links = linksOf(board);
-  links.lit[start] = ++links.visit;
-  for (let i = links.listRivals(board, start); links.rivals[i] >= 0; i++)
-    links.besideStart[links.rivals[i]] = links.visit;
-  links.queue[0] = start;
-  links.queueLength = 1;
-  let head = 0;
-  for (let length = 1; length <= longest && head < links.queueLength; length++) {
-    for (const end = links.queueLength; head < end; head++) {
-      const last = extend(board, links, start, links.queue[head]);
-      if (last < 0) continue;
-      board.conclude(start, NO);
-      return board.step(last);
-    }
-  }
-  if (head === links.queueLength) links.isExhausted[start] = 1;
-  return false;
+const areRivals = (board, a, b) => board.corridorBetween(a, b) >= 0 || limitBetween(board, a, b) >= 0;
+
+function ends(board, start, end, chains) {
+  if (!areRivals(board, start, end) || chains.clashesOnTheWay(board, end, areRivals)) return false;
+  board.conclude(start, NO);
+  return board.step(chains.chainTo(end));
 }
 
-/** The number that allows only one of two cells, as a list of one, or none if they simply see each other. */
-const limitsBetween = (board, a, b) =>
-  board.corridorBetween(a, b) >= 0
-    ? []
-    : board.grid
-        .neighboursOf(a)
-        .filter((wall) => board.isNumber(wall) && board.needs(wall) === 1 && board.whiteBeside(wall).includes(b))
-        .slice(0, 1);
+function explainLimit(board, a, b, values) {
+  const wall = limitBetween(board, a, b);
+  return { values: { ...values, clue: board.clues[wall] }, clues: [wall], premises: bulbsOf(board, wall) };
+}
 
-const LONGEST_UNNUMBERED = 2;
-
-function explainChain(board, start, last) {
-  const { cells, forcedBy, ruledOutBy } = board.links;
-  const demands = [];
-  const either = [];
-  const notBoth = [[last, start]];
-  for (let bulb = last; bulb !== start;) {
-    const empty = cells[forcedBy[bulb]];
-    demands.push(forcedBy[bulb] >> 2);
-    either.push([bulb, empty]);
-    bulb = ruledOutBy[empty];
-    notBoth.push([empty, bulb]);
+function tellLink(board, { from, to, reason }) {
+  const demand = reason >> 2;
+  const shut = board.demands.cells[reason];
+  const kind = board.isNumber(demand) ? 'Number' : 'Dark';
+  const facts = [[to, YES]];
+  if (board.corridorBetween(from, shut) < 0) {
+    return [
+      follow('fills', { ...explainLimit(board, from, shut), facts: [[shut, NO]] }),
+      follow(`dotted${kind}`, { ...explainDemand(board, demand, [shut]), facts }),
+    ];
   }
-  const limits = notBoth.flatMap(([a, b]) => limitsBetween(board, a, b));
-  const { clues, premises } = explainDemands(board, demands);
-  const rings = demands.filter((demand) => !board.isNumber(demand));
-  const centre = (cell) => centreOf(board.grid.placeOf(cell));
-  return {
-    values: { clue: board.clues[demands[0]], other: board.clues[limits[0] ?? start] },
-    clues: unique([...clues, ...limits]),
-    premises: unique([...premises, ...limits.flatMap((wall) => bulbsOf(board, wall))]),
-    area: either.flat().map(board.grid.placeOf),
-    draw(sketch) {
-      pointAt(board, { rings })(sketch);
-      for (const link of notBoth) sketch.polyline(link.map(centre), NOT_BOTH);
-      for (const link of either) sketch.polyline(link.map(centre), AT_LEAST_ONE);
-      for (const cell of either.flat()) sketch.circle(...centre(cell), 0.11, JOINT);
-      if (either.length <= LONGEST_UNNUMBERED) return;
-      either.forEach(([bulb], i) => drawBadge(sketch, board.grid.placeOf(bulb), either.length - i));
-    },
-  };
+  const told = explainDemand(board, demand, [shut]);
+  const draw = (sketch) => [showBeam(board, from, shut), told.draw].forEach((part) => part(sketch));
+  return follow(`lit${kind}`, { ...told, facts, draw });
+}
+
+function explain(board, start, chain) {
+  const end = chain.links[chain.links.length - 1].to;
+  const values = board.grid.addressOf(start);
+  const at = [start, end].map(board.grid.placeOf);
+  const told = explainChain(chain, {
+    opening: suppose('bulb', { values, facts: [[start, YES]] }),
+    tellLink: (link) => tellLink(board, link),
+    ending:
+      board.corridorBetween(start, end) >= 0
+        ? clash('shine', { values, at, draw: showBeam(board, start, end) })
+        : clash('tooMany', { ...explainLimit(board, start, end, values), at }),
+  });
+  return { ...told, values: { count: chain.links.length }, focus: [] };
 }
 
 /** The free cells that may yet start a chain, looked at again after any change. */
@@ -106,27 +97,31 @@ const chainStarts = {
   count: numbers.count,
   list(board, into) {
     const { slots, size } = board;
-    const { isExhausted } = linksOf(board);
+    const { isExhausted } = demandsOf(board);
     let count = 0;
     for (let cell = 0; cell < size; cell++) if (slots[cell] === EITHER && isExhausted[cell] === 0) into[count++] = cell;
     return count;
   },
 };
 
-const chainOf = (id, tier, longest) => ({
-  id,
-  tier,
-  scope: chainStarts,
-  find: (board, cell) => findChain(board, cell, longest),
-  explain: explainChain,
-});
+function chainUpTo(longest, id, tier) {
+  const shape = { kinds: anyLinks(longest), shortest: 1, ends };
+  return {
+    id,
+    tier,
+    scope: chainStarts,
+    find(board, cell) {
+      const { isExhausted } = demandsOf(board);
+      const chains = chainsOf(board, bulbGraph);
+      if (chains.search(board, cell, shape)) return true;
+      // A listener may pass over what was found.
+      if (chains.isExhausted && board.listener === null) isExhausted[cell] = 1;
+      return false;
+    },
+    explain,
+  };
+}
 
-export const lastBulb = {
-  ...chainOf('last-bulb', 3, 1),
-  explain(board, start, last) {
-    const told = explainChain(board, start, last);
-    return { ...told, key: told.values.clue === NO_CLUE ? 'dark' : 'clue' };
-  },
-};
-export const pincer = chainOf('pincer', 4, 2);
-export const longChain = chainOf('chain', 5, 6);
+export const lastBulb = chainUpTo(1, 'last-bulb', 3);
+export const shortChain = chainUpTo(2, 'chain', 4);
+export const longChain = chainUpTo(6, 'chain', 5);

@@ -1,8 +1,9 @@
 import { bitCount } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
+import { agree, given } from '../../engine/walk.js';
 import { concludeBeside } from './basics.js';
 import { numbers } from './board.js';
-import { explainDemands, linksOf } from './links.js';
+import { demandsOf, explainDemand } from './demands.js';
 import { nearNumbers } from './patterns.js';
 import { pointAt } from './pointers.js';
 
@@ -36,27 +37,48 @@ function shareCorridors(board, cells, first, firstCount, second, secondCount) {
       if (board.isNumber(second)) concludeBeside(board, second, YES, b, d);
       clearCorridor(board, a, b);
       clearCorridor(board, c, d);
-      return board.step(second, board.corridorBetween(a, b), board.corridorBetween(c, d));
+      return board.pendingCount > 0 && board.step(second, [a, c], [b, d]);
     }
   }
   return false;
 }
 
-function explain(board, first, second, oneCorridor, otherCorridor) {
-  const demands = [first, second];
-  const evidence = explainDemands(board, demands);
-  const rings = demands.filter((demand) => !board.isNumber(demand));
-  const makesBulbs = board.pendingMasks.slice(0, board.pendingCount).includes(YES);
+function explain(board, first, second, firstCells, secondCells) {
+  const corridors = firstCells.map((cell, i) => board.corridorBetween(cell, secondCells[i]));
+  const rings = [first, second].filter((demand) => !board.isNumber(demand));
+  const need = (demand, cells, order) =>
+    given(`${order}${board.isNumber(demand) ? 'Number' : 'Dark'}`, explainDemand(board, demand, cells));
+  const needs = [need(first, firstCells, 'first'), need(second, secondCells, 'second')];
+  const clues = needs.flatMap((stop) => stop.clues);
+  const concluded = board.pendingSlots.slice(0, board.pendingCount).map((cell, i) => [cell, board.pendingMasks[i]]);
+  const dots = concluded.filter(([, mask]) => mask === NO);
+  const bulbs = concluded.filter(([, mask]) => mask === YES);
+  const draw = pointAt(board, { diamonds: [...firstCells, ...secondCells], corridors });
+  const bulbsOf = (wall) => bulbs.filter(([cell]) => board.whiteBeside(wall).includes(cell));
+  const lastBulbs = clues.filter((wall) => bulbsOf(wall).length > 0);
   return {
-    ...evidence,
-    key: [makesBulbs ? 'bulbs' : 'dots', 'mixed', 'dark'][rings.length],
-    values: { clue: board.clues[evidence.clues[0]] },
-    draw: pointAt(board, { rings, corridors: [oneCorridor, otherCorridor] }),
+    key: ['numbers', 'mixed', 'dark'][rings.length],
+    values: { clue: board.clues[clues[0]], other: board.clues[clues[1]] },
+    clues,
+    premises: needs.flatMap((stop) => stop.premises),
+    focus: [],
+    area: corridors.flatMap((corridor) => board.cellsIn(corridor)).map(board.grid.placeOf),
+    draw: pointAt(board, { rings, corridors }),
+    walk: [
+      ...needs,
+      dots.length > 0 ? agree('corridorsUsed', { facts: dots, draw }) : given('oneEach', { draw }),
+      ...lastBulbs.map((wall) =>
+        agree('otherCells', {
+          ...explainDemand(board, wall, wall === first ? firstCells : secondCells),
+          facts: bulbsOf(wall),
+        }),
+      ),
+    ],
   };
 }
 
 export const adjacentClues = {
-  id: 'adjacent-clues',
+  id: 'shared-corridors',
   tier: 2,
   scope: nearNumbers,
   find(board, wall) {
@@ -74,21 +96,21 @@ export const adjacentClues = {
 const everyDemand = {
   count: numbers.count,
   list(board, into) {
-    const { demands, demandCount } = linksOf(board);
-    for (let i = 0; i < demandCount; i++) into[i] = demands[i];
-    return demandCount;
+    const { list, count } = demandsOf(board);
+    for (let i = 0; i < count; i++) into[i] = list[i];
+    return count;
   },
 };
 
-const sharing = (id, tier, betweenNumbers) => ({
-  id,
+const sharing = (tier, betweenNumbers) => ({
+  id: 'shared-corridors',
   tier,
   scope: everyDemand,
   find(board, first) {
     if (betweenNumbers && !board.isNumber(first)) return false;
-    const { cells, cellCount, demands, demandCount, rows, columns } = linksOf(board);
-    for (let i = 0; i < demandCount && demands[i] < first; i++) {
-      const second = demands[i];
+    const { cells, cellCount, list, count, rows, columns } = demandsOf(board);
+    for (let i = 0; i < count && list[i] < first; i++) {
+      const second = list[i];
       const sharedRows = rows[first] & rows[second];
       const sharedColumns = columns[first] & columns[second];
       if ((sharedRows | sharedColumns) === 0 || bitCount(sharedRows) + bitCount(sharedColumns) < 2) continue;
@@ -100,5 +122,5 @@ const sharing = (id, tier, betweenNumbers) => ({
   explain,
 });
 
-export const sharedCorridors = sharing('shared-corridors', 3, true);
-export const claimedCorridors = sharing('claimed-corridors', 4, false);
+export const distantClues = sharing(3, true);
+export const withDarkCells = sharing(4, false);

@@ -4,8 +4,8 @@ import { writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
 import { clueFull, clueNeedsAll, lightsItself, onlyLight } from './basics.js';
 import { AkariBoard, WALL } from './board.js';
-import { lastBulb, longChain, pincer } from './chains.js';
-import { adjacentClues, claimedCorridors, sharedCorridors } from './corridors.js';
+import { lastBulb, longChain, shortChain } from './chains.js';
+import { adjacentClues, distantClues, withDarkCells } from './corridors.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { clueCorner, diagonalClues, keepTheLight } from './patterns.js';
@@ -26,10 +26,10 @@ export const akari = {
     diagonalClues,
     adjacentClues,
     keepTheLight,
-    sharedCorridors,
+    distantClues,
     lastBulb,
-    claimedCorridors,
-    pincer,
+    withDarkCells,
+    shortChain,
     longChain,
   ].map(outliningWalls),
   generator,

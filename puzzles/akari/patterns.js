@@ -95,7 +95,7 @@ export const keepTheLight = {
     return board.step(across, down);
   },
   explain: (board, cell, across, down) => ({
-    premises: explainDark(board, cell).premises,
+    ...explainDark(board, cell),
     draw: pointAt(board, { rings: [cell], diamonds: [across, down] }),
   }),
 };

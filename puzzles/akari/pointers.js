@@ -1,10 +1,11 @@
 import { centreOf } from '../common/places.js';
-import { MARK } from '../common/sketch.js';
+import { MARK, SHADE } from '../common/sketch.js';
 
 /** A tint is hard to tell from light and does not show on a wall, so hints point with shapes. */
 
 const ON_WALL = { layer: MARK, stroke: 'onWall', width: 0.05 };
 const POINTER = { layer: MARK, stroke: 'whatIf', width: 0.06 };
+const BEAM = { layer: SHADE, stroke: 'whatIf', width: 0.1, opacity: 0.4 };
 const DIAMOND = [
   [0, -0.22],
   [0.22, 0],
@@ -31,16 +32,24 @@ export const pointAt = (board, { rings = [], diamonds = [], corridors = [] }) =>
   };
 };
 
-/** The technique, with the numbers that it rests on outlined on their walls. */
+/** A step's `draw`: the light that a supposed bulb throws on a cell. */
+export const showBeam = (board, bulb, cell) => (sketch) =>
+  sketch.polyline([bulb, cell].map(board.grid.placeOf).map(centreOf), BEAM);
+
+const withOutlinedWalls = (board, told) => ({
+  ...told,
+  draw(sketch) {
+    for (const { x, y } of (told.clues ?? []).map(board.grid.placeOf))
+      sketch.rect(x + 0.13, y + 0.13, 0.74, 0.74, ON_WALL, 0.1);
+    told.draw?.(sketch);
+  },
+});
+
+/** The technique, with the numbers that it and its stops rest on outlined on their walls. */
 export const outliningWalls = (technique) => ({
   ...technique,
   explain(board, ...witnesses) {
     const told = technique.explain(board, ...witnesses);
-    const draw = (sketch) => {
-      for (const { x, y } of (told.clues ?? []).map(board.grid.placeOf))
-        sketch.rect(x + 0.13, y + 0.13, 0.74, 0.74, ON_WALL, 0.1);
-      told.draw?.(sketch);
-    };
-    return { ...told, draw };
+    return { ...withOutlinedWalls(board, told), walk: told.walk?.map((stop) => withOutlinedWalls(board, stop)) };
   },
 });

@@ -19,8 +19,7 @@ export class HitoriBoard extends Board {
     this.fences = this.track(size + 1);
     this.trialFences = new Int32Array(size + 1);
     this.flood = new Flood(this.grid);
-    this.keptBefore = new Int32Array(size);
-    this.shadedBefore = new Int32Array(size);
+    this.chains = null;
   }
 
   setUp() {

@@ -3,7 +3,7 @@ import { writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
 import { tintingAreaAlone } from '../common/shadeLook.js';
 import { HitoriBoard } from './board.js';
-import { offsetPairs, twinChain, twinClosesWall } from './chains.js';
+import { neighboursTwinsMakeWall, offsetPairs, ownTwinsMakeWall, twinChain, twinClosesWall } from './chains.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import {
@@ -17,7 +17,7 @@ import {
   triple,
 } from './patterns.js';
 import { rules } from './rules.js';
-import { diagonalWall, lastExit, scatteredWall, twinsMakeWall } from './walls.js';
+import { diagonalWall, lastExit } from './walls.js';
 
 export const hitori = {
   id: 'hitori',
@@ -36,9 +36,9 @@ export const hitori = {
     diagonalWall,
     parallelPairs,
     offsetPairs,
-    twinsMakeWall,
+    ownTwinsMakeWall,
     twinClosesWall,
-    scatteredWall,
+    neighboursTwinsMakeWall,
     twinChain,
   ].map(tintingAreaAlone),
   generator,

@@ -1,5 +1,7 @@
 import { DOWN, RIGHT } from '../../engine/grid.js';
+import { agree, clash, follow, suppose } from '../../engine/walk.js';
 import { cellsThatBecome, equalsAt, KEPT, lineKey, numbersAlone, SHADED } from './board.js';
+import { explainRepeats } from './walks.js';
 
 /** The two basic moves, and patterns that show in the numbers before any mark is made. */
 
@@ -113,7 +115,16 @@ export const cornerTriple = {
     if (board.isOpen(tip) && clues[first] === clues[tip] && clues[second] === clues[tip]) board.conclude(tip, SHADED);
     return board.step(first, second);
   },
-  explain: (board, corner, first, second) => ({ values: { number: board.clues[first] }, clues: [first, second] }),
+  explain(board, corner, first, second) {
+    const tip = inCorner(board, corner, 0, 0);
+    const start = board.grid.size + tip;
+    const links = [first, second].map((to) => ({ from: start, to, reason: tip }));
+    return {
+      values: { number: board.clues[tip] },
+      clues: [first, second],
+      walk: () => explainRepeats(board, tip, { start, links }, false).walk,
+    };
+  },
 };
 
 export const cornerPair = {
@@ -127,14 +138,16 @@ export const cornerPair = {
       const partner = inCorner(board, corner, i >> 1, i >> 1);
       if (!board.isOpen(target) || board.clues[opposite] !== board.clues[partner]) continue;
       board.conclude(target, KEPT);
-      if (board.step(opposite, partner)) return true;
+      if (board.step(target, opposite, partner)) return true;
     }
     return false;
   },
-  explain: (board, corner, opposite, partner) => ({
+  explain: (board, corner, start, opposite, partner) => ({
     values: { number: board.clues[partner] },
     clues: [opposite, partner],
     area: [board.grid.placeOf(inCorner(board, corner, 0, 0))],
+    walk: () =>
+      explainRepeats(board, start, { start, links: [{ from: start, to: opposite, reason: partner }] }, false).walk,
   }),
 };
 
@@ -157,9 +170,16 @@ export const parallelPairs = {
     }
     return false;
   },
-  explain: (board, cell, axis, twin, first, second) => ({
-    values: { number: board.clues[cell], other: board.clues[first] },
-    clues: [cell, twin, first, second],
-    area: [board.placeOfLine(cell, axis)],
-  }),
+  explain(board, cell, axis, twin, first, second) {
+    const values = { number: board.clues[cell], other: board.clues[first] };
+    const area = [board.placeOfLine(cell, axis)];
+    const both = (cells, mask) => ({ values, facts: cells.map((one) => [one, mask]) });
+    const walk = [
+      suppose('bothShaded', both([cell, twin], SHADED)),
+      follow('bothKept', both([first, second], KEPT)),
+      clash(`${lineKey(axis)}Repeats`, { values, at: [first, second].map(board.grid.placeOf) }),
+      agree(`${lineKey(axis)}Taken`, { values, clues: [cell, twin], area }),
+    ];
+    return { key: lineKey(axis), values, clues: [cell, twin, first, second], area, walk };
+  },
 };

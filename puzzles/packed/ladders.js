@@ -130,14 +130,6 @@ export const LADDERS = {
     "firstLevel": 70,
     "lessonLevel": 70
    },
-   "adjacent-ones": {
-    "firstLevel": 65,
-    "lessonLevel": 70
-   },
-   "adjacent-threes": {
-    "firstLevel": 74,
-    "lessonLevel": 76
-   },
    "shared-pair": {
     "firstLevel": 61,
     "lessonLevel": 77
@@ -282,33 +274,21 @@ export const LADDERS = {
     "firstLevel": 68,
     "lessonLevel": 68
    },
-   "adjacent-clues": {
-    "firstLevel": 88,
-    "lessonLevel": 90
-   },
    "keep-the-light": {
     "firstLevel": 142,
     "lessonLevel": 142
    },
    "shared-corridors": {
-    "firstLevel": 121,
-    "lessonLevel": 132
+    "firstLevel": 88,
+    "lessonLevel": 90
    },
    "last-bulb": {
     "firstLevel": 126,
     "lessonLevel": 127
    },
-   "claimed-corridors": {
-    "firstLevel": 204,
-    "lessonLevel": 207
-   },
-   "pincer": {
+   "chain": {
     "firstLevel": 181,
     "lessonLevel": 188
-   },
-   "chain": {
-    "firstLevel": 241,
-    "lessonLevel": 244
    }
   },
   "tutorial": "izbVMdWpVkpOzckpVrKKjs4rzcnRMdQx0gEzQESsDkRQ1xAhhiIBFTdAEUQQUH0oEkAxqPLYWmTbQcIGQAMNgKqhLDgbDMFsqCoUcaA5ZrEA",
@@ -367,16 +347,8 @@ export const LADDERS = {
     "lessonLevel": 121
    },
    "twins-make-wall": {
-    "firstLevel": 193,
-    "lessonLevel": 193
-   },
-   "twin-closes-wall": {
     "firstLevel": 181,
     "lessonLevel": 182
-   },
-   "scattered-wall": {
-    "firstLevel": 241,
-    "lessonLevel": 241
    },
    "twin-chain": {
     "firstLevel": 245,

@@ -46,6 +46,7 @@ export class SlantBoard extends Board {
     this.roots = new Int32Array(points.size);
     this.room = new Int32Array(points.size);
     this.exitLabels = new Int32Array(points.size);
+    this.chains = null;
   }
 
   setUp() {

@@ -1,8 +1,9 @@
 import { EITHER } from '../../engine/board.js';
-import { unique } from '../../engine/lists.js';
+import { range, unique } from '../../engine/lists.js';
+import { follow, suppose } from '../../engine/walk.js';
 import { away, toward, unfinishedClues } from './board.js';
-import { showTried } from './look.js';
-import { wayRound } from './loops.js';
+import { explainPoint } from './counting.js';
+import { clashOfLoop } from './loops.js';
 
 /** A clue with one diagonal to give, or one to spare, has a way for each open cell. One of those ways may close a loop. */
 
@@ -32,18 +33,27 @@ function cornerClosingLoop(board, point, odd, oddOne) {
   return -1;
 }
 
-/** The board's diagonals with one way tried, the cells that it fills, and the loop that it closes. */
-function tryWay(board, point, odd, oddOne, closing) {
+function explain(board, point, odd, oddOne, closing) {
+  const cellAt = (corner) => board.cellsAt[point * 4 + corner];
+  const key = oddOne === away ? 'spare' : 'give';
+  const supposed = [cellAt(odd), oddOne(odd)];
+  const forced = range(4)
+    .filter((corner) => corner !== odd && board.isOpen(cellAt(corner)))
+    .map((corner) => [cellAt(corner), EITHER ^ oddOne(corner)]);
   const slots = board.slots.slice();
-  const filled = [];
-  for (let corner = 0; corner < 4; corner++) {
-    const cell = board.cellsAt[point * 4 + corner];
-    if (!board.isOpen(cell)) continue;
-    slots[cell] = corner === odd ? oddOne(corner) : EITHER ^ oddOne(corner);
-    filled.push(cell);
-  }
-  const last = board.cellsAt[point * 4 + closing];
-  return { slots, filled, loop: [last, ...wayRound(board, last, slots[last], slots)] };
+  for (const [cell, diagonal] of [supposed, ...forced]) slots[cell] = diagonal;
+  const told = explainPoint(board, point, { ...board.grid.addressOf(cellAt(odd)), count: forced.length });
+  const ending = clashOfLoop(board, slots, [cellAt(closing)], `${key}Loop`, told.values);
+  return {
+    ...told,
+    key,
+    premises: unique([...told.premises, ...ending.premises]),
+    walk: [
+      suppose(key, { ...told, facts: [supposed] }),
+      follow(oddOne === away ? 'needsRest' : 'full', { ...told, facts: forced }),
+      ending,
+    ],
+  };
 }
 
 export const loopChain = {
@@ -63,17 +73,5 @@ export const loopChain = {
     }
     return false;
   },
-  explain(board, point, odd, oddOne, closing) {
-    const { slots, filled, loop } = tryWay(board, point, odd, oddOne, closing);
-    return {
-      key: oddOne === away ? 'spare' : 'give',
-      values: { clue: board.clues[point], length: loop.length },
-      clues: [point],
-      premises: unique([...board.cellsRound(point), ...loop]),
-      draw: showTried(
-        board,
-        filled.map((cell) => [cell, slots[cell]]),
-      ),
-    };
-  },
+  explain,
 };

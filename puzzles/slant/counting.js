@@ -1,4 +1,5 @@
 import { away, scopeOfClues, toward } from './board.js';
+import { ringPoints } from './look.js';
 
 /** Techniques that count the diagonals at one clue. */
 
@@ -13,6 +14,14 @@ function fillRound(board, point, diagonalOf) {
   for (let corner = 0; corner < 4; corner++) concludeOpen(board, point, corner, diagonalOf);
   return board.step();
 }
+
+/** The fields of a stop that counts at one clue, which it rings. */
+export const explainPoint = (board, point, values) => ({
+  values: { clue: board.clues[point], needs: board.needs(point), open: board.openAt[point], ...values },
+  clues: [point],
+  premises: board.cellsRound(point),
+  draw: ringPoints(board, [point]),
+});
 
 const explainClue = (board, point, premises, key) => ({
   key,

@@ -9,7 +9,7 @@ import { linkedCells } from './links.js';
 import { look } from './look.js';
 import { deadEnds, diagonalOnes, diamond, noLoop } from './loops.js';
 import { rules } from './rules.js';
-import { adjacentOnes, adjacentThrees, runOfClues, sharedPair } from './runs.js';
+import { runOfClues, sharedPair } from './runs.js';
 
 const SYMBOLS = { [FALLING]: '\\', [RISING]: '/' };
 
@@ -25,8 +25,6 @@ export const slant = {
     clueNeedsAll,
     diamond,
     diagonalOnes,
-    adjacentOnes,
-    adjacentThrees,
     sharedPair,
     noLoop,
     runOfClues,

@@ -1,9 +1,8 @@
 import { EITHER } from '../../engine/board.js';
-import { unique } from '../../engine/lists.js';
-import { TRIED_LINE } from '../common/hintMarks.js';
-import { centreOf } from '../common/places.js';
+import { anyLinks, chainsOf, explainChain } from '../../engine/chains.js';
+import { agree, clash, follow, suppose } from '../../engine/walk.js';
 import { away, toward, unfinishedClues } from './board.js';
-import { ringPoint } from './look.js';
+import { explainPoint } from './counting.js';
 
 /** A clue that needs one of its last two cells links them: either one's diagonal fixes the other's. */
 
@@ -23,56 +22,83 @@ function linkedCorners(board, point) {
   return corners;
 }
 
-const openCornerBesides = (board, point, corner) => {
-  let other = 0;
-  while (other === corner || !board.isOpen(board.cellsAt[point * 4 + other])) other++;
-  return other;
+/** Whether a node's diagonal touches the point of which its cell is the `corner`th. */
+const touches = (node, corner) => ((node ^ corner) & 1) === 0;
+
+/** A node is `cell * 4 + corner`: the diagonal `toward(corner)` in that cell. A link's reason is its clue. */
+const diagonalGraph = {
+  count: (board) => 4 * board.slotCount,
+  list(board, node, chains) {
+    for (let corner = 0; corner < 4; corner++) {
+      const point = board.pointsOf[(node & ~3) + corner];
+      if (!isLink(board, point)) continue;
+      let other = 0;
+      while (other === corner || !board.isOpen(board.cellsAt[point * 4 + other])) other++;
+      const slant = touches(node, corner) ? ~other & 1 : other & 1;
+      chains.link(board.cellsAt[point * 4 + other] * 4 + slant, point);
+    }
+  },
 };
 
-/**
- * The shortest chain of links from the cell at a corner of `point` to a later cell of the same point.
- * `flipped` tells whether its two ends slant differently.
- */
-function chainFrom(board, point, corner) {
-  const cells = [board.cellsAt[point * 4 + corner]];
-  const reached = [{ cell: cells[0], flipped: false, length: 0, link: -1, previous: null }];
-  for (let i = 0; i < reached.length; i++) {
-    const here = reached[i];
-    for (let side = 0; side < 4; side++) {
-      const link = board.pointsOf[here.cell * 4 + side];
-      if (link === point && side > corner && here.length > 1) return { ...here, corner: side };
-      if (link === point || link === here.link || here.length === MOST_LINKS || !isLink(board, link)) continue;
-      const otherSide = openCornerBesides(board, link, side);
-      const cell = board.cellsAt[link * 4 + otherSide];
-      if (cells.includes(cell)) continue;
-      cells.push(cell);
-      // Side by side, exactly one touches when they are parallel. Facing each other, when they are not.
-      const flipped = here.flipped !== ((side ^ otherSide) === 2);
-      reached.push({ cell, flipped, length: here.length + 1, link, previous: here });
+/** From a cell that touches a clue to a later cell of the same clue. */
+const roundToClue = {
+  kinds: anyLinks(MOST_LINKS),
+  shortest: 2,
+  ends(board, start, end, chains) {
+    const point = board.pointsOf[start];
+    const first = start & 3;
+    let last = 3;
+    while (last > first && board.cellsAt[point * 4 + last] !== end >> 2) last--;
+    if (last === first) return false;
+    const together = touches(end, last);
+    const needs = board.needs(point);
+    const others = board.openAt[point] - 2;
+    let key;
+    if (together) key = needs < 2 ? 'neither' : needs > others ? 'both' : null;
+    else key = needs === 1 ? 'oneEnough' : needs === others + 1 ? 'oneShort' : null;
+    if (key === null) return false;
+    const diagonalOf = key === 'neither' || key === 'oneEnough' ? away : toward;
+    for (let corner = 0; corner < 4; corner++) {
+      const cell = board.cellsAt[point * 4 + corner];
+      const isEnd = corner === first || corner === last;
+      if (board.isOpen(cell) && isEnd === together) board.conclude(cell, diagonalOf(corner));
     }
+    return board.step(chains.chainTo(end), key);
+  },
+};
+
+/** The chain with its first cell pointing at the clue, or else (`flip` 1) with every diagonal the other way. */
+function explainCase(board, chain, flip, told, ending) {
+  const factsOf = (node) => [[node >> 2, toward(node ^ flip)]];
+  const opening = suppose(flip ? 'passes' : 'touches', { ...told, facts: factsOf(chain.start) });
+  function tellLink({ from, to, reason }) {
+    const corner = board.pointsOf.indexOf(reason, from & ~3);
+    return follow(touches(from ^ flip, corner) ? 'linkFull' : 'linkShort', {
+      ...explainPoint(board, reason),
+      facts: factsOf(to),
+    });
   }
-  return null;
+  return explainChain(chain, { opening, tellLink, ending });
 }
 
-function followChain(board, point, corner, chain) {
-  const together = chain.flipped !== ((corner ^ chain.corner) === 2);
-  const needs = board.needs(point);
-  const others = board.openAt[point] - 2;
-  let key;
-  if (together) key = needs < 2 ? 'neither' : needs > others ? 'both' : null;
-  else key = needs === 1 ? 'oneEnough' : needs === others + 1 ? 'oneShort' : null;
-  if (key === null) return false;
-  const diagonalOf = key === 'neither' || key === 'oneEnough' ? away : toward;
-  for (let side = 0; side < 4; side++) {
-    const cell = board.cellsAt[point * 4 + side];
-    const linked = side === corner || side === chain.corner;
-    if (board.isOpen(cell) && linked === together) board.conclude(cell, diagonalOf(side));
-  }
-  return board.step(chain, key);
+function explain(board, point, chain, key) {
+  const cells = [chain.start, ...chain.links.map(({ to }) => to)].map((node) => node >> 2);
+  const told = explainPoint(board, point, { count: board.pendingCount });
+  const atEnds = { ...told, at: [cells[0], cells[cells.length - 1]].map(board.grid.placeOf) };
+  // A case that fails comes first.
+  const firstFlip = key === 'both' ? 1 : 0;
+  const failure = { neither: 'tooMany', both: 'tooFew' }[key];
+  const exactlyOne = follow('exactlyOne', atEnds);
+  const first = explainCase(board, chain, firstFlip, told, failure ? clash(failure, atEnds) : exactlyOne);
+  const second = explainCase(board, chain, 1 - firstFlip, told, failure ? [] : exactlyOne);
+  return {
+    ...told,
+    ...first,
+    key,
+    area: cells.map(board.grid.placeOf),
+    walk: [...first.walk, ...second.walk, agree(key, told)],
+  };
 }
-
-const LINK_LINE = { ...TRIED_LINE, width: 0.06, dash: 0.12 };
-const END_SPOT = { layer: TRIED_LINE.layer, fill: 'whatIf' };
 
 export const linkedCells = {
   id: 'linked-cells',
@@ -83,31 +109,10 @@ export const linkedCells = {
     const corners = linkedCorners(board, point);
     for (let corner = 0; corners >> corner > 1; corner++) {
       if (((corners >> corner) & 1) === 0) continue;
-      const chain = chainFrom(board, point, corner);
-      if (chain && followChain(board, point, corner, chain)) return true;
+      const start = board.cellsAt[point * 4 + corner] * 4 + corner;
+      if (chainsOf(board, diagonalGraph).search(board, start, roundToClue)) return true;
     }
     return false;
   },
-  explain(board, point, chain, key) {
-    const clues = [point];
-    const area = [];
-    for (let at = chain; at; at = at.previous) {
-      area.push(board.grid.placeOf(at.cell));
-      if (at.previous) clues.push(at.link);
-    }
-    return {
-      key,
-      values: { clue: board.clues[point], needs: board.needs(point), links: chain.length, count: board.pendingCount },
-      clues,
-      premises: unique(clues.flatMap((clue) => board.cellsRound(clue))),
-      area,
-      focus: [],
-      draw(sketch) {
-        const centres = area.map(centreOf);
-        sketch.polyline(centres, LINK_LINE);
-        for (const end of [centres[0], centres[chain.length]]) sketch.circle(...end, 0.12, END_SPOT);
-        ringPoint(sketch, board, point);
-      },
-    };
-  },
+  explain,
 };

@@ -1,14 +1,15 @@
 import { times } from '../../engine/lists.js';
 import { textRows } from '../common/format.js';
-import { drawRing, TRIED_LINE } from '../common/hintMarks.js';
+import { drawRing } from '../common/hintMarks.js';
 import { FALLING } from '../common/inputs.js';
 import { CLUE_TEXT, drawGrid, FINISHED_CLUE_TEXT, GRID_LINE, PEN_LINE } from '../common/parts.js';
-import { CLUE, MARK } from '../common/sketch.js';
+import { CLUE, MARK, SHADE } from '../common/sketch.js';
 
 const DISC_RADIUS = 0.27;
 const RING_RADIUS = 0.37;
 const DISC = { layer: CLUE, fill: 'paper', stroke: 'ink', width: 0.04 };
 const FINISHED_DISC = { layer: CLUE, fill: 'paper', stroke: 'gridLine', width: 0.04 };
+const HIGHLIGHT = { layer: SHADE, width: 0.3, opacity: 0.3 };
 const CORNER_NAMES = ['bottomRight', 'bottomLeft', 'topLeft', 'topRight'];
 
 function drawDiagonal(sketch, { x, y }, diagonal, paint) {
@@ -16,12 +17,16 @@ function drawDiagonal(sketch, { x, y }, diagonal, paint) {
   else sketch.line(x, y + 1, x + 1, y, paint);
 }
 
-/** A step's `draw` that dots each `[cell, diagonal]` that it tries. */
-export const showTried = (board, tried) => (sketch) =>
-  tried.forEach(([cell, diagonal]) => drawDiagonal(sketch, board.grid.placeOf(cell), diagonal, TRIED_LINE));
+/** A step's `draw` that highlights each `[cell, diagonal]` of a path. `colour` is a token of the theme. */
+export const showPath = (board, path, colour) => (sketch) => {
+  for (const [cell, diagonal] of path)
+    drawDiagonal(sketch, board.grid.placeOf(cell), diagonal, { ...HIGHLIGHT, stroke: colour });
+};
 
-/** Picks out the point that a sentence speaks of, among several that are outlined. */
-export const ringPoint = (sketch, board, point) => drawRing(sketch, board.placeOfClue(point), RING_RADIUS);
+/** A step's `draw` that picks out the points that a sentence speaks of. */
+export const ringPoints = (board, points) => (sketch) => {
+  for (const point of points) drawRing(sketch, board.placeOfClue(point), RING_RADIUS);
+};
 
 export const look = {
   accent: 'olive',

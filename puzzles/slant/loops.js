@@ -1,9 +1,11 @@
 import { EITHER, NO_CLUE } from '../../engine/board.js';
 import { range, unique } from '../../engine/lists.js';
 import { wholeBoard } from '../../engine/stage.js';
+import { clash, follow, suppose } from '../../engine/walk.js';
 import { FALLING, RISING } from '../common/inputs.js';
 import { away, toward } from './board.js';
-import { ringPoint, showTried } from './look.js';
+import { explainPoint } from './counting.js';
+import { ringPoints, showPath } from './look.js';
 
 /** Techniques from the rule against loops. A network that cannot reach the border would have a loop round it. */
 
@@ -19,6 +21,14 @@ export function wayRound(board, cell, diagonal, slots = board.slots) {
     }
   }
   return [];
+}
+
+/** The stop in which the diagonals of `slots` close a loop through one of `cells`. */
+export function clashOfLoop(board, slots, cells, key, values) {
+  const last = cells.find((cell) => wayRound(board, cell, slots[cell], slots).length > 0) ?? cells[0];
+  const loop = [last, ...wayRound(board, last, slots[last], slots)];
+  const path = loop.map((cell) => [cell, slots[cell]]);
+  return clash(key, { values, premises: loop, at: [], draw: showPath(board, path, 'error') });
 }
 
 const innerPoints = {
@@ -64,6 +74,25 @@ function ruleOutBetween(board, labels) {
 
 const endsOf = (board, cell, diagonal) => [0, 1].map((end) => board.endOf(cell, diagonal, end));
 
+/** The walk of a diagonal that would fill the last open clues among `points`, so that a loop closes round them all. */
+function walkOfSealing(board, cell, diagonal, points) {
+  const values = board.grid.addressOf(cell);
+  const rim = unique(points.flatMap((point) => board.cellsRound(point)));
+  const slots = board.slots.map((mask, other) => (rim.includes(other) ? mask : EITHER));
+  const ends = endsOf(board, cell, diagonal);
+  const stops = [suppose('joins', { values, facts: [[cell, diagonal]], draw: ringPoints(board, ends) })];
+  slots[cell] = diagonal;
+  for (const point of points) {
+    const round = range(4).map((corner) => [board.cellsAt[point * 4 + corner], away(corner)]);
+    const facts = round.filter(([other]) => slots[other] === EITHER);
+    if (facts.length === 0) continue;
+    for (const [other, passing] of facts) slots[other] = passing;
+    stops.push(follow('full', { ...explainPoint(board, point, { count: facts.length }), facts }));
+  }
+  const filled = stops.flatMap(({ facts }) => facts.map(([other]) => other));
+  return [...stops, clashOfLoop(board, slots, filled, diagonal === FALLING ? 'loopSoRising' : 'loopSoFalling', values)];
+}
+
 const isInnerOne = (board, point) => board.clues[point] === 1 && board.cellCountAt[point] === 4;
 
 const cellsByClues = {
@@ -90,16 +119,7 @@ export const diagonalOnes = {
   },
   explain(board, cell, diagonal) {
     const clues = endsOf(board, cell, diagonal);
-    const passing = clues.flatMap((point) =>
-      range(4).map((corner) => [board.cellsAt[point * 4 + corner], away(corner)]),
-    );
-    return {
-      clues,
-      draw: showTried(
-        board,
-        passing.filter(([other]) => other !== cell),
-      ),
-    };
+    return { clues, walk: () => walkOfSealing(board, cell, diagonal, clues) };
   },
 };
 
@@ -112,7 +132,8 @@ export const noLoop = {
   find: (board) => ruleOutBetween(board, board.networkRoots()),
   explain(board, site, cell, diagonal) {
     const way = wayRound(board, cell, diagonal);
-    return { values: { length: way.length }, premises: way };
+    const path = way.map((other) => [other, board.slots[other]]);
+    return { values: { length: way.length }, premises: way, draw: showPath(board, path, 'evidence') };
   },
 };
 
@@ -144,12 +165,11 @@ export const deadEnds = {
     const roots = board.networkRoots();
     const points = range(roots.length).filter((point) => ends.some((end) => roots[end] === roots[point]));
     const isLimited = (point) => board.hasClue(point) && board.needs(point) < board.openAt[point];
-    const cellsThatMatter = (point) =>
-      isLimited(point) ? board.cellsSlanting(point, toward) : board.cellsRound(point);
     return {
       clues: points.filter(isLimited),
-      premises: unique(points.flatMap(cellsThatMatter)),
-      draw: (sketch) => ends.forEach((end) => ringPoint(sketch, board, end)),
+      premises: unique(points.flatMap((point) => board.cellsRound(point))),
+      draw: ringPoints(board, ends),
+      walk: () => walkOfSealing(board, cell, diagonal, points),
     };
   },
 };

@@ -29,7 +29,7 @@ function tallyEnd({ cellsAt, slots }, point, direction) {
 }
 
 /** Each cell between two clues of a run touches exactly one of them, so the four end cells must supply the rest. */
-function countRun(board, site, length, accepts) {
+function countRun(board, site, shortest, longest) {
   const { clues, openAt } = board;
   const { beside } = board.points;
   const first = site >> 1;
@@ -39,9 +39,9 @@ function countRun(board, site, length, accepts) {
   if (second < 0 || clues[first] === NO_CLUE || openAt[first] === 0 || openAt[second] === 0) return false;
   const cellsPerGap = beside[first * 4 + (direction ^ 1)] < 0 || beside[first * 4 + (direction ^ 3)] < 0 ? 1 : 2;
   let wanted = clues[first];
-  for (let count = 2, last = second; count <= length && last >= 0 && clues[last] !== NO_CLUE; count++) {
+  for (let count = 2, last = second; count <= longest && last >= 0 && clues[last] !== NO_CLUE; count++) {
     wanted += clues[last] - cellsPerGap;
-    if (accepts(clues[first], clues[last], count, wanted)) {
+    if (count >= shortest) {
       const tally = tallyEnd(board, first, direction ^ 2) + tallyEnd(board, last, direction);
       const missing = wanted - (tally >> 3);
       const open = tally & 7;
@@ -132,32 +132,23 @@ const longRuns = {
   },
 };
 
-const pairTechnique = (id, accepts, key) => ({
-  id,
+export const sharedPair = {
+  id: 'shared-pair',
   tier: 2,
   scope: pairs,
-  find: (board, site) => countRun(board, site, 2, accepts),
-  explain: (...found) => ({ ...explainRun(...found), ...(key && { key }) }),
-});
-
-const areBoth = (clue) => (first, last, count, wanted) => first === clue && last === clue && wanted === 2 * clue - 2;
-const areOnes = areBoth(1);
-const areThrees = areBoth(3);
-
-export const adjacentOnes = pairTechnique('adjacent-ones', areOnes, 'text');
-export const adjacentThrees = pairTechnique('adjacent-threes', areThrees, 'text');
-export const sharedPair = pairTechnique(
-  'shared-pair',
-  (first, last, count, wanted) =>
-    first !== last || !(areOnes(first, last, count, wanted) || areThrees(first, last, count, wanted)),
-);
-
-const isLong = (first, last, count) => count > 2;
+  find: (board, site) => countRun(board, site, 2, 2),
+  explain(board, ...witnesses) {
+    const told = explainRun(board, ...witnesses);
+    // Away from the border, two 1s and two 3s are patterns that players know by sight.
+    const pattern = { '1,1': 'ones', '3,3': 'threes' }[told.values.clues];
+    return told.values.between === 2 && pattern ? { ...told, key: pattern } : told;
+  },
+};
 
 export const runOfClues = {
   id: 'run-of-clues',
   tier: 3,
   scope: longRuns,
-  find: (board, site) => countRun(board, site, Infinity, isLong),
+  find: (board, site) => countRun(board, site, 3, Infinity),
   explain: explainRun,
 };

@@ -54,7 +54,7 @@ test('on any small board it concludes only what holds in every solution', () => 
   fc.assert(property, { seed: 1, numRuns: 60 });
 });
 
-test('offset pairs box the two repeats that touch', () => {
+test('offset pairs are walked from the supposed cell to the two that touch', () => {
   const numbers = [3, 1, 2, 4, 5, 6, 2, 1];
   const board = boardOf(
     hitori,
@@ -63,7 +63,12 @@ test('offset pairs box the two repeats that touch', () => {
   const step = offersOf(board, board.allStages).find(
     ({ technique, conclusions }) => technique === 'offset-pairs' && conclusions[0][0] === 0,
   );
-  const boxed = [];
-  step.draw({ circle() {}, line() {}, rect: (x, y) => boxed.push(board.grid.cellAt(Math.floor(x), Math.floor(y))) });
-  expect(boxed.sort()).toEqual([6, 7]);
+  expect(step.walk.map(({ key, facts }) => [key, ...facts.flat()])).toEqual([
+    ['shaded', 0, S],
+    ['beside', 1, K],
+    ['column', 7, S],
+    ['beside', 6, K],
+    ['column', 2, S],
+    ['touching'],
+  ]);
 });
