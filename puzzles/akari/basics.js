@@ -21,10 +21,11 @@ export const bulbsOf = (board, wall) => board.bulbsAmong(board.whiteBeside(wall)
 export const stateOf = (board, wall) => [...bulbsOf(board, wall), ...lossesOf(board, wall)];
 
 /** Why so few cells can light a dark one. */
-export const explainDark = (board, cell) => ({
-  premises: board.reasonsAgainst(board.sightOf(cell)),
-  area: board.sightOf(cell).map(board.grid.placeOf),
-});
+export function explainDark(board, cell) {
+  const sight = board.sightOf(cell);
+  const area = sight.map(board.grid.placeOf);
+  return { premises: board.reasonsAgainst(sight), area, home: area };
+}
 
 export const clueNeedsAll = {
   id: 'clue-needs-all',

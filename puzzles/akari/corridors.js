@@ -62,7 +62,7 @@ function explain(board, first, second, firstCells, secondCells) {
     clues,
     premises: needs.flatMap((stop) => stop.premises),
     focus: [],
-    area: corridors.flatMap((corridor) => board.cellsIn(corridor)).map(board.grid.placeOf),
+    home: corridors.flatMap((corridor) => board.cellsIn(corridor)).map(board.grid.placeOf),
     draw: pointAt(board, { rings, corridors }),
     walk: [
       ...needs,

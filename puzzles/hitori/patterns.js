@@ -34,6 +34,7 @@ const explainLine = (board, cell, axis) => ({
   key: lineKey(axis),
   values: { number: board.clues[cell] },
   area: [board.placeOfLine(cell, axis)],
+  home: [board.placeOfLine(cell, axis)],
 });
 
 export const repeatOfKept = {
@@ -68,13 +69,14 @@ const betweenTwins = (id, isTriple) => ({
       board.conclude(cell, KEPT);
       if (isTriple && board.isOpen(before)) board.conclude(before, SHADED);
       if (isTriple && board.isOpen(after)) board.conclude(after, SHADED);
-      return board.step(before, after);
+      return board.step(before, after, axis);
     }
     return false;
   },
-  explain: (board, cell, before, after) => ({
+  explain: (board, cell, before, after, axis) => ({
     values: { number: board.clues[before], middle: board.clues[cell] },
     clues: [before, after],
+    home: [board.placeOfLine(cell, axis)],
   }),
 });
 
@@ -180,6 +182,6 @@ export const parallelPairs = {
       clash(`${lineKey(axis)}Repeats`, { values, at: [first, second].map(board.grid.placeOf) }),
       agree(`${lineKey(axis)}Taken`, { values, clues: [cell, twin], area }),
     ];
-    return { key: lineKey(axis), values, clues: [cell, twin, first, second], area, walk };
+    return { ...explainLine(board, cell, axis), values, clues: [cell, twin, first, second], walk };
   },
 };

@@ -92,6 +92,7 @@ function explainRun(board, site, last, diagonalOf, wanted) {
     clues,
     premises,
     area: between.map(board.grid.placeOf),
+    home: [...between, ...ends.filter((cell) => cell >= 0)].map(board.grid.placeOf),
   };
 }
 
