@@ -1,8 +1,8 @@
 import { times } from '../engine/lists.js';
 import { isContradictory } from '../engine/solve.js';
-import { offersOf } from '../engine/steps.js';
 import { boardOf } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
+import { flagsOn } from './flags/mistakes.js';
 
 /**
  * @typedef {object} View A position, ready to be drawn, spoken or judged: the player's `marks`, `notes` and `proven`, and:
@@ -20,38 +20,50 @@ export function viewOf(puzzle, cells) {
   return { type, puzzle, ...cells, locked, board: board.loadMarks(cells.marks) };
 }
 
-/** The rules that the marks break, each with the places involved. The solution plays no part. */
-export function mistakesOf({ type, board }) {
-  const isPlain = (broken) => !type.rules.find((rule) => rule.id === broken.technique).hidden;
-  const stages = board.ruleStages.filter((stage) => stage.techniques.some((rule) => !rule.hidden));
-  return offersOf(board, stages)
-    .filter(isPlain)
-    .map((broken) => ({ ...broken, places: evidenceOf(board, broken) }));
+// Every move is judged, and building a board costs more than the check.
+const judgingBoards = new WeakMap();
+
+/** A board with these marks, which holds them until the next call. */
+function judgingBoardOf(puzzle, marks) {
+  if (!judgingBoards.has(puzzle)) judgingBoards.set(puzzle, boardOf(typeById(puzzle.type), puzzle));
+  const board = judgingBoards.get(puzzle);
+  return board.start(board.clues).loadMarks(marks);
 }
 
-/** Where a step's or a broken rule's marks and clues lie. */
-export const evidenceOf = (board, { premises, clues }) => [
-  ...premises.map(([slot]) => board.placeOfSlot(slot)),
-  ...clues.map((clue) => board.placeOfClue(clue)),
-];
-
-// A win is checked after every move, and building a board costs more than the check.
-const judgingBoards = new WeakMap();
+/**
+ * The rules that the marks break. The solution plays no part. A blank that one rule bars outright counts as dotted or
+ * crossed, so a player who skips helper marks is told as much as one who makes them.
+ * @returns {import('./flags/mistakes.js').Flag[]}
+ */
+export function mistakesOf({ type, puzzle, board, marks }) {
+  const barred = type.flags.ruledOut?.(board) ?? [];
+  if (barred.length === 0) return flagsOn(board, board);
+  const facts = barred.map((slot) => [slot, type.input.helperMark]);
+  return flagsOn(judgingBoardOf(puzzle, marks).assume(facts), board);
+}
 
 /** Judged by the rules, with every blank read as a helper mark. */
 export function isWon(puzzle, marks) {
-  const type = typeById(puzzle.type);
-  const { helperMark } = type.input;
-  if (!judgingBoards.has(puzzle)) judgingBoards.set(puzzle, boardOf(type, puzzle));
-  const board = judgingBoards.get(puzzle);
-  board.start(board.clues).loadMarks(marks.map((mark) => mark || helperMark));
+  const { helperMark } = typeById(puzzle.type).input;
+  const board = judgingBoardOf(
+    puzzle,
+    marks.map((mark) => mark || helperMark),
+  );
   return board.open === 0 && !isContradictory(board);
+}
+
+/** Why a board that seems to be done is not won, as `{reason, isFinished}`. Null while it is in progress. */
+function unfinishedOf(verdict) {
+  const ending = verdict.view.type.flags.ending(verdict.view);
+  if (!ending || verdict.isWon()) return null;
+  const [reason] = ending.isFinished ? [...verdict.mistakes(), ...ending.left] : ending.left;
+  return reason ? { reason, isFinished: ending.isFinished } : null;
 }
 
 const areSame = (a, b) => a === b || a.every((value, index) => value === b[index]);
 
 /**
- * Judges one puzzle's positions. A verdict is `{view, mistakes(), isWon()}`, each worked out once. The last verdict is
+ * Judges one puzzle's positions. A verdict is `{view, mistakes(), isWon(), unfinished()}`. The last verdict is
  * kept, so a move that was judged while the finger was down costs nothing more when it lifts.
  */
 export function createJudge(puzzle) {
@@ -60,11 +72,12 @@ export function createJudge(puzzle) {
     if (verdict && Object.keys(cells).every((layer) => areSame(cells[layer], verdict.view[layer]))) return verdict;
     const view = viewOf(puzzle, cells);
     let mistakes, won;
-    verdict = {
+    const fresh = {
       view,
       mistakes: () => (mistakes ??= mistakesOf(view)),
       isWon: () => (won ??= isWon(puzzle, cells.marks)),
+      unfinished: () => unfinishedOf(fresh),
     };
-    return verdict;
+    return (verdict = fresh);
   };
 }

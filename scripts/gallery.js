@@ -6,7 +6,7 @@ import { times } from '../engine/lists.js';
 import { Random } from '../engine/random.js';
 import { newGame } from '../play/game.js';
 import { applyHint, findHint } from '../play/hints/hint.js';
-import { drawBroken } from '../play/flags/picture.js';
+import { drawFlags } from '../play/flags/picture.js';
 import { drawPage } from '../play/hints/picture.js';
 import { stepSentence, techniqueName, walkSentences } from '../play/hints/words.js';
 import { mistakesOf, viewOf } from '../play/judge.js';
@@ -39,9 +39,8 @@ const card = (svg, title, words = '') => `<div>${svg}<h3>${title}</h3>${words}</
 
 function boardCard(puzzle, fill, title) {
   const view = viewOf(puzzle, partFilledGame(type, puzzle, new Random('gallery'), fill).cells);
-  const places = mistakesOf(view).flatMap((mistake) => mistake.places);
   return card(
-    svgOf(view, theme.board, (sketch) => drawBroken(sketch, places)),
+    svgOf(view, theme.board, (sketch) => drawFlags(sketch, view, mistakesOf(view))),
     title,
   );
 }

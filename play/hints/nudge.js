@@ -1,7 +1,7 @@
 import { cheapest } from '../../engine/lists.js';
 import { centreOf, contains, grow, overlap } from '../../puzzles/common/places.js';
+import { evidenceOf } from '../flags/mistakes.js';
 import { lastSpot } from '../game.js';
-import { evidenceOf } from '../judge.js';
 import { knownBoard } from './hint.js';
 import { nextSteps } from './nextSteps.js';
 import { sortMarks } from './wrongMarks.js';

@@ -2,8 +2,8 @@ import { caseUpTo } from '../../engine/walk.js';
 import { drawBadge } from '../../puzzles/common/hintMarks.js';
 import { drawPlace, uniquePlaces } from '../../puzzles/common/places.js';
 import { MARK, TINT } from '../../puzzles/common/sketch.js';
+import { evidenceOf } from '../flags/mistakes.js';
 import { drawBroken, drawOutlined } from '../flags/picture.js';
-import { evidenceOf } from '../judge.js';
 
 const AREA = { layer: TINT, fill: 'evidenceTint' };
 // Outlines pass under the clues, which must stay readable.

@@ -29,13 +29,13 @@ export function drawSelection(sketch, view, cursor) {
   drawPlace(sketch, placeOf(cursor), SELECTED, 0);
 }
 
-/** A ring round the cursor's node, with a dot or a cross in it while the pen is down. */
-export function drawCursor(sketch, view, { cursor, pen }) {
+/** A ring round the cursor's node, with a dot or a cross in it while the pen is down. It lies inside a flag's outline. */
+export function drawCursor(sketch, view, { cursor, pen }, isFlagged = false) {
   const place = placeOfNode(view, cursor);
   const [x, y] = [place.x + place.w / 2, place.y + place.h / 2];
   for (const paint of [RING_RIM, RING]) {
     if (place.w === 0) sketch.circle(x, y, 0.24, paint);
-    else drawPlace(sketch, place, paint, 0.04);
+    else drawPlace(sketch, place, paint, isFlagged ? 0.16 : 0.04);
   }
   if (pen?.other) sketch.cross(x, y, 0.12, CROSS_TIP);
   else if (pen) sketch.circle(x, y, 0.16, PEN_TIP);

@@ -65,7 +65,7 @@ export function phrasesOfCells(view, { mistakes = [], targets = [] } = {}) {
       ['puzzle:cell.position', grid.addressOf(cell)],
       ...MARK_PHRASES[type.input.style](view, cell, shown),
       ...[type.look.describe(view, cell) ?? []].flat().map(({ key, values }) => [`${type.id}:cell.${key}`, values]),
-      ...(isIn(broken) ? [['puzzle:cell.mistake']] : []),
+      ...(isIn(broken) ? [[mistakes[0].isCalm ? 'puzzle:cell.unfinished' : 'puzzle:cell.mistake']] : []),
       ...(isIn(targets) ? [['puzzle:cell.target']] : []),
     ];
   };

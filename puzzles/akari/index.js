@@ -6,6 +6,7 @@ import { clueFull, clueNeedsAll, lightsItself, onlyLight } from './basics.js';
 import { AkariBoard, WALL } from './board.js';
 import { lastBulb, longChain, shortChain } from './chains.js';
 import { adjacentClues, distantClues, withDarkCells } from './corridors.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { clueCorner, diagonalClues, keepTheLight } from './patterns.js';
@@ -16,6 +17,7 @@ export const akari = {
   id: 'akari',
   Board: AkariBoard,
   input: shadeInput({ mark: 'bulb' }),
+  flags,
   rules,
   techniques: [
     clueNeedsAll,

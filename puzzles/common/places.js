@@ -18,6 +18,8 @@ export function distanceBetween(a, b) {
   return Math.abs(ax - bx) + Math.abs(ay - by);
 }
 
+export const isSamePlace = (a, b) => a.x === b.x && a.y === b.y && a.w === b.w && a.h === b.h;
+
 export const uniquePlaces = (places) => [...new Map(places.map((p) => [`${p.x} ${p.y} ${p.w} ${p.h}`, p])).values()];
 
 /** Draws a cell's inside, a capsule round an edge or a disc round a point. */

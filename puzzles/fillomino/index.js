@@ -2,6 +2,7 @@ import { toRows } from '../../engine/lists.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { numberInput } from '../common/inputs.js';
 import { FillominoBoard } from './board.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { exactRoom, groupComplete, mergeTooLarge, mustPass, onlyExit } from './growing.js';
 import { look } from './look.js';
@@ -13,6 +14,7 @@ export const fillomino = {
   id: 'fillomino',
   Board: FillominoBoard,
   input: numberInput(),
+  flags,
   rules,
   techniques: [
     onlyExit,

@@ -5,6 +5,7 @@ import { hiddenSingle, lastCell, nakedSingle } from '../../engine/candidates/sin
 import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
 import { unique } from '../../engine/lists.js';
 import { writeDigits } from '../common/digitLook.js';
+import { endingByBlanks } from '../common/flags.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { digitInput } from '../common/inputs.js';
 import { HakyuuBoard } from './board.js';
@@ -23,6 +24,7 @@ export const hakyuu = {
   id: 'hakyuu',
   Board: HakyuuBoard,
   input: digitInput({ highestDigit: largestRegion }),
+  flags: { ending: endingByBlanks },
   rules,
   techniques: [
     loneCell,

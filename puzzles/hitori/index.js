@@ -4,6 +4,7 @@ import { shadeInput } from '../common/inputs.js';
 import { tintingAreaAlone } from '../common/shadeLook.js';
 import { HitoriBoard } from './board.js';
 import { neighboursTwinsMakeWall, offsetPairs, ownTwinsMakeWall, twinChain, twinClosesWall } from './chains.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import {
@@ -23,6 +24,7 @@ export const hitori = {
   id: 'hitori',
   Board: HitoriBoard,
   input: shadeInput({ helper: 'circle' }),
+  flags,
   rules,
   techniques: [
     besideShaded,

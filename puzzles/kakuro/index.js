@@ -2,6 +2,7 @@ import { alternatingChain } from '../../engine/candidates/chains.js';
 import { hiddenSingle, nakedSingle } from '../../engine/candidates/singles.js';
 import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
 import { toRows } from '../../engine/lists.js';
+import { endingByBlanks } from '../common/flags.js';
 import { digitInput } from '../common/inputs.js';
 import { sumDifference } from './areas.js';
 import { KakuroBoard, longerRuns, NO_SUM, WHITE } from './board.js';
@@ -16,6 +17,7 @@ export const kakuro = {
   id: 'kakuro',
   Board: KakuroBoard,
   input: digitInput({ highestDigit: () => HIGHEST }),
+  flags: { ending: endingByBlanks },
   rules,
   techniques: [
     lastCell,

@@ -5,6 +5,7 @@ import { writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
 import { tintingAreaAlone } from '../common/shadeLook.js';
 import { LitsBoard } from './board.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import {
@@ -28,6 +29,7 @@ export const lits = {
   id: 'lits',
   Board: LitsBoard,
   input: shadeInput(),
+  flags,
   rules,
   techniques: [
     regionComplete,

@@ -7,6 +7,7 @@ import { lineInput } from '../common/inputs.js';
 import { drawWalk, evenCrossings, insideOutside, loopingCorridor, sealedOff, writeEdges } from '../common/lineLook.js';
 import { MasyuBoard } from './board.js';
 import { closingPearl, pearlChain, pearlCorridor } from './choices.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { pearlBasics, pearlRules, standardPatterns, widerPatterns } from './patterns.js';
@@ -18,6 +19,7 @@ export const masyu = {
   id: 'masyu',
   Board: MasyuBoard,
   input: lineInput('centres'),
+  flags,
   rules: [...pearlRules, ...loopRules],
   techniques: [
     ...pearlBasics,

@@ -5,6 +5,7 @@ import { anchored, exactFit, lineDone, overlap } from './basics.js';
 import { bounce, glue, join, mercury, outOfReach, runDone, smallGap, split } from './blocks.js';
 import { clueLayoutOf, NonogramBoard } from './board.js';
 import { edgeLogic } from './edgeLogic.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { bothEnds, forcing, noRunReaches, onlyRun, runsAgree } from './placements.js';
@@ -17,6 +18,7 @@ export const nonogram = {
   id: 'nonogram',
   Board: NonogramBoard,
   input: shadeInput({ helper: 'cross' }),
+  flags,
   rules,
   techniques: [
     lineDone,

@@ -6,6 +6,7 @@ import { writeEdges } from '../common/lineLook.js';
 import { bothSides, corner, neverJoin, onlyExit, thirdWay } from './basics.js';
 import { cluesOf, NumberlinkBoard } from './board.js';
 import { chequerboardCount } from './chequerboard.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { outliningCrosses } from './pointers.js';
@@ -18,6 +19,7 @@ export const numberlink = {
   id: 'numberlink',
   Board: NumberlinkBoard,
   input: lineInput('centres'),
+  flags,
   rules,
   techniques: [
     noBranch,

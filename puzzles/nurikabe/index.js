@@ -6,6 +6,7 @@ import { tintingAreaAlone } from '../common/shadeLook.js';
 import { shapesAgree, shapesKeepSea, shapesLeaveRoom, shapesWithDuty } from './agreement.js';
 import { NurikabeBoard } from './board.js';
 import { oneOwner, poolBreaker, spokenFor, twoDuties } from './duties.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import {
   betweenIslands,
@@ -24,6 +25,7 @@ export const nurikabe = {
   id: 'nurikabe',
   Board: NurikabeBoard,
   input: shadeInput(),
+  flags,
   rules,
   techniques: [
     islandComplete,

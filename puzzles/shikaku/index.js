@@ -4,6 +4,7 @@ import { rectangleInput } from '../common/inputs.js';
 import { NOBODY, ShikakuBoard } from './board.js';
 import { areaCount, wouldStrand } from './crowding.js';
 import { commonCells, cornerOwner, onlyCover, onlyReach, onlyRectangle, primeStrip } from './fitting.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { rules } from './rules.js';
@@ -13,6 +14,7 @@ export const shikaku = {
   id: 'shikaku',
   Board: ShikakuBoard,
   input: rectangleInput(),
+  flags,
   rules,
   techniques: [
     onlyRectangle,

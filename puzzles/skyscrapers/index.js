@@ -10,6 +10,7 @@ import { digitInput } from '../common/inputs.js';
 import { firstViews, SkyscrapersBoard } from './board.js';
 import { clueOne, facingClues, secondTallest, staircase, tooNear } from './clues.js';
 import { bestCase, worstCase } from './counting.js';
+import { flags } from './flags.js';
 import { frontScreen, mustHide, mustRise } from './front.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
@@ -31,6 +32,7 @@ export const skyscrapers = {
   id: 'skyscrapers',
   Board: SkyscrapersBoard,
   input: digitInput({ highestDigit: ({ width }) => width, copiesOfDigit: ({ width }) => width }),
+  flags,
   rules,
   techniques: [
     clueOne,

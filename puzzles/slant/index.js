@@ -4,6 +4,7 @@ import { diagonalInput, FALLING, RISING } from '../common/inputs.js';
 import { SlantBoard } from './board.js';
 import { loopChain } from './clueLoops.js';
 import { clueFull, clueNeedsAll, edgeClue, fullOrEmpty } from './counting.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { linkedCells } from './links.js';
 import { look } from './look.js';
@@ -17,6 +18,7 @@ export const slant = {
   id: 'slant',
   Board: SlantBoard,
   input: diagonalInput(),
+  flags,
   rules,
   techniques: [
     fullOrEmpty,

@@ -6,6 +6,7 @@ import { evenCrossings, insideOutside, loopingCorridor, sealedOff, writeEdges } 
 import { SlitherlinkBoard } from './board.js';
 import { cornerChain, diagonalOnes, diagonalRelay, inAndOut, sharedCorner } from './corners.js';
 import { clueFull, clueNeedsAll, countRules } from './counting.js';
+import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
 import { colourChain, colouredClue } from './loops.js';
@@ -15,6 +16,7 @@ export const slitherlink = {
   id: 'slitherlink',
   Board: SlitherlinkBoard,
   input: lineInput('corners'),
+  flags,
   rules: [...countRules, ...loopRules],
   techniques: [
     ...openings,

@@ -5,6 +5,7 @@ import { duplicate, noCandidate, noPlace } from '../../engine/candidates/rules.j
 import { hiddenSingle, lastCell, nakedSingle } from '../../engine/candidates/singles.js';
 import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
 import { writeDigits } from '../common/digitLook.js';
+import { endingByBlanks } from '../common/flags.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { digitInput } from '../common/inputs.js';
 import { boxesFirst, everyLine, SudokuBoard } from './board.js';
@@ -19,6 +20,7 @@ export const sudoku = {
   id: 'sudoku',
   Board: SudokuBoard,
   input: digitInput({ highestDigit: ({ width }) => width, copiesOfDigit: ({ width }) => width }),
+  flags: { ending: endingByBlanks },
   rules: [duplicate, noCandidate, noPlace],
   techniques: [
     lastCell({ tier: 1, scope: boxesFirst }),

@@ -55,18 +55,22 @@ function statusKey({ result, paused, nudge, hand, keyed, view }) {
   return keyed ? 'keys' : view.type.input.style;
 }
 
+/** A nudge takes the place of a calm flag, and not of a mistake. */
+function flagsToName({ draft, mistakes, paused, reading, nudge }) {
+  const flags = draft?.mistakes ?? mistakes;
+  return flags.length === 0 || paused || reading || (nudge && flags[0].isCalm) ? null : flags;
+}
+
 function Message({ session }) {
   const { t } = useTranslation('puzzle');
   const key = useStore(session, statusKey);
-  const mistakes = useStore(session, (state) =>
-    state.mistakes.length > 0 && !state.paused && !state.reading ? state.mistakes : null,
-  );
+  const mistakes = useStore(session, flagsToName);
   return (
     <Text
       testID="status"
       variant="tag"
       weight={mistakes || key === 'nudge' ? 'medium' : 'regular'}
-      tone={mistakes ? 'error' : key === 'nudge' ? 'text' : 'muted'}
+      tone={mistakes && !mistakes[0].isCalm ? 'error' : mistakes || key === 'nudge' ? 'text' : 'muted'}
       center
       numberOfLines={MESSAGE_LINES}
       adjustsFontSizeToFit
@@ -97,7 +101,7 @@ function PauseButton({ session, onPress }) {
   );
 }
 
-/** The clock, a line on the controls or on the rule just broken, and Pause. Its height is fixed, so the board never shifts. */
+/** The clock, a line on the controls or on what is flagged, and Pause. Its height is fixed, so the board never shifts. */
 export function StatusStrip({ session, commands }) {
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const height = MESSAGE_LINES * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_TEXT_SCALE) + scaled(6);

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { announce } from '../../components/announce';
 import { cheapest } from '../../engine/lists.js';
 import { clockText } from '../../play/dates.js';
+import { freshAmong } from '../../play/flags/mistakes.js';
 import { lastSpot } from '../../play/game.js';
 import { wordsOf } from '../../play/hints/reading.js';
 import { brokenRuleSentence, placeName } from '../../play/hints/words.js';
@@ -13,11 +14,12 @@ import { cue } from '../../services/feedback.js';
 
 const AFTER_PAINT_MS = 10;
 
-/** The sentence of the broken rule nearest the last move. */
+/** The sentence of the flag nearest the last move. */
 export function mistakeSentence(t, { game, view: { type, puzzle } }, mistakes) {
   const last = type.input.placeOfSpot(puzzle, lastSpot(game));
   const nearest = cheapest(mistakes, ({ places }) => Math.min(99, ...places.map((at) => distanceBetween(at, last))));
-  return brokenRuleSentence(t, type.id, nearest);
+  const rule = brokenRuleSentence(t, type.id, nearest);
+  return nearest.isCalm ? t('puzzle:status.unfinished', { rule }) : rule;
 }
 
 const isOnCorner = ({ view, hand }) => placeOfNode(view, hand.cursor).w === 0;
@@ -30,20 +32,26 @@ function cursorLabel(t, state) {
 }
 
 const written = ({ view }) => [...view.marks, ...view.notes].filter(Boolean).length;
-const nameOf = ({ technique, clues, places }) => JSON.stringify([technique, clues, clues.length > 0 || places]);
+
+/** The sound, if any, and the sentence for the flags that have just appeared. Empty if none has. */
+function onFlags(t, now, before) {
+  const fresh = freshAmong(now.mistakes, before.mistakes);
+  if (fresh.length === 0) return [];
+  const sentence = mistakeSentence(t, now, fresh);
+  return fresh[0].isCalm ? [null, sentence] : ['mistake', t('puzzle:said.mistake', { rule: sentence })];
+}
 
 function onMove(t, now, before) {
   if (now.result) return ['win', t('puzzle:said.won', { time: clockText(now.result.timeMs) })];
-  const known = before.mistakes.map(nameOf);
-  const fresh = now.mistakes.filter((mistake) => !known.includes(nameOf(mistake)));
   const done = now.cause === 'move' ? cursorLabel(t, now) : t(`puzzle:said.${now.cause}`);
-  if (fresh.length > 0) return ['mistake', done, t('puzzle:said.mistake', { rule: mistakeSentence(t, now, fresh) })];
-  return [written(now) < written(before) ? 'erase' : 'mark', done];
+  const [sound, ...flagged] = onFlags(t, now, before);
+  return [sound ?? (written(now) < written(before) ? 'erase' : 'mark'), done, ...flagged];
 }
 
 /** The sound, if any, and then the sentences, for one change of a session. */
 function commentOn(t, now, before) {
   if (now.view !== before.view) return now.cause === 'synced' ? [] : onMove(t, now, before);
+  if (now.mistakes !== before.mistakes) return now.paused || now.reading ? [] : onFlags(t, now, before);
   if (now.reading && now.reading !== before.reading)
     return [!before.reading && 'hint', wordsOf(t, now.view, now.reading).spoken];
   if (now.nudge && !before.nudge)
@@ -58,7 +66,7 @@ function commentOn(t, now, before) {
 /** Gives a session its sounds, haptics and speech, each after the frame that shows the change. Returns the way to stop. */
 export const commentate = (session, t) =>
   session.subscribe((now, before) => {
-    if (['view', 'reading', 'nudge', 'hand'].every((field) => now[field] === before[field])) return;
+    if (['view', 'mistakes', 'reading', 'nudge', 'hand'].every((field) => now[field] === before[field])) return;
     requestAnimationFrame(() =>
       setTimeout(() => {
         const [sound, ...sentences] = commentOn(t, now, before);

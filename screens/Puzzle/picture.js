@@ -1,6 +1,7 @@
-import { drawBroken } from '../../play/flags/picture.js';
+import { drawFlags, isOutlined } from '../../play/flags/picture.js';
 import { drawPage } from '../../play/hints/picture.js';
 import { sketchIn } from '../../play/input/frame.js';
+import { placeOfNode } from '../../play/input/hand.js';
 import { drawCursor, drawSelection, drawSpan } from '../../play/input/picture.js';
 import { styleOf } from '../../play/input/styles/index.js';
 
@@ -15,12 +16,11 @@ function shapesOf(sketchOf, { view, draft, mistakes, hand, keyed, inGrid, readin
     const { selects } = styleOf(view);
     const span = draft?.span ?? (hand.anchor !== null && [hand.anchor, hand.cursor]);
     if (selects) drawSelection(sketch, shown, hand.cursor);
-    drawBroken(
-      sketch,
-      mistakes.flatMap(({ places }) => places),
-    );
+    const flags = draft?.mistakes ?? mistakes;
+    drawFlags(sketch, shown, flags);
     if (span) drawSpan(sketch, view, ...span);
-    if (selects || (keyed && (inGrid || hand.picker))) drawCursor(sketch, view, hand);
+    if (selects || (keyed && (inGrid || hand.picker)))
+      drawCursor(sketch, view, hand, isOutlined(flags, placeOfNode(view, hand.cursor)));
   }
   return sketch.shapes();
 }

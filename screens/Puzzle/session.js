@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { MINUTE_MS } from '../../play/dates.js';
+import { createFlagWatch } from '../../play/flags/watch.js';
 import { play, redo, restart, undo, undoToBefore, withEdits } from '../../play/game.js';
 import { activate, AT_REST, choose, newHand, press } from '../../play/input/hand.js';
 import { beginStroke, editsOfStroke, extendStroke } from '../../play/input/stroke.js';
@@ -12,9 +13,9 @@ import { createClock } from './clock.js';
  * @typedef {object} Session What the screen shows of a visit (play/visit.js): a zustand store with the state below, and the actions on it.
  * @property {object} game
  * @property {import('../../play/judge.js').View} view
- * @property {object[]} mistakes The broken rules that are shown.
+ * @property {import('../../play/flags/mistakes.js').Flag[]} mistakes The flags that are shown.
  * @property {import('../../play/input/hand.js').Hand} hand
- * @property {{view: object, span?: number[]} | null} draft The board under a finger that has not lifted.
+ * @property {{view: object, mistakes: object[], span?: number[]} | null} draft The board under a finger that has not lifted.
  * @property {import('../../play/judge.js').View} [foreseen] The board that a finger on its way up is likely to leave.
  * @property {boolean} keyed Keys were used last, so the cursor shows.
  * @property {boolean} inGrid Directions move the cursor, and not the focus between controls.
@@ -34,11 +35,20 @@ export function createSession(opened, keyed, stores = visitStores) {
   const { getState: get, setState: set } = store;
   const visit = createVisit(opened, stores, () => clock.elapsedMs());
   const { judge } = visit;
-  const shownMistakes = ({ cells }) => (useSettings.getState().showMistakes ? judge(cells).mistakes() : []);
+  const flags = createFlagWatch({
+    showsMistakes: () => useSettings.getState().showMistakes,
+    onDue: (mistakes) => set({ mistakes }),
+  });
+  const shownMistakes = ({ cells }, move) => flags.of(judge(cells), move);
   const isLive = () => !get().result && !get().paused;
   let stroke = null;
 
-  const positionOf = (game) => ({ game, view: judge(game.cells).view, mistakes: shownMistakes(game), draft: null });
+  const positionOf = (game, move) => ({
+    game,
+    view: judge(game.cells).view,
+    mistakes: shownMistakes(game, move),
+    draft: null,
+  });
 
   /** A finger rests for longer than its move takes to judge and draw, so that is done before it lifts. */
   function foresee(edits = []) {
@@ -54,7 +64,12 @@ export function createSession(opened, keyed, stores = visitStores) {
     stroke = null;
     if (!moved) return set({ draft: null, ...more });
     const putsHintAway = get().reading && !visit.hasPendingHint() && { reading: null, inGrid: true };
-    const changes = { ...positionOf(visit.game()), cause, ...more, ...putsHintAway };
+    const changes = {
+      ...positionOf(visit.game(), cause === 'move' && { ...get(), ...more }),
+      cause,
+      ...more,
+      ...putsHintAway,
+    };
     const result = visit.result();
     if (!result) return set(changes);
     const hand = { ...get().hand, ...AT_REST };
@@ -88,8 +103,10 @@ export function createSession(opened, keyed, stores = visitStores) {
     const { view, game, hand } = get();
     const ends = [stroke.path[0], stroke.path[stroke.path.length - 1]];
     const style = styleOf(view);
+    const verdict = judge(withEdits(game.cells, editsOfStroke(view, stroke)));
     const draft = {
-      view: judge(withEdits(game.cells, editsOfStroke(view, stroke))).view,
+      view: verdict.view,
+      mistakes: flags.ofDraft(verdict),
       span: style.anchors && !stroke.other ? ends : undefined,
     };
     set({ draft, ...(style.selects && { hand: { ...hand, cursor: ends[1] } }) });
@@ -148,6 +165,7 @@ export function createSession(opened, keyed, stores = visitStores) {
   /** Follows the settings, and a newer version of the game from another device. Returns the way to stop. */
   function follow() {
     const stops = [
+      flags.stop,
       useSettings.subscribe(
         (now, before) => now.showMistakes !== before.showMistakes && set({ mistakes: shownMistakes(get().game) }),
       ),

@@ -3,7 +3,7 @@ import { Random } from '../../../engine/random.js';
 import { TYPES } from '../../../puzzles/index.js';
 import { newGame, redo, restart, undo } from '../../game.js';
 import { applyHint, findHint } from '../../hints/hint.js';
-import { drawBroken } from '../../flags/picture.js';
+import { drawFlags } from '../../flags/picture.js';
 import { drawPage } from '../../hints/picture.js';
 import { stopAfter, wordsOf } from '../../hints/reading.js';
 import { brokenRuleSentence } from '../../hints/words.js';
@@ -77,7 +77,7 @@ describe.each(TYPES.map(({ id }) => id))('%s', (id) => {
       const mistakes = mistakesOf(view);
       const sketch = sketchIn(frame);
       view.type.look.draw(sketch, view);
-      mistakes.forEach(({ places }) => drawBroken(sketch, places));
+      drawFlags(sketch, view, mistakes);
       drawCursor(sketch, view, hand);
       if (styleOf(view).selects) drawSelection(sketch, view, hand.cursor);
       if (hand.anchor !== null) drawSpan(sketch, view, hand.anchor, hand.cursor);
