@@ -3,8 +3,8 @@ import { anyLinks, chainsOf, explainChain } from '../../engine/chains.js';
 import { clash, follow, suppose } from '../../engine/walk.js';
 import { bulbsOf } from './basics.js';
 import { numbers } from './board.js';
-import { demandsOf, explainDemand } from './demands.js';
-import { showBeam } from './pointers.js';
+import { demandsOf, dotsAmong, explainDemand } from './demands.js';
+import { showBeam, showForced } from './pointers.js';
 
 /** A bulb shuts a cell of a demand, which forces another bulb, and so on until one clashes with the first. */
 
@@ -82,14 +82,20 @@ function explain(board, start, chain) {
   const values = board.grid.addressOf(start);
   const at = [start, end].map(board.grid.placeOf);
   const told = explainChain(chain, {
-    opening: suppose('bulb', { values, facts: [[start, YES]] }),
+    opening: suppose('bulb', { facts: [[start, YES]] }),
     tellLink: (link) => tellLink(board, link),
     ending:
       board.corridorBetween(start, end) >= 0
         ? clash('shine', { values, at, draw: showBeam(board, start, end) })
         : clash('tooMany', { ...explainLimit(board, start, end, values), at }),
   });
-  return { ...told, values: { count: chain.links.length }, focus: [] };
+  const forced = chain.links.map(({ to }) => to);
+  return {
+    ...told,
+    values: { count: forced.length },
+    focus: dotsAmong(board, told.premises),
+    draw: showForced(board, forced),
+  };
 }
 
 /** The free cells that may yet start a chain, looked at again after any change. */

@@ -61,7 +61,7 @@ function explain(board, first, second, firstCells, secondCells) {
     values: { clue: board.clues[clues[0]], other: board.clues[clues[1]] },
     clues,
     premises: needs.flatMap((stop) => stop.premises),
-    focus: [],
+    focus: needs.flatMap((stop) => stop.focus),
     home: corridors.flatMap((corridor) => board.cellsIn(corridor)).map(board.grid.placeOf),
     draw: pointAt(board, { rings, corridors }),
     walk: [

@@ -1,3 +1,4 @@
+import { NO } from '../../engine/board.js';
 import { explainDark, stateOf } from './basics.js';
 import { pointAt } from './pointers.js';
 
@@ -67,14 +68,14 @@ export function demandsOf(board) {
   return board.demands;
 }
 
+/** The premises worth outlining. Bulbs far away would bury the pattern, and their light shows what they rule out. */
+export const dotsAmong = (board, premises) => premises.filter((cell) => board.slots[cell] === NO);
+
 /** The fields of a stop that rests on a demand, with diamonds in some of its cells. */
 export function explainDemand(board, demand, diamonds) {
-  if (!board.isNumber(demand))
-    return { ...explainDark(board, demand), draw: pointAt(board, { rings: [demand], diamonds }) };
-  return {
-    values: { clue: board.clues[demand], needs: board.needs(demand), free: board.openBeside[demand] },
-    clues: [demand],
-    premises: stateOf(board, demand),
-    draw: pointAt(board, { diamonds }),
-  };
+  const isNumber = board.isNumber(demand);
+  const values = { clue: board.clues[demand], count: board.needs(demand), free: board.openBeside[demand] };
+  const told = isNumber ? { values, clues: [demand], premises: stateOf(board, demand) } : explainDark(board, demand);
+  const rings = isNumber ? [] : [demand];
+  return { ...told, focus: dotsAmong(board, told.premises), draw: pointAt(board, { rings, diamonds }) };
 }

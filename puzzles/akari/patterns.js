@@ -1,6 +1,7 @@
 import { NO, YES } from '../../engine/board.js';
-import { concludeBeside, explainDark, stateOf } from './basics.js';
+import { concludeBeside, stateOf } from './basics.js';
 import { darkCells, numbers } from './board.js';
+import { explainDemand } from './demands.js';
 import { pointAt } from './pointers.js';
 
 /** Patterns round the corner of a number or of a dark cell. */
@@ -94,8 +95,5 @@ export const keepTheLight = {
     board.conclude(opposite, NO);
     return board.step(across, down);
   },
-  explain: (board, cell, across, down) => ({
-    ...explainDark(board, cell),
-    draw: pointAt(board, { rings: [cell], diamonds: [across, down] }),
-  }),
+  explain: (board, cell, across, down) => explainDemand(board, cell, [across, down]),
 };

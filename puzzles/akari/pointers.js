@@ -1,11 +1,14 @@
+import { YES } from '../../engine/board.js';
 import { centreOf } from '../common/places.js';
 import { MARK, SHADE } from '../common/sketch.js';
+import { look } from './look.js';
 
 /** A tint is hard to tell from light and does not show on a wall, so hints point with shapes. */
 
 const ON_WALL = { layer: MARK, stroke: 'onWall', width: 0.05 };
 const POINTER = { layer: MARK, stroke: 'whatIf', width: 0.06 };
 const BEAM = { layer: SHADE, stroke: 'whatIf', width: 0.1, opacity: 0.4 };
+const FORCED = { colour: 'whatIf', opacity: 0.45 };
 const DIAMOND = [
   [0, -0.22],
   [0.22, 0],
@@ -35,6 +38,11 @@ export const pointAt = (board, { rings = [], diamonds = [], corridors = [] }) =>
 /** A step's `draw`: the light that a supposed bulb throws on a cell. */
 export const showBeam = (board, bulb, cell) => (sketch) =>
   sketch.polyline([bulb, cell].map(board.grid.placeOf).map(centreOf), BEAM);
+
+/** A step's `draw`: the bulbs that a supposed one would force. */
+export const showForced = (board, cells) => (sketch) => {
+  for (const cell of cells) look.drawFact(sketch, { board }, [cell, YES], FORCED);
+};
 
 const withOutlinedWalls = (board, told) => ({
   ...told,

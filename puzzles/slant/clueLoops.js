@@ -1,9 +1,10 @@
 import { EITHER } from '../../engine/board.js';
 import { range, unique } from '../../engine/lists.js';
-import { follow, suppose } from '../../engine/walk.js';
+import { clash, follow, suppose } from '../../engine/walk.js';
 import { away, toward, unfinishedClues } from './board.js';
 import { explainPoint } from './counting.js';
-import { clashOfLoop } from './loops.js';
+import { showPath } from './look.js';
+import { loopThrough } from './loops.js';
 
 /** A clue with one diagonal to give, or one to spare, has a way for each open cell. One of those ways may close a loop. */
 
@@ -43,15 +44,15 @@ function explain(board, point, odd, oddOne, closing) {
   const slots = board.slots.slice();
   for (const [cell, diagonal] of [supposed, ...forced]) slots[cell] = diagonal;
   const told = explainPoint(board, point, { ...board.grid.addressOf(cellAt(odd)), count: forced.length });
-  const ending = clashOfLoop(board, slots, [cellAt(closing)], `${key}Loop`, told.values);
+  const loop = loopThrough(board, slots, [cellAt(closing)]);
   return {
     ...told,
     key,
-    premises: unique([...told.premises, ...ending.premises]),
+    premises: unique([...told.premises, ...loop]),
     walk: [
       suppose(key, { ...told, facts: [supposed] }),
       follow(oddOne === away ? 'needsRest' : 'full', { ...told, facts: forced }),
-      ending,
+      clash(`${key}Loop`, { values: told.values, draw: showPath(board, loop, 'error', slots) }),
     ],
   };
 }

@@ -20,6 +20,7 @@ export const explainPoint = (board, point, values) => ({
   values: { clue: board.clues[point], needs: board.needs(point), open: board.openAt[point], ...values },
   clues: [point],
   premises: board.cellsRound(point),
+  focus: [],
   draw: ringPoints(board, [point]),
 });
 

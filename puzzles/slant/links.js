@@ -68,9 +68,9 @@ const roundToClue = {
 };
 
 /** The chain with its first cell pointing at the clue, or else (`flip` 1) with every diagonal the other way. */
-function explainCase(board, chain, flip, told, ending) {
+function explainCase(board, chain, flip, order, told, ending) {
   const factsOf = (node) => [[node >> 2, toward(node ^ flip)]];
-  const opening = suppose(flip ? 'passes' : 'touches', { ...told, facts: factsOf(chain.start) });
+  const opening = suppose(`${order}${flip ? 'Passes' : 'Touches'}`, { ...told, facts: factsOf(chain.start) });
   function tellLink({ from, to, reason }) {
     const corner = board.pointsOf.indexOf(reason, from & ~3);
     return follow(touches(from ^ flip, corner) ? 'linkFull' : 'linkShort', {
@@ -89,8 +89,8 @@ function explain(board, point, chain, key) {
   const firstFlip = key === 'both' ? 1 : 0;
   const failure = { neither: 'tooMany', both: 'tooFew' }[key];
   const exactlyOne = follow('exactlyOne', atEnds);
-  const first = explainCase(board, chain, firstFlip, told, failure ? clash(failure, atEnds) : exactlyOne);
-  const second = explainCase(board, chain, 1 - firstFlip, told, failure ? [] : exactlyOne);
+  const first = explainCase(board, chain, firstFlip, 'first', told, failure ? clash(failure, atEnds) : exactlyOne);
+  const second = explainCase(board, chain, 1 - firstFlip, 'second', told, failure ? [] : exactlyOne);
   return {
     ...told,
     ...first,

@@ -17,11 +17,13 @@ function drawDiagonal(sketch, { x, y }, diagonal, paint) {
   else sketch.line(x, y + 1, x + 1, y, paint);
 }
 
-/** A step's `draw` that highlights each `[cell, diagonal]` of a path. `colour` is a token of the theme. */
-export const showPath = (board, path, colour) => (sketch) => {
-  for (const [cell, diagonal] of path)
-    drawDiagonal(sketch, board.grid.placeOf(cell), diagonal, { ...HIGHLIGHT, stroke: colour });
-};
+/** A step's `draw` that highlights the diagonals that `slots` has in some cells. `colour` is a token of the theme. */
+export function showPath(board, cells, colour, slots = board.slots) {
+  const path = cells.map((cell) => [board.grid.placeOf(cell), slots[cell]]);
+  return (sketch) => {
+    for (const [place, diagonal] of path) drawDiagonal(sketch, place, diagonal, { ...HIGHLIGHT, stroke: colour });
+  };
+}
 
 /** A step's `draw` that picks out the points that a sentence speaks of. */
 export const ringPoints = (board, points) => (sketch) => {

@@ -23,12 +23,10 @@ export function wayRound(board, cell, diagonal, slots = board.slots) {
   return [];
 }
 
-/** The stop in which the diagonals of `slots` close a loop through one of `cells`. */
-export function clashOfLoop(board, slots, cells, key, values) {
+/** The cells of a loop that the diagonals of `slots` close through one of `cells`. */
+export function loopThrough(board, slots, cells) {
   const last = cells.find((cell) => wayRound(board, cell, slots[cell], slots).length > 0) ?? cells[0];
-  const loop = [last, ...wayRound(board, last, slots[last], slots)];
-  const path = loop.map((cell) => [cell, slots[cell]]);
-  return clash(key, { values, premises: loop, at: [], draw: showPath(board, path, 'error') });
+  return [last, ...wayRound(board, last, slots[last], slots)];
 }
 
 const innerPoints = {
@@ -80,7 +78,7 @@ function walkOfSealing(board, cell, diagonal, points) {
   const rim = unique(points.flatMap((point) => board.cellsRound(point)));
   const slots = board.slots.map((mask, other) => (rim.includes(other) ? mask : EITHER));
   const ends = endsOf(board, cell, diagonal);
-  const stops = [suppose('joins', { values, facts: [[cell, diagonal]], draw: ringPoints(board, ends) })];
+  const stops = [suppose('joins', { facts: [[cell, diagonal]], draw: ringPoints(board, ends) })];
   slots[cell] = diagonal;
   for (const point of points) {
     const round = range(4).map((corner) => [board.cellsAt[point * 4 + corner], away(corner)]);
@@ -90,7 +88,8 @@ function walkOfSealing(board, cell, diagonal, points) {
     stops.push(follow('full', { ...explainPoint(board, point, { count: facts.length }), facts }));
   }
   const filled = stops.flatMap(({ facts }) => facts.map(([other]) => other));
-  return [...stops, clashOfLoop(board, slots, filled, diagonal === FALLING ? 'loopSoRising' : 'loopSoFalling', values)];
+  const draw = showPath(board, loopThrough(board, slots, filled), 'error', slots);
+  return [...stops, clash(diagonal === FALLING ? 'loopSoRising' : 'loopSoFalling', { values, draw })];
 }
 
 const isInnerOne = (board, point) => board.clues[point] === 1 && board.cellCountAt[point] === 4;
@@ -132,8 +131,7 @@ export const noLoop = {
   find: (board) => ruleOutBetween(board, board.networkRoots()),
   explain(board, site, cell, diagonal) {
     const way = wayRound(board, cell, diagonal);
-    const path = way.map((other) => [other, board.slots[other]]);
-    return { values: { length: way.length }, premises: way, draw: showPath(board, path, 'evidence') };
+    return { values: { length: way.length }, premises: way, focus: [], draw: showPath(board, way, 'evidence') };
   },
 };
 
@@ -168,6 +166,7 @@ export const deadEnds = {
     return {
       clues: points.filter(isLimited),
       premises: unique(points.flatMap((point) => board.cellsRound(point))),
+      focus: [],
       draw: ringPoints(board, ends),
       walk: () => walkOfSealing(board, cell, diagonal, points),
     };
