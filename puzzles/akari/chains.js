@@ -61,14 +61,16 @@ function explainLimit(board, a, b, values) {
   return { values: { ...values, clue: board.clues[wall] }, clues: [wall], premises: bulbsOf(board, wall) };
 }
 
-function tellLink(board, { from, to, reason }) {
+function tellLink(board, { from, to, reason }, end) {
   const demand = reason >> 2;
   const shut = board.demands.cells[reason];
   const kind = board.isNumber(demand) ? 'Number' : 'Dark';
   const facts = [[to, YES]];
   if (board.corridorBetween(from, shut) < 0) {
+    // The chain may come back to this cell, which cannot show both a dot and a bulb.
+    const dots = shut === end ? [] : [[shut, NO]];
     return [
-      follow('fills', { ...explainLimit(board, from, shut), facts: [[shut, NO]] }),
+      follow('fills', { ...explainLimit(board, from, shut), facts: dots, at: [board.grid.placeOf(shut)] }),
       follow(`dotted${kind}`, { ...explainDemand(board, demand, [shut]), facts }),
     ];
   }
@@ -83,7 +85,7 @@ function explain(board, start, chain) {
   const at = [start, end].map(board.grid.placeOf);
   const told = explainChain(chain, {
     opening: suppose('bulb', { facts: [[start, YES]] }),
-    tellLink: (link) => tellLink(board, link),
+    tellLink: (link) => tellLink(board, link, end),
     ending:
       board.corridorBetween(start, end) >= 0
         ? clash('shine', { values, at, draw: showBeam(board, start, end) })

@@ -58,7 +58,7 @@ function explain(board, first, second, firstCells, secondCells) {
   const lastBulbs = clues.filter((wall) => bulbsOf(wall).length > 0);
   return {
     key: ['numbers', 'mixed', 'dark'][rings.length],
-    values: { clue: board.clues[clues[0]], other: board.clues[clues[1]] },
+    values: { clue: board.clues[clues[0]] },
     clues,
     premises: needs.flatMap((stop) => stop.premises),
     focus: needs.flatMap((stop) => stop.focus),

@@ -77,5 +77,6 @@ export function explainDemand(board, demand, diamonds) {
   const values = { clue: board.clues[demand], count: board.needs(demand), free: board.openBeside[demand] };
   const told = isNumber ? { values, clues: [demand], premises: stateOf(board, demand) } : explainDark(board, demand);
   const rings = isNumber ? [] : [demand];
-  return { ...told, focus: dotsAmong(board, told.premises), draw: pointAt(board, { rings, diamonds }) };
+  // A tint would hide which cells are lit.
+  return { ...told, area: [], focus: dotsAmong(board, told.premises), draw: pointAt(board, { rings, diamonds }) };
 }

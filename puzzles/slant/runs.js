@@ -1,7 +1,10 @@
 import { EITHER, NO_CLUE } from '../../engine/board.js';
 import { DOWN, RIGHT } from '../../engine/grid.js';
+import { unique } from '../../engine/lists.js';
+import { agree, given } from '../../engine/walk.js';
 import { away, toward } from './board.js';
 import { concludeOpen } from './counting.js';
+import { ringPoints } from './look.js';
 
 /** Techniques that count the diagonals at a straight run of clues. A site is twice its first point, plus 1 if it leads down. */
 
@@ -76,9 +79,7 @@ function explainRun(board, site, last, diagonalOf, wanted) {
     ends.push(cell);
     if (cell >= 0 && !board.isOpen(cell) && board.slots[cell] !== diagonalOf(corner)) premises.push(cell);
   });
-  const between = [...new Set(clues.flatMap((point) => board.cellsRound(point)))].filter(
-    (cell) => !ends.includes(cell),
-  );
+  const between = unique(clues.flatMap((point) => board.cellsRound(point))).filter((cell) => !ends.includes(cell));
   const total = wanted + between.length;
   return {
     key: diagonalOf === toward ? 'toward' : wanted === 0 ? 'none' : 'away',
@@ -91,6 +92,7 @@ function explainRun(board, site, last, diagonalOf, wanted) {
     },
     clues,
     premises,
+    ends,
     area: between.map(board.grid.placeOf),
     home: [...between, ...ends.filter((cell) => cell >= 0)].map(board.grid.placeOf),
   };
@@ -151,5 +153,17 @@ export const runOfClues = {
   tier: 3,
   scope: longRuns,
   find: (board, site) => countRun(board, site, 3, Infinity),
-  explain: explainRun,
+  explain(board, ...witnesses) {
+    const told = explainRun(board, ...witnesses);
+    const { key, values, clues, area } = told;
+    const walk = [
+      given('along', { values, clues, area, draw: ringPoints(board, clues) }),
+      agree(`${key}Ends`, {
+        values: { ...values, given: key === 'toward' ? values.wanted - values.count : values.wanted },
+        premises: told.ends,
+        draw: ringPoints(board, [clues[0], clues[clues.length - 1]]),
+      }),
+    ];
+    return { ...told, walk };
+  },
 };
