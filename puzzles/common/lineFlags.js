@@ -4,8 +4,12 @@ import { cellsWhere, finished, leftToDo, nearlyFinished, placesOf } from './flag
 
 /** What the flags of the line types share. */
 
-// A closed loop that meets this share of the clues is meant as the answer.
-const MOST_CLUES = 3 / 4;
+// Lines are meant as the answer if there are this many, and they leave no more than this share of the clues unmet.
+const SHORTEST_ANSWER = 7;
+const FEW_CLUES = 1 / 4;
+const CLUES_AT_A_GAP = 2;
+// Those of a gap and of a stray line.
+const MOST_ENDS = 4;
 
 const placesOfEdges = (board, edges) => edges.map((edge) => board.placeOfSlot(edge));
 
@@ -18,9 +22,9 @@ export function edgesRuledOut(board, isBarred = () => false) {
   );
 }
 
-export const looseEndsOf = (board) => range(board.nodeCount).filter((node) => board.isLooseEnd(node));
+const looseEndsOf = (board) => range(board.nodeCount).filter((node) => board.isLooseEnd(node));
 
-export const linesEndingAt = (board, nodes) =>
+const linesEndingAt = (board, nodes) =>
   placesOfEdges(
     board,
     nodes.flatMap((node) => board.edgesRound(node, YES)),
@@ -38,14 +42,14 @@ export function blameClosedLoop(board, broken, edge) {
   return { places: placesOfEdges(board, outside.length < loop.length ? outside : loop), context: [] };
 }
 
-/** A loop looks finished once it is closed, and nearly so when the clues are met or one gap is left. */
+/** A loop looks finished once it is closed, and nearly so when the clues are met or only a gap of one line is left. */
 export function endingOfLoop(board, isMet) {
-  if (board.lineCount() === 0) return null;
   const clues = cellsWhere(board, (cell) => board.clues[cell] !== NO_CLUE);
-  const met = clues.filter(isMet).length;
-  if (met < clues.length * MOST_CLUES) return null;
+  const unmet = clues.filter((cell) => !isMet(cell)).length;
+  if (board.lineCount() < SHORTEST_ANSWER || unmet > Math.max(CLUES_AT_A_GAP, clues.length * FEW_CLUES)) return null;
   const ends = looseEndsOf(board);
   if (ends.length === 0) return finished();
-  const isOneGap = ends.length === 2 && board.lattice.nodes.neighboursOf(ends[0]).includes(ends[1]);
-  return met === clues.length || isOneGap ? nearlyFinished(leftToDo('open', linesEndingAt(board, ends))) : null;
+  const facesAnEnd = (end) => board.lattice.nodes.neighboursOf(end).some((other) => ends.includes(other));
+  const isNear = unmet === 0 || (ends.length <= MOST_ENDS && ends.every(facesAnEnd));
+  return isNear ? nearlyFinished(leftToDo('open', linesEndingAt(board, ends))) : null;
 }
