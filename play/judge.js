@@ -60,6 +60,9 @@ function unfinishedOf(verdict) {
   return reason ? { reason, isFinished: ending.isFinished } : null;
 }
 
+/** Without a helper mark for a blank to stand for, a blank rules out a win. */
+const hasBlanks = ({ type, board }) => type.input.helperMark === 0 && board.open > 0;
+
 const areSame = (a, b) => a === b || a.every((value, index) => value === b[index]);
 
 /**
@@ -75,7 +78,7 @@ export function createJudge(puzzle) {
     const fresh = {
       view,
       mistakes: () => (mistakes ??= mistakesOf(view)),
-      isWon: () => (won ??= isWon(puzzle, cells.marks)),
+      isWon: () => (won ??= !hasBlanks(view) && isWon(puzzle, cells.marks)),
       unfinished: () => unfinishedOf(fresh),
     };
     return (verdict = fresh);

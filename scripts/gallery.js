@@ -40,7 +40,7 @@ const card = (svg, title, words = '') => `<div>${svg}<h3>${title}</h3>${words}</
 function boardCard(puzzle, fill, title) {
   const view = viewOf(puzzle, partFilledGame(type, puzzle, new Random('gallery'), fill).cells);
   return card(
-    svgOf(view, theme.board, (sketch) => drawFlags(sketch, view, mistakesOf(view))),
+    svgOf(view, theme.board, (sketch) => drawFlags(sketch, mistakesOf(view))),
     title,
   );
 }

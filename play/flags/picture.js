@@ -4,6 +4,8 @@ import { GRID, MARK, TINT } from '../../puzzles/common/sketch.js';
 const BROKEN_TINT = { layer: TINT, fill: 'errorTint' };
 const BROKEN = { layer: MARK, stroke: 'error', width: 0.06 };
 const CONTEXT = { layer: MARK, stroke: 'evidence', width: 0.03 };
+// The rim shows the outline on shading and walls.
+const CONTEXT_RIM = { layer: GRID, stroke: 'evidenceTint', width: 0.07, opacity: 0.7 };
 const LEFT_TINT = { layer: TINT, fill: 'evidenceTint' };
 const LEFT = { layer: MARK, stroke: 'evidence', width: 0.06 };
 // On small cells, an outline of one pixel is lost beside shading.
@@ -23,11 +25,11 @@ export function drawBroken(sketch, places) {
 }
 
 /** Mistakes in the error colour and what is left to do in a calm one, with a thin outline on the context of each. */
-export function drawFlags(sketch, view, flags) {
+export function drawFlags(sketch, flags) {
   const faults = uniquePlaces(flags.flatMap(({ places }) => places));
   for (const place of uniquePlaces(flags.flatMap(({ context }) => context))) {
     if (faults.some((fault) => isSamePlace(fault, place))) continue;
-    view.type.look.backOutline?.(sketch, view, place);
+    drawPlace(sketch, place, CONTEXT_RIM);
     drawPlace(sketch, place, CONTEXT);
   }
   if (flags[0]?.isCalm) for (const place of faults) drawOutlined(sketch, place, LEFT_TINT, LEFT);

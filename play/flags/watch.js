@@ -9,6 +9,7 @@ export const PATIENCE_MS = 3000;
 
 // One list for every clean board, so that nothing is drawn or spoken again for it.
 const NONE = [];
+const BY_TOUCH = { hand: {}, keyed: false };
 
 function onlySpotChanged(before, after) {
   const changed = after.flatMap((mark, spot) => (mark === before[spot] ? [] : [spot]));
@@ -20,34 +21,34 @@ function onlySpotChanged(before, after) {
  * Flags that had to wait go to `onDue`.
  */
 export function createFlagWatch({ showsMistakes, onDue }) {
-  let shown = NONE;
-  let marks = null;
-  let timer = null;
+  // The verdict before the move at hand.
+  let last = null;
   // The spot whose mark is in its moment of grace, or -1.
-  let passingSpot = -1;
+  let spotInGrace = -1;
+  let timer = null;
 
   const mistakesIn = (verdict) => (showsMistakes() && verdict.mistakes().length > 0 ? verdict.mistakes() : NONE);
 
-  function alreadyShown(verdict) {
-    const fresh = freshAmong(
-      mistakesIn(verdict),
-      shown.filter(({ isCalm }) => !isCalm),
-    );
-    return mistakesIn(verdict).filter((mistake) => !fresh.includes(mistake));
+  /** The mistakes that the move at hand did not bring. */
+  function earlierMistakesIn(verdict) {
+    const fresh = freshAmong(mistakesIn(verdict), mistakesIn(last));
+    return fresh.length === 0 ? mistakesIn(verdict) : mistakesIn(verdict).filter((mistake) => !fresh.includes(mistake));
   }
 
-  function after(delayMs, flagsThen) {
-    timer = setTimeout(() => onDue((shown = flagsThen())), delayMs);
+  /** The spot that a move may only be passing through, or -1. A quick second input on a spot has arrived. */
+  function passingSpotOf({ view }, move) {
+    const spot = onlySpotChanged(last.view.marks, view.marks);
+    return spot >= 0 && spot !== spotInGrace && mayBePassing({ ...move, view }, spot) ? spot : -1;
   }
 
   function settle(verdict) {
-    passingSpot = -1;
+    spotInGrace = -1;
     const mistakes = mistakesIn(verdict);
     const unfinished = mistakes.length === 0 && verdict.unfinished();
     if (!unfinished) return mistakes;
     const calm = [{ ...unfinished.reason, isCalm: true }];
     if (unfinished.isFinished) return calm;
-    after(PATIENCE_MS, () => calm);
+    timer = setTimeout(() => onDue(calm), PATIENCE_MS);
     return NONE;
   }
 
@@ -58,16 +59,16 @@ export function createFlagWatch({ showsMistakes, onDue }) {
     /** The flags of a new position. `move` has the `hand` and `keyed`, if the player's own input made it. */
     of(verdict, move) {
       stop();
-      const { view } = verdict;
-      const spot = move && marks ? onlySpotChanged(marks, view.marks) : -1;
-      marks = view.marks;
-      // A quick second input on a spot has arrived where it was going.
-      if (spot < 0 || spot === passingSpot || !mayBePassing({ ...move, view }, spot)) return (shown = settle(verdict));
-      passingSpot = spot;
-      after(GRACE_MS, () => settle(verdict));
-      return (shown = alreadyShown(verdict));
+      spotInGrace = move ? passingSpotOf(verdict, move) : -1;
+      const flags = spotInGrace < 0 ? settle(verdict) : earlierMistakesIn(verdict);
+      if (spotInGrace >= 0) timer = setTimeout(() => onDue(settle(verdict)), GRACE_MS);
+      last = verdict;
+      return flags;
     },
     /** The flags under a finger. A rectangle passes through other sizes on the way to its own. */
-    ofDraft: (verdict) => (styleOf(verdict.view).anchors ? alreadyShown(verdict) : mistakesIn(verdict)),
+    ofDraft(verdict) {
+      const isPassing = styleOf(verdict.view).anchors || passingSpotOf(verdict, BY_TOUCH) >= 0;
+      return isPassing ? earlierMistakesIn(verdict) : mistakesIn(verdict);
+    },
   };
 }

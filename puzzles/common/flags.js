@@ -82,6 +82,8 @@ export function blameCutOffShading(board) {
 export function endingByBlanks({ board, notes }) {
   if (board.open === 0) return finished();
   const blanks = cellsWhere(board, (cell) => !board.isDecided(cell));
+  if (blanks.every((cell) => board.slots[cell] === board.unwritten))
+    return nearlyFinished(leftToDo('stuck', placesOf(board, blanks)));
   const holdsOneNote = (cell) => notes[cell] > 0 && (notes[cell] & (notes[cell] - 1)) === 0;
   if (blanks.every(holdsOneNote)) return nearlyFinished(leftToDo('notes', placesOf(board, blanks)));
   return blanks.length === 1 ? nearlyFinished(leftToDo('empty', placesOf(board, blanks))) : null;

@@ -29,9 +29,12 @@ export const flags = {
   ruledOut: (board) =>
     cellsIn(roomsOf(board).filter(({ isMet }) => isMet)).filter((cell) => board.slots[cell] === EITHER),
   blame: {
-    'two-numbers': (board, { premises }) => ({ places: premises.map(([cell]) => board.grid.placeOf(cell)) }),
+    'two-numbers': blameIsland,
     'too-big': (board, broken, island) => ({ places: placesOf(board, board.cellsOf(island)) }),
-    'too-small': (board, broken, site) => blameRoomAt(board, board.islands[site]),
+    'too-small': (board, broken, site) => ({
+      ...blameRoomAt(board, board.islands[site]),
+      ...blameIsland(board, broken, site),
+    }),
     'no-number': (board, broken, cell) => blameRoomAt(board, cell),
     'no-room': blameIsland,
     'cut-off': blameCutOffShading,

@@ -17,7 +17,7 @@ function shapesOf(sketchOf, { view, draft, mistakes, hand, keyed, inGrid, readin
     const span = draft?.span ?? (hand.anchor !== null && [hand.anchor, hand.cursor]);
     if (selects) drawSelection(sketch, shown, hand.cursor);
     const flags = draft?.mistakes ?? mistakes;
-    drawFlags(sketch, shown, flags);
+    drawFlags(sketch, flags);
     if (span) drawSpan(sketch, view, ...span);
     if (selects || (keyed && (inGrid || hand.picker)))
       drawCursor(sketch, view, hand, isOutlined(flags, placeOfNode(view, hand.cursor)));

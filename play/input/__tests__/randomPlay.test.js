@@ -77,7 +77,7 @@ describe.each(TYPES.map(({ id }) => id))('%s', (id) => {
       const mistakes = mistakesOf(view);
       const sketch = sketchIn(frame);
       view.type.look.draw(sketch, view);
-      drawFlags(sketch, view, mistakes);
+      drawFlags(sketch, mistakes);
       drawCursor(sketch, view, hand);
       if (styleOf(view).selects) drawSelection(sketch, view, hand.cursor);
       if (hand.anchor !== null) drawSpan(sketch, view, hand.anchor, hand.cursor);
