@@ -11,6 +11,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Button } from './components/Button.js';
 import { GestureRoot } from './components/GestureRoot';
 import { Message } from './components/Message.js';
+import { TapGuard } from './components/TapGuard.js';
 import { ToastHost } from './components/Toast.js';
 import { useLanguage } from './hooks/useLanguage.js';
 import './i18n/index.js';
@@ -41,13 +42,7 @@ function useSavedData() {
 
 function AfterHome() {
   const { later } = useLater();
-  if (!later) return null;
-  return (
-    <>
-      <later.SaveNotice />
-      <later.WarmUp />
-    </>
-  );
+  return later && <later.SaveNotice />;
 }
 
 function Content({ storageFailed, onRetry }) {
@@ -66,11 +61,11 @@ function Content({ storageFailed, onRetry }) {
     );
   }
   return (
-    <>
+    <TapGuard>
       <Navigator />
       <AfterHome />
       <ToastHost />
-    </>
+    </TapGuard>
   );
 }
 

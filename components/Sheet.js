@@ -5,8 +5,10 @@ import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActions } from '../hooks/useActions.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
+import { SHORTCUTS } from '../play/input/actions.js';
 import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, createStyles, scaled, useTheme } from '../theme/index.js';
 import { steerFocus } from './focus';
+import { TapGuard, useTapGuard } from './TapGuard.js';
 
 const SLIDE = { duration: 220 };
 
@@ -16,7 +18,7 @@ function Background({ style }) {
   return <View style={[style, styles.background, { backgroundColor: colors.page, borderColor: colors.border }]} />;
 }
 
-function Panel({ height, margins, onClose, children, contentStyle, ...contentProps }) {
+function Panel({ height, margins, insistent, onClose, children, contentStyle, ...contentProps }) {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
@@ -32,7 +34,7 @@ function Panel({ height, margins, onClose, children, contentStyle, ...contentPro
       enableDynamicSizing={!height}
       snapPoints={height ? [height] : undefined}
       enableOverDrag={false}
-      enablePanDownToClose
+      enablePanDownToClose={!insistent}
       topInset={insets.top}
       onClose={onClose}
       style={margins ?? { marginHorizontal: Math.max(0, (width - scaled(COLUMN_WIDTH)) / 2) }}
@@ -52,16 +54,24 @@ function Panel({ height, margins, onClose, children, contentStyle, ...contentPro
 /**
  * A bottom sheet, as tall as its content or `height`. Render it only while it is open: `onClose` asks the owner to stop.
  * It dims the screen, keeps the focus and closes on Escape or Back, with `overlay` drawn above it all.
- * A `clear` one hardly dims. It is centred unless given `margins`.
+ * A `clear` one hardly dims. It is centred unless given `margins`. One that comes up `unasked` takes no taps at first.
+ * An `insistent` one is not closed by a tap beside it, a swipe or a shortcut.
  * With `modal={false}` it only lies over the bottom of its parent, and the screen stays in use.
  */
-export function Sheet({ label, modal = true, clear, overlay, ...panel }) {
+export function Sheet({ label, modal = true, clear, unasked, overlay, ...panel }) {
   const { colors } = useTheme();
+  const dismiss = () => panel.insistent || panel.onClose();
+  useTapGuard(label, { unasked });
   useActions((action) => {
     if (action === 'back') panel.onClose();
+    else if (SHORTCUTS.includes(action)) dismiss();
     else steerFocus(action);
+    return !SHORTCUTS.includes(action);
   }, modal);
-  if (!modal) return <Panel role="dialog" aria-label={label} {...panel} />;
+  if (!modal)
+    return (
+      <Panel role="dialog" aria-label={label} collapsable={false} onAccessibilityEscape={panel.onClose} {...panel} />
+    );
   return (
     <Modal
       transparent
@@ -74,13 +84,18 @@ export function Sheet({ label, modal = true, clear, overlay, ...panel }) {
       onRequestClose={Platform.OS === 'web' ? undefined : panel.onClose}
     >
       <GestureHandlerRootView>
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={panel.onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: clear ? colors.veil : colors.backdrop }]}
-        />
-        <Panel onAccessibilityEscape={panel.onClose} {...panel} />
-        {overlay}
+        <TapGuard>
+          {/* A view that is flattened away hears no escape gesture. */}
+          <View collapsable={false} onAccessibilityEscape={panel.onClose} style={StyleSheet.absoluteFill}>
+            <View
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={dismiss}
+              style={[StyleSheet.absoluteFill, { backgroundColor: clear ? colors.veil : colors.backdrop }]}
+            />
+            <Panel {...panel} />
+            {overlay}
+          </View>
+        </TapGuard>
       </GestureHandlerRootView>
     </Modal>
   );

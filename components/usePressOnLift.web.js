@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 
 /**
- * A browser clicks only after acting out a mouse, some frames after the finger has lifted. These handlers press at the
- * lift instead. A finger that has moved is left to the browser, which knows a scroll from a tap.
+ * A browser sends no click while another finger is down, as it is with two thumbs. These handlers press at the lift,
+ * as a phone does. A finger that has moved is left to the browser, which knows a scroll from a tap.
  */
-export function usePressOnLift({ onPress, onLongPress, onTouchStart }, disabled) {
+export function usePressOnLift({ onPress, onLongPress, onTouchStart, onTouchEnd }, disabled) {
   const isTap = useRef(false);
   return {
     onLongPress:
@@ -19,10 +19,12 @@ export function usePressOnLift({ onPress, onLongPress, onTouchStart }, disabled)
     },
     onTouchMove: () => (isTap.current = false),
     onTouchEnd(event) {
-      if (!isTap.current || disabled || !event.cancelable || event.isDefaultPrevented()) return;
+      if (isTap.current && !disabled && event.cancelable && !event.isDefaultPrevented()) {
+        event.preventDefault();
+        onPress?.(event);
+      }
       isTap.current = false;
-      event.preventDefault();
-      onPress?.(event);
+      onTouchEnd?.();
     },
   };
 }

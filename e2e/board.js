@@ -58,8 +58,12 @@ export function movesToSolve({ puzzle, cells }) {
   return [...moves.filter(([, mark]) => mark === 0), ...moves.filter(([, mark]) => mark !== 0)];
 }
 
+/** Waits until a tap is no longer taken for the second of a double tap. Playwright's own taps wait by themselves. */
+export const untilSettled = (page) => page.getByTestId('tap-shield').last().waitFor({ state: 'detached' });
+
 /** Real touch events. Points are `[x, y]` in cells from the grid's corner. It rests for `pauseMs` after each lift. */
 export async function fingerOn(page, { width }, { pauseMs = 0 } = {}) {
+  await untilSettled(page);
   const client = await page.context().newCDPSession(page);
   const box = await page.getByRole('grid').boundingBox();
   const cell = box.width / width;
@@ -75,6 +79,7 @@ export async function fingerOn(page, { width }, { pauseMs = 0 } = {}) {
   return {
     inPage,
     touch,
+    lift,
     /** With one point, a tap. */
     async drag(first, ...rest) {
       await touch('touchStart', first);

@@ -1,9 +1,10 @@
-import { fingerOn, gameOn, movesToSolve, openLevel, TUTORIALS_SEEN } from './board.js';
+import { fingerOn, gameOn, movesToSolve, openLevel, TUTORIALS_SEEN, untilSettled } from './board.js';
 import { button, expect, launch, seed, test } from './fixtures.js';
 
 const LONG_PRESS_MS = 700;
 
 async function touchOn(page, control) {
+  await untilSettled(page);
   const client = await page.context().newCDPSession(page);
   const { x, y, width, height } = await control.boundingBox();
   const send = (type, touchPoints) => client.send('Input.dispatchTouchEvent', { type, touchPoints });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
 import { Message } from '../components/Message.js';
+import { useTapGuard } from '../components/TapGuard.js';
 import { useTimeUntil } from '../hooks/useTimeUntil.js';
 import { useProgress, useToday } from '../stores/index.js';
 
@@ -10,6 +11,7 @@ export function LimitReachedScreen({ navigation }) {
   const { t } = useTranslation();
   const time = useTimeUntil(useToday((today) => today.nextResetAt));
   const extendPlay = useProgress((progress) => progress.extendPlay);
+  useTapGuard('limit', { unasked: true });
 
   // While no time is left, going back leads home instead of to the puzzle.
   useEffect(() => {

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { recoverFocus } from '../components/focus';
+import { guardLastTap } from '../components/TapGuard.js';
 import { useAppActions } from '../hooks/useAppActions.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useTheme } from '../theme/index.js';
@@ -17,6 +18,11 @@ const ScreenFrame = ({ navigation, children }) => (
   <ErrorBoundary onHome={() => navigation.reset({ routes: [{ name: 'Home' }] })}>{children}</ErrorBoundary>
 );
 
+function onNavigated() {
+  guardLastTap();
+  recoverFocus();
+}
+
 export function Navigator() {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
@@ -28,7 +34,7 @@ export function Navigator() {
     <NavigationContainer
       ref={navigation}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
-      onStateChange={recoverFocus}
+      onStateChange={onNavigated}
       documentTitle={{ formatter: () => t('title') }}
     >
       <Stack.Navigator

@@ -6,7 +6,6 @@ export { LadderScreen as Ladder } from './ladder/LadderScreen.js';
 export { LimitReachedScreen as LimitReached } from './LimitReachedScreen.js';
 export { SOURCES } from './Puzzle/opening.js';
 export { PuzzleScreen as Puzzle } from './Puzzle/PuzzleScreen.js';
-export { WarmUp } from './Puzzle/WarmUp.js';
 export { SettingsScreen as Settings } from './settings/SettingsScreen.js';
 export { StoreScreen as Store } from './StoreScreen.js';
 export { DevicesScreen as Devices } from './sync/DevicesScreen.js';

@@ -8,7 +8,19 @@ import { Card } from '../Card.js';
 import { Passage } from '../Passage.js';
 import { Text } from '../Text.js';
 
-const SHORTCUTS = ['erase', 'undo', 'redo', 'restart', 'hint', 'pause', 'timer', 'guide', 'settings', 'back', 'leave'];
+const LISTED_KEYS = [
+  'erase',
+  'undo',
+  'redo',
+  'restart',
+  'hint',
+  'pause',
+  'timer',
+  'guide',
+  'settings',
+  'back',
+  'leave',
+];
 
 function Part({ title, sentences, children }) {
   return (
@@ -51,7 +63,7 @@ export function ControlsHelp({ type: id }) {
       />
       <Part title={t('keysTitle')} sentences={[t(`keys.${style}`)]}>
         <Shortcut keyName={t('shortcut.arrows')} meaning={t('shortcut.move')} />
-        {SHORTCUTS.map((action) => (
+        {LISTED_KEYS.map((action) => (
           <Shortcut key={action} keyName={ACTIONS[action].keys[0]} meaning={t(`shortcut.${action}`)} />
         ))}
       </Part>

@@ -5,11 +5,17 @@ import { Path, Text } from './svg';
 const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 function ShapeElement({ shape, colours }) {
-  const { d, text, x, y, fontSize, weight, strokeWidth, square, dash, opacity } = shape;
+  const { d, text, x, y, fontSize, weight, strokeWidth, square, dash, opacity, transform } = shape;
   const fill = colours[shape.fill] ?? 'none';
   if (d === undefined) {
+    // Android would give a text with `opacity` a bitmap of its own, as large as the board.
     return (
-      <Text {...{ x, y, fontSize, fill, opacity }} fontFamily={FONTS[weight]} textAnchor="middle">
+      <Text
+        {...{ x, y, fontSize, fill, transform }}
+        fillOpacity={opacity}
+        fontFamily={FONTS[weight]}
+        textAnchor="middle"
+      >
         {text}
       </Text>
     );
@@ -29,6 +35,7 @@ const looksTheSame = (a, b) =>
   a.text === b.text &&
   a.fill === b.fill &&
   a.opacity === b.opacity &&
+  a.transform === b.transform &&
   a.weight === b.weight &&
   a.x === b.x &&
   a.y === b.y &&

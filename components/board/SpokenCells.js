@@ -17,6 +17,8 @@ const SpokenCell = memo(function SpokenCell({ id, cell, phrases, onActivate, t }
         role: 'button',
         accessible: true,
         focusable: false,
+        // VoiceOver's double tap, and then TalkBack's.
+        onAccessibilityTap: activate,
         accessibilityActions: ACTIVATE,
         onAccessibilityAction: activate,
       };

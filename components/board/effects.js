@@ -32,7 +32,7 @@ export function useOnce(duration, easing) {
 }
 
 /** A ring that closes on a box and is gone. Give it a new key to run it again. */
-export function ClosingRing({ box: { left, top, width, height } }) {
+export function ClosingRing({ box: { left, top, width, height }, testID }) {
   const { board } = useTheme();
   const reach = useReducedMotion() ? 0 : RING_START;
   const progress = useOnce(RING_MS);
@@ -47,7 +47,7 @@ export function ClosingRing({ box: { left, top, width, height } }) {
       opacity: interpolate(progress.get(), [0, 0.25, 0.8, 1], [0, 1, 1, 0]),
     };
   });
-  return <Animated.View style={[styles.effect, styles.ring, { borderColor: board.hint }, motion]} />;
+  return <Animated.View testID={testID} style={[styles.effect, styles.ring, { borderColor: board.hint }, motion]} />;
 }
 
 /** A soft light over a box. It breathes a few times and stays, and fades when turned off. */

@@ -27,6 +27,9 @@ export const ACTIONS = {
   ...Object.fromEntries(times(10, (digit) => [`digit${digit}`, { keys: [String(digit)] }])),
 };
 
+/** The actions that lead to another screen. They work everywhere, sheets included. */
+export const SHORTCUTS = ['guide', 'settings', 'leave'];
+
 /** In the order of the engine's directions. */
 export const DIRECTIONS = ['up', 'right', 'down', 'left'];
 

@@ -8,6 +8,7 @@ import { typeById } from '../../puzzles/index.js';
  * @property {number} top
  * @property {number} width With the margins.
  * @property {number} height
+ * @property {boolean} pinsClues The left and top margins stay in view under a zoom.
  */
 
 // Room for the outer half of the border.
@@ -18,7 +19,8 @@ const even = (length) => length + (length % 2);
 
 /** The largest frame that fits. @returns {Frame} */
 export function frameOf(puzzle, { width, height = Infinity, largestCell = Infinity }) {
-  const margins = typeById(puzzle.type).look.margins(puzzle);
+  const { look } = typeById(puzzle.type);
+  const margins = look.margins(puzzle);
   const across = margins.left + puzzle.width + margins.right;
   const down = margins.top + puzzle.height + margins.bottom;
   const fitting = Math.min((width - 2 * PADDING) / across, (height - 2 * PADDING) / down, largestCell);
@@ -30,6 +32,7 @@ export function frameOf(puzzle, { width, height = Infinity, largestCell = Infini
     top: room(margins.top),
     width: even(room(margins.left) + puzzle.width * cell + room(margins.right)),
     height: even(room(margins.top) + puzzle.height * cell + room(margins.bottom)),
+    pinsClues: Boolean(look.pinsClues),
   };
 }
 

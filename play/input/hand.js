@@ -9,7 +9,7 @@ import { styleOf } from './styles/index.js';
  * @property {{other: boolean} | null} pen While it is down, the cursor draws as it moves.
  * @property {number | null} anchor The first corner of a rectangle.
  * @property {{cell: number, index: number} | null} picker The keys shown in place for a D-pad, and the one in focus.
- * @property {{cell: number, at: number} | null} typed The last digit typed, which the next may join.
+ * @property {{cell: number, at?: number, tens?: number} | null} typed The last digit typed, or the tens added, which the next digit may join.
  */
 
 /** @typedef {{action: string} | {side: string, edge: number, edits: Edit[]}} Choice A key of the picker. */

@@ -1,55 +1,113 @@
 export const LONG_PRESS_MS = 400;
+/** A finger that has moved fewer pixels than this has only rolled. */
+export const ROLL = 10;
+// Fingers that land within this time of each other may be one pinch. An older one is just holding the phone.
+const TOGETHER_MS = 500;
+
+/** @typedef {{id: number, x: number, y: number, absoluteX: number, absoluteY: number}} Touch As the gesture handler reports it. */
+
+const onScreen = ({ absoluteX, absoluteY }) => ({ x: absoluteX, y: absoluteY });
+const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** A finger, with where and when it landed. `from` and `point` are on the screen. */
+const landed = (touch) => ({ from: onScreen(touch), point: onScreen(touch), at: performance.now() });
+const hasMoved = ({ from, point }) => distance(from, point) > ROLL;
+
+function follow(fingers, touches) {
+  for (const touch of touches) if (fingers.has(touch.id)) fingers.get(touch.id).point = onScreen(touch);
+}
 
 /**
- * Turns the fingers on a board into one stroke or one pinch. `board` has `begin(point, other)`, `extend(point)`,
- * `hold()`, `lift()`, `cancel()`, `beginPinch(fingers)` and `pinch(fingers)`. Points are in the window's pixels.
+ * Turns fingers into one stroke or one pinch. `board` has `begin(point, other)`, `extend(point)`, `hold()`, `lift()`,
+ * `cancel()`, `interrupt()`, `beginPinch(points)`, `pinch(points)` and `endPinch()`, with points in pixels from its corner.
+ * `onBoard` takes the Touches that land on the board. `anywhere` takes all on the screen, since a pinch may have one
+ * finger beside the board.
  */
 export function trackTouches(board) {
-  const fingers = new Map();
-  let doing = null;
+  const onBoard = new Map();
+  const anywhere = new Map();
+  let corner;
+  let stroking = null;
+  let pinching = null;
   let holdTimer;
 
-  const firstTwo = () => [...fingers.values()].slice(0, 2);
+  const pointOf = ({ point }) => ({ x: point.x - corner.x, y: point.y - corner.y });
 
-  function stopStroke(how) {
+  function stop(endOfStroke) {
     clearTimeout(holdTimer);
-    const wasStroke = doing === 'stroke';
-    doing = null;
-    if (wasStroke) board[how]();
+    const ending = stroking ? endOfStroke : pinching && 'endPinch';
+    [stroking, pinching] = [null, null];
+    if (ending) board[ending]();
   }
 
-  function move(touches) {
-    for (const { id, x, y } of touches) if (fingers.has(id)) fingers.set(id, { x, y });
-    if (doing === 'stroke') board.extend(firstTwo()[0]);
-    else if (doing === 'pinch' && fingers.size > 1) board.pinch(firstTwo());
+  function beginPinch(pair) {
+    stop('cancel');
+    pinching = pair;
+    board.beginPinch(pair.map(pointOf));
   }
+
+  /** A finger beside the board that pinches with this one. One that only presses a key or rests does not. */
+  const partnerOf = (finger) =>
+    [...anywhere.values()].find(
+      (other) =>
+        distance(other.from, finger.from) > ROLL &&
+        (hasMoved(other) || (hasMoved(finger) && Math.abs(other.at - finger.at) < TOGETHER_MS)),
+    );
+
+  function afterMove() {
+    const [finger] = onBoard.values();
+    if (pinching) return board.pinch(pinching.map(pointOf));
+    const partner = finger && partnerOf(finger);
+    if (partner) return beginPinch([finger, partner]);
+    return stroking && board.extend(pointOf(stroking));
+  }
+
+  const moveOn = (fingers) => (touches) => {
+    follow(fingers, touches);
+    afterMove();
+  };
 
   return {
-    /** Takes all the fingers that are down, so that one whose lift was never reported is forgotten. */
-    down(touches) {
-      fingers.clear();
-      for (const { id, x, y } of touches) fingers.set(id, { x, y });
-      stopStroke('cancel');
-      doing = fingers.size === 1 ? 'stroke' : 'pinch';
-      if (doing === 'pinch') return board.beginPinch(firstTwo());
-      board.begin(firstTwo()[0], false);
-      holdTimer = setTimeout(board.hold, LONG_PRESS_MS);
+    onBoard: {
+      /** Also takes all the fingers that are down, so that one whose lift was never reported is forgotten. */
+      down(touches, all = touches) {
+        stop('cancel');
+        onBoard.clear();
+        for (const touch of all) onBoard.set(touch.id, landed(touch));
+        const [{ x, y, absoluteX, absoluteY }] = all;
+        corner = { x: absoluteX - x, y: absoluteY - y };
+        // What the other fingers did before is no part of this gesture.
+        for (const other of anywhere.values()) other.from = other.point;
+        if (onBoard.size > 1) return beginPinch([...onBoard.values()].slice(0, 2));
+        [stroking] = onBoard.values();
+        board.begin(pointOf(stroking), false);
+        holdTimer = setTimeout(board.hold, LONG_PRESS_MS);
+      },
+      move: moveOn(onBoard),
+      up(touches) {
+        moveOn(onBoard)(touches);
+        for (const { id } of touches) onBoard.delete(id);
+        stop('lift');
+        if (onBoard.size > 1) beginPinch([...onBoard.values()].slice(0, 2));
+      },
+      cancel() {
+        onBoard.clear();
+        stop('interrupt');
+      },
+    },
+    anywhere: {
+      down: (touches) => touches.forEach((touch) => anywhere.set(touch.id, landed(touch))),
+      move: moveOn(anywhere),
+      up(touches) {
+        if (touches.some(({ id }) => pinching?.includes(anywhere.get(id)))) stop();
+        for (const { id } of touches) anywhere.delete(id);
+      },
+      cancel: () => anywhere.clear(),
     },
     /** The stroke that has just begun is the right mouse button's. */
     rightClick() {
       clearTimeout(holdTimer);
-      if (doing === 'stroke') board.begin(firstTwo()[0], true);
-    },
-    move,
-    up(touches) {
-      move(touches);
-      for (const { id } of touches) fingers.delete(id);
-      if (doing === 'stroke' && fingers.size === 0) stopStroke('lift');
-      else if (fingers.size > 1) board.beginPinch(firstTwo());
-    },
-    cancel() {
-      fingers.clear();
-      stopStroke('cancel');
+      if (stroking) board.begin(pointOf(stroking), true);
     },
   };
 }

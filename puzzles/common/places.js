@@ -20,6 +20,14 @@ export function distanceBetween(a, b) {
 
 export const isSamePlace = (a, b) => a.x === b.x && a.y === b.y && a.w === b.w && a.h === b.h;
 
+/** The least place that holds them all, given some width if they lie on one line. */
+export function placeRound(places) {
+  const [x, y] = ['x', 'y'].map((axis) => Math.min(...places.map((place) => place[axis])));
+  const [right, bottom] = [(p) => p.x + p.w, (p) => p.y + p.h].map((end) => Math.max(...places.map(end)));
+  const place = { x, y, w: right - x, h: bottom - y };
+  return place.w * place.h === 0 ? grow(place, 0.15) : place;
+}
+
 export const uniquePlaces = (places) => [...new Map(places.map((p) => [`${p.x} ${p.y} ${p.w} ${p.h}`, p])).values()];
 
 /** Draws a cell's inside, a capsule round an edge or a disc round a point. */

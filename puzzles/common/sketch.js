@@ -22,7 +22,7 @@ export const OVERLAY = 6;
 
 const tenths = (number) => Math.round(number * 10) / 10;
 // Inter's digits are 0.73 em high, so this drop of the baseline centres them.
-const BASELINE_DROP = 0.364;
+export const BASELINE_DROP = 0.364;
 
 /** Collects a drawing, given in cells, as plain data in pixels. Shapes of one paint merge into one path. */
 export class Sketch {

@@ -1,11 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Drawing } from '../../components/board/Drawing.js';
 import { Picker } from '../../components/board/Picker.js';
-import { Shapes } from '../../components/board/Shapes.js';
-import { TouchSurface } from '../../components/board/TouchSurface';
+import { TouchSurface } from '../../components/board/TouchSurface.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { FIRST_FOCUS } from '../../components/focus';
@@ -13,15 +12,16 @@ import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { gridOfView } from '../../play/input/styles/common.js';
 import { boxInWindow } from '../../play/input/zoom.js';
-import { createStyles, useTheme } from '../../theme/index.js';
+import { createStyles } from '../../theme/index.js';
 import { Effects } from './Effects.js';
 import { Grid } from './Grid.js';
 import { createPicture } from './picture.js';
 import { useMainFocus } from './useMainFocus.js';
 import { useZoom } from './useZoom.js';
 
-function LiveShapes({ session, picture }) {
-  return <Shapes shapes={useStore(session, picture.select)} colours={useTheme().board} />;
+function LiveDrawing({ session, frame, zoomStore }) {
+  const picture = useMemo(() => createPicture(frame), [frame]);
+  return <Drawing shapes={useStore(session, picture.select)} frame={frame} {...useStore(zoomStore)} />;
 }
 
 function OpenPicker({ session, frame, zoom }) {
@@ -33,17 +33,13 @@ function OpenPicker({ session, frame, zoom }) {
 }
 
 /** Each layer follows the session by itself, so that a move renders nothing but the shapes. */
-function LiveBoard({ session, frame }) {
+function LiveBoard({ session, frame, zoomStore, touches }) {
   const { width, height } = session.getState().game.puzzle;
-  const { zoom, pinned, touches } = useZoom(session, frame);
-  const picture = useMemo(() => createPicture(frame), [frame]);
-  useEffect(() => session.subscribe(picture.drawAhead), [session, picture]);
+  const zoom = useStore(zoomStore, (state) => state.zoom);
   return (
     <>
       <View style={[StyleSheet.absoluteFill, zoom.scale > 1 && styles.clipped]}>
-        <Drawing {...{ frame, zoom, pinned }}>
-          <LiveShapes {...{ session, picture }} />
-        </Drawing>
+        <LiveDrawing {...{ session, frame, zoomStore }} />
         <Grid session={session} box={boxInWindow(frame, zoom, { x: 0, y: 0, w: width, h: height })} />
         <Effects {...{ session, frame, zoom }} />
         <TouchSurface board={touches} />
@@ -77,9 +73,10 @@ function Cover({ session }) {
 /** The board in play, or a cover in its place while paused. */
 export function Board({ session, frame }) {
   const paused = useStore(session, (state) => state.paused);
+  const { store: zoomStore, touches } = useZoom(session, frame);
   return (
     <View style={{ width: frame.width, height: frame.height }}>
-      {paused ? <Cover session={session} /> : <LiveBoard session={session} frame={frame} />}
+      {paused ? <Cover session={session} /> : <LiveBoard {...{ session, frame, zoomStore, touches }} />}
     </View>
   );
 }

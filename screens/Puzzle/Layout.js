@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TouchArea } from '../../components/board/TouchSurface.js';
 import { Card } from '../../components/Card.js';
 import { Page } from '../../components/Screen.js';
 import { Sheet } from '../../components/Sheet.js';
@@ -26,17 +27,6 @@ const CONTROLS_HEIGHT = scaled(300);
 const DOCK_MOST_SHARE = 0.48;
 // A board of this many cells across would fill the window, so that a tiny one is not blown up.
 const FEWEST_CELLS_ACROSS = 5;
-const DOUBLE_TAP_MS = 400;
-
-/** The hint and the tools take each other's place, so the second tap of a double tap must reach neither. */
-function useTapGuard(isReading) {
-  const [settledOn, settle] = useState(isReading);
-  useEffect(() => {
-    const timer = setTimeout(() => settle(isReading), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isReading]);
-  return settledOn === isReading ? null : <View style={StyleSheet.absoluteFill} collapsable={false} />;
-}
 
 function useFrame(puzzle, width, height) {
   const window = useWindowDimensions();
@@ -45,7 +35,7 @@ function useFrame(puzzle, width, height) {
 }
 
 /** The hint's sheet is never taller than the dock under the board, and the board shrinks if that is too low. */
-function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guard, room }) {
+function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, room }) {
   const { t } = useTranslation('puzzle');
   const { bottom } = useSafeAreaInsets();
   const [boardHeight, setBoardHeight] = useState(Infinity);
@@ -84,7 +74,6 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
             {controls}
           </ScrollView>
         )}
-        {!hint && guard}
       </View>
       {hint && (
         <Sheet
@@ -95,7 +84,6 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, guar
           onClose={onCloseHint}
         >
           {hint}
-          {guard}
         </Sheet>
       )}
     </>
@@ -117,7 +105,7 @@ export function useSideBySide(puzzle) {
   return { frame, sideWidth, margins, leftHanded };
 }
 
-function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
+function Wide({ puzzle, header, status, board, controls, hint, room }) {
   const { t } = useTranslation('puzzle');
   const { frame, sideWidth, leftHanded } = useSideBySide(puzzle);
   const sideHeight = Math.min(room.height, SIDE_HEIGHT * useTextScale());
@@ -135,7 +123,6 @@ function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
           ) : (
             <ScrollView contentContainerStyle={styles.sideControls}>{controls}</ScrollView>
           )}
-          {guard}
         </View>
       </View>
     </View>
@@ -146,14 +133,15 @@ function Wide({ puzzle, header, status, board, controls, hint, guard, room }) {
 export function Layout({ onTouch, children, ...parts }) {
   const room = useRoom();
   const Arrangement = room.isWide ? Wide : Tall;
-  const guard = useTapGuard(Boolean(parts.hint));
   const noticeTouch = () => {
     onTouch();
     return false;
   };
   return (
     <Page testID="puzzle" onStartShouldSetResponderCapture={noticeTouch}>
-      <Arrangement {...parts} room={room} guard={guard} />
+      <TouchArea>
+        <Arrangement {...parts} room={room} />
+      </TouchArea>
       {children}
     </Page>
   );

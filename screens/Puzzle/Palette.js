@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { KEY_FACES } from '../../components/board/Picker.js';
@@ -41,10 +41,16 @@ function MarkChoice({ session }) {
 
 const PadKey = memo(function PadKey({ session, action, usedUp, on, span, t }) {
   const digit = digitOf(action);
-  const onPress = () => session.press(action);
+  // With two thumbs, a key writes in the cell that was touched before it, whichever thumb lifts first.
+  const aimed = useRef(undefined);
+  const pressing = {
+    onTouchStart: () => (aimed.current = session.aim()),
+    onTouchEnd: () => (aimed.current = undefined),
+    onPress: () => session.press(action, { cursor: aimed.current }),
+  };
   if (digit === null) {
     const { icon, text, label } = KEY_FACES[action];
-    return <Tool {...{ icon, text, on, span, onPress }} label={t(label)} spoken={t(label)} />;
+    return <Tool {...{ icon, text, on, span, ...pressing }} label={t(label)} spoken={t(label)} />;
   }
   return (
     <Tool
@@ -52,9 +58,8 @@ const PadKey = memo(function PadKey({ session, action, usedUp, on, span, t }) {
       text={String(digit)}
       spoken={usedUp ? t('palette.usedUp', { digit }) : undefined}
       dim={usedUp}
-      onTouchStart={() => session.foresee(action)}
-      onPress={onPress}
-      onLongPress={() => session.press(action, { shift: true })}
+      {...pressing}
+      onLongPress={() => session.press(action, { cursor: aimed.current, shift: true })}
     />
   );
 });

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useRef, useSyncExternalStore } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button.js';
 import { Header } from '../../components/Header.js';
+import { useTapGuard } from '../../components/TapGuard.js';
 import { DeviceKeys } from '../../hooks/actions/DeviceKeys';
 import { Board } from './Board.js';
 import { commentate } from './commentary.js';
@@ -26,6 +28,19 @@ function Keys({ session }) {
   return <DeviceKeys capturing={useStore(session, ({ inGrid, result }) => inGrid && !result)} />;
 }
 
+/** A player who is thinking touches nothing for longer than a phone waits to lock, and the nudge comes later still. */
+function ScreenKeptAwake() {
+  // A browser may have refused the lock.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Each page of a hint, the pause and the picker put other controls under the finger. */
+function Scenes({ session }) {
+  useTapGuard(useStore(session, ({ reading, paused, hand }) => reading ?? `${paused} ${hand.picker !== null}`));
+  return null;
+}
+
 /** An open puzzle. */
 export function Play({ session, params }) {
   const { t } = useTranslation('puzzle');
@@ -34,16 +49,14 @@ export function Play({ session, params }) {
   const isFocused = useIsFocused();
   const isInFront = useSyncExternalStore(onAppState, isAppInFront) && isFocused;
   const isInPlay = useStore(session, ({ paused, result }) => !paused && !result);
-  const hasSheet = useStore(session, ({ sheet }) => sheet !== null);
   const isReading = useStore(session, ({ reading }) => reading !== null);
-  // The board opens first, and the controls a frame behind it, unless keys may be about to move the focus to them.
-  const hasOpened = useDeferredValue(true, false);
-  const showsControls = useStore(session, ({ keyed }) => hasOpened || keyed);
+  const isDeserted = useStore(session, ({ deserted }) => deserted);
+  const isRunning = isInFront && isInPlay;
 
   useEffect(() => session.follow(), [session]);
   useEffect(() => commentate(session, t), [session, t]);
-  useEffect(() => (isInFront && isInPlay ? session.clock.run() : undefined), [session, isInFront, isInPlay]);
-  useKeys(session, commands, toolsRef, isFocused && !hasSheet);
+  useEffect(() => (isRunning ? session.clock.run() : undefined), [session, isRunning]);
+  useKeys(session, commands, toolsRef, isFocused);
 
   const { puzzle } = session.getState().game;
   const subtitle = t(`subtitle.${params.source}`, {
@@ -59,11 +72,13 @@ export function Play({ session, params }) {
       header={<Header title={t(`${puzzle.type}:name`)} subtitle={subtitle} right={settings} />}
       status={<StatusStrip session={session} commands={commands} />}
       board={(frame) => <Board session={session} frame={frame} />}
-      controls={showsControls && <Controls {...{ session, commands, params, toolsRef }} />}
+      controls={<Controls {...{ session, commands, params, toolsRef }} />}
       hint={isReading && <HintPanel session={session} commands={commands} />}
       onCloseHint={session.closeHint}
-      onTouch={session.clock.stir}
+      onTouch={session.clock.noteInput}
     >
+      <Scenes session={session} />
+      {isRunning && !isDeserted && <ScreenKeptAwake />}
       {isFocused && <Keys session={session} />}
       {isFocused && <Sheets session={session} commands={commands} subtitle={subtitle} />}
     </Layout>

@@ -79,7 +79,15 @@ export function ResultSheet({ session, commands, subtitle }) {
   const { margins } = useSideBySide(session.getState().game.puzzle);
   const close = () => session.showSheet(null);
   return (
-    <Sheet testID="result" label={t('result.title')} onClose={close} clear margins={margins} overlay={<Confetti />}>
+    <Sheet
+      testID="result"
+      label={t('result.title')}
+      onClose={close}
+      unasked
+      clear
+      margins={margins}
+      overlay={<Confetti />}
+    >
       <View style={styles.row}>
         <TypeIcon type={result.type} />
         <View style={styles.fill}>

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { WAVE_MS } from '../../components/board/effects.js';
 import { ResultSheet } from './ResultSheet.js';
-import { TimerSheet, TimeUpSheet } from './TimerSheets.js';
+import { TimerSheet } from './TimerSheet.js';
 
-const SHEETS = { timer: TimerSheet, timeUp: TimeUpSheet, result: ResultSheet };
+const SHEETS = { timer: TimerSheet, timeUp: TimerSheet, result: ResultSheet };
 
 /** The modal sheet that is open, if any. The result waits for the wave. */
 export function Sheets(props) {

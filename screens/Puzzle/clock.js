@@ -1,8 +1,14 @@
+import { clockText, MINUTE_MS } from '../../play/dates.js';
 import { findNudge, NUDGE_AFTER_MS } from '../../play/hints/nudge.js';
 import { useProgress, useSettings } from '../../stores/index.js';
 
 const SECOND_MS = 1000;
 const SAVE_EVERY_MS = 5000;
+const DESERTED_AFTER_MS = 10 * MINUTE_MS;
+
+/** What is left of a session's timer, rounded up, or null if none is running. */
+export const timeLeftText = ({ clockMs, game: { timerLimitMs }, result }) =>
+  timerLimitMs === null || result ? null : clockText(Math.max(0, timerLimitMs - clockMs) + SECOND_MS - 1);
 
 /** A game's running time, and all that follows from it: the daily play clock, the timer and the nudge. */
 export function createClock({ getState: get, setState: set }, { startMs, save }) {
@@ -11,6 +17,7 @@ export function createClock({ getState: get, setState: set }, { startMs, save })
   let countedMs = startMs;
   // Null once the nudge has had its turn, until the next input.
   let idleSinceMs = startMs;
+  let inputAt;
   let timer;
 
   // The monotonic clock, so that setting the device's time changes nothing.
@@ -34,7 +41,7 @@ export function createClock({ getState: get, setState: set }, { startMs, save })
     const now = elapsedMs();
     timer = setTimeout(tick, SECOND_MS - (now % SECOND_MS));
     if (get().result) return;
-    set({ clockMs: now });
+    set({ clockMs: now, deserted: performance.now() - inputAt >= DESERTED_AFTER_MS });
     if (now - countedMs >= Math.min(SAVE_EVERY_MS, useProgress.getState().playLeftMs ?? Infinity)) record();
     if (now >= (get().game.timerLimitMs ?? Infinity))
       set({ paused: true, sheet: 'timeUp', reading: null, nudge: null });
@@ -46,6 +53,7 @@ export function createClock({ getState: get, setState: set }, { startMs, save })
     /** Runs the clock, and returns the way to stop it. */
     run() {
       runningSince = performance.now();
+      inputAt = runningSince;
       tick();
       return () => {
         clearTimeout(timer);
@@ -54,10 +62,10 @@ export function createClock({ getState: get, setState: set }, { startMs, save })
         record();
       };
     },
-    /** The player did something. */
-    stir() {
+    noteInput() {
+      inputAt = performance.now();
       idleSinceMs = elapsedMs();
-      if (get().nudge) set({ nudge: null });
+      if (get().nudge || get().deserted) set({ nudge: null, deserted: false });
     },
     /** Takes another device's time for the game, which was not played here. */
     reset(ms) {

@@ -42,7 +42,6 @@ export function createPicture(frame) {
   }
 
   return {
-    drawAhead: ({ foreseen }) => foreseen && sketchOf(foreseen),
     select(state) {
       if (!drawn || DRAWN.some((field) => state[field] !== drawn[field])) shapes = shapesOf(sketchOf, state);
       drawn = state;

@@ -1,13 +1,14 @@
 import { createStore } from 'zustand';
 import { MINUTE_MS } from '../../play/dates.js';
 import { createFlagWatch } from '../../play/flags/watch.js';
-import { play, redo, restart, undo, undoToBefore, withEdits } from '../../play/game.js';
+import { play, redo, restart, undo, undoToBefore } from '../../play/game.js';
+import { changeBetween } from '../../play/input/changes.js';
 import { activate, AT_REST, choose, newHand, press } from '../../play/input/hand.js';
-import { beginStroke, editsOfStroke, extendStroke } from '../../play/input/stroke.js';
 import { styleOf } from '../../play/input/styles/index.js';
 import { createVisit } from '../../play/visit.js';
 import { useSettings, visitStores } from '../../stores/index.js';
 import { createClock } from './clock.js';
+import { createStrokes } from './strokes.js';
 
 /**
  * @typedef {object} Session What the screen shows of a visit (play/visit.js): a zustand store with the state below, and the actions on it.
@@ -16,12 +17,13 @@ import { createClock } from './clock.js';
  * @property {import('../../play/flags/mistakes.js').Flag[]} mistakes The flags that are shown.
  * @property {import('../../play/input/hand.js').Hand} hand
  * @property {{view: object, mistakes: object[], span?: number[]} | null} draft The board under a finger that has not lifted.
- * @property {import('../../play/judge.js').View} [foreseen] The board that a finger on its way up is likely to leave.
+ * @property {{spot: number, place: object} | null} rewritten Where the last Undo or Redo acted.
  * @property {boolean} keyed Keys were used last, so the cursor shows.
  * @property {boolean} inGrid Directions move the cursor, and not the focus between controls.
  * @property {{hint: object, page: number, part?: number} | null} reading The open hint.
  * @property {object | null} nudge The area that glows.
  * @property {number} clockMs
+ * @property {boolean} deserted There has been no input for so long that the screen may sleep.
  * @property {boolean} paused
  * @property {'timer' | 'timeUp' | 'result' | null} sheet
  * @property {object | null} result Set by the winning move.
@@ -41,7 +43,6 @@ export function createSession(opened, keyed, stores = visitStores) {
   });
   const shownMistakes = ({ cells }, move) => flags.of(judge(cells), move);
   const isLive = () => !get().result && !get().paused;
-  let stroke = null;
 
   const positionOf = (game, move) => ({
     game,
@@ -50,18 +51,8 @@ export function createSession(opened, keyed, stores = visitStores) {
     draft: null,
   });
 
-  /** A finger rests for longer than its move takes to judge and draw, so that is done before it lifts. */
-  function foresee(edits = []) {
-    if (edits.length === 0) return;
-    const { view, mistakes, isWon } = judge(withEdits(get().game.cells, edits));
-    mistakes();
-    isWon();
-    set({ foreseen: view });
-  }
-
   /** Shows what a move of the visit's has done, if it `moved` anything. */
   function show(moved, cause, more) {
-    stroke = null;
     if (!moved) return set({ draft: null, ...more });
     const putsHintAway = get().reading && !visit.hasPendingHint() && { reading: null, inGrid: true };
     const changes = {
@@ -93,52 +84,20 @@ export function createSession(opened, keyed, stores = visitStores) {
     (action) =>
     (...values) => {
       if (!isLive()) return false;
-      clock.stir();
+      clock.noteInput();
       return action(...values);
     };
-  const rewrite = (change, cause) =>
-    input(() => show(visit.move(change), cause, { hand: { ...get().hand, ...AT_REST } }));
-
-  function showStroke() {
-    const { view, game, hand } = get();
-    const ends = [stroke.path[0], stroke.path[stroke.path.length - 1]];
-    const style = styleOf(view);
-    const verdict = judge(withEdits(game.cells, editsOfStroke(view, stroke)));
-    const draft = {
-      view: verdict.view,
-      mistakes: flags.ofDraft(verdict),
-      span: style.anchors && !stroke.other ? ends : undefined,
-    };
-    set({ draft, ...(style.selects && { hand: { ...hand, cursor: ends[1] } }) });
-  }
-
-  const strokes = {
-    begin: input((point, other) => {
+  /** Undo and Redo show where they acted, and select that cell. */
+  const replay = (change, cause) =>
+    input(() => {
       const { view, hand } = get();
-      stroke = beginStroke(view, point, hand.other !== other);
-      if (stroke) foresee(editsOfStroke(view, stroke));
-    }),
-    extend(point) {
-      const before = stroke;
-      stroke &&= extendStroke(get().view, stroke, point);
-      if (stroke?.path !== before?.path) showStroke();
-    },
-    /** A long press turns to the other mark, and shows it before the finger lifts. */
-    hold() {
-      if (stroke?.path.length !== 1 || !styleOf(get().view).holds) return;
-      stroke = { ...stroke, other: !stroke.other };
-      showStroke();
-    },
-    lift() {
-      if (!stroke || !isLive()) return strokes.cancel();
-      const hand = { ...AT_REST, cursor: stroke.path[stroke.path.length - 1] };
-      return carryOut({ edits: editsOfStroke(get().view, stroke), hand }, { keyed: false, inGrid: true });
-    },
-    cancel() {
-      stroke = null;
-      if (get().draft) set({ draft: null });
-    },
-  };
+      const moved = visit.move(change);
+      const rewritten = moved && changeBetween(view, judge(visit.game().cells).view);
+      const selection = rewritten && styleOf(view).selects && { cursor: rewritten.spot };
+      show(moved, cause, { hand: { ...hand, ...AT_REST, ...selection }, ...(rewritten && { rewritten }) });
+    });
+
+  const strokes = createStrokes(store, { judge, flags, input, carryOut });
 
   /** Returns 'open', or why not: the wallet is 'empty', or there is 'none' to give. */
   function openHint() {
@@ -170,7 +129,7 @@ export function createSession(opened, keyed, stores = visitStores) {
         (now, before) => now.showMistakes !== before.showMistakes && set({ mistakes: shownMistakes(get().game) }),
       ),
       visit.follow(({ game }) => {
-        stroke = null;
+        strokes.cancel();
         clock.reset(game.elapsedMs);
         set({ ...positionOf(game), cause: 'synced', reading: null });
       }),
@@ -186,6 +145,8 @@ export function createSession(opened, keyed, stores = visitStores) {
     inGrid: true,
     reading: null,
     nudge: null,
+    rewritten: null,
+    deserted: false,
     clockMs: opened.elapsedMs,
     paused: false,
     sheet: null,
@@ -199,19 +160,23 @@ export function createSession(opened, keyed, stores = visitStores) {
     clock,
     strokes,
     follow,
-    /** An action of the table, from a key or from the pad. False if it is not the board's. */
+    /** An action of the table, from a key or from the pad, in the cell `how.cursor` if given. False if it is not the board's. */
     press: input((action, how, more) => {
-      const outcome = press(get().view, get().hand, action, how);
+      const { view, hand } = get();
+      const outcome = press(view, { ...hand, cursor: how?.cursor ?? hand.cursor }, action, how);
       if (outcome) carryOut(outcome, more);
       return outcome !== null;
     }),
-    /** A finger has landed on the pad's key for this action. */
-    foresee: input((action) => foresee(press(get().view, get().hand, action)?.edits)),
+    /** A thumb has landed on the pad. Returns the cell that it means, on which the other thumb may still be resting. */
+    aim() {
+      strokes.lift();
+      return get().hand.cursor;
+    },
     choose: input((index) => get().hand.picker && carryOut(choose(get().view, get().hand, index))),
     activate: input((cell) => carryOut(activate(get().view, get().hand, cell), { keyed: true })),
-    undo: rewrite(undo, 'undone'),
-    redo: rewrite(redo, 'redone'),
-    restart: rewrite(restart, 'restarted'),
+    undo: replay(undo, 'undone'),
+    redo: replay(redo, 'redone'),
+    restart: input(() => show(visit.move(restart), 'restarted', { hand: { ...get().hand, ...AT_REST } })),
     openHint: input(openHint),
     turnTo: input((place) => set({ reading: { hint: get().reading.hint, ...place } })),
     closeHint: () => set({ reading: null, inGrid: true }),

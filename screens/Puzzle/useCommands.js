@@ -24,7 +24,10 @@ export function useCommands(session, params) {
       timer: () => !session.getState().result && session.showSheet('timer'),
       guide: () => navigation.navigate('Guide', { type }),
       settings: () => navigation.navigate('Settings'),
-      leave: () => navigation.goBack(),
+      leave() {
+        if (session.getState().sheet === 'timeUp') session.setTimer(null);
+        navigation.goBack();
+      },
       store: () => navigation.navigate('Store'),
       learn: (technique) => navigation.navigate('Guide', { type, technique }),
       hasNext: () => nextParams() !== null,

@@ -1,7 +1,7 @@
 import { takeFocus } from '../../components/board/takeFocus.js';
 import { useActions } from '../../hooks/useActions.js';
 import { stopAfter } from '../../play/hints/reading.js';
-import { ACTIONS, DIRECTIONS } from '../../play/input/actions.js';
+import { ACTIONS, DIRECTIONS, SHORTCUTS } from '../../play/input/actions.js';
 import { nodeToward } from '../../play/input/hand.js';
 
 const AT_THE_BOARD = { keyed: true, inGrid: true };
@@ -27,6 +27,8 @@ export function staysInGrid({ view, hand }, direction) {
 export function useKeys(session, commands, toolsRef, enabled) {
   function back(source) {
     const { reading, inGrid, keyed, paused, result } = session.getState();
+    // Android takes a stroke from near the screen's edge for its back gesture.
+    if (source === 'system' && session.strokes.wasJustInterrupted()) return true;
     if (reading) return session.closeHint();
     if (session.press('back')) return true;
     const hasDPad = source === 'gamepad' || source === 'remote' || (source === 'system' && keyed);
@@ -37,7 +39,8 @@ export function useKeys(session, commands, toolsRef, enabled) {
 
   useActions((action, source, how) => {
     const state = session.getState();
-    session.clock.stir();
+    session.clock.noteInput();
+    if (state.sheet && !SHORTCUTS.includes(action)) return false;
     if (action === 'back') return back(source);
     if (!state.keyed) session.setState({ keyed: true });
     if (action in commands && action in ACTIONS) return void commands[action]();

@@ -1,41 +1,45 @@
 import { useEffect, useMemo } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createStore } from 'zustand';
 import { placeOfNode } from '../../play/input/hand.js';
-import { pinched, pinnedOf, pointInCells, showing, UNZOOMED } from '../../play/input/zoom.js';
+import { isInSight, pinched, pointInCells, showing, sightOf, UNZOOMED } from '../../play/input/zoom.js';
 import { grow } from '../../puzzles/common/places.js';
 
 function createWindow(session, frame) {
-  const { pinsClues } = session.getState().view.type.look;
-  const store = createStore(() => UNZOOMED);
-  const { getState: zoom } = store;
-  const setZoom = (next) => store.setState(next, true);
-  const pinned = () => pinnedOf(frame, zoom(), pinsClues);
-  let pinchStart;
+  const store = createStore(() => ({ zoom: UNZOOMED, moving: null }));
+  const { getState: get, setState: set } = store;
+  const inCells = (point) => pointInCells(frame, get().zoom, point);
+  const sight = () => sightOf(frame, get().zoom);
+  const show = (place) => set({ zoom: showing(frame, get().zoom, grow(place, 0.5)) });
+  let pinchedFrom;
 
   const touches = {
     ...session.strokes,
-    begin(point, other) {
-      const inCells = pointInCells(frame, zoom(), point, pinned());
-      if (inCells) session.strokes.begin(inCells, other);
-    },
-    extend: (point) => session.strokes.extend(pointInCells(frame, zoom(), point)),
-    beginPinch: (fingers) => (pinchStart = [zoom(), fingers]),
-    pinch: (fingers) => setZoom(pinched(frame, ...pinchStart, fingers, pinsClues)),
+    begin: (point, other) =>
+      isInSight(sight(), inCells(point)) && session.strokes.begin(inCells(point), other, sight()),
+    extend: (point) => session.strokes.extend(inCells(point)),
+    beginPinch: (fingers) => (pinchedFrom = fingers),
+    pinch: (fingers) => set({ moving: pinched(frame, get().zoom, pinchedFrom, fingers) }),
+    endPinch: () => set(({ zoom, moving }) => ({ zoom: moving ?? zoom, moving: null })),
   };
 
-  /** A hint, a nudge and a win show the whole board, and the window follows the keys' cursor. */
+  /** A hint and a win show the whole board. A nudge out of sight, an undo and the keys' cursor only move the window. */
   function follow(now, before) {
-    if (['reading', 'nudge', 'result'].some((field) => now[field] && !before[field])) setZoom(UNZOOMED);
-    else if (now.keyed && now.hand.cursor !== before.hand.cursor)
-      setZoom(showing(frame, zoom(), grow(placeOfNode(now.view, now.hand.cursor), 0.5), pinned()));
+    const isNew = (field) => now[field] && now[field] !== before[field];
+    if (isNew('reading') || isNew('result')) set({ zoom: UNZOOMED });
+    else if (isNew('nudge') && !isInSight(sight(), now.nudge)) show(now.nudge);
+    else if (isNew('rewritten')) show(now.rewritten.place);
+    else if (now.keyed && now.hand.cursor !== before.hand.cursor) show(placeOfNode(now.view, now.hand.cursor));
   }
 
-  return { store, touches, follow, pinned };
+  return { store, touches, follow };
 }
 
-/** The window on a board: its zoom, the margins pinned in it, and the `touches` that stroke and pinch through it. */
+/**
+ * The window on a board. Its `store` holds the `zoom`, and the `moving` zoom of a pinch under way. `touches` stroke and
+ * pinch through it.
+ */
 export function useZoom(session, frame) {
-  const { store, touches, follow, pinned } = useMemo(() => createWindow(session, frame), [session, frame]);
+  const { store, touches, follow } = useMemo(() => createWindow(session, frame), [session, frame]);
   useEffect(() => session.subscribe(follow), [session, follow]);
-  return { zoom: useStore(store), pinned: pinned(), touches };
+  return { store, touches };
 }

@@ -10,6 +10,7 @@ import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/Lesso
 import { Passage, Sentences } from '../../components/Passage.js';
 import { ProgressSteps } from '../../components/Progress.js';
 import { Screen } from '../../components/Screen.js';
+import { useTapGuard } from '../../components/TapGuard.js';
 import { Text } from '../../components/Text.js';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
@@ -73,6 +74,7 @@ export function TutorialScreen({ navigation, route }) {
   const { path } = frames[index];
   const { accent } = typeById(type).look;
   const isLast = step === slides.length - 1;
+  useTapGuard(step);
 
   function finish() {
     markSeen(type);

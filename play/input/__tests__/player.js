@@ -34,9 +34,9 @@ export class Player {
     return this;
   }
 
-  stroke(points, other = false) {
+  stroke(points, other = false, sight = undefined) {
     const [first, ...rest] = points.map(([x, y]) => ({ x, y }));
-    const begun = beginStroke(this.view, first, other);
+    const begun = beginStroke(this.view, first, other, sight);
     const stroke = begun && rest.reduce((sofar, point) => extendStroke(this.view, sofar, point), begun);
     return this.carryOut(stroke && { edits: editsOfStroke(this.view, stroke) });
   }

@@ -83,6 +83,13 @@ describe('numbers', () => {
     expect(Object.values(player().keys('digit1 digit2 other').marks)).toEqual([12]);
   });
 
+  test('+10 and then a digit make one number, and the digit after that starts again', () => {
+    expect(Object.values(player().keys('other digit2').marks)).toEqual([12]);
+    expect(Object.values(player().keys('other other digit3').marks)).toEqual([23]);
+    expect(Object.values(player().keys('other digit2 digit5').marks)).toEqual([5]);
+    expect(Object.values(player().keys('other erase digit2').marks)).toEqual([2]);
+  });
+
   test('a given drags into its neighbour', () => {
     const dragger = player();
     const { cells } = dragger.game.puzzle.givens;
@@ -99,6 +106,21 @@ describe('lines', () => {
 
   test('are dragged from corner to corner, and going back takes an edge out again', () => {
     expect(player().stroke(onTop(0, 3, 2)).marks).toEqual({ 0: YES, 1: YES });
+  });
+
+  test('a short drag draws the edge that it runs along, and one that comes back draws nothing', () => {
+    const from = [1, 0.15];
+    expect(player().stroke([from, [1.6, 0.15]]).marks).toEqual({ 1: YES });
+    expect(player().stroke([from, [0.4, 0.15]]).marks).toEqual({ 0: YES });
+    expect(player().stroke([from, [1.6, 0.15], from]).marks).toEqual({});
+  });
+
+  test('backing up and turning draws the new way, in one stroke or in two', () => {
+    const turned = player().stroke([...onTop(0, 1), [1, 1]]).marks;
+    expect(player().stroke([...onTop(0, 2, 1.4), [1.4, 1]]).marks).toEqual(turned);
+    const drawn = () => player().stroke(onTop(0, 2));
+    expect(drawn().stroke([...onTop(2, 1), [1, 1]]).marks).toEqual(turned);
+    expect(drawn().stroke(onTop(0, 3)).marks).toEqual({});
   });
 
   test('an edge is tapped, and the middle of a cell is no edge', () => {

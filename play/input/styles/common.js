@@ -15,6 +15,7 @@ import { editsOfMark } from '../../marking.js';
  * @property {number} reach How far from a node, in cells, a stroke goes before it counts as being at the next.
  * @property {(view, point: {x: number, y: number}, other: boolean) => Edit[]} tap
  * @property {(view, path: number[], other: boolean) => Edit[]} stroke
+ * @property {(view, from, to, other: boolean) => Edit[]} [flick] A drag too short to reach another node, if not a tap.
  * @property {(view, cell: number) => Choice[]} [choices] The keys of the picker.
  * @property {(view, path: number[]) => Edit[]} [carry] What Shift and an arrow do, if not a stroke.
  * @property {boolean} [hasTools] The palette switches between a mark and its `other`.

@@ -33,18 +33,48 @@ function edgeAtPoint(view, { x, y }) {
   return edgesAt[node * 4 + direction];
 }
 
-/** Going back over the last edge takes it out of the stroke. */
-function edgesAlong(view, path) {
-  const { nodes, edgesAt } = latticeOfView(view);
-  const edges = [];
-  path.slice(1).forEach((node, index) => {
-    const from = path[index] * 4;
-    const edge = edgesAt[from + nodes.beside.subarray(from, from + 4).indexOf(node)];
-    if (edge === edges[edges.length - 1]) edges.pop();
-    else edges.push(edge);
-  });
-  return edges;
+/** The edge that a short drag runs along. */
+function edgeAlongFlick(view, from, to) {
+  const { nodeOffset } = view.type.input;
+  const middle = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
+  const across = Math.abs(to.x - from.x) > Math.abs(to.y - from.y) ? 'y' : 'x';
+  return edgeAtPoint(view, { ...middle, [across]: Math.round(middle[across] - nodeOffset) + nodeOffset });
 }
+
+/** Each edge of a stroke, with the node that it leaves and its direction. Going back over the last takes it out. */
+function stepsAlong(view, path) {
+  const { nodes, edgesAt } = latticeOfView(view);
+  const steps = [];
+  path.slice(1).forEach((next, index) => {
+    const node = path[index];
+    const direction = nodes.beside.subarray(node * 4, node * 4 + 4).indexOf(next);
+    const edge = edgesAt[node * 4 + direction];
+    if (edge === steps[steps.length - 1]?.edge) steps.pop();
+    else steps.push({ node, direction, edge });
+  });
+  return steps;
+}
+
+/** Where a stroke that has rubbed a line out turns off it, or -1. Running straight past the line's end is no turn. */
+function turnOffLine(view, steps) {
+  const index = steps.findIndex(({ edge }) => view.marks[edge] !== YES);
+  if (index < 1) return -1;
+  const [before, { node, direction }] = steps.slice(index - 1);
+  const lineGoesOn = edgesAtNode(view, node).some((edge) => edge !== before.edge && view.marks[edge] === YES);
+  return lineGoesOn || direction !== before.direction ? index : -1;
+}
+
+/** A stroke that backs up along a line erases it, and draws again from where it turns off. */
+function stroke(view, path, other) {
+  const steps = stepsAlong(view, path);
+  const edges = steps.map(({ edge }) => edge);
+  const turn = other ? -1 : turnOffLine(view, steps);
+  if (turn < 0) return toggle(view, edges, other ? NO : YES);
+  const drawn = edges.slice(turn).filter((edge) => view.marks[edge] !== NO);
+  return [...writeAll(view, edges.slice(0, turn), 0), ...writeAll(view, drawn, YES)];
+}
+
+const toggleEdge = (view, edge, other) => (edge < 0 ? [] : toggle(view, [edge], other ? NO : YES));
 
 const togglePen = (pen, other) => ({ hand: { pen: pen?.other === other ? null : { other } } });
 
@@ -53,11 +83,9 @@ export const lines = {
   reach: 0.66,
   hasTools: true,
   holds: true,
-  tap(view, point, other) {
-    const edge = edgeAtPoint(view, point);
-    return edge < 0 ? [] : toggle(view, [edge], other ? NO : YES);
-  },
-  stroke: (view, path, other) => toggle(view, edgesAlong(view, path), other ? NO : YES),
+  tap: (view, point, other) => toggleEdge(view, edgeAtPoint(view, point), other),
+  flick: (view, from, to, other) => toggleEdge(view, edgeAlongFlick(view, from, to), other),
+  stroke,
   select: (view, { pen, other }) => togglePen(pen, pen?.other ?? other),
   other: (view, { pen, other }) => togglePen(pen, !other),
   erase(view, { cursor }) {

@@ -44,7 +44,7 @@ test.each(TYPES.map(({ id }) => id))('%s opens with a label on every cell', asyn
 test("the gesture handler's touches mark the board, and a cancelled one does not", async () => {
   await openLevel('slant', 2);
   const { onTouchesDown, onTouchesUp, onTouchesCancelled } = getByGestureTestId('board').handlers;
-  const finger = { id: 0, x: 100, y: 100 };
+  const finger = { id: 0, x: 100, y: 100, absoluteX: 110, absoluteY: 220 };
   const touch = { changedTouches: [finger], allTouches: [finger] };
   await act(() => [onTouchesDown, onTouchesCancelled, onTouchesUp].forEach((handle) => handle(touch)));
   expect(written()).toBe(0);

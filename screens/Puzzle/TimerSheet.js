@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button, IconButton } from '../../components/Button.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
 import { FIRST_FOCUS } from '../../components/focus';
@@ -9,6 +10,7 @@ import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { minutesText } from '../../hooks/useTimeUntil.js';
 import { createStyles } from '../../theme/index.js';
+import { timeLeftText } from './clock.js';
 import { useMainFocus } from './useMainFocus.js';
 
 const STEP_MIN = 5;
@@ -34,15 +36,28 @@ function Titles({ title, body }) {
   );
 }
 
-export function TimerSheet({ session }) {
+function Running({ session }) {
+  const { t } = useTranslation('puzzle');
+  const left = useStore(session, timeLeftText);
+  if (!left) return null;
+  return (
+    <View testID="running-timer" style={styles.row}>
+      <Text variant="heading" tone="primary" tabular style={styles.fill}>
+        {t('timer.left', { left })}
+      </Text>
+      <Button label={t('timer.off')} onPress={() => session.setTimer(null)} />
+    </View>
+  );
+}
+
+function Setting({ session, onCancel }) {
   const { t } = useTranslation('puzzle');
   const [minutes, setMinutes] = useState(USUAL_MIN);
-  const isSet = session.getState().game.timerLimitMs !== null;
-  const close = () => session.showSheet(null);
   const step = (by) => setMinutes(Math.min(Math.max(minutes + by, SHORTEST_MIN), LONGEST_MIN));
   return (
-    <Sheet label={t('timer.title')} onClose={close}>
+    <>
       <Titles title={t('timer.title')} body={t('timer.body')} />
+      <Running session={session} />
       <View style={styles.row}>
         <IconButton icon="minus" label={t('timer.less')} onPress={() => step(-STEP_MIN)} />
         <Text variant="title" center aria-live="polite" style={styles.fill}>
@@ -57,29 +72,34 @@ export function TimerSheet({ session }) {
         onChange={setMinutes}
       />
       <ButtonRow>
-        <Button
-          label={t(isSet ? 'timer.off' : 'app:common.cancel')}
-          onPress={isSet ? () => session.setTimer(null) : close}
-        />
+        <Button label={t('app:common.cancel')} onPress={onCancel} />
         <MainButton session={session} label={t('timer.set')} onPress={() => session.setTimer(minutes)} />
       </ButtonRow>
-    </Sheet>
+    </>
   );
 }
 
-export function TimeUpSheet({ session, commands }) {
+function TimeUp({ session, commands }) {
   const { t } = useTranslation('puzzle');
-  function leave() {
-    session.setTimer(null);
-    commands.leave();
-  }
   return (
-    <Sheet label={t('timer.upTitle')} onClose={session.continueAfterTimer}>
+    <>
       <Titles title={t('timer.upTitle')} body={t('timer.upBody')} />
       <ButtonRow>
-        <Button label={t('timer.leave')} onPress={leave} />
+        <Button label={t('timer.leave')} onPress={commands.leave} />
         <MainButton session={session} label={t('timer.continue')} onPress={session.continueAfterTimer} />
       </ButtonRow>
+    </>
+  );
+}
+
+/** Sets the timer, or says that it has run out. It is one Sheet, since iOS may show neither of two modals that swap. */
+export function TimerSheet({ session, commands }) {
+  const { t } = useTranslation('puzzle');
+  const isUp = useStore(session, ({ sheet }) => sheet === 'timeUp');
+  const close = isUp ? session.continueAfterTimer : () => session.showSheet(null);
+  return (
+    <Sheet label={t(isUp ? 'timer.upTitle' : 'timer.title')} onClose={close} unasked={isUp} insistent={isUp}>
+      {isUp ? <TimeUp session={session} commands={commands} /> : <Setting session={session} onCancel={close} />}
     </Sheet>
   );
 }

@@ -1,0 +1,69 @@
+import { useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+// A double tap's second tap lands within this time of what the first brought up, and this near the first.
+const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_REACH = 44;
+// What appears later than this after a tap is not that tap's doing.
+const CAUSED_WITHIN_MS = 2000;
+// A player needs this long to notice something that came up by itself.
+const NOTICING_MS = 800;
+
+const useShield = create(() => ({ box: null }));
+let lastTap = null;
+let shieldTimer;
+
+function raiseShield(box, ms) {
+  clearTimeout(shieldTimer);
+  useShield.setState({ box });
+  shieldTimer = setTimeout(() => useShield.setState({ box: null }), ms);
+}
+
+/** Shields the place of the last tap from a second one. */
+export function guardLastTap() {
+  if (!lastTap || performance.now() - lastTap.at > CAUSED_WITHIN_MS) return;
+  if (useShield.getState().box === StyleSheet.absoluteFill) return;
+  const [left, top] = [lastTap.x - DOUBLE_TAP_REACH, lastTap.y - DOUBLE_TAP_REACH];
+  raiseShield({ left, top, width: 2 * DOUBLE_TAP_REACH, height: 2 * DOUBLE_TAP_REACH }, DOUBLE_TAP_MS);
+}
+
+/**
+ * Call it from whatever puts other controls under the finger: as it mounts, as it unmounts, and when `scene` changes.
+ * For a moment, taps near the last one reach nothing. If it comes up `unasked`, no tap does.
+ */
+export function useTapGuard(scene, { unasked = false } = {}) {
+  useLayoutEffect(() => {
+    if (unasked) raiseShield(StyleSheet.absoluteFill, NOTICING_MS);
+    else guardLastTap();
+    return guardLastTap;
+  }, [scene, unasked]);
+}
+
+function noteTap({ nativeEvent: { pageX, pageY } }) {
+  lastTap = { x: pageX, y: pageY, at: performance.now() };
+  return false;
+}
+
+function Shield() {
+  const box = useShield((shield) => shield.box);
+  return box && <View testID="tap-shield" aria-hidden style={[styles.shield, box]} />;
+}
+
+/** Goes round all that a window shows: the app, or a modal. See `useTapGuard`. */
+export function TapGuard({ children }) {
+  return (
+    <View style={styles.window}>
+      <View onStartShouldSetResponderCapture={noteTap} style={styles.window}>
+        {children}
+      </View>
+      <Shield />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
+  // Android's gesture handler looks through a view that has no background at all.
+  shield: { position: 'absolute', backgroundColor: '#80808001' },
+});
