@@ -31,6 +31,8 @@ export default {
       'ACCESS_WIFI_STATE',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
+      // With it, expo-audio turns the speakerphone on whenever its mode is set.
+      'MODIFY_AUDIO_SETTINGS',
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -41,6 +43,7 @@ export default {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withBackupRules.cjs',
     './plugins/withStorageSize.cjs',
+    './plugins/withControllerChanges.cjs',
     ['expo-localization', { supportedLocales: Object.keys(LANGUAGES) }],
     [
       'expo-splash-screen',

@@ -2,7 +2,6 @@ import { grow, overlap } from '../../puzzles/common/places.js';
 import { say } from '../hints/words.js';
 import { DIRECTIONS } from './actions.js';
 import { gridOfView } from './styles/common.js';
-import { numbersShown } from './styles/digits.js';
 import { edgesOfCell } from './styles/lines.js';
 import { placeBetween, rectangleOver } from './styles/rectangles.js';
 
@@ -11,9 +10,10 @@ import { placeBetween, rectangleOver } from './styles/rectangles.js';
 const namedMark = ({ type, marks, locked }, cell) =>
   locked[cell] ? [] : [[`puzzle:mark.${type.input.markNames[marks[cell]] ?? 'empty'}`]];
 
-function numberPhrases(view, cell, shown) {
-  const value = shown()[cell];
-  if (view.locked[cell]) return value > 0 ? [['puzzle:cell.given', { value }]] : [];
+function numberPhrases(view, cell) {
+  // A type describes its own clues.
+  if (view.locked[cell]) return [];
+  const value = view.marks[cell];
   if (value > 0) return [['puzzle:cell.number', { value }]];
   const notes = [1, 2, 3, 4, 5, 6, 7, 8, 9].filter((digit) => (view.notes[cell] >> digit) & 1);
   return [notes.length > 0 ? ['puzzle:cell.notes', { notes }] : ['puzzle:mark.empty']];
@@ -55,15 +55,13 @@ const touches = (cell, place) => overlap(cell, place) || (place.w * place.h === 
 export function phrasesOfCells(view, { mistakes = [], targets = [] } = {}) {
   const { type } = view;
   const grid = gridOfView(view);
-  let numbers;
-  const shown = () => (numbers ??= numbersShown(view));
   const broken = mistakes.flatMap((mistake) => mistake.places);
   return (cell) => {
     const place = grid.placeOf(cell);
     const isIn = (places) => places.some((other) => touches(place, other));
     return [
       ['puzzle:cell.position', grid.addressOf(cell)],
-      ...MARK_PHRASES[type.input.style](view, cell, shown),
+      ...MARK_PHRASES[type.input.style](view, cell),
       ...[type.look.describe(view, cell) ?? []].flat().map(({ key, values }) => [`${type.id}:cell.${key}`, values]),
       ...(isIn(broken) ? [[mistakes[0].isCalm ? 'puzzle:cell.unfinished' : 'puzzle:cell.mistake']] : []),
       ...(isIn(targets) ? [['puzzle:cell.target']] : []),

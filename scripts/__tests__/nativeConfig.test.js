@@ -18,17 +18,21 @@ function libraryPermissions() {
     .flatMap((file) => readFileSync(file, 'utf8').match(/android\.permission\.\w+/g) ?? []);
 }
 
-test('Android is asked only for the network, sound and vibration', () => {
+test('Android is asked only for the network and vibration', () => {
   const entries = manifest['uses-permission'].map(({ $ }) => $);
   const removed = entries.filter((entry) => entry['tools:node'] === 'remove').map((entry) => entry['android:name']);
   const asked = new Set([...entries.map((entry) => entry['android:name']), ...libraryPermissions()]);
   expect([...asked].filter((name) => !removed.includes(name)).sort()).toEqual([
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.INTERNET',
-    'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.VIBRATE',
   ]);
   expect(manifest.application[0].service ?? []).toEqual([]);
+});
+
+test('a keyboard or a controller that connects does not restart the app on Android', () => {
+  const claimed = manifest.application[0].activity[0].$['android:configChanges'].split('|');
+  expect(claimed).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
 });
 
 test('iOS is asked for nothing, and plain HTTP stays on the local network', () => {

@@ -24,6 +24,14 @@ test('a cue plays at the chosen volume, on one player, and respects the silent s
   expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
 });
 
+test('a sound is paused before it is rewound, so that only play(), which heeds the ringer, can start it', async () => {
+  setFeedback({ sounds: true, volume: 1, haptics: false });
+  await cue('hint');
+  const { pause, seekTo, play } = createAudioPlayer.mock.results.at(-1).value;
+  const [paused, rewound, played] = [pause, seekTo, play].map(({ mock }) => mock.invocationCallOrder[0]);
+  expect([paused < rewound, rewound < played]).toEqual([true, true]);
+});
+
 test('a device that refuses to vibrate does not stop play', async () => {
   setFeedback({ sounds: false, volume: 1, haptics: true });
   Haptics.selectionAsync.mockRejectedValueOnce(new Error('unavailable'));

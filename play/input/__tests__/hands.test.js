@@ -26,6 +26,12 @@ describe.each(TYPE_IDS)('%s', (type) => {
     fc.assert(rolls, { seed: 1, numRuns: 40 });
   });
 
+  test('no cell says a thing twice to a screen reader', () => {
+    const player = new Player(view.puzzle);
+    for (let cell = 0; cell < view.puzzle.width * view.puzzle.height; cell++)
+      expect(player.label(cell)).not.toMatch(/, ([^,]*[a-z][^,]*), \1(,|$)/);
+  });
+
   test('a drag reaches nothing that is out of sight', () => {
     const sight = { cell: 48, left: 0.9, top: 0.9, right: 3.1, bottom: 3.1 };
     const stays = fc.property(fc.array(pointIn(-3, 9), { maxLength: 4 }), (points) => {
