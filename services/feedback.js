@@ -34,7 +34,7 @@ async function play(name) {
   const player = players[name];
   player.volume = preferences.volume;
   // Android's player stays set to play after its sound ends, so a seek would start it, even on a silenced phone.
-  player.pause();
+  if (Platform.OS === 'android') player.pause();
   await player.seekTo(0);
   player.play();
 }

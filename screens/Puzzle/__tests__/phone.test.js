@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { BackHandler, DeviceEventEmitter, Modal } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { dispatchAction } from '../../../hooks/actions/stack.js';
@@ -13,6 +12,12 @@ import { renderRoute } from '../../../testing/render.js';
 jest.useFakeTimers();
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Lets a long time go by in one of the clock's ticks. */
+function skip(ms) {
+  const now = performance.now;
+  performance.now = () => now() + ms;
+  return pass(1000);
+}
 const cell = (row, column) => screen.getByLabelText(new RegExp(`^Row ${row}, column ${column}(,|$)`));
 const ofHostType = (type) => screen.root.findAll((node) => node.type === type);
 
@@ -40,14 +45,14 @@ beforeAll(async () => {
 });
 
 test('the screen stays awake while the clock runs, until ten minutes pass without input', async () => {
-  const native = requireNativeModule('ExpoKeepAwake');
+  const { default: native } = require('../../../node_modules/expo-keep-awake/src/ExpoKeepAwake');
   const held = new Set();
   jest.spyOn(native, 'activate').mockImplementation(async (tag) => held.add(tag));
   jest.spyOn(native, 'deactivate').mockImplementation(async (tag) => held.delete(tag));
   await openLevel('slant', 1);
-  await pass(9.9 * MINUTE_MS);
+  await skip(9.9 * MINUTE_MS);
   expect(held.size).toBe(1);
-  await pass(0.2 * MINUTE_MS);
+  await skip(0.2 * MINUTE_MS);
   expect(held.size).toBe(0);
   await touch('down', [100, 100]);
   expect(held.size).toBe(1);
@@ -107,7 +112,7 @@ test("a timer that runs out under its own sheet shows Time's up in the same moda
   fireEvent.press(screen.getByText('Set'));
   fireEvent.press(screen.getByTestId('clock'));
   const modal = screen.UNSAFE_getByType(Modal).instance;
-  await pass(15 * MINUTE_MS + 1000);
+  await skip(15 * MINUTE_MS + 1000);
   expect(screen.getByText("Time's up")).toBeOnTheScreen();
   expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true);
 });
