@@ -14,6 +14,7 @@ import { Snapshot } from './snapshot.js';
  * @property {import('./grid.js').Place[]} area
  * @property {import('./grid.js').Place[]} [home] Its own line, box, run, region or island, where the nudge glows.
  * @property {number[]} [focus] The slots to outline, if not all the premises. The other premises are only tinted.
+ * @property {boolean} [isQuiet] Its premises and clues are neither tinted nor outlined, so that `area` and `draw` stand out.
  * @property {(sketch) => void} [draw]
  * @property {import('./board.js').Fact[]} [removed] Once applied: the values that it took from each slot, implied ones too.
  * @property {boolean} [isWhatIf] No named technique found it.
@@ -62,6 +63,7 @@ export function explainPending(board, brief = false) {
     area: told.area ?? [],
     home: told.home,
     focus: told.focus,
+    isQuiet: told.isQuiet,
     draw: told.draw,
     walk: walk?.length > 0 ? walk.map((stop) => ({ ...stop, premises: factsOf(board, stop.premises) })) : undefined,
     lacksWalk: isDeferred && brief,

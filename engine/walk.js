@@ -35,8 +35,8 @@ export const ruleOut = (key, fields) => ({ ...clash(key, fields), isWholeCase: t
 export const agree = stopOf('agree');
 
 /** An explained step or broken rule as a stop that keeps its own sentence. */
-export function asStop(kind, { technique, key, values, conclusions, premises, clues, area, focus, draw }) {
-  return { kind, technique, key, values, facts: conclusions, premises, clues, area, focus, draw };
+export function asStop(kind, { technique, key, values, conclusions, premises, clues, area, focus, isQuiet, draw }) {
+  return { kind, technique, key, values, facts: conclusions, premises, clues, area, focus, isQuiet, draw };
 }
 
 /** The stops of the case that the stop at `index` belongs to, up to that stop. None if it stands outside the cases. */

@@ -31,10 +31,10 @@ function drawFacts(sketch, view, facts, style) {
 }
 
 function drawEvidence(sketch, view, step, drawnElsewhere) {
-  const places = uniquePlaces(evidenceOf(view.board, step));
+  const places = step.isQuiet ? [] : uniquePlaces(evidenceOf(view.board, step));
   for (const place of [...step.area, ...places]) drawPlace(sketch, place, AREA, 0);
   const { focus = step.premises.map(([slot]) => slot), clues } = step;
-  const outlined = evidenceOf(view.board, { premises: focus.map((slot) => [slot]), clues });
+  const outlined = step.isQuiet ? [] : evidenceOf(view.board, { premises: focus.map((slot) => [slot]), clues });
   for (const place of uniquePlaces(outlined)) {
     view.type.look.backOutline?.(sketch, view, place);
     drawPlace(sketch, place, EVIDENCE);
