@@ -1,24 +1,23 @@
-import { DOWN, RIGHT } from '../../engine/grid.js';
-import { CLUE, MARK } from './sketch.js';
+import { drawFrame } from './hintMarks.js';
+import { OVERLAY } from './sketch.js';
 
-/** The most cases that a hint may ask a player to compare. */
-export const MOST_CASES = 6;
+/** What the walks through a group's shapes draw. Each function returns a `draw`. */
 
-// Keeps a line visible where it crosses shading.
-const CASING = { layer: MARK, stroke: 'paper', width: 0.11 };
+const SUPPOSED = { layer: OVERLAY, stroke: 'whatIf', width: 0.1, square: true };
+const SUBJECT = { layer: OVERLAY, stroke: 'evidence', width: 0.1, square: true };
+const RING = { layer: OVERLAY, stroke: 'evidence', width: 0.08 };
+const CROSS = { layer: OVERLAY, stroke: 'error', width: 0.07 };
 
-/** An explanation's `draw` that traces each list of cells as a thin line of its own, side by side with the others. `style` may restyle the lines. */
-export const traceShapes = (grid, shapes, style) => (sketch) =>
-  shapes.forEach((cells, index) => {
-    const shift = 0.5 + (index - (shapes.length - 1) / 2) * Math.min(0.2, 0.62 / shapes.length);
-    const pointOf = (cell) => [grid.columnOf[cell] + shift, grid.rowOf[cell] + shift];
-    const line = { layer: CLUE, stroke: `hue${index}`, width: 0.05, ...style };
-    for (const cell of cells) {
-      sketch.circle(...pointOf(cell), 0.06, { layer: CLUE, fill: line.stroke });
-      for (const next of [grid.beside[cell * 4 + RIGHT], grid.beside[cell * 4 + DOWN]]) {
-        if (!cells.includes(next)) continue;
-        sketch.line(...pointOf(cell), ...pointOf(next), CASING);
-        sketch.line(...pointOf(cell), ...pointOf(next), line);
-      }
-    }
-  });
+/** A frame round a shape that is being tried. */
+export const framingShape = (grid, cells) => (sketch) => drawFrame(sketch, grid, cells, SUPPOSED);
+
+/** A `frame` round the cells that a sentence is about, `crosses` in barred cells, and `rings`, each `[x, y, radius]`. */
+export const pointingOut =
+  (grid, { frame = [], crosses = [], rings = [] }) =>
+  (sketch) => {
+    drawFrame(sketch, grid, frame, SUBJECT);
+    for (const { x, y } of crosses.map(grid.placeOf)) sketch.cross(x + 0.5, y + 0.5, 0.17, CROSS);
+    for (const ring of rings) sketch.circle(...ring, RING);
+  };
+
+export const ringInCell = (grid, cell) => [grid.columnOf[cell] + 0.5, grid.rowOf[cell] + 0.5, 0.32];

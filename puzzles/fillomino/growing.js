@@ -1,13 +1,23 @@
+import { pointingOut } from '../common/arrangements.js';
 import { bitOf } from './numbers.js';
-import { showPattern } from './pattern.js';
-import { evidenceFor, fits, isEliminated, measureRoom, noteGroup } from './room.js';
+import { barredRound, evidenceFor, fits, isEliminated, measureRoom, noteGroup } from './room.js';
 import { growingGroups, touchedGroups } from './scopes.js';
 
 /** Techniques that follow one group as it grows. */
 
-const placesOf = (board, cells) => cells.map(board.grid.placeOf);
-
 export const describeGroup = (board, root) => ({ number: board.numbers[root], size: board.sizes[root] });
+
+/** The first page of a step about one group. It alone is framed, and the rest of the evidence speaks for itself. */
+export function aboutGroup(board, root, evidence, crosses = []) {
+  const members = board.membersOf(root);
+  return {
+    ...evidence,
+    isQuiet: true,
+    values: describeGroup(board, root),
+    home: members.map(board.grid.placeOf),
+    draw: pointingOut(board.grid, { frame: members, crosses }),
+  };
+}
 
 /** The one empty cell beside a group that it can take, or -1. `isExit` judges those that touch another equal number or have it struck. */
 function soleExit(board, root, isExit) {
@@ -60,7 +70,8 @@ const exitTechnique = (fields, isExit) => ({
     return {
       ...evidenceFor(board, () => [noteGroup(board, root), soleExit(board, root, isExit)]),
       values: describeGroup(board, root),
-      draw: showPattern(board, { group: members, crosses: barred }),
+      home: members.map(board.grid.placeOf),
+      draw: pointingOut(board.grid, { frame: members, crosses: barred }),
     };
   },
 });
@@ -73,15 +84,12 @@ function explainRoom(board, root, avoided) {
   const number = board.numbers[root];
   const evidence = evidenceFor(board, () => measureRoom(board, root, number, avoided, number + 1));
   const cells = board.room.list();
-  const crosses = cells
-    .flatMap(board.grid.neighboursOf)
-    .filter((cell) => board.numbers[cell] === 0 && cell !== avoided && !cells.includes(cell));
-  const dots = avoided < 0 ? [] : cells.filter((cell) => board.numbers[cell] === 0);
+  const crosses = barredRound(board, cells, number).filter((cell) => cell !== avoided);
   return {
-    ...evidence,
+    ...aboutGroup(board, root, evidence, crosses),
+    key: crosses.length > 0 ? 'crossed' : 'text',
     values: { number, room: cells.length },
-    area: placesOf(board, cells),
-    draw: showPattern(board, { group: board.membersOf(root), crosses, dots }),
+    area: cells.map(board.grid.placeOf),
   };
 }
 

@@ -1,17 +1,14 @@
 import { range } from '../../engine/lists.js';
-import { MOST_CASES } from '../common/arrangements.js';
-import { showPattern } from './pattern.js';
+import { MOST_CASES } from '../../engine/shapes/list.js';
+import { aboutGroup } from './growing.js';
 import { evidenceFor, hasRoom, isDeadCell } from './room.js';
 import { growingGroups } from './scopes.js';
+import { LARGEST_DEAD_POCKET, MOST_PUSHED_SHAPES, walkOfAgreement, walkOfHarms } from './shapeProofs.js';
 
 /**
  * Techniques that go through a group's few shapes, and drop those that harm something beside them.
  * A harm is a function of a cell beside the pencilled shape, which is empty or in an unfinished group.
  */
-
-const LARGEST_DEAD_POCKET = 4;
-// Each of these is drawn, besides the shapes that push the neighbour aside.
-const MOST_PUSHED_SHAPES = 3;
 
 const chokes = (board, cell) => board.numbers[cell] !== 0 && !hasRoom(board, cell, board.numbers[cell]);
 
@@ -36,8 +33,8 @@ function knocksOn(board, cell) {
 /** The first cell beside a shape that it harms, or -1. Only the harm that is found goes into the evidence. */
 function victimOf(board, shapes, shape, harms) {
   const { seen, beside, numbers, roots, sizes } = board;
-  const { cells, tried, number } = shapes;
-  const outerNumber = board.shapes[0].number;
+  const { cells, tried, kind: number } = shapes;
+  const outerNumber = board.shapes[0].kind;
   const stamp = ++tried.stamp;
   let victim = -1;
   board.seen = null;
@@ -53,10 +50,7 @@ function victimOf(board, shapes, shape, harms) {
     }
   }
   board.seen = seen;
-  if (seen !== null && victim >= 0) {
-    seen.harms.push({ isOuter: shapes === board.shapes[0], cells: shapes.cellsOf(shape), number, victim });
-    harms(board, victim);
-  }
+  if (seen !== null && victim >= 0) harms(board, victim);
   shapes.pencil(shape, 0);
   return victim;
 }
@@ -65,7 +59,7 @@ const isHarmless = (board, shape, harms) => harms === null || victimOf(board, bo
 
 /** Concludes each cell that all the harmless shapes fill. */
 function findSharedCell(board, root, harms) {
-  const { suspects, truth, tooManyShapesAt, version } = board;
+  const { truth, tooManyShapesAt, version } = board;
   const shapes = board.shapes[0];
   if (tooManyShapesAt[root] === version) return false;
   if (!shapes.list(root, MOST_CASES)) {
@@ -75,29 +69,17 @@ function findSharedCell(board, root, harms) {
   let first = 0;
   while (first < shapes.count && !(truth === null ? isHarmless(board, first, harms) : shapes.isPlanted(first))) first++;
   if (first === shapes.count) return false;
+  const { cells } = shapes.agreed;
   let count = 0;
-  for (let at = shapes.starts[first]; at < shapes.starts[first + 1]; at++) suspects[count++] = shapes.cells[at];
-  // From the far end, since those shapes have least in common with the first.
-  for (let shape = shapes.count - 1; shape >= (truth === null ? first : 0) && count > 0; shape--) {
-    let shared = 0;
-    for (let i = 0; i < count; i++) if (shapes.holds(shape, suspects[i])) shared++;
-    if (shared === count || !isHarmless(board, shape, harms)) continue;
-    shared = 0;
-    for (let i = 0; i < count; i++) if (shapes.holds(shape, suspects[i])) suspects[shared++] = suspects[i];
-    count = shared;
-  }
+  for (let at = shapes.starts[first]; at < shapes.starts[first + 1]; at++) cells[count++] = shapes.cells[at];
+  shapes.agreed.count = count;
+  count = shapes.narrowAgreement(truth === null ? first : 0, isHarmless, board, harms);
   for (let i = 0; i < count; i++) {
-    board.concludeNumber(suspects[i], shapes.number);
-    if (board.step(suspects[i])) return true;
+    board.concludeNumber(cells[i], shapes.kind);
+    if (board.step(cells[i])) return true;
   }
   return false;
 }
-
-/** Givens become premises like any other number, and are only tinted, so that the lines and rings stand out. */
-const withoutOutlines = (board, { clues, premises }) => ({
-  premises: [...clues.map((cell) => board.factOfMark(cell, board.numbers[cell])), ...premises],
-  focus: premises.filter((fact) => board.numberOfFact(...fact) === 0).map(([cell]) => cell),
-});
 
 const shapeTechnique = (id, tier, harms) => ({
   id,
@@ -108,31 +90,13 @@ const shapeTechnique = (id, tier, harms) => ({
   find: (board, root) => findSharedCell(board, root, harms),
   explain(board, root, target) {
     const shapes = board.shapes[0];
-    const all = range(shapes.count);
-    const shown = harms === null ? all : all.filter((shape) => !shapes.holds(shape, target));
-    const done = [];
     const evidence = evidenceFor(board, () => {
       shapes.list(root, MOST_CASES);
-      board.seen.harms = done;
-      if (harms !== null) for (const shape of shown) victimOf(board, shapes, shape, harms);
+      for (const shape of range(shapes.count)) if (!shapes.holds(shape, target)) isHarmless(board, shape, harms);
     });
-    const direct = done.filter(({ isOuter }) => isOuter);
-    const pushed = done.filter(({ isOuter }) => !isOuter);
-    const holding = (number) => range(board.grid.size).filter((cell) => board.numbers[cell] === number);
-    const wayOf = ({ number, cells }) => ({ cells, joined: holding(number) });
-    const { number } = shapes;
-    const agreed = shown.map((shape) => ({ cells: shapes.cellsOf(shape), joined: holding(number), spared: target }));
     return {
-      ...withoutOutlines(board, evidence),
-      key: harms === knocksOn && pushed.length === 0 ? 'stuck' : 'text',
-      values: { number, count: shown.length },
-      draw: showPattern(board, {
-        group: board.membersOf(root),
-        ways: harms === null ? agreed : direct.map(wayOf),
-        pushedWays: pushed.map(wayOf),
-        rings: direct.map(({ victim }) => victim),
-        squares: pushed.map(({ victim }) => victim),
-      }),
+      ...aboutGroup(board, root, evidence),
+      walk: () => (harms === null ? walkOfAgreement : walkOfHarms)(board, root, target, evidence.premises),
     };
   },
 });

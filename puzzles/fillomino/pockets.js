@@ -1,5 +1,5 @@
 import { rimOf } from '../../engine/connectivity/flood.js';
-import { showPattern } from './pattern.js';
+import { walkOfLastNumber } from './numberProofs.js';
 import { evidenceFor, largestPocketFor, measurePocket, noteGroup, SEVERAL, soleNumberAt } from './room.js';
 import { hemmedCells, pocketCells } from './scopes.js';
 
@@ -59,7 +59,9 @@ const lastNumber = (fields, largestFor, accepts) => ({
     return board.step(number);
   },
   explain(board, cell, number) {
+    measurePocket(board, cell, largestPocketFor(board, cell));
     const cells = board.pocket.list();
+    const area = cells.map(board.grid.placeOf);
     const alike = rimOf(board.grid, cells).filter((other) => board.numbers[other] === number);
     const evidence = evidenceFor(board, () => {
       measurePocket(board, cell, largestFor(board, cell));
@@ -68,10 +70,11 @@ const lastNumber = (fields, largestFor, accepts) => ({
     });
     return {
       ...evidence,
-      key: fields.id === 'only-number' && number === 1 ? 'one' : 'text',
-      values: { number, pocket: cells.length },
-      area: cells.map(board.grid.placeOf),
-      draw: showPattern(board, { dots: cells.filter((other) => other !== cell) }),
+      isQuiet: true,
+      values: { number, count: cells.length },
+      area,
+      home: cells.length > 1 ? area : undefined,
+      walk: () => walkOfLastNumber(board, cell, number, evidence.premises),
     };
   },
 });

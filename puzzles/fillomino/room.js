@@ -1,3 +1,4 @@
+import { rimOf } from '../../engine/connectivity/flood.js';
 import { unique } from '../../engine/lists.js';
 import { bitOf, LARGE } from './numbers.js';
 
@@ -106,15 +107,20 @@ export function measureRoom(board, start, number, avoided, enough) {
 
 export const hasRoom = (board, cell, number) => measureRoom(board, cell, number, -1, number) >= number;
 
-/** Whether an empty cell could lie in a new group of `number`, or is near enough to one on the board. */
-function isWithinReach(board, start, number) {
+/** The empty cells round a room that are left out of it because they would make too large a group. For explanations. */
+export const barredRound = (board, cells, number) =>
+  rimOf(board.grid, cells).filter((cell) => board.numbers[cell] === 0 && !isEliminated(board, cell, number));
+
+/** Whether an empty cell could lie in a new group of `number`, or is near enough to one on the board. If not, `board.room` holds the cells tried. */
+export function isWithinReach(board, start, number) {
   const { room, beside, numbers, distance } = board;
   const { cells, stamps } = room;
   const stamp = ++room.stamp;
   stamps[start] = stamp;
   cells[0] = start;
   distance[start] = 1;
-  for (let i = 0, count = 1, free = 0; i < count; i++) {
+  let count = 1;
+  for (let i = 0, free = 0; i < count; i++) {
     const cell = cells[i];
     if (isEliminated(board, cell, number)) continue;
     const joined = sizeBeside(board, cell, number, -1);
@@ -132,6 +138,7 @@ function isWithinReach(board, start, number) {
       distance[next] = distance[cell] + 1;
     }
   }
+  room.count = count;
   return false;
 }
 

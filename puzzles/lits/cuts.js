@@ -3,7 +3,6 @@ import { rimOf } from '../../engine/connectivity/flood.js';
 import { range } from '../../engine/lists.js';
 import { clash, evidenceOfClashes } from './clashes.js';
 import { TOUCHES_KNOWN_TWIN } from './levels.js';
-import { covers } from './tetrominoes.js';
 
 /** The two faults of a piece that would keep the shading from connecting. */
 
@@ -84,28 +83,38 @@ function sideOfCut(board, piece, missed, usable) {
   return flood.clear().add(missed).spread(usable, YES) < near.length ? flood.list() : near;
 }
 
-/** The smaller of what a piece reaches and what it misses. */
-function smallerSideOf(board, piece, usable) {
-  cellMissed(board, piece, usable);
-  const missed = range(board.grid.size).filter((cell) => usable[cell] !== NO && !board.flood.has(cell));
-  return missed.length > 0 && missed.length < board.flood.count ? missed : board.flood.list();
+/** For explanations: the smaller side of the cut that a piece makes if the `lost` cells are unshaded, or null. */
+export function partCutOff(board, piece, region, lost) {
+  const { flood } = board;
+  const usable = usableWith(board, piece, region);
+  for (const cell of lost) usable[cell] = NO;
+  const missed = cellMissed(board, piece, usable);
+  if (missed < 0) return null;
+  const near = flood.list();
+  const needed =
+    usable[missed] === YES ? [missed] : board.cellsIn(board.regionOf[missed]).filter((cell) => usable[cell] !== NO);
+  flood.clear();
+  for (const cell of needed) flood.add(cell);
+  return flood.spread(usable, YES) > 0 && flood.count < near.length ? flood.list() : near;
 }
 
-/** The part of the board that hangs on a region, the same whichever of its pieces fails it. */
-function pictureOfBridge(board, piece, region) {
-  const side = smallerSideOf(board, piece, usableWith(board, piece, region));
-  return { frames: [side.filter((cell) => board.regionOf[cell] !== region)] };
-}
-
-/** The part that is shut in, the ways out that it loses, and the neighbours' pieces that would have used those. */
-function pictureOfSqueeze(board, piece, region) {
-  const { slots, regionOf, pieces, sieve } = board;
-  const side = smallerSideOf(board, piece, usableBesideNeighbours(board, piece, region));
-  const lost = rimOf(board.grid, side).filter((cell) => slots[cell] !== NO && regionOf[cell] !== region);
-  const options = lost.flatMap((cell) =>
-    sieve.survivorsOf(regionOf[cell], TOUCHES_KNOWN_TWIN).filter((other) => covers(pieces, other, cell)),
-  );
-  return { frames: [side], lost, options };
+/** For explanations: the parts of the board that must hold shading, and that meet the rest only in a region. */
+export function partsHangingOn(board, region) {
+  const { flood, slots, regionOf } = board;
+  const { usable } = board.sieve;
+  usable.set(slots);
+  emptyRegion(board, usable, region);
+  const parts = [];
+  for (const cell of range(board.grid.size)) {
+    if (usable[cell] === NO) continue;
+    flood.clear().add(cell).spread(usable, YES);
+    const part = flood.list();
+    const isWhole = (other) => board.cellsIn(other).every((inside) => slots[inside] === NO || flood.has(inside));
+    if (part.some((inside) => slots[inside] === YES) || part.some((inside) => isWhole(regionOf[inside])))
+      parts.push(part);
+    for (const inside of part) usable[inside] = NO;
+  }
+  return parts;
 }
 
 /** The fault of a piece that parts the cells which `usableOf` leaves for shading. */
@@ -122,7 +131,7 @@ const cutsOff = (usableOf, moreEvidence) => ({
   },
 });
 
-const neighboursOf = ({ neighbourList, firstNeighbour }, region) =>
+export const neighboursOf = ({ neighbourList, firstNeighbour }, region) =>
   Array.from(neighbourList.subarray(firstNeighbour[region], firstNeighbour[region + 1]));
 
 const evidenceOfNeighbours = (board, piece, region) =>
@@ -130,5 +139,5 @@ const evidenceOfNeighbours = (board, piece, region) =>
     .filter((neighbour) => board.openIn[neighbour] > 0)
     .flatMap((neighbour) => evidenceOfClashes(board, piece, region, neighbour, TOUCHES_KNOWN_TWIN));
 
-export const failsAsBridge = { ...cutsOff(usableWith, () => []), mayApply: liesBetween, picture: pictureOfBridge };
-export const squeezesOff = { ...cutsOff(usableBesideNeighbours, evidenceOfNeighbours), picture: pictureOfSqueeze };
+export const failsAsBridge = { ...cutsOff(usableWith, () => []), mayApply: liesBetween };
+export const squeezesOff = cutsOff(usableBesideNeighbours, evidenceOfNeighbours);

@@ -1,6 +1,6 @@
 import { NO, YES } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
-import { MOST_CASES } from '../common/arrangements.js';
+import { MOST_CASES } from '../../engine/shapes/list.js';
 import { blockFilledBy, clash, evidenceOfClashes, shadedInBlock } from './clashes.js';
 import { failsAsBridge, squeezesOff } from './cuts.js';
 import { CROWDS_OUT_MANY, ISOLATED, TOUCHES_KNOWN_TWIN } from './levels.js';
@@ -9,8 +9,7 @@ import { cellsOfPiece } from './tetrominoes.js';
 /**
  * What can be wrong with a piece that fits its region. `find(board, piece, region)` gives a witness, or -1 if nothing is.
  * `mayApply(board, region)`, where there is one, spares the search in regions that cannot have the fault.
- * `evidence(board, piece, region, witness)` lists the cells whose marks show it. `picture`, with the same arguments, may give
- * the `frames` round what it troubles, a neighbour's `options` and the cells that are `lost`.
+ * `evidence(board, piece, region, witness)` lists the cells whose marks show it.
  */
 
 // A neighbour with no more options than this can be taken in at once.
@@ -47,17 +46,12 @@ function isBoundToBe(board, region, shape) {
   return true;
 }
 
-function hasWayOut({ slots, regionOf, pieces: { rim, firstRim } }, piece, region) {
+export function hasWayOut({ slots, regionOf, pieces: { rim, firstRim } }, piece, region) {
   for (let at = firstRim[piece], end = firstRim[piece + 1]; at < end; at++) {
     if (slots[rim[at]] !== NO && regionOf[rim[at]] !== region) return true;
   }
   return false;
 }
-
-const pictureOfOptions = (board, region, level) => ({
-  frames: [board.cellsIn(region)],
-  options: board.sieve.survivorsOf(region, level),
-});
 
 /** The fault of a piece that clashes with all of a neighbour's survivors of a level, if those are few. */
 const leavesNoPiece = (level, mostOptions) => ({
@@ -74,16 +68,7 @@ const leavesNoPiece = (level, mostOptions) => ({
     return -1;
   },
   evidence: (board, piece, region, neighbour) => evidenceOfClashes(board, piece, region, neighbour, level),
-  picture: (board, piece, region, neighbour) => pictureOfOptions(board, neighbour, level),
 });
-
-/** The options that a piece leaves a neighbour, and what each of those would trouble in turn. */
-function pictureOfChain(board, piece, region, neighbour) {
-  const { sieve } = board;
-  const options = sieve.survivorsOf(neighbour, TOUCHES_KNOWN_TWIN).filter((other) => !clash(board, piece, other));
-  const further = options.flatMap((option) => pictureOfFault(board, option, neighbour).frames);
-  return { frames: [board.cellsIn(neighbour), ...further], options };
-}
 
 export const FAULTS = [
   {
@@ -103,17 +88,10 @@ export const FAULTS = [
   {
     find: (board, piece, region) => shadedBeside(board, piece, region, isBoundToBe),
     evidence: (board, piece, region, cell) => board.sieve.evidenceFor(board.regionOf[cell], ISOLATED),
-    picture: (board, piece, region, cell) => pictureOfOptions(board, board.regionOf[cell], ISOLATED),
   },
   failsAsBridge,
   leavesNoPiece(TOUCHES_KNOWN_TWIN, FEW_OPTIONS),
   leavesNoPiece(TOUCHES_KNOWN_TWIN, MOST_CASES),
   squeezesOff,
-  { ...leavesNoPiece(CROWDS_OUT_MANY, MOST_CASES), picture: pictureOfChain },
+  leavesNoPiece(CROWDS_OUT_MANY, MOST_CASES),
 ];
-
-/** What to draw of the fault at which a piece fell. */
-export function pictureOfFault(board, piece, region) {
-  const { find, picture } = FAULTS[board.sieve.fellAt[piece] - 1];
-  return { frames: [], options: [], lost: [], ...picture?.(board, piece, region, find(board, piece, region)) };
-}

@@ -10,7 +10,6 @@ import { generator } from './generator.js';
 import { look } from './look.js';
 import {
   bridge,
-  crowdedOut,
   fourCells,
   isolated,
   knownShape,
@@ -22,6 +21,7 @@ import {
   squeeze,
   twinShape,
   twoRegions,
+  twoRegionsWithMany,
 } from './placements.js';
 import { rules } from './rules.js';
 
@@ -45,7 +45,7 @@ export const lits = {
     knownShape,
     bridge,
     twoRegions,
-    crowdedOut,
+    twoRegionsWithMany,
     squeeze,
     regionChain,
   ].map(tintingAreaAlone),

@@ -1,9 +1,10 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
-import { MOST_CASES } from '../common/arrangements.js';
+import { MOST_CASES } from '../../engine/shapes/list.js';
+import { framingShape } from '../common/arrangements.js';
 import { everyRegion, nearRegions, ownRegion } from './board.js';
 import * as levels from './levels.js';
-import { fallenPieces, showFaults, tracePieces } from './pictures.js';
-import { covers } from './tetrominoes.js';
+import { walkOfFaults, walkOfOverlap } from './pieceProofs.js';
+import { cellsOfPiece, covers } from './tetrominoes.js';
 
 /** Techniques about where a region's tetromino can lie. */
 
@@ -21,6 +22,8 @@ function concludeCovered(board, region, covering, count, mask) {
   }
 }
 
+const aboutRegion = (board, region) => ({ area: board.areaOf(region), home: board.areaOf(region) });
+
 export const fourCells = {
   id: 'four-cells',
   tier: 1,
@@ -33,7 +36,7 @@ export const fourCells = {
   explain: (board, region) => ({
     key: board.sizeOf[region] === 4 ? 'text' : 'left',
     premises: board.cellsIn(region).filter((cell) => board.slots[cell] === NO),
-    area: board.areaOf(region),
+    ...aboutRegion(board, region),
   }),
 };
 
@@ -44,10 +47,10 @@ export const regionComplete = {
   scope: ownRegion,
   find: (board, region) =>
     board.openIn[region] > 0 && board.shadedIn[region] === 4 && concludeInRegion(board, region, NO),
-  explain: (board, region) => ({ premises: board.shadedCellsIn(region), area: board.areaOf(region) }),
+  explain: (board, region) => ({ premises: board.shadedCellsIn(region), ...aboutRegion(board, region) }),
 };
 
-const explainFitting = (board, region) => ({ premises: board.marksThatMatter(region), area: board.areaOf(region) });
+const explainFitting = (board, region) => ({ premises: board.marksThatMatter(region), ...aboutRegion(board, region) });
 
 export const overlap = {
   id: 'overlap',
@@ -60,11 +63,12 @@ export const overlap = {
     concludeCovered(board, region, board.sieve.tally(region, 0), count, YES);
     return board.step();
   },
-  explain: (board, region) => ({
-    ...explainFitting(board, region),
-    values: { count: board.fitting[region] },
-    draw: tracePieces(board, board.piecesIn(region)),
-  }),
+  explain(board, region) {
+    const pieces = board.piecesIn(region);
+    const told = { ...explainFitting(board, region), values: { count: pieces.length } };
+    if (pieces.length === 1) return { ...told, draw: framingShape(board.grid, cellsOfPiece(board.pieces, pieces[0])) };
+    return { ...told, walk: () => walkOfOverlap(board, region, told.premises) };
+  },
 };
 
 export const outOfReach = {
@@ -113,15 +117,14 @@ const withoutFaults = (id, tier, level) => ({
     return false;
   },
   explain(board, region, mask) {
-    const fallen = fallenPieces(board, region, level, mask);
-    const left = board.sieve.survivorsOf(region, level);
-    // Most pieces fail as a bridge, so it is plainer to show the few that serve.
-    const showsLeft = level === levels.CUTS_OFF && left.length < fallen.length;
+    const premises = board.sieve.evidenceFor(region, level);
     return {
-      key: `${mask === YES ? 'shade' : 'dot'}${showsLeft ? 'ByRest' : ''}`,
-      premises: board.sieve.evidenceFor(region, level),
-      area: board.areaOf(region),
-      draw: showFaults(board, region, fallen, showsLeft ? left : fallen),
+      ...aboutRegion(board, region),
+      key: mask === YES ? 'shade' : 'dot',
+      values: { count: board.pendingCount },
+      premises,
+      isQuiet: true,
+      walk: () => walkOfFaults(board, region, premises, mask, level >= levels.SQUEEZES_OFF),
     };
   },
 });
@@ -132,6 +135,6 @@ export const knownShape = withoutFaults('known-shape', 3, levels.TOUCHES_KNOWN_T
 export const isolated = withoutFaults('isolated', 2, levels.ISOLATED);
 export const bridge = withoutFaults('bridge', 3, levels.CUTS_OFF);
 export const twoRegions = withoutFaults('two-regions', 4, levels.CROWDS_OUT);
-export const crowdedOut = withoutFaults('crowded-out', 5, levels.CROWDS_OUT_MANY);
+export const twoRegionsWithMany = withoutFaults('two-regions', 5, levels.CROWDS_OUT_MANY);
 export const squeeze = withoutFaults('squeeze', 5, levels.SQUEEZES_OFF);
 export const regionChain = withoutFaults('region-chain', 5, levels.STARTS_CHAIN);

@@ -1,246 +1,116 @@
 import { EITHER } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { fewestOf, range, unique } from '../../engine/lists.js';
-import { MOST_CASES, traceShapes } from '../common/arrangements.js';
-import { centreOf } from '../common/places.js';
-import { CLUE } from '../common/sketch.js';
-import { endCountOf, endOf, explainDuty, kindOf } from './duties.js';
-import { pointOut } from './pointers.js';
-import { fenceOf, FOOTPRINT, wideEvidence } from './reach.js';
+import { MOST_CASES } from '../../engine/shapes/list.js';
+import {
+  ANY_HARM,
+  CROWDS,
+  CUTS_SEA,
+  getsTo,
+  harmOf,
+  isHarmless,
+  layFootprint,
+  listConcerns,
+  MISSES_TARGET,
+  targetMissedBy,
+} from './harms.js';
+import { aboutIsland, fenceOf } from './reach.js';
 import { everyIsland } from './room.js';
+import { walkOfIsland } from './shapeProofs.js';
 import { MOST_SHAPES } from './shapes.js';
+import { explainTarget } from './targets.js';
 import { LAND, SEA } from './terrain.js';
 
-/** Techniques that list an island's shapes, drop those that cannot work, and take what the rest have in common. */
+/** The technique that lists an island's shapes, drops those that do harm, and takes what the rest have in common. */
 
-/** Lists the undecided cells in and beside the first shape that is kept. */
-function startAgreement({ shapes, slots }, shape) {
-  const { cells, count } = shapes.footprintOf(shape);
-  shapes.agreed.clear();
-  for (let i = 0; i < count; i++) if (slots[cells[i]] === EITHER) shapes.agreed.add(cells[i]);
-}
+// An island that needs more cells than this is Extreme work to list, however few its shapes turn out to be.
+const LONGEST_AT_A_GLANCE = 9;
+const PLAIN_HARMS = [MISSES_TARGET, CUTS_SEA, CROWDS];
+const KEYS = { 0: 'text', [MISSES_TARGET]: 'targets', [CUTS_SEA]: 'sea', [CROWDS]: 'room', [ANY_HARM]: 'harms' };
 
-/** Drops the cells that a further shape would not make what the first does. */
-function narrowAgreement({ shapes }, shape) {
-  const { agreed, kept } = shapes;
-  let count = 0;
-  for (let i = 0; i < agreed.count; i++) {
-    const cell = agreed.cells[i];
-    if (shapes.holds(kept[0], cell) ? shapes.holds(shape, cell) : shapes.borders(shape, cell))
-      agreed.cells[count++] = cell;
+/** Leaves in `shapes.agreed` the undecided cells on which the harmless shapes agree, if those are few. Returns how many. */
+function findAgreement(board, harms) {
+  const { shapes, slots } = board;
+  const { agreed, cells, starts, count } = shapes;
+  let first = 0;
+  while (first < count && !isHarmless(board, first, harms)) first++;
+  if (first === count) return 0;
+  shapes.first = first;
+  const footprint = layFootprint(board, cells, starts[first], starts[first + 1]);
+  agreed.clear();
+  for (let i = 0; i < footprint.count; i++) if (slots[footprint.cells[i]] === EITHER) agreed.add(footprint.cells[i]);
+  if (shapes.narrowAgreement(first, isHarmless, board, harms) === 0) return 0;
+  for (let shape = first + 1, kept = 1; shape < count && count > MOST_CASES; shape++) {
+    if (isHarmless(board, shape, harms) && ++kept > MOST_CASES) return 0;
   }
-  agreed.count = count;
+  return agreed.count;
 }
 
-/** Keeps the shapes that pass a test, and concludes what they agree on if they are few. */
-function concludeFromShapes(board, passes, subject) {
+function offerAgreement(board, island, harms) {
   const { shapes } = board;
-  const { agreed, kept, count } = shapes;
-  shapes.keptCount = 0;
-  for (let i = 0; i < count; i++) {
-    // The two ends of the list differ most, so taking turns between them soon ends an agreement.
-    const shape = i & 1 ? count - 1 - (i >> 1) : i >> 1;
-    if (!passes(board, shape, subject)) continue;
-    if (shapes.keptCount === MOST_CASES) return;
-    kept[shapes.keptCount++] = shape;
-    if (shapes.keptCount === 1) startAgreement(board, shape);
-    else narrowAgreement(board, shape);
-    if (agreed.count === 0) return;
-  }
-  for (let i = 0; i < agreed.count && shapes.keptCount > 0; i++) {
-    board.conclude(agreed.cells[i], shapes.holds(kept[0], agreed.cells[i]) ? LAND : SEA);
-  }
+  const { cells, count } = shapes.agreed;
+  for (let i = 0; i < count; i++) board.conclude(cells[i], shapes.holds(shapes.first, cells[i]) ? LAND : SEA);
+  return board.step(island, harms);
 }
 
-const countShapes = (board, island, most) => (board.isGrowing(island) ? board.shapes.list(island, most) : 0);
-
-const BEHIND_NUMBER = { layer: CLUE, fill: 'evidenceTint' };
-
-const keptOf = ({ shapes }) => Array.from(shapes.kept.subarray(0, shapes.keptCount));
-
-function explainShapes(board, island, premises = [], pointers = {}) {
+/** The marks that show each harmful shape to be so. */
+function evidenceOfHarms(board, island, harms) {
   const { shapes, grid } = board;
-  const whole = keptOf(board).map((shape) => [...board.cellsOf(island), ...shapes.cellsOf(shape)]);
+  const all = range(shapes.count);
+  const missing = harms & MISSES_TARGET ? all.filter((shape) => targetMissedBy(board, shape) >= 0) : [];
+  const rulesOutAll = (targets) => missing.every((shape) => targets.some((target) => !getsTo(board, shape, target)));
+  const targets = fewestOf(unique(missing.map((shape) => targetMissedBy(board, shape))), rulesOutAll);
+  const done = all.flatMap((shape) => (!missing.includes(shape) && harmOf(board, shapes.cellsOf(shape), harms)) || []);
+  return [
+    ...targets.flatMap((target) => explainTarget(board, target, [island])),
+    ...unique(done.flatMap(({ rival }) => rival ?? [])).flatMap((rival) => fenceOf(board, rival)),
+    ...done.flatMap(({ side, seas }) => (side ? [...seas, ...rimOf(grid, side)] : [])),
+  ];
+}
+
+function explain(board, site, island, harms) {
   // Land just beyond the island's reach rules out the shapes that would touch it.
   const touched = board.reach
     .measure(island)
     .list()
     .flatMap((cell) => board.groupsBeside(cell).flatMap((group) => board.cellsOf(group)));
-  const trace = traceShapes(grid, whole);
-  const point = pointOut(board, pointers);
+  const premises = unique([...fenceOf(board, island), ...touched, ...evidenceOfHarms(board, island, harms)]);
   return {
-    values: { clue: board.clues[island], count: whole.length, ...grid.addressOf(island) },
-    ...wideEvidence(board, [island], unique([...fenceOf(board, island), ...touched, ...premises])),
-    draw(sketch) {
-      trace(sketch);
-      sketch.circle(...centreOf(grid.placeOf(island)), 0.27, BEHIND_NUMBER);
-      point(sketch);
-    },
+    ...aboutIsland(board, island, premises),
+    key: KEYS[harms],
+    walk: () => walkOfIsland(board, island, harms, premises),
   };
 }
 
-const always = () => true;
+const shapesTechnique = { id: 'shapes-agree', sweeping: true, scope: everyIsland, explain };
 
-export const shapesAgree = {
-  id: 'shapes-agree',
+export const fewShapesAgree = {
+  ...shapesTechnique,
   tier: 4,
-  sweeping: true,
-  scope: everyIsland,
   find(board, site) {
     const island = board.islands[site];
-    if (countShapes(board, island, MOST_CASES) === 0) return false;
-    concludeFromShapes(board, always, 0);
-    return board.step(island);
-  },
-  explain: (board, site, island) => explainShapes(board, island),
-};
-
-function doesDuty(board, shape, duty) {
-  for (let end = 0; end < endCountOf(board, duty); end++)
-    if (board.shapes.holds(shape, endOf(board, duty, end))) return true;
-  return false;
-}
-
-export const shapesWithDuty = {
-  id: 'shapes-with-duty',
-  tier: 5,
-  sweeping: true,
-  scope: everyIsland,
-  find(board, site) {
-    const island = board.islands[site];
-    if (!board.isGrowing(island)) return false;
-    const { cells, count, servantOf } = board.duties.update();
-    for (let i = 0; i < count; i++) {
-      const duty = cells[i];
-      if (servantOf[duty] !== island) continue;
-      if (countShapes(board, island, MOST_SHAPES) === 0) return false;
-      concludeFromShapes(board, doesDuty, duty);
-      if (board.step(island, duty)) return true;
-    }
-    return false;
-  },
-  explain: (board, site, island, duty) => ({
-    ...explainShapes(board, island, explainDuty(board, duty, [island]), { duties: [duty] }),
-    key: kindOf(board, duty),
-  }),
-};
-
-/** Floods one part of the sea as it would be with a shape. Returns a sea cell outside that part, or -1. */
-function seaCutOffBy(board, shape) {
-  const map = board.shapes.mapWith(shape);
-  const flood = board.flood.clear();
-  const { stamps, stamp } = flood;
-  const { size } = board.grid;
-  for (let cell = 0; cell < size; cell++) {
-    if (map[cell] !== SEA || stamps[cell] === stamp) continue;
-    if (flood.count > 0) return cell;
-    flood.add(cell).spread(map, SEA);
-  }
-  return -1;
-}
-
-const keepsSeaWhole = (board, shape) => seaCutOffBy(board, shape) < 0;
-
-/** For shapes that cut the sea: a sea cell on each side and the land round the smaller one, and a few cells that stand for those sides. */
-function explainCuts(board, cutting) {
-  const { flood, shapes, grid } = board;
-  const premises = [];
-  const cutOff = [];
-  for (const shape of cutting) {
-    const beyond = seaCutOffBy(board, shape);
-    const near = flood.list();
-    flood.clear().add(beyond).spread(shapes.map, SEA);
-    const side = flood.count < near.length ? flood.list() : near;
-    premises.push(near[0], beyond, ...rimOf(grid, side));
-    if (!side.some((cell) => cutOff.includes(cell)))
-      cutOff.push(side.find((cell) => board.slots[cell] === SEA) ?? side[0]);
-  }
-  return { premises, cutOff };
-}
-
-const cutsSea = (board) => (shape) => !keepsSeaWhole(board, shape);
-
-export const shapesKeepSea = {
-  id: 'shapes-keep-sea',
-  tier: 5,
-  sweeping: true,
-  scope: everyIsland,
-  find(board, site) {
-    const island = board.islands[site];
-    if (countShapes(board, island, MOST_SHAPES) > 0) concludeFromShapes(board, keepsSeaWhole, 0);
-    return board.step(island);
-  },
-  explain(board, site, island) {
-    const { premises, cutOff } = explainCuts(board, range(board.shapes.count).filter(cutsSea(board)));
-    return explainShapes(board, island, premises, { cutOff });
+    if (!board.isGrowing(island) || board.needs(island) > LONGEST_AT_A_GLANCE) return false;
+    if (board.shapes.list(island, MOST_CASES) === 0) return false;
+    return findAgreement(board, 0) > 0 && offerAgreement(board, island, 0);
   },
 };
 
-/** Lists the duties that only this island can do, and the islands that compete with it for a cell. */
-function listConcerns(board, island) {
-  const { ownDuties, rivals, islands } = board;
-  const { cells, count, servantOf } = board.duties.update();
-  board.work += board.grid.size >> 2;
-  ownDuties.clear();
-  rivals.clear();
-  for (let i = 0; i < count; i++) if (servantOf[cells[i]] === island) ownDuties.add(cells[i]);
-  const { rowOf, columnOf } = board.grid;
-  for (let i = 0; i < board.islandCount; i++) {
-    const other = islands[i];
-    const gap = Math.abs(rowOf[other] - rowOf[island]) + Math.abs(columnOf[other] - columnOf[island]);
-    if (other !== island && board.isGrowing(other) && gap < board.clues[other] + board.clues[island]) rivals.add(other);
-  }
-}
-
-function dutyMissedBy(board, shape) {
-  const { cells, count } = board.ownDuties;
-  for (let i = 0; i < count; i++) if (!doesDuty(board, shape, cells[i])) return cells[i];
-  return -1;
-}
-
-function islandCrowdedBy(board, shape) {
-  const { cells, count } = board.rivals;
-  board.shapes.footprintOf(shape);
-  for (let i = 0; i < count; i++) if (!board.reach.hasRoom(cells[i], FOOTPRINT)) return cells[i];
-  return -1;
-}
-
-const suitsNeighbours = (board, shape) =>
-  dutyMissedBy(board, shape) < 0 && islandCrowdedBy(board, shape) < 0 && keepsSeaWhole(board, shape);
-
-export const shapesLeaveRoom = {
-  id: 'shapes-leave-room',
+export const harmlessShapesAgree = {
+  ...shapesTechnique,
   tier: 5,
   simple: true,
-  sweeping: true,
-  scope: everyIsland,
   find(board, site) {
     const island = board.islands[site];
-    if (countShapes(board, island, MOST_SHAPES) === 0) return false;
+    if (!board.isGrowing(island) || board.shapes.list(island, MOST_SHAPES) === 0) return false;
     listConcerns(board, island);
-    concludeFromShapes(board, suitsNeighbours, 0);
-    return board.step(island);
-  },
-  explain(board, site, island) {
-    const shapes = range(board.shapes.count);
-    const dutiful = shapes.filter((shape) => dutyMissedBy(board, shape) < 0);
-    const whole = dutiful.filter((shape) => keepsSeaWhole(board, shape));
-    const witnesses = (list, witnessOf) =>
-      unique(list.map((shape) => witnessOf(board, shape))).filter((cell) => cell >= 0);
-    const rulesOutAll = (some) =>
-      shapes.every((shape) => dutiful.includes(shape) || some.some((duty) => !doesDuty(board, shape, duty)));
-    const duties = fewestOf(witnesses(shapes, dutyMissedBy), rulesOutAll);
-    const cuts = explainCuts(board, dutiful.filter(cutsSea(board)));
-    const crowded = witnesses(whole, islandCrowdedBy);
-    const premises = [
-      ...duties.flatMap((duty) => explainDuty(board, duty, [island])),
-      ...cuts.premises,
-      ...crowded.flatMap((rival) => fenceOf(board, rival)),
-    ];
-    const isOnlyDuties = dutiful.length === board.shapes.keptCount;
-    return {
-      ...explainShapes(board, island, premises, { duties, cutOff: cuts.cutOff, crowded }),
-      key: whole.length === shapes.length ? 'room' : isOnlyDuties ? 'duties' : 'text',
-    };
+    const most = findAgreement(board, ANY_HARM);
+    if (most === 0) return false;
+    // One kind of harm makes a plainer proof, so what it alone shows comes first.
+    for (let i = 0; i < PLAIN_HARMS.length; i++) {
+      const count = findAgreement(board, PLAIN_HARMS[i]);
+      if (count > 0 && offerAgreement(board, island, PLAIN_HARMS[i])) return true;
+      if (count === most) return false;
+    }
+    return findAgreement(board, ANY_HARM) > 0 && offerAgreement(board, island, ANY_HARM);
   },
 };

@@ -1,9 +1,9 @@
 import { EITHER, NO_CLUE } from '../../engine/board.js';
 import { ConnectedShadeBoard } from '../../engine/connectivity/connectedShade.js';
 import { Flood } from '../../engine/connectivity/flood.js';
-import { Duties } from './duties.js';
 import { Reach, ReachMap } from './reach.js';
 import { Shapes } from './shapes.js';
+import { Targets } from './targets.js';
 import { BARRED, LAND, UNCLAIMED } from './terrain.js';
 
 /** Known land falls into groups. A group with a number is an island and goes by that cell. One without is stray land. */
@@ -21,7 +21,9 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     this.islandCount = 0;
     this.exits = new Flood(grid);
     this.footprint = new Flood(grid);
-    this.ownDuties = new Flood(grid);
+    this.ownTargets = new Flood(grid);
+    // The slots as they would be with a shape.
+    this.map = new Int32Array(grid.size);
     this.way = new Flood(grid);
     this.suspects = new Int32Array(grid.size);
     this.rivals = new Flood(grid);
@@ -29,10 +31,10 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     this.exitsGroup = -1;
     this.exitsVersion = -1;
     this.reach = new Reach(this);
-    this.reachFromDuty = new Reach(this);
-    this.reachWithDuty = new Reach(this);
+    this.reachFromTarget = new Reach(this);
+    this.reachWithTarget = new Reach(this);
     this.reachMap = new ReachMap(this);
-    this.duties = new Duties(this);
+    this.targets = new Targets(this);
     this.shapes = new Shapes(this);
   }
 

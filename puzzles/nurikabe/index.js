@@ -3,9 +3,8 @@ import { bottleneck, onlyExit, walledOff } from '../../engine/connectivity/conne
 import { readClueRows, writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
 import { tintingAreaAlone } from '../common/shadeLook.js';
-import { shapesAgree, shapesKeepSea, shapesLeaveRoom, shapesWithDuty } from './agreement.js';
+import { fewShapesAgree, harmlessShapesAgree } from './agreement.js';
 import { NurikabeBoard } from './board.js';
-import { oneOwner, poolBreaker, spokenFor, twoDuties } from './duties.js';
 import { flags } from './flags.js';
 import { generator } from './generator.js';
 import {
@@ -18,6 +17,7 @@ import {
   tooBig,
 } from './islands.js';
 import { look } from './look.js';
+import { oneOwner, poolBreaker, spokenFor, twoTargets } from './reaching.js';
 import { exactRoom, needsRoom, outOfReach } from './room.js';
 import { rules } from './rules.js';
 
@@ -44,12 +44,10 @@ export const nurikabe = {
     needsRoom,
     oneOwner,
     poolBreaker,
-    shapesAgree,
+    fewShapesAgree,
     spokenFor,
-    shapesWithDuty,
-    shapesKeepSea,
-    twoDuties,
-    shapesLeaveRoom,
+    twoTargets,
+    harmlessShapesAgree,
   ].map(tintingAreaAlone),
   generator,
   look,

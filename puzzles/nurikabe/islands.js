@@ -22,6 +22,8 @@ const withRim = (board, group) => {
   return [...cells, ...rimOf(board.grid, cells)];
 };
 
+const homeOf = (board, group) => board.cellsOf(group).map(board.grid.placeOf);
+
 export const islandComplete = {
   id: 'island-complete',
   tier: 1,
@@ -33,7 +35,11 @@ export const islandComplete = {
     for (let i = 0; i < count; i++) board.conclude(cells[i], SEA);
     return board.step();
   },
-  explain: (board, island) => ({ values: { count: board.clues[island] }, premises: board.cellsOf(island) }),
+  explain: (board, island) => ({
+    values: { count: board.clues[island] },
+    premises: board.cellsOf(island),
+    home: homeOf(board, island),
+  }),
 };
 
 export const betweenIslands = {
@@ -75,6 +81,7 @@ export const islandExit = {
   explain: (board, island) => ({
     values: { clue: board.clues[island], count: board.needs(island) },
     premises: withRim(board, island),
+    home: homeOf(board, island),
   }),
 };
 
@@ -84,7 +91,7 @@ export const strayExit = {
   scope: groups,
   sweeping: true,
   find: (board, group) => board.isStray(group) && takeOnlyExit(board, group),
-  explain: (board, group) => ({ premises: withRim(board, group) }),
+  explain: (board, group) => ({ premises: withRim(board, group), home: homeOf(board, group) }),
 };
 
 /** The size of the group that a cell would make if it were land. */
@@ -144,6 +151,7 @@ export const lastCellCorner = {
   explain: (board, island) => ({
     values: { clue: board.clues[island] },
     premises: withRim(board, island),
+    home: homeOf(board, island),
     area: board.exitsOf(island).list().map(board.grid.placeOf),
   }),
 };

@@ -1,4 +1,5 @@
 import { Flood } from '../../engine/connectivity/flood.js';
+import { pointingOut } from '../common/arrangements.js';
 import { LAND, UNCLAIMED } from './terrain.js';
 
 /** In place of one blocked cell: all of `board.footprint`. */
@@ -122,7 +123,8 @@ export class ReachMap {
   }
 }
 
-const gapBetween = ({ rowOf, columnOf }, a, b) => Math.abs(rowOf[a] - rowOf[b]) + Math.abs(columnOf[a] - columnOf[b]);
+export const gapBetween = ({ rowOf, columnOf }, a, b) =>
+  Math.abs(rowOf[a] - rowOf[b]) + Math.abs(columnOf[a] - columnOf[b]);
 
 /** An island's cells, and the sea and land that hold it back: all of it, or what lies on the way to the targets. */
 export function fenceOf(board, island, blocked = -1, targets = null) {
@@ -154,13 +156,21 @@ export function fencesBefore(board, targets, spared = []) {
     .flatMap((island) => fenceOf(board, island, -1, targets));
 }
 
-/** Tints the islands that a hint names, and outlines only unfinished land: the sea and finished islands speak for themselves. */
-export function wideEvidence(board, islands, premises) {
-  const isUnfinished = (group) => board.isGrowing(group) || board.isStray(group);
+export const describeIsland = (board, island) => ({
+  clue: board.clues[island],
+  needs: board.needs(island),
+  ...board.grid.addressOf(island),
+});
+
+/** The first page of a step about one island. It alone is framed: the sea and the other islands speak for themselves. */
+export function aboutIsland(board, island, premises) {
+  const cells = board.cellsOf(island);
   return {
+    values: describeIsland(board, island),
     premises,
-    focus: premises.filter((cell) => board.slots[cell] === LAND && isUnfinished(board.groupOf[cell])),
-    area: islands.flatMap((island) => board.cellsOf(island)).map(board.grid.placeOf),
+    isQuiet: true,
+    home: cells.map(board.grid.placeOf),
+    draw: pointingOut(board.grid, { frame: cells }),
   };
 }
 

@@ -2,7 +2,7 @@ import { EITHER } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { unique } from '../../engine/lists.js';
 import { wholeBoard } from '../../engine/stage.js';
-import { areaOfReach, fenceOf, fencesBefore } from './reach.js';
+import { aboutIsland, areaOfReach, describeIsland, fenceOf, fencesBefore } from './reach.js';
 import { LAND, SEA } from './terrain.js';
 
 /** Techniques that count how far islands can grow. */
@@ -51,6 +51,7 @@ export const outOfReach = {
     return {
       values: { count: patch.length },
       premises: [...fencesBefore(board, patch), ...nearest],
+      isQuiet: true,
       area: nearest.flatMap((island) => areaOfReach(board, island)),
     };
   },
@@ -69,8 +70,7 @@ export const exactRoom = {
     return board.step(island);
   },
   explain: (board, site, island) => ({
-    values: { clue: board.clues[island] },
-    premises: fenceOf(board, island),
+    ...aboutIsland(board, island, fenceOf(board, island)),
     area: areaOfReach(board, island),
   }),
 };
@@ -99,8 +99,8 @@ export const needsRoom = {
     return false;
   },
   explain: (board, site, island, cell, room) => ({
-    values: { clue: board.clues[island], count: room },
-    premises: fenceOf(board, island, cell),
+    ...aboutIsland(board, island, fenceOf(board, island, cell)),
+    values: { ...describeIsland(board, island), count: room },
     area: areaOfReach(board, island, cell),
   }),
 };

@@ -2,7 +2,7 @@ import { blockRule } from '../../engine/connectivity/blocks.js';
 import { cutOffRule } from '../../engine/connectivity/connectedShade.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { everyCell } from '../../engine/stage.js';
-import { cellsOfDuty, explainDuty } from './duties.js';
+import { cellsOfTarget, explainTarget } from './targets.js';
 import { groups } from './islands.js';
 import { areaOfReach, fenceOf } from './reach.js';
 import { everyIsland } from './room.js';
@@ -76,8 +76,8 @@ export const rules = [
     scope: everyCell,
     find: (board, group) => board.isStray(group) && board.reachMap.update().count[group] === 0 && board.fail(),
     explain: (board, group) => ({
-      premises: explainDuty(board, group, []),
-      area: cellsOfDuty(board, group).map(board.grid.placeOf),
+      premises: explainTarget(board, group, []),
+      area: cellsOfTarget(board, group).map(board.grid.placeOf),
     }),
   },
 ];

@@ -438,21 +438,9 @@ export const LADDERS = {
     "firstLevel": 249,
     "lessonLevel": 262
    },
-   "shapes-with-duty": {
-    "firstLevel": 253,
-    "lessonLevel": 253
-   },
-   "shapes-keep-sea": {
-    "firstLevel": 241,
-    "lessonLevel": 260
-   },
    "two-duties": {
     "firstLevel": 269,
     "lessonLevel": 270
-   },
-   "shapes-leave-room": {
-    "firstLevel": 245,
-    "lessonLevel": 248
    }
   },
   "tutorial": "izbRMdGpVkpOzckpVrKKjs4rzcnRQRAmsTroQiACRdQQRcgYSVVsLbLRBjpgCFRoCNQDhECWAZAGYjALxDYE6TE0iAUA",
@@ -1081,10 +1069,6 @@ export const LADDERS = {
    "two-regions": {
     "firstLevel": 181,
     "lessonLevel": 197
-   },
-   "crowded-out": {
-    "firstLevel": 241,
-    "lessonLevel": 249
    },
    "squeeze": {
     "firstLevel": 245,

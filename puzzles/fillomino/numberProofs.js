@@ -1,0 +1,92 @@
+import { rimOf } from '../../engine/connectivity/flood.js';
+import { times, unique } from '../../engine/lists.js';
+import { trialBoardOf } from '../../engine/shapes/trialBoard.js';
+import { agree, given } from '../../engine/walk.js';
+import { pointingOut } from '../common/arrangements.js';
+import { barredRound, fits, hasRoom, isEliminated, isWithinReach, measurePocket } from './room.js';
+
+/** Why a number cannot go in a cell, or a group cannot be finished. Each reason is a stop's `key` and fields. */
+
+const groupsBeside = (board, cells, number) =>
+  unique(
+    cells
+      .flatMap(board.grid.neighboursOf)
+      .filter((next) => board.numbers[next] === number)
+      .flatMap((next) => board.membersOf(next)),
+  );
+
+/** For a number that `hasRoom` denies. Its `key` gains "Crossed" if cells are barred. */
+export function tooLittleRoom(board, cell, number, key) {
+  const { grid } = board;
+  hasRoom(board, cell, number);
+  const room = board.room.list();
+  const crosses = barredRound(board, room, number);
+  return {
+    key: crosses.length > 0 ? `${key}Crossed` : key,
+    values: { number, count: room.length, ...grid.addressOf(cell) },
+    area: room.map(grid.placeOf),
+    draw: pointingOut(grid, { crosses }),
+  };
+}
+
+function reasonAgainst(board, cell, number) {
+  const { grid } = board;
+  const framing = (cells) => pointingOut(grid, { frame: groupsBeside(board, cells, number) });
+  if (isEliminated(board, cell, number)) return { key: 'struck', values: { number } };
+  if (!fits(board, cell, number, -1)) {
+    return {
+      key: 'joinsTooMany',
+      values: { number, size: groupsBeside(board, [cell], number).length + 1 },
+      draw: framing([cell]),
+    };
+  }
+  if (!hasRoom(board, cell, number)) return tooLittleRoom(board, cell, number, 'noRoom');
+  isWithinReach(board, cell, number);
+  const tried = board.room.list();
+  const clear = tried.filter((other) => groupsBeside(board, [other], number).length === 0);
+  return {
+    key: 'tooFar',
+    values: { number, count: clear.length },
+    area: clear.map(grid.placeOf),
+    draw: framing(tried),
+  };
+}
+
+/** The pocket that an empty cell lies in, the numbers that it allows, and a reason against each of them but `kept`. */
+export function numbersTriedAt(board, cell, kept) {
+  const { grid, numbers } = board;
+  measurePocket(board, cell, grid.size);
+  const pocket = board.pocket.list();
+  const entering = rimOf(grid, pocket).filter((other) => !board.isFinished(other));
+  const allowed = unique([...times(pocket.length, (i) => i + 1), ...entering.map((other) => numbers[other])]);
+  allowed.sort((a, b) => a - b);
+  const dropped = allowed.filter((number) => number !== kept);
+  const finished = grid.neighboursOf(cell).filter((next) => dropped.includes(numbers[next]) && board.isFinished(next));
+  const touched = dropped.filter((number) => finished.some((next) => numbers[next] === number));
+  const touching = {
+    key: 'touchesFinished',
+    values: { numbers: touched, count: touched.length },
+    draw(sketch) {
+      for (const frame of finishedGroups) pointingOut(grid, { frame })(sketch);
+    },
+  };
+  const finishedGroups = finished.map((next) => board.membersOf(next));
+  const others = dropped.filter((number) => !touched.includes(number));
+  return {
+    values: { numbers: allowed, count: pocket.length, ...grid.addressOf(cell) },
+    area: pocket.map(grid.placeOf),
+    reasons: [
+      ...(touched.length > 0 ? [touching] : []),
+      ...others.map((number) => reasonAgainst(board, cell, number)),
+    ].map((reason) => ({ ...reason, at: [grid.placeOf(cell)] })),
+  };
+}
+
+export function walkOfLastNumber(board, cell, number, premises) {
+  const { reasons, ...pocket } = numbersTriedAt(trialBoardOf(board, premises), cell, number);
+  return [
+    given('pocket', { ...pocket, at: [board.grid.placeOf(cell)] }),
+    ...reasons.map(({ key, ...fields }) => given(key, fields)),
+    agree('lastNumber', { values: { number } }),
+  ];
+}

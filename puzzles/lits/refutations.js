@@ -1,0 +1,147 @@
+import { EITHER, NO, YES } from '../../engine/board.js';
+import { cellsOfBlock, couldFill } from '../../engine/connectivity/blocks.js';
+import { fewestOf, range, sum, unique } from '../../engine/lists.js';
+import { casesFor, lengthOf, shortestCase } from '../../engine/shapes/proof.js';
+import { supposing } from '../../engine/shapes/trialBoard.js';
+import { framingShape, pointingOut } from '../common/arrangements.js';
+import { blockFilledBy } from './clashes.js';
+import { neighboursOf, partCutOff } from './cuts.js';
+import { finishedTwinBeside, hasWayOut } from './faults.js';
+import { cellsOfPiece, covers, LETTERS } from './tetrominoes.js';
+
+/** The shortest way to tell why a piece cannot be its region's, as a Case (engine/shapes/proof.js) found on a trial board. */
+
+// A chain goes through a neighbour, that one's neighbour, and a region whose shape is known.
+const DEEPEST = 3;
+
+export const caseOfPiece = (board, piece, { values, ...fields }) => {
+  const cells = cellsOfPiece(board.pieces, piece);
+  return {
+    at: [],
+    ...fields,
+    values: { ...values, shape: LETTERS[board.pieces.shapeOf[piece]] },
+    facts: [...cells.map((cell) => [cell, YES]), ...(fields.dots ?? []).map((cell) => [cell, NO])],
+    outline: framingShape(board.grid, cells),
+  };
+};
+
+const unusedBy = (board, piece, region) =>
+  board.cellsIn(region).filter((cell) => board.slots[cell] === EITHER && !covers(board.pieces, piece, cell));
+
+const framing = ({ grid }, frame, crosses) => ({
+  area: frame.map(grid.placeOf),
+  draw: pointingOut(grid, { frame, crosses }),
+});
+
+/** What is wrong with a piece at a glance, or null. */
+function plainFault(board, piece, region) {
+  const { grid } = board;
+  const block = blockFilledBy(board, piece, piece);
+  if (block >= 0) return { key: 'block', at: [{ ...grid.placeOf(block), w: 2, h: 2 }] };
+  const twin = finishedTwinBeside(board, piece, region);
+  if (twin >= 0) return { key: 'twin', at: board.shadedCellsIn(board.regionOf[twin]).map(grid.placeOf) };
+  if (board.regionCount > 1 && !hasWayOut(board, piece, region))
+    return { key: 'alone', dots: unusedBy(board, piece, region) };
+  const part = partCutOff(board, piece, region, []);
+  return part && { key: 'cuts', dots: unusedBy(board, piece, region), ...framing(board, part) };
+}
+
+/** The undecided cells that are the last of a 2×2 block. */
+const lastOfBlocks = (board) =>
+  unique(
+    range(board.grid.size)
+      .filter((block) => couldFill(board, block))
+      .map((block) => cellsOfBlock(board.grid, block).filter((cell) => board.slots[cell] === EITHER))
+      .flatMap((open) => (open.length === 1 ? open : [])),
+  );
+
+const coversAny = (board, piece, cells) => cells.some((cell) => covers(board.pieces, piece, cell));
+
+/** The key of a fault with cases. It says whether it uses crosses, and whether any case is left. */
+const keyOf = (stem, crosses, cases) =>
+  `${stem}${crosses.length > 0 ? 'Crossed' : ''}${cases.length === 0 ? 'None' : ''}`;
+
+/** With a piece laid, every piece of a neighbour fails. */
+function crowding(board, neighbour, blocked, depth) {
+  const pieces = board.piecesIn(neighbour);
+  const crosses = blocked.filter((cell) => pieces.some((other) => covers(board.pieces, other, cell)));
+  const left = pieces.filter((other) => !coversAny(board, other, crosses));
+  const cases = casesFor(left, (other) => refutationWithin(board, other, neighbour, depth));
+  return (
+    cases && {
+      key: keyOf('crowds', crosses, cases),
+      values: { count: cases.length },
+      cases,
+      ...framing(board, board.cellsIn(neighbour), crosses),
+    }
+  );
+}
+
+/** With a piece laid, a part of the board can get out only through cells that no sound piece of a neighbour covers. */
+function squeezing(board, piece, region, blocked, depth) {
+  const neighbours = neighboursOf(board, region).filter((neighbour) => board.openIn[neighbour] > 0);
+  const refutations = new Map();
+  const refute = (other, neighbour) => {
+    if (!refutations.has(other)) refutations.set(other, refutationWithin(board, other, neighbour, depth));
+    return refutations.get(other);
+  };
+  const casesThrough = new Map();
+  for (const neighbour of neighbours) {
+    const left = board.piecesIn(neighbour).filter((other) => !coversAny(board, other, blocked));
+    for (const cell of board
+      .cellsIn(neighbour)
+      .filter((open) => board.slots[open] === EITHER && !blocked.includes(open))) {
+      const cases = casesFor(
+        left.filter((other) => covers(board.pieces, other, cell)),
+        (other) => refute(other, neighbour),
+      );
+      if (cases !== null) casesThrough.set(cell, cases);
+    }
+  }
+  const costOf = (cell) => sum(casesThrough.get(cell).map(lengthOf));
+  const lost = [...[...casesThrough.keys()].sort((a, b) => costOf(b) - costOf(a)), ...blocked];
+  const cuts = (cells) => partCutOff(board, piece, region, cells) !== null;
+  if (!cuts(lost)) return null;
+  const needed = fewestOf(lost, cuts);
+  const exits = needed.filter((cell) => !blocked.includes(cell));
+  const cases = unique(exits.flatMap((cell) => casesThrough.get(cell)));
+  const through = neighbours
+    .flatMap((neighbour) => board.piecesIn(neighbour))
+    .filter((other) => coversAny(board, other, exits));
+  const crosses = blocked.filter(
+    (cell) => needed.includes(cell) || through.some((other) => covers(board.pieces, other, cell)),
+  );
+  const at = exits.map(board.grid.placeOf);
+  return {
+    key: exits.length === 0 ? 'sealsOff' : keyOf('squeezes', crosses, cases),
+    values: { count: cases.length },
+    at,
+    cases,
+    ...framing(board, partCutOff(board, piece, region, needed), crosses),
+  };
+}
+
+/** A case whose own cases go at most `depth` deep, or null. */
+function refutationWithin(board, piece, region, depth, maySqueeze = false) {
+  const plain = plainFault(board, piece, region);
+  if (plain || depth === 0) return plain && caseOfPiece(board, piece, plain);
+  const facts = board.cellsIn(region).map((cell) => [cell, covers(board.pieces, piece, cell) ? YES : NO]);
+  const dots = unusedBy(board, piece, region);
+  const fault = supposing(board, facts, () => {
+    const blocked = lastOfBlocks(board);
+    const neighbours = neighboursOf(board, region).filter((neighbour) => board.openIn[neighbour] > 0);
+    let found = null;
+    for (let inner = 0; inner < depth && found === null; inner++) {
+      const squeeze = maySqueeze && inner < 2 && squeezing(board, piece, region, blocked, inner);
+      found = shortestCase([
+        ...neighbours.map((neighbour) => crowding(board, neighbour, blocked, inner)),
+        squeeze && { ...squeeze, dots },
+      ]);
+    }
+    return found;
+  });
+  return fault && caseOfPiece(board, piece, fault);
+}
+
+export const refutationOf = (board, piece, region, maySqueeze) =>
+  refutationWithin(board, piece, region, DEEPEST, maySqueeze);
