@@ -95,10 +95,10 @@ export class History {
     this.steps.push(step);
   }
 
-  /** The indexes, below `limit`, of the steps that made a fact true. */
-  sourcesOf([slot, mask], limit) {
+  /** The indexes, below `limit`, of the steps that made a fact true by taking some of the `open` values. */
+  sourcesOf([slot, mask], limit, open) {
     const changes = this.changesBySlot.get(slot) ?? [];
-    const sources = changes.filter((change) => change.index < limit && (change.values & ~mask) !== 0);
+    const sources = changes.filter((change) => change.index < limit && (change.values & ~mask & open) !== 0);
     const indexes = sources.map((change) => change.index);
     // A step that concluded the whole fact needs none of the earlier, partial ones.
     const last = indexes[indexes.length - 1];
@@ -106,13 +106,13 @@ export class History {
     return indexes.length > 1 && this.steps[last].conclusions.some(concludes) ? [last] : indexes;
   }
 
-  /** Every step that `step` depends on, directly or not, in order. */
-  supportOf(step) {
+  /** Every step that `step` depends on, directly or not, in order. `openIn(slot)` can leave out values that need no proof. */
+  supportOf(step, openIn = () => ~0) {
     const known = this.steps.indexOf(step);
     const needed = new Set();
     const visit = (dependent, limit) => {
       for (const premise of dependent.premises) {
-        for (const index of this.sourcesOf(premise, limit)) {
+        for (const index of this.sourcesOf(premise, limit, openIn(premise[0]))) {
           if (needed.has(index)) continue;
           needed.add(index);
           visit(this.steps[index], index);

@@ -1,49 +1,44 @@
 import { times } from '../engine/lists.js';
-import { boardOf } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
 
 /**
- * @typedef {object} Cells What is written on a board. 0 is always "nothing".
+ * @typedef {object} Cells What is written on a board, in layers. 0 is always "nothing", and a layer that a type lacks is empty.
  * @property {number[]} marks One a spot (a cell or an edge).
- * @property {number[]} notes One a cell in digit types, with bit `d` for digit `d`.
- * @property {number[]} proven One mask a slot: what applied hints have shown and no mark can say.
+ * @property {number[]} notes One a cell, with bit `d` for the number `d`.
+ * @property {number[]} walls One a cell: WALL_RIGHT and WALL_BELOW.
+ * @property {number[]} claims One a cell: 1 + the cell of the number that it belongs to.
  */
 
 /** @typedef {[layer: number, index: number, value: number]} Edit */
 
+export const GAME_FORMAT = 2;
+
+// Saved moves name their layers by these numbers.
 export const MARKS = 0;
 export const NOTES = 1;
-export const PROVEN = 2;
-const LAYERS = ['marks', 'notes', 'proven'];
-// A move is a flat list of changes, each a layer, an index, the value before and the value after.
+export const WALLS = 2;
+export const CLAIMS = 3;
+export const LAYERS = ['marks', 'notes', 'walls', 'claims'];
+
+export const WALL_RIGHT = 1;
+export const WALL_BELOW = 2;
+
+// A move is a flat list of changes, in order, each a layer, an index, the value before and the value after.
 const CHANGE_LENGTH = 4;
-const BEFORE = 2;
-const AFTER = 3;
 
 /** @returns {Cells} */
 export function blankCells(puzzle) {
-  const type = typeById(puzzle.type);
+  const { input } = typeById(puzzle.type);
   const zeros = (count) => times(count, () => 0);
-  const spotCount = type.input.spotCount(puzzle);
-  return {
-    marks: zeros(spotCount),
-    notes: zeros(type.input.style === 'digits' ? spotCount : 0),
-    proven: zeros(boardOf(type, puzzle).slotCount),
-  };
+  const ofCells = (name) => [name, zeros(input.pencils.includes(name) ? puzzle.width * puzzle.height : 0)];
+  return { ...Object.fromEntries(LAYERS.map(ofCells)), marks: zeros(input.spotCount(puzzle)) };
 }
 
-/** Whether a saved game is of a type that this version has, and fits that type's board. */
-export function fitsItsBoard({ puzzle, cells }) {
-  try {
-    const blank = blankCells(puzzle);
-    const solution = typeById(puzzle.type).input.solutionMarks(puzzle);
-    return solution.length === blank.marks.length && LAYERS.every((name) => cells[name].length === blank[name].length);
-  } catch {
-    return false;
-  }
-}
+/** The layers alone, of anything that has them. */
+export const cellsOf = (view) => Object.fromEntries(LAYERS.map((name) => [name, view[name]]));
 
 export const newGame = (puzzle) => ({
+  format: GAME_FORMAT,
   id: puzzle.id,
   puzzle,
   cells: blankCells(puzzle),
@@ -52,7 +47,7 @@ export const newGame = (puzzle) => ({
   elapsedMs: 0,
   timerLimitMs: null,
   hintsUsed: 0,
-  hint: null,
+  paid: null,
   status: 'in_progress',
   updatedAt: 0,
 });
@@ -68,70 +63,81 @@ export function withEdits(cells, edits) {
   return next;
 }
 
-function editsOf(move, side) {
-  const edits = [];
-  for (let i = 0; i < move.length; i += CHANGE_LENGTH) edits.push([move[i], move[i + 1], move[i + side]]);
-  return edits;
-}
+/** @returns {[layer: number, index: number, before: number, after: number][]} */
+export const changesOf = (move) =>
+  times(Math.ceil(move.length / CHANGE_LENGTH), (i) => move.slice(i * CHANGE_LENGTH, (i + 1) * CHANGE_LENGTH));
 
-/** Plays edits as one undoable move. Returns the same game if they change nothing. */
+const editsToRedo = (move) => changesOf(move).map(([layer, index, , after]) => [layer, index, after]);
+
+const editsToUndo = (move) =>
+  changesOf(move)
+    .reverse()
+    .map(([layer, index, before]) => [layer, index, before]);
+
+/**
+ * Plays edits as one undoable move. Returns the same game if they change nothing. A place that is edited twice keeps both
+ * changes, so that the history shows a note that was pencilled in and struck at once.
+ */
 export function play(game, edits) {
   const cells = withEdits(game.cells, edits);
-  const changes = new Map();
-  for (const [layer, index] of edits) {
-    const before = game.cells[LAYERS[layer]][index];
-    const after = cells[LAYERS[layer]][index];
-    if (before !== after) changes.set(index * LAYERS.length + layer, [layer, index, before, after]);
+  const latest = new Map();
+  const move = [];
+  for (const [layer, index, value] of edits) {
+    const first = game.cells[LAYERS[layer]][index];
+    const key = index * LAYERS.length + layer;
+    const before = latest.get(key) ?? first;
+    if (before !== value && first !== cells[LAYERS[layer]][index]) move.push(layer, index, before, value);
+    latest.set(key, value);
   }
-  if (changes.size === 0) return game;
-  return { ...game, cells, undoStack: [...game.undoStack, [...changes.values()].flat()], redoStack: [] };
+  return move.length === 0 ? game : { ...game, cells, undoStack: [...game.undoStack, move], redoStack: [] };
 }
 
-function replay(game, from, to, side) {
-  const move = game[from][game[from].length - 1];
-  if (!move) return game;
-  const cells = withEdits(game.cells, editsOf(move, side));
-  return { ...game, cells, [from]: game[from].slice(0, -1), [to]: [...game[to], move] };
-}
-
-export const undo = (game) => replay(game, 'undoStack', 'redoStack', BEFORE);
-
-export const redo = (game) => replay(game, 'redoStack', 'undoStack', AFTER);
-
-/** Clears the board as one undoable move. The clock and the hints used stay. */
-export const restart = (game) =>
-  play(
-    game,
-    LAYERS.flatMap((name, layer) => game.cells[name].map((value, index) => [layer, index, 0])),
-  );
-
-const spotsOf = (move) => editsOf(move, AFTER).flatMap(([layer, index]) => (layer === MARKS ? [index] : []));
-
-/** The spot that was marked last, or 0. */
-export function lastSpot({ undoStack }) {
-  for (let i = undoStack.length - 1; i >= 0; i--) {
-    const spots = spotsOf(undoStack[i]);
-    if (spots.length > 0) return spots[spots.length - 1];
-  }
-  return 0;
-}
-
-/** How many moves were played before the one that last changed a spot. */
-export function movesBefore({ undoStack }, spot) {
-  let count = undoStack.length - 1;
-  while (count > 0 && !spotsOf(undoStack[count]).includes(spot)) count--;
-  return Math.max(count, 0);
-}
-
-/** Undoes up to and including the move that made a spot's mark. Redo brings it all back. */
-export function undoToBefore(game, spot) {
-  const kept = movesBefore(game, spot);
+/** Undoes all but the first `kept` moves. Redo brings them back. */
+export function undoTo(game, kept) {
   const undone = game.undoStack.slice(kept).reverse();
-  const edits = undone.flatMap((move) => editsOf(move, BEFORE));
+  if (undone.length === 0) return game;
   return {
     ...game,
-    cells: withEdits(game.cells, edits),
+    cells: withEdits(game.cells, undone.flatMap(editsToUndo)),
     undoStack: game.undoStack.slice(0, kept),
     redoStack: [...game.redoStack, ...undone],
   };
 }
+
+export const undo = (game) => undoTo(game, Math.max(0, game.undoStack.length - 1));
+
+export function redo(game) {
+  const move = game.redoStack[game.redoStack.length - 1];
+  if (!move) return game;
+  const cells = withEdits(game.cells, editsToRedo(move));
+  return { ...game, cells, undoStack: [...game.undoStack, move], redoStack: game.redoStack.slice(0, -1) };
+}
+
+/** Turns every layer into that of `cells`, as one undoable move. */
+export const changeTo = (game, cells) =>
+  play(
+    game,
+    LAYERS.flatMap((name, layer) => cells[name].map((value, index) => [layer, index, value])),
+  );
+
+/** Clears the board. The clock and the hints used stay. */
+export const restart = (game) => changeTo(game, blankCells(game.puzzle));
+
+/** The spot that was marked last, or 0. */
+export function lastSpot({ undoStack }) {
+  for (let i = undoStack.length - 1; i >= 0; i--) {
+    const marked = changesOf(undoStack[i]).filter(([layer]) => layer === MARKS);
+    if (marked.length > 0) return marked[marked.length - 1][1];
+  }
+  return 0;
+}
+
+/** How many moves were played before the last one that changed any of `bits` at a place, or -1 if none did. */
+export function movesBefore({ undoStack }, layer, index, bits = ~0) {
+  const changesIt = (change) => change[0] === layer && change[1] === index && ((change[2] ^ change[3]) & bits) !== 0;
+  let count = undoStack.length - 1;
+  while (count >= 0 && !changesOf(undoStack[count]).some(changesIt)) count--;
+  return count;
+}
+
+export const undoToBefore = (game) => undo(game);

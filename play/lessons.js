@@ -6,7 +6,7 @@ import { typeById } from '../puzzles/index.js';
 import { LADDERS } from '../puzzles/packed/ladders.js';
 import { blankCells, MARKS, newGame, withEdits } from './game.js';
 import { applyHint, findHint } from './hints/hint.js';
-import { marksOfStep } from './hints/nextSteps.js';
+import { marksOfStep } from './hints/chain.js';
 import { ladderPuzzle } from './bundled.js';
 import { LEVELS } from './ladder.js';
 

@@ -1,13 +1,13 @@
 import { overlap } from '../puzzles/common/places.js';
-import { MARKS, NOTES, withEdits } from './game.js';
+import { cellsOf, MARKS, NOTES, withEdits } from './game.js';
 import { mistakesOf, viewOf } from './judge.js';
 
 /** A digit clears the notes that it rules out, unless it is itself a mistake. */
 function tidyNotes(view, cell, digit) {
-  const { puzzle, board, notes, marks, proven } = view;
+  const { puzzle, board, notes } = view;
   const noted = board.cellsRuledOutBy(cell, digit).filter((other) => (notes[other] >> digit) & 1);
   if (noted.length === 0) return [];
-  const after = viewOf(puzzle, withEdits({ marks, notes, proven }, [[MARKS, cell, digit]]));
+  const after = viewOf(puzzle, withEdits(cellsOf(view), [[MARKS, cell, digit]]));
   const isMistake = mistakesOf(after).some(({ premises }) => premises.some(([slot]) => slot === cell));
   return isMistake ? [] : noted.map((other) => [NOTES, other, notes[other] & ~(1 << digit)]);
 }

@@ -69,7 +69,7 @@ export const gameSchema = z
       givens: anyObject,
       solution: anyObject,
     }),
-    cells: z.looseObject({ marks: integers, notes: integers, proven: integers }),
+    cells: z.looseObject({ marks: integers, notes: integers }),
     undoStack: z.array(integers),
     redoStack: z.array(integers),
     elapsedMs: z.number().check(z.gte(0)),

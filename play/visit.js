@@ -1,11 +1,13 @@
-import { applyHint, findHint, isHintPending, paidHint } from './hints/hint.js';
+import { applyHint, findHint, isBeingFollowed } from './hints/hint.js';
+import { isFree, paymentAfter } from './hints/payment.js';
+import { undoWrongMarks } from './hints/wrongMarks.js';
 import { createJudge } from './judge.js';
+import { playWithNotes } from './notes.js';
 
 /**
  * @typedef {object} VisitStores All that a visit needs from outside. Stand-ins make a visit that saves nothing.
  * @property {(game: object, how: {moved: boolean}) => object} save Returns the game as it is kept.
  * @property {(game: object, listener: (news: {game: object}) => void) => () => void} follow Reports what other devices do to a game.
- * @property {() => boolean} hasHints
  * @property {(id: string) => boolean} spendHint
  * @property {(game: object) => object} finish Records a win, and returns its result.
  */
@@ -18,29 +20,20 @@ export function createVisit(opened, stores, elapsedMs) {
   const judge = createJudge(opened.puzzle);
   let game = opened;
   let result = null;
-  let paid = null;
+  let lastHint = null;
 
   function save(next, moved) {
     game = stores.save({ ...next, elapsedMs: elapsedMs() }, { moved });
   }
 
-  /** The hint that was paid for, if it has yet to be acted on. */
-  function pendingHint(position = game) {
-    if (!position.hint) return null;
-    if (paid?.request !== position.hint) paid = paidHint(position);
-    return paid && isHintPending(position, paid) ? paid : null;
-  }
-
   /** Gives `{hint}`, or why not: the wallet is `{refusal: 'empty'}`, or there is `{refusal: 'none'}` to give. */
   function takeHint() {
-    const pending = pendingHint();
-    if (pending) return { hint: pending };
-    if (!stores.hasHints()) return { refusal: 'empty' };
     const hint = findHint(game);
     if (!hint) return { refusal: 'none' };
-    if (!stores.spendHint(game.id)) return { refusal: 'empty' };
-    paid = hint;
-    save({ ...game, hint: hint.request }, true);
+    const isPaid = !isFree(game, hint);
+    if (isPaid && !stores.spendHint(game.id)) return { refusal: 'empty' };
+    lastHint = hint;
+    save({ ...game, paid: paymentAfter(game, hint) }, isPaid);
     return { hint };
   }
 
@@ -52,9 +45,8 @@ export function createVisit(opened, stores, elapsedMs) {
   /** The player moved: `change` gives the next game, or the same one for a move that does nothing. Returns whether it did anything. */
   function move(change) {
     if (result) return false;
-    const changed = change(game);
-    if (changed === game) return false;
-    const next = pendingHint(changed) ? changed : { ...changed, hint: null };
+    const next = change(game);
+    if (next === game) return false;
     if (judge(next.cells).isWon()) win(next);
     else save(next, true);
     return true;
@@ -66,9 +58,13 @@ export function createVisit(opened, stores, elapsedMs) {
     /** Set by the winning move. */
     result: () => result,
     move,
+    /** Plays the edits of a tap, a stroke or a key. */
+    write: (edits) => move((position) => playWithNotes(position, judge(position.cells).view.board, edits)),
     takeHint,
     applyHint: (hint) => move((position) => applyHint(position, hint)),
-    hasPendingHint: () => pendingHint() !== null,
+    undoWrongMarks: () => move(undoWrongMarks),
+    /** Whether the hint last taken can stay open on the board as it stands. */
+    hasPendingHint: () => lastHint !== null && isBeingFollowed(game, lastHint),
     /** Saves the clock, and any `fields` that are no move, such as the timer. */
     saveClock: (fields) => !result && save({ ...game, ...fields }, false),
     /** Takes newer versions of the game from other devices, and tells `listener`. Returns the way to stop. */

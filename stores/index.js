@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hex } from '@scure/base';
 import { getRandomBytes } from 'expo-crypto';
 import { AppState } from 'react-native';
-import { fitsItsBoard } from '../play/game.js';
+import { upgradeGame } from '../play/upgrade.js';
 import { createLocalBilling } from '../services/billing.js';
 import { onReconnect } from '../services/connection.js';
 import { createLocalGameCenter } from '../services/gameCenter.js';
@@ -26,7 +26,7 @@ const stores = createStores({
   gameCenter,
   now,
   // Named inside a function, the rules of play stay out of the start.
-  isPlayable: (game) => fitsItsBoard(game),
+  isPlayable: (game) => upgradeGame(game) !== null,
 });
 
 export const { useSettings, useProgress, useGames, useToday, useShop, useSync, useSaveStatus, visitStores } = stores;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { generate } from '../../puzzles/common/puzzle.js';
 import { typeById } from '../../puzzles/index.js';
-import { lastSpot, MARKS, newGame, NOTES, play, redo, restart, undo, undoToBefore } from '../game.js';
+import { lastSpot, MARKS, newGame, NOTES, play, redo, restart, undo, undoTo } from '../game.js';
 import { viewOf } from '../judge.js';
 import { editsOfMark } from '../marking.js';
 
@@ -46,8 +46,8 @@ test('undoing to before a mark takes back the later moves too, and redo returns 
   const first = play(start, [[MARKS, 1, 1]]);
   const last = [[[MARKS, 2, 2]], [[MARKS, 3, 3]], [[NOTES, 2, 8]]].reduce(play, first);
   expect(lastSpot(last)).toBe(3);
-  expect(undoToBefore(last, 2).cells).toEqual(first.cells);
-  expect(repeat(redo, undoToBefore(last, 2), 3)).toEqual(last);
+  expect(undoTo(last, 1).cells).toEqual(first.cells);
+  expect(repeat(redo, undoTo(last, 1), 3)).toEqual(last);
 });
 
 describe('a digit', () => {

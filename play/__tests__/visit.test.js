@@ -41,7 +41,7 @@ test('only a move stamps the game', async () => {
 
 test('a win is recorded once, closes the game and ends play', async () => {
   const device = await launchDevice();
-  const stores = { ...device.stores.visitStores, hasHints: () => true, spendHint: () => true };
+  const stores = { ...device.stores.visitStores, spendHint: () => true };
   const visit = createVisit(newGame(puzzle), stores, () => 9000);
   while (!visit.result()) visit.applyHint(visit.takeHint().hint);
   visit.saveClock();
@@ -50,7 +50,7 @@ test('a win is recorded once, closes the game and ends play', async () => {
 });
 
 test('stand-in stores make a visit that saves nothing', () => {
-  const stores = { save: (game) => game, hasHints: () => true, spendHint: () => true, finish: () => ({ timeMs: 0 }) };
+  const stores = { save: (game) => game, spendHint: () => true, finish: () => ({ timeMs: 0 }) };
   const visit = createVisit(newGame(puzzle), stores, () => 0);
   while (!visit.result()) visit.applyHint(visit.takeHint().hint);
   expect(visit.judge(visit.game().cells).isWon()).toBe(true);

@@ -3,25 +3,13 @@ import { nextExplainedStep } from '../../engine/solve.js';
 import { applyStep, briefOffersOf, History } from '../../engine/steps.js';
 import { distanceBetween } from '../../puzzles/common/places.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
+import { canEndHint, chainTo, MOST_PAGES, realMarksOf } from './chain.js';
 
-export const MOST_PAGES = 4;
-// Rounds of groundwork after which a real mark is surely too far off.
-const MOST_ROUNDS = 48;
 // Above the easy tiers, steps are costly to find and there are few to choose from.
 const EASY_TIER = 2;
 const MOST_HARD_OFFERS = 6;
 
-/** The marks that a step's conclusions come to, as `[spot, mark]`. */
-export const marksOfStep = (board, step) =>
-  step.conclusions.map(([slot, mask]) => board.markOfFact(slot, mask)).filter(Boolean);
-
-export const isRealMark = (board, [, mark]) => mark !== board.type.input.helperMark;
-
-const makesRealMark = (board, step) => marksOfStep(board, step).some((mark) => isRealMark(board, mark));
-
-export const isNews = (board, [slot, mask]) => (board.slots[slot] & ~mask) !== 0;
-
-const isWorthAHint = (board, step) => !step.routine || makesRealMark(board, step);
+const changes = (board, { conclusions }) => conclusions.some(([slot, mask]) => (board.slots[slot] & ~mask) !== 0);
 
 function offersAt(board, stage, limit) {
   if (!stage.next(board)) return [];
@@ -30,7 +18,7 @@ function offersAt(board, stage, limit) {
 }
 
 /** All that the easiest tier offers, or a few of what the easiest hard technique does. */
-function easiestOffers(board) {
+export function easiestOffers(board) {
   const offers = [];
   for (const stage of board.stages) {
     if (offers.length > 0 && (stage.tier > offers[0].tier || stage.tier > EASY_TIER)) break;
@@ -39,38 +27,48 @@ function easiestOffers(board) {
   return offers;
 }
 
-/** Bookkeeping gets pages of its own only when they fit. Otherwise its marks are simply drawn faintly. */
-function chainTo(history, step) {
-  const support = history.supportOf(step);
-  const all = [...support, step];
-  return {
-    pages: all.length <= MOST_PAGES ? all : [...support.filter((earlier) => !earlier.routine), step],
-    steps: all,
-  };
-}
-
-/** The puzzle's own path from its clues always goes on: its first step that the board lacks rests on nothing else that it lacks. */
-function chainFromClues(board, puzzle) {
-  const replay = boardOf(board.type, puzzle);
+/** Solves on, easiest first, until real marks are on offer. Gives the chains to those, or null if the techniques run out. */
+function chainsFromBoard(view, board, allows) {
   const history = new History();
-  while (replay.open > 0) {
-    const step = nextExplainedStep(replay);
-    if (step === null) break;
-    applyStep(replay, step);
-    if (!step.conclusions.some((fact) => isNews(board, fact))) continue;
-    if (isWorthAHint(board, step)) return chainTo(history, step);
-    history.add(step);
+  const isReal = (step) => realMarksOf(board, step).length > 0;
+  for (let offers = easiestOffers(board); offers.length > 0; offers = easiestOffers(board)) {
+    const chains = offers
+      .filter(isReal)
+      .map((step) => chainTo(view, history, step))
+      .filter(allows);
+    const groundwork = offers.filter((step) => !isReal(step));
+    if (chains.length > 0 || groundwork.length === 0) return { history, chains };
+    const routine = groundwork.filter((step) => step.routine);
+    for (const step of routine.length > 0 ? routine : groundwork) {
+      if (changes(board, step)) history.add(applyStep(board, step));
+    }
   }
   return null;
 }
 
-/**
- * Solves on from a board, easiest first, up to a real mark, and keeps the steps that it depends on. If those are too
- * many, stops at the furthest of them that fits. `allows` can turn a chain down. Changes the board.
- * @returns {{pages: Step[], steps: Step[]} | null} `steps` also holds the bookkeeping that has no page.
- */
-export function nextSteps(board, puzzle, { near, allows = () => true }) {
+/** A pattern can be lost as a board fills, but the puzzle's own path from its clues always goes on. */
+function chainsFromClues(view, allows) {
+  const board = boardOf(view.type, view.puzzle);
   const history = new History();
+  for (let step = nextExplainedStep(board); step !== null; step = nextExplainedStep(board)) {
+    applyStep(board, step);
+    if (!changes(view.board, step)) continue;
+    if (realMarksOf(board, step).some(([spot]) => view.marks[spot] === 0)) {
+      return { history, chains: [chainTo(view, history, step)].filter(allows) };
+    }
+    history.add(step);
+  }
+  return { history, chains: [] };
+}
+
+/**
+ * The way from what a player knows to a real mark. If it takes too many pages, it stops at the furthest step on the way
+ * that fits and can be written down. `allows` can turn a chain down.
+ * @param {import('../judge.js').View} view Holds only right marks. `board` starts as its board does, and is changed.
+ * @returns {import('./chain.js').Chain | null}
+ */
+export function nextSteps(view, board, { near, allows = () => true }) {
+  const { history, chains } = chainsFromBoard(view, board, allows) ?? chainsFromClues(view, allows);
   const costOf = ({ pages, steps }) => {
     const last = pages[pages.length - 1];
     const evidence = steps.reduce((total, step) => total + step.premises.length + step.clues.length, 0);
@@ -78,31 +76,12 @@ export function nextSteps(board, puzzle, { near, allows = () => true }) {
     const distance = distanceBetween(near, board.placeOfSlot(last.conclusions[0][0]));
     return 40 * groundwork + 10 * (1 - last.ease) + evidence + distance / 100;
   };
-  const chainsTo = (steps) => steps.map((step) => chainTo(history, step)).filter(allows);
   const fits = ({ pages }) => pages.length <= MOST_PAGES;
-  const furthestOf = (steps) =>
-    cheapest(
-      chainsTo(steps.filter((step) => !step.routine)).filter(fits),
-      (chain) => costOf(chain) - 1000 * chain.pages.length,
-    );
+  if (chains.length === 0 || chains.some(fits)) return cheapest(chains.filter(fits), costOf) ?? null;
 
-  let rounds = 0;
-  while (board.open > 0 && rounds < MOST_ROUNDS) {
-    const offers = easiestOffers(board);
-    if (offers.length === 0) break;
-    const toRealMarks = chainsTo(offers.filter((step) => makesRealMark(board, step)));
-    if (toRealMarks.some(fits)) return cheapest(toRealMarks.filter(fits), costOf);
-    if (toRealMarks.length > 0) return furthestOf(cheapest(toRealMarks, costOf).steps) ?? null;
-
-    const groundwork = offers.filter((step) => !makesRealMark(board, step));
-    // Every move on offer was turned down.
-    if (groundwork.length === 0) return null;
-    const routine = groundwork.filter((step) => step.routine);
-    if (routine.length === 0) rounds++;
-    for (const step of routine.length > 0 ? routine : groundwork) {
-      if (step.conclusions.some((fact) => isNews(board, fact))) history.add(applyStep(board, step));
-    }
-  }
-  if (rounds > 0) return cheapest(chainsTo(history.steps.filter((step) => !step.routine)).filter(fits), costOf) ?? null;
-  return [chainFromClues(board, puzzle)].filter((chain) => chain && allows(chain))[0] ?? null;
+  const whole = cheapest(chains, costOf);
+  const onTheWay = whole.pages.slice(0, -1).filter((step) => canEndHint(view, step));
+  const parts = [...onTheWay.map((step) => chainTo(view, history, step)).filter(allows), whole];
+  const furthest = cheapest(parts.filter(fits), (chain) => costOf(chain) - 1000 * chain.pages.length);
+  return furthest ?? cheapest(parts, ({ pages }) => pages.length);
 }

@@ -1,10 +1,7 @@
 import { cheapest } from '../../engine/lists.js';
-import { centreOf, contains, grow, overlap } from '../../puzzles/common/places.js';
+import { boxRound, centreOf, contains, grow, overlap } from '../../puzzles/common/places.js';
 import { evidenceOf } from '../flags/mistakes.js';
-import { lastSpot } from '../game.js';
-import { knownBoard } from './hint.js';
-import { nextSteps } from './nextSteps.js';
-import { sortMarks } from './wrongMarks.js';
+import { knowledgeOf } from './knowledge.js';
 
 export const NUDGE_AFTER_MS = 90_000;
 const LEAST_CELLS = 6;
@@ -26,34 +23,37 @@ function patchesRound(target, { width, height }) {
   return patches.filter((patch) => contains(patch, target));
 }
 
-/** The step's own line or box if it has one, or else the patch that shows most of its evidence. */
-function areaFor(board, step, avoided) {
+/** The patch that shows most of a step's evidence, without pointing at its answer. */
+function patchFor(board, step, isClear) {
   const targets = step.conclusions.map(([slot]) => board.placeOfSlot(slot));
   const answer = String(centreOf(targets[0]));
   const leastCells = Math.min(LEAST_CELLS, Math.ceil(board.grid.size / 2));
-  const suits = (area) =>
-    area.w * area.h >= leastCells &&
-    contains(area, targets[0]) &&
-    String(centreOf(area)) !== answer &&
-    !avoided.some((place) => overlap(area, place));
+  const suits = (area) => area.w * area.h >= leastCells && String(centreOf(area)) !== answer && isClear(area);
   const shown = [...targets, ...evidenceOf(board, step)];
   const hiddenBy = (patch) => shown.filter((place) => !contains(patch, place)).length - (patch.w * patch.h) / 1000;
-  return step.area.find(suits) ?? cheapest(patchesRound(targets[0], board).filter(suits), hiddenBy);
+  return cheapest(patchesRound(targets[0], board).filter(suits), hiddenBy);
+}
+
+/** The step's own line, box, run, region or island, or else a patch. Undefined if neither lies clear of `avoided`. */
+function placesFor(board, step, avoided) {
+  const isClear = (area) => !avoided.some((place) => overlap(area, place));
+  if (step.home?.length > 0) return step.home.every(isClear) ? step.home : undefined;
+  const patch = patchFor(board, step, isClear);
+  return patch && [patch];
 }
 
 /**
- * An area that holds the next step, or null if every step lies near a wrong mark: a glow there would check the board for free.
- * @returns {{area: import('../../engine/grid.js').Place, step: import('../../engine/steps.js').Step} | null}
+ * Where to look for the next step, or null if every step lies near a wrong mark: a glow there would check the board for free.
+ * @returns {{places: import('../../engine/grid.js').Place[], area: import('../../engine/grid.js').Place, step: import('../../engine/steps.js').Step} | null}
+ * `area` is the box round the places.
  */
 export function findNudge(game) {
-  const { puzzle, cells } = game;
-  const { wrongSpots, rightMarks } = sortMarks(puzzle, cells.marks);
-  const board = knownBoard(puzzle, rightMarks, cells.proven);
-  const { input } = board.type;
-  const avoided = wrongSpots.map((spot) => grow(input.placeOfSpot(puzzle, spot, cells.marks[spot]), 0.25));
+  const { view, wrong, wayOn } = knowledgeOf(game);
+  const avoided = wrong.map(({ place }) => grow(place, 0.25));
   const firstOf = ({ pages }) => pages.find((page) => !page.routine) ?? pages[pages.length - 1];
-  const allows = (chain) => avoided.length === 0 || areaFor(board, firstOf(chain), avoided) !== undefined;
-  const chain = nextSteps(board, puzzle, { near: input.placeOfSpot(puzzle, lastSpot(game)), allows });
-  const area = chain && areaFor(board, firstOf(chain), avoided);
-  return area ? { area, step: firstOf(chain) } : null;
+  const chain = wayOn(
+    (candidate) => avoided.length === 0 || placesFor(view.board, firstOf(candidate), avoided) !== undefined,
+  );
+  const places = chain && placesFor(view.board, firstOf(chain), avoided);
+  return places ? { places, area: boxRound(places), step: firstOf(chain) } : null;
 }

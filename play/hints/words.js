@@ -15,7 +15,10 @@ export const brokenRuleSentence = (t, typeId, { technique, key, values }) =>
 
 export function stepSentence(t, typeId, step) {
   if (step.technique !== WRONG_MARK) return say(t, `${typeId}:techniques.${step.technique}.${step.key}`, step.values);
-  return t(`hints:wrongMark.${step.key}`, { rule: step.broken && brokenRuleSentence(t, typeId, step.broken) });
+  return t(`hints:wrongMark.${step.key}`, {
+    ...step.values,
+    rule: step.broken && brokenRuleSentence(t, typeId, step.broken),
+  });
 }
 
 export const techniqueName = (t, typeId, technique) =>

@@ -22,7 +22,7 @@ export function drawSelection(sketch, view, cursor) {
   const shown = numbersShown(view);
   const number = shown[cursor];
   const isBlock = view.locked[cursor] && number === 0;
-  const peers = view.notes.length === 0 || isBlock ? [] : view.board.cellsRuledOutBy(cursor, number || 1);
+  const peers = isBlock ? [] : (view.board.cellsRuledOutBy?.(cursor, number || 1) ?? []);
   const holdsIt = (cell) => (shown[cell] === 0 ? (view.notes[cell] >> number) & 1 : shown[cell] === number);
   for (const cell of peers) drawPlace(sketch, placeOf(cell), PEER, 0);
   shown.forEach((_, cell) => number > 0 && holdsIt(cell) && drawPlace(sketch, placeOf(cell), SAME, 0));

@@ -1,6 +1,7 @@
 import { MARKS, newGame, NOTES, play } from '../../play/game.js';
-import { applyHint, findHint, isHintPending } from '../../play/hints/hint.js';
-import { isRealMark, marksOfStep, MOST_PAGES } from '../../play/hints/nextSteps.js';
+import { applyHint, findHint, isBeingFollowed } from '../../play/hints/hint.js';
+import { MOST_PAGES } from '../../play/hints/chain.js';
+import { isWritable } from '../../play/hints/writing.js';
 import { findNudge } from '../../play/hints/nudge.js';
 import { drawPage } from '../../play/hints/picture.js';
 import { stepSentence, walkSentences } from '../../play/hints/words.js';
@@ -43,35 +44,51 @@ export function partFilledGame(type, puzzle, random, { percent = 0, helpers = fa
   return game;
 }
 
-function nudgeFaults(type, game, hint) {
+/** Whether the marks, claims and notes already say all that a step concludes. */
+function isOnBoard({ puzzle, cells }, { conclusions }) {
+  const { board } = viewOf(puzzle, cells);
+  return conclusions.every((fact) => {
+    const [mark, claim] = [board.markOfFact(...fact), board.claimOfFact?.(...fact)];
+    if (mark) return cells.marks[mark[0]] === mark[1];
+    return claim
+      ? cells.claims[claim[0]] === claim[1]
+      : cells.notes[fact[0]] > 0 && (cells.notes[fact[0]] & ~fact[1]) === 0;
+  });
+}
+
+export function nudgeFaults(type, game, hint) {
   const { puzzle } = game;
   const nudge = findNudge(game);
   if (!nudge) return hint.wrong ? [] : ['no nudge on a board without wrong marks'];
-  const { area, step } = nudge;
+  const { area, places, step } = nudge;
   const target = viewOf(puzzle, game.cells).board.placeOfSlot(step.conclusions[0][0]);
-  const wrongPlace = hint.wrong && type.input.placeOfSpot(puzzle, hint.wrong.spot, hint.wrong.mark);
+  const isPatch = !(step.home?.length > 0);
   return [
-    area.w * area.h < Math.min(6, (puzzle.width * puzzle.height) / 2) && 'the nudge is too small',
-    !contains(area, target) && 'the nudge misses its step',
-    String(centreOf(area)) === String(centreOf(target)) && 'the nudge is centred on the answer',
-    wrongPlace && overlap(area, wrongPlace) && 'the nudge covers a wrong mark',
+    !isPatch && places !== step.home && "the nudge is not on its step's own line or region",
+    isPatch && area.w * area.h < Math.min(6, (puzzle.width * puzzle.height) / 2) && 'the nudge is too small',
+    isPatch && !contains(area, target) && 'the nudge misses its step',
+    isPatch && String(centreOf(area)) === String(centreOf(target)) && 'the nudge is centred on the answer',
+    hint.wrong && places.some((place) => overlap(place, hint.wrong.place)) && 'the nudge covers a wrong mark',
+    isOnBoard(game, step) && `the nudge points at ${step.technique}, which the board already shows`,
   ].filter(Boolean);
 }
 
-function hintFaults(type, game, hint) {
+export function hintFaults(type, game, hint) {
   const { puzzle } = game;
   const view = viewOf(puzzle, game.cells);
   const last = hint.pages[hint.pages.length - 1];
   const sketch = new Sketch(40);
   type.look.draw(sketch, view);
   for (const page of hint.pages) drawPage(sketch, view, page);
-  const isReal = marksOfStep(view.board, last).some((mark) => isRealMark(view.board, mark));
+  const isReal = hint.realSpots.length > 0;
+  const canBeWritten = (step) => step.conclusions.some((fact) => isWritable(view, fact));
   const faults = [
     isMisdrawn(sketch) && `${last.technique} is drawn wrongly`,
-    hint.pages.length > MOST_PAGES && `${hint.pages.length} pages`,
+    hint.pages.length > MOST_PAGES && hint.pages.every(canBeWritten) && `${hint.pages.length} pages`,
     !hint.wrong && last.routine && !isReal && `${last.technique} is only bookkeeping`,
     !hint.wrong && mistakesOf(view).length > 0 && `right marks are flagged: ${mistakesOf(view)[0].technique}`,
-    !isHintPending(game, hint) && `${last.technique} tells nothing new`,
+    !hint.wrong && !canBeWritten(last) && `${last.technique} ends on what cannot be written`,
+    ...hint.pages.map((page) => !hint.wrong && isOnBoard(game, page) && `${page.technique} tells nothing new`),
     ...(hint.wrong
       ? sentenceFaults([stepSentence(strictT, type.id, last), ...walkSentences(strictT, type.id, last)])
       : hint.pages.flatMap((page) => stepFaults(type, puzzle, page))),
@@ -91,7 +108,7 @@ export function playByHints(type, start) {
     if (isReal) report.realMarks++;
     if (hint.wrong) report.removals++;
     game = applyHint(game, hint);
-    if (isHintPending(game, hint)) report.faults.push('Apply left the hint pending');
+    if (isBeingFollowed(game, hint)) report.faults.push('Apply left the hint pending');
     if (!hint.wrong && game.cells.marks.some((mark, spot) => mark !== 0 && mark !== solution[spot])) {
       report.faults.push('Apply wrote a wrong mark');
     }

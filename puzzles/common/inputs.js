@@ -7,12 +7,16 @@ import { unique } from '../../engine/lists.js';
  * @typedef {object} Input How a player writes on a board. Marks are one whole number a spot, and 0 is a blank.
  * @property {'shade' | 'diagonals' | 'digits' | 'numbers' | 'lines' | 'rectangles'} style Picks the gestures and the palette.
  * @property {number} helperMark The mark that is never required (a dot or cross), or 0 if there is none.
+ * @property {string[]} pencils The layers that it has besides its marks (play/game.js).
+ * @property {(puzzle, spot: number, mark: number) => boolean} isMark Whether a number above 0 can be written at a spot.
  * @property {(puzzle) => number} spotCount
  * @property {(puzzle, spot: number, mark?: number) => import('../../engine/grid.js').Place} placeOfSpot
  * @property {(puzzle) => number[]} solutionMarks The solution as marks, helper marks included.
  */
 
+const twoMarks = { pencils: [], isMark: (puzzle, spot, mark) => mark <= 2 };
 const onCells = {
+  ...twoMarks,
   helperMark: 0,
   spotCount: ({ width, height }) => width * height,
   placeOfSpot: ({ width, height }, cell) => gridOf(width, height).placeOf(cell),
@@ -45,6 +49,8 @@ export const diagonalInput = () => ({
 export const digitInput = ({ highestDigit, copiesOfDigit }) => ({
   ...onCells,
   style: 'digits',
+  pencils: ['notes'],
+  isMark: (puzzle, cell, digit) => digit <= highestDigit(puzzle),
   highestDigit,
   copiesOfDigit,
   solutionMarks: ({ solution }) => solution.cells.flat(),
@@ -54,6 +60,8 @@ export const digitInput = ({ highestDigit, copiesOfDigit }) => ({
 export const numberInput = () => ({
   ...onCells,
   style: 'numbers',
+  pencils: ['notes', 'walls'],
+  isMark: () => true,
   solutionMarks: ({ solution }) => solution.cells.flat(),
 });
 
@@ -63,6 +71,7 @@ export function lineInput(through) {
   const nodeOffset = extra ? 0 : 0.5;
   const lattice = ({ width, height }) => latticeOf(width + extra, height + extra);
   return {
+    ...twoMarks,
     style: 'lines',
     helperMark: NO,
     markNames: { [YES]: 'line', [NO]: 'cross' },
@@ -83,6 +92,9 @@ export function lineInput(through) {
 export const rectangleInput = () => ({
   ...onCells,
   style: 'rectangles',
+  pencils: ['claims'],
+  isMark: ({ width, height }, cell, mark) =>
+    mark > cell && mark <= width * height && (mark - 1) % width >= cell % width,
   placeOfSpot({ width, height }, cell, mark = cell + 1) {
     const { columnOf, rowOf, placeOf } = gridOf(width, height);
     return { ...placeOf(cell), w: columnOf[mark - 1] - columnOf[cell] + 1, h: rowOf[mark - 1] - rowOf[cell] + 1 };

@@ -39,7 +39,7 @@ export const look = {
   },
 
   /** A group of the right size is tinted and closed in. Before that, borders show only between different numbers. */
-  draw(sketch, { puzzle, board, marks, proven }) {
+  draw(sketch, { puzzle, board, marks }) {
     const { numbers, grid, clues } = board;
     const isComplete = (cell) => numbers[cell] > 0 && board.sizeAt(cell) === numbers[cell];
     drawGrid(sketch, puzzle);
@@ -47,7 +47,6 @@ export const look = {
       if (isComplete(cell)) fillCell(sketch, grid, cell, { layer: GROUND, fill: `tint${numbers[cell] % TINTS}` });
       if (clues[cell] > 0) writeInCell(sketch, grid, cell, clues[cell], sized(CLUE_TEXT, clues[cell]));
       else if (marks[cell] > 0) writeInCell(sketch, grid, cell, marks[cell], sized(PEN_TEXT, marks[cell]));
-      else if (proven[cell]) drawStruck(sketch, board, cell, proven[cell], 'helper');
     }
     const divides = (a, b) =>
       numbers[a] !== numbers[b] && ((numbers[a] > 0 && numbers[b] > 0) || isComplete(a) || isComplete(b));
@@ -61,12 +60,9 @@ export const look = {
     else writeInCell(sketch, board.grid, cell, number, sized({ ...PEN_TEXT, fill: colour, opacity }, number));
   },
 
-  describe({ board, proven }, cell) {
+  describe({ board }, cell) {
     const number = board.numbers[cell];
-    if (number === 0) {
-      const struck = proven[cell] ? struckIn(board, proven[cell]) : [];
-      return struck.map((ruledOut) => ({ key: 'ruledOut', values: { number: ruledOut } }));
-    }
+    if (number === 0) return [];
     const size = board.sizeAt(cell);
     const group = { key: size === number ? 'complete' : 'group', values: { number, size } };
     return board.clues[cell] > 0 ? [{ key: 'given', values: { number } }, group] : [group];

@@ -245,6 +245,15 @@ export class ShikakuBoard extends Board {
     return slot < this.answerCount && mask === YES ? [this.spotOfRectangle(slot), this.markOfRectangle(slot)] : null;
   }
 
+  factOfClaim(cell, claim) {
+    return [this.answerCount + cell, codeOf(claim - 1)];
+  }
+
+  /** The `[cell, claim]` by which a player says whose a cell is. */
+  claimOfFact(slot, mask) {
+    return slot < this.answerCount ? null : [slot - this.answerCount, numberOfCode(mask) + 1];
+  }
+
   isLocked() {
     return false;
   }

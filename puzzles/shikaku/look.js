@@ -67,10 +67,13 @@ export function drawQuietly(sketch, board, premises) {
   }
 }
 
-/** What hints have proved shows until a rectangle is drawn over it. */
-function provenFacts({ board, proven }, rectangles) {
-  const isLive = ([slot]) => !rectangles.some(({ place }) => overlap(place, board.placeOfSlot(slot)));
-  return proven.flatMap((mask, slot) => (mask ? [[slot, mask]] : [])).filter(isLive);
+/** A claim shows until a rectangle is drawn over it. */
+function drawClaims(sketch, { board, claims }, rectangles) {
+  claims.forEach((claim, cell) => {
+    if (claim === 0 || board.isNumber(cell) || rectangles.some(({ place }) => overlap(place, board.grid.placeOf(cell))))
+      return;
+    drawOwner(sketch, board, cell, claim - 1, 'helper');
+  });
 }
 
 export const look = {
@@ -93,7 +96,7 @@ export const look = {
       else drawArea(sketch, board, place, area);
       drawPlace(sketch, place, OUTLINE, INSET);
     }
-    for (const fact of provenFacts(view, rectangles)) drawProven(sketch, view, fact);
+    drawClaims(sketch, view, rectangles);
     board.clues.forEach((clue, cell) => {
       if (!board.isNumber(cell)) return;
       writeInCell(sketch, board.grid, cell, clue, board.drawn[cell] === NOBODY ? CLUE_TEXT : FINISHED_CLUE_TEXT);
@@ -103,14 +106,13 @@ export const look = {
   drawFact,
 
   describe(view, cell) {
-    const { board, proven } = view;
+    const { board, claims } = view;
     const around = board.playersRectangles().find(({ place }) => contains(place, board.grid.placeOf(cell)));
-    const code = proven[board.answerCount + cell];
-    const owner = code && numberOfCode(code);
+    const owner = claims[cell] - 1;
     return [
       board.isNumber(cell) && { key: 'clue', values: { clue: board.clues[cell] } },
       around?.fits && { key: 'inside', values: { clue: around.area, ...board.grid.addressOf(around.numbers[0]) } },
-      !around && code && { key: 'owned', values: { clue: board.clues[owner], ...board.grid.addressOf(owner) } },
+      !around && owner >= 0 && { key: 'owned', values: { clue: board.clues[owner], ...board.grid.addressOf(owner) } },
     ].filter(Boolean);
   },
 

@@ -9,6 +9,7 @@ import { useRoom } from '../../hooks/useRoom.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { say, techniqueName } from '../../play/hints/words.js';
 import { newTechniquesAt } from '../../play/bundled.js';
+import { hasCredit } from '../../play/hints/payment.js';
 import { useProgress, useSettings } from '../../stores/index.js';
 import { TEXT_STYLES, createStyles, scaled } from '../../theme/index.js';
 import { Palette } from './Palette.js';
@@ -127,7 +128,7 @@ export function Controls({ session, commands, params, toolsRef }) {
   const balance = useProgress(({ wallet }) => wallet.total);
   const [canReread, isOver] = useStore(
     session,
-    useShallow((state) => [Boolean(state.game.hint), state.result !== null && !state.celebrating && !state.sheet]),
+    useShallow((state) => [hasCredit(state.game), state.result !== null && !state.celebrating && !state.sheet]),
   );
   if (isOver) {
     return (

@@ -1,5 +1,5 @@
 import { contains } from '../../../puzzles/common/places.js';
-import { withEdits } from '../../game.js';
+import { cellsOf, withEdits } from '../../game.js';
 import { mistakesOf, viewOf } from '../../judge.js';
 import { editsOfMark } from '../../marking.js';
 import { gridOfView, onCells, writeAll } from './common.js';
@@ -32,8 +32,7 @@ function draw(view, a, b) {
 function tapCell(view, cell) {
   if (rectangleOver(view, cell) >= 0) return remove(view, [cell]);
   const edits = draw(view, cell, cell);
-  const { marks, notes, proven } = withEdits(view, edits);
-  return mistakesOf(viewOf(view.puzzle, { marks, notes, proven })).length > mistakesOf(view).length ? [] : edits;
+  return mistakesOf(viewOf(view.puzzle, withEdits(cellsOf(view), edits))).length > mistakesOf(view).length ? [] : edits;
 }
 
 function stroke(view, path, other) {
