@@ -32,7 +32,8 @@ export class DigitBoard extends Board {
     this.placesVersion = -1;
     this.tabledDigits = new Int32Array(mostUnits * STRIDE);
     this.tabledAt = new Float64Array(mostUnits);
-    this.links = null;
+    this.strongLinks = null;
+    this.chains = null;
     this.fruitless = {};
   }
 
@@ -95,6 +96,16 @@ export class DigitBoard extends Board {
     return { premises: [], clues: [] };
   }
 
+  /** The stops that show the same for one digit. */
+  walkRequired() {
+    return [];
+  }
+
+  /** The stops that show which of some `Absences` (grounds.js) come from a rule other than "no repeats". */
+  walkAbsences() {
+    return [];
+  }
+
   /** The cells that cannot hold `digit` if this one does. A type that overrides it overrides `sees` too. */
   peersOf(cell) {
     return this.peers[cell];
@@ -126,11 +137,16 @@ export class DigitBoard extends Board {
     return (mask & UNWRITTEN) === 0 ? 0 : mask ^ UNWRITTEN;
   }
 
-  /** The candidates that the written digits leave a cell by the rules alone, whatever steps have struck. 0 in a written cell. */
-  candidatesByRules(cell) {
+  /** The digits that no written digit rules out of an empty cell. 0 in a written cell. */
+  unseenDigitsAt(cell) {
     if (this.isDecided(cell)) return 0;
     const isFree = (digit) => !this.peersOf(cell, digit).some((peer) => this.slots[peer] === 1 << digit);
     return maskOf(bitIndexes(this.digitsOf(cell)).filter(isFree));
+  }
+
+  /** The candidates that the written digits leave a cell by the rules alone, whatever steps have struck. */
+  candidatesByRules(cell) {
+    return this.unseenDigitsAt(cell);
   }
 
   /** The digits that a unit must hold and does not yet. */

@@ -1,59 +1,78 @@
-import { times, unique } from '../lists.js';
+import { explainChain } from '../chains.js';
+import { unique } from '../lists.js';
+import { agree } from '../walk.js';
+import { Cases } from './cases.js';
 import { barredCells, candidatesFact, confinedFacts, drawingOf, struckDigits, targetsOf } from './evidence.js';
-import { cellOf, digitOf, ROOT } from './links.js';
+import { groundsOf } from './grounds.js';
+import { forcingsOf } from './links.js';
 
-const LETTERS = 'ABCDEFGHJKLM';
-
-/** Letters a chain's cells in order, and writes out what follows if its first spot is false: "A=6 → B≠6 → C=6". */
-function spell(spots) {
-  const cells = unique(spots.map(([cell]) => cell));
-  const letterOf = (cell) => LETTERS[cells.indexOf(cell)];
-  const claims = spots.map(([cell, digit], i) => `${letterOf(cell)}${i % 2 === 0 ? '≠' : '='}${digit}`);
-  return {
-    letters: cells.map((cell) => [cell, letterOf(cell)]),
-    trail: claims.slice(1).join(' → '),
-    forced: claims.filter((_, i) => i % 2 === 1).join(' → '),
-    end: letterOf(spots[spots.length - 1][0]),
-  };
-}
-
-/** The evidence, values and picture of the chain that the last search found. */
-export function explainChain(board, start, end, isLettered) {
-  const { trueFrom, trueBy, falseFrom } = board.links;
-  const nodes = [];
-  for (let node = end; node !== ROOT; node = falseFrom[trueFrom[node]]) nodes.unshift(trueFrom[node], node);
-  const spots = nodes.map((node) => [cellOf(node), digitOf(node)]);
+/** Why each forcing leaves just one choice. */
+function evidenceOfForcings(board, forcings) {
   const told = { premises: [], clues: [], focus: [], area: [] };
-  const confined = [];
-  for (let i = 1; i < nodes.length; i += 2) {
-    const [cell, digit] = spots[i];
-    const unit = board.unitsOf[cell].find((own) => board.units[own].kind === trueBy[nodes[i]]);
+  for (const { forced, unit } of forcings) {
+    const [cell, digit] = forced;
     if (unit === undefined) {
       told.premises.push(candidatesFact(board, cell));
       told.focus.push(cell);
     } else {
       const why = board.explainRequired(unit, 1 << digit);
       told.premises.push(...confinedFacts(board, unit, digit), ...why.premises);
-      confined.push([unit, digit]);
       told.clues.push(...why.clues);
       told.area.push(...board.units[unit].area);
     }
   }
-  const links = times(spots.length - 1, (i) => ({ from: spots[i], to: spots[i + 1], strong: i % 2 === 0 }));
-  const crowded = targetsOf(board).filter(({ cell }) => spots.some(([other]) => other === cell));
-  const targets = crowded.map((target) => ({ ...target, kept: 0 }));
-  // A cross names no digit, so it is drawn only where all the tinted units speak of the same one.
-  const barred = unique(confined.map(([, digit]) => digit)).length === 1 ? confined : [];
-  const taken = [...spots.map(([cell]) => cell), ...targetsOf(board).map(({ cell }) => cell)];
-  const crosses = barred.flatMap((pair) => barredCells(board, ...pair)).filter((cell) => !taken.includes(cell));
-  const [digit, second, , third] = nodes.map(digitOf);
-  const last = digitOf(end);
-  const { letters, ...spelt } = spell(spots);
-  const ends = [spots[0], spots[spots.length - 1]];
+  return told;
+}
+
+/** The whole chain at a glance. */
+function patternOf(board, forcings, spots) {
+  const targets = targetsOf(board);
+  const confined = forcings.filter(({ unit }) => unit !== undefined);
+  const taken = [...spots.map(([cell]) => cell), ...targets.map(({ cell }) => cell)];
+  // A cross names no digit, so it is drawn only where a few tinted units all speak of the same one.
+  const isPlain = confined.length <= 2 && unique(confined.map(({ forced }) => forced[1])).length === 1;
+  const barred = isPlain ? confined.flatMap(({ unit, forced }) => barredCells(board, unit, forced[1])) : [];
   return {
-    ...told,
-    key: digit === last ? 'text' : cellOf(start) === cellOf(end) ? 'oneCell' : 'twoDigits',
-    values: { ...spelt, digit, second, third, last, struck: struckDigits(board) },
-    draw: drawingOf(board, { spots, links, targets, crosses, ends, letters: isLettered ? letters : [] }),
+    spots,
+    ends: [spots[0], spots[spots.length - 1]],
+    links: spots.slice(1).map((to, i) => ({ from: spots[i], to, strong: i % 2 === 0 })),
+    crosses: barred.filter((cell) => !taken.includes(cell)),
+    targets: targets
+      .filter(({ cell }) => spots.some(([other]) => other === cell))
+      .map((each) => ({ ...each, kept: 0 })),
+  };
+}
+
+/** A chain shows that one of its ends is true. Its walk takes the first end as true, and then as false. */
+export function explainEnds(board, chain) {
+  const forcings = forcingsOf(board, chain);
+  const spots = forcings.flatMap(({ barred, forced }) => [barred, forced]);
+  const [first, last] = [spots[0], spots[spots.length - 1]];
+  const cases = new Cases(
+    board,
+    spots.map(([cell]) => cell),
+  );
+  const evidence = evidenceOfForcings(board, forcings);
+  const values = {
+    digit: first[1],
+    second: spots[1][1],
+    last: last[1],
+    end: cases.letterOf(last[0]),
+    struck: struckDigits(board),
+  };
+  const opening = () => [
+    ...forcings.flatMap(({ unit, forced }) => (unit === undefined ? [] : board.walkRequired(unit, forced[1]))),
+    ...groundsOf(board, evidence.premises, cases.letters),
+    ...cases.supposeStriking(first),
+  ];
+  const tellLink = (_, i) => (i === 0 ? cases.deny(forcings[0]) : cases.force(forcings[i - 1].forced, forcings[i]));
+  const ending = () => [...cases.strike(last), agree('eitherWay', { values })];
+  return {
+    ...evidence,
+    home: evidence.focus.length === 0 ? evidence.area : undefined,
+    key: first[1] === last[1] ? 'text' : first[0] === last[0] ? 'oneCell' : 'twoDigits',
+    values,
+    draw: drawingOf(board, { ...patternOf(board, forcings, spots), letters: cases.letters }),
+    walk: () => explainChain(chain, { opening: opening(), tellLink, ending: ending() }).walk,
   };
 }

@@ -1,82 +1,73 @@
 import { lowestBitIndex } from '../bits.js';
+import { chainsOf } from '../chains.js';
 import { times } from '../lists.js';
 import { emptyCells, STRIDE, UNWRITTEN } from './board.js';
-import { explainChain } from './chainEvidence.js';
+import { explainEnds } from './chainEvidence.js';
 import { ANY_UNIT } from './layout.js';
-import { CELL, cellOf, digitOf, KIND_SPAN, linksOf, nodeOf } from './links.js';
-
-/**
- * @typedef {object} Shape The chains that a technique accepts, read from either end. Wings are short chains of a fixed shape.
- * @property {number[]} links The kinds that each strong link may be, in order.
- * @property {boolean} [mayStopShort] Fewer links will do.
- * @property {boolean} [mixed] The chain may change digit inside any cell, and its ends may differ.
- */
+import {
+  CELL,
+  cellOf,
+  contradictsItself,
+  denialOf,
+  deniedBy,
+  digitOf,
+  graph,
+  nodeOf,
+  strongLinksOf,
+  withinCell,
+} from './links.js';
 
 /** One of the two ends is true, so whatever clashes with both is false. */
-function strikeBetween(board, links, start, end) {
-  const { clashes, clashesWithStartIn, searches } = links;
-  if (links.markedIn !== searches) {
-    links.markedIn = searches;
-    for (let i = links.firstClashOf(board, start); clashes[i] >= 0; i++) clashesWithStartIn[clashes[i]] = searches;
+function strikeBetween(board, denial, end, chains) {
+  const start = deniedBy(board, denial);
+  const first = cellOf(start);
+  const last = cellOf(end);
+  const digit = digitOf(start);
+  const bit = 1 << digit;
+  const lastBit = 1 << digitOf(end);
+  const { slots } = board;
+  if (start === end) return false;
+  if (first === last) board.strike(first, ~(bit | lastBit));
+  else if (bit === lastBit) {
+    const peers = board.peersOf(last, digit);
+    for (let i = 0, count = peers.length; i < count; i++) {
+      if ((slots[peers[i]] & bit) !== 0 && board.sees(first, peers[i], digit)) board.strike(peers[i], bit);
+    }
+  } else {
+    if ((slots[first] & lastBit) !== 0 && board.sees(first, last, digitOf(end))) board.strike(first, lastBit);
+    if ((slots[last] & bit) !== 0 && board.sees(first, last, digit)) board.strike(last, bit);
   }
-  for (let i = links.firstClashOf(board, end), node = clashes[i]; node >= 0; node = clashes[++i]) {
-    if (clashesWithStartIn[node] === searches) board.strike(cellOf(node), 1 << digitOf(node));
-  }
-  return board.pendingCount > 0 && board.step(start, end);
+  if (board.pendingCount === 0) return false;
+  const found = chains.chainTo(end);
+  if (contradictsItself(board, found)) board.pendingCount = 0;
+  return board.step(found);
 }
+
+const strikeIfAlike = (board, denial, end, chains) =>
+  ((denial ^ end) & (STRIDE - 1)) === 0 && strikeBetween(board, denial, end, chains);
 
 /**
- * Breadth first from "start is false", so each end is reached by its shortest chain. A true node in the queue makes its
- * clashes false, and their partners true. The loops are in one function because calls are slow on Hermes.
+ * A technique that finds chains, read from either end. Wings are short chains of a fixed shape.
+ * @param {number[][]} shapes For each shape, the kinds that each of its strong links may be, in order.
+ * @param {boolean} [mayStopShort] Two links or more will do.
+ * @param {boolean} [mixed] The chain may change digit inside any cell, and its ends may differ.
  */
-function searchFrom(board, links, start, shape) {
-  const { queue, clashes, clashesFrom, kinds, partners, trueIn, falseIn } = links;
-  const mixed = shape.mixed === true;
-  const longest = shape.links.length;
-  const shortest = shape.mayStopShort === true && longest > 1 ? 2 : longest;
-  const search = links.beginSearch(start);
-  for (let depth = 0, from = 0, length = 1; from < length; depth++) {
-    const wanted = depth < longest ? shape.links[depth] : 0;
-    for (const to = length; from < to; from++) {
-      const node = queue[from];
-      const mayEnd = depth >= shortest && (mixed || ((node ^ start) & (STRIDE - 1)) === 0);
-      if (mayEnd && strikeBetween(board, links, start, node)) return true;
-      if (wanted === 0) continue;
-      let i = clashesFrom[node];
-      if (i < 0) i = links.firstClashOf(board, node);
-      for (let next = clashes[i]; next >= 0; next = clashes[++i]) {
-        let rest = kinds[next] & wanted;
-        if (rest === 0 || falseIn[next] === search) continue;
-        // The other candidates of the node's own cell come last.
-        if (!mixed && depth > 0 && (next ^ node) < STRIDE) break;
-        falseIn[next] = search;
-        for (; rest !== 0; rest &= rest - 1) {
-          const partner = partners[next * KIND_SPAN + (rest & -rest)];
-          if (trueIn[partner] === search || falseIn[partner] === search) continue;
-          trueIn[partner] = search;
-          links.falseFrom[next] = node;
-          links.trueFrom[partner] = next;
-          links.trueBy[partner] = rest & -rest;
-          queue[length++] = partner;
-        }
-      }
-    }
-  }
-  return false;
-}
+export function chain({ shapes, mayStopShort = false, mixed = false, ...fields }) {
+  const searches = shapes.map((shape) => ({
+    kinds: mixed ? shape.map((kinds) => kinds | withinCell(kinds)) : shape,
+    shortest: mayStopShort ? 2 : shape.length,
+    ends: mixed ? strikeBetween : strikeIfAlike,
+  }));
+  const firstKinds = shapes.reduce((kinds, shape) => kinds | shape[0], 0);
+  const isOneDigit = !mixed && shapes.flat().every((kinds) => (kinds & CELL) === 0);
 
-/** @param {{shapes: Shape[]}} fields A chain that has no fixed shape is too long to describe, so its hint letters the cells. */
-export function chain({ shapes, ...fields }) {
-  const firstKinds = shapes.reduce((kinds, shape) => kinds | shape.links[0], 0);
-  const isOneDigit = shapes.every((shape) => shape.links.every((kinds) => (kinds & CELL) === 0) && !shape.mixed);
-  const isLettered = shapes[0].mayStopShort === true;
-
-  function findFrom(board, links, start) {
+  function findFrom(board, start, startKinds) {
     const fruitless = isOneDigit ? board.fruitlessFor(fields.id) : null;
     const version = isOneDigit ? board.versionOfDigit(digitOf(start)) : 0;
     if (isOneDigit && fruitless[start] === version) return false;
-    for (let i = 0; i < shapes.length; i++) {
-      if ((links.kinds[start] & shapes[i].links[0]) !== 0 && searchFrom(board, links, start, shapes[i])) return true;
+    const chains = chainsOf(board, graph);
+    for (let i = 0; i < searches.length; i++) {
+      if ((startKinds & shapes[i][0]) !== 0 && chains.search(board, denialOf(board, start), searches[i])) return true;
     }
     // A listener may pass over what was found.
     if (isOneDigit && board.listener === null) fruitless[start] = version;
@@ -86,30 +77,28 @@ export function chain({ shapes, ...fields }) {
   return {
     scope: emptyCells,
     find(board, cell) {
-      const links = linksOf(board);
+      const { kinds } = strongLinksOf(board);
       // One end of every chain is true, so a generator that knows the solution starts only there.
       const starts = board.slots[cell] & ~UNWRITTEN & (board.truth === null ? ~0 : board.truth[cell]);
       for (let rest = starts; rest !== 0; rest &= rest - 1) {
         const start = nodeOf(cell, lowestBitIndex(rest));
-        if ((links.kinds[start] & firstKinds) !== 0 && findFrom(board, links, start)) return true;
+        if ((kinds[start] & firstKinds) !== 0 && findFrom(board, start, kinds[start])) return true;
       }
       return false;
     },
-    explain: (board, cell, start, end) => explainChain(board, start, end, isLettered),
+    explain: (board, cell, found) => explainEnds(board, found),
     ...fields,
   };
 }
 
-const upTo = (longest, kinds, mixed) => [{ links: times(longest, () => kinds), mayStopShort: true, mixed }];
-
-export const xyWing = (fields) => chain({ id: 'xy-wing', shapes: [{ links: [CELL, CELL, CELL] }], ...fields });
-
-export const wWing = (fields) => chain({ id: 'w-wing', shapes: [{ links: [CELL, ANY_UNIT, CELL] }], ...fields });
-
 /** `longest` counts strong links. */
-export const xChain = ({ longest, ...fields }) => chain({ id: 'x-chain', shapes: upTo(longest, ANY_UNIT), ...fields });
+const chainOfAny =
+  (id, kinds, mixed) =>
+  ({ longest, ...fields }) =>
+    chain({ id, shapes: [times(longest, () => kinds)], mayStopShort: true, mixed, ...fields });
 
-export const xyChain = ({ longest, ...fields }) => chain({ id: 'xy-chain', shapes: upTo(longest, CELL), ...fields });
-
-export const alternatingChain = ({ longest, ...fields }) =>
-  chain({ id: 'alternating-chain', shapes: upTo(longest, ANY_UNIT | CELL, true), ...fields });
+export const xyWing = (fields) => chain({ id: 'xy-wing', shapes: [[CELL, CELL, CELL]], ...fields });
+export const wWing = (fields) => chain({ id: 'w-wing', shapes: [[CELL, ANY_UNIT, CELL]], ...fields });
+export const xChain = chainOfAny('x-chain', ANY_UNIT);
+export const xyChain = chainOfAny('xy-chain', CELL);
+export const alternatingChain = chainOfAny('alternating-chain', ANY_UNIT | CELL, true);

@@ -8,6 +8,11 @@ import { STRIDE } from './board.js';
  * @property {number[][]} [ends] The spots at a chain's two ends, which are filled in.
  * @property {[cell: number, letter: string][]} [letters] The names by which the sentence calls cells.
  * @property {{cell: number, kept: number, struck: number}[]} [targets] Target cells that show more than what they lose.
+ * @property {[cell: number, digits: number][]} [notes] Plain candidates.
+ * @property {[cell: number, digits: number][]} [struck] Candidates that a case rules out.
+ * @property {[cell: number, digit: number][]} [supposed] Digits that a case puts in.
+ * @property {[from: number, to: number][]} [arrows] From a supposed digit to a cell that it rules out.
+ * @property {number[][]} [frames] Groups of cells with a line round them.
  * @property {{from: number[], to: number[], strong: boolean}[]} [links] Between spots.
  * @property {[from: number, to: number][]} [beams] From a written digit to an empty cell that it rules out.
  * @property {number[]} [crosses] Empty cells that are ruled out, where beams would bury the pattern.
@@ -90,7 +95,7 @@ export function confinement(board, unit, digits, kept) {
   const others = cells.filter((cell) => !kept.includes(cell));
   const { premises, ...reasons } = reasonsAgainst(board, others, digits);
   const why = board.explainRequired(unit, digits);
-  return { ...reasons, premises: [...premises, ...why.premises], clues: why.clues, area };
+  return { ...reasons, premises: [...premises, ...why.premises], clues: why.clues, area, home: area };
 }
 
 /** The evidence and picture of "in this unit the digit fits only in the circled cells". */

@@ -20,7 +20,7 @@ export const lastCell = (fields) => ({
   explain(board, unit, missing) {
     const { kind, cells, area } = board.units[unit];
     const premises = cells.filter((cell) => board.isDecided(cell));
-    return { key: KIND_NAMES[kind], values: { digit: lowestBitIndex(missing) }, premises, focus: [], area };
+    return { key: KIND_NAMES[kind], values: { digit: lowestBitIndex(missing) }, premises, focus: [], area, home: area };
   },
   ...fields,
 });

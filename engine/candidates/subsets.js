@@ -2,6 +2,7 @@ import { bitCount, bitIndexes, lowestBitIndex } from '../bits.js';
 import { times } from '../lists.js';
 import { everyUnit, STRIDE, UNWRITTEN } from './board.js';
 import { candidatesFact, cellsAt, confinement, drawingOf, placesOf, struckDigits, targetsOf } from './evidence.js';
+import { groundsOf, placesStop, restated, withGrounds } from './grounds.js';
 
 // A table spares the call for masks of up to nine digits or cells.
 const SMALL = 1 << 10;
@@ -69,7 +70,7 @@ function valuesOf(board, digits) {
 /** `size` cells of a unit, or up to `largest`, have only as many digits between them. */
 export function nakedSubset({ size, largest = size, ...fields }) {
   const searches = times(largest - size + 1, (i) => new SubsetSearch(size + i, size + i, strikeOutside));
-  return {
+  return withGrounds({
     id: `naked-${SIZE_NAMES[size]}`,
     scope: everyUnit,
     find(board, unit) {
@@ -92,16 +93,18 @@ export function nakedSubset({ size, largest = size, ...fields }) {
       values: valuesOf(board, digits),
       premises: cellsAt(board, unit, positions).map((cell) => candidatesFact(board, cell)),
       area: board.units[unit].area,
+      home: board.units[unit].area,
     }),
     ...fields,
-  };
+  });
 }
 
 /** `size` digits that a unit must hold have only `size` cells between them. */
 export function hiddenSubset({ size, ...fields }) {
+  const id = `hidden-${SIZE_NAMES[size]}`;
   const search = new SubsetSearch(size, size, strikeInside);
   return {
-    id: `hidden-${SIZE_NAMES[size]}`,
+    id,
     scope: everyUnit,
     find(board, unit) {
       const missing = board.missingFrom(unit);
@@ -113,15 +116,19 @@ export function hiddenSubset({ size, ...fields }) {
       return search.run(board, unit);
     },
     explain(board, unit, positions, digits) {
-      const { premises, clues, focus, area, beams } = confinement(board, unit, digits, cellsAt(board, unit, positions));
+      const { premises, clues, area } = confinement(board, unit, digits, cellsAt(board, unit, positions));
       const spots = bitIndexes(digits).flatMap((digit) => placesOf(board, unit, digit).map((cell) => [cell, digit]));
       const draw = drawingOf(board, {
         spots,
-        // A cell in focus shows the digits that earlier steps struck, which a cross would hide.
-        beams: beams.filter(([, cell]) => !focus.includes(cell)),
         targets: targetsOf(board).map((target) => ({ ...target, kept: 0 })),
       });
-      return { values: valuesOf(board, digits), premises, clues, focus, area, draw };
+      const told = { values: valuesOf(board, digits), premises, clues, focus: [], area, home: area, draw };
+      const walk = () => [
+        ...groundsOf(board, premises),
+        ...bitIndexes(digits).flatMap((digit) => [...board.walkRequired(unit, digit), placesStop(board, unit, digit)]),
+        restated(id, told),
+      ];
+      return { ...told, walk };
     },
     ...fields,
   };

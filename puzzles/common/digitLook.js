@@ -1,7 +1,7 @@
 import { bitIndexes } from '../../engine/bits.js';
 import { UNWRITTEN } from '../../engine/candidates/board.js';
 import { toRows } from '../../engine/lists.js';
-import { drawBadge } from './hintMarks.js';
+import { drawBadge, drawFrame } from './hintMarks.js';
 import { CLUE_TEXT, PEN_TEXT, writeInCell } from './parts.js';
 import { centreOf } from './places.js';
 import { CLUE, MARK, OVERLAY } from './sketch.js';
@@ -16,6 +16,8 @@ const CROSS = { layer: CLUE, stroke: 'evidence', width: 0.05 };
 const STRONG_LINK = { layer: OVERLAY, stroke: 'evidence', width: 0.08, opacity: 0.55 };
 const WEAK_LINK = { layer: OVERLAY, stroke: 'evidence', width: 0.05, opacity: 0.8, dash: 0.06, square: true };
 const SPOT_LAYER = OVERLAY + 1;
+const ARROW = { layer: OVERLAY, stroke: 'whatIf', width: 0.05 };
+const FRAME = { layer: OVERLAY, stroke: 'whatIf', width: 0.07 };
 const TINT_OF_ROLE = { premise: 'evidenceTint', conclusion: 'hintTint' };
 
 /** Where a digit's note goes, and its size. Notes keep their slots, in as few rows and columns as the digits need. */
@@ -102,43 +104,53 @@ function drawBeam(sketch, board, from, to) {
   drawCross(sketch, board, to);
 }
 
+function drawArrow(sketch, grid, from, to) {
+  const [x1, y1] = centreOf(grid.placeOf(from));
+  const [x2, y2] = centreOf(grid.placeOf(to));
+  const length = Math.hypot(x2 - x1, y2 - y1);
+  const [dx, dy] = [(x2 - x1) / length, (y2 - y1) / length];
+  const short = (back, aside = 0) => [x2 - back * dx + aside * dy, y2 - back * dy - aside * dx];
+  sketch.line(...short(length - 0.32), ...short(0.38), ARROW);
+  sketch.polyline([short(0.54, -0.12), short(0.38), short(0.54, 0.12)], ARROW);
+}
+
+function drawSpot(sketch, { x, y, size }, digit, isFilled) {
+  const radius = Math.min(0.28, size * 0.58);
+  const [fill, ink] = isFilled ? ['evidence', 'paper'] : ['paper', 'evidence'];
+  sketch.circle(x, y, radius, { layer: SPOT_LAYER, fill, stroke: 'evidence', width: 0.03 });
+  sketch.text(x, y, digit, { layer: SPOT_LAYER, fill: ink, weight: 'bold', size: radius * 1.6 });
+}
+
 /** @param {import('../../engine/candidates/evidence.js').Pattern} pattern */
 export function drawPattern(sketch, board, pattern) {
   const { beams = [], crosses = [], links = [], spots = [], ends = [], targets = [], letters = [] } = pattern;
-  const shown = new Map(targets.map(({ cell, kept, struck }) => [cell, kept | struck]));
-  for (const [cell, digit] of spots) shown.set(cell, (shown.get(cell) ?? 0) | (1 << digit));
+  const { arrows = [], frames = [], supposed = [] } = pattern;
+  const notes = [...(pattern.notes ?? []), ...targets.map(({ cell, kept }) => [cell, kept])];
+  const struck = [...(pattern.struck ?? []), ...targets.map((target) => [target.cell, target.struck])];
+  const shown = new Map();
+  for (const [cell, digits] of [...notes, ...struck]) shown.set(cell, shown.get(cell) | digits);
+  for (const [cell, digit] of [...spots, ...supposed]) shown.set(cell, shown.get(cell) | (1 << digit));
   const slotOf = (_, cell, digit) => slotsFor(shown.get(cell))(board, cell, digit);
+  const bold = (fill) => ({ layer: OVERLAY, fill, weight: 'bold' });
+
   for (const [from, to] of beams) drawBeam(sketch, board, from, to);
   for (const cell of crosses) drawCross(sketch, board, cell);
   for (const cell of shown.keys()) {
     cover(sketch, board, cell, targets.some((target) => target.cell === cell) ? 'hintTint' : 'evidenceTint', OVERLAY);
   }
-  for (const { cell, kept, struck } of targets) {
-    drawNotes(sketch, board, cell, kept, { layer: OVERLAY, fill: 'evidence', weight: 'bold' }, slotOf);
-    drawStruck(sketch, board, cell, struck, { layer: OVERLAY, fill: 'ink', stroke: 'error' }, slotOf);
+  for (const [cell, digits] of notes) drawNotes(sketch, board, cell, digits, bold('evidence'), slotOf);
+  for (const [cell, digit] of supposed) drawNotes(sketch, board, cell, 1 << digit, bold('whatIf'), slotOf);
+  for (const [cell, digits] of struck) {
+    drawStruck(sketch, board, cell, digits, { layer: OVERLAY, fill: 'ink', stroke: 'error' }, slotOf);
   }
   for (const { from, to, strong } of links) {
     const start = slotOf(board, ...from);
     const end = slotOf(board, ...to);
     sketch.line(start.x, start.y, end.x, end.y, strong ? STRONG_LINK : WEAK_LINK);
   }
-  for (const spot of spots) {
-    const { x, y, size } = slotOf(board, ...spot);
-    const isEnd = ends.includes(spot);
-    const radius = Math.min(0.28, size * 0.58);
-    sketch.circle(x, y, radius, {
-      layer: SPOT_LAYER,
-      fill: isEnd ? 'evidence' : 'paper',
-      stroke: 'evidence',
-      width: 0.03,
-    });
-    sketch.text(x, y, spot[1], {
-      layer: SPOT_LAYER,
-      fill: isEnd ? 'paper' : 'evidence',
-      weight: 'bold',
-      size: radius * 1.6,
-    });
-  }
+  for (const [from, to] of arrows) drawArrow(sketch, board.grid, from, to);
+  for (const cells of frames) drawFrame(sketch, board.grid, cells, FRAME);
+  for (const spot of spots) drawSpot(sketch, slotOf(board, ...spot), spot[1], ends.includes(spot));
   for (const [cell, letter] of letters) drawBadge(sketch, board.grid.placeOf(cell), letter);
 }
 

@@ -12,24 +12,11 @@ export function eachInReach({ beside }, cell, reach, visit) {
   }
 }
 
-/** For each of a region's cells, those on the same line, as bits by their order. */
-function matesOf(cells, lineOf) {
-  const byLine = [];
-  for (let i = 0; i < cells.length; i++) byLine[lineOf[cells[i]]] |= 1 << i;
-  return cells.map((cell) => byLine[lineOf[cell]]);
-}
-
 function buildGeometry(grid, regionOf) {
   const regions = times(Math.max(...regionOf) + 1, () => []);
   regionOf.forEach((region, cell) => regions[region].push(cell));
   const solvable = regions.filter((cells) => cells.length <= HIGHEST_DIGIT);
-  const units = solvable.map((cells) => ({
-    kind: BOX,
-    cells,
-    area: cells.map(grid.placeOf),
-    rowMates: matesOf(cells, grid.rowOf),
-    columnMates: matesOf(cells, grid.columnOf),
-  }));
+  const units = solvable.map((cells) => ({ kind: BOX, cells, area: cells.map(grid.placeOf) }));
   return {
     grid,
     regionOf: regionOf.slice(),

@@ -11,7 +11,7 @@ import { digitInput } from '../common/inputs.js';
 import { HakyuuBoard } from './board.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
-import { crossfire, lockedInLine, loneCell } from './ripples.js';
+import { crossfire, loneCell } from './ripples.js';
 import { rules } from './rules.js';
 
 function largestRegion({ givens }) {
@@ -31,13 +31,12 @@ export const hakyuu = {
     lastCell({ tier: 1 }),
     hiddenSingle({ tier: 1, ease: 0.7 }),
     nakedSingle({ tier: 1, ease: 0.4 }),
-    lockedInLine,
     crossfire,
     nakedSubset({ tier: 2, size: 2 }),
     hiddenSubset({ tier: 2, size: 2 }),
     nakedSubset({ tier: 3, size: 3 }),
-    chain({ id: 'pair-in-line', tier: 3, shapes: [{ links: [CELL, CELL] }] }),
-    chain({ id: 'two-regions', tier: 3, shapes: [{ links: [BOX, BOX] }] }),
+    chain({ id: 'pair-in-line', tier: 3, shapes: [[CELL, CELL]] }),
+    chain({ id: 'two-regions', tier: 3, shapes: [[BOX, BOX]] }),
     xyWing({ tier: 4 }),
     wWing({ tier: 4 }),
     xChain({ tier: 4, longest: 3 }),

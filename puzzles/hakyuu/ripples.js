@@ -1,6 +1,9 @@
 import { highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
 import { everyUnit, STRIDE } from '../../engine/candidates/board.js';
-import { explainPlaces } from '../../engine/candidates/evidence.js';
+import { Cases } from '../../engine/candidates/cases.js';
+import { explainPlaces, placesOf } from '../../engine/candidates/evidence.js';
+import { groundsOf, placesStop } from '../../engine/candidates/grounds.js';
+import { agree } from '../../engine/walk.js';
 
 /** Wherever a region puts a number, it is too close to some cell outside. */
 
@@ -11,19 +14,14 @@ function isSeenByAll(board, target, cells, positions, digit) {
   return true;
 }
 
-/** Whether all `positions` share the row or the column of the region's `index`th cell. */
-const areInLine = ({ rowMates, columnMates }, index, positions) =>
-  (positions & ~rowMates[index]) === 0 || (positions & ~columnMates[index]) === 0;
-
-const sharedRipple = (id, inLine) => ({
-  id,
+export const crossfire = {
+  id: 'crossfire',
   tier: 2,
   scope: everyUnit,
   find(board, unit) {
     const missing = board.missingFrom(unit);
     if (missing === 0) return false;
-    const region = board.units[unit];
-    const { cells } = region;
+    const { cells } = board.units[unit];
     const { slots } = board;
     const { rowOf, columnOf } = board.grid;
     const places = board.placesIn(unit);
@@ -31,7 +29,6 @@ const sharedRipple = (id, inLine) => ({
       const positions = places[unit * STRIDE + digit];
       if (positions === 0) continue;
       const first = lowestBitIndex(positions);
-      if (areInLine(region, first, positions) !== inLine) continue;
       const last = cells[highestBitIndex(positions)];
       const peers = board.peersOf(cells[first], digit);
       for (let i = cells.length - 1, end = peers.length; i < end; i++) {
@@ -44,11 +41,21 @@ const sharedRipple = (id, inLine) => ({
     }
     return false;
   },
-  explain: explainPlaces,
-});
-
-export const lockedInLine = sharedRipple('locked-in-line', true);
-export const crossfire = sharedRipple('crossfire', false);
+  explain(board, unit, digit) {
+    const told = explainPlaces(board, unit, digit);
+    const walk = () => {
+      const places = placesOf(board, unit, digit);
+      const cases = new Cases(board, places);
+      return [
+        ...groundsOf(board, told.premises),
+        placesStop(board, unit, digit),
+        ...places.flatMap((cell) => cases.supposeStriking([cell, digit])),
+        agree('everyPlace', { values: { digit } }),
+      ];
+    };
+    return { ...told, walk };
+  },
+};
 
 export const loneCell = {
   id: 'lone-cell',
@@ -59,5 +66,5 @@ export const loneCell = {
     if (cells.length === 1) board.conclude(cells[0], 1 << 1);
     return board.step();
   },
-  explain: () => ({}),
+  explain: (board, unit) => ({ home: board.units[unit].area }),
 };

@@ -1,6 +1,8 @@
 import { emptyCells, UNWRITTEN } from '../../engine/candidates/board.js';
+import { drawingOf } from '../../engine/candidates/evidence.js';
 import { ROW } from '../../engine/candidates/layout.js';
 import { sum } from '../../engine/lists.js';
+import { agree, given } from '../../engine/walk.js';
 import { NO_SUM } from './board.js';
 import { HIGHEST } from './combinations.js';
 
@@ -30,6 +32,30 @@ function listSide(board, door, way) {
 
 export const hasHangingArea = (board, cell) => listSide(board, cell, 0) > 1 || listSide(board, cell, 1) > 1;
 
+/** What some runs that go the same way still need, as the fields of a stop. */
+function totalOf(board, runs) {
+  const units = runs.map((run) => board.units[run]);
+  const clues = runs.map((run) => board.totals[run]);
+  const written = runs.flatMap((run) => board.writtenIn(run));
+  const digits = written.map((cell) => board.digitAt(cell));
+  const empty = units.flatMap(({ cells }) => cells).filter((cell) => !board.isDecided(cell));
+  return {
+    empty,
+    values: {
+      way: units[0].kind === ROW ? 'across' : 'down',
+      count: runs.length,
+      terms: clues.join(' + '),
+      total: sum(clues),
+      written: digits.join(' − '),
+      rest: sum(clues) - sum(digits),
+    },
+    clues: units.map(({ clue }) => clue),
+    premises: written,
+    area: units.flatMap(({ area }) => area),
+    draw: drawingOf(board, { frames: [empty] }),
+  };
+}
+
 /** An area's runs one way and its runs the other way cover the same empty cells, but for one. */
 export const sumDifference = {
   id: 'sum-difference',
@@ -47,21 +73,33 @@ export const sumDifference = {
         digit += board.restOf(side[known]) * (units[side[known]].kind === units[side[0]].kind ? 1 : -1);
       if (count < 2 || known < count || digit < 1 || digit > HIGHEST) continue;
       board.conclude(cell, 1 << digit);
-      if (board.step(count, digit)) return true;
+      if (board.step(way, digit)) return true;
     }
     return false;
   },
-  explain(board, cell, count, digit) {
-    const runs = Array.from(board.side.subarray(0, count));
-    const { kind } = board.units[runs[0]];
-    const more = sum(runs.filter((run) => board.units[run].kind === kind).map((run) => board.restOf(run)));
+  explain(board, cell, way, digit) {
+    const runs = Array.from(board.side.subarray(0, listSide(board, cell, way)));
+    const [more, less] = [true, false].map((isOwn) =>
+      totalOf(
+        board,
+        runs.filter((run) => (board.units[run].kind === board.units[runs[0]].kind) === isOwn),
+      ),
+    );
+    const values = { more: more.values.rest, less: less.values.rest, digit };
+    const area = [...more.area, ...less.area];
+    const draw = drawingOf(board, { frames: [less.empty] });
     return {
-      key: kind === ROW ? 'across' : 'down',
-      values: { more, less: more - digit, digit },
-      clues: runs.map((run) => board.units[run].clue),
-      premises: runs.flatMap((run) => board.writtenIn(run)),
+      key: more.values.way,
+      values,
+      clues: [...more.clues, ...less.clues],
+      premises: [...more.premises, ...less.premises],
       focus: [],
-      area: runs.flatMap((run) => board.units[run].area),
+      area,
+      draw,
+      walk: () => [
+        ...[more, less].map((side) => given(side.premises.length > 0 ? 'totalLeft' : 'total', side)),
+        agree('difference', { values, area, draw }),
+      ],
     };
   },
 };

@@ -4,6 +4,7 @@ import { DigitBoard, everyUnit, UNWRITTEN } from '../../engine/candidates/board.
 import { blockUnit, COLUMN, layoutOf, ROW } from '../../engine/candidates/layout.js';
 import { DOWN, LEFT, RIGHT, UP } from '../../engine/grid.js';
 import { ALL_DIGITS, combinationsOf, HIGHEST, SUM_OF } from './combinations.js';
+import { requiredStop, walkAbsences } from './evidence.js';
 
 /** The clues are each cell's across sum, and then each cell's down sum. */
 export const WHITE = NO_CLUE;
@@ -149,6 +150,14 @@ export class KakuroBoard extends DigitBoard {
 
   explainRequired(run) {
     return { premises: this.writtenIn(run), clues: [this.units[run].clue] };
+  }
+
+  walkRequired(run, digit) {
+    return [requiredStop(this, run, digit)];
+  }
+
+  walkAbsences(absences) {
+    return walkAbsences(this, absences);
   }
 
   canDropClue() {

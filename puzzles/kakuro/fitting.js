@@ -1,9 +1,13 @@
 import { bitIndexes, highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
-import { UNWRITTEN } from '../../engine/candidates/board.js';
+import { digitsUpTo, maskOf, UNWRITTEN } from '../../engine/candidates/board.js';
 import { drawingOf, struckDigits, targetsOf } from '../../engine/candidates/evidence.js';
+import { groundsOf, struckOut } from '../../engine/candidates/grounds.js';
+import { sum } from '../../engine/lists.js';
+import { agree } from '../../engine/walk.js';
 import { longerRuns, runsOfTwo } from './board.js';
-import { ALL_DIGITS, asSum, HIGHEST } from './combinations.js';
-import { aboutRun } from './sums.js';
+import { ALL_DIGITS, HIGHEST } from './combinations.js';
+import { aboutRun } from './evidence.js';
+import { ruleOut } from './ruleOut.js';
 
 /** Techniques that hold a run's sum against the candidates of its cells. */
 
@@ -20,6 +24,18 @@ function listEmpty(board, run) {
 }
 
 const aboutCandidates = (board, run, values) => aboutRun(board, run, values, board.units[run].cells);
+
+const emptyIn = (board, run, except) =>
+  board.units[run].cells.filter((cell) => cell !== except && !board.isDecided(cell));
+
+/** Puts before some stops the grounds for the candidates that they use. */
+const grounded = (board, stops) => [
+  ...groundsOf(
+    board,
+    stops.flatMap(({ premises }) => premises),
+  ),
+  ...stops,
+];
 
 /** As `aboutCandidates`, for a step that does not rest on its own cell. */
 function aboutOthers(board, run, cell, values) {
@@ -78,16 +94,29 @@ export const sumLimits = {
       const floor = rest - most + highestBitIndex(digits);
       if (ceiling >= HIGHEST && floor <= 1) continue;
       if (ceiling < HIGHEST) board.strike(empty[i], -2 << Math.max(ceiling, 0));
-      if (board.step(empty[i], ceiling, true)) return true;
+      if (board.step(empty[i], true)) return true;
       if (floor > 1) board.strike(empty[i], ~(-1 << Math.min(floor, HIGHEST + 1)));
-      if (board.step(empty[i], floor, false)) return true;
+      if (board.step(empty[i], false)) return true;
     }
     return false;
   },
-  explain: (board, run, cell, limit, isCeiling) => ({
-    ...aboutOthers(board, run, cell, { others: board.restOf(run) - limit, struck: struckDigits(board) }),
-    key: isCeiling ? 'high' : 'low',
-  }),
+  explain(board, run, cell, isCeiling) {
+    const extremeOf = isCeiling ? lowestBitIndex : highestBitIndex;
+    const spots = emptyIn(board, run, cell).map((other) => [other, extremeOf(board.candidatesAt(other))]);
+    const terms = spots.map(([, digit]) => digit);
+    const limit = board.restOf(run) - sum(terms);
+    const values = { terms: terms.join('+'), others: sum(terms), limit, struck: struckDigits(board) };
+    const bounds = spots.map(([other, digit]) => [
+      other,
+      ~(isCeiling ? digitsUpTo(digit - 1) : ALL_DIGITS & ~digitsUpTo(digit)),
+    ]);
+    return {
+      ...aboutRun(board, run, values, [...board.writtenIn(run), ...bounds]),
+      key: isCeiling ? 'high' : 'low',
+      focus: [],
+      draw: drawingOf(board, { spots }),
+    };
+  },
 };
 
 /** Lists in `board.fitting` the combinations that have a digit for each empty cell and a cell for each digit. Returns how many. */
@@ -108,8 +137,6 @@ function listFitting(board, run, emptyCount) {
   return count;
 }
 
-const fittingSums = (board, count) => Array.from(board.fitting.subarray(0, count), asSum);
-
 export const cannotFit = {
   id: 'cannot-fit',
   tier: 3,
@@ -123,12 +150,21 @@ export const cannotFit = {
     for (let i = 0; i < count; i++) used |= board.fitting[i];
     for (let i = 0; i < emptyCount; i++)
       board.conclude(board.empty[i], board.slots[board.empty[i]] & (used | UNWRITTEN));
-    return board.step(count, used);
+    return board.step(used);
   },
-  explain(board, run, count, used) {
-    const candidates = board.units[run].cells.reduce((digits, cell) => digits | board.candidatesAt(cell), 0);
-    const values = { combinations: fittingSums(board, count), struck: bitIndexes(candidates & ~used) };
-    return { ...aboutCandidates(board, run, values), draw: drawingOf(board, { targets: targetsOf(board) }) };
+  explain(board, run, used) {
+    const cells = emptyIn(board, run);
+    const struck = bitIndexes(cells.reduce((digits, cell) => digits | board.candidatesAt(cell), 0) & ~used);
+    const values = { struck, count: struck.length };
+    const told = { ...aboutCandidates(board, run, values), draw: drawingOf(board, { targets: targetsOf(board) }) };
+    const walk = () => {
+      const combinations = board.combinationsLeft(run).filter((digits) => (digits & maskOf(struck)) !== 0);
+      return grounded(board, [
+        ...ruleOut(board, run, cells, combinations, 'used', { values }),
+        struckOut('unused', struck, { area: told.area, draw: told.draw }),
+      ]);
+    };
+    return { ...told, walk };
   },
 };
 
@@ -149,19 +185,25 @@ export const everyCombination = {
       const digits = slots[empty[i]] & needed;
       if (digits === 0) continue;
       board.conclude(empty[i], digits & -digits);
-      if (board.step(count, lowestBitIndex(digits))) return true;
+      if (board.step(empty[i], lowestBitIndex(digits))) return true;
     }
     return false;
   },
-  explain(board, run, count, digit) {
+  explain(board, run, cell, digit) {
     // The step rests on the target's own candidates too, so they show round its digit.
-    const [cell] = board.pendingSlots;
     const spots = [[cell, digit]];
     const targets = [{ cell, kept: board.candidatesAt(cell), struck: 0 }];
-    return {
-      ...aboutCandidates(board, run, { combinations: fittingSums(board, count), digit }),
-      draw: drawingOf(board, { spots, ends: spots, targets }),
+    const told = aboutCandidates(board, run, { digit });
+    const walk = () => {
+      const combinations = board.combinationsLeft(run).filter((digits) => ((digits >> digit) & 1) === 0);
+      const struck = emptyIn(board, run, cell).map((other) => [other, 1 << digit]);
+      const premises = struck.map(([other, bit]) => [other, ~bit]);
+      return grounded(board, [
+        ...ruleOut(board, run, emptyIn(board, run), combinations, 'lacking', { values: { digit } }),
+        agree('needed', { ...told, premises, focus: [], draw: drawingOf(board, { struck }) }),
+      ]);
     };
+    return { ...told, draw: drawingOf(board, { spots, ends: spots, targets }), walk };
   },
 };
 
@@ -211,14 +253,25 @@ export const fewCombinations = {
       if (unsupported === 0) continue;
       let cases = 0;
       for (let c = 0; c < count; c++) if ((fitting[c] & unsupported) !== 0) cases++;
-      if (cases <= MOST_CASES) board.strike(empty[i], unsupported);
-      if (board.step(count, unsupported)) return true;
+      // A step is about one digit, to keep its proof short.
+      for (let rest = cases <= MOST_CASES ? unsupported : 0; rest !== 0; rest &= rest - 1) {
+        board.strike(empty[i], rest & -rest);
+        if (board.step(empty[i], lowestBitIndex(rest))) return true;
+      }
     }
     return false;
   },
-  explain(board, run, count, unsupported) {
-    const tried = board.fitting.subarray(0, count).filter((digits) => (digits & unsupported) !== 0);
-    const told = aboutCandidates(board, run, { combinations: Array.from(tried, asSum), struck: struckDigits(board) });
-    return { ...told, key: tried.length > 0 ? 'text' : 'none' };
+  explain(board, run, cell, digit) {
+    const told = aboutCandidates(board, run, { digit });
+    const walk = () => {
+      const bit = 1 << digit;
+      const combinations = board.combinationsLeft(run).flatMap((digits) => (digits & bit ? [digits ^ bit] : []));
+      const values = { digit, others: board.restOf(run) - digit, cells: board.emptyCounts[run] - 1 };
+      return grounded(board, [
+        ...ruleOut(board, run, emptyIn(board, run, cell), combinations, 'here', { values, facts: [[cell, bit]] }),
+        agree('notHere', { values, area: told.area }),
+      ]);
+    };
+    return { ...told, walk };
   },
 };

@@ -1,4 +1,5 @@
 import { alternatingChain } from '../../engine/candidates/chains.js';
+import { withGrounds } from '../../engine/candidates/grounds.js';
 import { hiddenSingle, nakedSingle } from '../../engine/candidates/singles.js';
 import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
 import { toRows } from '../../engine/lists.js';
@@ -22,16 +23,16 @@ export const kakuro = {
   techniques: [
     lastCell,
     crossingRuns,
-    nakedSingle({ tier: 2 }),
+    withGrounds(nakedSingle({ tier: 2 })),
     onlyCombination,
     tooHighOrLow,
-    withCombinations(hiddenSingle({ id: 'required-digit', tier: 2, ease: 0.6 })),
-    partners,
+    withGrounds(withCombinations(hiddenSingle({ id: 'required-digit', tier: 2, ease: 0.6 }))),
+    withGrounds(partners),
     nakedSubset({ tier: 3, size: 2, scope: longerRuns }),
-    sumLimits,
+    withGrounds(sumLimits),
     everyCombination,
     cannotFit,
-    withCombinations(hiddenSubset({ tier: 3, size: 2, scope: longerRuns })),
+    hiddenSubset({ tier: 3, size: 2, scope: longerRuns }),
     nakedSubset({ tier: 4, size: 3, scope: longerRuns }),
     fewCombinations,
     sumDifference,

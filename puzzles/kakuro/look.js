@@ -35,20 +35,23 @@ function lightSum(sketch, grid, clue, total) {
   writeSum(sketch, grid, clue, total, LIT_SUM);
 }
 
-/** Makes a technique's hints light up the half of the black cell that holds each sum, which an outline cannot tell apart. */
+/** A step or a stop that also lights up the half of the black cell that holds each of its sums, which an outline cannot tell apart. */
+function lit({ grid, clues }, told) {
+  const sums = (told.clues ?? []).map((clue) => [clue, clues[clue]]);
+  return {
+    ...told,
+    draw(sketch) {
+      for (const [clue, total] of sums) lightSum(sketch, grid, clue, total);
+      told.draw?.(sketch);
+    },
+  };
+}
+
 export const withLitSums = (technique) => ({
   ...technique,
   explain(board, ...witnesses) {
     const told = technique.explain(board, ...witnesses);
-    const sums = (told.clues ?? []).map((clue) => [clue, board.clues[clue]]);
-    const { grid } = board;
-    return {
-      ...told,
-      draw(sketch) {
-        for (const [clue, total] of sums) lightSum(sketch, grid, clue, total);
-        told.draw?.(sketch);
-      },
-    };
+    return { ...lit(board, told), walk: told.walk && (() => told.walk().map((stop) => lit(board, stop))) };
   },
 });
 

@@ -2,7 +2,7 @@ import { bitCount } from '../../engine/bits.js';
 import { everyUnit } from '../../engine/candidates/board.js';
 import { duplicate, noCandidate, noPlace } from '../../engine/candidates/rules.js';
 import { NO_SUM } from './board.js';
-import { aboutRun } from './sums.js';
+import { aboutRun } from './evidence.js';
 
 /** A repeated digit is left to its own rule. */
 const missesSum = (board, run) =>

@@ -1,24 +1,14 @@
 import { bitIndexes, lowestBitIndex } from '../../engine/bits.js';
 import { UNWRITTEN } from '../../engine/candidates/board.js';
 import { struckDigits } from '../../engine/candidates/evidence.js';
-import { sum } from '../../engine/lists.js';
+import { agree } from '../../engine/walk.js';
 import { runsWrittenIn } from './board.js';
-import { ALL_DIGITS, asSum } from './combinations.js';
+import { asSum } from './combinations.js';
+import { aboutRun, explainUnused, walkAbsences } from './evidence.js';
 
 /** Techniques that need only a run's sum and the digits written in it. */
 
 const isSingle = (digits) => digits !== 0 && (digits & (digits - 1)) === 0;
-
-/** The evidence and values that every sentence about one run uses. */
-export function aboutRun(board, run, values, premises = board.writtenIn(run)) {
-  const { clue, area } = board.units[run];
-  return {
-    values: { clue: board.totals[run], rest: board.restOf(run), cells: board.emptyCounts[run], ...values },
-    clues: [clue],
-    premises,
-    area,
-  };
-}
 
 /** Makes a shared technique's sentence list the ways to make a run's sum, which show why it needs a digit. */
 export const withCombinations = (technique) => ({
@@ -81,6 +71,8 @@ export const crossingRuns = {
   explain(board, run, crossing, shared) {
     const runs = board.combinationCount[run] === 1 ? [run, crossing] : [crossing, run];
     const [first, second] = runs.map((each) => aboutRun(board, each));
+    const area = [...first.area, ...second.area];
+    const [cell] = board.pendingSlots;
     return {
       values: {
         clue: first.values.clue,
@@ -91,7 +83,12 @@ export const crossingRuns = {
       },
       clues: [...first.clues, ...second.clues],
       premises: [...first.premises, ...second.premises],
-      area: [...first.area, ...second.area],
+      area,
+      home: area,
+      walk: () => [
+        ...walkAbsences(board, new Map([[cell, board.unseenDigitsAt(cell) & ~shared]])),
+        agree('shared', { values: { digit: lowestBitIndex(shared) }, area }),
+      ],
     };
   },
 };
@@ -118,16 +115,5 @@ export const tooHighOrLow = {
   routine: true,
   scope: runsWrittenIn,
   find: (board, run) => board.combinationCount[run] > 1 && strikeInRun(board, run, ~board.allowed[run]),
-  explain(board, run) {
-    const struck = struckDigits(board);
-    const rest = board.restOf(run);
-    const free = bitIndexes(ALL_DIGITS & ~board.placed[run]);
-    const otherCells = board.emptyCounts[run] - 1;
-    const least = sum(free.slice(0, otherCells));
-    const most = sum(free.slice(free.length - otherCells));
-    const told = (key, others) => ({ ...aboutRun(board, run, { struck, others, limit: rest - others }), key });
-    if (struck.every((digit) => digit + most < rest)) return told('low', most);
-    if (struck.every((digit) => digit + least > rest)) return told('high', least);
-    return aboutRun(board, run, { struck, combinations: board.combinationsLeft(run).map(asSum) });
-  },
+  explain: (board, run) => explainUnused(board, run, struckDigits(board)),
 };

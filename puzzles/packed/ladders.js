@@ -78,6 +78,10 @@ export const LADDERS = {
     "firstLevel": 225,
     "lessonLevel": 251
    },
+   "colouring": {
+    "firstLevel": 263,
+    "lessonLevel": 263
+   },
    "x-chain": {
     "firstLevel": 260,
     "lessonLevel": 260
@@ -674,13 +678,9 @@ export const LADDERS = {
     "firstLevel": 35,
     "lessonLevel": 43
    },
-   "locked-in-line": {
+   "crossfire": {
     "firstLevel": 61,
     "lessonLevel": 63
-   },
-   "crossfire": {
-    "firstLevel": 68,
-    "lessonLevel": 87
    },
    "naked-pair": {
     "firstLevel": 75,

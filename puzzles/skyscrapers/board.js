@@ -35,6 +35,11 @@ export class SkyscrapersBoard extends DigitBoard {
     return this.wanted(view) !== NO_CLUE;
   }
 
+  /** A cell's written height, or its candidates. */
+  heightsAt(cell) {
+    return this.slots[cell] & ~UNWRITTEN;
+  }
+
   /** How many cells are written before the first empty one, or up to and including the tallest building. */
   frontLength(view) {
     const cells = this.views[view];
@@ -94,4 +99,7 @@ export const everyView = {
 export const everyClue = { count, wake() {}, wakeClue };
 
 /** The clue and the tinted line of a step about one view. */
-export const viewEvidence = (board, view) => ({ clues: [board.answerCount + view], area: board.units[view >> 1].area });
+export function viewEvidence(board, view) {
+  const { area } = board.units[view >> 1];
+  return { clues: [board.answerCount + view], area, home: area };
+}

@@ -43,9 +43,9 @@ export const facingClues = {
     return board.step();
   },
   explain(board, view) {
-    const { clues, area, values } = explainClue(board, view);
+    const { clues, values, ...line } = explainClue(board, view);
     const sums = { other: board.wanted(view + 1), total: board.width + 1 };
-    return { clues: [...clues, clues[0] + 1], area, values: { ...values, ...sums } };
+    return { ...line, clues: [...clues, clues[0] + 1], values: { ...values, ...sums } };
   },
 };
 

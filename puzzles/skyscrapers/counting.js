@@ -2,6 +2,7 @@ import { highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
 import { digitsUpTo, UNWRITTEN } from '../../engine/candidates/board.js';
 import { struckDigits } from '../../engine/candidates/evidence.js';
 import { everyView, viewEvidence } from './board.js';
+import { walkTrial } from './trialWalk.js';
 
 /**
  * Bounds on how many buildings a view can show. Counts are kept as sets of bits, by position and by the tallest height so
@@ -77,7 +78,7 @@ export function countsOfWritten(board, view, heeded) {
 }
 
 /** Strikes the heights in one cell with which every count that is left `misses` the clue. */
-const boundingCase = (id, misses, nearestOf) => ({
+const boundingCase = (id, misses) => ({
   id,
   tier: 3,
   scope: everyView,
@@ -99,14 +100,15 @@ const boundingCase = (id, misses, nearestOf) => ({
   },
   explain(board, view, index) {
     const struck = struckDigits(board);
-    const counts = struck.reduce((all, height) => all | countsWith(board.width, index, height), 0);
+    const premises = board.views[view].filter((_, i) => i !== index);
     return {
       ...viewEvidence(board, view),
-      values: { clue: board.wanted(view), struck, count: struck.length, limit: nearestOf(counts) },
-      premises: board.views[view].filter((_, i) => i !== index),
+      values: { clue: board.wanted(view), struck, count: struck.length },
+      premises,
+      walk: () => walkTrial(board, [view], premises),
     };
   },
 });
 
-export const bestCase = boundingCase('best-case', areAllBelow, highestBitIndex);
-export const worstCase = boundingCase('worst-case', areAllAbove, lowestBitIndex);
+export const bestCase = boundingCase('best-case', areAllBelow);
+export const worstCase = boundingCase('worst-case', areAllAbove);

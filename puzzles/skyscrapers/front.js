@@ -1,6 +1,8 @@
 import { bitCount, highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
-import { digitsUpTo, UNWRITTEN } from '../../engine/candidates/board.js';
+import { digitsUpTo } from '../../engine/candidates/board.js';
 import { candidatesFact, drawingOf, struckDigits, targetsOf } from '../../engine/candidates/evidence.js';
+import { groundsOf } from '../../engine/candidates/grounds.js';
+import { agree, given } from '../../engine/walk.js';
 import { everyView, viewEvidence } from './board.js';
 
 /** Arguments from the buildings at the front of a view and from where the tallest one can stand. */
@@ -17,7 +19,6 @@ function furthestTallest(board, cells) {
   return index;
 }
 
-const heightsAt = (board, cell) => board.slots[cell] & ~UNWRITTEN;
 const isOpen = (board, view) => board.hasClue(view) && !board.isViewKnown(view);
 
 /** That the tallest building is in none of `cells`: by where it stands, if that is written. */
@@ -77,15 +78,15 @@ export const frontScreen = {
     let highest = 0;
     let behind = 0;
     for (let i = 1; i < nearest; i++) {
-      highest = Math.max(highest, lowestBitIndex(heightsAt(board, cells[i])));
-      behind |= heightsAt(board, cells[i]);
+      highest = Math.max(highest, lowestBitIndex(board.heightsAt(cells[i])));
+      behind |= board.heightsAt(cells[i]);
     }
     // The buildings between are all different, so the tallest of them is at least this high.
     for (let i = 2; i < nearest; i++) behind &= behind - 1;
     const floor = Math.max(highest, lowestBitIndex(behind));
     board.strike(cells[0], digitsUpTo(floor));
     if (board.step(nearest, floor)) return true;
-    const ceiling = highestBitIndex(heightsAt(board, cells[0]));
+    const ceiling = highestBitIndex(board.heightsAt(cells[0]));
     for (let i = 1; i < nearest && ceiling > 0; i++) board.strike(cells[i], ~digitsUpTo(ceiling - 1));
     return board.step(nearest, 0, ceiling);
   },
@@ -104,6 +105,39 @@ export const frontScreen = {
   },
 };
 
+/** One stop for each direction in which a climb through `cells` limits them: up from `floor`, and down from the tallest. */
+function climbStops(board, view, cells, floor) {
+  const targets = targetsOf(board);
+  const stopOf = (key, lostAt, values) => {
+    const lost = targets
+      .map(({ cell, struck }) => ({
+        cell,
+        kept: board.candidatesAt(cell) & ~lostAt.get(cell),
+        struck: struck & lostAt.get(cell),
+      }))
+      .filter(({ struck }) => struck !== 0);
+    const notes = cells
+      .filter((cell) => !lost.some((each) => each.cell === cell))
+      .map((cell) => [cell, board.candidatesAt(cell)]);
+    const at = lost.map(({ cell }) => board.placeOfSlot(cell));
+    const draw = drawingOf(board, { targets: lost, notes: notes.filter(([, heights]) => heights !== 0) });
+    return lost.length === 0 ? [] : given(key, { ...viewEvidence(board, view), values, at, draw });
+  };
+  const [tooLow, tooHigh, lowest, highest] = [new Map(), new Map(), [], []];
+  for (const cell of cells) {
+    tooLow.set(cell, digitsUpTo(lowest[lowest.length - 1] ?? floor));
+    lowest.push(lowestBitIndex(board.heightsAt(cell) & ~tooLow.get(cell)));
+  }
+  for (const cell of [...cells].reverse()) {
+    tooHigh.set(cell, ~digitsUpTo((highest[0] ?? board.width + 1) - 1));
+    highest.unshift(highestBitIndex(board.heightsAt(cell) & ~tooHigh.get(cell)));
+  }
+  return [
+    stopOf('lowestClimb', tooLow, { heights: lowest }),
+    stopOf('highestClimb', tooHigh, { heights: highest }),
+  ].flat();
+}
+
 /** The clue lacks as many buildings as there are cells up to the tallest one, so each rises above the last. */
 export const mustRise = {
   id: 'must-rise',
@@ -119,23 +153,29 @@ export const mustRise = {
     let floor = Math.max(0, highestBitIndex(seen));
     for (let i = length; i <= last; i++) {
       board.strike(cells[i], digitsUpTo(floor));
-      floor = Math.max(floor, lowestBitIndex(heightsAt(board, cells[i]) & ~digitsUpTo(floor)));
+      floor = Math.max(floor, lowestBitIndex(board.heightsAt(cells[i]) & ~digitsUpTo(floor)));
     }
     let ceiling = board.width;
     for (let i = last - 1; i >= length && ceiling > 0; i--) {
       board.strike(cells[i], ~digitsUpTo(ceiling - 1));
-      ceiling = highestBitIndex(heightsAt(board, cells[i]) & digitsUpTo(ceiling - 1));
+      ceiling = highestBitIndex(board.heightsAt(cells[i]) & digitsUpTo(ceiling - 1));
     }
     return board.step(length, last);
   },
   explain(board, view, length, last) {
     const cells = board.views[view];
-    return {
+    const told = {
       ...viewEvidence(board, view),
       key: length === 0 ? 'text' : 'front',
       draw: drawingOf(board, { targets: targetsOf(board) }),
       values: frontValues(board, view, length),
       premises: [...cells.slice(0, last + 1), ...tallestFacts(board, view, cells.slice(last + 1))],
     };
+    const walk = () => [
+      ...groundsOf(board, told.premises),
+      ...climbStops(board, view, cells.slice(length, last + 1), Math.max(0, told.values.height)),
+      agree('climbEnd', { ...viewEvidence(board, view), draw: told.draw }),
+    ];
+    return { ...told, walk };
   },
 };

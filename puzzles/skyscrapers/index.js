@@ -1,6 +1,7 @@
 import { NO_CLUE } from '../../engine/board.js';
 import { alternatingChain, xyChain, xyWing } from '../../engine/candidates/chains.js';
 import { fish } from '../../engine/candidates/fish.js';
+import { withGrounds } from '../../engine/candidates/grounds.js';
 import { hiddenSingle, lastCell, nakedSingle } from '../../engine/candidates/singles.js';
 import { hiddenSubset, nakedSubset } from '../../engine/candidates/subsets.js';
 import { times } from '../../engine/lists.js';
@@ -43,9 +44,9 @@ export const skyscrapers = {
     hiddenSingle({ tier: 1, ease: 0.5 }),
     nakedSingle({ tier: 1, ease: 0.3 }),
     secondTallest,
-    mustHide,
+    withGrounds(mustHide),
     mustRise,
-    frontScreen,
+    withGrounds(frontScreen),
     nakedSubset({ tier: 2, size: 2 }),
     hiddenSubset({ tier: 2, size: 2 }),
     bestCase,

@@ -9,6 +9,7 @@ import { endingByBlanks } from '../common/flags.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { digitInput } from '../common/inputs.js';
 import { boxesFirst, everyLine, SudokuBoard } from './board.js';
+import { colouring } from './colouring.js';
 import { generator } from './generator.js';
 import { claiming, pointing } from './intersections.js';
 import { look } from './look.js';
@@ -35,14 +36,37 @@ export const sudoku = {
     nakedSubset({ tier: 3, size: 3, largest: 4 }),
     hiddenSubset({ tier: 3, size: 3 }),
     whenPlacesChange(fish({ tier: 3, size: 2 })),
-    chain({ id: 'skyscraper', tier: 3, shapes: [{ links: [ROW, ROW] }, { links: [COLUMN, COLUMN] }] }),
-    chain({ id: 'two-string-kite', tier: 3, shapes: [{ links: [ROW, COLUMN] }, { links: [COLUMN, ROW] }] }),
+    chain({
+      id: 'skyscraper',
+      tier: 3,
+      shapes: [
+        [ROW, ROW],
+        [COLUMN, COLUMN],
+      ],
+    }),
+    chain({
+      id: 'two-string-kite',
+      tier: 3,
+      shapes: [
+        [ROW, COLUMN],
+        [COLUMN, ROW],
+      ],
+    }),
     whenPlacesChange(fish({ tier: 4, size: 3 })),
-    chain({ id: 'turbot-fish', tier: 4, shapes: [{ links: [BOX, LINE] }, { links: [LINE, BOX] }] }),
+    chain({
+      id: 'turbot-fish',
+      tier: 4,
+      shapes: [
+        [BOX, LINE],
+        [LINE, BOX],
+      ],
+    }),
     xyWing({ tier: 4 }),
     xyzWing,
     wWing({ tier: 4 }),
     whenPlacesChange(finnedFish({ id: 'finned-x-wing', tier: 4, size: 2 })),
+    // Each of these is also an X-chain, so it solves nothing more and changes no label.
+    colouring({ tier: 5, longest: 4 }),
     xChain({ tier: 5, longest: 4 }),
     whenPlacesChange(finnedFish({ id: 'finned-swordfish', tier: 5, size: 3 })),
     xyChain({ tier: 5, longest: 6 }),

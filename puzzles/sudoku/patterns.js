@@ -1,8 +1,17 @@
-import { bitCount, bitIndexes, lowestBitIndex } from '../../engine/bits.js';
+import { bitCount, lowestBitIndex } from '../../engine/bits.js';
 import { emptyCells, STRIDE } from '../../engine/candidates/board.js';
-import { candidatesFact, drawingOf, placesOf } from '../../engine/candidates/evidence.js';
-import { digitOfSite, digitsByDirection, explainLines, firstLineOfSite } from '../../engine/candidates/fish.js';
+import { Cases } from '../../engine/candidates/cases.js';
+import { candidatesFact, drawingOf } from '../../engine/candidates/evidence.js';
+import {
+  areaOfLines,
+  digitOfSite,
+  digitsByDirection,
+  explainLines,
+  firstLineOfSite,
+} from '../../engine/candidates/fish.js';
+import { groundsOf } from '../../engine/candidates/grounds.js';
 import { SubsetSearch } from '../../engine/candidates/subsets.js';
+import { agree, clash, follow, suppose } from '../../engine/walk.js';
 
 /** The patterns that need boxes as well as lines. */
 
@@ -33,17 +42,30 @@ export const xyzWing = {
   },
   explain(board, pivot, wing, otherWing, shared) {
     const digit = lowestBitIndex(shared);
-    const [first, second] = bitIndexes(board.candidatesAt(pivot) ^ shared);
     const cells = [pivot, wing, otherWing];
     const links = [wing, otherWing].map((cell) => {
       const other = lowestBitIndex(board.candidatesAt(cell) ^ shared);
       return { from: [pivot, other], to: [cell, other], strong: false };
     });
     const ends = cells.map((cell) => [cell, digit]);
+    const spots = [...ends, ...links.flatMap(({ from, to }) => [from, to])];
+    const cases = new Cases(board, cells);
+    const premises = cells.map((cell) => candidatesFact(board, cell));
+    const values = { digit, first: links[0].from[1], second: links[1].from[1] };
+    const caseOfWing = ({ from, to }) => {
+      const forced = [to[0], digit];
+      return [cases.suppose(from), cases.force(from, { barred: to, forced }), ...cases.strike(forced)];
+    };
     return {
-      values: { digit, first, second },
-      premises: cells.map((cell) => candidatesFact(board, cell)),
-      draw: drawingOf(board, { spots: [...ends, ...links.flatMap(({ from, to }) => [from, to])], ends, links }),
+      values,
+      premises,
+      draw: drawingOf(board, { spots, ends, links, letters: cases.letters }),
+      walk: () => [
+        ...groundsOf(board, premises, cases.letters),
+        ...cases.supposeStriking(ends[0]),
+        ...links.flatMap(caseOfWing),
+        agree('allThree', { values }),
+      ],
     };
   },
 };
@@ -87,6 +109,45 @@ export const whenPlacesChange = (technique) => ({
   },
 });
 
+/** With the digit in the target, its box and its crossing line take so many places that the lines run short. */
+function explainFinned(board, site, lines, crossings, target) {
+  const crossing = board.unitsOf[target][1 - (site & 1)];
+  const box = board.unitsOf[target][2];
+  const isIn = (unit, [cell]) => board.unitsOf[cell].includes(unit);
+  const fins = (spots) => spots.filter((spot) => isIn(box, spot) && !isIn(crossing, spot));
+  const argue = ({ key, values, spots }) => {
+    const { digit } = values;
+    const left = spots.filter((spot) => !isIn(box, spot) && !isIn(crossing, spot));
+    const losing = (unit, lost, kept) => ({
+      values,
+      area: board.units[unit].area,
+      at: [board.placeOfSlot(target)],
+      draw: drawingOf(board, { spots: kept, struck: lost.map(([cell]) => [cell, 1 << digit]) }),
+    });
+    const unfinned = spots.filter((spot) => !fins(spots).includes(spot));
+    return [
+      suppose('fin', { ...losing(box, fins(spots), unfinned), facts: [[target, 1 << digit]] }),
+      follow(
+        `finCrossing.${key}`,
+        losing(
+          crossing,
+          spots.filter((spot) => isIn(crossing, spot)),
+          left,
+        ),
+      ),
+      clash(`finShort.${key}`, {
+        values: { ...values, count: bitCount(crossings) },
+        area: areaOfLines(board, site, lines),
+        at: areaOfLines(board, site ^ 1, crossings),
+        draw: drawingOf(board, { spots: left }),
+      }),
+      agree('finEnd', { values }),
+    ];
+  };
+  const told = explainLines(board, site, lines, argue);
+  return { ...told, focus: fins(told.spots).map(([cell]) => cell) };
+}
+
 export function finnedFish({ size, ...fields }) {
   const search = new SubsetSearch(size, size - 1, strikeTarget);
   return {
@@ -114,13 +175,7 @@ export function finnedFish({ size, ...fields }) {
       }
       return false;
     },
-    explain(board, site, lines, crossings, target) {
-      const crossing = board.unitsOf[target][1 - (site & 1)];
-      const fins = bitIndexes(lines)
-        .flatMap((line) => placesOf(board, firstLineOfSite(board, site) + line, digitOfSite(site)))
-        .filter((cell) => board.boxOf(cell) === board.boxOf(target) && !board.unitsOf[cell].includes(crossing));
-      return { ...explainLines(board, site, lines), focus: fins };
-    },
+    explain: explainFinned,
     ...fields,
   };
 }

@@ -63,7 +63,7 @@ test('a selected cell shows the combinations that hold the digits written so far
 test.each([
   [15, { key: 'low', values: { others: 9, limit: 6, struck: [1, 2, 3, 4, 5] } }],
   [5, { key: 'high', values: { others: 1, limit: 4, struck: [5, 6, 7, 8, 9] } }],
-  [10, { values: { struck: [5] } }],
+  [10, { key: 'text', values: { struck: [5] } }],
 ])(
   'a hint names the limit that a sum of %i in two cells sets, if that alone is the reason',
   (total, { key, values }) => {

@@ -1,0 +1,91 @@
+import { bitIndexes } from '../bits.js';
+import { unique } from '../lists.js';
+import { follow, suppose } from '../walk.js';
+import { confinement, drawingOf, targetsOf } from './evidence.js';
+import { KIND_NAMES } from './layout.js';
+
+const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+/** Why two cells cannot hold the same digit, as a key. */
+function clashBetween(board, cell, other) {
+  const unit = board.sharedUnit(cell, other, -1);
+  return cell === other ? 'cell' : unit < 0 ? 'near' : KIND_NAMES[board.units[unit].kind];
+}
+
+/** Makes the stops of a pending step whose every case strikes the same candidates. The sentences call `cells` by letter. */
+export class Cases {
+  constructor(board, cells) {
+    this.board = board;
+    this.letters = unique(cells).map((cell, i) => [cell, LETTERS[i] ?? String(i + 1)]);
+  }
+
+  letterOf(cell) {
+    return this.letters.find(([lettered]) => lettered === cell)[1];
+  }
+
+  /** A stop that letters only the cells that it speaks of. */
+  stop(make, key, named, { values, pattern, ...fields }) {
+    const letters = this.letters.filter(([cell]) => named.includes(cell));
+    const draw = drawingOf(this.board, { ...pattern, letters });
+    return make(key, { ...fields, values: { type: this.board.type.id, ...values }, draw });
+  }
+
+  /** Begins a case in which the spot is true. */
+  suppose([cell, digit]) {
+    const values = { from: this.letterOf(cell), digit };
+    return this.stop(suppose, 'suppose', [cell], { values, facts: [[cell, 1 << digit]] });
+  }
+
+  /** What a true spot strikes: one stop for each way in which it clashes with the step's targets. */
+  strike([from, digit]) {
+    const { board } = this;
+    const all = targetsOf(board).map((target) => ({ ...target, kept: 0 }));
+    const clashOf = ({ cell }) => clashBetween(board, from, cell);
+    return unique(all.map(clashOf)).map((clash) => {
+      const targets = all.filter((target) => clashOf(target) === clash);
+      const struck = bitIndexes(targets[0].struck);
+      const arrows = clash === 'cell' ? [] : targets.map(({ cell }) => [from, cell]);
+      return this.stop(follow, `strike.${clash}`, [from], {
+        values: { clash, from: this.letterOf(from), digit, struck, count: targets.length },
+        at: targets.map(({ cell }) => board.placeOfSlot(cell)),
+        pattern: { targets, arrows, supposed: [[from, digit]] },
+      });
+    });
+  }
+
+  /** As `suppose` and then `strike`, in one stop fewer. */
+  supposeStriking(spot) {
+    const [first, ...others] = this.strike(spot);
+    return [{ ...first, kind: 'suppose', key: 'supposeStriking', facts: [[spot[0], 1 << spot[1]]] }, ...others];
+  }
+
+  /** Begins a case in which the forcing's barred spot is false. */
+  deny(forcing) {
+    return this.forcingStop(suppose, 'deny', forcing, forcing.barred[0], {});
+  }
+
+  /** A true spot bars another, which leaves one choice. */
+  force([from, held], forcing) {
+    const clash = clashBetween(this.board, from, forcing.barred[0]);
+    return this.forcingStop(follow, 'force', forcing, from, { clash, from: this.letterOf(from), held });
+  }
+
+  forcingStop(make, key, { barred: [cell, digit], forced, unit }, from, values) {
+    const { board } = this;
+    const [to, next] = forced;
+    const { beams, ...evidence } = unit === undefined ? {} : confinement(board, unit, 1 << digit, [cell, to]);
+    const left = unit === undefined ? 'cell' : KIND_NAMES[board.units[unit].kind];
+    const held = values.clash === 'cell' ? [[from, values.held]] : [];
+    return this.stop(make, key, [from, cell, to], {
+      ...evidence,
+      values: { ...values, left, barred: this.letterOf(cell), digit, to: this.letterOf(to), next },
+      facts: [[to, 1 << next]],
+      pattern: {
+        beams,
+        arrows: from === cell ? [] : [[from, cell]],
+        struck: [[cell, 1 << digit]],
+        supposed: [forced, ...held],
+      },
+    });
+  }
+}
