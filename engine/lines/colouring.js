@@ -1,5 +1,4 @@
 import { EITHER, NO, YES } from '../board.js';
-import { wholeBoard } from '../stage.js';
 
 const MOST_LINKS_A_CELL = 4;
 
@@ -82,14 +81,10 @@ class Colouring {
   }
 }
 
-function colouringOf(board, kind) {
-  if (!board.colourings[kind]) board.colourings[kind] = new Colouring(board, kind);
-  return board.colourings[kind];
-}
-
 /** Two faces' colours are equal on one side of the loop, differ by the lowest bit on opposite sides, and else tell nothing. */
 export function coloursOf(board, kind) {
-  const colouring = colouringOf(board, kind);
+  if (!board.colourings[kind]) board.colourings[kind] = new Colouring(board, kind);
+  const colouring = board.colourings[kind];
   if (colouring.version !== board.version) {
     colouring.clear();
     for (let face = board.faces.outside; face >= 0; face--) if (colouring.colours[face] < 0) colouring.flood(face);
@@ -98,61 +93,36 @@ export function coloursOf(board, kind) {
   return colouring.colours;
 }
 
-/**
- * The shortest walk between two faces of a group: its faces, and for each move the edge crossed or the ~clue passed.
- * If it meets the outside, `sides` pairs each face with 1 for inside the loop or 0 for outside.
- */
-export function walkBetween(board, first, last, kind) {
-  const colouring = colouringOf(board, kind);
+/** @typedef {{from: number, face: number, by: number, colour: number}} Move Colours a face 0 or 1, across an edge or past a ~clue. */
+
+/** For explanations: a function that gives the fewest moves that carry `colour` from `root` to a face of its group. */
+export function trailsFrom(board, root, kind, colour = 0) {
+  const colouring = new Colouring(board, kind);
+  const { colours, previous, reachedBy } = colouring;
   colouring.clear();
-  colouring.flood(last);
-  const faces = [first];
+  colouring.flood(root);
   const moves = [];
-  for (let face = first; face !== last; face = colouring.previous[face]) {
-    moves.push(colouring.reachedBy[face]);
-    faces.push(colouring.previous[face]);
-  }
-  const edges = moves.filter((move) => move >= 0);
-  const clues = moves.filter((move) => move < 0).map((move) => ~move);
-  const crossings = clues.length + edges.filter((edge) => board.slots[edge] === YES).length;
-  const { colours } = colouring;
-  const { outside } = board.faces;
-  const sides = faces.includes(outside) ? faces.map((face) => [face, colours[face] ^ colours[outside]]) : [];
-  return { faces, moves, edges, clues, crossings, sides };
+  const trailTo = (face) => {
+    if (face === root) return [];
+    moves[face] ??= { from: previous[face], face, by: reachedBy[face], colour: (colours[face] & 1) ^ colour };
+    return [...trailTo(previous[face]), moves[face]];
+  };
+  return trailTo;
 }
 
-/** A technique that settles an open edge between two faces of one group. `drawWalk(sketch, board, walk)` shows why. */
-export const colouringTechnique = (id, tier, kind, drawWalk) => ({
-  id,
-  tier,
-  sweeping: true,
-  scope: wholeBoard,
-  find(board) {
-    const { slots, answerCount } = board;
-    const { before, after } = board.faces;
-    // Other techniques need the plain colouring too, and it mostly spares the inner one.
-    const firstKind = kind === INNER ? PLAIN : kind;
-    let first = coloursOf(board, firstKind);
-    for (let edge = 0; edge < answerCount; edge++) {
-      if (slots[edge] !== EITHER || (first[before[edge]] ^ first[after[edge]]) > 1) continue;
-      const colours = coloursOf(board, kind);
-      const difference = colours[before[edge]] ^ colours[after[edge]];
-      if (difference > 1) continue;
-      board.conclude(edge, difference === 1 ? YES : NO);
-      if (board.step(edge)) return true;
-      // Explaining a step overwrites the colours.
-      first = coloursOf(board, firstKind);
-    }
-    return false;
-  },
-  explain(board, site, edge) {
-    const walk = walkBetween(board, board.faces.before[edge], board.faces.after[edge], kind);
-    return {
-      key: board.pendingMasks[0] === YES ? 'line' : 'cross',
-      values: { lines: walk.crossings },
-      premises: [...walk.edges, ...walk.clues.flatMap((clue) => board.premisesOfLink(clue))],
-      clues: walk.clues,
-      draw: (sketch) => drawWalk(sketch, board, walk),
-    };
-  },
-});
+/** A technique's `find`, which settles an open edge between two faces of one group. Its witness is that edge. */
+export const findByColours = (kind) => (board) => {
+  const { slots, answerCount } = board;
+  const { before, after } = board.faces;
+  // Other techniques need the plain colouring too, and it mostly spares the inner one.
+  const first = coloursOf(board, kind === INNER ? PLAIN : kind);
+  for (let edge = 0; edge < answerCount; edge++) {
+    if (slots[edge] !== EITHER || (first[before[edge]] ^ first[after[edge]]) > 1) continue;
+    const colours = coloursOf(board, kind);
+    const difference = colours[before[edge]] ^ colours[after[edge]];
+    if (difference > 1) continue;
+    board.conclude(edge, difference === 1 ? YES : NO);
+    if (board.step(edge)) return true;
+  }
+  return false;
+};

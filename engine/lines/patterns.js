@@ -1,6 +1,7 @@
 import { NO, NO_CLUE, YES } from '../board.js';
 import { latticeOf } from '../lattice.js';
 import { perSize } from '../lists.js';
+import { explainMatch, signsOf } from './patternProofs.js';
 
 /**
  * Fixed patterns, matched in all turns and mirrors. A picture has a character for every cell, edge and corner, and its rows are
@@ -12,7 +13,6 @@ import { perSize } from '../lists.js';
 const BORDER = 0;
 const NEEDED = { '-': YES, '|': YES, x: NO, '#': BORDER };
 const CONCLUDED = { L: YES, X: NO };
-const POINTED = { o: true, '~': true };
 // Cells and edges lie on a plane of half cells, with room round the board, so that a picture is a list of offsets.
 const STRIDE = 96;
 const MARGIN = 12;
@@ -33,16 +33,16 @@ const planeOf = (extra) =>
     const cellAt = edgeAt.slice();
     spotOfEdge.forEach((spot, edge) => (edgeAt[spot] = edge));
     spotOfCell.forEach((spot, cell) => (cellAt[spot] = cell));
-    return { spotOfEdge, spotOfCell, edgeAt, cellAt };
+    return { spotOfEdge, spotOfCell, edgeAt, cellAt, stride: STRIDE };
   });
 
 /** By `input.through`. A board that uses patterns keeps its own as `plane`. */
 export const PLANES = { corners: planeOf(1), centres: planeOf(0) };
 
 /** The different turns and mirrors of a form, as flat lists of offset and value, from the picture's first clue. */
-function variantsOf({ picture, key = 'text', witness = null }, legend, owner) {
-  const rows = picture.trim().split(/\s+/);
-  const signs = rows.flatMap((row, y) => [...row].map((sign, x) => ({ sign, x, y })));
+function variantsOf(form, legend, owner) {
+  const { picture, witness = null } = form;
+  const signs = signsOf(picture);
   const anchor = signs.find(({ sign }) => sign in legend);
   const partOf = (values) => signs.filter((item) => item !== anchor && item.sign in values);
   const parts = [legend, NEEDED, CONCLUDED].map((values) => ({ values, items: partOf(values) }));
@@ -60,8 +60,7 @@ function variantsOf({ picture, key = 'text', witness = null }, legend, owner) {
         .sort((a, b) => a[1] - b[1] || a[0] - b[0])
         .flat(),
     );
-    const pointed = partOf(POINTED).map(turned);
-    const variant = { owner, clue: legend[anchor.sign], clues, edges, conclusions, key, witness, pointed };
+    const variant = { owner, clue: legend[anchor.sign], clues, edges, conclusions, witness, form, turned };
     variants.set(`${clues} ${edges} ${conclusions}`, variant);
   }
   return [...variants.values()];
@@ -95,26 +94,6 @@ function concludeAt(board, cell, spot, variant) {
     if (edge >= 0) board.conclude(edge, conclusions[i + 1]);
   }
   return board.step(variant);
-}
-
-const offsetsOf = (list) => list.filter((_, i) => i % 2 === 0);
-
-function explainMatch(board, cell, { clues, edges, key, witness, pointed }, drawPointed) {
-  const { spotOfCell, cellAt, edgeAt } = board.plane;
-  const { x, y } = board.grid.placeOf(cell);
-  const places = pointed.flatMap(({ sign, dx, dy }) => {
-    if (sign === 'o') return [{ x: x + (dx + 1) / 2, y: y + (dy + 1) / 2, w: 0, h: 0 }];
-    const edge = edgeAt[spotOfCell[cell] + dy * STRIDE + dx];
-    return edge < 0 ? [] : [board.placeOfSlot(edge)];
-  });
-  const at = (items, list) => offsetsOf(list).map((offset) => items[spotOfCell[cell] + offset]);
-  return {
-    key,
-    values: { clue: board.clues[cell] },
-    clues: [cell, ...at(cellAt, clues), ...(witness ? [witness(board, cell)] : [])],
-    premises: at(edgeAt, edges),
-    draw: places.length > 0 ? (sketch) => drawPointed(sketch, places) : undefined,
-  };
 }
 
 const VALUES = [0, 1, 2, 3];
@@ -189,7 +168,7 @@ function scopeOf(tablesOf, isRule) {
 /**
  * Techniques, or with no `shared.tier` rules, that share one queue. Each has `forms`: a `picture`, its sentence's `key`, and
  * maybe a `witness(board, cell)`, which names one more clue that the argument needs, or -1. `legend` gives clues from 0 to 3.
- * `drawPointed(sketch, places)` shows a picture's `o` and `~`.
+ * A form that argues by cases has a `walk` (see patternProofs.js). `drawPointed(sketch, places)` shows a picture's `o` and `~`.
  */
 export function patterns(legend, { drawPointed, ...shared }, specs) {
   // Turning every picture takes long enough to delay opening a puzzle, so it waits for the first solve.
@@ -212,6 +191,6 @@ export function patterns(legend, { drawPointed, ...shared }, specs) {
       }
       return false;
     },
-    explain: (board, site, variant) => explainMatch(board, (site - owner) / SITES_A_CELL, variant, drawPointed),
+    explain: (board, site, variant) => explainMatch(board, (site - owner) / SITES_A_CELL, variant, legend, drawPointed),
   }));
 }

@@ -1,7 +1,6 @@
 import { EITHER, NO, YES } from '../board.js';
 import { cheapest, range, unique } from '../lists.js';
-import { wholeBoard } from '../stage.js';
-import { coloursOf, PLAIN, walkBetween } from './colouring.js';
+import { coloursOf, PLAIN, trailsFrom } from './colouring.js';
 
 /** The inside of a loop is all in one piece, and so is the outside. */
 
@@ -86,77 +85,71 @@ function suspectsOf(board, colours) {
   return suspects;
 }
 
-/** The evidence that a piece is cut off: what walls it in, and why its walls, itself and a face beyond lie on their sides. */
-function explainSealing(board, edge, side, drawSealing) {
+/**
+ * Why a `side` would be cut in two if the `unknown` face lay on `sideOfUnknown`: the `piece` that is cut off, a face of that side
+ * `within` it and one `beyond` it, the `lines` and faces (`walls`) round it, and the moves that colour all those faces.
+ */
+export function proveSealing(board, edge, unknown, sideOfUnknown, side) {
   const { outside, before, after, grid } = board.faces;
-  const colours = coloursOf(board, PLAIN).slice();
+  const colours = coloursOf(board, PLAIN);
   const { sides, reached } = board.sealing;
+  assign(board, colours, colours[unknown] ^ sideOfUnknown);
   const pieceOf = (face) => {
     spread(board, face);
     return range(outside + 1).filter((other) => reached[other] === 1);
   };
   const [first, second] = [strandedFace(board, side), sides.lastIndexOf(side)].map(pieceOf);
   const piece = second.length < first.length && !second.includes(outside) ? second : first;
-  const rim = range(board.answerCount).filter((way) => piece.includes(before[way]) !== piece.includes(after[way]));
+  const members = new Set(piece);
+  const rim = range(board.answerCount).filter((way) => members.has(before[way]) !== members.has(after[way]));
   const [lines, gaps] = [true, false].map((isLine) => rim.filter((way) => (board.slots[way] === YES) === isLine));
-  const walls = gaps.map((way) => (piece.includes(before[way]) ? after[way] : before[way]));
+  const walls = unique(gaps.map((way) => (members.has(before[way]) ? after[way] : before[way])));
 
   const isSupposed = (face) => colours[face] >> 1 !== outside;
-  const unknown = isSupposed(before[edge]) ? before[edge] : after[edge];
-  const proofOf = (face) => walkBetween(board, face, isSupposed(face) ? unknown : outside, PLAIN).edges;
+  const trails = [trailsFrom(board, outside, PLAIN), trailsFrom(board, unknown, PLAIN, sideOfUnknown)];
+  const trailTo = (face) => trails[Number(isSupposed(face))](face);
+  const neighbour = before[edge] + after[edge] - unknown;
+  const coloured = new Set([neighbour, ...walls].flatMap(trailTo));
   const distanceOf = (face) =>
     Math.abs(grid.columnOf[face] - grid.columnOf[unknown]) + Math.abs(grid.rowOf[face] - grid.rowOf[unknown]);
-  // The face that is nearest and plainest to see, among those of the side.
-  const plainestOf = (faces) => {
-    const ofSide = faces.filter((face) => sides[face] === side);
-    return cheapest(ofSide, (face) => (face === outside ? 0 : distanceOf(face) + 2 * proofOf(face).length));
-  };
-  const rest = range(outside + 1).filter((face) => !piece.includes(face));
-  const faces = unique([before[edge], after[edge], plainestOf(piece), plainestOf(rest), ...walls]);
-  const premises = unique([...lines, ...faces.flatMap(proofOf)]);
-  const shown = { sides: faces.map((face) => [face, sides[face]]), supposed: faces.filter(isSupposed), gaps };
-  const shift = board.type.input.nodeOffset;
-  return {
-    key: `${side === 1 ? 'inside' : 'outside'}${board.pendingMasks[0] === YES ? 'Line' : 'Cross'}`,
-    premises,
-    // Outlining every line would bury the spots.
-    focus: premises.filter((way) => board.slots[way] === NO),
-    area: piece.map((face) => ({ x: grid.columnOf[face] + shift, y: grid.rowOf[face] + shift, w: 1, h: 1 })),
-    draw: (sketch) => drawSealing(sketch, board, shown),
-  };
+  const effortOf = (face) =>
+    face === outside ? 0 : distanceOf(face) + 4 * trailTo(face).filter((move) => !coloured.has(move)).length;
+  const ofSide = range(outside + 1).filter((face) => sides[face] === side);
+  const [within, beyond] = [true, false].map((isMember) =>
+    cheapest(
+      ofSide.filter((face) => members.has(face) === isMember),
+      effortOf,
+    ),
+  );
+  const moves = unique([...coloured, ...trailTo(within), ...trailTo(beyond)]);
+  const [known, supposed] = [false, true].map((wanted) => moves.filter(({ face }) => isSupposed(face) === wanted));
+  return { piece, within, beyond, lines, walls, known, supposed };
 }
 
 /** Settles an edge beside a face whose side is known, if one choice for the face beyond would cut a side in two. */
-export const sealedOffTechnique = (drawSealing) => ({
-  id: 'sealed-off',
-  tier: 5,
-  sweeping: true,
-  scope: wholeBoard,
-  find(board) {
-    const { outside, before, after } = board.faces;
-    const suspects = suspectsOf(board, coloursOf(board, PLAIN));
-    for (let edge = 0; edge < board.answerCount; edge++) {
-      if (board.slots[edge] !== EITHER) continue;
-      // Explaining a step overwrites the colours.
-      const colours = coloursOf(board, PLAIN);
-      const isBeforeKnown = colours[before[edge]] >> 1 === outside;
-      const known = colours[isBeforeKnown ? before[edge] : after[edge]];
-      const unknown = colours[isBeforeKnown ? after[edge] : before[edge]];
-      if (known >> 1 !== outside || unknown >> 1 === outside) continue;
-      for (let choice = 0; choice < 4; choice++) {
-        const sideOfUnknown = choice >> 1;
-        const side = choice & 1;
-        if ((suspects[unknown ^ sideOfUnknown] & (1 << side)) === 0) continue;
-        assign(board, colours, unknown ^ sideOfUnknown);
-        if (strandedFace(board, side) < 0) {
-          suspects[unknown ^ sideOfUnknown] ^= 1 << side;
-          continue;
-        }
-        board.conclude(edge, sideOfUnknown === (known & 1) ? YES : NO);
-        if (board.step(edge, side)) return true;
+export function findSealing(board) {
+  const { outside, before, after } = board.faces;
+  const colours = coloursOf(board, PLAIN);
+  const suspects = suspectsOf(board, colours);
+  for (let edge = 0; edge < board.answerCount; edge++) {
+    if (board.slots[edge] !== EITHER) continue;
+    const isBeforeKnown = colours[before[edge]] >> 1 === outside;
+    const known = colours[isBeforeKnown ? before[edge] : after[edge]];
+    const face = isBeforeKnown ? after[edge] : before[edge];
+    const unknown = colours[face];
+    if (known >> 1 !== outside || unknown >> 1 === outside) continue;
+    for (let choice = 0; choice < 4; choice++) {
+      const sideOfUnknown = choice >> 1;
+      const side = choice & 1;
+      if ((suspects[unknown ^ sideOfUnknown] & (1 << side)) === 0) continue;
+      assign(board, colours, unknown ^ sideOfUnknown);
+      if (strandedFace(board, side) < 0) {
+        suspects[unknown ^ sideOfUnknown] ^= 1 << side;
+        continue;
       }
+      board.conclude(edge, sideOfUnknown === (known & 1) ? YES : NO);
+      if (board.step(edge, face, sideOfUnknown, side)) return true;
     }
-    return false;
-  },
-  explain: (board, site, edge, side) => explainSealing(board, edge, side, drawSealing),
-});
+  }
+  return false;
+}

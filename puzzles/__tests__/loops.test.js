@@ -57,7 +57,8 @@ describe.each([
     });
     const property = fc.property(position, (shape) => {
       const { board, facts } = partOfLoop(type, shape);
-      const puzzle = { width: board.width, height: board.height, givens: type.writeGivens(board) };
+      const unsolved = { type: type.id, width: board.width, height: board.height, givens: type.writeGivens(board) };
+      const puzzle = { ...unsolved, solution: type.writeSolution(boardOf(type, unsolved).assume(facts)) };
       expect(isContradictory(board)).toBe(false);
       const offers = offersOf(board, board.stages);
       expect(offers.filter(({ conclusions }) => conclusions.some(([edge, mask]) => mask !== facts[edge][1]))).toEqual(

@@ -44,7 +44,7 @@ export class MasyuBoard extends LoopBoard {
     }
   }
 
-  premisesOfLink() {
-    return [];
+  explainLink() {
+    return { premises: [], values: {}, highlighted: [] };
   }
 }

@@ -1,8 +1,8 @@
 import { EITHER, NO, NO_CLUE, YES } from '../../engine/board.js';
-import { corridorTechnique } from '../../engine/lines/loop.js';
-import { unique } from '../../engine/lists.js';
-import { drawBadge } from '../common/hintMarks.js';
-import { drawPointed } from '../common/lineLook.js';
+import { anyLinks, chainsOf, explainChain } from '../../engine/chains.js';
+import { agree, clash, follow, suppose } from '../../engine/walk.js';
+import { loopCloses } from '../common/forcedLoop.js';
+import { drawHighlight, drawPointed, pointOf } from '../common/lineLook.js';
 import { BARS_A_CELL, END_BAR, FIRST_BAR } from './bars.js';
 import { WHITE } from './board.js';
 
@@ -29,10 +29,12 @@ function takeOtherBar(board, bar) {
 const edgesOf = (board, bar) => [board.bars.lines[bar * 2], board.bars.lines[bar * 2 + 1]];
 const colourKey = (board, cell) => (board.clues[cell] === WHITE ? 'white' : 'black');
 
-function drawTried(board, tried) {
-  const places = tried.flatMap((bar) => edgesOf(board, bar)).map((edge) => board.placeOfSlot(edge));
-  return (sketch) => drawPointed(sketch, places);
-}
+const linesOf = (board, bar) => edgesOf(board, bar).map((edge) => [edge, YES]);
+const placesOf = (board, bar) => edgesOf(board, bar).map((edge) => board.placeOfSlot(edge));
+
+/** The stop of a walk that says a pearl takes a bar. */
+const takes = (board, stopOf, key, bar, fields) =>
+  stopOf(`${key}.${colourKey(board, cellOf(bar))}`, { clues: [cellOf(bar)], facts: linesOf(board, bar), ...fields });
 
 /** The pearls with a choice left, looked at again after any change. */
 const openPearls = {
@@ -44,15 +46,12 @@ const openPearls = {
   },
 };
 
-/** A technique's `find`, from `fails(board, bar)`. What that returns, unless it is 0, goes to `explain` after the bar. */
-const byBars = (fails) => (board, cell) => {
+/** A technique's `find`, which calls `tryBar(board, bar)` as a `find` on each open choice of a pearl. */
+const byBars = (tryBar) => (board, cell) => {
   if (!board.hasPearl(cell)) return false;
   const colour = board.clues[cell];
   for (let bar = cell * BARS_A_CELL + FIRST_BAR[colour]; bar < cell * BARS_A_CELL + END_BAR[colour]; bar++) {
-    const reason = isOpenChoice(board, bar) ? fails(board, bar) : 0;
-    if (reason === 0) continue;
-    takeOtherBar(board, bar);
-    if (board.step(bar, reason)) return true;
+    if (isOpenChoice(board, bar) && tryBar(board, bar)) return true;
   }
   return false;
 };
@@ -68,32 +67,49 @@ function closesEarly(board, bar) {
 }
 
 export const closingPearl = {
-  id: 'closing-pearl',
+  id: 'forced-loop',
   tier: 3,
   sweeping: true,
   scope: openPearls,
-  find: byBars((board, bar) => (closesEarly(board, bar) ? 1 : 0)),
+  find: byBars((board, bar) => {
+    if (!closesEarly(board, bar)) return false;
+    takeOtherBar(board, bar);
+    return board.step(bar);
+  }),
   explain(board, cell, bar) {
     const lines = board.linesFrom(edgesOf(board, bar).flatMap((edge) => [board.from[edge], board.to[edge]]));
+    const leftOut = board.lineBesides(lines);
     return {
       key: colourKey(board, cell),
       clues: [cell],
-      premises: [...lines, ...board.lineBesides(lines)],
-      draw: drawTried(board, [bar]),
+      premises: [...lines, ...leftOut],
+      focus: leftOut,
+      draw(sketch) {
+        drawHighlight(sketch, board, lines);
+        drawPointed(sketch, placesOf(board, bar));
+      },
+      walk: () => [
+        takes(board, suppose, 'suppose', bar),
+        loopCloses(board, 'leftOut', [...lines, ...edgesOf(board, bar)], leftOut),
+        takes(board, agree, 'otherWay', bar ^ 1),
+      ],
     };
   },
 };
 
-export const pearlCorridor = corridorTechnique('pearl-corridor', 4, drawPointed, (board, cell, edge) => {
+/** The edge by which a line that enters an untouched white pearl leaves it, or -1. */
+export function throughWhite(board, cell, edge) {
   if (board.clues[cell] !== WHITE || board.openAt[cell] < 4) return -1;
   return board.edgesAt[board.edgesAt.indexOf(edge, cell * 4) ^ 2];
-});
+}
 
-function rulesOut({ lines, crosses }, bar, other) {
-  for (let i = bar * 3; i < bar * 3 + 3; i++) {
-    if (crosses[i] === lines[other * 2] || crosses[i] === lines[other * 2 + 1]) return true;
+/** The cell at which `other` has a line that `bar` rules out: the bar's middle, or its black pearl from behind. Or -1. */
+function cellRuledOut({ lines, crosses, middle }, bar, other) {
+  for (let i = 0; i < 3; i++) {
+    const edge = crosses[bar * 3 + i];
+    if (edge === lines[other * 2] || edge === lines[other * 2 + 1]) return i < 2 ? middle[bar] : cellOf(bar);
   }
-  return false;
+  return -1;
 }
 
 /** A node where an open edge of each bar would meet a line that is already drawn, or -1. */
@@ -111,12 +127,15 @@ function branchOf(board, bar, other) {
   return -1;
 }
 
-const clashes = (board, bar, other) =>
-  rulesOut(board.bars, bar, other) || rulesOut(board.bars, other, bar) || branchOf(board, bar, other) >= 0;
+/** A cell at which two bars would break a rule together, or -1. */
+function collisionOf(board, bar, other) {
+  let cell = cellRuledOut(board.bars, bar, other);
+  if (cell < 0) cell = cellRuledOut(board.bars, other, bar);
+  return cell < 0 ? branchOf(board, bar, other) : cell;
+}
 
-/** The bars that are open choices, and for each one that has been asked about, those of other pearls that it clashes with. */
 function openBarsOf(board) {
-  if (board.openBars?.version === board.version) return board.openBars;
+  if (board.openBars?.version === board.version) return board.openBars.bars;
   const bars = [];
   for (let cell = 0; cell < board.nodeCount; cell++) {
     const colour = board.clues[cell];
@@ -125,71 +144,70 @@ function openBarsOf(board) {
       if (isOpenChoice(board, bar)) bars.push(bar, bar + 1);
     }
   }
-  board.openBars = { version: board.version, bars, rivals: new Map() };
-  return board.openBars;
+  board.openBars = { version: board.version, bars };
+  return bars;
 }
 
-function rivalsOf(board, bar) {
-  const { bars, rivals } = openBarsOf(board);
-  if (rivals.has(bar)) return rivals.get(bar);
-  const { middle } = board.bars;
-  const { rowOf, columnOf } = board.grid;
-  const found = [];
-  for (let i = 0; i < bars.length; i++) {
-    // Bars whose middles lie further apart share no cell.
-    const down = rowOf[middle[bars[i]]] - rowOf[middle[bar]];
-    const across = columnOf[middle[bars[i]]] - columnOf[middle[bar]];
-    if (down * down + across * across > 4 || cellOf(bars[i]) === cellOf(bar)) continue;
-    if (clashes(board, bar, bars[i])) found.push(bars[i]);
-  }
-  rivals.set(bar, found);
-  return found;
-}
+/** A bar implies the other choice to each bar that it collides with. The reason is the cell where they would. */
+const BAR_GRAPH = {
+  count: (board) => board.nodeCount * BARS_A_CELL,
+  list(board, bar, chains) {
+    const bars = openBarsOf(board);
+    const { middle } = board.bars;
+    const { rowOf, columnOf } = board.grid;
+    for (let i = 0; i < bars.length; i++) {
+      // Bars whose middles lie further apart share no cell.
+      const down = rowOf[middle[bars[i]]] - rowOf[middle[bar]];
+      const across = columnOf[middle[bars[i]]] - columnOf[middle[bar]];
+      if (down * down + across * across > 4 || cellOf(bars[i]) === cellOf(bar)) continue;
+      const cell = collisionOf(board, bar, bars[i]);
+      if (cell >= 0) chains.link(bars[i] ^ 1, cell);
+    }
+  },
+};
 
-// The bars that follow from the first, each because the one before it clashes with its other choice.
-const chain = new Int32Array(LONGEST_CHAIN);
+/** A chain ends where it implies both choices of one pearl. Its last link is then the collision. */
+const COLLIDING = {
+  kinds: anyLinks(LONGEST_CHAIN),
+  shortest: 2,
+  ends(board, start, end, chains) {
+    if (!chains.has(end ^ 1)) return false;
+    const chain = chains.chainTo(end ^ 1, end);
+    if (chain.links.length > LONGEST_CHAIN) return false;
+    takeOtherBar(board, start);
+    return board.step(chain);
+  },
+};
 
-function isChosen(bar, length) {
-  for (let i = 0; i < length; i++) if (chain[i] >> 1 === bar >> 1) return true;
-  return false;
-}
-
-/** The length of a chain whose last bar clashes with an earlier one, or 0. */
-function extend(board, length) {
-  const rivals = rivalsOf(board, chain[length - 1]);
-  for (let i = 0; i < rivals.length; i++) {
-    if (isChosen(rivals[i], length)) continue;
-    chain[length] = rivals[i] ^ 1;
-    const ruledOut = rivalsOf(board, chain[length]);
-    for (let earlier = 0; earlier < length; earlier++) if (ruledOut.includes(chain[earlier])) return length + 1;
-    const found = length + 1 < LONGEST_CHAIN ? extend(board, length + 1) : 0;
-    if (found > 0) return found;
-  }
-  return 0;
+/** What goes wrong at a link's cell, and the drawn lines that have a part in it. */
+function tellCollision(board, { from, to, reason: cell }) {
+  const ways = new Set([...edgesOf(board, from), ...edgesOf(board, to ^ 1)]);
+  const meeting = board.edgesRound(cell).filter((edge) => ways.has(edge));
+  const premises = meeting.length > 2 ? [] : board.edgesRound(cell, YES);
+  return { fault: meeting.length + premises.length > 2 ? 'branch' : 'straight', premises };
 }
 
 export const pearlChain = {
   id: 'pearl-chain',
   tier: 4,
   scope: openPearls,
-  find: byBars((board, bar) => {
-    chain[0] = bar;
-    return extend(board, 1);
-  }),
-  explain(board, cell, bar, length) {
-    const bars = Array.from(chain.subarray(0, length));
-    const last = bars[length - 1];
-    const pairs = bars.slice(1).map((forced, i) => [bars[i], forced ^ 1]);
-    pairs.push([bars.find((earlier) => earlier !== last && clashes(board, earlier, last)), last]);
-    const branches = pairs.map((pair) => branchOf(board, ...pair)).filter((node) => node >= 0);
-    return {
-      key: colourKey(board, cell),
-      clues: unique(bars.map(cellOf)),
-      premises: branches.flatMap((node) => board.edgesRound(node, YES)),
-      draw(sketch) {
-        drawTried(board, bars)(sketch);
-        bars.forEach((tried, i) => drawBadge(sketch, board.placeOfSlot(edgesOf(board, tried)[1]), i + 1));
+  find: byBars((board, bar) => chainsOf(board, BAR_GRAPH).search(board, bar, COLLIDING)),
+  explain(board, cell, chain) {
+    const last = chain.links[chain.links.length - 1];
+    const told = explainChain(chain, {
+      opening: takes(board, suppose, 'suppose', chain.start),
+      tellLink(link) {
+        const { fault, premises } = tellCollision(board, link);
+        if (link === last) return clash(`collide.${fault}`, { premises, at: [board.grid.placeOf(link.reason)] });
+        const pointed = [...placesOf(board, link.to ^ 1), pointOf(board, link.reason)];
+        return takes(board, follow, fault, link.to, { premises, draw: (sketch) => drawPointed(sketch, pointed) });
       },
+      ending: takes(board, agree, 'otherWay', chain.start ^ 1),
+    });
+    return {
+      ...told,
+      key: colourKey(board, cell),
+      draw: (sketch) => drawPointed(sketch, placesOf(board, chain.start)),
     };
   },
 };

@@ -1,12 +1,14 @@
 import { NO_CLUE } from '../../engine/board.js';
-import { colouringTechnique, LINKED } from '../../engine/lines/colouring.js';
+import { INNER, LINKED, PLAIN } from '../../engine/lines/colouring.js';
 import { loopDone, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
 import { toRows } from '../../engine/lists.js';
+import { insideOutside, sealedOff } from '../common/colourProofs.js';
+import { forcedLoop } from '../common/forcedLoop.js';
 import { lineInput } from '../common/inputs.js';
-import { drawWalk, evenCrossings, insideOutside, loopingCorridor, sealedOff, writeEdges } from '../common/lineLook.js';
+import { writeEdges } from '../common/lineLook.js';
 import { MasyuBoard } from './board.js';
-import { closingPearl, pearlChain, pearlCorridor } from './choices.js';
+import { closingPearl, pearlChain, throughWhite } from './choices.js';
 import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
@@ -31,12 +33,12 @@ export const masyu = {
     ...standardPatterns,
     ...widerPatterns,
     closingPearl,
-    loopingCorridor,
-    evenCrossings,
+    forcedLoop(3),
+    insideOutside(3, INNER),
     pearlChain,
-    pearlCorridor,
-    insideOutside,
-    colouringTechnique('pearl-colours', 5, LINKED, drawWalk),
+    forcedLoop(4, throughWhite),
+    insideOutside(4, PLAIN),
+    insideOutside(5, LINKED),
     sealedOff,
   ],
   generator,

@@ -1,57 +1,36 @@
 import { patterns } from '../../engine/lines/patterns.js';
+import { agree, clash, follow, suppose } from '../../engine/walk.js';
 import { drawPointed } from '../common/lineLook.js';
 import { BLACK, WHITE } from './board.js';
 
 /** What one pearl, or a few in a fixed pattern, asks of the loop. See engine/lines/patterns.js for how to read a picture. */
 
 const PEARLS = { w: WHITE, b: BLACK };
-const form = (picture, key) => ({ picture, key });
+const form = (picture, key, walk) => ({ picture, key, walk });
 
 export const pearlBasics = patterns(PEARLS, { tier: 1 }, [
-  { id: 'white-at-edge', forms: [form('.#. LwL')] },
-  { id: 'black-near-edge', forms: [form('#bL.L'), form('#.XbL.L')] },
-  { id: 'white-goes-through', forms: [form('-wL', 'line'), form('.x. LwL', 'cross')] },
+  { id: 'white-goes-through', forms: [form('.#. LwL', 'border'), form('-wL', 'line'), form('.x. LwL', 'cross')] },
+  {
+    id: 'black-blocked',
+    forms: [form('#bL.L', 'border'), form('#.XbL.L', 'border'), form('xbL.L', 'cross'), form('x.XbL.L', 'cross')],
+  },
   { id: 'black-arms', forms: [form('Xb-.L')] },
-  { id: 'black-blocked', forms: [form('xbL.L'), form('x.XbL.L')] },
   { id: 'white-must-turn', forms: [form('-.-w-.X')] },
 ]);
 
 export const standardPatterns = patterns(PEARLS, { tier: 2, drawPointed }, [
-  {
-    id: 'three-whites',
-    forms: [
-      form(`
-        L.L.L
-        w.w.w
-        L.L.L`),
-    ],
-  },
+  { id: 'three-whites', forms: [form('L.L.L w~w~w L.L.L')] },
   { id: 'adjacent-blacks', forms: [form('L.LbXbL.L')] },
-  { id: 'black-facing-whites', forms: [form('L.LbX.~w~w')] },
-  {
-    id: 'arm-meets-line',
-    forms: [
-      form(`
-        |.....
-        .XbL.L`),
-    ],
-  },
-  {
-    id: 'line-into-whites',
-    forms: [
-      form(`
-        ...L.L
-        -.~w~w
-        ...L.L`),
-    ],
-  },
+  { id: 'arm-into-white', forms: [form('L.LbX.~w~w', 'white')] },
+  { id: 'black-blocked', forms: [form('|..... .XbL.L', 'line')] },
   {
     id: 'no-room-to-turn',
     forms: [
-      form('...L... -.~w~.- ...L...'),
-      form('...L.x -.~w~. ...L.x'),
-      form('x.L.x .~w~. x.L.x'),
-      form('x.L.. .~w~w x.L..'),
+      form('...L.L -.~w~w ...L.L', 'lineAndWhite'),
+      form('...L... -.~w~.- ...L...', 'lines'),
+      form('...L.x -.~w~. ...L.x', 'lineAndBlocked'),
+      form('x.L.x .~w~. x.L.x', 'blocked'),
+      form('x.L.. .~w~w x.L..', 'whiteAndBlocked'),
     ],
   },
 ]);
@@ -60,17 +39,25 @@ export const widerPatterns = patterns(PEARLS, { tier: 3, drawPointed }, [
   {
     id: 'black-between-whites',
     forms: [
-      form(`
-        ..L..
-        .....
-        ..L..
-        ..b..
-        ~.X.~
-        w...w
-        ~.~.~`),
+      form('..L.. ..... ..L.. ..b.. ..X.. w...w ..~..', 'text', [
+        [suppose, 'suppose.black', '..... ..... ..... ..b.. ..L.. ..... ..L..'],
+        [follow, 'between.parallel', '..... ..... ..... ..... L...L w.o.w L...L'],
+        [clash, 'between.blocked', '..... ..... ..... o.b.o'],
+        [agree, 'otherWay.black', '..... ..... ..... ..b..'],
+      ]),
     ],
   },
-  { id: 'arm-into-white', forms: [form('L.LbX.~w~.-')] },
+  {
+    id: 'arm-into-white',
+    forms: [
+      form('L.LbX.~w~.-', 'line', [
+        [suppose, 'suppose.black', '...bL.L'],
+        [follow, 'arm.through', '.......wL.-'],
+        [clash, 'arm.noTurn', '.......w'],
+        [agree, 'otherWay.black', '...b'],
+      ]),
+    ],
+  },
 ]);
 
 export const pearlRules = patterns(PEARLS, {}, [

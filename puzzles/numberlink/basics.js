@@ -33,11 +33,11 @@ export const onlyExit = {
 };
 
 export const corner = {
-  id: 'corner',
+  id: 'both-sides',
   tier: 1,
   scope: changedCells,
   find: (board, cell) => board.degrees[cell] === 2 && hasNoChoice(board, cell, 2) && takeWays(board, cell, ALL_WAYS),
-  explain: explainCell,
+  explain: (board, cell) => ({ ...explainCell(board, cell), key: 'corner' }),
 };
 
 export const bothSides = {

@@ -1,8 +1,9 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
 import { Flood } from '../../engine/connectivity/flood.js';
-import { sum, unique } from '../../engine/lists.js';
-import { drawPlace } from '../common/places.js';
-import { MARK, SHADE } from '../common/sketch.js';
+import { range, sum, unique } from '../../engine/lists.js';
+import { agree, given } from '../../engine/walk.js';
+import { DOTTED, STRIPED } from '../common/tints.js';
+import { badgeCells, crossesAmong, frameCells, tintCells, together } from './pointers.js';
 
 /**
  * Every line joins a dark cell of a chequerboard to a light one. An area whose cells of one colour need all that the
@@ -10,8 +11,6 @@ import { MARK, SHADE } from '../common/sketch.js';
  */
 
 const LARGEST_AREA = 20;
-const FRAME = { layer: MARK, stroke: 'whatIf', width: 0.06 };
-const FRAME_FILL = { layer: SHADE, fill: 'whatIf', opacity: 0.2 };
 
 export class Chequerboard {
   constructor(board) {
@@ -104,24 +103,37 @@ export const chequerboardCount = {
   explain(board, start) {
     const { area, colours } = board.chequerboard;
     const cells = area.list();
-    const framed = cells.filter((cell) => colours[cell] === colours[start]);
-    const plain = cells.filter((cell) => !framed.includes(cell));
-    const [needed, offered] = [framed, plain].map((group) => sum(group.map((cell) => board.needs(cell))));
+    const striped = cells.filter((cell) => colours[cell] === colours[start]);
+    const dotted = cells.filter((cell) => !striped.includes(cell));
+    const needsOf = (group) => group.map((cell) => board.needs(cell));
+    const [needed, offered] = [striped, dotted].map((group) => sum(needsOf(group)));
+    const values = { needed, offered, count: needed - offered };
+    const key = needed > offered ? 'lines' : 'crosses';
+    const hasCrosses = board.pendingCount > needed - offered;
+    const ways = striped.flatMap((cell) => board.edgesRound(cell));
+    const draw = together(
+      frameCells(board, cells),
+      tintCells(board, striped, STRIPED),
+      tintCells(board, dotted, DOTTED),
+    );
+    const counting = (group) => ({ values, draw: together(draw, badgeCells(board, group, needsOf(group))) });
+    const exits = { values, premises: crossesAmong(board, ways), draw };
+    const lines = range(board.pendingCount).filter((i) => board.pendingMasks[i] === YES);
+    const facts = lines.map((i) => [board.pendingSlots[i], YES]);
     return {
-      key: needed > offered ? 'lines' : 'crosses',
-      values: { needed, offered },
+      key,
+      values,
       clues: cells.filter((cell) => board.capacity[cell] === 1),
-      premises: unique([
-        ...framed.flatMap((cell) => board.edgesRound(cell)),
-        ...plain.flatMap((cell) => board.edgesRound(cell, YES)),
-      ]),
-      area: cells.map(board.grid.placeOf),
-      draw(sketch) {
-        for (const place of framed.map(board.grid.placeOf)) {
-          drawPlace(sketch, place, FRAME_FILL);
-          drawPlace(sketch, place, FRAME);
-        }
-      },
+      premises: unique([...ways, ...dotted.flatMap((cell) => board.edgesRound(cell, YES))]),
+      home: cells.map(board.grid.placeOf),
+      draw,
+      walk: () => [
+        given('chequer.colours', { draw }),
+        given('chequer.needed', counting(striped)),
+        given('chequer.offered', counting(dotted)),
+        ...(facts.length > 0 ? [(hasCrosses ? given : agree)('chequer.lines', { ...exits, facts })] : []),
+        ...(hasCrosses ? [agree(facts.length > 0 ? 'chequer.usedUp' : 'chequer.crosses', exits)] : []),
+      ],
     };
   },
 };

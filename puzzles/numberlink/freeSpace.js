@@ -105,6 +105,6 @@ export class FreeSpace {
     const walls = room.flatMap((cell) =>
       [0, 1, 2, 3].flatMap((direction) => (isWall(cell, direction) ? this.reasonsAgainst(cell, direction) : [])),
     );
-    return { premises: unique(walls), area: room.map(this.board.grid.placeOf) };
+    return { room, premises: unique(walls), area: room.map(this.board.grid.placeOf) };
   }
 }

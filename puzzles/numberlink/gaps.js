@@ -1,7 +1,7 @@
 import { YES } from '../../engine/board.js';
 import { range } from '../../engine/lists.js';
 import { FREE } from './freeSpace.js';
-import { ringCells } from './pointers.js';
+import { crossesAmong, ringCells, together } from './pointers.js';
 import { withTips } from './routes.js';
 
 /**
@@ -118,10 +118,15 @@ export const narrowGap = {
       .filter((pair) => pair >= 0 && !arrivals.some((tip) => board.pairAt(tip) === pair))
       .sort((a, b) => a - b);
     const tips = pairs.flatMap((pair) => [board.tipOf(pair, 0), board.tipOf(pair, 1)]);
+    const told = withTips(board, tips, freeSpace.explainWalls(room, gap));
     return {
-      ...withTips(board, tips, freeSpace.explainWalls(room, gap)),
-      values: { pairs: pairs.map((pair) => board.labelOf(pair)) },
-      draw: ringCells(board, gap),
+      ...told,
+      key: gap.length > 0 ? 'text' : 'shut',
+      values: { pairs: pairs.map((pair) => board.labelOf(pair)), needed: pairs.length, count: gap.length },
+      focus: crossesAmong(board, told.premises),
+      // The outline of a dead end with a focus goes round its area.
+      area: gap.length > 0 ? gap.map(board.grid.placeOf) : told.area,
+      draw: together(told.draw, ringCells(board, tips)),
     };
   },
 };

@@ -21,7 +21,7 @@ function draftOf({ board, random, tier }, paths) {
     stuckAt: () => [],
     change() {
       kept.set(paths.state);
-      for (let i = 0; i < STIRS_A_CHANGE; i++) paths.stir(random);
+      for (let i = 0; i < STIRS_A_CHANGE; i++) paths.tryTakeOvers(random);
       draft.clues = paths.clues();
       return true;
     },
@@ -63,7 +63,7 @@ export const generator = {
     const wanted = pairsWanted(board, tier, random);
     // Three-cell paths solve themselves, so a board with room has none.
     const paths = new Paths(board.grid, wanted, size >= 7 * wanted ? 4 : 3);
-    for (let round = 0; round < 400 && !paths.isSettled(); round++) paths.stir(random);
+    for (let round = 0; round < 400 && !paths.isSettled(); round++) paths.tryTakeOvers(random);
     if (!paths.isSettled()) return null;
     return tier === 1 ? paths.clues() : yield* repair(job, draftOf(job, paths), { patience: 20, worsePercent: 20 });
   },

@@ -11,7 +11,7 @@ import { generator } from './generator.js';
 import { look } from './look.js';
 import { outliningCrosses } from './pointers.js';
 import { borderOrder } from './rims.js';
-import { bottleneck, crossingCount, cutApart, deadPocket } from './routes.js';
+import { crossingCount, deadPocket, onlyDoor, reservedCell } from './routes.js';
 import { rules } from './rules.js';
 import { sharedNeighbours } from './squares.js';
 
@@ -30,7 +30,7 @@ export const numberlink = {
     bothSides,
     thirdWay,
     sharedNeighbours,
-    ...[deadPocket, cutApart, bottleneck, crossingCount, chequerboardCount, borderOrder].map(outliningCrosses),
+    ...[deadPocket, reservedCell, onlyDoor, crossingCount, chequerboardCount, borderOrder].map(outliningCrosses),
   ],
   generator,
   look,

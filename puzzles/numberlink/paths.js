@@ -63,7 +63,7 @@ export class Paths {
   }
 
   /** Tries about one take-over for each end. */
-  stir(random) {
+  tryTakeOvers(random) {
     for (let i = 2 * this.count; i > 0; i--) {
       const choice = random.below(16 * this.count);
       this.takeOver(choice >> 3, choice & 3, choice & 4);

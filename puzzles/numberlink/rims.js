@@ -1,14 +1,20 @@
-import { NO } from '../../engine/board.js';
+import { NO, YES } from '../../engine/board.js';
+import { STEP_X, STEP_Y } from '../../engine/grid.js';
 import { unique } from '../../engine/lists.js';
+import { clash, follow, suppose } from '../../engine/walk.js';
 import { centreOf } from '../common/places.js';
+import { DOTTED, STRIPED } from '../common/tints.js';
 import { FREE } from './freeSpace.js';
 import { drawFaintPath, drawTip } from './look.js';
-import { ringCells, TRAIL } from './pointers.js';
+import { badgeCells, crossesAmong, tintCells, together, TRAIL } from './pointers.js';
 
 /**
  * A rim is a walk along the edge of the free space, with the border or a group of paths always on the right.
  * Two pairs whose tips alternate round one rim cannot both be joined.
  */
+
+// How far from the middle of its cells a rim is drawn.
+const RIM_REACH = 0.42;
 
 const isWay = (space, step) => space.beside[step] >= 0 && space.isTaken[space.beside[step]] === 0;
 
@@ -64,30 +70,80 @@ export function isTangledAt(space, cell) {
   return false;
 }
 
-/** The evidence for the tangled rim last walked. */
-export function explainRim(board, extraTips = []) {
-  const space = board.freeSpace;
+/** The cells that can be reached from `start` without entering those for which `isBarred` holds, each with the one before it. */
+function reachFrom(space, start, isBarred) {
+  const before = new Map([[start, -1]]);
+  for (const cell of before.keys()) {
+    for (let step = cell * 4; step < cell * 4 + 4; step++) {
+      const next = space.beside[step];
+      if (isWay(space, step) && !before.has(next) && !isBarred(next)) before.set(next, cell);
+    }
+  }
+  return before;
+}
+
+/** The cells of one way to join two tips, or none. */
+function shortestRoute(space, start, goal) {
+  const before = reachFrom(space, start, (cell) => space.tips[cell] >= 0 && cell !== goal);
+  const route = [];
+  for (let cell = goal; before.has(cell); cell = before.get(cell)) route.push(cell);
+  return route;
+}
+
+/** The line of the rim last walked, close along its walls, and the marks that make those walls. */
+function traceRim(space) {
   const steps = Array.from(space.rim.subarray(0, space.rimLength));
-  const pairs = [space.waiting[0], space.waiting[1]];
-  const walls = steps.flatMap((step, i) => {
+  const points = [];
+  const walls = [];
+  steps.forEach((step, i) => {
     const next = steps[(i + 1) % steps.length];
-    const passed = [];
-    for (let way = (step + 1) & 3; way !== (next & 3); way = (way + 3) & 3) passed.push(way);
-    return passed.flatMap((way) => space.reasonsAgainst(next >> 2, way));
+    const [x, y] = centreOf(space.board.grid.placeOf(next >> 2));
+    const cornerAfter = (way) => [
+      x + RIM_REACH * (STEP_X[way] + STEP_X[(way + 3) & 3]),
+      y + RIM_REACH * (STEP_Y[way] + STEP_Y[(way + 3) & 3]),
+    ];
+    points.push(cornerAfter((step + 2) & 3));
+    for (let way = (step + 1) & 3; way !== (next & 3); way = (way + 3) & 3) {
+      points.push(cornerAfter(way));
+      walls.push(...space.reasonsAgainst(next >> 2, way));
+    }
   });
-  const cells = steps.map((step) => step >> 2);
-  const ends = unique(cells.filter((cell) => pairs.includes(space.tips[cell])));
+  return { points, walls, cells: unique(steps.map((step) => step >> 2)) };
+}
+
+/** Why the rim last walked is tangled: its four `ends` in order, a `route` from the first to the third, and the two `sides` of that. */
+function proveTangle(board, extraTips) {
+  const space = board.freeSpace;
+  const { points, walls, cells } = traceRim(space);
+  const met = cells.filter((cell) => space.waiting.subarray(0, 2).includes(space.tips[cell]));
+  // A pair that has a route goes first.
+  const ends = shortestRoute(space, met[0], met[2]).length > 0 ? met : [...met.slice(1), met[0]];
+  const route = shortestRoute(space, ends[0], ends[2]);
+  const [first, second] = ends.map((end) => space.tips[end]);
+  const sides = [ends[1], ends[3]].map((end) => [...reachFrom(space, end, (cell) => route.includes(cell)).keys()]);
   const { clues, premises } = board.explainTips([...ends, ...extraTips]);
-  const points = cells.map((cell) => centreOf(board.grid.placeOf(cell)));
+  const drawEnds = badgeCells(board, ends, 'ABCD');
+  const drawRim = (sketch) => sketch.polyline(points, TRAIL, true);
+  const drawRoute = (sketch) => drawFaintPath(sketch, board, route, first);
   return {
-    clues,
-    premises: unique([...premises, ...walls]),
-    values: { first: board.labelOf(pairs[0]), second: board.labelOf(pairs[1]) },
-    draw(sketch) {
-      sketch.polyline(points, TRAIL, true);
-      ringCells(board, ends)(sketch);
+    evidence: {
+      clues,
+      premises: unique([...premises, ...walls]),
+      values: { first: board.labelOf(first), second: board.labelOf(second) },
     },
+    walledApart: [ends[1], ends[3]].map(board.grid.placeOf),
+    hasRoute: route.length > 0,
+    drawOrder: together(drawRim, drawEnds),
+    drawRoute,
+    drawSides: together(tintCells(board, sides[0], DOTTED), tintCells(board, sides[1], STRIPED), drawRoute, drawEnds),
   };
+}
+
+/** The evidence for the tangled rim last walked, as a dead end. */
+export function explainRim(board) {
+  const { evidence, walledApart, drawOrder, drawRoute } = proveTangle(board, []);
+  const focus = crossesAmong(board, evidence.premises);
+  return { ...evidence, focus, area: walledApart, draw: together(drawOrder, drawRoute) };
 }
 
 function setTaken(space, tip, next, isTaken) {
@@ -102,21 +158,6 @@ function setTaken(space, tip, next, isTaken) {
   const pair = space.board.pairAt(tip);
   space.tips[tip] = isTaken ? -1 : pair;
   space.tips[end] = isTaken ? pair : -1;
-}
-
-/** The cells of one way to join a pair's tips, or none. */
-function shortestRoute(space, pair) {
-  const [start, goal] = [space.tips.indexOf(pair), space.tips.lastIndexOf(pair)];
-  const routes = new Map([[start, [start]]]);
-  for (const [cell, route] of routes) {
-    for (let step = cell * 4; step < cell * 4 + 4; step++) {
-      if (!isWay(space, step)) continue;
-      const next = space.beside[step];
-      if (next === goal) return [...route, next];
-      if (space.tips[next] < 0 && !routes.has(next)) routes.set(next, [...route, next]);
-    }
-  }
-  return [];
 }
 
 export const borderOrder = {
@@ -135,30 +176,36 @@ export const borderOrder = {
       setTaken(space, tip, next, 0);
       if (!tangles) continue;
       board.conclude(board.edgesAt[step], NO);
-      if (board.step(next)) return true;
+      if (board.step(step)) return true;
     }
     return false;
   },
-  explain(board, tip, next) {
+  explain(board, tip, step) {
     const space = board.freeSpace;
+    const next = space.beside[step];
+    const end = board.farEnd[next];
     setTaken(space, tip, next, 1);
-    // The sentence draws a route for the first pair, so one that has a route goes first.
-    if (shortestRoute(space, space.waiting[0]).length === 0) space.waiting.subarray(0, 2).reverse();
-    const told = explainRim(board, [tip, next]);
-    const divider = space.waiting[0];
-    const route = shortestRoute(space, divider);
+    isTangledAt(space, end);
+    const { evidence, walledApart, hasRoute, drawOrder, drawSides } = proveTangle(board, [tip, next]);
     setTaken(space, tip, next, 0);
     const pair = board.pairAt(tip);
-    const end = board.farEnd[next];
+    const values = { ...evidence.values, pair: board.labelOf(pair) };
+    const drawEnd = (sketch) => drawTip(sketch, board, end, pair);
+    const order = { values, premises: crossesAmong(board, evidence.premises), draw: together(drawOrder, drawEnd) };
     return {
-      ...told,
-      key: route.length > 0 ? 'route' : 'text',
-      values: { ...told.values, pair: board.labelOf(pair) },
-      draw(sketch) {
-        drawFaintPath(sketch, board, route, divider);
-        told.draw(sketch);
-        drawTip(sketch, board, end, pair);
-      },
+      ...evidence,
+      values,
+      draw: order.draw,
+      walk: () => [
+        suppose(end === next ? 'order.suppose' : 'order.supposeJoin', {
+          values,
+          facts: [[board.edgesAt[step], YES]],
+          draw: drawEnd,
+        }),
+        follow('order.rim', order),
+        ...(hasRoute ? [follow('order.route', { ...order, draw: together(drawSides, drawEnd) })] : []),
+        clash('order.so', { ...order, at: walledApart, draw: hasRoute ? together(drawSides, drawEnd) : order.draw }),
+      ],
     };
   },
 };

@@ -1,17 +1,19 @@
 import { lowestBitIndex } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
 import { cheapest, range, unique } from '../../engine/lists.js';
+import { agree, given } from '../../engine/walk.js';
+import { drawHighlight } from '../common/lineLook.js';
 import { FREE, GOAL } from './freeSpace.js';
-import { ringCells, TRAIL } from './pointers.js';
+import { crossesAmong, frameCells, ringCells, together, TRAIL } from './pointers.js';
 
 /** Techniques that ask how a pair's two tips can still reach each other. */
 
 const everyPair = { count: (board) => board.pairCount };
 
 /** The evidence of a room, with the lines that bring these tips where they are. */
-export function withTips(board, tips, { premises, area }) {
+export function withTips(board, tips, { room, premises, area }) {
   const told = board.explainTips(tips);
-  return { clues: told.clues, premises: unique([...told.premises, ...premises]), area };
+  return { clues: told.clues, premises: unique([...told.premises, ...premises]), area, draw: frameCells(board, room) };
 }
 
 const tipsOf = (board, pair) => [board.tipOf(pair, 0), board.tipOf(pair, 1)];
@@ -91,7 +93,7 @@ function takeOnlyDoor(board, pair, cell) {
   return false;
 }
 
-export const bottleneck = {
+export const onlyDoor = {
   id: 'bottleneck',
   tier: 3,
   sweeping: true,
@@ -99,6 +101,7 @@ export const bottleneck = {
   find: (board, pair) => findAtBottlenecks(board, pair, takeOnlyDoor),
   explain: (board, pair, cell, end) => ({
     ...withTips(board, tipsOf(board, pair), board.freeSpace.explainRoom(board.tipOf(pair, end), cell)),
+    key: 'line',
     values: { pair: board.labelOf(pair) },
   }),
 };
@@ -119,17 +122,21 @@ export const smallerRoom = (board, pair, blocked) =>
     (room) => room.area.length,
   );
 
-export const cutApart = {
-  id: 'cut-apart',
+export const reservedCell = {
+  id: 'bottleneck',
   tier: 3,
   sweeping: true,
   scope: everyPair,
   find: (board, pair) => findAtBottlenecks(board, pair, keepOthersOut),
-  explain: (board, pair, cell, other) => ({
-    ...withTips(board, [...tipsOf(board, pair), other], smallerRoom(board, pair, cell)),
-    values: { pair: board.labelOf(pair), other: board.labelOf(board.pairAt(other)) },
-    draw: ringCells(board, [cell]),
-  }),
+  explain(board, pair, cell, other) {
+    const told = withTips(board, [...tipsOf(board, pair), other], smallerRoom(board, pair, cell));
+    return {
+      ...told,
+      key: 'cross',
+      values: { pair: board.labelOf(pair), other: board.labelOf(board.pairAt(other)) },
+      draw: together(told.draw, ringCells(board, [cell])),
+    };
+  },
 };
 
 // A fence runs right across the board: after each column but the last, and then after each row but the last.
@@ -145,18 +152,18 @@ const mustCross = (board, fence, pair) =>
   board.isUnfinished(pair) &&
   isBefore(board, fence, board.tipOf(pair, 0)) !== isBefore(board, fence, board.tipOf(pair, 1));
 
+const isFreeGate = (board, gate) =>
+  board.isOpen(gate) || (board.slots[gate] === YES && board.freeSpace.kinds[board.from[gate]] === FREE);
+
 export const crossingCount = {
   id: 'crossing-count',
   tier: 4,
   sweeping: true,
   scope: { count: (board) => board.width + board.height - 2 },
   find(board, fence) {
-    const { kinds } = board.freeSpace.update();
+    board.freeSpace.update();
     let gates = 0;
-    for (let i = 0; i < gateCount(board, fence); i++) {
-      const gate = gateOf(board, fence, i);
-      if (board.isOpen(gate) || (board.slots[gate] === YES && kinds[board.from[gate]] === FREE)) gates++;
-    }
+    for (let i = 0; i < gateCount(board, fence); i++) if (isFreeGate(board, gateOf(board, fence, i))) gates++;
     let crossers = 0;
     for (let pair = 0; pair < board.pairCount; pair++) if (mustCross(board, fence, pair)) crossers++;
     if (gates !== crossers) return false;
@@ -172,11 +179,24 @@ export const crossingCount = {
     const ends = isUpright(board, fence)
       ? [fence + 1, 0, fence + 1, height]
       : [0, fence - width + 2, width, fence - width + 2];
+    const values = { pairs: crossers.map((pair) => board.labelOf(pair)), count: crossers.length };
+    const draw = (sketch) => sketch.line(...ends, TRAIL);
+    const tips = crossers.flatMap((pair) => tipsOf(board, pair));
+    const free = gates.filter((gate) => isFreeGate(board, gate));
     return {
       clues: crossers.flatMap((pair) => [board.numberCells[2 * pair], board.numberCells[2 * pair + 1]]),
       premises: unique([...gates, ...lines]),
-      values: { pairs: crossers.map((pair) => board.labelOf(pair)), count: crossers.length },
-      draw: (sketch) => sketch.line(...ends, TRAIL),
+      values,
+      draw,
+      walk: () => [
+        given('fence.pairs', { values, draw: together(draw, ringCells(board, tips)) }),
+        given('fence.gates', {
+          values,
+          premises: crossesAmong(board, gates),
+          draw: together(draw, (sketch) => drawHighlight(sketch, board, free)),
+        }),
+        agree('fence.so', { values, draw }),
+      ],
     };
   },
 };

@@ -502,25 +502,9 @@ export const LADDERS = {
     "firstLevel": 94,
     "lessonLevel": 122
    },
-   "three-diagonal-zero": {
-    "firstLevel": 90,
-    "lessonLevel": 90
-   },
-   "hidden-corner": {
-    "firstLevel": 68,
-    "lessonLevel": 70
-   },
-   "line-into-three": {
-    "firstLevel": 64,
-    "lessonLevel": 64
-   },
-   "line-into-one": {
+   "line-into-clue": {
     "firstLevel": 62,
-    "lessonLevel": 67
-   },
-   "line-into-two": {
-    "firstLevel": 81,
-    "lessonLevel": 82
+    "lessonLevel": 64
    },
    "corner-two": {
     "firstLevel": 61,
@@ -530,61 +514,33 @@ export const LADDERS = {
     "firstLevel": 72,
     "lessonLevel": 75
    },
-   "one-beside-three": {
+   "one-on-edge": {
     "firstLevel": 77,
     "lessonLevel": 78
-   },
-   "adjacent-ones": {
-    "firstLevel": 85,
-    "lessonLevel": 86
    },
    "two-beside-three": {
     "firstLevel": 146,
     "lessonLevel": 146
    },
-   "three-two-three": {
-    "firstLevel": 129,
-    "lessonLevel": 130
-   },
-   "in-and-out": {
-    "firstLevel": 121,
-    "lessonLevel": 132
-   },
-   "diagonal-ones": {
-    "firstLevel": 138,
-    "lessonLevel": 138
-   },
    "shared-corner": {
-    "firstLevel": 125,
+    "firstLevel": 121,
     "lessonLevel": 126
    },
-   "looping-corridor": {
+   "forced-loop": {
     "firstLevel": 133,
     "lessonLevel": 133
    },
-   "even-crossings": {
-    "firstLevel": 150,
-    "lessonLevel": 150
-   },
-   "diagonal-relay": {
-    "firstLevel": 185,
-    "lessonLevel": 188
-   },
    "inside-outside": {
-    "firstLevel": 189,
+    "firstLevel": 150,
     "lessonLevel": 191
+   },
+   "corner-chain": {
+    "firstLevel": 185,
+    "lessonLevel": 273
    },
    "coloured-clue": {
     "firstLevel": 181,
     "lessonLevel": 184
-   },
-   "corner-chain": {
-    "firstLevel": 272,
-    "lessonLevel": 273
-   },
-   "colour-chain": {
-    "firstLevel": 245,
-    "lessonLevel": 251
    },
    "sealed-off": {
     "firstLevel": 241,
@@ -734,25 +690,17 @@ export const LADDERS = {
  },
  "masyu": {
   "techniques": {
-   "white-at-edge": {
-    "firstLevel": 1,
-    "lessonLevel": 1
-   },
-   "black-near-edge": {
-    "firstLevel": 1,
-    "lessonLevel": 1
-   },
    "white-goes-through": {
-    "firstLevel": 5,
+    "firstLevel": 1,
     "lessonLevel": 6
+   },
+   "black-blocked": {
+    "firstLevel": 1,
+    "lessonLevel": 20
    },
    "black-arms": {
     "firstLevel": 22,
     "lessonLevel": 22
-   },
-   "black-blocked": {
-    "firstLevel": 17,
-    "lessonLevel": 20
    },
    "white-must-turn": {
     "firstLevel": 9,
@@ -786,17 +734,9 @@ export const LADDERS = {
     "firstLevel": 78,
     "lessonLevel": 79
    },
-   "black-facing-whites": {
+   "arm-into-white": {
     "firstLevel": 108,
-    "lessonLevel": 108
-   },
-   "arm-meets-line": {
-    "firstLevel": 61,
-    "lessonLevel": 64
-   },
-   "line-into-whites": {
-    "firstLevel": 73,
-    "lessonLevel": 73
+    "lessonLevel": 161
    },
    "no-room-to-turn": {
     "firstLevel": 66,
@@ -806,37 +746,17 @@ export const LADDERS = {
     "firstLevel": 155,
     "lessonLevel": 155
    },
-   "arm-into-white": {
-    "firstLevel": 159,
-    "lessonLevel": 161
-   },
-   "closing-pearl": {
-    "firstLevel": 130,
-    "lessonLevel": 131
-   },
-   "looping-corridor": {
+   "forced-loop": {
     "firstLevel": 121,
     "lessonLevel": 137
    },
-   "even-crossings": {
+   "inside-outside": {
     "firstLevel": 149,
-    "lessonLevel": 149
+    "lessonLevel": 184
    },
    "pearl-chain": {
     "firstLevel": 216,
     "lessonLevel": 216
-   },
-   "pearl-corridor": {
-    "firstLevel": 193,
-    "lessonLevel": 194
-   },
-   "inside-outside": {
-    "firstLevel": 181,
-    "lessonLevel": 184
-   },
-   "pearl-colours": {
-    "firstLevel": 241,
-    "lessonLevel": 249
    },
    "sealed-off": {
     "firstLevel": 248,
@@ -958,9 +878,9 @@ export const LADDERS = {
     "firstLevel": 1,
     "lessonLevel": 1
    },
-   "corner": {
+   "both-sides": {
     "firstLevel": 5,
-    "lessonLevel": 5
+    "lessonLevel": 9
    },
    "never-join": {
     "firstLevel": 1,
@@ -969,10 +889,6 @@ export const LADDERS = {
    "only-exit": {
     "firstLevel": 1,
     "lessonLevel": 1
-   },
-   "both-sides": {
-    "firstLevel": 9,
-    "lessonLevel": 9
    },
    "third-way": {
     "firstLevel": 61,
@@ -986,12 +902,8 @@ export const LADDERS = {
     "firstLevel": 121,
     "lessonLevel": 122
    },
-   "cut-apart": {
-    "firstLevel": 126,
-    "lessonLevel": 133
-   },
    "bottleneck": {
-    "firstLevel": 157,
+    "firstLevel": 126,
     "lessonLevel": 195
    },
    "crossing-count": {

@@ -1,8 +1,6 @@
 import { EITHER, NO_CLUE, YES } from '../../engine/board.js';
-import { DOWN, RIGHT } from '../../engine/grid.js';
 import { LoopBoard } from '../../engine/lines/loop.js';
 import { cornersOf } from './corners.js';
-import { WITH_SIDE } from './ways.js';
 
 /** The loop runs along the sides of cells, so the lattice's faces are the cells. */
 export class SlitherlinkBoard extends LoopBoard {
@@ -13,14 +11,12 @@ export class SlitherlinkBoard extends LoopBoard {
     // One more than the cells, so that the outside can be counted without a test.
     this.drawnSides = this.track(width * height + 1);
     this.openSides = this.track(width * height + 1);
-    this.waysBySides = this.track(width * height + 1);
   }
 
   setUp() {
     super.setUp();
     this.drawnSides.fill(0);
     this.openSides.fill(4);
-    this.waysBySides.fill(~0);
   }
 
   onNarrow(edge, before, after) {
@@ -29,10 +25,6 @@ export class SlitherlinkBoard extends LoopBoard {
     const second = this.faces.after[edge];
     this.openSides[first]--;
     this.openSides[second]--;
-    const side = edge < this.lattice.horizontalCount ? DOWN : RIGHT;
-    const flip = after === YES ? 0 : ~0;
-    this.waysBySides[first] &= WITH_SIDE[side] ^ flip;
-    this.waysBySides[second] &= WITH_SIDE[side ^ 2] ^ flip;
     if (after !== YES) return;
     this.drawnSides[first]++;
     this.drawnSides[second]++;
@@ -82,8 +74,8 @@ export class SlitherlinkBoard extends LoopBoard {
     }
   }
 
-  premisesOfLink(cell) {
-    return this.sides(cell);
+  explainLink(cell) {
+    return { premises: this.sides(cell), values: { clue: this.clues[cell] }, highlighted: this.sides(cell, EITHER) };
   }
 }
 
@@ -99,3 +91,13 @@ export const scopeOfClues = (isReady) => ({
     if (isReady(board, cell)) stage.add(cell);
   },
 });
+
+/** The numbers with an undecided side, looked at again after any change. */
+export const liveClues = {
+  count: (board) => board.grid.size,
+  list(board, into) {
+    let count = 0;
+    for (let cell = 0, end = board.grid.size; cell < end; cell++) if (board.isLive(cell)) into[count++] = cell;
+    return count;
+  },
+};

@@ -1,15 +1,18 @@
+import { INNER, LINKED, PLAIN } from '../../engine/lines/colouring.js';
 import { loopDone, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
+import { insideOutside, sealedOff } from '../common/colourProofs.js';
+import { forcedLoop } from '../common/forcedLoop.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { lineInput } from '../common/inputs.js';
-import { evenCrossings, insideOutside, loopingCorridor, sealedOff, writeEdges } from '../common/lineLook.js';
+import { writeEdges } from '../common/lineLook.js';
 import { SlitherlinkBoard } from './board.js';
-import { cornerChain, diagonalOnes, diagonalRelay, inAndOut, sharedCorner } from './corners.js';
+import { colouredClue } from './colouredClue.js';
+import { diagonalChain, sharedCorner, turningChain } from './cornerChains.js';
 import { clueFull, clueNeedsAll, countRules } from './counting.js';
 import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
-import { colourChain, colouredClue } from './loops.js';
 import { openings, standardPatterns, widerPatterns } from './patterns.js';
 
 export const slitherlink = {
@@ -29,16 +32,14 @@ export const slitherlink = {
     deadEnd,
     ...standardPatterns,
     ...widerPatterns,
-    inAndOut,
-    diagonalOnes,
     sharedCorner,
-    loopingCorridor,
-    evenCrossings,
-    diagonalRelay,
-    insideOutside,
+    forcedLoop(3),
+    insideOutside(3, INNER),
+    diagonalChain,
+    insideOutside(4, PLAIN),
     colouredClue,
-    cornerChain,
-    colourChain,
+    turningChain,
+    insideOutside(5, LINKED),
     sealedOff,
   ],
   generator,

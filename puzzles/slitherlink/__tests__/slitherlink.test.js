@@ -1,5 +1,5 @@
 import { NO as X, YES as L } from '../../../engine/board.js';
-import { stepSentence } from '../../../play/hints/words.js';
+import { walkSentences } from '../../../play/hints/words.js';
 import { techniqueLesson } from '../../../play/lessons.js';
 import { strictT } from '../../__tests__/stepChecks.js';
 import { describeType } from '../../__tests__/typeSuite.js';
@@ -20,12 +20,8 @@ describeType(slitherlink, oracle, {
   },
 });
 
-test.each(['in-and-out', 'diagonal-ones', 'shared-corner', 'diagonal-relay', 'corner-chain', 'coloured-clue'])(
-  'a hint by %s ends by naming its marks',
-  (id) => {
-    const { page } = techniqueLesson('slitherlink', id).steps[0];
-    const ending = stepSentence(strictT, 'slitherlink', page).split('. ').pop();
-    const writes = (mark) => page.conclusions.some(([, mask]) => mask === mark);
-    expect([/line/.test(ending), /cross/.test(ending)]).toEqual([writes(L), writes(X)]);
-  },
-);
+test.each(['shared-corner', 'corner-chain', 'coloured-clue'])('the walk of %s ends by naming its marks', (id) => {
+  const { page } = techniqueLesson('slitherlink', id).steps[0];
+  const ending = walkSentences(strictT, 'slitherlink', page).pop().split('. ').pop();
+  expect(/cross/.test(ending)).toBe(page.conclusions.some(([, mask]) => mask === X));
+});
