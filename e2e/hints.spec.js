@@ -1,8 +1,9 @@
 import { translator } from '../cli/translator.js';
 import { MARKS, newGame, play } from '../play/game.js';
 import { applyHint, findHint } from '../play/hints/hint.js';
-import { NUDGE_AFTER_MS } from '../play/hints/nudge.js';
-import { stepSentence, walkSentences } from '../play/hints/words.js';
+import { findNudge, NUDGE_AFTER_MS } from '../play/hints/nudge.js';
+import { hasCredit } from '../play/hints/payment.js';
+import { stepSentence, techniqueName, walkSentences } from '../play/hints/words.js';
 import { mistakesOf, viewOf } from '../play/judge.js';
 import { generate } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
@@ -49,7 +50,10 @@ const panel = (page) => page.getByRole('dialog', { name: 'Hint' });
 const expectBalance = (page, count) => expect(page.getByTestId('hint')).toHaveText(new RegExp(`${count}Hint$`));
 
 test('a chain is one hint of several pages, and Apply is one move', async ({ page }) => {
-  const { game, hint } = positionWhere(playedByHints('sudoku'), ({ pages }) => pages.length > 1);
+  const { game, hint } = positionWhere(
+    playedByHints('sudoku'),
+    ({ pages }) => pages.length > 1 && !pages.some(({ walk }) => walk),
+  );
   await open(page, game);
   await page.getByTestId('hint').tap();
   for (const [index, step] of hint.pages.entries()) {
@@ -155,7 +159,7 @@ test('the board stays in play under a hint, which closes once the player has mad
     movesToSolve(game).filter(([spot]) => applied[spot] !== 0),
   );
   await expect(panel(page)).toBeHidden();
-  expect((await gameOn(page)).hint).toBeNull();
+  expect(hasCredit(await gameOn(page))).toBe(false);
 });
 
 test('the technique links to the guide, and a D-pad works the panel', async ({ page }) => {
@@ -167,7 +171,8 @@ test('the technique links to the guide, and a D-pad works the panel', async ({ p
   await press('back');
   await expect(panel(page)).toBeVisible();
   await press('back', 'hint', 'select');
-  expect(await gameOn(page)).toMatchObject({ hintsUsed: 1, hint: null });
+  const played = await gameOn(page);
+  expect([played.hintsUsed, hasCredit(played)]).toEqual([1, false]);
 });
 
 for (const [width, height] of [
@@ -223,6 +228,31 @@ test('the nudge comes after 90 s of running clock, is spoken, costs nothing and 
   await playByTouch(page, game, movesToSolve(game).slice(0, 1));
   await expect(nudge).toHaveCount(0);
   await expectBalance(page, 5);
+});
+
+test("the nudge's message names the technique and opens its lesson, for free", async ({ page }) => {
+  const game = gameOf('sudoku', 'easy');
+  const name = techniqueName(t, 'sudoku', findNudge(game).step.technique);
+  await page.clock.install();
+  await open(page, game);
+  await page.clock.fastForward(NUDGE_AFTER_MS + 1000);
+  await page.getByTestId('tip').tap();
+  await expect(page.getByTestId('tip')).toContainText(`Look for: ${name}`);
+  await expect(page.getByTestId('nudge')).toBeVisible();
+  await expectBalance(page, 5);
+  await page.getByTestId('tip').tap();
+  await expect(page.getByTestId('technique')).toContainText(name);
+});
+
+test('what the notes already show is read for free behind one line', async ({ page }) => {
+  const { game, hint } = positionWhere(playedByHints('skyscrapers'), ({ groundwork }) => groundwork.length > 0);
+  const { pages } = hint.withGroundwork();
+  await open(page, game);
+  await page.getByTestId('hint').tap();
+  await page.getByTestId('groundwork').tap();
+  await expect(page.getByTestId('hint-page')).toHaveText(`1 of ${pages.length}`);
+  await expect(page.getByTestId('hint-text')).toHaveText(stepSentence(t, 'skyscrapers', pages[0]));
+  await expectBalance(page, 4);
 });
 
 test('the nudge stays away when its setting is off', async ({ page }) => {

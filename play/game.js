@@ -139,5 +139,3 @@ export function movesBefore({ undoStack }, layer, index, bits = ~0) {
   while (count >= 0 && !changesOf(undoStack[count]).some(changesIt)) count--;
   return count;
 }
-
-export const undoToBefore = (game) => undo(game);

@@ -50,8 +50,8 @@ export function ClosingRing({ box: { left, top, width, height }, testID }) {
   return <Animated.View testID={testID} style={[styles.effect, styles.ring, { borderColor: board.hint }, motion]} />;
 }
 
-/** A soft light over a box. It breathes a few times and stays, and fades when turned off. */
-export function Glow({ box, isOn }) {
+/** A soft light over some boxes. It breathes a few times and stays, and fades when turned off. */
+export function Glow({ boxes, isOn }) {
   const { board } = useTheme();
   const reducedMotion = useReducedMotion();
   const strength = useSharedValue(0);
@@ -69,7 +69,17 @@ export function Glow({ box, isOn }) {
     borderColor: board.nudge,
     boxShadow: `0 0 14px 3px ${board.nudge}99`,
   };
-  return <Animated.View testID={isOn ? 'nudge' : undefined} style={[styles.effect, styles.glow, box, light, motion]} />;
+  return (
+    <Animated.View style={[styles.effect, StyleSheet.absoluteFill, motion]}>
+      {boxes.map((box, index) => (
+        <View
+          key={index}
+          testID={isOn && index === 0 ? 'nudge' : undefined}
+          style={[styles.effect, styles.glow, box, light]}
+        />
+      ))}
+    </Animated.View>
+  );
 }
 
 const BAND_SHARES = [0.5, 0.32, 0.14];

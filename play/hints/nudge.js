@@ -1,5 +1,5 @@
-import { cheapest } from '../../engine/lists.js';
-import { boxRound, centreOf, contains, grow, overlap } from '../../puzzles/common/places.js';
+import { cheapest, sum } from '../../engine/lists.js';
+import { centreOf, contains, grow, overlap, placeRound, uniquePlaces } from '../../puzzles/common/places.js';
 import { evidenceOf } from '../flags/mistakes.js';
 import { knowledgeOf } from './knowledge.js';
 
@@ -34,10 +34,16 @@ function patchFor(board, step, isClear) {
   return cheapest(patchesRound(targets[0], board).filter(suits), hiddenBy);
 }
 
+/** Cells that fill a block glow as one. */
+function joined(places) {
+  const block = placeRound(places);
+  return sum(uniquePlaces(places).map(({ w, h }) => w * h)) === block.w * block.h ? [block] : places;
+}
+
 /** The step's own line, box, run, region or island, or else a patch. Undefined if neither lies clear of `avoided`. */
 function placesFor(board, step, avoided) {
   const isClear = (area) => !avoided.some((place) => overlap(area, place));
-  if (step.home?.length > 0) return step.home.every(isClear) ? step.home : undefined;
+  if (step.home?.length > 0) return step.home.every(isClear) ? joined(step.home) : undefined;
   const patch = patchFor(board, step, isClear);
   return patch && [patch];
 }
@@ -55,5 +61,5 @@ export function findNudge(game) {
     (candidate) => avoided.length === 0 || placesFor(view.board, firstOf(candidate), avoided) !== undefined,
   );
   const places = chain && placesFor(view.board, firstOf(chain), avoided);
-  return places ? { places, area: boxRound(places), step: firstOf(chain) } : null;
+  return places ? { places, area: placeRound(places), step: firstOf(chain) } : null;
 }

@@ -25,10 +25,11 @@ export function placesInFocus(board, { hint, page, part }) {
   return placesOfStop(board, step, step.walk[part]);
 }
 
+const endsInClash = ({ hint, page, part }) => hint.pages[page].walk?.[part]?.kind === 'clash';
+
 function whereSentence(t, { puzzle, board }, reading, mostNamed) {
-  const { hint, page, part } = reading;
-  const step = hint.pages[page];
-  const isClash = step.walk?.[part]?.kind === 'clash';
+  const step = reading.hint.pages[reading.page];
+  const isClash = endsInClash(reading);
   if (isClash && step.isWhatIf) return t('puzzle:hint.walkEnd');
   const all = placesInFocus(board, reading).map((place) => placeName(t, puzzle, place));
   if (all.length === 0) return null;
@@ -36,6 +37,11 @@ function whereSentence(t, { puzzle, board }, reading, mostNamed) {
   const count = all.length - mostNamed;
   const key = isClash ? 'hints:clashAt' : 'puzzle:hint.where';
   return count > 0 ? t(`${key}AndMore`, { places, count }) : t(key, { places });
+}
+
+function positionOf(t, { hint: { pages }, page, part }) {
+  if (part !== undefined) return t('puzzle:hint.stop', { stop: part + 1, stops: pages[page].walk.length });
+  return pages.length > 1 ? t('puzzle:hint.page', { page: page + 1, pages: pages.length }) : null;
 }
 
 /** What the panel says at a stop. `spoken` is all of it for a screen reader, with every place named. */
@@ -47,8 +53,10 @@ export function wordsOf(t, view, reading) {
   const others = step.otherWrongMarks > 0 ? t('puzzle:hint.otherWrongMarks', { count: step.otherWrongMarks }) : null;
   return {
     name,
+    position: positionOf(t, reading),
     text,
     others,
+    isClash: endsInClash(reading),
     where: whereSentence(t, view, reading, MOST_PLACES_NAMED),
     spoken: [name, text, whereSentence(t, view, reading, Infinity), others].filter(Boolean).join('\n'),
   };

@@ -64,7 +64,9 @@ export function nudgeFaults(type, game, hint) {
   const target = viewOf(puzzle, game.cells).board.placeOfSlot(step.conclusions[0][0]);
   const isPatch = !(step.home?.length > 0);
   return [
-    !isPatch && places !== step.home && "the nudge is not on its step's own line or region",
+    !isPatch &&
+      !step.home.every((own) => places.some((place) => contains(place, own))) &&
+      "the nudge is not on its step's own line or region",
     isPatch && area.w * area.h < Math.min(6, (puzzle.width * puzzle.height) / 2) && 'the nudge is too small',
     isPatch && !contains(area, target) && 'the nudge misses its step',
     isPatch && String(centreOf(area)) === String(centreOf(target)) && 'the nudge is centred on the answer',

@@ -10,10 +10,13 @@ const RING = { layer: OVERLAY, stroke: 'whatIf', width: 0.07 };
 
 export const TRIED_LINE = { layer: MARK, stroke: 'whatIf', width: 0.08, dash: 0.16 };
 
+// Beside a line, and never off the board.
+const inward = (at) => (at < 0.5 ? at + 0.24 : at - 0.24);
+
 /** A small number beside an edge, or in the top right corner of a cell. */
 export function drawBadge(sketch, { x, y, w, h }, number) {
   const isEdge = w === 0 || h === 0;
-  const at = isEdge ? [x + w / 2 + (w ? 0 : 0.24), y + h / 2 - (h ? 0 : 0.24)] : [x + w - 0.17, y + 0.17];
+  const at = isEdge ? [w ? x + w / 2 : inward(x), h ? y + h / 2 : inward(y)] : [x + w - BADGE_RADIUS, y + BADGE_RADIUS];
   sketch.circle(...at, BADGE_RADIUS, BADGE);
   sketch.text(...at, number, BADGE_TEXT);
 }

@@ -12,12 +12,6 @@ export const contains = (outer, inner) =>
   outer.x + outer.w >= inner.x + inner.w &&
   outer.y + outer.h >= inner.y + inner.h;
 
-export function boxRound(places) {
-  const [x, y] = ['x', 'y'].map((axis) => Math.min(...places.map((place) => place[axis])));
-  const w = Math.max(...places.map((place) => place.x + place.w)) - x;
-  return { x, y, w, h: Math.max(...places.map((place) => place.y + place.h)) - y };
-}
-
 export function distanceBetween(a, b) {
   const [ax, ay] = centreOf(a);
   const [bx, by] = centreOf(b);

@@ -25,7 +25,7 @@ export function Effects({ session, frame, zoom }) {
   const whole = boxInWindow(frame, zoom, { x: 0, y: 0, w: puzzle.width, h: puzzle.height });
   return (
     <>
-      {glowed && <Glow box={boxInWindow(frame, zoom, glowed)} isOn={nudge !== null} />}
+      {glowed && <Glow boxes={glowed.places.map((place) => boxInWindow(frame, zoom, place))} isOn={nudge !== null} />}
       {targets.length > 0 && (
         <ClosingRing key={`${reading.page} ${reading.part}`} box={boxInWindow(frame, zoom, placeRound(targets))} />
       )}

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon.js';
 import { Paragraph } from '../../components/Paragraph.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { NOTES } from '../../play/game.js';
 import { stopAfter, wordsOf } from '../../play/hints/reading.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, TOUCH_SIZE, createStyles, useTheme } from '../../theme/index.js';
@@ -46,7 +47,7 @@ function Buttons({ session, reading }) {
   const [previous, next] = [-1, 1].map((steps) => stopAfter(reading, steps));
   const apply = {
     testID: 'apply',
-    label: t(hint.wrong ? 'hint.remove' : 'hint.apply'),
+    label: t(hint.wrong ? (hint.wrong.layer === NOTES ? 'hint.putBack' : 'hint.remove') : 'hint.apply'),
     onPress: () => session.applyHint(),
   };
   const onward = next && {
@@ -61,7 +62,7 @@ function Buttons({ session, reading }) {
       {previous && (
         <IconButton icon="chevron-left" label={t('hint.previous')} onPress={() => session.turnTo(previous)} />
       )}
-      {hint.wrong && !(previous && next) && (
+      {hint.wrong?.canUndo && !(previous && next) && (
         <Action label={t('hint.undoToBefore')} onPress={() => session.undoWrongMark()} />
       )}
       {onward && <Action {...apply} />}
@@ -77,14 +78,14 @@ export function HintPanel({ session, commands }) {
   const reading = useStore(session, (state) => state.reading);
   if (!reading) return null;
   const { hint, page, part } = reading;
-  const { name, text, where, others } = wordsOf(t, session.getState().view, reading);
+  const { name, position, text, where, isClash, others } = wordsOf(t, session.getState().view, reading);
   return (
     <>
       <View style={styles.top}>
         <Heading name={name} onLearn={hint.wrong ? null : () => commands.learn(hint.pages[page].technique)} />
-        {hint.pages.length > 1 && (
+        {position && (
           <Text testID="hint-page" variant="tag" tone="muted" maxScale={MOST_FRAME_SCALE}>
-            {t('hint.page', { page: page + 1, pages: hint.pages.length })}
+            {position}
           </Text>
         )}
         <IconButton
@@ -105,13 +106,21 @@ export function HintPanel({ session, commands }) {
         <Paragraph testID="hint-text">{text}</Paragraph>
         {others && <Text variant="label">{others}</Text>}
         <View style={styles.place}>
-          {part === undefined && (
+          {where && !isClash && (
             <View style={[styles.sample, { borderColor: board.hint, backgroundColor: board.hintTint }]} />
           )}
           <Text testID="hint-place" variant="tag" weight="regular" tone="muted" style={styles.fill}>
             {where}
           </Text>
         </View>
+        {hint.groundwork.length > 0 && page === 0 && part === undefined && (
+          <Touchable testID="groundwork" ringInside onPress={session.readGroundwork} style={styles.groundwork}>
+            <Text variant="tag" tone="primary" style={styles.shrinks}>
+              {t('hint.groundwork', { count: hint.groundwork.length })}
+            </Text>
+            <Icon name="chevron-right" size={16} tone="primary" />
+          </Touchable>
+        )}
       </ScrollView>
       <Buttons session={session} reading={reading} />
     </>
@@ -133,6 +142,7 @@ const styles = createStyles({
   close: { borderWidth: 0, marginRight: -10 },
   words: { gap: 6 },
   place: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  groundwork: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
   sample: { width: 16, height: 16, borderWidth: 2, borderRadius: 4, borderStyle: 'dashed' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 2 },
   mirrored: { flexDirection: 'row-reverse' },

@@ -4,13 +4,14 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
+import { useTapGuard } from '../../components/TapGuard.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { clockText } from '../../play/dates.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, TEXT_STYLES, TOUCH_SIZE, createStyles, scaled } from '../../theme/index.js';
-import { mistakeSentence } from './commentary.js';
+import { mistakeSentence, tipSentence } from './commentary.js';
 
 const MESSAGE_LINES = 3;
 const MOST_TEXT_SCALE = 1.4;
@@ -48,37 +49,65 @@ function Clock({ session, onSetTimer }) {
   );
 }
 
-function statusKey({ result, paused, nudge, hand, keyed, view }) {
+function statusKey({ result, paused, reading, tip, hand, keyed, view }) {
   if (result || paused) return result ? 'solved' : 'paused';
-  if (nudge) return 'nudge';
   if (hand.pen || hand.anchor !== null) return hand.pen ? 'pen' : 'anchor';
+  if (tip && !reading) return 'tip';
   return keyed ? 'keys' : view.type.input.style;
 }
 
 /** A nudge takes the place of a calm flag, and not of a mistake. */
-function flagsToName({ draft, mistakes, paused, reading, nudge }) {
+function flagsToName({ draft, mistakes, paused, reading, tip }) {
   const flags = draft?.mistakes ?? mistakes;
-  return flags.length === 0 || paused || reading || (nudge && flags[0].isCalm) ? null : flags;
+  return flags.length === 0 || paused || reading || (tip && flags[0].isCalm) ? null : flags;
 }
 
-function Message({ session }) {
+const Line = (props) => (
+  <Text
+    testID="status"
+    variant="tag"
+    center
+    numberOfLines={MESSAGE_LINES}
+    adjustsFontSizeToFit
+    maxScale={MOST_TEXT_SCALE}
+    {...props}
+  />
+);
+
+/** The nudge's message. A tap names the technique to look for, and the next opens its lesson. */
+function Tip({ session, commands }) {
+  const { t } = useTranslation('puzzle');
+  const [tip, nudge] = useStore(
+    session,
+    useShallow((state) => [state.tip, state.nudge]),
+  );
+  useTapGuard(tip?.isNamed);
+  if (!tip) return null;
+  return (
+    <Touchable
+      testID="tip"
+      role={tip.isNamed ? 'link' : 'button'}
+      ringInside
+      onPress={tip.isNamed ? () => commands.learn(tip.step.technique) : session.nameTip}
+      style={[styles.button, styles.message]}
+    >
+      <Line weight="medium" tone="primary">
+        {tipSentence(t, { view: session.getState().view, tip, nudge })}
+      </Line>
+    </Touchable>
+  );
+}
+
+function Message({ session, commands }) {
   const { t } = useTranslation('puzzle');
   const key = useStore(session, statusKey);
   const mistakes = useStore(session, flagsToName);
+  if (key === 'tip' && !mistakes) return <Tip session={session} commands={commands} />;
+  const tone = mistakes?.[0].isCalm ? 'text' : 'error';
   return (
-    <Text
-      testID="status"
-      variant="tag"
-      weight={mistakes || key === 'nudge' ? 'medium' : 'regular'}
-      tone={mistakes && !mistakes[0].isCalm ? 'error' : mistakes || key === 'nudge' ? 'text' : 'muted'}
-      center
-      numberOfLines={MESSAGE_LINES}
-      adjustsFontSizeToFit
-      maxScale={MOST_TEXT_SCALE}
-      style={styles.message}
-    >
+    <Line weight={mistakes ? 'medium' : 'regular'} tone={mistakes ? tone : 'muted'} style={styles.message}>
       {mistakes ? mistakeSentence(t, session.getState(), mistakes) : t(`status.${key}`)}
-    </Text>
+    </Line>
   );
 }
 
@@ -108,7 +137,7 @@ export function StatusStrip({ session, commands }) {
   return (
     <Card style={[styles.strip, { height }, leftHanded && styles.mirrored]}>
       <Clock session={session} onSetTimer={commands.timer} />
-      <Message session={session} />
+      <Message session={session} commands={commands} />
       <PauseButton session={session} onPress={commands.pause} />
     </Card>
   );

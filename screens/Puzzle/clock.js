@@ -34,7 +34,8 @@ export function createClock({ getState: get, setState: set }, { startMs, save })
     if (get().reading || get().sheet) idleSinceMs = now;
     if (idleSinceMs === null || now - idleSinceMs < NUDGE_AFTER_MS || !useSettings.getState().nudges) return;
     idleSinceMs = null;
-    set({ nudge: findNudge(get().game)?.area ?? null });
+    const nudge = get().tip ?? findNudge(get().game);
+    set({ nudge, tip: nudge });
   }
 
   function tick() {

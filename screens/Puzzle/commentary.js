@@ -5,7 +5,7 @@ import { clockText } from '../../play/dates.js';
 import { freshAmong } from '../../play/flags/mistakes.js';
 import { lastSpot } from '../../play/game.js';
 import { wordsOf } from '../../play/hints/reading.js';
-import { brokenRuleSentence, placeName } from '../../play/hints/words.js';
+import { brokenRuleSentence, placeName, techniqueName } from '../../play/hints/words.js';
 import { cellOfNode, placeOfNode } from '../../play/input/hand.js';
 import { edgePhrases, phrasesOfCells, spoken } from '../../play/input/speech.js';
 import { edgesAtNode } from '../../play/input/styles/lines.js';
@@ -20,6 +20,11 @@ export function mistakeSentence(t, { game, view: { type, puzzle } }, mistakes) {
   const nearest = cheapest(mistakes, ({ places }) => Math.min(99, ...places.map((at) => distanceBetween(at, last))));
   const rule = brokenRuleSentence(t, type.id, nearest);
   return nearest.isCalm ? t('puzzle:status.unfinished', { rule }) : rule;
+}
+
+export function tipSentence(t, { view, nudge, tip }) {
+  if (!tip.isNamed) return t(nudge ? 'puzzle:status.nudge' : 'puzzle:status.tip');
+  return t('puzzle:status.lookFor', { technique: techniqueName(t, view.type.id, tip.step.technique) });
 }
 
 const isOnCorner = ({ view, hand }) => placeOfNode(view, hand.cursor).w === 0;
@@ -54,8 +59,9 @@ function commentOn(t, now, before) {
   if (now.mistakes !== before.mistakes) return now.paused || now.reading ? [] : onFlags(t, now, before);
   if (now.reading && now.reading !== before.reading)
     return [!before.reading && 'hint', wordsOf(t, now.view, now.reading).spoken];
+  if (now.tip?.isNamed && !before.tip?.isNamed) return [null, tipSentence(t, now)];
   if (now.nudge && !before.nudge)
-    return [null, t('puzzle:said.nudge', { place: placeName(t, now.view.puzzle, now.nudge) })];
+    return [null, t('puzzle:said.nudge', { place: placeName(t, now.view.puzzle, now.nudge.area) })];
   if (now.hand.pen && !before.hand.pen) return [null, t('puzzle:status.pen')];
   if (now.hand.anchor !== null && before.hand.anchor === null) return [null, t('puzzle:status.anchor')];
   // A browser reads the active cell by itself.
@@ -66,7 +72,7 @@ function commentOn(t, now, before) {
 /** Gives a session its sounds, haptics and speech, each after the frame that shows the change. Returns the way to stop. */
 export const commentate = (session, t) =>
   session.subscribe((now, before) => {
-    if (['view', 'mistakes', 'reading', 'nudge', 'hand'].every((field) => now[field] === before[field])) return;
+    if (['view', 'mistakes', 'reading', 'nudge', 'tip', 'hand'].every((field) => now[field] === before[field])) return;
     requestAnimationFrame(() =>
       setTimeout(() => {
         const [sound, ...sentences] = commentOn(t, now, before);

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { MINUTE_MS } from '../../play/dates.js';
 import { createFlagWatch } from '../../play/flags/watch.js';
-import { play, redo, restart, undo, undoToBefore } from '../../play/game.js';
+import { redo, restart, undo } from '../../play/game.js';
 import { changeBetween } from '../../play/input/changes.js';
 import { activate, AT_REST, choose, newHand, press } from '../../play/input/hand.js';
 import { styleOf } from '../../play/input/styles/index.js';
@@ -21,7 +21,8 @@ import { createStrokes } from './strokes.js';
  * @property {boolean} keyed Keys were used last, so the cursor shows.
  * @property {boolean} inGrid Directions move the cursor, and not the focus between controls.
  * @property {{hint: object, page: number, part?: number} | null} reading The open hint.
- * @property {object | null} nudge The area that glows.
+ * @property {object | null} nudge The nudge that glows.
+ * @property {object | null} tip The last nudge, whose message stays until the board changes. Once `isNamed`, it says what to look for.
  * @property {number} clockMs
  * @property {boolean} deserted There has been no input for so long that the screen may sleep.
  * @property {boolean} paused
@@ -49,6 +50,7 @@ export function createSession(opened, keyed, stores = visitStores) {
     view: judge(game.cells).view,
     mistakes: shownMistakes(game, move),
     draft: null,
+    tip: null,
   });
 
   /** Shows what a move of the visit's has done, if it `moved` anything. */
@@ -75,7 +77,7 @@ export function createSession(opened, keyed, stores = visitStores) {
   function carryOut({ edits = [], hand }, more) {
     // The hint lies where the pad does, so choosing a cell to write in puts it away.
     const makesWay = get().reading && styleOf(get().view).selects && { reading: null };
-    const moved = visit.move((game) => play(game, edits));
+    const moved = visit.write(edits);
     show(moved, 'move', { hand: { ...get().hand, ...hand }, ...makesWay, ...more });
   }
 
@@ -145,6 +147,7 @@ export function createSession(opened, keyed, stores = visitStores) {
     inGrid: true,
     reading: null,
     nudge: null,
+    tip: null,
     rewritten: null,
     deserted: false,
     clockMs: opened.elapsedMs,
@@ -179,9 +182,11 @@ export function createSession(opened, keyed, stores = visitStores) {
     restart: input(() => show(visit.move(restart), 'restarted', { hand: { ...get().hand, ...AT_REST } })),
     openHint: input(openHint),
     turnTo: input((place) => set({ reading: { hint: get().reading.hint, ...place } })),
+    readGroundwork: input(() => set({ reading: { hint: get().reading.hint.withGroundwork(), page: 0 } })),
+    nameTip: input(() => set({ nudge: get().tip, tip: { ...get().tip, isNamed: true } })),
     closeHint: () => set({ reading: null, inGrid: true }),
     applyHint: withHint(visit.applyHint, 'applied'),
-    undoWrongMark: withHint(({ wrong }) => visit.move((game) => undoToBefore(game, wrong.spot)), 'undone'),
+    undoWrongMark: withHint(visit.undoWrongMarks, 'undone'),
     setPaused: (paused) => !get().result && set({ paused, reading: null, draft: null, inGrid: !paused }),
     showSheet,
     setTimer,

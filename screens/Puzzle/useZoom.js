@@ -26,7 +26,7 @@ function createWindow(session, frame) {
   function follow(now, before) {
     const isNew = (field) => now[field] && now[field] !== before[field];
     if (isNew('reading') || isNew('result')) set({ zoom: UNZOOMED });
-    else if (isNew('nudge') && !isInSight(sight(), now.nudge)) show(now.nudge);
+    else if (isNew('nudge') && !isInSight(sight(), now.nudge.area)) show(now.nudge.area);
     else if (isNew('rewritten')) show(now.rewritten.place);
     else if (now.keyed && now.hand.cursor !== before.hand.cursor) show(placeOfNode(now.view, now.hand.cursor));
   }
