@@ -62,7 +62,7 @@ export function flagsOn(board, written) {
   );
 }
 
-const nameOf = ({ technique, clues, places }) => JSON.stringify([technique, clues, clues.length > 0 || places]);
+const nameOf = ({ technique, clues = [], places }) => JSON.stringify([technique, clues.length > 0 ? clues : places]);
 
 /** The mistakes that are not among those `known`. A clue that is broken in the same way counts as known. */
 export function freshAmong(mistakes, known) {

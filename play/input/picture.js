@@ -35,7 +35,7 @@ export function drawCursor(sketch, view, { cursor, pen }, isFlagged = false) {
   const [x, y] = [place.x + place.w / 2, place.y + place.h / 2];
   for (const paint of [RING_RIM, RING]) {
     if (place.w === 0) sketch.circle(x, y, 0.24, paint);
-    else drawPlace(sketch, place, paint, isFlagged ? 0.16 : 0.04);
+    else drawPlace(sketch, grow(place, isFlagged ? -0.12 : 0), paint, 0.04);
   }
   if (pen?.other) sketch.cross(x, y, 0.12, CROSS_TIP);
   else if (pen) sketch.circle(x, y, 0.16, PEN_TIP);

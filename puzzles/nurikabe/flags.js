@@ -25,6 +25,8 @@ const blameRoomAt = (board, cell) =>
 
 const blameIsland = (board, broken, site) => ({ places: placesOf(board, board.cellsOf(board.islands[site])) });
 
+const blameNumber = (board, broken, site) => ({ places: placesOf(board, [board.islands[site]]) });
+
 export const flags = {
   ruledOut: (board) =>
     cellsIn(roomsOf(board).filter(({ isMet }) => isMet)).filter((cell) => board.slots[cell] === EITHER),
@@ -33,10 +35,10 @@ export const flags = {
     'too-big': (board, broken, island) => ({ places: placesOf(board, board.cellsOf(island)) }),
     'too-small': (board, broken, site) => ({
       ...blameRoomAt(board, board.islands[site]),
-      ...blameIsland(board, broken, site),
+      ...blameNumber(board, broken, site),
     }),
     'no-number': (board, broken, cell) => blameRoomAt(board, cell),
-    'no-room': blameIsland,
+    'no-room': blameNumber,
     'cut-off': blameCutOffShading,
   },
   ending({ board }) {

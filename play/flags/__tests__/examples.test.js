@@ -41,6 +41,11 @@ test('Fillomino blames the group, and its walls are context', () => {
   expect(addresses(mistakes.flatMap(({ context }) => context))).toEqual(['r3c2', 'r4c1', 'r4c3']);
 });
 
+test("Fillomino blames a cramped given, and not the player's numbers that continue it", () => {
+  const puzzle = puzzleOf('fillomino', [[3, _, _, _]]);
+  expect(mistakesOn(puzzle, [0, 3, 1, 0])).toEqual([['This group needs 3 cells, but has room for only 2.', 'r1c1']]);
+});
+
 describe('a clue that the marks have made impossible is flagged without helper marks', () => {
   test('Hitori: twins beside shaded cells', () => {
     const puzzle = ladderPuzzle('hitori', 1);

@@ -6,6 +6,7 @@ import { isSamePlace } from '../../../puzzles/common/places.js';
 import { TYPES } from '../../../puzzles/index.js';
 import { ladderPuzzle } from '../../bundled.js';
 import { brokenRuleSentence } from '../../hints/words.js';
+import { freshAmong } from '../mistakes.js';
 import { nearMiss, solvedMarks, verdictOn } from './positions.js';
 
 // Set SAMPLES for a longer run.
@@ -24,6 +25,8 @@ describe.each(TYPES)('$id', (type) => {
 
   function expectSound(flags) {
     expect(sentenceFaults(flags.map((flag) => brokenRuleSentence(strictT, type.id, flag)))).toEqual([]);
+    expect(freshAmong(flags, [])).toEqual(flags);
+    expect(freshAmong(flags, flags)).toEqual([]);
     for (const { places, context } of flags) {
       expect(places.length).toBeGreaterThan(0);
       expect(context.filter((place) => places.some((other) => isSamePlace(place, other)))).toEqual([]);
