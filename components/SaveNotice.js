@@ -56,15 +56,16 @@ export function SaveNotice() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
-  const { failed, setAside } = useSaveStatus();
+  const { failed, full, setAside } = useSaveStatus();
+  const notice = full ? 'notices.saveFailed' : 'notices.saveDelayed';
 
   useEffect(() => {
     if (setAside.length > 0) showToast(i18n.t('notices.setAside'), { error: true });
   }, [setAside.length]);
 
   useEffect(() => {
-    if (failed) announce(i18n.t('notices.saveFailed'));
-  }, [failed]);
+    if (failed) announce(i18n.t(notice));
+  }, [failed, notice]);
 
   if (!failed) return null;
   const clear = { paddingBottom: bottom + 8, paddingLeft: left + 14, paddingRight: right + 14 };
@@ -75,7 +76,7 @@ export function SaveNotice() {
     >
       <Icon name="content-save-alert-outline" tone="error" />
       <Text variant="caption" maxScale={1.4} style={styles.text}>
-        {t('notices.saveFailed')}
+        {t(notice)}
       </Text>
       <Remedy />
     </View>

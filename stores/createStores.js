@@ -15,8 +15,9 @@ const DEVICE_KEY = 'device';
 /** One device's stores, over whatever platform it is given. stores/index.js makes the app's own; tests make several. */
 export function createStores({ storage, api, billing, gameCenter, randomId, now, isPlayable }) {
   const device = { id: null };
-  const vault = createVault(storage, now);
-  const outbox = createOutbox(vault);
+  const launchId = randomId().slice(0, 12);
+  const vault = createVault({ storage, now, launchId });
+  const outbox = createOutbox(vault, launchId);
   const ledger = createLedger({ vault, outbox });
   const today = createToday(now);
   const parts = { vault, outbox, ledger, today, device, now };
@@ -32,6 +33,10 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now,
     if (setAside.length > before.setAside.length && outbox.get().linked) outbox.set({ cursor: null });
   }
 
+  function adopt(key, text) {
+    for (const part of [outbox, ledger, games, progress]) part.adopt(key, text);
+  }
+
   async function load() {
     const keys = await vault.keys();
     device.id = await vault.read(DEVICE_KEY, deviceId);
@@ -39,8 +44,12 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now,
       device.id = randomId().slice(0, 12);
       vault.write(DEVICE_KEY, () => device.id);
     }
-    await Promise.all([outbox.load(), ledger.load(keys), progress.load()]);
+    await Promise.all([outbox.load(keys), ledger.load(keys), progress.load()]);
+    await ledger.replayJournals(keys);
     await games.load(keys);
+    // Progress and games merge safely however old they are. An old queue or clock would be wrong.
+    await vault.offerSetAside(keys, (key, text) => [ledger, games].forEach((part) => part.adopt(key, text)));
+    vault.recoverInto(adopt);
     refetchSetAside(vault.useSaveStatus.getState(), { setAside: [] });
     vault.useSaveStatus.subscribe(refetchSetAside);
     rankings.watchSetting();
@@ -65,9 +74,7 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now,
     },
     load,
     /** Takes in a record that another tab has saved. */
-    adopt(key, text) {
-      for (const part of [outbox, ledger, games, progress]) part.adopt(key, text);
-    },
+    adopt,
     /** The app has come to the front. */
     resume() {
       vault.wake();

@@ -6,6 +6,7 @@ import { gameSchema, gameSummarySchema, puzzleId } from '../play/schemas.js';
 import { decode } from './vault.js';
 
 const PREFIX = 'game/';
+export const gameKey = (id) => PREFIX + id;
 const INDEX_KEY = 'games';
 const indexSchema = z.record(puzzleId, gameSummarySchema);
 
@@ -38,13 +39,13 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
   }
 
   function put(game) {
-    vault.write(PREFIX + game.id, () => game);
+    vault.write(gameKey(game.id), () => game);
     setIndex({ ...index(), [game.id]: summaryOf(game) });
   }
 
   function drop(ids) {
     if (ids.length === 0) return;
-    ids.forEach((id) => vault.remove(PREFIX + id));
+    ids.forEach((id) => vault.remove(gameKey(id)));
     setIndex(Object.fromEntries(Object.entries(index()).filter(([id]) => !ids.includes(id))));
   }
 
@@ -59,9 +60,9 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
   async function read(id) {
     const summary = index()[id];
     if (!summary) return undefined;
-    const game = await vault.read(PREFIX + id, playableGame);
+    const game = await vault.read(gameKey(id), playableGame);
     // With its stamp forgotten, a damaged game gives way to a sound copy from another device.
-    if (!game && index()[id] === summary && !vault.isUnread(PREFIX + id)) drop([id]);
+    if (!game && index()[id] === summary && !vault.isUnread(gameKey(id))) drop([id]);
     return game;
   }
 
@@ -130,7 +131,7 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
     const saved = (await vault.read(INDEX_KEY, indexSchema)) ?? {};
     const found = {};
     for (const id of keys.filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length))) {
-      const game = saved[id] ? null : await vault.read(PREFIX + id, gameSchema);
+      const game = saved[id] ? null : await vault.read(gameKey(id), gameSchema);
       if (saved[id] || game) found[id] = saved[id] ?? summaryOf(game);
     }
     useGames.setState({ index: found });

@@ -4,7 +4,10 @@ import { puzzleId, resultSchema } from '../play/schemas.js';
 import { decode } from './vault.js';
 
 const KEY = 'outbox';
-const QUEUES = ['entries', 'games', 'results', 'scores'];
+// Where a launch that cannot read the record keeps its own queue.
+const SPARE_PREFIX = 'outbox/';
+const SHARED = ['entries', 'games'];
+const QUEUES = [...SHARED, 'results', 'scores'];
 
 const schema = z.object({
   linked: z.boolean(),
@@ -16,49 +19,86 @@ const schema = z.object({
 });
 
 const restored = (saved) => ({ ...saved, games: saved.games.map((id) => ({ id })) });
+const toSave = (state) => ({ ...state, games: state.games.map(({ id }) => id) });
+
+/** The `lists` of `ours`, with what only `theirs` has. */
+const joined = (ours, theirs, lists = QUEUES) =>
+  Object.fromEntries(
+    lists.map((list) => {
+      const held = new Set(ours[list].map((item) => JSON.stringify(item)));
+      return [list, [...ours[list], ...theirs[list].filter((item) => !held.has(JSON.stringify(item)))]];
+    }),
+  );
 
 /**
  * What waits to be sent, saved across launches. Entries and games are queued by name, so their latest state is what goes.
  * An item changed while in flight is a new object, so that `settle` leaves it queued.
  */
-export function createOutbox(vault) {
+export function createOutbox(vault, launchId) {
   const store = createStore(() => ({ linked: false, cursor: null, entries: [], games: [], results: [], scores: [] }));
   const get = store.getState;
+  const spareKey = SPARE_PREFIX + launchId;
+  // While the record cannot be read, nobody knows if the device is linked. What a linked one would send waits here.
+  let ifLinked = null;
 
   function set(patch) {
     store.setState(patch);
-    vault.write(KEY, () => ({ ...get(), games: get().games.map(({ id }) => id) }));
+    vault.write(KEY, () => toSave(get()), { isUrgent: true });
+    if (ifLinked && vault.isUnread(KEY))
+      vault.write(spareKey, () => toSave({ ...get(), ...joined(get(), ifLinked, SHARED) }), { isUrgent: true });
+  }
+
+  /** Applies `change(queues)`, which gives new entries or games, on a device that is or may be linked. */
+  function share(change) {
+    if (get().linked) return set(change(get()));
+    if (!ifLinked) return;
+    ifLinked = { ...ifLinked, ...change(ifLinked) };
+    set({});
+  }
+
+  function takeIn(queues) {
+    share((held) => joined(held, queues, SHARED));
+    set(joined(get(), queues, ['results', 'scores']));
+  }
+
+  function recover(saved) {
+    const meanwhile = { ...get(), ...joined(get(), ifLinked, SHARED) };
+    ifLinked = null;
+    const isLinkNew = get().linked;
+    if (!isLinkNew) store.setState(saved);
+    takeIn(isLinkNew ? saved : meanwhile);
+    vault.retire(spareKey);
   }
 
   return {
     get,
     set,
     subscribe: store.subscribe,
-    async load() {
-      const saved = await vault.read(KEY, schema);
+    async load(keys) {
+      const saved = await vault.read(KEY, schema, { inParts: true });
       if (saved) store.setState(restored(saved));
+      if (vault.isUnread(KEY)) ifLinked = { entries: [], games: [] };
+      for (const key of keys.filter((name) => name.startsWith(SPARE_PREFIX))) {
+        const spare = await vault.read(key, schema, { inParts: true });
+        if (!spare) continue;
+        takeIn(restored(spare));
+        vault.retire(key);
+      }
     },
-    /** The record as another tab saved it. This tab follows its link, and keeps what either has waiting. */
+    /** The record as read at a later try, or as another tab saved it. This tab follows its link, and keeps what either has waiting. */
     adopt(key, text) {
       const saved = key === KEY && decode(text, schema);
       if (!saved) return;
       const theirs = restored(saved);
-      if (theirs.linked !== get().linked) return store.setState(theirs);
-      const joined = (list) => {
-        const held = new Set(get()[list].map((item) => JSON.stringify(item)));
-        return [list, [...get()[list], ...theirs[list].filter((item) => !held.has(JSON.stringify(item)))]];
-      };
-      store.setState(Object.fromEntries(QUEUES.map(joined)));
+      if (ifLinked) recover(theirs);
+      else store.setState(theirs.linked === get().linked ? joined(get(), theirs) : theirs);
     },
     addEntries(altered) {
-      if (!get().linked) return;
       const added = altered.map(([section, key]) => [section, key]);
       const names = new Set(added.map(String));
-      set({ entries: [...get().entries.filter((entry) => !names.has(String(entry))), ...added] });
+      share(({ entries }) => ({ entries: [...entries.filter((entry) => !names.has(String(entry))), ...added] }));
     },
-    addGame(id) {
-      if (get().linked) set({ games: [...get().games.filter((game) => game.id !== id), { id }] });
-    },
+    addGame: (id) => share(({ games }) => ({ games: [...games.filter((game) => game.id !== id), { id }] })),
     settle(list, items) {
       const sent = new Set(items);
       set({ [list]: get()[list].filter((item) => !sent.has(item)) });

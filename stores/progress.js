@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { create } from 'zustand';
-import { extendPlayClock, playClockOn, playLeftMs } from '../play/playLimit.js';
+import { extendPlayClock, laterPlayClock, playClockOn, playLeftMs } from '../play/playLimit.js';
 import { hintCount, hintsUsedOn, settleWin } from '../play/records.js';
 import { date, milliseconds } from '../play/schemas.js';
 import { streakOn } from '../play/streak.js';
@@ -75,11 +75,11 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
     derive();
   }
 
-  /** The play clock as another tab saved it, so that the daily limit counts both. */
+  /** The play clock as read at a later try, or as another tab saved it, so that the daily limit counts both. */
   function adopt(key, text) {
     const clock = key === CLOCK_KEY && decode(text, clockSchema);
     if (!clock) return;
-    savedClock = clock;
+    savedClock = laterPlayClock(savedClock, clock, localDate());
     useProgress.setState(clockView());
   }
 

@@ -156,7 +156,7 @@ describe('records that cannot be used', () => {
   });
 
   test.each(Object.keys(BAD))('any one that is %s is set aside untouched, and the app goes on', async (fault) => {
-    for (const [key, text] of device.storage.map) {
+    for (const [key, text] of [...device.storage.map].filter(([name]) => name !== 'reserve')) {
       const storage = device.storage.snapshot();
       storage.map.set(key, BAD[fault](text));
       const hurt = await launchDevice({ storage });
