@@ -12,20 +12,26 @@ export function createJournal(storage, launchId, encode) {
   let entries = [];
   let hasReserve = false;
 
+  const withRoom = (write) =>
+    write().catch(async (error) => {
+      if (entries.length === 0) throw error;
+      hasReserve = false;
+      await storage.multiRemove([RESERVE_KEY]);
+      await write();
+    });
+
   return {
     /** The records named in `guarded` stay as they are until `change` is stored. */
     add: (change, guarded) => (entries = [...entries, { change, guarded }]),
     guards: (recordKey) => entries.some(({ guarded }) => guarded.includes(recordKey)),
     size: () => entries.length,
 
+    /** Runs `write`, and again without the reserve if it fails while there are changes to keep. */
+    withRoom,
+
     async store(count) {
-      if (count === 0) return;
-      const text = encode(entries.slice(0, count).map(({ change }) => change));
-      await storage.setItem(key, text).catch(async () => {
-        hasReserve = false;
-        await storage.multiRemove([RESERVE_KEY]);
-        await storage.setItem(key, text);
-      });
+      if (count > 0)
+        await withRoom(() => storage.setItem(key, encode(entries.slice(0, count).map(({ change }) => change))));
     },
 
     /** The first `count` changes are in their own records. */

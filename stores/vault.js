@@ -93,10 +93,12 @@ export function createVault({ storage, now, launchId }) {
     const isComplete = batch.length === pending.size;
     const [journalled, done] = [journal.size(), [...retired]];
     const ahead = batch.filter(({ key }) => urgent.has(key));
-    const isAheadStored = await apply(ahead).then(
-      () => true,
-      () => false,
-    );
+    const isAheadStored = await journal
+      .withRoom(() => apply(ahead))
+      .then(
+        () => true,
+        () => false,
+      );
     await journal.store(journalled);
     await apply(batch.filter((record) => !isAheadStored || !ahead.includes(record)));
     if (!isComplete) return false;
