@@ -44,8 +44,9 @@ export function createOutbox(vault, launchId) {
   function set(patch) {
     store.setState(patch);
     vault.write(KEY, () => toSave(get()), { isUrgent: true });
-    if (ifLinked && vault.isUnread(KEY))
-      vault.write(spareKey, () => toSave({ ...get(), ...joined(get(), ifLinked, SHARED) }), { isUrgent: true });
+    if (!ifLinked || !vault.isUnread(KEY)) return;
+    const spare = { ...get(), ...joined(get(), ifLinked, SHARED) };
+    vault.write(spareKey, () => toSave(spare), { isUrgent: true });
   }
 
   /** Applies `change(queues)`, which gives new entries or games, on a device that is or may be linked. */
