@@ -4,7 +4,7 @@ import { numbersShown } from '../input/styles/digits.js';
 
 /** A number above 9 is typed from the left, or is made with +10 before or after its last digit. */
 function startsLargeNumber({ view, hand }, mark) {
-  if (mark % 10 === 0) return true;
+  if (hand.typed?.tens) return true;
   const large = numbersShown(view).filter((number) => number >= 10 && number !== mark);
   return large.some((number) => mark === (hand.typed ? Math.floor(number / 10) : number % 10));
 }

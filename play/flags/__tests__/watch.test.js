@@ -84,7 +84,7 @@ test('in Fillomino only the start of a large number waits', () => {
   const puzzle = ladderPuzzle('fillomino', 1);
   const spot = spotThatRefuses(puzzle, 9);
   expect(watched(puzzle).write(spot, 9)).not.toEqual([]);
-  expect(watched(puzzle).write(spot, 10)).toEqual([]);
+  expect(watched(puzzle).write(spot, 10, { hand: { typed: { cell: spot, tens: 10 } } })).toEqual([]);
 });
 
 test('flags follow a drag, but a rectangle is judged only when it is let go', () => {
