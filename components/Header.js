@@ -11,17 +11,18 @@ function BackButton() {
   return <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />;
 }
 
-/** A centred title between two controls. `left` is the Back button unless given. */
-export function Header({ title, subtitle, left = <BackButton />, right, style }) {
+/** A centred title between two controls. `left` is the Back button unless given. A `compact` one is no taller than they are. */
+export function Header({ title, subtitle, left = <BackButton />, right, compact, style }) {
+  const maxScale = compact ? 1.1 : 1.4;
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, compact && styles.compact, style]}>
       <View style={styles.side}>{left}</View>
       <View style={styles.titles}>
-        <Text role="heading" variant="title" center maxScale={1.4}>
+        <Text role="heading" variant="title" center maxScale={maxScale}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="tag" tone="muted" center maxScale={1.4}>
+          <Text variant="tag" tone="muted" center maxScale={maxScale}>
             {subtitle}
           </Text>
         ) : null}
@@ -33,6 +34,7 @@ export function Header({ title, subtitle, left = <BackButton />, right, style })
 
 const styles = createStyles({
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8 },
+  compact: { paddingVertical: 3 },
   side: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, flexDirection: 'row', gap: 8 },
   titles: { flex: 1 },
 });

@@ -9,15 +9,18 @@ const FADE_IN = { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, a
 
 // What the header and the footer leave.
 const FRAME_HEIGHT = 175;
+// A title and the longest list of rules.
+const MANY_WORDS_HEIGHT = 300;
 const FEWEST_CELLS_ACROSS = 5;
 
-/** The room for a lesson's board, and whether its words go `beside` it, as they do in a wide window. */
-export function useLessonRoom() {
+/** The room for a lesson's board, and whether its words go `beside` it, as they do in a wide window. It gives way to `manyWords`. */
+export function useLessonRoom({ manyWords = false } = {}) {
   const { width, height, isWide: beside } = useRoom();
   const column = useColumnWidth(beside);
+  const leftByWords = manyWords ? height - scaled(FRAME_HEIGHT + MANY_WORDS_HEIGHT) : Infinity;
   const room = beside
     ? { width: column * 0.48, height: height - scaled(FRAME_HEIGHT) }
-    : { width: column, height: height * 0.4 };
+    : { width: column, height: Math.max(height * 0.22, Math.min(height * 0.4, leftByWords)) };
   return { beside, room: { ...room, largestCell: Math.min(width, height) / FEWEST_CELLS_ACROSS } };
 }
 

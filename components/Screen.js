@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, PAGE_PADDING, WIDE_COLUMN_WIDTH, createStyles, useTheme } from '../theme/index.js';
 import { ButtonRow } from './ButtonRow.js';
 import { Header } from './Header.js';
+import { ScrollingColumn } from './ScrollingColumn.js';
 
 /** The whole window in the page colour, with its content clear of notches and system bars. */
 export function Page({ style, ...rest }) {
@@ -31,12 +32,14 @@ export function Footer({ wide, children }) {
 
 /** A page with a header, a scrolling column, and an optional `footer` that stays in view. */
 export function Screen({ children, footer, wide, testID, ...header }) {
+  // A footer makes the page look as if it ended there.
+  const Scroller = footer ? ScrollingColumn : ScrollView;
   return (
     <Page testID={testID}>
       <Column wide={wide}>
         <Header {...header} />
       </Column>
-      <ScrollView
+      <Scroller
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}
@@ -44,7 +47,7 @@ export function Screen({ children, footer, wide, testID, ...header }) {
         <Column wide={wide} style={[styles.grow, styles.content]}>
           {children}
         </Column>
-      </ScrollView>
+      </Scroller>
       {footer && <Footer wide={wide}>{footer}</Footer>}
     </Page>
   );

@@ -1,11 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
 import { times } from '../engine/lists.js';
+import { ladderPuzzle } from '../play/bundled.js';
+import { newGame } from '../play/game.js';
 import { ACTIONS } from '../play/input/actions.js';
 import { PICKER_COLUMNS } from '../play/input/hand.js';
 import { styleOf } from '../play/input/styles/index.js';
 import { viewOf } from '../play/judge.js';
 import { centreOf } from '../puzzles/common/places.js';
 import { TYPES } from '../puzzles/index.js';
+import { launch, seed } from './fixtures.js';
 
 /** Plays the open puzzle as a person would: by finger, by keyboard or by controller. It works for every type. */
 
@@ -32,6 +35,16 @@ export async function openLevel(page, type, level = 1) {
   await page.getByTestId(`ladder-${type}`).click();
   await page.getByTestId(`level-${level}`).click();
   await page.getByRole('grid').waitFor();
+}
+
+/** Starts the app and opens any level's puzzle, with more `fields` in its game, in the place of level 1. */
+export async function openAnyLevel(page, type, level, fields) {
+  const game = newGame({ ...ladderPuzzle(type, level), id: `ladder-${type}-1` });
+  await seed(page, { ...TUTORIALS_SEEN, ...savedGame({ ...game, ...fields }) });
+  await launch(page);
+  await openLevel(page, type);
+  await untilSettled(page);
+  return game;
 }
 
 export const cellAt = (page, row, column) =>

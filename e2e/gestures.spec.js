@@ -1,6 +1,4 @@
-import { ladderPuzzle } from '../play/bundled.js';
-import { newGame } from '../play/game.js';
-import { fingerOn, gameOn, movesToSolve, openLevel, savedGame, TUTORIALS_SEEN, untilSettled } from './board.js';
+import { fingerOn, gameOn, movesToSolve, openAnyLevel, TUTORIALS_SEEN, untilSettled } from './board.js';
 import { button, expect, launch, seed, test } from './fixtures.js';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -8,16 +6,6 @@ test.use({ viewport: { width: 360, height: 640 } });
 const gridBox = (page) => page.getByRole('grid').boundingBox();
 const middleOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 const marked = ({ cells }) => cells.marks.flatMap((mark, spot) => (mark ? [spot] : []));
-
-/** Opens a level's puzzle, with more `fields` in its game, in the place of level 1. */
-async function open(page, type, level, fields) {
-  const game = newGame({ ...ladderPuzzle(type, level), id: `ladder-${type}-1` });
-  await seed(page, { ...TUTORIALS_SEEN, ...savedGame({ ...game, ...fields }) });
-  await launch(page);
-  await openLevel(page, type);
-  await untilSettled(page);
-  return game;
-}
 
 /** Real touches in the page's pixels, by finger. */
 async function handOn(page) {
@@ -59,7 +47,7 @@ for (const [where, beyond] of [
   ['on the palette', ({ y, height }) => y + height + 30],
 ]) {
   test(`a pinch with one finger ${where} zooms and marks nothing`, async ({ page }) => {
-    await open(page, 'nonogram', 300);
+    await openAnyLevel(page, 'nonogram', 300);
     const { width } = await gridBox(page);
     const board = await page.getByTestId('board').boundingBox();
     const still = { x: 200, y: beyond(board) };
@@ -72,7 +60,7 @@ for (const [where, beyond] of [
 }
 
 test('a zoomed drag stops at the pinned clues and at the edge of the window', async ({ page }) => {
-  const { puzzle } = await open(page, 'nonogram', 300);
+  const { puzzle } = await openAnyLevel(page, 'nonogram', 300);
   await zoomIn(page);
   const [board, grid] = [await page.getByTestId('board').boundingBox(), await gridBox(page)];
   const y = board.y + board.height - 60;
@@ -90,7 +78,7 @@ test('a zoomed drag stops at the pinned clues and at the edge of the window', as
 
 test('a pause and a nudge keep the zoom', async ({ page }) => {
   await page.clock.install();
-  await open(page, 'nonogram', 169);
+  await openAnyLevel(page, 'nonogram', 169);
   const whole = await gridBox(page);
   await zoomIn(page);
   const zoomed = await gridBox(page);
@@ -104,7 +92,7 @@ test('a pause and a nudge keep the zoom', async ({ page }) => {
 });
 
 test('a tap that rolls 5 pixels over a border marks one cell', async ({ page }) => {
-  const { puzzle } = await open(page, 'nonogram', 300);
+  const { puzzle } = await openAnyLevel(page, 'nonogram', 300);
   const finger = await fingerOn(page, puzzle);
   const cell = (await gridBox(page)).width / puzzle.width;
   await finger.drag([2.95, 0.5], [2.95 + 5 / cell, 0.5]);
@@ -112,7 +100,7 @@ test('a tap that rolls 5 pixels over a border marks one cell', async ({ page }) 
 });
 
 test('with two thumbs, a digit goes to the cell that was touched before its key', async ({ page }) => {
-  const game = await open(page, 'sudoku', 61);
+  const game = await openAnyLevel(page, 'sudoku', 61);
   const { width } = game.puzzle;
   const { inPage } = await fingerOn(page, game.puzzle);
   const [[first, firstDigit], [second, secondDigit]] = movesToSolve(game);
@@ -133,7 +121,7 @@ test('with two thumbs, a digit goes to the cell that was touched before its key'
 });
 
 test('a quick stroke does not swallow the next tap, and quick taps on Undo all count', async ({ page }) => {
-  const { puzzle } = await open(page, 'nonogram', 300);
+  const { puzzle } = await openAnyLevel(page, 'nonogram', 300);
   const finger = await fingerOn(page, puzzle);
   const undo = middleOf(await page.getByTestId('undo').boundingBox());
   const hand = await handOn(page);
@@ -170,7 +158,7 @@ test.describe('the second tap of a double tap', () => {
   });
 
   test('on Hint does not apply it, nor one on Resume mark the board', async ({ page }) => {
-    await open(page, 'slant', 61);
+    await openAnyLevel(page, 'slant', 61);
     await doubleTap(page, page.getByTestId('hint'), page.getByTestId('hint-text'));
     await button(page, 'Close').tap();
     await button(page, 'Pause').tap();
@@ -188,7 +176,7 @@ test.describe('the second tap of a double tap', () => {
 
 test("Time's up outlasts taps that were meant for the board, and the shortcuts", async ({ page }) => {
   await page.clock.install();
-  await open(page, 'slant', 61, { timerLimitMs: 300000 });
+  await openAnyLevel(page, 'slant', 61, { timerLimitMs: 300000 });
   await page.getByTestId('clock').tap();
   await expect(page.getByTestId('running-timer')).toContainText(/\d:\d\d left/);
   await button(page, 'Cancel').tap();

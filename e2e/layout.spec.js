@@ -1,4 +1,6 @@
-import { expect, test } from './fixtures.js';
+import { viewOf } from '../play/judge.js';
+import { fingerOn, openAnyLevel } from './board.js';
+import { expect, launch, test } from './fixtures.js';
 import { tour } from './tour.js';
 
 test.describe.configure({ timeout: 120000 });
@@ -65,3 +67,48 @@ for (const { device, width, height, largeText, least = 44, ...chosen } of DEVICE
     await tour(page, async (name) => expect.soft(await page.evaluate(layoutFaults, least), name).toEqual([]), chosen);
   });
 }
+
+const SMALL_PHONES = [
+  { width: 360, height: 640, boardShare: 0.85 },
+  { width: 360, height: 640, boardShare: 0.75, largeText: true },
+  { width: 640, height: 360, boardShare: 0.8 },
+  { width: 640, height: 360, boardShare: 0.8, largeText: true },
+];
+
+for (const { width, height, boardShare, largeText } of SMALL_PHONES) {
+  test(`Kakuro, its tools and its longest remarks fit ${width}×${height}${largeText ? ' with large text' : ''}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    if (largeText) await page.addInitScript(doubleTextSize);
+    const { puzzle, cells } = await openAnyLevel(page, 'kakuro', 300);
+    const view = viewOf(puzzle, cells);
+    const lengths = view.marks.map((_, cell) => JSON.stringify(view.type.look.remark(view, cell)).length);
+    const cell = lengths.indexOf(Math.max(...lengths));
+    await (await fingerOn(page, puzzle)).drag([(cell % puzzle.width) + 0.5, Math.floor(cell / puzzle.width) + 0.5]);
+
+    const remarks = page.getByTestId('remarks');
+    await expect(remarks).toContainText('down');
+    expect(await remarks.evaluate((box) => box.scrollHeight - box.clientHeight)).toBeLessThanOrEqual(1);
+    await expect(page.getByTestId('undo')).toBeInViewport({ ratio: 0.99 });
+    expect((await page.getByTestId('board').boundingBox()).width).toBeGreaterThan(boardShare * Math.min(width, height));
+    expect(await page.evaluate(layoutFaults, 44)).toEqual([]);
+  });
+}
+
+test("a tutorial's rules fit a small phone, and where they cannot, a sign says that there is more", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await launch(page);
+  await page.getByRole('tab', { name: 'Ladders' }).tap();
+  await page.getByTestId('ladder-lits').tap();
+  await page.getByTestId('level-1').tap();
+  const lastRule = page.getByText(/^Two tetrominoes of the same shape/);
+  await expect(lastRule).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('more-below')).toBeHidden();
+  await page.setViewportSize({ width: 360, height: 480 });
+  await expect(page.getByTestId('more-below')).toBeVisible();
+  await lastRule.evaluate((rule) => rule.scrollIntoView());
+  await expect(page.getByTestId('more-below')).toBeHidden();
+});

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TouchArea } from '../../components/board/TouchSurface.js';
 import { Card } from '../../components/Card.js';
@@ -14,7 +14,10 @@ import { COLUMN_WIDTH, createStyles, scaled } from '../../theme/index.js';
 
 export const GUTTER = 10;
 const MARGIN = scaled(GUTTER);
+// Android's back gesture takes the touches that start nearer the screen's sides than this.
+const SIDE_MARGIN = Platform.OS === 'android' && !Platform.isTV ? 24 : MARGIN;
 const GAP = 8;
+const TIGHT_GAP = 4;
 const SIDE_WIDTH = { least: scaled(300), most: scaled(420) };
 const SIDE_HEIGHT = scaled(460);
 const HINT_HEIGHT = scaled(256);
@@ -43,7 +46,7 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, room
   const maxHeight = Math.floor(room.height * DOCK_MOST_SHARE);
   const textScale = useTextScale();
   const hintHeight = Math.min(HINT_HEIGHT * textScale, maxHeight);
-  const width = room.width - 2 * MARGIN;
+  const width = room.width - 2 * SIDE_MARGIN;
   const overHint = room.height - hintHeight - ROOM_ROUND_BOARD;
   const isCramped = overHint < (1 - MOST_GIVEN_UP) * useFrame(puzzle, width, Infinity).height;
   const fullHeight = isCramped ? Infinity : overHint;
@@ -61,7 +64,11 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, room
       </View>
       <View
         onLayout={({ nativeEvent }) => setBoardHeight(Math.round(nativeEvent.layout.height))}
-        style={[styles.boardRoom, { height: fullSize.height + 2 * Math.floor(spare / 3) }]}
+        style={[
+          styles.boardRoom,
+          room.isShort && styles.tightBoard,
+          { height: fullSize.height + 2 * Math.floor(spare / 3) },
+        ]}
       >
         {board(frame)}
       </View>
@@ -70,7 +77,10 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, room
         style={[styles.dock, hint && { minHeight: isCramped ? hintHeight : keptHeight }]}
       >
         {!hint && (
-          <ScrollView style={{ maxHeight }} contentContainerStyle={[styles.column, styles.controls]}>
+          <ScrollView
+            style={{ maxHeight }}
+            contentContainerStyle={[styles.column, styles.controls, room.isShort && styles.tight]}
+          >
             {controls}
           </ScrollView>
         )}
@@ -97,7 +107,7 @@ export function useSideBySide(puzzle) {
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const height = room.height - 2 * MARGIN;
   const sideWidth = Math.min(Math.max(room.width - height - 4 * MARGIN, SIDE_WIDTH.least), SIDE_WIDTH.most);
-  const frame = useFrame(puzzle, room.width - sideWidth - 4 * MARGIN, height);
+  const frame = useFrame(puzzle, room.width - sideWidth - 2 * (MARGIN + SIDE_MARGIN), height);
   const outer = (room.width - sideWidth - frame.width) / 2 - 2 * MARGIN;
   const gaps = [outer + frame.width + 2 * MARGIN, outer];
   const [before, after] = leftHanded ? gaps.reverse() : gaps;
@@ -112,7 +122,7 @@ function Wide({ puzzle, header, status, board, controls, hint, room }) {
   return (
     <View style={[styles.wide, leftHanded && styles.mirrored]}>
       {board(frame)}
-      <View style={[styles.side, { width: sideWidth, height: sideHeight }]}>
+      <View style={[styles.side, room.isLow && styles.tightSide, { width: sideWidth, height: sideHeight }]}>
         {header}
         {!(hint && room.isLow) && status}
         <View style={styles.fill}>
@@ -121,7 +131,9 @@ function Wide({ puzzle, header, status, board, controls, hint, room }) {
               {hint}
             </Card>
           ) : (
-            <ScrollView contentContainerStyle={styles.sideControls}>{controls}</ScrollView>
+            <ScrollView contentContainerStyle={[styles.sideControls, room.isShort && styles.tight]}>
+              {controls}
+            </ScrollView>
           )}
         </View>
       </View>
@@ -154,6 +166,9 @@ const styles = createStyles({
   dock: { flexGrow: 1, justifyContent: 'center' },
   controls: { flexGrow: 1, justifyContent: 'center', gap: GAP, paddingTop: 4, paddingBottom: GUTTER },
   hint: { gap: 4, paddingTop: 4, paddingHorizontal: 14, paddingBottom: GUTTER },
+  tight: { gap: TIGHT_GAP, paddingTop: 0, paddingBottom: TIGHT_GAP },
+  tightBoard: { marginVertical: TIGHT_GAP },
+  tightSide: { paddingBottom: 0 },
   wide: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 * GUTTER },
   mirrored: { flexDirection: 'row-reverse' },
   side: { gap: 4, paddingBottom: GUTTER },

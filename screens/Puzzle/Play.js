@@ -8,11 +8,13 @@ import { IconButton } from '../../components/Button.js';
 import { Header } from '../../components/Header.js';
 import { useTapGuard } from '../../components/TapGuard.js';
 import { DeviceKeys } from '../../hooks/actions/DeviceKeys';
+import { useRoom } from '../../hooks/useRoom.js';
 import { Board } from './Board.js';
 import { commentate } from './commentary.js';
 import { Controls } from './Controls.js';
 import { HintPanel } from './HintPanel.js';
 import { Layout } from './Layout.js';
+import { useNotice } from './Notice.js';
 import { Sheets } from './Sheets.js';
 import { StatusStrip } from './StatusStrip.js';
 import { useCommands } from './useCommands.js';
@@ -45,6 +47,8 @@ function Scenes({ session }) {
 export function Play({ session, params }) {
   const { t } = useTranslation('puzzle');
   const commands = useCommands(session, params);
+  const notices = useNotice(session, commands, params);
+  const { isShort } = useRoom();
   const toolsRef = useRef(null);
   const isFocused = useIsFocused();
   const isInFront = useSyncExternalStore(onAppState, isAppInFront) && isFocused;
@@ -69,10 +73,10 @@ export function Play({ session, params }) {
   return (
     <Layout
       puzzle={puzzle}
-      header={<Header title={t(`${puzzle.type}:name`)} subtitle={subtitle} right={settings} />}
-      status={<StatusStrip session={session} commands={commands} />}
+      header={<Header title={t(`${puzzle.type}:name`)} subtitle={subtitle} right={settings} compact={isShort} />}
+      status={<StatusStrip session={session} commands={commands} notice={notices.inStrip} />}
       board={(frame) => <Board session={session} frame={frame} />}
-      controls={<Controls {...{ session, commands, params, toolsRef }} />}
+      controls={<Controls {...{ session, commands, toolsRef }} notice={notices.underTools} />}
       hint={isReading && <HintPanel session={session} commands={commands} />}
       onCloseHint={session.closeHint}
       onTouch={session.clock.noteInput}

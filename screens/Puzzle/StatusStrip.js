@@ -11,6 +11,7 @@ import { useTextScale } from '../../hooks/useTextScale.js';
 import { clockText } from '../../play/dates.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, TEXT_STYLES, TOUCH_SIZE, createStyles, scaled } from '../../theme/index.js';
+import { timeLeftText } from './clock.js';
 import { mistakeSentence, tipSentence } from './commentary.js';
 
 const MESSAGE_LINES = 3;
@@ -20,10 +21,7 @@ function Clock({ session, onSetTimer }) {
   const { t } = useTranslation('puzzle');
   const [time, left] = useStore(
     session,
-    useShallow(({ clockMs, game: { timerLimitMs }, result }) => [
-      clockText(clockMs),
-      timerLimitMs === null || result ? null : clockText(Math.max(0, timerLimitMs - clockMs) + 999),
-    ]),
+    useShallow((state) => [clockText(state.clockMs), timeLeftText(state)]),
   );
   return (
     <Touchable
@@ -98,11 +96,25 @@ function Tip({ session, commands }) {
   );
 }
 
-function Message({ session, commands }) {
+/** See `Notice` in Notice.js. */
+const NoticeLine = ({ notice: { testID, text, link, onPress } }) => (
+  <Touchable testID={testID} role="link" ringInside onPress={onPress} style={[styles.button, styles.message]}>
+    <Line weight="regular" tone="muted">
+      {text && `${text} `}
+      <Text variant="tag" tone="primary" maxScale={MOST_TEXT_SCALE}>
+        {link}
+      </Text>
+    </Line>
+  </Touchable>
+);
+
+function Message({ session, commands, notice }) {
   const { t } = useTranslation('puzzle');
   const key = useStore(session, statusKey);
   const mistakes = useStore(session, flagsToName);
   if (key === 'tip' && !mistakes) return <Tip session={session} commands={commands} />;
+  const isReminder = key === 'keys' || key === session.getState().view.type.input.style;
+  if (notice && isReminder && !mistakes) return <NoticeLine notice={notice} />;
   const tone = mistakes?.[0].isCalm ? 'text' : 'error';
   return (
     <Line weight={mistakes ? 'medium' : 'regular'} tone={mistakes ? tone : 'muted'} style={styles.message}>
@@ -131,13 +143,13 @@ function PauseButton({ session, onPress }) {
 }
 
 /** The clock, a line on the controls or on what is flagged, and Pause. Its height is fixed, so the board never shifts. */
-export function StatusStrip({ session, commands }) {
+export function StatusStrip({ session, commands, notice }) {
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const height = MESSAGE_LINES * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_TEXT_SCALE) + scaled(6);
   return (
     <Card style={[styles.strip, { height }, leftHanded && styles.mirrored]}>
       <Clock session={session} onSetTimer={commands.timer} />
-      <Message session={session} commands={commands} />
+      <Message session={session} commands={commands} notice={notice} />
       <PauseButton session={session} onPress={commands.pause} />
     </Card>
   );

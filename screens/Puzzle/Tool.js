@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, createStyles, scaled, useTheme } from '../../theme/index.js';
 
@@ -14,6 +15,7 @@ const FRAME = 2 * (1 + PADDING);
 /** An outlined key that shares a row: an `icon` over its `label`, or large `text`. `on` makes it a switch. */
 export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, dim, span = 1, ...rest }) {
   const { colors } = useTheme();
+  const { isShort } = useRoom();
   const tone = on ? 'onPrimary' : dim ? 'muted' : 'text';
   const look = {
     flexGrow: span,
@@ -26,7 +28,7 @@ export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, d
       aria-label={spoken}
       {...(on !== undefined && { role: 'switch', 'aria-checked': on })}
       ringInside={!on}
-      style={[styles.tool, look]}
+      style={[styles.tool, isShort && styles.low, look]}
       {...rest}
     >
       {text ? (
@@ -77,5 +79,6 @@ const styles = createStyles({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  low: { minHeight: 44, paddingVertical: 0 },
   face: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

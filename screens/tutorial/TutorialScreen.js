@@ -65,10 +65,10 @@ export function TutorialScreen({ navigation, route }) {
   const markSeen = useProgress((progress) => progress.markTutorialSeen);
   const LottieView = useLottieView();
   const reducedMotion = useReducedMotion();
-  const { beside, room } = useLessonRoom();
   const { puzzle, slides } = useMemo(() => slidesOf(type), [type]);
   const [step, setStep] = useState(0);
-  const { frames } = slides[step];
+  const { kind, frames } = slides[step];
+  const { beside, room } = useLessonRoom({ manyWords: kind === 'rules' });
   const [index, replay] = useTimeline(frames);
   const { title, rules, body, gesture } = wordsOf(t, type, slides[step]);
   const { path } = frames[index];
