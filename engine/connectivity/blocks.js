@@ -10,7 +10,7 @@ export const cornerOf = (width, block, corner) => block + (corner & 1) + (corner
 
 export const cellsOfBlock = ({ width }, block) => [block, block + 1, block + width, block + width + 1];
 
-const placeOfBlock = (grid, block) => ({ ...grid.placeOf(block), w: 2, h: 2 });
+export const placeOfBlock = (grid, block) => ({ ...grid.placeOf(block), w: 2, h: 2 });
 
 /** Whether no cell of the block is known to be unshaded. */
 export const couldFill = ({ slots, grid, width }, block) =>

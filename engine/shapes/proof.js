@@ -3,7 +3,7 @@ import { agree, clash, follow, given, ruleOut, suppose } from '../walk.js';
 
 /**
  * @typedef {object} Case One shape, or part of one, alone on the board. It has a stop's `key` and fields, and fails for that reason.
- * @property {(sketch) => void} [outline] Draws the shape, on this stop and on every stop under it.
+ * @property {(sketch, isOuter: boolean) => void} [outline] Draws the shape, on this stop and on every stop under it.
  * @property {boolean} [survives] It does not fail, and is shown for what it shares with the other survivors.
  * @property {object[]} [links] What follows from it, a stop each. The last is the contradiction.
  * @property {Case[]} [cases] All the ways that it leaves something else, each of which fails.
@@ -46,14 +46,20 @@ export function chooseBans(shapes, offered, costOf) {
   return { bans: [best, ...bans], left };
 }
 
-const drawingAll = (draws) => (sketch) => draws.forEach((draw) => draw?.(sketch));
-
 /** A case within a case is flattened: it begins anew, with the outer shapes on the board too. Its `way` is then "2.1". */
 function stopsOfCase({ outline, survives, links = [], cases = [], ...own }, way, outer) {
   const facts = [...outer.facts, ...own.facts];
   const outlines = [...outer.outlines, outline];
   const stopOf = (kind, { key, values, draw, ...fields }) =>
-    kind(key, { ...fields, values: { ...values, way }, draw: drawingAll([...outlines, draw]) });
+    kind(key, {
+      ...fields,
+      values: { ...values, way },
+      draw(sketch) {
+        for (const drawOuter of outer.outlines) drawOuter?.(sketch, true);
+        outline?.(sketch, false);
+        draw?.(sketch);
+      },
+    });
   const isOver = !survives && links.length + cases.length === 0;
   return [
     stopOf(isOver ? ruleOut : suppose, { ...own, facts }),

@@ -1,6 +1,6 @@
 import { pointingOut } from '../common/arrangements.js';
 import { bitOf } from './numbers.js';
-import { barredRound, evidenceFor, fits, isEliminated, measureRoom, noteGroup } from './room.js';
+import { barredRound, emptyAmong, evidenceFor, fits, isEliminated, measureRoom, noteGroup } from './room.js';
 import { growingGroups, touchedGroups } from './scopes.js';
 
 /** Techniques that follow one group as it grows. */
@@ -8,14 +8,14 @@ import { growingGroups, touchedGroups } from './scopes.js';
 export const describeGroup = (board, root) => ({ number: board.numbers[root], size: board.sizes[root] });
 
 /** The first page of a step about one group. It alone is framed, and the rest of the evidence speaks for itself. */
-export function aboutGroup(board, root, evidence, crosses = []) {
+export function aboutGroup(board, root, evidence, pointers) {
   const members = board.membersOf(root);
   return {
     ...evidence,
     isQuiet: true,
     values: describeGroup(board, root),
     home: members.map(board.grid.placeOf),
-    draw: pointingOut(board.grid, { frame: members, crosses }),
+    draw: pointingOut(board.grid, { frame: members, ...pointers }),
   };
 }
 
@@ -86,7 +86,7 @@ function explainRoom(board, root, avoided) {
   const cells = board.room.list();
   const crosses = barredRound(board, cells, number).filter((cell) => cell !== avoided);
   return {
-    ...aboutGroup(board, root, evidence, crosses),
+    ...aboutGroup(board, root, evidence, { crosses, dots: avoided < 0 ? [] : emptyAmong(board, cells) }),
     key: crosses.length > 0 ? 'crossed' : 'text',
     values: { number, room: cells.length },
     area: cells.map(board.grid.placeOf),

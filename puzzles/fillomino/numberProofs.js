@@ -3,7 +3,7 @@ import { times, unique } from '../../engine/lists.js';
 import { trialBoardOf } from '../../engine/shapes/trialBoard.js';
 import { agree, given } from '../../engine/walk.js';
 import { pointingOut } from '../common/arrangements.js';
-import { barredRound, fits, hasRoom, isEliminated, isWithinReach, measurePocket } from './room.js';
+import { barredRound, emptyAmong, fits, hasRoom, isEliminated, isWithinReach, measurePocket } from './room.js';
 
 /** Why a number cannot go in a cell, or a group cannot be finished. Each reason is a stop's `key` and fields. */
 
@@ -25,30 +25,33 @@ export function tooLittleRoom(board, cell, number, key) {
     key: crosses.length > 0 ? `${key}Crossed` : key,
     values: { number, count: room.length, ...grid.addressOf(cell) },
     area: room.map(grid.placeOf),
-    draw: pointingOut(grid, { crosses }),
+    draw: pointingOut(grid, { crosses, dots: emptyAmong(board, room.slice(1)) }),
   };
 }
 
 function reasonAgainst(board, cell, number) {
   const { grid } = board;
-  const framing = (cells) => pointingOut(grid, { frame: groupsBeside(board, cells, number) });
+  const joinedAt = (cells) => groupsBeside(board, cells, number);
   if (isEliminated(board, cell, number)) return { key: 'struck', values: { number } };
   if (!fits(board, cell, number, -1)) {
     return {
       key: 'joinsTooMany',
-      values: { number, size: groupsBeside(board, [cell], number).length + 1 },
-      draw: framing([cell]),
+      values: { number, size: joinedAt([cell]).length + 1 },
+      draw: pointingOut(grid, { frame: joinedAt([cell]) }),
     };
   }
   if (!hasRoom(board, cell, number)) return tooLittleRoom(board, cell, number, 'noRoom');
   isWithinReach(board, cell, number);
   const tried = board.room.list();
-  const clear = tried.filter((other) => groupsBeside(board, [other], number).length === 0);
+  const clear = tried.filter((other) => joinedAt([other]).length === 0);
+  const sizes = tried
+    .filter((other) => !clear.includes(other))
+    .map((other) => board.distance[other] + joinedAt([other]).length);
   return {
     key: 'tooFar',
-    values: { number, count: clear.length },
+    values: { number, count: clear.length, size: Math.min(...sizes) },
     area: clear.map(grid.placeOf),
-    draw: framing(tried),
+    draw: pointingOut(grid, { frame: joinedAt(tried), dots: clear.slice(1) }),
   };
 }
 
@@ -63,6 +66,7 @@ export function numbersTriedAt(board, cell, kept) {
   const dropped = allowed.filter((number) => number !== kept);
   const finished = grid.neighboursOf(cell).filter((next) => dropped.includes(numbers[next]) && board.isFinished(next));
   const touched = dropped.filter((number) => finished.some((next) => numbers[next] === number));
+  const finishedGroups = finished.map((next) => board.membersOf(next));
   const touching = {
     key: 'touchesFinished',
     values: { numbers: touched, count: touched.length },
@@ -70,11 +74,12 @@ export function numbersTriedAt(board, cell, kept) {
       for (const frame of finishedGroups) pointingOut(grid, { frame })(sketch);
     },
   };
-  const finishedGroups = finished.map((next) => board.membersOf(next));
+
   const others = dropped.filter((number) => !touched.includes(number));
   return {
     values: { numbers: allowed, count: pocket.length, ...grid.addressOf(cell) },
     area: pocket.map(grid.placeOf),
+    draw: pointingOut(grid, { dots: pocket.slice(1) }),
     reasons: [
       ...(touched.length > 0 ? [touching] : []),
       ...others.map((number) => reasonAgainst(board, cell, number)),

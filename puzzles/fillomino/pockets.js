@@ -1,4 +1,5 @@
 import { rimOf } from '../../engine/connectivity/flood.js';
+import { pointingOut } from '../common/arrangements.js';
 import { walkOfLastNumber } from './numberProofs.js';
 import { evidenceFor, largestPocketFor, measurePocket, noteGroup, SEVERAL, soleNumberAt } from './room.js';
 import { hemmedCells, pocketCells } from './scopes.js';
@@ -74,6 +75,7 @@ const lastNumber = (fields, largestFor, accepts) => ({
       values: { number, count: cells.length },
       area,
       home: cells.length > 1 ? area : undefined,
+      draw: pointingOut(board.grid, { dots: cells.filter((other) => other !== cell) }),
       walk: () => walkOfLastNumber(board, cell, number, evidence.premises),
     };
   },

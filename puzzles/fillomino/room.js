@@ -109,7 +109,9 @@ export const hasRoom = (board, cell, number) => measureRoom(board, cell, number,
 
 /** The empty cells round a room that are left out of it because they would make too large a group. For explanations. */
 export const barredRound = (board, cells, number) =>
-  rimOf(board.grid, cells).filter((cell) => board.numbers[cell] === 0 && !isEliminated(board, cell, number));
+  emptyAmong(board, rimOf(board.grid, cells)).filter((cell) => !isEliminated(board, cell, number));
+
+export const emptyAmong = (board, cells) => cells.filter((cell) => board.numbers[cell] === 0);
 
 /** Whether an empty cell could lie in a new group of `number`, or is near enough to one on the board. If not, `board.room` holds the cells tried. */
 export function isWithinReach(board, start, number) {

@@ -5,7 +5,7 @@ import { casesFor, shortestCase, walkOfShapes } from '../../engine/shapes/proof.
 import { supposing, trialBoardOf } from '../../engine/shapes/trialBoard.js';
 import { framingShape, pointingOut } from '../common/arrangements.js';
 import { numbersTriedAt, tooLittleRoom } from './numberProofs.js';
-import { hasRoom, isDeadCell } from './room.js';
+import { evidenceFor, hasRoom, isDeadCell } from './room.js';
 
 /** The walks through a group's shapes. They are found on a trial board, where each shape is written in full. */
 
@@ -17,6 +17,13 @@ export const MOST_PUSHED_SHAPES = 3;
 function waysToFinish(board, root, most) {
   const shapes = board.shapes[0];
   return shapes.list(root, most) ? range(shapes.count).map((shape) => shapes.cellsOf(shape)) : null;
+}
+
+/** The end of a key, which says whether a group can run into other cells of its number as it grows. */
+function joiningOf(board, root) {
+  const { clues, premises } = evidenceFor(board, () => board.shapes[0].list(root, MOST_CASES));
+  const met = [...clues, ...premises.map(([slot]) => slot % board.answerCount)];
+  return met.some((cell) => board.numbers[cell] === board.numbers[root] && board.roots[cell] !== root) ? 'Joining' : '';
 }
 
 /** The case of one way. `judge(cells)` looks at the board with it written, and gives the case's fields or null. */
@@ -51,7 +58,7 @@ function pushing(board, root) {
   const ways = waysToFinish(board, root, MOST_PUSHED_SHAPES);
   const cases = ways && casesFor(ways, (cells) => harmfulCase(board, number, cells, false));
   if (cases === null) return null;
-  const key = cases.length === 0 ? 'leavesNoWay' : 'pushes';
+  const key = cases.length === 0 ? 'leavesNoWay' : `pushes${joiningOf(board, root)}`;
   return {
     key,
     values: { number, count: cases.length, ...board.grid.addressOf(root) },
@@ -84,7 +91,7 @@ const walkOfWays = (key, casesOf) => (board, member, target, premises) => {
   const draw = pointingOut(grid, { frame: trial.membersOf(root) });
   return walkOfShapes(
     {
-      listing: { key: `${key}Ways`, values, at: [grid.placeOf(target)], draw },
+      listing: { key: `${key}Ways${joiningOf(trial, root)}`, values, at: [grid.placeOf(target)], draw },
       cases,
       ending: { key: `${key}End`, values, draw },
     },

@@ -1,8 +1,11 @@
 import { NO, YES } from '../../engine/board.js';
+import { cellsOfBlock, placeOfBlock } from '../../engine/connectivity/blocks.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
+import { unique } from '../../engine/lists.js';
 import { casesFor, chooseBans, walkOfShapes } from '../../engine/shapes/proof.js';
 import { trialBoardOf } from '../../engine/shapes/trialBoard.js';
-import { pointingOut, ringInCell } from '../common/arrangements.js';
+import { framingShape, pointingOut } from '../common/arrangements.js';
+import { blockFilledBy } from './clashes.js';
 import { partsHangingOn } from './cuts.js';
 import { caseOfPiece, refutationOf } from './refutations.js';
 import { covers } from './tetrominoes.js';
@@ -17,7 +20,7 @@ const bansOfDoors = (board, region) =>
   partsHangingOn(board, region).map((frame) => {
     const { grid } = board;
     const doors = rimOf(grid, frame).filter((cell) => board.regionOf[cell] === region && board.slots[cell] !== NO);
-    const rings = doors.map((cell) => ringInCell(grid, cell));
+    const rings = doors.map(grid.placeOf);
     return {
       rings,
       rulesOut: (piece) => !doors.some((cell) => covers(board.pieces, piece, cell)),
@@ -31,6 +34,29 @@ const bansOfDoors = (board, region) =>
       ],
     };
   });
+
+/** The open cells of a 2×2 block cannot all be shaded. */
+const bansOfBlocks = (board, pieces) =>
+  unique(pieces.map((piece) => blockFilledBy(board, piece, piece)))
+    .filter((block) => block >= 0)
+    .map((block) => {
+      const { grid } = board;
+      const open = cellsOfBlock(grid, block).filter((cell) => board.slots[cell] !== YES);
+      const facts = open.map((cell) => [cell, YES]);
+      return {
+        rings: [],
+        rulesOut: (piece) => open.every((cell) => covers(board.pieces, piece, cell)),
+        reasons: [
+          {
+            key: 'fills',
+            values: { count: open.length },
+            facts,
+            at: [placeOfBlock(grid, block)],
+            outline: framingShape(grid, open),
+          },
+        ],
+      };
+    });
 
 /** What both walks need: the board as the player sees it, and the pending step's cells. */
 function stage(source, region, premises) {
@@ -56,13 +82,14 @@ export function walkOfFaults(source, region, premises, mask, maySqueeze) {
   const opposed = board
     .piecesIn(region)
     .filter((piece) => targets.some((cell) => covers(board.pieces, piece, cell) !== (mask === YES)));
-  const { bans, left } = chooseBans(opposed, bansOfDoors(board, region), () => WORTH_OF_A_PIECE);
+  const offered = [...bansOfDoors(board, region), ...bansOfBlocks(board, opposed)];
+  const { bans, left } = chooseBans(opposed, offered, () => WORTH_OF_A_PIECE);
   const cases = casesFor(left, (piece) => refutationOf(board, piece, region, maySqueeze));
   if (cases === null) return [];
   const side = mask === NO ? 'through' : targets.length === 1 ? 'without' : 'withoutSome';
   const listing = {
     ...scene,
-    key: `${side}${bans.length > 0 ? 'Linked' : ''}${cases.length === 0 ? 'None' : ''}`,
+    key: `${side}${bans.length > 0 ? 'Left' : ''}${cases.length === 0 ? 'None' : ''}`,
     values: { count: cases.length },
     draw: pointingOut(board.grid, { rings: bans.flatMap(({ rings }) => rings) }),
   };

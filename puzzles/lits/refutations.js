@@ -1,5 +1,5 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
-import { cellsOfBlock, couldFill } from '../../engine/connectivity/blocks.js';
+import { cellsOfBlock, couldFill, placeOfBlock } from '../../engine/connectivity/blocks.js';
 import { fewestOf, range, sum, unique } from '../../engine/lists.js';
 import { casesFor, lengthOf, shortestCase } from '../../engine/shapes/proof.js';
 import { supposing } from '../../engine/shapes/trialBoard.js';
@@ -37,7 +37,7 @@ const framing = ({ grid }, frame, crosses) => ({
 function plainFault(board, piece, region) {
   const { grid } = board;
   const block = blockFilledBy(board, piece, piece);
-  if (block >= 0) return { key: 'block', at: [{ ...grid.placeOf(block), w: 2, h: 2 }] };
+  if (block >= 0) return { key: 'block', at: [placeOfBlock(grid, block)] };
   const twin = finishedTwinBeside(board, piece, region);
   if (twin >= 0) return { key: 'twin', at: board.shadedCellsIn(board.regionOf[twin]).map(grid.placeOf) };
   if (board.regionCount > 1 && !hasWayOut(board, piece, region))
@@ -72,7 +72,8 @@ function crowding(board, neighbour, blocked, depth) {
       key: keyOf('crowds', crosses, cases),
       values: { count: cases.length },
       cases,
-      ...framing(board, board.cellsIn(neighbour), crosses),
+      area: board.areaOf(neighbour),
+      draw: pointingOut(board.grid, { crosses }),
     }
   );
 }

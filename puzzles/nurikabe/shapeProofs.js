@@ -1,11 +1,11 @@
 import { EITHER } from '../../engine/board.js';
-import { fewestOf, range } from '../../engine/lists.js';
+import { fewestOf, range, unique } from '../../engine/lists.js';
 import { chooseBans, walkOfShapes } from '../../engine/shapes/proof.js';
 import { framingShape, pointingOut } from '../common/arrangements.js';
 import { getsTo, harmOf, layFootprint, listConcerns, MISSES_TARGET } from './harms.js';
 import { describeIsland, FOOTPRINT } from './reach.js';
 import { MOST_SHAPES } from './shapes.js';
-import { reasonsForSoleIsland, ringOf, trialOf } from './targetProofs.js';
+import { placesOfTarget, reasonsForSoleIsland, trialOf } from './targetProofs.js';
 import { LAND, SEA } from './terrain.js';
 
 /** The walk through an island's shapes. A few cells that do harm by themselves rule out every shape that holds them. */
@@ -56,6 +56,7 @@ function bansOfParts(board, ways, harms) {
           facts: part.map((cell) => [cell, LAND]),
           partial: true,
           outline: framingShape(board.grid, part),
+          draw: pointingOut(board.grid, { frame: board.cellsOf(board.shapes.island) }),
         },
       ],
     }));
@@ -80,6 +81,18 @@ function caseOfWay(board, cells, fields) {
   };
 }
 
+/** The sentence names the bans if the picture shows them all, and they are of one kind. */
+function keyOfListing(bans) {
+  if (bans.length === 0) return 'ways';
+  if (bans.every(({ part }) => !part)) return 'waysToRings';
+  return bans.every(({ part }) => part?.length === 1) ? 'waysPastCrosses' : 'waysLeft';
+}
+
+function keyOfEnding(conclusions) {
+  const masks = unique(conclusions.map(([, mask]) => mask));
+  return masks.length > 1 ? 'agreeOnBoth' : masks[0] === LAND ? 'agreeOnLand' : 'agreeOnSea';
+}
+
 export function walkOfIsland(source, island, harms, premises) {
   const { board, known, conclusions } = trialOf(source, premises);
   const { shapes, grid } = board;
@@ -96,19 +109,15 @@ export function walkOfIsland(source, island, harms, premises) {
   const at = conclusions.map(([cell]) => grid.placeOf(cell));
   const values = { ...describeIsland(board, island), count: left.length };
   const frame = board.cellsOf(island);
-  const rings = bans.flatMap(({ target }) => (target === undefined ? [] : [ringOf(board, target)]));
+  const rings = bans.flatMap(({ target }) => (target === undefined ? [] : placesOfTarget(board, target)));
   const crosses = bans.flatMap(({ part }) => (part?.length === 1 ? part : []));
   const failing = left.filter((shape) => !agrees(shape));
-  const decided = conclusions.every(([, mask]) => mask === LAND)
-    ? 'Land'
-    : conclusions.every(([, mask]) => mask === SEA)
-      ? 'Sea'
-      : 'Both';
+
   return walkOfShapes(
     {
       bans,
       listing: {
-        key: bans.length > 0 ? 'waysLeft' : 'ways',
+        key: keyOfListing(bans),
         values,
         draw: pointingOut(grid, { frame, rings, crosses }),
       },
@@ -118,7 +127,7 @@ export function walkOfIsland(source, island, harms, premises) {
           .filter(agrees)
           .map((shape) => caseOfWay(board, ways[shape], { key: 'way', values, survives: true, at })),
       ],
-      ending: { key: `agreeOn${decided}`, values, draw: pointingOut(grid, { frame }) },
+      ending: { key: keyOfEnding(conclusions), values, draw: pointingOut(grid, { frame }) },
     },
     known,
   );

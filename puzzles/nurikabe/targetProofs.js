@@ -1,7 +1,8 @@
+import { placeOfBlock } from '../../engine/connectivity/blocks.js';
 import { times } from '../../engine/lists.js';
 import { trialBoardOf } from '../../engine/shapes/trialBoard.js';
 import { agree, given, ruleOut } from '../../engine/walk.js';
-import { pointingOut, ringInCell } from '../common/arrangements.js';
+import { pointingOut } from '../common/arrangements.js';
 import { areaOfReach, describeIsland, gapBetween } from './reach.js';
 import { cellsOfTarget, kindOf, reachWith } from './targets.js';
 import { LAND, SEA } from './terrain.js';
@@ -15,13 +16,14 @@ export function trialOf(board, premises) {
   return { board: trialBoardOf(board, known), known, conclusions };
 }
 
-export function ringOf({ grid, slots }, target) {
-  const { x, y } = grid.placeOf(target);
-  return slots[target] === LAND ? ringInCell(grid, target) : [x + 1, y + 1, 0.45];
-}
+export const placesOfTarget = (board, target) =>
+  board.slots[target] === LAND ? board.cellsOf(target).map(board.grid.placeOf) : [placeOfBlock(board.grid, target)];
 
 export const pointingAt = (board, island, targets) =>
-  pointingOut(board.grid, { frame: board.cellsOf(island), rings: targets.map((target) => ringOf(board, target)) });
+  pointingOut(board.grid, {
+    frame: board.cellsOf(island),
+    rings: targets.flatMap((target) => placesOfTarget(board, target)),
+  });
 
 /** The islands that would get to one of the cells if nothing lay in their way. */
 const islandsNear = (board, cells, spared) =>
@@ -53,10 +55,19 @@ export function reasonsForSoleIsland(board, target, island, busy) {
 }
 
 /** What an island can still reach if it also gets to its target. */
-const reachWithTarget = (board, key, island, targets) => ({
-  ...reachOf(board, key, island, targets),
-  area: reachWith(board, island, targets[0]).list().map(board.grid.placeOf),
-});
+function reachWithTarget(board, key, island, target, at) {
+  const reach = board.reachMap.update().of(island);
+  const trips = cellsOfTarget(board, target)
+    .filter((cell) => reach.has(cell))
+    .map((cell) => reach.cost[cell]);
+  return {
+    key,
+    values: { ...describeIsland(board, island), trip: Math.min(...trips) },
+    area: reachWith(board, island, target).list().map(board.grid.placeOf),
+    at,
+    draw: pointingAt(board, island, [target]),
+  };
+}
 
 const walkOf = (reasons, ends, known) =>
   [...reasons.map(({ key, ...fields }) => given(key, fields)), ...ends].map((stop) => ({ ...stop, known }));
@@ -82,7 +93,7 @@ export function walkOfSpokenFor(source, premises, target, island) {
   const at = lost.map(board.grid.placeOf);
   const reasons = [
     ...reasonsForSoleIsland(board, target, island),
-    { ...reachWithTarget(board, 'spent', island, [target]), at },
+    reachWithTarget(board, 'spent', island, target, at),
     ...islandsNear(board, lost, [island]).map((other) => ({ ...reachOf(board, 'missesDashed', other, []), at })),
   ];
   return walkOf(reasons, [agree('unreached')], known);
@@ -90,7 +101,7 @@ export function walkOfSpokenFor(source, premises, target, island) {
 
 export function walkOfTwoTargets(source, premises, target, busy, other, island, cell) {
   const { board, known } = trialOf(source, premises);
-  const reason = reachWithTarget(board, 'busy', busy, [target, other]);
+  const reason = reachWithTarget(board, 'busy', busy, target, placesOfTarget(board, other));
   const reasons = [
     ...reasonsForSoleIsland(board, target, busy),
     ...reasonsForSoleIsland(board, other, island, { island: busy, reason }),
