@@ -1,7 +1,8 @@
 import { bitIndexes } from '../bits.js';
 import { unique } from '../lists.js';
-import { follow, suppose } from '../walk.js';
-import { confinement, drawingOf, targetsOf } from './evidence.js';
+import { agree, follow, suppose } from '../walk.js';
+import { maskOf } from './board.js';
+import { confinement, drawingOf, reasonsAgainst, targetsOf } from './evidence.js';
 import { KIND_NAMES } from './layout.js';
 
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -59,6 +60,19 @@ export class Cases {
     return [{ ...first, kind: 'suppose', key: 'supposeStriking', facts: [[spot[0], 1 << spot[1]]] }, ...others];
   }
 
+  /** The last stop: one of `spots` is true, and each strikes the same. */
+  agree(key, spots, values) {
+    const targets = targetsOf(this.board).map((target) => ({ ...target, kept: 0 }));
+    const arrows = spots
+      .flatMap(([from]) => targets.map(({ cell }) => [from, cell]))
+      .filter(([from, to]) => from !== to);
+    const named = spots.map(([cell]) => cell);
+    return this.stop(agree, key, named, {
+      values,
+      pattern: { targets, spots, ends: spots, arrows: targets.length === 1 ? arrows : [] },
+    });
+  }
+
   /** Begins a case in which the forcing's barred spot is false. */
   deny(forcing) {
     return this.forcingStop(suppose, 'deny', forcing, forcing.barred[0], {});
@@ -70,11 +84,19 @@ export class Cases {
     return this.forcingStop(follow, 'force', forcing, from, { clash, from: this.letterOf(from), held });
   }
 
-  forcingStop(make, key, { barred: [cell, digit], forced, unit }, from, values) {
+  /** The evidence that `forced` is all that is left, and the key of the sentence that says so. */
+  whyForced(cell, digit, [to, next], unit) {
     const { board } = this;
+    if (unit !== undefined)
+      return { ...confinement(board, unit, 1 << digit, [cell, to]), left: KIND_NAMES[board.units[unit].kind] };
+    const { premises } = reasonsAgainst(board, [cell], board.digitsOf(cell) & ~maskOf([digit, next]));
+    const seen = premises.filter(([slot]) => slot !== cell);
+    return { premises: seen, left: seen.length > 0 ? 'cellSeen' : 'cell' };
+  }
+
+  forcingStop(make, key, { barred: [cell, digit], forced, unit }, from, values) {
     const [to, next] = forced;
-    const { beams, ...evidence } = unit === undefined ? {} : confinement(board, unit, 1 << digit, [cell, to]);
-    const left = unit === undefined ? 'cell' : KIND_NAMES[board.units[unit].kind];
+    const { left, beams, ...evidence } = this.whyForced(cell, digit, forced, unit);
     const held = values.clash === 'cell' ? [[from, values.held]] : [];
     return this.stop(make, key, [from, cell, to], {
       ...evidence,

@@ -1,6 +1,5 @@
 import { explainChain } from '../chains.js';
 import { unique } from '../lists.js';
-import { agree } from '../walk.js';
 import { Cases } from './cases.js';
 import { barredCells, candidatesFact, confinedFacts, drawingOf, struckDigits, targetsOf } from './evidence.js';
 import { groundsOf } from './grounds.js';
@@ -62,11 +61,11 @@ export function explainEnds(board, chain) {
   };
   const opening = () => [
     ...forcings.flatMap(({ unit, forced }) => (unit === undefined ? [] : board.walkRequired(unit, forced[1]))),
-    ...groundsOf(board, evidence.premises, cases.letters),
+    ...groundsOf(board, evidence.premises),
     ...cases.supposeStriking(first),
   ];
   const tellLink = (_, i) => (i === 0 ? cases.deny(forcings[0]) : cases.force(forcings[i - 1].forced, forcings[i]));
-  const ending = () => [...cases.strike(last), agree('eitherWay', { values })];
+  const ending = () => [...cases.strike(last), cases.agree('eitherWay', [first, last], values)];
   return {
     ...evidence,
     home: evidence.focus.length === 0 ? evidence.area : undefined,

@@ -103,5 +103,5 @@ export function explainPlaces(board, unit, digit) {
   const places = placesOf(board, unit, digit);
   const { beams, ...evidence } = confinement(board, unit, 1 << digit, places);
   const spots = places.map((cell) => [cell, digit]);
-  return { ...evidence, values: { digit }, draw: drawingOf(board, { beams, spots }) };
+  return { ...evidence, isCrossed: beams.length > 0, values: { digit }, draw: drawingOf(board, { beams, spots }) };
 }

@@ -19,7 +19,7 @@ function absencesIn(board, premises) {
 }
 
 /** The stops that show why empty cells lack what `premises` say that they lack: first by the clues, and then by earlier steps. */
-export function groundsOf(board, premises, letters = []) {
+export function groundsOf(board, premises) {
   const absences = absencesIn(board, premises);
   const isShownWhole = (cell) =>
     premises.some((premise) => premise === cell || (premise[0] === cell && premise[1] > 0));
@@ -33,17 +33,20 @@ export function groundsOf(board, premises, letters = []) {
   const earlier = given('earlier', {
     values: { count: targets.length, struck: bitIndexes(targets[0]?.struck ?? 0) },
     at: targets.map(({ cell }) => board.placeOfSlot(cell)),
-    draw: drawingOf(board, {
-      targets,
-      letters: letters.filter(([cell]) => targets.some((each) => each.cell === cell)),
-    }),
+    draw: drawingOf(board, { targets }),
   });
   return [...board.walkAbsences(absences), ...(targets.length > 0 ? [earlier] : [])];
 }
 
 /** The stop that shows where a unit can put a digit. */
-export const placesStop = (board, unit, digit) =>
-  given(`places.${KIND_NAMES[board.units[unit].kind]}`, explainPlaces(board, unit, digit));
+export function placesStop(board, unit, digit) {
+  const { values, isCrossed, ...evidence } = explainPlaces(board, unit, digit);
+  const kind = KIND_NAMES[board.units[unit].kind];
+  return given(isCrossed ? 'placesCrossed' : `places.${kind}`, {
+    ...evidence,
+    values: { ...values, type: board.type.id, kind },
+  });
+}
 
 /** The last stop of a walk whose argument is one paragraph: the step's own sentence and picture. */
 export const restated = (technique, { key = 'text', values = {}, clues = [], area = [], ...told }) =>

@@ -1,4 +1,4 @@
-import { bitIndexes } from '../../engine/bits.js';
+import { bitCount, bitIndexes } from '../../engine/bits.js';
 import { UNWRITTEN } from '../../engine/candidates/board.js';
 import { toRows } from '../../engine/lists.js';
 import { drawBadge, drawFrame } from './hintMarks.js';
@@ -151,7 +151,12 @@ export function drawPattern(sketch, board, pattern) {
   for (const [from, to] of arrows) drawArrow(sketch, board.grid, from, to);
   for (const cells of frames) drawFrame(sketch, board.grid, cells, FRAME);
   for (const spot of spots) drawSpot(sketch, slotOf(board, ...spot), spot[1], ends.includes(spot));
-  for (const [cell, letter] of letters) drawBadge(sketch, board.grid.placeOf(cell), letter);
+  for (const [cell, letter] of letters) {
+    // Three candidates or more reach into the badge's corner, so it moves outwards.
+    const shift = bitCount(shown.get(cell)) > 2 ? 0.12 : 0;
+    const { x, y, w, h } = board.grid.placeOf(cell);
+    drawBadge(sketch, { x: x + shift, y: y - shift, w, h }, letter);
+  }
 }
 
 export const describeGiven = ({ board }, cell) =>

@@ -3,7 +3,6 @@ import { everyUnit, STRIDE } from '../../engine/candidates/board.js';
 import { Cases } from '../../engine/candidates/cases.js';
 import { explainPlaces, placesOf } from '../../engine/candidates/evidence.js';
 import { groundsOf, placesStop } from '../../engine/candidates/grounds.js';
-import { agree } from '../../engine/walk.js';
 
 /** Wherever a region puts a number, it is too close to some cell outside. */
 
@@ -45,12 +44,13 @@ export const crossfire = {
     const told = explainPlaces(board, unit, digit);
     const walk = () => {
       const places = placesOf(board, unit, digit);
+      const spots = places.map((cell) => [cell, digit]);
       const cases = new Cases(board, places);
       return [
         ...groundsOf(board, told.premises),
         placesStop(board, unit, digit),
-        ...places.flatMap((cell) => cases.supposeStriking([cell, digit])),
-        agree('everyPlace', { values: { digit } }),
+        ...spots.flatMap((spot) => cases.supposeStriking(spot)),
+        cases.agree('everyPlace', spots, { digit }),
       ];
     };
     return { ...told, walk };

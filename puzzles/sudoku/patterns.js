@@ -61,10 +61,10 @@ export const xyzWing = {
       premises,
       draw: drawingOf(board, { spots, ends, links, letters: cases.letters }),
       walk: () => [
-        ...groundsOf(board, premises, cases.letters),
+        ...groundsOf(board, premises),
         ...cases.supposeStriking(ends[0]),
         ...links.flatMap(caseOfWing),
-        agree('allThree', { values }),
+        cases.agree('allThree', ends, values),
       ],
     };
   },
