@@ -26,21 +26,13 @@ const visibleAt = (heights, floors) =>
 /** Stretches of places, each of which holds a building taller than any that can stand before it. So at least one of each is seen. */
 export function risingStretches(heights) {
   const used = usedUpBy(heights);
-  const visible = visibleAt(heights, floorsOf(heights));
   const stretches = [];
   for (let i = 0, start = 0, ceiling = 0, before = 0; i < heights.length; i++) {
     ceiling = Math.max(ceiling, highestBitIndex(heights[i]));
     // Heights do not repeat, so a place whose lowest equals the ceiling before it is taller still.
     if (lowestBitIndex(heights[i]) < before && highestBitIndex(used[i]) <= before) continue;
-    const places = range(i + 1).slice(start);
-    stretches.push(
-      places.slice(
-        Math.max(
-          0,
-          places.findIndex((place) => visible.includes(place)),
-        ),
-      ),
-    );
+    while (start < i && highestBitIndex(heights[start]) <= before) start++;
+    stretches.push(range(i + 1).slice(start));
     [start, before] = [i + 1, ceiling];
   }
   return stretches;
