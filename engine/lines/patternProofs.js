@@ -20,12 +20,16 @@ export const signsOf = (picture) =>
 function readPicture(board, cell, picture, turned, legend) {
   const { spotOfCell, cellAt, edgeAt, stride } = board.plane;
   const { x, y } = board.grid.placeOf(cell);
-  const read = { clues: [], premises: [], facts: [], pointed: [], isPossible: true };
+  const read = { clues: [], premises: [], facts: [], pointed: [], nodes: [], isPossible: true };
   for (const { sign, dx, dy } of signsOf(picture).map(turned)) {
     const spot = spotOfCell[cell] + dy * stride + dx;
     const edge = edgeAt[spot];
     if (sign in legend) read.clues.push(cellAt[spot]);
-    if (sign === 'o') read.pointed.push({ x: x + (dx + 1) / 2, y: y + (dy + 1) / 2, w: 0, h: 0 });
+    if (sign === 'o') {
+      const point = { x: x + (dx + 1) / 2, y: y + (dy + 1) / 2, w: 0, h: 0 };
+      read.pointed.push(point);
+      read.nodes.push(cellAt[spot] < 0 ? point : board.grid.placeOf(cellAt[spot]));
+    }
     if (sign in FACTS && ((edge < 0 ? NO : board.slots[edge]) & FACTS[sign]) === 0) read.isPossible = false;
     if (edge < 0) continue;
     if (sign in FACTS) read.facts.push([edge, FACTS[sign]]);
@@ -56,10 +60,10 @@ export function explainMatch(board, cell, { form, witness, turned }, legend, dra
   const values = { clue: board.clues[cell] };
 
   function tellStop([stopOf, key, picture]) {
-    const { pointed: places, ...read } = readPicture(board, cell, picture, turned, legend);
+    const { pointed: places, nodes, ...read } = readPicture(board, cell, picture, turned, legend);
     const stop = stopOf(key, { ...read, values, draw: drawing(places) });
     if (picture.includes('?')) return { ...stop, clues: witnesses };
-    return stop.kind === 'clash' && places.length > 0 ? { ...stop, at: places, draw: undefined } : stop;
+    return stop.kind === 'clash' && places.length > 0 ? { ...stop, at: nodes, draw: undefined } : stop;
   }
   const { walk } = form;
   return {

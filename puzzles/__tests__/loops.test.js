@@ -6,6 +6,7 @@ import { range, toRows } from '../../engine/lists.js';
 import { Random } from '../../engine/random.js';
 import { isContradictory } from '../../engine/solve.js';
 import { offersOf } from '../../engine/steps.js';
+import { lessonIds, techniqueLesson } from '../../play/lessons.js';
 import { boardOf, generate } from '../common/puzzle.js';
 import { BLACK, WHITE } from '../masyu/board.js';
 import { masyu } from '../masyu/index.js';
@@ -67,9 +68,20 @@ describe.each([
       const { status, steps } = grade(board);
       expect(status).not.toBe('contradiction');
       expect(facts.filter(([edge, mask]) => (board.slots[edge] & mask) === 0)).toEqual([]);
-      expect(steps.filter(({ tier }) => tier > 2).flatMap((step) => stepFaults(type, puzzle, step))).toEqual([]);
+      const argued = steps.filter(({ tier, walk }) => tier > 2 || walk);
+      expect(argued.flatMap((step) => stepFaults(type, puzzle, step))).toEqual([]);
+      expect(argued.filter(({ walk }) => !walk)).toEqual([]);
     });
     fc.assert(property, { seed: 1, numRuns: 100 * SAMPLES });
+  });
+
+  test.each(lessonIds(type.id))('a walk of %s is short, and contradicts no mark', (id) => {
+    const { puzzle, steps } = techniqueLesson(type.id, id);
+    const [{ before, page }] = steps;
+    const facts = (page.walk ?? []).flatMap((stop) => stop.facts);
+    expect(facts.filter(([edge, mask]) => before.marks[edge] !== 0 && before.marks[edge] !== mask)).toEqual([]);
+    expect(page.tier < 3 || page.walk.length <= 12).toBe(true);
+    expect(stepFaults(type, puzzle, page)).toEqual([]);
   });
 
   test.each([

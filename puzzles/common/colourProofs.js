@@ -1,11 +1,11 @@
-import { EITHER, NO, YES } from '../../engine/board.js';
+import { EITHER, YES } from '../../engine/board.js';
 import { findByColours, trailsFrom } from '../../engine/lines/colouring.js';
 import { findSealing, proveSealing } from '../../engine/lines/sealedOff.js';
 import { unique } from '../../engine/lists.js';
 import { wholeBoard } from '../../engine/stage.js';
 import { agree, clash, follow, given, suppose } from '../../engine/walk.js';
-import { drawRing } from './hintMarks.js';
-import { drawHighlight, drawInnerFrame } from './lineLook.js';
+import { drawLabel } from './hintMarks.js';
+import { crossesAmong, drawCrosses, drawInnerFrame } from './lineLook.js';
 import { centreOf } from './places.js';
 import { OVERLAY } from './sketch.js';
 import { DOTTED, drawTint, STRIPED } from './tints.js';
@@ -16,9 +16,9 @@ const MOVES_A_STOP = 4;
 const MOST_SPREADING_STOPS = 4;
 const LEAST_RIM = 0.25;
 const ARROW = { layer: OVERLAY, stroke: 'whatIf', width: 0.06 };
-// An arrow passes beside the middle of its edge, where a cross may be.
-const ARROW_SHAPE = { aside: 0.29, reach: 0.25, head: 0.11 };
-const PATCH_RING_RADIUS = 0.38;
+const ARROW_SHAPE = { reach: 0.36, head: 0.12 };
+// By `input.through`. Arrows and letters keep clear of numbers, pearls and crosses: by going `aside`, or by a `gap` in the middle.
+const CLEARANCES = { corners: { aside: 0.3, gap: 0, letter: 0.24 }, centres: { aside: 0, gap: 0.16, letter: 0.5 } };
 const COLOUR_NAMES = ['dotted', 'striped'];
 
 function placeOfFace({ faces: { grid }, type }, face) {
@@ -44,22 +44,41 @@ function drawPatches(sketch, board, patches) {
   }
 }
 
-function drawArrow(sketch, board, { by: edge, face }) {
-  const { aside, reach, head } = ARROW_SHAPE;
+function drawLetter(sketch, board, face, letter) {
+  const { x, y } = placeOfFace(board, face);
+  const shift = CLEARANCES[board.type.input.through].letter;
+  drawLabel(sketch, x + shift, y + shift, letter);
+}
+
+function drawArrow(sketch, board, [x, y], [right, down]) {
+  const { reach, head } = ARROW_SHAPE;
+  const { gap } = CLEARANCES[board.type.input.through];
+  const at = (ahead, aside = 0) => [x + ahead * right - aside * down, y + ahead * down + aside * right];
+  sketch.line(...at(-reach), ...at(-gap), ARROW);
+  sketch.line(...at(gap), ...at(reach), ARROW);
+  sketch.polyline([at(reach - head, -head), at(reach), at(reach - head, head)], ARROW);
+}
+
+function drawArrowInto(sketch, board, edge, face) {
   const place = board.placeOfSlot(edge);
-  const [x, y] = centreOf(place);
   const sign = board.faces.after[edge] === face ? 1 : -1;
-  const at = (ahead, along) => [
-    x + sign * ahead * place.h + along * place.w,
-    y + sign * ahead * place.w + along * place.h,
-  ];
-  sketch.line(...at(-reach, aside), ...at(reach, aside), ARROW);
-  sketch.polyline([at(reach - head, aside - head), at(reach, aside), at(reach - head, aside + head)], ARROW);
+  const [x, y] = centreOf(place);
+  const { aside } = CLEARANCES[board.type.input.through];
+  drawArrow(sketch, board, [x + aside * place.w, y + aside * place.h], [sign * place.h, sign * place.w]);
+}
+
+/** A move past a clue goes in and out by its two `gates`, or else diagonally across it. */
+function drawClueArrows(sketch, board, { from, face, by }, gates) {
+  const { before, after, grid } = board.faces;
+  for (const gate of gates)
+    drawArrowInto(sketch, board, gate, before[gate] === from || after[gate] === from ? ~by : face);
+  if (gates.length > 0) return;
+  const heading = [grid.columnOf[face] - grid.columnOf[from], grid.rowOf[face] - grid.rowOf[from]];
+  drawArrow(sketch, board, centreOf(board.placeOfClue(~by)), heading);
 }
 
 const edgesOf = (moves) => moves.map(({ by }) => by).filter((by) => by >= 0);
 const cluesOf = (moves) => moves.filter(({ by }) => by < 0).map(({ by }) => ~by);
-const crossesAmong = (board, edges) => edges.filter((edge) => edge >= 0 && board.slots[edge] === NO);
 
 /** Moves across marks come a few to a stop, and a move past a clue has a stop to itself. */
 function groupsOf(moves) {
@@ -73,17 +92,16 @@ function groupsOf(moves) {
   return groups;
 }
 
-function tellClueMove(board, stopOf, { by, face, colour }, patches) {
-  const { premises, values, highlighted } = board.explainLink(~by);
-  return stopOf(`link.${COLOUR_NAMES[colour]}`, {
+function tellClueMove(board, stopOf, move, patches) {
+  const { premises, values, gates } = board.explainLink(~move.by);
+  const crosses = crossesAmong(board, premises);
+  return stopOf(`link.${COLOUR_NAMES[move.colour]}`, {
     values,
-    premises,
-    focus: crossesAmong(board, premises),
-    clues: [~by],
-    at: face === board.faces.outside ? [] : [placeOfFace(board, face)],
+    area: [board.placeOfClue(~move.by)],
     draw(sketch) {
       drawPatches(sketch, board, patches);
-      drawHighlight(sketch, board, highlighted);
+      drawCrosses(sketch, board, crosses);
+      drawClueArrows(sketch, board, move, gates);
     },
   });
 }
@@ -94,15 +112,16 @@ function spreadingStops(board, stopOf, coloured, moves) {
     const patches = [...coloured, ...moves.slice(0, moves.indexOf(group[0]) + group.length)];
     if (group[0].by < 0) return tellClueMove(board, stopOf, group[0], patches);
     const premises = edgesOf(group);
-    const focus = crossesAmong(board, premises);
-    const key = focus.length === 0 ? 'lines' : focus.length === group.length ? 'crosses' : 'mixed';
+    const crosses = crossesAmong(board, premises);
+    const key = crosses.length === 0 ? 'lines' : crosses.length === group.length ? 'crosses' : 'mixed';
     return stopOf(`lines:walk.spread.${key}`, {
       values: { count: group.length },
       premises,
-      focus,
+      focus: [],
       draw(sketch) {
         drawPatches(sketch, board, patches);
-        for (const move of group) drawArrow(sketch, board, move);
+        drawCrosses(sketch, board, crosses);
+        for (const { by, face } of group) drawArrowInto(sketch, board, by, face);
       },
     });
   });
@@ -113,7 +132,7 @@ function colouringStops(board, root, moves) {
   const first = [{ face: root, colour: DOTTED }];
   const key = root === board.faces.outside ? 'rim' : 'anywhere';
   return [
-    given(`lines:walk.begin.${key}`, { draw: (sketch) => drawPatches(sketch, board, first) }),
+    given(`begin.${key}`, { draw: (sketch) => drawPatches(sketch, board, first) }),
     ...spreadingStops(board, given, first, moves),
   ];
 }
@@ -128,11 +147,15 @@ export function explainColours(board, first, last, kind) {
   const ends = patches.filter(({ face }) => face === first || face === last);
   const clues = cluesOf(moves);
   const premises = [...edgesOf(moves), ...clues.flatMap((clue) => board.explainLink(clue).premises)];
+  const crosses = crossesAmong(board, premises);
   return {
     premises,
     clues,
-    focus: crossesAmong(board, edgesOf(moves)),
-    draw: (sketch) => drawPatches(sketch, board, patches),
+    focus: [],
+    draw(sketch) {
+      drawPatches(sketch, board, patches);
+      drawCrosses(sketch, board, crosses);
+    },
     drawEnds: (sketch) => drawPatches(sketch, board, ends),
     stops: () => colouringStops(board, root, moves),
   };
@@ -171,7 +194,8 @@ function explainSealing(board, site, edge, unknown, sideOfUnknown, side) {
   const fact = [edge, EITHER ^ board.pendingMasks[0]];
   const coloured = [{ face: outside, colour: DOTTED }, ...known, { face: unknown, colour: sideOfUnknown }];
   const drawPiece = (sketch) => drawInnerFrame(sketch, grid, piece, board.type.input.nodeOffset);
-  const decisive = [...coloured, ...supposed].filter(({ face }) => [within, beyond, ...walls].includes(face));
+  const decisive = [...coloured, ...supposed].filter(({ face }) => [beyond, ...piece, ...walls].includes(face));
+  const lettered = side === STRIPED ? [within, beyond] : [within];
   return {
     key,
     premises: unique([...lines, ...edgesOf([...known, ...supposed])]),
@@ -186,11 +210,11 @@ function explainSealing(board, site, edge, unknown, sideOfUnknown, side) {
       }),
       ...spreadingStops(board, follow, coloured, supposed),
       clash(`lines:walk.sealed.${key}`, {
-        at: [placeOfFace(board, within)],
+        at: [board.placeOfSlot(edge)],
         draw(sketch) {
           drawPatches(sketch, board, decisive);
           drawPiece(sketch);
-          if (side === STRIPED) drawRing(sketch, placeOfFace(board, beyond), PATCH_RING_RADIUS);
+          lettered.forEach((face, i) => drawLetter(sketch, board, face, 'AB'[i]));
         },
       }),
     ],

@@ -10,6 +10,12 @@ const RING = { layer: OVERLAY, stroke: 'whatIf', width: 0.07 };
 
 export const TRIED_LINE = { layer: MARK, stroke: 'whatIf', width: 0.08, dash: 0.16 };
 
+/** A badge at a point. */
+export function drawLabel(sketch, x, y, text) {
+  sketch.circle(x, y, BADGE_RADIUS, BADGE);
+  sketch.text(x, y, text, BADGE_TEXT);
+}
+
 // Beside a line, and never off the board.
 const inward = (at) => (at < 0.5 ? at + 0.24 : at - 0.24);
 
@@ -17,8 +23,7 @@ const inward = (at) => (at < 0.5 ? at + 0.24 : at - 0.24);
 export function drawBadge(sketch, { x, y, w, h }, number) {
   const isEdge = w === 0 || h === 0;
   const at = isEdge ? [w ? x + w / 2 : inward(x), h ? y + h / 2 : inward(y)] : [x + w - BADGE_RADIUS, y + BADGE_RADIUS];
-  sketch.circle(...at, BADGE_RADIUS, BADGE);
-  sketch.text(...at, number, BADGE_TEXT);
+  drawLabel(sketch, ...at, number);
 }
 
 export function drawRing(sketch, place, radius) {

@@ -2,7 +2,7 @@ import { NO, YES } from '../../engine/board.js';
 import { STEP_X, STEP_Y } from '../../engine/grid.js';
 import { times } from '../../engine/lists.js';
 import { writeSlotRows } from './format.js';
-import { drawRing, TRIED_LINE } from './hintMarks.js';
+import { drawRing } from './hintMarks.js';
 import { HELPER_CROSS, PEN_LINE } from './parts.js';
 import { centreOf } from './places.js';
 import { MARK, OVERLAY, SHADE } from './sketch.js';
@@ -11,9 +11,12 @@ import { MARK, OVERLAY, SHADE } from './sketch.js';
 
 const CROSS_REACH = 0.085;
 const DOT_RING_RADIUS = 0.17;
+const TRIED_DOTS = [0.125, 0.375, 0.625, 0.875];
+const TRIED_DOT_RADIUS = 0.06;
+const TRIED_DOT = { layer: OVERLAY, fill: 'whatIf' };
 const HIGHLIGHT = { layer: SHADE, stroke: 'whatIf', width: 0.34, opacity: 0.3 };
 const FRAME_INSET = 0.12;
-export const FRAME = { layer: MARK, stroke: 'whatIf', width: 0.07 };
+const FRAME = { layer: MARK, stroke: 'whatIf', width: 0.07 };
 
 function drawLine(sketch, { x, y, w, h }, paint = PEN_LINE) {
   sketch.line(x, y, x + w, y + h, paint);
@@ -28,7 +31,9 @@ export function pointOf({ lattice: { nodes }, type }, node) {
 export function drawPointed(sketch, places) {
   for (const place of places) {
     if (place.w + place.h === 0) drawRing(sketch, place, DOT_RING_RADIUS);
-    else drawLine(sketch, place, { ...TRIED_LINE, layer: OVERLAY });
+    else
+      for (const along of TRIED_DOTS)
+        sketch.circle(place.x + along * place.w, place.y + along * place.h, TRIED_DOT_RADIUS, TRIED_DOT);
   }
 }
 
@@ -78,6 +83,13 @@ export function latticeText(columns, rows, solution, nodeText, faceText = () => 
 export function drawHighlight(sketch, board, edges) {
   for (const edge of edges) drawLine(sketch, board.placeOfSlot(edge), HIGHLIGHT);
 }
+
+/** Crosses that a proof uses, whether or not the player has marked them. */
+export function drawCrosses(sketch, board, edges) {
+  for (const edge of edges) drawCross(sketch, board.placeOfSlot(edge), HELPER_CROSS);
+}
+
+export const crossesAmong = (board, edges) => edges.filter((edge) => board.slots[edge] === NO);
 
 /** A frame just inside some squares of a grid that starts at `shift`, so that the marks on their sides stay visible. */
 export function drawInnerFrame(sketch, grid, squares, shift = 0) {

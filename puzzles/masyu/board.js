@@ -45,6 +45,6 @@ export class MasyuBoard extends LoopBoard {
   }
 
   explainLink() {
-    return { premises: [], values: {}, highlighted: [] };
+    return { premises: [], values: {}, gates: [] };
   }
 }

@@ -2,8 +2,9 @@ import { EITHER, NO, YES } from '../../engine/board.js';
 import { Flood } from '../../engine/connectivity/flood.js';
 import { range, sum, unique } from '../../engine/lists.js';
 import { agree, given } from '../../engine/walk.js';
+import { crossesAmong } from '../common/lineLook.js';
 import { DOTTED, STRIPED } from '../common/tints.js';
-import { badgeCells, crossesAmong, frameCells, tintCells, together } from './pointers.js';
+import { badgeCells, frameCells, tintCells, together } from './pointers.js';
 
 /**
  * Every line joins a dark cell of a chequerboard to a light one. An area whose cells of one colour need all that the
@@ -111,12 +112,12 @@ export const chequerboardCount = {
     const key = needed > offered ? 'lines' : 'crosses';
     const hasCrosses = board.pendingCount > needed - offered;
     const ways = striped.flatMap((cell) => board.edgesRound(cell));
-    const draw = together(
-      frameCells(board, cells),
-      tintCells(board, striped, STRIPED),
-      tintCells(board, dotted, DOTTED),
-    );
-    const counting = (group) => ({ values, draw: together(draw, badgeCells(board, group, needsOf(group))) });
+    const frame = frameCells(board, cells);
+    const draw = together(frame, tintCells(board, striped, STRIPED), tintCells(board, dotted, DOTTED));
+    const counting = (group, colour) => ({
+      values,
+      draw: together(frame, tintCells(board, group, colour), badgeCells(board, group, needsOf(group))),
+    });
     const exits = { values, premises: crossesAmong(board, ways), draw };
     const lines = range(board.pendingCount).filter((i) => board.pendingMasks[i] === YES);
     const facts = lines.map((i) => [board.pendingSlots[i], YES]);
@@ -129,8 +130,8 @@ export const chequerboardCount = {
       draw,
       walk: () => [
         given('chequer.colours', { draw }),
-        given('chequer.needed', counting(striped)),
-        given('chequer.offered', counting(dotted)),
+        given('chequer.needed', counting(striped, STRIPED)),
+        given('chequer.offered', counting(dotted, DOTTED)),
         ...(facts.length > 0 ? [(hasCrosses ? given : agree)('chequer.lines', { ...exits, facts })] : []),
         ...(hasCrosses ? [agree(facts.length > 0 ? 'chequer.usedUp' : 'chequer.crosses', exits)] : []),
       ],

@@ -1,7 +1,9 @@
 import { YES } from '../../engine/board.js';
 import { range } from '../../engine/lists.js';
+import { crossesAmong } from '../common/lineLook.js';
+import { STRIPED } from '../common/tints.js';
 import { FREE } from './freeSpace.js';
-import { crossesAmong, ringCells, together } from './pointers.js';
+import { nameTips, ringCells, tintCells, together } from './pointers.js';
 import { withTips } from './routes.js';
 
 /**
@@ -120,13 +122,21 @@ export const narrowGap = {
     const tips = pairs.flatMap((pair) => [board.tipOf(pair, 0), board.tipOf(pair, 1)]);
     const told = withTips(board, tips, freeSpace.explainWalls(room, gap));
     return {
-      ...told,
+      premises: told.premises,
       key: gap.length > 0 ? 'text' : 'shut',
       values: { pairs: pairs.map((pair) => board.labelOf(pair)), needed: pairs.length, count: gap.length },
       focus: crossesAmong(board, told.premises),
       // The outline of a dead end with a focus goes round its area.
       area: gap.length > 0 ? gap.map(board.grid.placeOf) : told.area,
-      draw: together(told.draw, ringCells(board, tips)),
+      draw: together(
+        tintCells(board, room, STRIPED),
+        nameTips(
+          board,
+          tips,
+          tips.map((tip) => board.pairAt(tip)),
+        ),
+        ringCells(board, tips),
+      ),
     };
   },
 };

@@ -1,12 +1,13 @@
 import { NO, YES } from '../../engine/board.js';
 import { STEP_X, STEP_Y } from '../../engine/grid.js';
-import { unique } from '../../engine/lists.js';
+import { cheapest, unique } from '../../engine/lists.js';
 import { clash, follow, suppose } from '../../engine/walk.js';
+import { crossesAmong } from '../common/lineLook.js';
 import { centreOf } from '../common/places.js';
-import { DOTTED, STRIPED } from '../common/tints.js';
+import { STRIPED } from '../common/tints.js';
 import { FREE } from './freeSpace.js';
-import { drawFaintPath, drawTip } from './look.js';
-import { badgeCells, crossesAmong, tintCells, together, TRAIL } from './pointers.js';
+import { drawFaintPath } from './look.js';
+import { badgeCells, nameTips, tintCells, together, TRAIL } from './pointers.js';
 
 /**
  * A rim is a walk along the edge of the free space, with the border or a group of paths always on the right.
@@ -14,7 +15,7 @@ import { badgeCells, crossesAmong, tintCells, together, TRAIL } from './pointers
  */
 
 // How far from the middle of its cells a rim is drawn.
-const RIM_REACH = 0.42;
+const RIM_REACH = 0.39;
 
 const isWay = (space, step) => space.beside[step] >= 0 && space.isTaken[space.beside[step]] === 0;
 
@@ -116,18 +117,17 @@ function proveTangle(board, extraTips) {
   const space = board.freeSpace;
   const { points, walls, cells } = traceRim(space);
   const met = cells.filter((cell) => space.waiting.subarray(0, 2).includes(space.tips[cell]));
-  // A pair that has a route goes first.
-  const ends = shortestRoute(space, met[0], met[2]).length > 0 ? met : [...met.slice(1), met[0]];
-  const route = shortestRoute(space, ends[0], ends[2]);
+  const routeOf = (order) => shortestRoute(space, order[0], order[2]);
+  const ends = cheapest([met, [...met.slice(1), met[0]]], (order) => routeOf(order).length || board.nodeCount);
+  const route = routeOf(ends);
   const [first, second] = ends.map((end) => space.tips[end]);
   const sides = [ends[1], ends[3]].map((end) => [...reachFrom(space, end, (cell) => route.includes(cell)).keys()]);
-  const { clues, premises } = board.explainTips([...ends, ...extraTips]);
-  const drawEnds = badgeCells(board, ends, 'ABCD');
+  const { premises } = board.explainTips([...ends, ...extraTips]);
+  const drawEnds = together(nameTips(board, ends, [first, second, first, second]), badgeCells(board, ends, 'ABCD'));
   const drawRim = (sketch) => sketch.polyline(points, TRAIL, true);
   const drawRoute = (sketch) => drawFaintPath(sketch, board, route, first);
   return {
     evidence: {
-      clues,
       premises: unique([...premises, ...walls]),
       values: { first: board.labelOf(first), second: board.labelOf(second) },
     },
@@ -135,7 +135,16 @@ function proveTangle(board, extraTips) {
     hasRoute: route.length > 0,
     drawOrder: together(drawRim, drawEnds),
     drawRoute,
-    drawSides: together(tintCells(board, sides[0], DOTTED), tintCells(board, sides[1], STRIPED), drawRoute, drawEnds),
+    drawSides: together(
+      tintCells(
+        board,
+        cheapest(sides, ({ length }) => length),
+        STRIPED,
+      ),
+      drawRoute,
+      drawRim,
+      drawEnds,
+    ),
   };
 }
 
@@ -190,7 +199,7 @@ export const borderOrder = {
     setTaken(space, tip, next, 0);
     const pair = board.pairAt(tip);
     const values = { ...evidence.values, pair: board.labelOf(pair) };
-    const drawEnd = (sketch) => drawTip(sketch, board, end, pair);
+    const drawEnd = nameTips(board, [end], [pair]);
     const order = { values, premises: crossesAmong(board, evidence.premises), draw: together(drawOrder, drawEnd) };
     return {
       ...evidence,

@@ -2,9 +2,9 @@ import { lowestBitIndex } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
 import { cheapest, range, unique } from '../../engine/lists.js';
 import { agree, given } from '../../engine/walk.js';
-import { drawHighlight } from '../common/lineLook.js';
+import { crossesAmong, drawHighlight } from '../common/lineLook.js';
 import { FREE, GOAL } from './freeSpace.js';
-import { crossesAmong, frameCells, ringCells, together, TRAIL } from './pointers.js';
+import { frameCells, ringCells, together, TRAIL } from './pointers.js';
 
 /** Techniques that ask how a pair's two tips can still reach each other. */
 
@@ -187,6 +187,7 @@ export const crossingCount = {
       clues: crossers.flatMap((pair) => [board.numberCells[2 * pair], board.numberCells[2 * pair + 1]]),
       premises: unique([...gates, ...lines]),
       values,
+      home: gates.flatMap((gate) => [board.from[gate], board.to[gate]]).map(board.grid.placeOf),
       draw,
       walk: () => [
         given('fence.pairs', { values, draw: together(draw, ringCells(board, tips)) }),

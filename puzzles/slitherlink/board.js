@@ -75,7 +75,7 @@ export class SlitherlinkBoard extends LoopBoard {
   }
 
   explainLink(cell) {
-    return { premises: this.sides(cell), values: { clue: this.clues[cell] }, highlighted: this.sides(cell, EITHER) };
+    return { premises: this.sides(cell), values: { clue: this.clues[cell] }, gates: this.sides(cell, EITHER) };
   }
 }
 

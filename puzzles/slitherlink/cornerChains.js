@@ -149,6 +149,8 @@ function explain(board, site, chain) {
   const needsNeighbour = links.length < chain.links.length || links.length === 1;
   return {
     ...told,
+    // An outline round a number would hide its brackets.
+    walk: told.walk.map((stop) => ({ ...stop, clues: [], area: stop.clues.map(grid.placeOf) })),
     clues: unique([...told.clues, ...(needsNeighbour ? [corners.across[cornerOf(end)] >> 2] : [])]),
     key: move,
     draw: drawCorners(

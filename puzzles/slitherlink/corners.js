@@ -1,6 +1,7 @@
 import { DOWN, gridOf, LEFT, RIGHT, UP } from '../../engine/grid.js';
 import { latticeOf } from '../../engine/lattice.js';
 import { perSize } from '../../engine/lists.js';
+import { drawLabel } from '../common/hintMarks.js';
 import { OVERLAY } from '../common/sketch.js';
 
 /** A corner is the two sides of a cell that meet at one dot. Corner `cell * 4 + k` has the sides `k` and `k + 1`. */
@@ -14,11 +15,9 @@ const OUTWARD = [
   [LEFT, UP],
 ];
 
-const BRACKET = { inset: 0.1, reach: 0.8 };
+const BRACKET = { inset: 0.12, reach: 0.66 };
 const BRACKET_PAINT = { layer: OVERLAY, stroke: 'whatIf', width: 0.06 };
-const BADGE = { inset: 0.19, radius: 0.19 };
-const BADGE_PAINT = { layer: OVERLAY + 1, fill: 'whatIf' };
-const BADGE_TEXT = { layer: OVERLAY + 1, fill: 'paper', size: 0.28, weight: 'bold' };
+const LETTER_INSET = 0.17;
 
 /** For each corner: its two sides, the corner across its dot, and the two edges that lead away. Those off the board are -1. */
 export const cornersOf = perSize((width, height) => {
@@ -50,8 +49,6 @@ export const drawCorners = (grid, corners) => (sketch) => {
     ];
     const { inset, reach } = BRACKET;
     sketch.polyline([at(reach, inset), at(inset, inset), at(inset, reach)], BRACKET_PAINT);
-    if (!letter) continue;
-    sketch.circle(...at(BADGE.inset, BADGE.inset), BADGE.radius, BADGE_PAINT);
-    sketch.text(...at(BADGE.inset, BADGE.inset), letter, BADGE_TEXT);
+    if (letter) drawLabel(sketch, ...at(LETTER_INSET, LETTER_INSET), letter);
   }
 };

@@ -21,11 +21,11 @@ function distantNumber({ clues, grid }, cell) {
 const form = (picture, key, walk) => ({ picture, key, walk });
 
 const ADJACENT_THREES = [
-  [suppose, 'threes.far', '..... .L... X3L.. .L...'],
+  [suppose, 'threes.far', '..... .L... X.L.. .L...'],
   [clash, 'threes.starved', '..... ..... ...3.'],
-  [suppose, 'threes.far', '..... ...L. ..L3X ...L.'],
+  [suppose, 'threes.far', '..... ...L. ..L.X ...L.'],
   [clash, 'threes.starved', '..... ..... .3...'],
-  [suppose, 'threes.middle', '..... .L.L. L3X3L .L.L.'],
+  [suppose, 'threes.middle', '..... .L.L. L.X.L .L.L.'],
   [clash, 'threes.ring', '?'],
   [suppose, 'threes.onward', '..L.. .XoX. ..L..'],
   [clash, 'threes.branch', '..... ..... ..... .LoL.'],
@@ -36,8 +36,8 @@ const ADJACENT_THREES = [
 
 const cornerTwo = (picture) =>
   form(picture, 'text', [
-    [suppose, 'cornerTwo.near', '.x... x.Lo. .L2X. ..X..'],
-    [suppose, 'cornerTwo.far', '.x... x.Xo. .X2L. ..L..'],
+    [suppose, 'cornerTwo.near', '.x... x.Lo. .L.X. ..X..'],
+    [suppose, 'cornerTwo.far', '.x... x.Xo. .X.L. ..L..'],
     [agree, 'cornerTwo.so', picture],
   ]);
 
@@ -120,7 +120,7 @@ export const standardPatterns = patterns(NUMBERS, { tier: 2, drawPointed }, [
     id: 'one-on-edge',
     forms: [
       form('..x.. +Lo.+ .3.1X +.+X+', 'three', [
-        [suppose, 'edge.suppose', '..... .X... L3L.. .L...'],
+        [suppose, 'edge.suppose', '..... .X... L.L.. .L...'],
         [follow, 'edge.goesOn', '..x.. ..oL.'],
         [clash, 'edge.tooMany', '..... ..... ...1.'],
         [agree, 'edge.so', '..x.. .Lo.. ...1X ...X.'],
@@ -136,7 +136,7 @@ export const widerPatterns = patterns(NUMBERS, { tier: 3, drawPointed }, [
     forms: [
       form('..... x2.3L', 'text', [
         [suppose, 'twoThree.suppose', '..... ...3X'],
-        [follow, 'twoThree.wraps', '...L. ..L3. ...L.'],
+        [follow, 'twoThree.wraps', '...L. ..L.. ...L.'],
         [follow, 'twoThree.full', '.Xo.. ..... .Xo..'],
         [clash, 'twoThree.starved', '..... x2...'],
       ]),
