@@ -37,10 +37,10 @@ export function DeviceKeys({ capturing }) {
   useEffect(() => {
     const source = Platform.isTV ? 'remote' : 'system';
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => dispatchAction('back', source));
-    TVEventControl.enableTVMenuKey();
+    if (Platform.isTV) TVEventControl.enableTVMenuKey();
     return () => {
       subscription.remove();
-      TVEventControl.disableTVMenuKey();
+      if (Platform.isTV) TVEventControl.disableTVMenuKey();
     };
   }, []);
   return keyEvents && (capturing || Platform.OS === 'ios') ? <KeyListener /> : null;
