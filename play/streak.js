@@ -1,20 +1,67 @@
-import { dayNumberOf } from './dates.js';
+// The Daily set changes at UTC midnight, and a player's day at their own. So the streak has two calendars, the local
+// dates with a first solve and the sets with one, and it lasts for as long as either has no gap.
+import { sum } from '../engine/lists.js';
+import { addDays, dayNumberOf } from './dates.js';
+import { dailyId, DAILY_SLOTS } from './puzzleIds.js';
 
-/**
- * @param streakDays The local dates on which a Daily puzzle was first solved, as keys.
- * @returns {{current: number, best: number, lastDailyDate: string | null}}
- */
-export function streakOn(streakDays, date) {
-  const dates = Object.keys(streakDays).sort();
+/** @typedef {{current: number, best: number, lastDailyDate: string | null, hasCountedToday: boolean}} Streak */
+
+// Only a journey over the date line moves a clock this far.
+const DATE_LINE_MIN = 12 * 60;
+
+const isSolved = (puzzles, id) => puzzles[id]?.bestMs !== undefined;
+
+const solvedSets = (puzzles) =>
+  Object.keys(puzzles)
+    .filter((id) => id.startsWith('daily-') && isSolved(puzzles, id))
+    .map((id) => id.slice('daily-'.length, id.lastIndexOf('-')));
+
+/** Each stretch of dates without a gap. It is alive while `today` can extend it, or after a flight west. */
+function runsOf(calendar, dates, today) {
   const runs = [];
-  for (const day of dates.map(dayNumberOf)) {
+  for (const day of [...new Set(dates)].sort().map(dayNumberOf)) {
     const run = runs[runs.length - 1];
     if (run?.last === day - 1) run.last = day;
-    else runs.push({ first: day, last: day });
+    else runs.push({ calendar, first: day, last: day });
   }
-  const today = dayNumberOf(date);
-  const longest = (some) => Math.max(0, ...some.map(({ first, last }) => last - first + 1));
-  // A run may reach past today, or start tomorrow, after a flight west.
-  const alive = runs.filter(({ first, last }) => first <= today + 1 && last >= today - 1);
-  return { current: longest(alive), best: longest(runs), lastDailyDate: dates[dates.length - 1] ?? null };
+  const now = dayNumberOf(today);
+  return runs.map((run) => ({ ...run, isAlive: run.first <= now + 1 && run.last >= now - 1 }));
+}
+
+/** Runs that share a date are one streak. */
+function chainsOf(runs) {
+  const chains = [];
+  let end = -Infinity;
+  for (const run of runs.sort((a, b) => a.first - b.first)) {
+    if (run.first > end) chains.push([]);
+    chains[chains.length - 1].push(run);
+    end = Math.max(end, run.last);
+  }
+  return chains;
+}
+
+function lengthOf(chain) {
+  const datesIn = (name) => sum(chain.map(({ calendar, first, last }) => (calendar === name ? last - first + 1 : 0)));
+  return Math.max(datesIn('local'), datesIn('sets'));
+}
+
+const longest = (chains) => Math.max(0, ...chains.map(lengthOf));
+
+/** @returns {Streak} */
+export function streakOn({ streakDays, puzzles }, { localDate, utcDate }) {
+  const days = Object.keys(streakDays).sort();
+  const chains = chainsOf([...runsOf('local', days, localDate), ...runsOf('sets', solvedSets(puzzles), utcDate)]);
+  return {
+    current: longest(chains.filter((chain) => chain.some(({ isAlive }) => isAlive))),
+    best: longest(chains),
+    lastDailyDate: days[days.length - 1] ?? null,
+    hasCountedToday: localDate in streakDays || DAILY_SLOTS.every((slot) => isSolved(puzzles, dailyId(utcDate, slot))),
+  };
+}
+
+/** The change that counts yesterday, if it is the one date missed since the clock went `shiftMin` forward; else null. */
+export function dateLineCredit({ streakDays }, localDate, shiftMin) {
+  const [skipped, played] = [addDays(localDate, -1), addDays(localDate, -2)];
+  const isDue = shiftMin >= DATE_LINE_MIN && streakDays[played] && !streakDays[skipped];
+  return isDue ? { streakDays: { [skipped]: true } } : null;
 }
