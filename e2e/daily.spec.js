@@ -69,6 +69,7 @@ test('a solved Daily starts a streak, and one left open at the change of set can
   await launch(page);
   await expect(cards(page).first()).toHaveAccessibleName(/Solved/);
   await expect(page.getByTestId('streak')).toContainText('1-day streak');
+  await expect(page.getByTestId('streak')).toContainText('Today has counted');
   await openDaily(page, 2);
   const game = await gameOn(page);
   await playByTouch(page, game, movesToSolve(game).slice(0, 1));
@@ -77,7 +78,8 @@ test('a solved Daily starts a streak, and one left open at the change of set can
   await page.clock.fastForward('12:30:00');
   await expect(cards(page)).toHaveText(Array(5).fill(/Not started/));
   await expect(page.getByText(/^New set in 23 h/)).toBeVisible();
-  await expect(page.getByTestId('left-over-2')).toBeVisible();
+  await expect(page.getByTestId('left-over-2')).toContainText('Mar 1');
+  await expect(page.getByTestId('streak')).toContainText('Solve a Daily today');
   await page.clock.fastForward(7 * DAY_MS);
   await page.getByTestId('left-over-2').tap();
   expect((await gameOn(page)).id).toBe('daily-2027-03-01-2');

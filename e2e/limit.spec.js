@@ -45,3 +45,16 @@ test('raising the limit from behind its screen leaves Settings open, and then re
   await button(page, 'Back').tap();
   await expect(page.getByRole('grid')).toBeVisible();
 });
+
+test('the limit screen, left open over midnight, leads home and uses none of the new day', async ({ page }) => {
+  await page.clock.install({ time: '2027-03-01T23:40:00Z' });
+  const used = { 'play-clock': { date: '2027-03-01', playedMs: 15 * 60000, extensionsMs: 0 } };
+  await seed(page, { ...TUTORIALS_SEEN, ...settings({ dailyLimitMin: 15 }), ...used });
+  await launch(page);
+  await page.getByTestId('daily-1').tap();
+  await expect(page.getByTestId('limit-reached')).toBeVisible();
+  await wait(page, 40);
+  await expect(page.getByTestId('home')).toBeVisible();
+  await page.getByTestId('daily-1').tap();
+  await expect(page.getByRole('grid')).toBeVisible();
+});

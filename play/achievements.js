@@ -1,7 +1,5 @@
-import { dailyId, parsePuzzleId } from './puzzleIds.js';
+import { DAILY_SLOTS, dailyId, parsePuzzleId } from './puzzleIds.js';
 import { isRanked, isSolved } from './records.js';
-
-const DAILY_SLOTS = [1, 2, 3, 4, 5];
 
 const someRecord = (test) => (view) => Object.values(view.records).some(test);
 // Personal bests come from ranked solves alone, so their keys say what has been solved without hints.

@@ -21,6 +21,10 @@ export function nextLocalMidnight(time) {
   return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1).getTime();
 }
 
+/** A date as a language writes it in short: 'Jan 6'. */
+export const dateText = (date, language) =>
+  new Date(date).toLocaleDateString(language, { month: 'short', day: 'numeric', timeZone: 'UTC' });
+
 /** A length of time as a clock shows it: '4:07', or '1:04:07'. */
 export function clockText(ms) {
   const seconds = Math.floor(ms / 1000);

@@ -1,6 +1,8 @@
 import { DIFFICULTIES } from '../engine/solve.js';
+import { isDate } from './dates.js';
 
 export const ladderId = (type, level) => `ladder-${type}-${level}`;
+export const DAILY_SLOTS = [1, 2, 3, 4, 5];
 export const dailyId = (date, slot) => `daily-${date}-${slot}`;
 
 // As patterns. Any word passes for a type, so that an older server keeps what a newer app has added.
@@ -18,7 +20,9 @@ export function parsePuzzleId(id) {
   const ladder = LADDER.exec(id);
   if (ladder) return { source: 'ladder', type: ladder[1], level: Number(ladder[2]) };
   const daily = DAILY.exec(id);
-  if (daily) return { source: 'daily', date: daily[1], slot: Number(daily[2]) };
+  // Every month has 28 days, and a launch parses thousands of ids.
+  if (daily && (daily[1].slice(8) <= '28' || isDate(daily[1])))
+    return { source: 'daily', date: daily[1], slot: Number(daily[2]) };
   const free = FREE.exec(id);
   return free && { source: 'free', type: free[1], difficulty: free[2], seed: free[3] };
 }

@@ -1,6 +1,5 @@
 import { mergeProgress } from './merge.js';
 import { parsePuzzleId } from './puzzleIds.js';
-import { streakOn } from './streak.js';
 import { hintRefund } from './wallet.js';
 
 /**
@@ -19,6 +18,10 @@ export function hintCount(progress, id, hints) {
   if (hints === 0) return {};
   return { puzzles: { [id]: { hints, ...(!isSolved(progress.puzzles[id]) && { aided: true }) } } };
 }
+
+/** A new game of a solved puzzle has a `replay`: the time to beat, and the hints that earlier games used. */
+export const markedIfReplay = (game, record) =>
+  isSolved(record) ? { ...game, replay: { bestMs: record.bestMs, hints: hintsUsedOn(record) } } : game;
 
 /** The changes that a win on local `date` makes, and what the result sheet shows. */
 export function settleWin(progress, game, date, now) {
@@ -46,14 +49,14 @@ export function settleWin(progress, game, date, now) {
     type: puzzle.type,
     difficulty: puzzle.difficulty,
     timeMs,
-    hintsUsed,
+    hintsUsed: Math.max(0, hintsUsed - (game.replay?.hints ?? 0)),
     firstSolve,
     ranked,
     solvedAt: now,
     bestMs: newBest ? timeMs : (progress.bests[key] ?? null),
     newBest,
+    puzzleBestMs: Math.min(timeMs, progress.puzzles[id]?.bestMs ?? Infinity),
     hintRefunded: Boolean(refund),
-    streak: streakOn({ ...progress.streakDays, ...change.streakDays }, date).current,
   };
   return { change, result };
 }

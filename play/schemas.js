@@ -75,6 +75,7 @@ export const gameSchema = z
     elapsedMs: z.number().check(z.gte(0)),
     timerLimitMs: z.nullable(z.number()),
     hintsUsed: count,
+    replay: z.optional(z.object({ bestMs: milliseconds, hints: count })),
     status: z.enum(['in_progress', 'solved', 'abandoned']),
     updatedAt: milliseconds,
     device: deviceId,

@@ -3,17 +3,16 @@
 import { sum } from '../engine/lists.js';
 import { addDays, dayNumberOf } from './dates.js';
 import { dailyId, DAILY_SLOTS } from './puzzleIds.js';
+import { isSolved } from './records.js';
 
 /** @typedef {{current: number, best: number, lastDailyDate: string | null, hasCountedToday: boolean}} Streak */
 
 // Only a journey over the date line moves a clock this far.
 const DATE_LINE_MIN = 12 * 60;
 
-const isSolved = (puzzles, id) => puzzles[id]?.bestMs !== undefined;
-
 const solvedSets = (puzzles) =>
   Object.keys(puzzles)
-    .filter((id) => id.startsWith('daily-') && isSolved(puzzles, id))
+    .filter((id) => id.startsWith('daily-') && isSolved(puzzles[id]))
     .map((id) => id.slice('daily-'.length, id.lastIndexOf('-')));
 
 /** Each stretch of dates without a gap. It is alive while `today` can extend it, or after a flight west. */
@@ -55,7 +54,7 @@ export function streakOn({ streakDays, puzzles }, { localDate, utcDate }) {
     current: longest(chains.filter((chain) => chain.some(({ isAlive }) => isAlive))),
     best: longest(chains),
     lastDailyDate: days[days.length - 1] ?? null,
-    hasCountedToday: localDate in streakDays || DAILY_SLOTS.every((slot) => isSolved(puzzles, dailyId(utcDate, slot))),
+    hasCountedToday: localDate in streakDays || DAILY_SLOTS.every((slot) => isSolved(puzzles[dailyId(utcDate, slot)])),
   };
 }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
 import { Message } from '../components/Message.js';
@@ -24,11 +24,15 @@ export function LimitReachedScreen({ navigation }) {
   }, [navigation]);
 
   const blocked = useProgress((progress) => progress.playLeftMs === 0);
+  const [blockedDate] = useState(() => useToday.getState().localDate);
   // Going back closes the top screen, which is Settings while the limit is being changed there.
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFocused && !blocked) navigation.goBack();
-  }, [isFocused, blocked, navigation]);
+    if (!isFocused || blocked) return;
+    // Nobody may be there at midnight, and the puzzle's clock would use up the new day.
+    if (useToday.getState().localDate === blockedDate) navigation.goBack();
+    else navigation.popToTop();
+  }, [isFocused, blocked, blockedDate, navigation]);
 
   return (
     <Message

@@ -8,6 +8,7 @@ import { createSettings } from './settings.js';
 import { createShop } from './shop.js';
 import { createSync } from './sync.js';
 import { createToday } from './today.js';
+import { watchTravel } from './travel.js';
 import { createVault } from './vault.js';
 
 const DEVICE_KEY = 'device';
@@ -49,6 +50,7 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now,
     await games.load(keys);
     // Progress and games merge safely however old they are. An old queue or clock would be wrong.
     await vault.offerSetAside(keys, (key, text) => [ledger, games].forEach((part) => part.adopt(key, text)));
+    await watchTravel(parts);
     vault.recoverInto(adopt);
     refetchSetAside(vault.useSaveStatus.getState(), { setAside: [] });
     vault.useSaveStatus.subscribe(refetchSetAside);

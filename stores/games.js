@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { isClosed, isNewer, stampAfter } from '../play/merge.js';
-import { hintCount, hintsUsedOn } from '../play/records.js';
+import { hintCount, hintsUsedOn, markedIfReplay } from '../play/records.js';
 import { gameSchema, gameSummarySchema, puzzleId } from '../play/schemas.js';
 import { decode } from './vault.js';
 
@@ -101,7 +101,7 @@ export function createGames({ vault, ledger, outbox, device, now, isPlayable }) 
       // A blank game in its place would go on to replace it on the player's other devices.
       if (index()[id]) throw new Error(`The saved game ${id} could not be read`);
       // Stamped as early as can be, a blank board beats no move.
-      return keep(stamped(withHintCount(await makeGame()), 0));
+      return keep(stamped(withHintCount(markedIfReplay(await makeGame(), recordOf(id))), 0));
     },
 
     /** Gives up games by id, on every linked device. Their hint counts stay. */

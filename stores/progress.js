@@ -23,7 +23,7 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
       bests: progress.bests,
       tutorialsSeen: progress.tutorials,
       wallet: walletOn(progress, day),
-      streak: streakOn(progress.streakDays, day),
+      streak: streakOn(progress, today.useToday.getState()),
       entitlements: entitlementsOf(progress),
     };
   }
@@ -52,13 +52,13 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
       return true;
     },
 
-    /** Records a win and drops the saved game. Returns what the result sheet shows (see `settleWin`). */
+    /** Records a win and drops the saved game. Returns what the result sheet shows (see `settleWin`), and whether a board will get it. */
     finish(game) {
       const { change, result } = settleWin(ledger.get(), game, localDate(), now());
       ledger.change(change);
       games.close(game.id);
-      onWin(result);
-      return result;
+      const won = { ...result, streak: useProgress.getState().streak.current };
+      return { ...won, sent: Boolean(onWin(won)) };
     },
 
     markTutorialSeen: (type) => ledger.change({ tutorials: { [type]: true } }),

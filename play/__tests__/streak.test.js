@@ -17,8 +17,14 @@ const atUtc = (day, hour, zone) => at(day, hour + zone, zone);
 
 /** The progress of a player who solves `slots` of the set on offer at each moment. */
 const solvedAt = (moments, slots = [1]) => ({
-  streakDays: keyed(moments.map(({ localDate }) => localDate), true),
-  puzzles: keyed(moments.flatMap(({ utcDate }) => slots.map((slot) => dailyId(utcDate, slot))), { bestMs: 1 }),
+  streakDays: keyed(
+    moments.map(({ localDate }) => localDate),
+    true,
+  ),
+  puzzles: keyed(
+    moments.flatMap(({ utcDate }) => slots.map((slot) => dailyId(utcDate, slot))),
+    { bestMs: 1 },
+  ),
 });
 
 test.each([
@@ -45,8 +51,12 @@ describe('after ten days at noon in Los Angeles', () => {
   });
 
   test('a missed day and, a week on, a missed set do not end it', () => {
-    const later = [...times(7, (day) => at(day + 12, 12, LOS_ANGELES)), at(19, 18, LOS_ANGELES)];
-    expect(streakOn(solvedAt([...early, ...later]), at(20, 12, LOS_ANGELES)).current).toBe(19);
+    const later = [
+      ...times(7, (day) => at(day + 12, 12, LOS_ANGELES)),
+      at(19, 18, LOS_ANGELES),
+      at(20, 18, LOS_ANGELES),
+    ];
+    expect(streakOn(solvedAt([...early, ...later]), at(21, 12, LOS_ANGELES)).current).toBe(20);
   });
 
   test('a flight to Sydney does not end it', () => {

@@ -19,6 +19,7 @@ import { Sheets } from './Sheets.js';
 import { StatusStrip } from './StatusStrip.js';
 import { useCommands } from './useCommands.js';
 import { useKeys } from './useKeys.js';
+import { useSubtitle } from './useSubtitle.js';
 
 function onAppState(listener) {
   const subscription = AppState.addEventListener('change', listener);
@@ -63,12 +64,7 @@ export function Play({ session, params }) {
   useKeys(session, commands, toolsRef, isFocused);
 
   const { puzzle } = session.getState().game;
-  const subtitle = t(`subtitle.${params.source}`, {
-    ...params,
-    difficulty: t(`app:difficulty.${puzzle.difficulty}`),
-    width: puzzle.width,
-    height: puzzle.height,
-  });
+  const subtitle = useSubtitle(session.getState().game, params);
   const settings = <IconButton icon="cog-outline" label={t('app:settings.title')} onPress={commands.settings} />;
   return (
     <Layout

@@ -72,10 +72,31 @@ export function NextButton({ session, commands }) {
   );
 }
 
+function rankingKey({ firstSolve, ranked, sent }) {
+  if (!firstSolve) return 'result.repeated';
+  if (!ranked) return 'result.hinted';
+  return sent ? 'result.ranked' : 'result.unsent';
+}
+
+/** A first solve is held against the best of its type and difficulty, and a replay against the puzzle's own. */
+function Best({ result: { firstSolve, bestMs, newBest, puzzleBestMs } }) {
+  const { t } = useTranslation('puzzle');
+  if (!firstSolve) return <Figure name={t('result.puzzleBest')} value={clockText(puzzleBestMs)} />;
+  if (bestMs === null) return <Figure name={t('result.best')} value={t('result.noBest')} variant="label" />;
+  return (
+    <Figure
+      name={t(newBest ? 'result.newBest' : 'result.best')}
+      value={clockText(bestMs)}
+      tone={newBest ? 'success' : undefined}
+    />
+  );
+}
+
 export function ResultSheet({ session, commands, subtitle }) {
   const { t } = useTranslation('puzzle');
   const { result } = session.getState();
-  const { timeMs, hintsUsed, bestMs, newBest, ranked, firstSolve } = result;
+  const { timeMs, hintsUsed, firstSolve } = result;
+  const kind = { name: t(`${result.type}:name`), difficulty: t(`app:difficulty.${result.difficulty}`) };
   const { margins } = useSideBySide(session.getState().game.puzzle);
   const close = () => session.showSheet(null);
   return (
@@ -102,17 +123,17 @@ export function ResultSheet({ session, commands, subtitle }) {
       <View style={styles.figures}>
         <Figure name={t('result.time')} value={clockText(timeMs)} />
         <Figure name={t('result.hints')} value={hintsUsed} />
-        <Figure
-          name={t(newBest ? 'result.newBest' : 'result.best')}
-          value={bestMs === null ? t('result.noBest') : clockText(bestMs)}
-          variant={bestMs === null ? 'label' : undefined}
-          tone={newBest ? 'success' : undefined}
-        />
+        <Best result={result} />
       </View>
+      {firstSolve && (
+        <Text variant="caption" tone="muted" center>
+          {t('result.bestCovers', kind)}
+        </Text>
+      )}
       {result.source === 'daily' && <Day result={result} />}
       <View>
         <Text variant="caption" tone="muted" center>
-          {t(ranked ? 'result.ranked' : firstSolve ? 'result.hinted' : 'result.repeated')}
+          {t(rankingKey(result))}
         </Text>
         {result.hintRefunded && (
           <Text variant="caption" tone="success" center>

@@ -7,6 +7,7 @@ import { SectionTitle } from '../../components/Section.js';
 import { CardStatus, TypeCard, TypeCards } from '../../components/TypeCard.js';
 import { useTimeUntil } from '../../hooks/useTimeUntil.js';
 import { dailyPlan, isLeftOver } from '../../play/daily.js';
+import { clockText, dateText } from '../../play/dates.js';
 import { dailyId, parsePuzzleId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
 import { openGameIds, useGames, useProgress, useToday } from '../../stores/index.js';
@@ -25,15 +26,18 @@ function useLeftOver(today) {
       .slice(0, MOST_LEFT_OVER);
   return useGames(useShallow(pick))
     .map(parsePuzzleId)
-    .map(({ date, slot }) => ({ ...dailyPlan(date)[slot - 1], date, state: 'started' }));
+    .map(({ date, slot }) => ({ ...dailyPlan(date)[slot - 1], date, state: 'started', isDated: true }));
 }
 
-const DailyCard = memo(function DailyCard({ date, slot, type: typeId, difficulty, state, isNext, testID }) {
-  const { t } = useTranslation();
+const DailyCard = memo(function DailyCard({ date, slot, type: typeId, difficulty, state, isDated, isNext, testID }) {
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const type = typeById(typeId);
   const isUnknown = useProgress(({ tutorialsSeen }) => !tutorialsSeen[typeId]);
+  const bestMs = useProgress(({ records }) => records[dailyId(date, slot)]?.bestMs);
   const values = {
+    date: isDated && dateText(date, i18n.language),
+    time: state === 'solved' && clockText(bestMs),
     name: t(`${typeId}:name`),
     difficulty: t(`difficulty.${difficulty}`),
     state: t(`daily.state.${state}`),
@@ -44,14 +48,22 @@ const DailyCard = memo(function DailyCard({ date, slot, type: typeId, difficulty
       type={type}
       tagline={isUnknown}
       done={state === 'solved'}
-      aria-label={t('daily.card', values)}
+      aria-label={t(isDated ? 'daily.datedCard' : 'daily.card', values)}
       onPress={() => navigation.navigate('Puzzle', { source: 'daily', date, slot })}
       {...(isNext && FIRST_FOCUS)}
     >
       {state === 'started' ? (
-        <CardStatus type={type} action={t('home.continue')} detail={values.difficulty} />
+        <CardStatus
+          type={type}
+          action={t('home.continue')}
+          detail={isDated ? t('daily.dated', values) : values.difficulty}
+        />
       ) : (
-        <CardStatus type={type} action={isNext && t('home.play')} detail={t('daily.detail', values)} />
+        <CardStatus
+          type={type}
+          action={isNext && t('home.play')}
+          detail={t(state === 'solved' ? 'daily.solvedIn' : 'daily.detail', values)}
+        />
       )}
     </TypeCard>
   );

@@ -22,15 +22,26 @@ const STANDING_WIDTH = 330;
 function Streak() {
   const { t } = useTranslation();
   const textScale = useTextScale();
-  const { current, best } = useProgress((progress) => progress.streak);
+  const { current, best, hasCountedToday } = useProgress((progress) => progress.streak);
+  const isRunning = current > 0;
+  const isSafe = isRunning && hasCountedToday;
+  const notes = [
+    isRunning && t(isSafe ? 'home.todayCounted' : 'home.todayOpen'),
+    best > current && t('home.bestStreak', { count: best }),
+    best === 0 && t('home.startStreak'),
+  ];
   return (
     <View testID="streak" style={[styles.streak, { flexBasis: scaled(STREAK_WIDTH) * textScale }]}>
-      <Icon name="fire" size={26} tone={current > 0 ? 'primary' : 'muted'} />
+      <Icon name="fire" size={26} tone={isSafe ? 'primary' : 'muted'} />
       <View style={styles.shrink}>
-        <Text variant="label">{current > 0 ? t('home.streak', { count: current }) : t('home.noStreak')}</Text>
-        <Text variant="caption" tone="muted">
-          {best > 0 ? t('home.bestStreak', { count: best }) : t('home.startStreak')}
+        <Text variant="label">
+          {isRunning ? t('home.streak', { count: current }) : t(best > 0 ? 'home.streakEnded' : 'home.noStreak')}
         </Text>
+        {notes.filter(Boolean).map((note) => (
+          <Text key={note} variant="caption" tone="muted">
+            {note}
+          </Text>
+        ))}
       </View>
     </View>
   );

@@ -56,6 +56,24 @@ describe('results', () => {
     expect(device.solve('free-akari-hard-x', { hintsUsed: 1 })).toMatchObject({ bestMs: null });
   });
 
+  test('a replay counts its own hints, and is held against the puzzle’s own best time', async () => {
+    spend(device, 1);
+    device.solve(LEVEL, { elapsedMs: 9000 });
+    const replay = async (elapsedMs, hints) => {
+      const game = await device.open(LEVEL);
+      spend(device, hints);
+      return device.progress.finish({ ...game, elapsedMs });
+    };
+    expect(await replay(9500, 0)).toMatchObject({ hintsUsed: 0, puzzleBestMs: 9000 });
+    expect(await replay(7000, 2)).toMatchObject({ hintsUsed: 2, puzzleBestMs: 7000 });
+  });
+
+  test('a win is sent to a board only with the game center on', () => {
+    expect(device.solve(LEVEL)).toMatchObject({ ranked: true, sent: false });
+    device.settings.update({ gameCenter: true });
+    expect([device.solve('ladder-akari-2').sent, device.solve('ladder-akari-2').sent]).toEqual([true, false]);
+  });
+
   test('a hint on a replay leaves the rank alone', () => {
     device.solve(LEVEL);
     spend(device, 1);
@@ -93,7 +111,26 @@ describe('the date', () => {
     await device.stores.suspend();
     jest.setSystemTime(localTime(9, 12));
     device.stores.resume();
-    expect(device.progress.streak).toEqual({ current: 0, best: 2, lastDailyDate: '2027-01-07' });
+    expect(device.progress.streak).toEqual({
+      current: 0,
+      best: 2,
+      lastDailyDate: '2027-01-07',
+      hasCountedToday: false,
+    });
+  });
+
+  test('a flight over the date line keeps the streak, once', async () => {
+    const zone = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(8 * 60);
+    jest.setSystemTime(Date.parse('2027-01-10T09:00-08:00'));
+    device.solve('daily-2027-01-10-1');
+    await device.stores.suspend();
+    zone.mockReturnValue(-11 * 60);
+    jest.setSystemTime(Date.parse('2027-01-12T20:00+11:00'));
+    const landed = await device.crash();
+    jest.setSystemTime(Date.parse('2027-01-13T20:00+11:00'));
+    const dayAfter = await landed.relaunch();
+    zone.mockRestore();
+    expect([landed.progress.streak.current, dayAfter.progress.streak.current]).toEqual([2, 0]);
   });
 
   test('replaying a Daily the next day does not extend the streak', () => {
