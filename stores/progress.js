@@ -58,7 +58,7 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
       ledger.change(change);
       games.close(game.id);
       const won = { ...result, streak: useProgress.getState().streak.current };
-      return { ...won, sent: Boolean(onWin(won)) };
+      return { ...won, sent: onWin(won) };
     },
 
     markTutorialSeen: (type) => ledger.change({ tutorials: { [type]: true } }),

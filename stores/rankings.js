@@ -28,8 +28,9 @@ export function createRankings({ outbox, useSettings, useProgress }) {
     queueScores(fresh.map((id) => ({ board: `achievement-${id}`, score: 1 })));
   }
 
+  /** Whether a board will get the result. */
   function onWin({ puzzleId, type, difficulty, timeMs, hintsUsed, firstSolve, streak }) {
-    if (!useSettings.getState().gameCenter) return;
+    if (!useSettings.getState().gameCenter) return false;
     queueAchievements();
     // The schema admits only a first solve without hints.
     const { data: result } = resultSchema.safeParse({
@@ -41,7 +42,7 @@ export function createRankings({ outbox, useSettings, useProgress }) {
       firstSolve,
       streak,
     });
-    if (!result) return;
+    if (!result) return false;
     outbox.set({ results: [...outbox.get().results, result] });
     queueScores(
       boardValuesOf(result).map(({ board, value }) => ({
@@ -49,6 +50,7 @@ export function createRankings({ outbox, useSettings, useProgress }) {
         score: familyOf(board).total === 'count' ? rankedLevels(useProgress.getState().records, board) : value,
       })),
     );
+    return true;
   }
 
   const watchSetting = () =>
