@@ -4,6 +4,7 @@ import jwt from '@fastify/jwt';
 import rateLimit from '@fastify/rate-limit';
 import fastify from 'fastify';
 import * as z from 'zod';
+import { addressOf, createStorageLimit } from './addresses.js';
 import { deviceRoutes, openRoutes } from './routes.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -34,7 +35,13 @@ export async function buildApp(db, { tokenSecret, proxyHops, rateLimitScale }) {
   });
   const hash = (text) => createHmac('sha256', tokenSecret).update(text).digest('hex');
   const perMinute = (calls) => ({ rateLimit: { max: calls * rateLimitScale, timeWindow: 60000 } });
+  const keyOf = (request) => hash(addressOf(request));
+  const charge = createStorageLimit(rateLimitScale);
 
+  app.decorateRequest('chargeBytes', function (bytes) {
+    return charge(keyOf(this), bytes);
+  });
+  app.addHook('onSend', async (request, reply) => void reply.header('cache-control', 'no-store'));
   app.setValidatorCompiler(validatorFor);
   app.setErrorHandler(answerError);
   // Any origin may call: there are no cookies, and a token is sent only by the app that holds it.
@@ -42,7 +49,7 @@ export async function buildApp(db, { tokenSecret, proxyHops, rateLimitScale }) {
   await app.register(jwt, { secret: tokenSecret });
   await app.register(rateLimit, {
     ...perMinute(600).rateLimit,
-    keyGenerator: (request) => hash(rateLimit.normalizeIP(request.ip)),
+    keyGenerator: keyOf,
   });
   await app.register(async (scope) => openRoutes(scope, { db, perMinute }));
   await app.register(async (scope) => deviceRoutes(scope, { db, perMinute, hash }));

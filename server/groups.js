@@ -49,6 +49,7 @@ export const withGroup = (db, device, work) =>
     const { seq, size } = group;
     const answer = await work(trx, group);
     if (group.seq !== seq || group.size !== size) await saveGroup(trx, group);
+    if (group.size > size) await device.chargeBytes(group.size - size);
     return answer;
   });
 

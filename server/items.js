@@ -1,5 +1,6 @@
 // A group's synced data: one row a progress entry or open game, named '<section>/<key>' and numbered in order of change.
 import { alteredBy, entriesOf, isClosed, isNewer, progressOf } from '../play/merge.js';
+import { checkEntry } from './plausibility.js';
 import { withdrawResults } from './scores.js';
 
 const GAME_SECTION = 'games';
@@ -44,6 +45,7 @@ async function writeItems(trx, group, entries) {
   await deleteItems(trx, group, entries);
   const rows = entries.map((entry) => {
     const body = JSON.stringify(entry[2]);
+    checkEntry(entry, body.length);
     return { group_id: group.id, name: nameOf(entry), seq: ++group.seq, size: body.length + ROW_SIZE, body };
   });
   await trx.insertInto('items').values(rows).execute();

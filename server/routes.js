@@ -7,10 +7,13 @@ import { findDevice, registerDevice } from './devices.js';
 import { countDevices, deleteGroup, withGroup } from './groups.js';
 import { changesAfter, putGames, putProgress, readItems } from './items.js';
 import { issueCode, joinGroup, leaveGroup } from './linking.js';
+import { checkResult } from './plausibility.js';
 import { refusal } from './refusal.js';
 import { addResult, readBoard } from './scores.js';
 
 const MAX_GAMES_A_CALL = 50;
+// What a new device and its group count as, against the address's daily share.
+const DEVICE_BYTES = 4000;
 const TOKEN_LIFE = '30d';
 
 const registration = z.strictObject({
@@ -37,8 +40,9 @@ export function openRoutes(app, { db, perMinute }) {
     return { ok: true };
   });
 
-  app.post('/devices', { schema: { body: registration }, config: perMinute(30) }, async ({ body }) => {
-    const { id, secret } = await registerDevice(db, body.secret);
+  app.post('/devices', { schema: { body: registration }, config: perMinute(30) }, async (request) => {
+    if (!request.body.secret) await request.chargeBytes(DEVICE_BYTES);
+    const { id, secret } = await registerDevice(db, request.body.secret);
     return { token: app.jwt.sign({ sub: id }, { expiresIn: TOKEN_LIFE }), secret };
   });
 }
@@ -51,7 +55,7 @@ export function deviceRoutes(app, { db, perMinute, hash }) {
     const { sub } = await request.jwtVerify().catch(() => {
       throw refusal(401, 'The token is missing, wrong or out of date.');
     });
-    request.device = await findDevice(db, sub);
+    request.device = { ...(await findDevice(db, sub)), chargeBytes: (bytes) => request.chargeBytes(bytes) };
   });
 
   app.put(
@@ -83,7 +87,8 @@ export function deviceRoutes(app, { db, perMinute, hash }) {
     return { ...page, cursor: `${groupId}.${seq}`, restarted, devices: await countDevices(db, groupId) };
   });
 
-  app.post('/results', { schema: { body: resultSchema } }, ({ body, device }) =>
+  const preHandler = async ({ body }) => checkResult(body);
+  app.post('/results', { schema: { body: resultSchema }, preHandler }, ({ body, device }) =>
     withGroup(db, device, async (trx, group) => {
       const { puzzles } = await readItems(trx, group, [['puzzles', body.puzzleId]]);
       if (puzzles?.[body.puzzleId].aided) throw refusal(409, 'A hint was used on this puzzle.');

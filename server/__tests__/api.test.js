@@ -280,7 +280,7 @@ describe.each(DATABASES)('on %s', (database) => {
 
     test('times rank upwards, levels and streaks downwards, and a repeat counts once', async () => {
       await ann.call('POST /results', rankedResult(DAILY, { timeMs: 9000, streak: 4 }));
-      await ann.call('POST /results', rankedResult(DAILY, { timeMs: 1, streak: 99 }));
+      await ann.call('POST /results', rankedResult(DAILY, { timeMs: 1000, streak: 5 }));
       await bob.call('POST /results', rankedResult(DAILY, { timeMs: 7000, streak: 2 }));
       for (const level of [1, 2, 2])
         await ann.call('POST /results', rankedResult(`ladder-akari-${level}`, { timeMs: 5000 }));
@@ -299,7 +299,7 @@ describe.each(DATABASES)('on %s', (database) => {
       ]);
       expect(await rows('time-akari-easy')).toEqual([
         [1, 5000, true],
-        [2, 7000, false],
+        [2, 60000, false],
       ]);
       expect((await board(bob, 'streak')).you).toEqual({
         rank: 2,
@@ -309,15 +309,18 @@ describe.each(DATABASES)('on %s', (database) => {
     });
 
     test('a hint takes the rank away, whether it arrives before the result or after', async () => {
-      await ann.call('POST /results', rankedResult(LEVEL, { timeMs: 5 }));
-      await ann.call('POST /results', rankedResult('ladder-akari-2', { timeMs: 9 }));
+      await ann.call('POST /results', rankedResult(LEVEL, { timeMs: 500 }));
+      await ann.call('POST /results', rankedResult('ladder-akari-2', { timeMs: 900 }));
       await ann.call('PUT /sync/progress', solved(LEVEL, { hints: 1, aided: true }));
       expect((await ann.call('POST /results', rankedResult(LEVEL))).status).toBe(409);
-      expect([await rows('ladder-akari'), await rows('time-akari-easy')]).toEqual([[[1, 1, true]], [[1, 9, true]]]);
+      expect([await rows('ladder-akari'), await rows('time-akari-easy')]).toEqual([[[1, 1, true]], [[1, 900, true]]]);
     });
 
     test('a board shows fifty, shares tied ranks, and counts the player’s rank up to 1,000', async () => {
-      const others = Array.from({ length: 1100 }, (_, index) => ({ id: `other${index}`, place: 2 + 2 * (index >> 1) }));
+      const others = Array.from({ length: 1100 }, (_, index) => ({
+        id: `other${index}`,
+        place: 1002 + 2 * (index >> 1),
+      }));
       await db
         .insertInto('groups')
         .values(others.map(({ id }) => ({ id, alias: id, seq: 0, size: 0 })))
@@ -326,7 +329,7 @@ describe.each(DATABASES)('on %s', (database) => {
         .insertInto('scores')
         .values(others.map(({ id, place }) => ({ group_id: id, board: DAILY, place })))
         .execute();
-      await ann.call('POST /results', rankedResult(DAILY, { timeMs: 101 }));
+      await ann.call('POST /results', rankedResult(DAILY, { timeMs: 1101 }));
       await bob.call('POST /results', rankedResult(DAILY, { timeMs: 5000 }));
       const { entries, you } = await board(ann, DAILY);
       expect([entries.length, entries.slice(0, 3).map(({ rank }) => rank), you.rank]).toEqual([50, [1, 1, 3], 101]);

@@ -7,6 +7,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
+import { planOf } from '../plausibility.js';
 
 export const DATABASES = ['SQLite', 'PostgreSQL'];
 const MAIN = fileURLToPath(new URL('../main.js', import.meta.url));
@@ -59,11 +60,12 @@ export async function createSite(database, clusterUrl = process.env.TEST_POSTGRE
 }
 
 /** `call('PUT /sync/games', body)` resolves to `{status, body}`. A string is sent as it is. */
-export const caller = (server, token) => async (route, body) => {
+export const caller = (server, token, headers) => async (route, body) => {
   const [method, path] = route.split(' ');
   const response = await fetch(server.url + path, {
     method,
     headers: {
+      ...headers,
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body !== undefined && { 'content-type': 'application/json' }),
     },
@@ -90,8 +92,7 @@ export async function pullAll(call, cursor) {
 
 export const rankedResult = (puzzleId, fields) => ({
   puzzleId,
-  type: 'akari',
-  difficulty: 'easy',
+  ...planOf(puzzleId),
   timeMs: 60000,
   hintsUsed: 0,
   firstSolve: true,
