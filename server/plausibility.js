@@ -11,7 +11,8 @@ const FIRST_DAY = '2027-01-01';
 const LEAST_TIME_MS = [250, 500, 1000, 1500, 2000];
 
 const MOST_CREDITS = 5000;
-const MOST_BYTES = { games: 500e3, purchases: 250e3 };
+// A game is replaced and never merged, so the limit on a body bounds it.
+const MOST_BYTES = { games: Infinity, purchases: 250e3 };
 const MOST_BYTES_ELSEWHERE = 32e3;
 
 /** For each source, the type and difficulty that a parsed id stands for. */
