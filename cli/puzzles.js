@@ -58,7 +58,7 @@ command(
   'solve puzzles step by step, and explain each step',
   async () => (await import('./solve.js')).printSolved,
 )
-  .argument('[file]', 'one puzzle as JSON a line (default: standard input)')
+  .argument('[file]', 'puzzles as JSON, Sudoku text or puzz.link URLs (default: standard input)')
   .addOption(oneOf('--lang <language>', 'the language of the explanations', languages()).default('en'));
 
 const fail = ({ message }) => program.error(`error: ${message}`);

@@ -1,20 +1,17 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
-import { ZodError } from 'zod';
 import { grade } from '../engine/grade.js';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { targetsOf } from '../play/hints/picture.js';
 import { placeName, stepSentence, techniqueName, walkSentences } from '../play/hints/words.js';
+import { createReader, LONGEST_LINE } from '../play/import/reader.js';
+import { refusalSentence } from '../play/import/refusal.js';
 import { boardOf } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
 import { printLine } from './output.js';
 import { outputProgressBar } from './progress.js';
-import { parsePuzzle } from './puzzleSchema.js';
 import { remembering, translator } from './translator.js';
-
-// Twenty times the longest line that a 30×30 board needs.
-const LONGEST_LINE = 1_000_000;
 
 function reportOf(puzzle, t) {
   const type = typeById(puzzle.type);
@@ -30,30 +27,18 @@ function reportOf(puzzle, t) {
   }));
   const solution = type.writeSolution(board);
   const difficulty = DIFFICULTIES[tier - 1];
-  return { id: puzzle.id, status, difficulty, score, stepCount: steps.length, solution, steps: told };
+  const note = status !== 'solved' && puzzle.caveat ? t(`import:caveat.${puzzle.caveat}`) : undefined;
+  return { id: puzzle.id, status, difficulty, score, stepCount: steps.length, solution, steps: told, note };
 }
 
-function reportText(puzzle, { status, difficulty, score, solution, steps }) {
+function reportText(puzzle, { status, difficulty, score, solution, steps, note }) {
   const lines = steps.flatMap(({ name, where, text, walk = [] }, index) => [
     `${index + 1}. ${name} (${where}): ${text}`,
     ...walk.map((sentence, part) => `    ${part + 1}) ${sentence}`),
   ]);
   const { look } = typeById(puzzle.type);
   const verdict = `${puzzle.type}: ${status} (${difficulty}, score ${score}, ${steps.length} steps)`;
-  return `${[look.text(puzzle, null), lines.join('\n'), look.text(puzzle, solution), verdict].filter(Boolean).join('\n\n')}\n`;
-}
-
-/** The puzzle on a line, or the `error` that keeps it from being one. */
-function readLine(line) {
-  if (line.length > LONGEST_LINE) return { error: `the line is longer than ${LONGEST_LINE} characters` };
-  try {
-    return { puzzle: parsePuzzle(JSON.parse(line)) };
-  } catch (error) {
-    if (!(error instanceof ZodError))
-      return { error: `not JSON (each puzzle must be on one line, in UTF-8): ${error.message}` };
-    const [{ path, message }] = error.issues;
-    return { error: `${path.join('.') || 'puzzle'}: ${message}` };
-  }
+  return `${[look.text(puzzle, null), lines.join('\n'), look.text(puzzle, solution), verdict, note].filter(Boolean).join('\n\n')}\n`;
 }
 
 /** Drops the middle of a line that is already too long, so that it is refused without being held in memory. */
@@ -72,20 +57,19 @@ export async function printSolved(file, { json, lang }) {
   const source = file && file !== '-' ? createReadStream(file) : process.stdin;
   const input = Readable.from(withLinesClipped(source.setEncoding('utf8')));
   const bar = outputProgressBar('Solving');
-  let number = 0;
-  try {
-    for await (const line of createInterface({ input, crlfDelay: Infinity })) {
-      number++;
-      // Trimming also takes off a byte-order mark.
-      if (line.trim() === '') continue;
-      const { puzzle, error } = readLine(line.trim());
+  const reader = createReader();
+  async function printAll(entries) {
+    for (const { line, puzzle, refusal } of entries) {
+      const error = refusal && t('import:at.line', { line, cause: refusalSentence(t, refusal) });
       if (error) process.exitCode = 1;
-      const report = error ? { status: 'invalid', error: `line ${number}: ${error}` } : reportOf(puzzle, t);
-      await printLine(
-        json ? JSON.stringify(report) : error ? `invalid: ${report.error}\n` : reportText(puzzle, report),
-      );
+      const report = error ? { status: 'invalid', error } : reportOf(puzzle, t);
+      await printLine(json ? JSON.stringify(report) : error ? `invalid: ${error}\n` : reportText(puzzle, report));
       bar.increment();
     }
+  }
+  try {
+    for await (const line of createInterface({ input, crlfDelay: Infinity })) await printAll(reader.take(line));
+    await printAll(reader.end());
   } finally {
     bar.stop();
   }

@@ -95,7 +95,14 @@ describe('solve', () => {
       SOLVABLE.replace('"width":1', '"width":31'),
     ];
     const { status, lines } = puzzles('solve --json', [...bad, SOLVABLE].join('\n'));
-    const causes = [/line 1: not JSON/, /expected object/, /type/, /givens.points.0.0/, /givens.points/, /width.*30/];
+    const causes = [
+      /line 1: .*not JSON/,
+      /line 2: .*no puzzle/,
+      /type/,
+      /givens.points, row 1, column 1: .* 0 to 4/,
+      /givens.points/,
+      /width.*30/,
+    ];
     expect(lines).toMatchObject([
       ...causes.map((cause) => ({ status: 'invalid', error: expect.stringMatching(cause) })),
       { status: 'solved' },
@@ -114,11 +121,22 @@ describe('solve', () => {
     ]);
   });
 
-  test.each([
-    ['indented', JSON.stringify(JSON.parse(SOLVABLE), null, 2)],
-    ['UTF-16', Buffer.from(`\uFEFF${SOLVABLE}`, 'utf16le')],
-  ])('says how to save a file that is %s', (name, input) => {
-    expect(puzzles('solve --json', input).lines[0].error).toContain('on one line, in UTF-8');
+  test('reads indented JSON and arrays', () => {
+    const indented = (json) => JSON.stringify(json, null, 2);
+    const puzzle = JSON.parse(SOLVABLE);
+    expect(puzzles('solve --json', `${indented(puzzle)}\n${indented([puzzle, puzzle])}`).stdout).toBe(
+      puzzles('solve --json', [SOLVABLE, SOLVABLE, SOLVABLE].join('\n')).stdout,
+    );
+  });
+
+  test('says how to save a file that is UTF-16', () => {
+    expect(puzzles('solve --json', Buffer.from(`\uFEFF${SOLVABLE}`, 'utf16le')).lines[0].error).toContain('UTF-8');
+  });
+
+  test('says why a linked Numberlink may fail, and refuses a line of endless runs', () => {
+    const endless = { type: 'nonogram', width: 1, height: 1, givens: { rows: [Array(2e5).fill(1)], cols: [[1]] } };
+    const { stdout } = puzzles('solve', `https://puzz.link/p?numlin/3/3/1g1l\n${JSON.stringify(endless)}`);
+    expect(stdout).toMatch(/need not fill the board[^]*invalid: line 2: givens.rows, row 1: .*at most 100/);
   });
 
   test('explains in words, in the language asked for', () => {

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { parsePuzzle } from '../../cli/puzzleSchema.js';
+import { parsePuzzle } from '../../play/import/definition.js';
 import { NO_CLUE } from '../../engine/board.js';
 import { grade } from '../../engine/grade.js';
 import { range } from '../../engine/lists.js';

@@ -36,7 +36,7 @@ export const akari = {
   ].map(outliningWalls),
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole(-1, 4).nullable(), width, height) }),
+  schema: ({ z, rows, clue, width, height }) => z.object({ cells: rows(clue(-1, 4), width, height) }),
   readGivens({ cells }) {
     const flat = cells.flat();
     // The -1 of a plain wall is NO_CLUE already.

@@ -34,8 +34,7 @@ export const fillomino = {
   ],
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) =>
-    z.object({ cells: rows(whole(1, width * height).nullable(), width, height) }),
+  schema: ({ z, rows, clue, width, height }) => z.object({ cells: rows(clue(1, width * height), width, height) }),
   readGivens: ({ cells }) => readClueRows(cells),
   writeGivens: ({ clues, width, height }) => ({ cells: writeClueRows(clues, width, height) }),
   writeSolution: ({ numbers, width, height }) => ({ cells: toRows(width, height, (cell) => numbers[cell] || null) }),

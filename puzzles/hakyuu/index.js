@@ -45,8 +45,8 @@ export const hakyuu = {
   ],
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) =>
-    z.object({ regions: rows(whole()), cells: rows(whole(1, width * height).nullable()) }),
+  schema: ({ z, rows, whole, clue, width, height }) =>
+    z.object({ regions: rows(whole()), cells: rows(clue(1, width * height)) }),
   readGivens({ regions, cells }) {
     const ids = unique(regions.flat());
     return readClueRows([...cells, regions.flat().map((id) => ids.indexOf(id))]);

@@ -40,9 +40,9 @@ export const kakuro = {
   ].map(withLitSums),
   generator,
   look,
-  schema({ z, rows, whole, width, height }) {
-    const total = whole(1, HIGHEST_SUM).nullable();
-    return z.object({ cells: rows(z.object({ across: total, down: total }).nullable(), width, height) });
+  schema({ z, rows, clue, width, height }) {
+    const total = clue(1, HIGHEST_SUM);
+    return z.object({ cells: rows(z.nullable(z.object({ across: total, down: total })), width, height) });
   },
   readGivens: ({ cells }) =>
     Int32Array.from(

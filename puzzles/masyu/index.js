@@ -43,7 +43,7 @@ export const masyu = {
   ],
   generator,
   look,
-  schema: ({ z, rows, width, height }) => z.object({ cells: rows(z.enum(COLOURS).nullable(), width, height) }),
+  schema: ({ z, rows, oneOf, width, height }) => z.object({ cells: rows(oneOf([...COLOURS, null]), width, height) }),
   readGivens: ({ cells }) =>
     Int32Array.from(cells.flat(), (pearl) => (pearl === null ? NO_CLUE : COLOURS.indexOf(pearl))),
   writeGivens: ({ clues, width, height }) => ({ cells: toRows(width, height, (cell) => COLOURS[clues[cell]] ?? null) }),

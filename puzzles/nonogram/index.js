@@ -13,6 +13,7 @@ import { rules } from './rules.js';
 
 // A run that is longer than its line is a clash, not a malformed puzzle.
 const LONGEST_RUN = 9999;
+const MOST_RUNS = 100;
 
 export const nonogram = {
   id: 'nonogram',
@@ -42,8 +43,11 @@ export const nonogram = {
   ],
   generator,
   look,
-  schema: ({ z, list, whole, width, height }) =>
-    z.object({ rows: list(z.array(whole(1, LONGEST_RUN)), height), cols: list(z.array(whole(1, LONGEST_RUN)), width) }),
+  schema({ z, list, shortList, whole, width, height }) {
+    const withoutZero = z.transform((runs) => (Array.isArray(runs) && runs.length === 1 && runs[0] === 0 ? [] : runs));
+    const line = z.pipe(withoutZero, shortList(whole(1, LONGEST_RUN), MOST_RUNS));
+    return z.object({ rows: list(line, height), cols: list(line, width) });
+  },
   readGivens({ rows, cols }, width, height) {
     const { lineCount, stride, clueCount } = clueLayoutOf(width, height);
     const clues = new Int32Array(clueCount);

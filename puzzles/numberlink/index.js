@@ -34,7 +34,7 @@ export const numberlink = {
   ],
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole().nullable(), width, height) }),
+  schema: ({ z, rows, clue, width, height }) => z.object({ cells: rows(clue(), width, height) }),
   readGivens: ({ cells }) => cluesOf(cells.flat()),
   writeGivens: (board) => ({
     cells: toRows(board.width, board.height, (cell) =>

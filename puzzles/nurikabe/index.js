@@ -51,7 +51,7 @@ export const nurikabe = {
   ].map(tintingAreaAlone),
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole(1, width * height).nullable()) }),
+  schema: ({ z, rows, clue, width, height }) => z.object({ cells: rows(clue(1, width * height)) }),
   readGivens: ({ cells }) => readClueRows(cells),
   writeGivens: ({ clues, width, height }) => ({ cells: writeClueRows(clues, width, height) }),
   writeSolution: (board) => ({ cells: writeSlotRows(board, board.width, board.height) }),

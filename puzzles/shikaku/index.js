@@ -32,8 +32,7 @@ export const shikaku = {
   ],
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) =>
-    z.object({ cells: rows(whole(1, width * height).nullable(), width, height) }),
+  schema: ({ z, rows, clue, width, height }) => z.object({ cells: rows(clue(1, width * height), width, height) }),
   readGivens: ({ cells }) => readClueRows(cells),
   writeGivens: ({ clues, width, height }) => ({ cells: writeClueRows(clues, width, height) }),
   writeSolution: (board) => ({

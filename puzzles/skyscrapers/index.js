@@ -60,15 +60,11 @@ export const skyscrapers = {
   ],
   generator,
   look,
-  schema({ z, rows, list, whole, width, height }) {
-    const clue = whole(1, width).nullable();
-    const side = list(clue, width);
+  schema({ z, rows, list, clue, rule, width, height }) {
+    const side = list(clue(1, width), width);
     return z
-      .object({ top: side, bottom: side, left: side, right: side, cells: rows(clue) })
-      .refine(
-        () => width === height && width <= LONGEST_SIDE,
-        `Skyscrapers is a square of side ${LONGEST_SIDE} or less`,
-      );
+      .object({ top: side, bottom: side, left: side, right: side, cells: rows(clue(1, width)) })
+      .check(rule('expected.square', { side: LONGEST_SIDE }, () => width === height && width <= LONGEST_SIDE));
   },
   readGivens: ({ cells, top, bottom, left, right }) =>
     readClueRows([...cells, ...left.map((clue, y) => [clue, right[y]]), ...top.map((clue, x) => [clue, bottom[x]])]),

@@ -36,8 +36,7 @@ export const slant = {
   ],
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) =>
-    z.object({ points: rows(whole(0, 4).nullable(), width + 1, height + 1) }),
+  schema: ({ z, rows, clue, width, height }) => z.object({ points: rows(clue(0, 4), width + 1, height + 1) }),
   readGivens: ({ points }) => readClueRows(points),
   writeGivens: ({ clues, width, height }) => ({ points: writeClueRows(clues, width + 1, height + 1) }),
   writeSolution: ({ slots, width, height }) => ({

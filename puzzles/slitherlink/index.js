@@ -44,7 +44,7 @@ export const slitherlink = {
   ],
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) => z.object({ cells: rows(whole(0, 3).nullable(), width, height) }),
+  schema: ({ z, rows, clue, width, height }) => z.object({ cells: rows(clue(0, 3), width, height) }),
   readGivens: ({ cells }) => readClueRows(cells),
   writeGivens: ({ clues, width, height }) => ({ cells: writeClueRows(clues, width, height) }),
   writeSolution: writeEdges,

@@ -74,11 +74,11 @@ export const sudoku = {
   ],
   generator,
   look,
-  schema: ({ z, rows, whole, width, height }) =>
-    z
-      .object({ cells: rows(whole(1, width).nullable()), boxWidth: whole(1, width), boxHeight: whole(1, width) })
-      .refine(() => width === height && width <= LONGEST_SIDE, `a Sudoku is a square of side ${LONGEST_SIDE} or less`)
-      .refine(({ boxWidth, boxHeight }) => boxWidth * boxHeight === width, 'a box must have as many cells as a row'),
+  schema: ({ z, rows, whole, clue, rule, width, height }) =>
+    z.object({ cells: rows(clue(1, width)), boxWidth: whole(1, width), boxHeight: whole(1, width) }).check(
+      rule('expected.square', { side: LONGEST_SIDE }, () => width === height && width <= LONGEST_SIDE),
+      rule('expected.boxes', {}, ({ boxWidth, boxHeight }) => boxWidth * boxHeight === width),
+    ),
   readGivens: ({ cells, boxWidth }) => readClueRows([...cells, [boxWidth]]),
   writeGivens: (board) => ({
     cells: writeClueRows(board.clues, board.width, board.height),

@@ -1,4 +1,4 @@
-import { parsePuzzle } from '../../../cli/puzzleSchema.js';
+import { parsePuzzle } from '../../../play/import/definition.js';
 import { grade } from '../../../engine/grade.js';
 import { times, toRows } from '../../../engine/lists.js';
 import { solutionsOf } from '../../__tests__/counter.js';

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { parsePuzzle } from '../../../cli/puzzleSchema.js';
+import { parsePuzzle } from '../../../play/import/definition.js';
 import { grade } from '../../../engine/grade.js';
 import { times, toRows } from '../../../engine/lists.js';
 import { counterexampleTo, solutionsOf } from '../../__tests__/counter.js';

@@ -1,4 +1,4 @@
-import { parsePuzzle } from '../../../cli/puzzleSchema.js';
+import { parsePuzzle } from '../../../play/import/definition.js';
 import { grade } from '../../../engine/grade.js';
 import { range, toRows } from '../../../engine/lists.js';
 import { describeType } from '../../__tests__/typeSuite.js';
