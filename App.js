@@ -42,7 +42,13 @@ function useSavedData() {
 
 function AfterHome() {
   const { later } = useLater();
-  return later && <later.SaveNotice />;
+  if (!later) return null;
+  return (
+    <>
+      <later.SaveNotice />
+      <later.SyncNotice />
+    </>
+  );
 }
 
 function Content({ storageFailed, onRetry }) {

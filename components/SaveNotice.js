@@ -15,9 +15,9 @@ import { showToast } from './Toast.js';
 const MOST_REMOVED = 50;
 
 /** The open games that were played longest ago, apart from the one in hand. */
-const oldestGames = ({ index, current }) =>
+const oldestGames = ({ index, inHand }) =>
   openGameIds(index)
-    .filter((id) => id !== current?.id)
+    .filter((id) => id !== inHand)
     .slice(-MOST_REMOVED);
 
 /** With storage full, it offers to remove old games. Nothing is ever removed unasked. */

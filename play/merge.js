@@ -15,8 +15,11 @@ const byKey = (ruleFor) => (a, b) =>
   );
 const byField = (rules) => byKey((field) => rules[field]);
 
-/** The newest `updatedAt` wins, ties by device id. */
-export const isNewer = (a, b) => (a.updatedAt === b.updatedAt ? a.device > b.device : a.updatedAt > b.updatedAt);
+/** The newest `updatedAt` wins, ties by device id. Of two copies of one version of a game, the one whose clock ran on does. */
+export function isNewer(a, b) {
+  if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt;
+  return a.device === b.device ? a.elapsedMs > b.elapsedMs : a.device > b.device;
+}
 
 /** An edit always beats the version that it was made on, whatever the clock says. */
 export const stampAfter = (previous, now) => Math.max(now, previous + 1);
@@ -34,6 +37,7 @@ const mergePurse = byField({ credits: union, spent: byKey(() => Math.max), forgi
 
 const RULES = {
   puzzles: byField({ hints: Math.max, aided: either, bestMs: Math.min, closedAt: Math.max }),
+  firsts: byField({ hintAt: Math.min, cleanAt: Math.min }),
   bests: Math.min,
   streakDays: either,
   freeHints: mergePurse,

@@ -3,8 +3,8 @@ import { parsePuzzleId } from './puzzleIds.js';
 import { hintRefund } from './wallet.js';
 
 /**
- * All that outlives a game. `aided` says that a hint was taken before the puzzle was known to be solved. It needs no
- * clock, so a hint that arrives late from another device still takes the rank away.
+ * All that outlives a game. `aided` says that a hint was taken before the puzzle was known to be solved. Where another
+ * device had in fact solved it already, play/firsts.js lifts it.
  * @typedef {{hints?: number, aided?: true, bestMs?: number, closedAt?: number}} PuzzleRecord
  */
 

@@ -40,6 +40,7 @@ const setting = z.strictObject({
 export const progressSchema = z.partial(
   z.strictObject({
     puzzles: z.record(puzzleId, record),
+    firsts: z.record(puzzleId, z.partial(z.strictObject({ hintAt: milliseconds, cleanAt: milliseconds }))),
     bests: z.record(name, milliseconds),
     streakDays: z.record(date, z.literal(true)),
     freeHints: z.record(date, purse),
@@ -79,11 +80,17 @@ export const gameSchema = z
     status: z.enum(['in_progress', 'solved', 'abandoned']),
     updatedAt: milliseconds,
     device: deviceId,
+    seen: z.optional(z.record(deviceId, milliseconds)),
   })
   .check(z.refine((game) => isShallow(game), 'Nested too deeply'));
 
 /** What the list of open games says of each. */
-export const gameSummarySchema = z.object({ updatedAt: milliseconds, device: deviceId, moves: count });
+export const gameSummarySchema = z.object({
+  updatedAt: milliseconds,
+  device: deviceId,
+  elapsedMs: z.optional(z.number()),
+  moves: count,
+});
 
 function agreesWithId(result) {
   const { type = result.type, difficulty = result.difficulty } = parsePuzzleId(result.puzzleId) ?? {};

@@ -7,7 +7,7 @@ import { playWithNotes } from './notes.js';
 /**
  * @typedef {object} VisitStores All that a visit needs from outside. Stand-ins make a visit that saves nothing.
  * @property {(game: object, how: {moved: boolean}) => object} save Returns the game as it is kept.
- * @property {(game: object, listener: (news: {game: object}) => void) => () => void} follow Reports what other devices do to a game.
+ * @property {(game: object, listener: (news: {game?: object, ended?: 'solved' | 'closed'}) => void) => () => void} follow Reports what other devices do to a game.
  * @property {(id: string) => boolean} spendHint
  * @property {(game: object) => object} finish Records a win, and returns its result.
  */
@@ -67,11 +67,11 @@ export function createVisit(opened, stores, elapsedMs) {
     hasPendingHint: () => lastHint !== null && isBeingFollowed(game, lastHint),
     /** Saves the clock, and any `fields` that are no move, such as the timer. */
     saveClock: (fields) => !result && save({ ...game, ...fields }, false),
-    /** Takes newer versions of the game from other devices, and tells `listener`. Returns the way to stop. */
+    /** Takes newer versions of the game from other devices, and tells `listener` of them and of its end there. Returns the way to stop. */
     follow: (listener) =>
       stores.follow(game, (news) => {
-        if (result) return;
-        game = news.game;
+        if (game.status === 'solved') return;
+        game = news.game ?? game;
         listener(news);
       }),
   };

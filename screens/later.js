@@ -10,4 +10,5 @@ export { SettingsScreen as Settings } from './settings/SettingsScreen.js';
 export { StoreScreen as Store } from './StoreScreen.js';
 export { DevicesScreen as Devices } from './sync/DevicesScreen.js';
 export { GameCenterScreen as GameCenter } from './sync/GameCenterScreen.js';
+export { SyncNotice } from './sync/SyncNotice.js';
 export { TutorialScreen as Tutorial } from './tutorial/TutorialScreen.js';

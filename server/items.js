@@ -1,4 +1,5 @@
 // A group's synced data: one row a progress entry or open game, named '<section>/<key>' and numbered in order of change.
+import { wasHintedFirst } from '../play/firsts.js';
 import { alteredBy, entriesOf, isClosed, isNewer, progressOf } from '../play/merge.js';
 import { checkEntry } from './plausibility.js';
 import { withdrawResults } from './scores.js';
@@ -52,11 +53,32 @@ async function writeItems(trx, group, entries) {
   group.size += totalSize(rows);
 }
 
+/** The held record and first times of some puzzles, as a document. */
+export const readPuzzles = (trx, group, ids) =>
+  readItems(
+    trx,
+    group,
+    ids.flatMap((id) => [
+      ['puzzles', id],
+      ['firsts', id],
+    ]),
+  );
+
+/** Withdraws the results of those puzzles on which a hint came before the solve. */
+export async function withdrawHinted(trx, group, ids) {
+  const held = await readPuzzles(trx, group, ids);
+  await withdrawResults(
+    trx,
+    group,
+    ids.filter((id) => wasHintedFirst(held, id)),
+  );
+}
+
 export async function putProgress(trx, group, change) {
   const altered = alteredBy(await readItems(trx, group, entriesOf(change)), change);
   await writeItems(trx, group, altered);
 
-  const records = progressOf(altered).puzzles ?? {};
+  const { puzzles: records = {}, firsts = {} } = progressOf(altered);
   const ids = Object.keys(records);
   const open = await readItems(
     trx,
@@ -68,11 +90,7 @@ export async function putProgress(trx, group, change) {
     group,
     entriesOf(open).filter(([, id, game]) => isClosed(game, records[id])),
   );
-  await withdrawResults(
-    trx,
-    group,
-    ids.filter((id) => records[id].aided),
-  );
+  await withdrawHinted(trx, group, [...ids.filter((id) => records[id].aided), ...Object.keys(firsts)]);
 }
 
 export async function putGames(trx, group, games) {

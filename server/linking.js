@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH, showLinkCode } from '../play/linkCodes.js';
 import { confirmMember, countDevices, createGroup, deleteGroup, lockGroup, saveGroup, withGroup } from './groups.js';
-import { clearItems, mergeItems, readItems } from './items.js';
+import { clearItems, mergeItems, withdrawHinted } from './items.js';
 import { refusal } from './refusal.js';
-import { mergeResults, withdrawResults } from './scores.js';
+import { mergeResults } from './scores.js';
 
 const CODE_LIFE_MS = 10 * 60 * 1000;
 const BATCH = 500;
@@ -29,15 +29,8 @@ export async function issueCode(db, device, hash) {
 async function mergeGroups(trx, from, into) {
   await mergeItems(trx, from, into);
   const moved = await mergeResults(trx, from, into);
-  for (let start = 0; start < moved.length; start += BATCH) {
-    const wanted = moved.slice(start, start + BATCH).map((id) => ['puzzles', id]);
-    const { puzzles = {} } = await readItems(trx, into, wanted);
-    await withdrawResults(
-      trx,
-      into,
-      Object.keys(puzzles).filter((id) => puzzles[id].aided),
-    );
-  }
+  for (let start = 0; start < moved.length; start += BATCH)
+    await withdrawHinted(trx, into, moved.slice(start, start + BATCH));
   await trx.updateTable('devices').set({ group_id: into.id }).where('group_id', '=', from.id).execute();
   await deleteGroup(trx, from.id);
   await saveGroup(trx, into);

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { boardValuesOf, isBoard } from '../play/boards.js';
+import { wasSolvedBeforeHint } from '../play/firsts.js';
 import { readLinkCode } from '../play/linkCodes.js';
 import { entriesOf } from '../play/merge.js';
 import { gameSchema, MAX_ENTRIES_A_CALL, progressSchema, resultSchema } from '../play/schemas.js';
 import { findDevice, registerDevice } from './devices.js';
 import { countDevices, deleteGroup, withGroup } from './groups.js';
-import { changesAfter, putGames, putProgress, readItems } from './items.js';
+import { changesAfter, putGames, putProgress, readPuzzles } from './items.js';
 import { issueCode, joinGroup, leaveGroup } from './linking.js';
 import { checkResult } from './plausibility.js';
 import { refusal } from './refusal.js';
@@ -90,8 +91,9 @@ export function deviceRoutes(app, { db, perMinute, hash }) {
   const preHandler = async ({ body }) => checkResult(body);
   app.post('/results', { schema: { body: resultSchema }, preHandler }, ({ body, device }) =>
     withGroup(db, device, async (trx, group) => {
-      const { puzzles } = await readItems(trx, group, [['puzzles', body.puzzleId]]);
-      if (puzzles?.[body.puzzleId].aided) throw refusal(409, 'A hint was used on this puzzle.');
+      const held = await readPuzzles(trx, group, [body.puzzleId]);
+      if (held.puzzles?.[body.puzzleId].aided && !wasSolvedBeforeHint(held, body.puzzleId))
+        throw refusal(409, 'A hint was used on this puzzle.');
       await addResult(trx, group, body.puzzleId, boardValuesOf(body));
       return { ok: true };
     }),

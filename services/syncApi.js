@@ -9,9 +9,8 @@ const JSON_ONLY = { responseType: 'json', transitional: { silentJSONParsing: fal
 /** The HTTP status of a failed call; undefined when no answer came from the server itself. */
 export const statusOf = ({ response }) => (response?.data?.error ? response.status : undefined);
 
-/** Whether sending the same again could never work. 401, 408 and 429 mean "later". */
-export const isRefusal = (error) =>
-  statusOf(error) >= 400 && statusOf(error) < 500 && ![401, 408, 429].includes(statusOf(error));
+/** Whether sending the same again could never work. The server refuses a write with these; a 403 or 404 is a gateway's. */
+export const isRefusal = (error) => [400, 409, 413].includes(statusOf(error));
 
 /** The server's answer once the group's data has been deleted. */
 export const isGone = (error) => statusOf(error) === 410;

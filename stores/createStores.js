@@ -14,7 +14,7 @@ import { createVault } from './vault.js';
 const DEVICE_KEY = 'device';
 
 /** One device's stores, over whatever platform it is given. stores/index.js makes the app's own; tests make several. */
-export function createStores({ storage, api, billing, gameCenter, randomId, now, isPlayable }) {
+export function createStores({ storage, api, billing, gameCenter, randomId, now, upgrade }) {
   const device = { id: null };
   const launchId = randomId().slice(0, 12);
   const vault = createVault({ storage, now, launchId });
@@ -23,7 +23,7 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now,
   const today = createToday(now);
   const parts = { vault, outbox, ledger, today, device, now };
   const useSettings = createSettings(parts);
-  const games = createGames({ ...parts, isPlayable });
+  const games = createGames({ ...parts, launchId, upgrade, onOpen: () => sync.fetchSoon() });
   const progress = createProgress({ ...parts, useSettings, games, onWin: (result) => rankings.onWin(result) });
   const rankings = createRankings({ outbox, useSettings, useProgress: progress.useProgress });
   const sync = createSync({ ...parts, api, gameCenter, useSettings, games });
@@ -70,7 +70,6 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now,
     visitStores: {
       save: games.save,
       follow: games.follow,
-      hasHints: () => progress.useProgress.getState().wallet.total > 0,
       spendHint: (id) => progress.useProgress.getState().spendHint(id),
       finish: (game) => progress.useProgress.getState().finish(game),
     },

@@ -1,90 +1,137 @@
+import { contestedSolves } from '../play/firsts.js';
 import { entriesOf, own, progressOf } from '../play/merge.js';
-import { gameSchema, MAX_ENTRIES_A_CALL, progressSchema } from '../play/schemas.js';
+import { MAX_ENTRIES_A_CALL, progressSchema } from '../play/schemas.js';
+import { overdraftBetween } from '../play/wallet.js';
 import { isGone, isRefusal } from '../services/syncApi.js';
 
-// What only a newer version of the app understands is left on the server.
 const isKnownEntry = (entry) => progressSchema.safeParse(progressOf([entry])).success;
-const isKnownGame = (game) => gameSchema.safeParse(game).success;
+// A server older than the app refuses new sections and new sorts of id.
+const kindOf = ([section, key]) => `${section}/${key.split('-')[0]}`;
+// The time of a hint must not reach the server after the hint itself, or the hint counts as first.
+const firstsFirst = ([a], [b]) => (b === 'firsts') - (a === 'firsts');
 
 function dropIfRefused(error) {
-  if (!isRefusal(error) || isGone(error)) throw error;
+  if (!isRefusal(error)) throw error;
+}
+
+/** Runs each step, whatever became of the last, and rejects with the first error. `isHurried()` cuts a failing run short. */
+async function runAll(steps, isHurried = () => false) {
+  const errors = [];
+  for (const step of steps) {
+    await step().catch((error) => errors.push(error));
+    // Going on would register anew and upload what has just been deleted.
+    if (errors.some(isGone)) throw errors.find(isGone);
+    if (errors.length > 0 && isHurried()) break;
+  }
+  if (errors.length > 0) throw errors[0];
 }
 
 /** One round with the server and the platform: takes what is new, then empties the outbox. Any step may be repeated safely. */
-export function createExchange({ api, gameCenter, vault, ledger, outbox, games, onDevices }) {
+export function createExchange({ api, gameCenter, vault, ledger, outbox, games, useSettings, onDevices }) {
+  // Each launch asks again for what was passed over, since it may be of a version that understands it.
+  let mustLookBack = true;
+
   function queueEverything() {
     outbox.addEntries(entriesOf(ledger.get()));
     Object.keys(games.useGames.getState().index).forEach(outbox.addGame);
   }
 
+  /** Resolves to whether all of a page was taken. The rest stays on the server. */
+  async function take(page) {
+    const entries = entriesOf(page.progress);
+    const known = entries.filter(isKnownEntry);
+    const theirs = progressOf(known);
+    // These two read the difference between the documents, which merging wipes out.
+    const findings = [contestedSolves(ledger.get(), theirs), overdraftBetween(ledger.get(), theirs)];
+    ledger.receive(theirs);
+    findings.forEach((change) => ledger.change(change));
+
+    const outcomes = [];
+    for (const game of page.games) outcomes.push(await games.receive(game));
+    mustLookBack ||= outcomes.includes('unread');
+    return known.length === entries.length && outcomes.every((outcome) => outcome === 'taken');
+  }
+
   async function pull() {
+    const { cursor: reached, takenTo } = outbox.get();
+    if (mustLookBack && reached !== null && reached !== takenTo) outbox.set({ cursor: takenTo });
+    mustLookBack = false;
     for (let more = true; more && outbox.get().linked;) {
       const { cursor } = outbox.get();
       const page = await api.pull(cursor);
       if (page.restarted) queueEverything();
-      ledger.receive(progressOf(entriesOf(page.progress).filter(isKnownEntry)));
-      page.games.filter(isKnownGame).forEach(games.receive);
+      const isAllTaken = await take(page);
       onDevices(page.devices);
       // The cursor passes only what is safely stored, and stays where it is if it was reset meanwhile.
       const isStored = page.cursor !== cursor && (await vault.flush());
-      if (isStored && outbox.get().cursor === cursor) outbox.set({ cursor: page.cursor });
+      if (isStored && outbox.get().cursor === cursor) {
+        const from = page.restarted ? null : cursor;
+        const hasNoGap = from === null || from === outbox.get().takenTo;
+        outbox.set({ cursor: page.cursor, ...(hasNoGap && { takenTo: isAllTaken ? page.cursor : from }) });
+      }
       more = page.more && outbox.get().cursor !== cursor;
     }
   }
 
-  // Refused progress stays queued: it is what must never be lost.
+  async function pushEntries(batch) {
+    const entries = batch.map(([section, key]) => [section, key, own(ledger.get()[section], key)]);
+    await api.push('progress', progressOf(entries.filter(([, , value]) => value !== undefined)));
+    outbox.settle('entries', batch);
+  }
+
+  // Refused progress stays queued, since it is what must never be lost. It holds up no other kind.
+  function pushByKind(batch, error) {
+    const kinds = [...new Set(batch.map(kindOf))];
+    if (!isRefusal(error) || kinds.length === 1) throw error;
+    return runAll(kinds.map((kind) => () => pushEntries(batch.filter((entry) => kindOf(entry) === kind))));
+  }
+
   async function pushProgress() {
-    const queued = outbox.get().entries;
+    const queued = [...outbox.get().entries].sort(firstsFirst);
+    let refusal = null;
     for (let start = 0; start < queued.length; start += MAX_ENTRIES_A_CALL) {
       const batch = queued.slice(start, start + MAX_ENTRIES_A_CALL);
-      const entries = batch.map(([section, key]) => [section, key, own(ledger.get()[section], key)]);
-      await api.push('progress', progressOf(entries.filter(([, , value]) => value !== undefined)));
-      outbox.settle('entries', batch);
+      await pushEntries(batch)
+        .catch((error) => pushByKind(batch, error))
+        .catch((error) => (isRefusal(error) ? (refusal = error) : Promise.reject(error)));
+    }
+    if (refusal) throw refusal;
+  }
+
+  async function pushGames() {
+    for (const item of outbox.get().games) {
+      const game = await games.read(item.id);
+      if (game) await api.push('games', [game]).catch(dropIfRefused);
+      if (game || !games.useGames.getState().index[item.id]) outbox.settle('games', [item]);
     }
   }
 
-  async function drain(list, send) {
+  /** Calls `send(item, settle)` for each item of a game center's list, for as long as the player has that turned on. */
+  async function report(list, send) {
     for (const item of outbox.get()[list]) {
-      // The player may have switched it off meanwhile.
-      if (outbox.get()[list].length === 0) return;
-      await send(item);
-      outbox.settle(list, [item]);
+      if (useSettings.getState().gameCenter && outbox.get()[list].includes(item))
+        await send(item, () => outbox.settle(list, [item]));
     }
   }
 
-  async function pushGame({ id }) {
-    const game = await games.read(id);
-    if (game) await api.push('games', [game]).catch(dropIfRefused);
-  }
+  const submitResults = () =>
+    report('results', (result, settle) => api.submit(result).catch(dropIfRefused).then(settle));
 
   // What the platform refuses stays queued for the next round, and is no reason to hold back from the server.
-  async function reportScores() {
-    for (const item of outbox.get().scores) {
-      if (!outbox.get().scores.includes(item)) continue;
-      await gameCenter.submit(item.board, item.score).then(
-        () => outbox.settle('scores', [item]),
-        () => {},
-      );
-    }
-  }
+  const reportScores = () =>
+    report('scores', ({ board, score }, settle) => gameCenter.submit(board, score).then(settle, () => {}));
 
-  const steps = [
-    pull,
-    pushProgress,
-    () => drain('games', pushGame),
-    () => drain('results', (result) => api.submit(result).catch(dropIfRefused)),
-    reportScores,
-  ];
-
-  /** A step that fails does not hold up the others. Rejects with the first error. */
-  async function exchange() {
-    const errors = [];
-    for (const step of steps) {
-      await step().catch((error) => errors.push(error));
-      // Going on would register anew and upload what has just been deleted.
-      if (errors.some(isGone)) throw errors.find(isGone);
-    }
-    if (errors.length > 0) throw errors[0];
+  function exchange(isHurried) {
+    let hasPulled = false;
+    const steps = [
+      () => pull().then(() => (hasPulled = true)),
+      pushProgress,
+      // A game sent blind could replace a board that this device has not taken in.
+      async () => hasPulled && pushGames(),
+      submitResults,
+      reportScores,
+    ];
+    return runAll(steps, isHurried);
   }
 
   return { exchange, queueEverything };

@@ -26,7 +26,7 @@ const stores = createStores({
   gameCenter,
   now,
   // Named inside a function, the rules of play stay out of the start.
-  isPlayable: (game) => upgradeGame(game) !== null,
+  upgrade: (game) => upgradeGame(game),
 });
 
 export const { useSettings, useProgress, useGames, useToday, useShop, useSync, useSaveStatus, visitStores } = stores;

@@ -12,11 +12,18 @@ const QUEUES = [...SHARED, 'results', 'scores'];
 const schema = z.object({
   linked: z.boolean(),
   cursor: z.nullable(z.string()),
+  // The cursor before the first change that this version could not take.
+  takenTo: z._default(z.nullable(z.string()), null),
+  // Until this time another device may join, or turn out to have.
+  awaitedUntil: z._default(z.nullable(z.number()), null),
+  ended: z._default(z.nullable(z.enum(['deleted', 'left'])), null),
   entries: z.array(z.tuple([z.string(), z.string()])),
   games: z.array(puzzleId),
   results: z.array(resultSchema),
   scores: z.array(z.object({ board: z.string(), score: z.number() })),
 });
+
+const UNLINKED = { linked: false, cursor: null, takenTo: null, awaitedUntil: null, ended: null };
 
 const restored = (saved) => ({ ...saved, games: saved.games.map((id) => ({ id })) });
 const toSave = (state) => ({ ...state, games: state.games.map(({ id }) => id) });
@@ -35,7 +42,7 @@ const joined = (ours, theirs, lists = QUEUES) =>
  * An item changed while in flight is a new object, so that `settle` leaves it queued.
  */
 export function createOutbox(vault, launchId) {
-  const store = createStore(() => ({ linked: false, cursor: null, entries: [], games: [], results: [], scores: [] }));
+  const store = createStore(() => ({ ...UNLINKED, entries: [], games: [], results: [], scores: [] }));
   const get = store.getState;
   const spareKey = SPARE_PREFIX + launchId;
   // While the record cannot be read, nobody knows if the device is linked. What a linked one would send waits here.

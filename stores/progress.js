@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { create } from 'zustand';
+import { cleanSolve, firstHint, rankedRecords } from '../play/firsts.js';
 import { extendPlayClock, laterPlayClock, playClockOn, playLeftMs } from '../play/playLimit.js';
 import { hintCount, hintsUsedOn, settleWin } from '../play/records.js';
 import { date, milliseconds } from '../play/schemas.js';
@@ -19,7 +20,7 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
     const progress = ledger.get();
     const day = today.useToday.getState().localDate;
     return {
-      records: progress.puzzles,
+      records: rankedRecords(progress),
       bests: progress.bests,
       tutorialsSeen: progress.tutorials,
       wallet: walletOn(progress, day),
@@ -48,14 +49,15 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
       const progress = ledger.get();
       const spending = hintSpending(progress, localDate(), device.id);
       if (!spending) return false;
-      ledger.change({ ...spending, ...hintCount(progress, puzzleId, hintsUsedOn(progress.puzzles[puzzleId]) + 1) });
+      const count = hintCount(progress, puzzleId, hintsUsedOn(progress.puzzles[puzzleId]) + 1);
+      ledger.change({ ...spending, ...firstHint(progress, puzzleId, now()), ...count });
       return true;
     },
 
     /** Records a win and drops the saved game. Returns what the result sheet shows (see `settleWin`), and whether a board will get it. */
     finish(game) {
       const { change, result } = settleWin(ledger.get(), game, localDate(), now());
-      ledger.change(change);
+      ledger.change({ ...cleanSolve(game.id, ledger.get().puzzles[game.id]), ...change });
       games.close(game.id);
       const won = { ...result, streak: useProgress.getState().streak.current };
       return { ...won, sent: onWin(won) };

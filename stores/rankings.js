@@ -58,7 +58,6 @@ export function createRankings({ outbox, useSettings, useProgress }) {
       if (gameCenter === before.gameCenter) return;
       reported.clear();
       if (gameCenter) queueAchievements();
-      else outbox.set({ results: [], scores: [] });
     });
 
   return { onWin, watchSetting };

@@ -1,28 +1,51 @@
 import { create } from 'zustand';
-import { readLinkCode } from '../play/linkCodes.js';
 import { isGone, statusOf } from '../services/syncApi.js';
 import { createExchange } from './exchange.js';
+import { createLink } from './link.js';
 
 const SEND_DELAY_MS = 3000;
 const POLL_MS = 30000;
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 5 * 60000;
+// How long a leaderboard waits for the player's own results to go first, and then for its answer.
+const BOARD_SYNC_MS = 3000;
+const BOARD_READ_MS = 7000;
 
-const PROBLEMS = { 404: 'unknownCode', 409: 'ownCode', 410: 'deleted', 413: 'full', 429: 'tooMany' };
-const problemOf = (error) => PROBLEMS[statusOf(error)] ?? 'unreachable';
-const countWaiting = ({ entries, games, results }) => entries.length + games.length + results.length;
-const isEmpty = (queues) => countWaiting(queues) + queues.scores.length === 0;
+const PROBLEMS = { 400: 'refused', 410: 'deleted', 413: 'full', 429: 'tooMany' };
+const CODE_PROBLEMS = { ...PROBLEMS, 404: 'unknownCode', 409: 'ownCode' };
+const problemOf = (error, problems = PROBLEMS) => problems[statusOf(error)] ?? 'unreachable';
 
-/** Decides when to talk to the server, and links and unlinks devices. Play never waits for any of it. */
-export function createSync({ api, outbox, useSettings, ...parts }) {
-  const onDevices = (devices) => useSync.setState({ devices });
-  const { exchange, queueEverything } = createExchange({ api, outbox, onDevices, ...parts });
+/** What `promise` gives, or `otherwise` if that takes longer than `ms`. */
+function within(ms, promise, otherwise) {
+  let timer;
+  const late = new Promise((resolve) => (timer = setTimeout(resolve, ms, otherwise)));
+  return Promise.race([promise, late]).finally(() => clearTimeout(timer));
+}
+
+/** Decides when to talk to the server. Play never waits for any of it. */
+export function createSync(parts) {
+  const { api, outbox, useSettings } = parts;
+  const { exchange, queueEverything } = createExchange({ ...parts, onDevices });
+  const link = createLink({ ...parts, queueEverything });
   let timer = null;
   let timerDelay = Infinity;
   let failures = 0;
   let awake = false;
   let lastTurn = Promise.resolve();
   let nextRound = null;
+  let requestsWaiting = 0;
+
+  // Results wait, unsent, while the game center is off.
+  const sendable = (list) => (useSettings.getState().gameCenter ? outbox.get()[list].length : 0);
+  const countWaiting = () => outbox.get().entries.length + outbox.get().games.length + sendable('results');
+  const hasWork = () => countWaiting() + sendable('scores') > 0;
+  const isInTouch = () => outbox.get().linked || link.isAwaited() || hasWork();
+
+  function onDevices(devices) {
+    useSync.setState({ devices });
+    // An unlinking that was tried has not happened.
+    if (devices > 1 && outbox.get().ended) outbox.set({ ended: null });
+  }
 
   // One thing at a time, so that a round never straddles a change of group.
   function inTurn(work) {
@@ -45,44 +68,32 @@ export function createSync({ api, outbox, useSettings, ...parts }) {
   function planNextRound() {
     const backoff = Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1));
     if (failures > 0) syncIn(backoff * (1 + Math.random() / 4));
-    else if (countWaiting(outbox.get()) > 0) syncIn(SEND_DELAY_MS);
-    else if (outbox.get().linked || !isEmpty(outbox.get())) syncIn(POLL_MS);
+    else if (countWaiting() > 0) syncIn(SEND_DELAY_MS);
+    else if (isInTouch()) syncIn(POLL_MS);
   }
 
-  function startSharing() {
-    if (outbox.get().linked) return;
-    outbox.set({ linked: true, cursor: null });
-    queueEverything();
-  }
-
-  function stopSharing() {
-    outbox.set({ linked: false, cursor: null, entries: [], games: [] });
-    useSync.setState({ devices: null, problem: null });
-  }
-
-  function stopEverything() {
-    stopSharing();
-    if (useSettings.getState().gameCenter) useSettings.getState().update({ gameCenter: false });
+  /** Resolves to what `work` gives, or to `{problem}`. */
+  async function ask(work, problems) {
+    try {
+      return (await work()) ?? {};
+    } catch (error) {
+      if (isGone(error)) link.onDeletedElsewhere();
+      return { problem: problemOf(error, problems) };
+    }
   }
 
   async function round() {
     nextRound = null;
-    try {
-      await exchange();
-      failures = 0;
-      useSync.setState({ problem: null });
-    } catch (error) {
-      failures++;
-      if (isGone(error)) stopEverything();
-      useSync.setState({ problem: problemOf(error) });
-    }
+    const { problem = null } = await ask(() => link.check().then(() => exchange(() => requestsWaiting > 0)));
+    failures = problem ? failures + 1 : 0;
+    useSync.setState({ problem });
     cancelTimer();
     planNextRound();
   }
 
   /** Resolves, and never rejects, after a round that starts after this call. */
   function syncNow() {
-    if (!outbox.get().linked && isEmpty(outbox.get())) {
+    if (!isInTouch()) {
       failures = 0;
       cancelTimer();
       return Promise.resolve();
@@ -91,36 +102,22 @@ export function createSync({ api, outbox, useSettings, ...parts }) {
     return nextRound;
   }
 
-  /** Resolves to what `work` gives, or to `{problem}`. */
-  async function ask(work) {
-    try {
-      return (await work()) ?? {};
-    } catch (error) {
-      if (isGone(error)) stopEverything();
-      return { problem: problemOf(error) };
-    }
-  }
-
-  async function link(request) {
-    const answer = await inTurn(() =>
-      ask(async () => {
-        const accepted = await request();
-        startSharing();
-        return accepted;
-      }),
-    );
-    if (!answer.problem) syncNow();
+  /** Something that the player asked for, and waits for. */
+  async function request(work, problems) {
+    requestsWaiting++;
+    const answer = await inTurn(() => ask(work, problems));
+    requestsWaiting--;
+    if (answer.problem) planNextRound();
+    else syncNow();
     return answer;
-  }
-
-  async function deleteData() {
-    // A device that never registered has nothing there, and must not register just to say so.
-    if (await api.isRegistered()) await api.deleteGroup().catch((error) => isGone(error) || Promise.reject(error));
-    stopEverything();
   }
 
   const useSync = create(() => ({
     linked: false,
+    /** A code is out, or was sent with no answer, and no other device has been seen yet. */
+    isAwaitingLink: false,
+    /** How sharing last ended: 'deleted' elsewhere, 'left' with other devices staying linked, or null. */
+    ended: null,
     /** How many devices share this progress; null until the server has said. */
     devices: null,
     waiting: 0,
@@ -128,25 +125,32 @@ export function createSync({ api, outbox, useSettings, ...parts }) {
     problem: null,
     syncNow,
     /** Resolves to `{code, expiresInMs}`. This and the rest resolve to `{problem}` when they fail. */
-    createCode: () => link(api.createCode),
-    join: async (text) =>
-      readLinkCode(text) ? link(() => api.join(readLinkCode(text))) : { problem: 'malformedCode' },
-    unlink: () => inTurn(() => ask(() => api.unlink().then(stopSharing))),
-    deleteData: () => inTurn(() => ask(deleteData)),
+    createCode: () => request(link.createCode),
+    join: (text) => request(() => link.join(text), CODE_PROBLEMS),
+    unlink: () => request(() => link.leave(useSync.getState().devices !== 1)),
+    deleteData: () => request(link.deleteData),
     /** Sends what is waiting first, so that the player's own results are on the board. */
     async readBoard(board) {
-      await syncNow();
-      return useSettings.getState().gameCenter ? ask(() => api.leaderboard(board)) : { problem: 'deleted' };
+      await within(BOARD_SYNC_MS, syncNow());
+      if (!useSettings.getState().gameCenter) return { problem: 'deleted' };
+      const reading = ask(() => api.leaderboard(board));
+      return within(BOARD_READ_MS, reading, { problem: 'unreachable' });
     },
   }));
 
-  outbox.subscribe((state) => {
-    useSync.setState({ linked: state.linked, waiting: countWaiting(state) });
-    if (failures === 0 && !isEmpty(state)) syncIn(SEND_DELAY_MS);
-  });
+  function onQueueChange() {
+    const { linked, ended } = outbox.get();
+    const unlinked = useSync.getState().linked && !linked && { devices: null, problem: null };
+    useSync.setState({ linked, ended, isAwaitingLink: link.isAwaited(), waiting: countWaiting(), ...unlinked });
+    if (failures === 0 && hasWork()) syncIn(SEND_DELAY_MS);
+  }
+  outbox.subscribe(onQueueChange);
+  useSettings.subscribe(onQueueChange);
 
   return {
     useSync,
+    /** Looks for another device's moves, if the app is in front. */
+    fetchSoon: () => outbox.get().linked && syncIn(0),
     wake() {
       awake = true;
       syncNow();
@@ -154,7 +158,7 @@ export function createSync({ api, outbox, useSettings, ...parts }) {
     sleep() {
       awake = false;
       cancelTimer();
-      if (!isEmpty(outbox.get())) syncNow();
+      if (hasWork()) syncNow();
     },
   };
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { LAYERS } from '../play/game.js';
 import { parsePuzzleId } from '../play/puzzleIds.js';
 import { createLocalBilling } from '../services/billing.js';
 import { createStores } from '../stores/createStores.js';
@@ -13,13 +14,13 @@ export function blankGame(id, fields) {
   return {
     id,
     puzzle: { id, type, difficulty, width: 2, height: 2, givens: {}, solution: {} },
-    cells: { marks: [0, 0, 0, 0], notes: [0, 0, 0, 0], proven: [] },
+    cells: { ...Object.fromEntries(LAYERS.map((name) => [name, []])), marks: [0, 0, 0, 0] },
     undoStack: [],
     redoStack: [],
     elapsedMs: 0,
     timerLimitMs: null,
     hintsUsed: 0,
-    hint: null,
+    paid: null,
     status: 'in_progress',
     ...fields,
   };
@@ -29,6 +30,7 @@ export const withMove = (game, value) => ({
   ...game,
   cells: { ...game.cells, marks: [value, ...game.cells.marks.slice(1)] },
   undoStack: [...game.undoStack, [0, 0, game.cells.marks[0], value]],
+  redoStack: [],
 });
 
 /** Launches the app's real stores on a made-up device. Each store's state is a getter: `device.progress.wallet`. */
@@ -39,9 +41,9 @@ export async function launchDevice(options = {}) {
     gameCenter = { submit: async () => {} },
     now = () => Date.now(),
     billing = createLocalBilling({ storage, randomId, delayMs: 0 }),
-    isPlayable = () => true,
+    upgrade = (game) => game,
   } = options;
-  const stores = createStores({ storage, api, gameCenter, billing, randomId, now, isPlayable });
+  const stores = createStores({ storage, api, gameCenter, billing, randomId, now, upgrade });
   await stores.load();
 
   const device = {

@@ -1,10 +1,11 @@
-/** AsyncStorage in memory. Set `quota` (characters) to fill it up, and add keys to `unreadable` to make reading them fail. */
+/** AsyncStorage in memory. Set `quota` (characters) to fill it up, and `isFailing` to fail its writes, and add keys to `unreadable` to make reading them fail. */
 export function createMemoryStorage(records = {}) {
   const map = new Map(Object.entries(records));
   const storage = {
     map,
     quota: Infinity,
     unreadable: new Set(),
+    isFailing: false,
     size: () => [...map].reduce((sum, [key, text]) => sum + key.length + text.length, 0),
     getAllKeys: async () => [...map.keys()],
     async getItem(key) {
@@ -12,6 +13,7 @@ export function createMemoryStorage(records = {}) {
       return map.get(key) ?? null;
     },
     async setItem(key, text) {
+      if (storage.isFailing) throw new Error('Could not write');
       const growth = text.length - (map.get(key)?.length ?? -key.length);
       if (growth > 0 && storage.quota < Infinity && storage.size() + growth > storage.quota)
         throw new Error('Storage is full');

@@ -12,6 +12,7 @@ import { useProgress } from '../../stores/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { GUTTER } from './Layout.js';
 import { SOURCES } from './opening.js';
+import { OtherDevice } from './OtherDevice.js';
 import { Play } from './Play.js';
 import { createSession } from './session.js';
 
@@ -80,7 +81,12 @@ function Visit({ params, navigation }) {
   }, [mayOpen, source, params]);
 
   if (failed) return <Failed onRetry={() => setOutcome({})} onBack={() => navigation.goBack()} />;
-  return session ? <Play session={session} params={params} /> : <Waiting type={type} />;
+  if (!session) return <Waiting type={type} />;
+  return (
+    <OtherDevice session={session} onLeave={() => navigation.goBack()}>
+      <Play session={session} params={params} />
+    </OtherDevice>
+  );
 }
 
 /** See `Params` in opening.js. */

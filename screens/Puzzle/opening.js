@@ -9,7 +9,7 @@ import { runInSlices } from '../../services/slices.js';
 import { openFreeGameId, useGames } from '../../stores/index.js';
 
 /**
- * @typedef {{source: 'ladder', type, level} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, fresh?}} Params
+ * @typedef {{source: 'ladder', type, level} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, fresh?, id?}} Params
  * What the Puzzle route is opened with.
  */
 
@@ -28,9 +28,10 @@ async function prepare(id, unpack) {
 const open = (id, makePuzzle) =>
   useGames.getState().open(id, async () => newGame(unpacked.get(id) ?? (await makePuzzle())));
 
-async function openFree({ type, difficulty, fresh }, isWanted) {
+async function openFree({ type, difficulty, fresh, id }, isWanted) {
   const take = () => takeFreePuzzle(type, difficulty);
-  const resumed = !fresh && openFreeGameId(useGames.getState().index, type, difficulty);
+  const { index } = useGames.getState();
+  const resumed = !fresh && (index[id] ? id : openFreeGameId(index, type, difficulty));
   const puzzle = resumed ? null : await take();
   // A player who gave up waiting has not started it.
   if (!isWanted()) return null;
@@ -64,6 +65,6 @@ export const SOURCES = {
   free: {
     plan: (params) => params,
     open: openFree,
-    next: (params) => ({ ...params, fresh: true }),
+    next: ({ source, type, difficulty }) => ({ source, type, difficulty, fresh: true }),
   },
 };

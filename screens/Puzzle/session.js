@@ -29,6 +29,7 @@ import { createStrokes } from './strokes.js';
  * @property {'timer' | 'timeUp' | 'result' | null} sheet
  * @property {object | null} result Set by the winning move.
  * @property {boolean} celebrating The wave is running, and the result has yet to be shown.
+ * @property {'solved' | 'closed'} [ended] How another device has ended the game.
  * @property {string | null} cause What changed the game last: move, undone, redone, restarted, applied or synced.
  */
 
@@ -130,10 +131,11 @@ export function createSession(opened, keyed, stores = visitStores) {
       useSettings.subscribe(
         (now, before) => now.showMistakes !== before.showMistakes && set({ mistakes: shownMistakes(get().game) }),
       ),
-      visit.follow(({ game }) => {
+      visit.follow(({ game, ended }) => {
         strokes.cancel();
+        if (ended) return set({ ended });
         clock.reset(game.elapsedMs);
-        set({ ...positionOf(game), cause: 'synced', reading: null });
+        return set({ ...positionOf(game), cause: 'synced', reading: null });
       }),
     ];
     return () => stops.forEach((stop) => stop());

@@ -37,13 +37,43 @@ const TypeTile = memo(function TypeTile({ type, label, chosen, openAt, onChange 
   );
 });
 
+/** Linked devices can each have started a game of one type and difficulty. Continue opens the latest, and these are the rest. */
+const earlierIds = (games) =>
+  openIds(games).filter((id) => {
+    const { type, difficulty } = parsePuzzleId(id);
+    return games.index[id].moves > 0 && id !== openFreeGameId(games.index, type, difficulty);
+  });
+
+function EarlierGame({ id }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { type, difficulty } = parsePuzzleId(id);
+  return (
+    <LinkRow
+      testID="earlier-game"
+      icon="play"
+      label={t('free.earlier', { name: t(`${type}:name`), difficulty: t(`difficulty.${difficulty}`) })}
+      detail={t('free.earlierAbout')}
+      onPress={() => navigation.navigate('Puzzle', { source: 'free', type, difficulty, id })}
+    />
+  );
+}
+
 export function FreePlayTab({ choice, onChange, wide }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   // Home stays mounted under the puzzle, and must not render again on every move.
   const open = useGames(useShallow(openIds)).map(parsePuzzleId);
+  const earlier = useGames(useShallow(earlierIds));
   return (
     <>
+      {earlier.length > 0 && (
+        <Section>
+          {earlier.map((id) => (
+            <EarlierGame key={id} id={id} />
+          ))}
+        </Section>
+      )}
       <TileGroup label={t('free.type')} wide={wide} columnChoices={[8, 5, 4, 3, 2]}>
         {TYPE_IDS.map((type) => (
           <TypeTile

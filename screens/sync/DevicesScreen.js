@@ -30,11 +30,11 @@ function Status() {
   );
 }
 
-/** A button that asks before it runs the sync store's `action`. Its strings are under the same name. */
-function ConfirmedAction({ action, kind }) {
+/** A button that asks before it runs the sync store's `action`. Its strings are under `name`. */
+function ConfirmedAction({ action, name = action, kind }) {
   const { t } = useTranslation('sync');
   const [stage, setStage] = useState('idle');
-  const say = (part) => t(`devices.${action}.${part}`);
+  const say = (part) => t(`devices.${name}.${part}`);
 
   async function confirm() {
     setStage('busy');
@@ -62,15 +62,15 @@ function ConfirmedAction({ action, kind }) {
 export function DevicesScreen() {
   const { t } = useTranslation('sync');
   const linked = useSync((sync) => sync.linked);
-  const wasDeleted = useSync((sync) => sync.problem === 'deleted');
+  const ended = useSync((sync) => sync.ended);
   return (
     <Screen testID="devices" title={t('devices.title')}>
-      {linked ? <Status /> : <Text tone="muted">{t(wasDeleted ? 'problems.deleted' : 'devices.intro')}</Text>}
+      {linked ? <Status /> : <Text tone="muted">{t(ended === 'deleted' ? 'problems.deleted' : 'devices.intro')}</Text>}
       {/* First, so that the keyboard does not cover its field. */}
       <EnterCode />
       <ShowCode />
       {linked && <ConfirmedAction action="unlink" />}
-      <ConfirmedAction action="deleteData" kind="danger" />
+      <ConfirmedAction action="deleteData" name={ended === 'left' ? 'deleteOwnData' : 'deleteData'} kind="danger" />
     </Screen>
   );
 }

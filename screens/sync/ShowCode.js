@@ -20,10 +20,10 @@ function useOfferEnd(offer, setOffer) {
     if (!offer) return undefined;
     const watching = setInterval(useSync.getState().syncNow, WATCH_MS);
     const expiry = setTimeout(() => setOffer(null), offer.expiresInMs);
-    const unsubscribe = useSync.subscribe(({ linked, devices }, before) => {
-      const joined = before.devices !== null && devices > before.devices;
+    const unsubscribe = useSync.subscribe(({ linked, isAwaitingLink, devices }, before) => {
+      const joined = before.linked ? before.devices !== null && devices > before.devices : linked;
       if (joined) showToast(t('devices.linked'));
-      if (joined || !linked) setOffer(null);
+      if (joined || !(linked || isAwaitingLink)) setOffer(null);
     });
     return () => {
       clearInterval(watching);

@@ -29,7 +29,7 @@ describe.each(DATABASES)('on %s', (database) => {
     const pair = [await launchDevice({ api: makeApi() }), await launchDevice({ api: makeApi() })];
     pair[0].solve('ladder-akari-1');
     await pair[1].sync.join((await pair[0].sync.createCode()).code);
-    for (const device of pair) await device.sync.syncNow();
+    for (const device of [...pair, ...pair]) await device.sync.syncNow();
     return pair;
   }
 
@@ -44,7 +44,7 @@ describe.each(DATABASES)('on %s', (database) => {
   });
   afterEach(() => site.remove());
 
-  test('three devices on a bad network, with wrong clocks, end the same and lose nothing', () =>
+  test('three devices with bad networks, clocks and storage, and of two versions, end the same and lose nothing', () =>
     fc.assert(
       fc.asyncProperty(stories, (story) => checkStory(story, makeApi)),
       { seed: 4, numRuns: 15 },
@@ -87,7 +87,7 @@ describe.each(DATABASES)('on %s', (database) => {
     async (status) => {
       const secretStore = memorySecretStore();
       const device = await launchDevice({ api: makeApi(Date.now, secretStore) });
-      await device.sync.createCode();
+      await makeApi().join((await device.sync.createCode()).code);
       await device.sync.syncNow();
       device.settings.update({ gameCenter: true });
       device.solve('ladder-akari-1');
@@ -102,6 +102,27 @@ describe.each(DATABASES)('on %s', (database) => {
       proxy.close().closeAllConnections();
       expect([device.sync, relaunched.sync]).toMatchObject(Array(2).fill({ waiting, problem: 'unreachable' }));
       expect(secretStore.secret).toBe(secret);
+    },
+  );
+
+  test.each([
+    ['after', 1000, 1],
+    ['before', -1000, 0],
+  ])(
+    'linking decides the rank of a solve whose puzzle had a hint %s it on the other device',
+    async (_, hintAfterMs, places) => {
+      const solver = await launchDevice({ api: makeApi() });
+      let time = Date.now() + 60 * hintAfterMs;
+      const hinter = await launchDevice({ api: makeApi(), now: () => time });
+      solver.settings.update({ gameCenter: true });
+      solver.solve('ladder-akari-1');
+      hinter.progress.spendHint('ladder-akari-1');
+      time += DAY_MS;
+      hinter.solve('ladder-akari-1');
+      await solver.sync.syncNow();
+      await hinter.sync.join((await solver.sync.createCode()).code);
+      for (const device of [hinter, solver]) await device.sync.syncNow();
+      expect((await solver.sync.readBoard('ladder-akari')).entries).toHaveLength(places);
     },
   );
 

@@ -23,7 +23,7 @@ function watchWrites(storage, before) {
 /** A linked device, offline, with the game center on, one level solved, a hint spent and a Daily one move from its end. */
 async function nearWin() {
   const device = await launchDevice();
-  await device.sync.createCode();
+  await device.sync.join('ABCDE-12345');
   device.settings.update({ gameCenter: true });
   device.solve(level(1));
   device.progress.spendHint(level(9));
@@ -223,10 +223,10 @@ describe('a page that cannot be read whole', () => {
 test('a game that was set aside comes back with a release that can play it, unless it was solved meanwhile', async () => {
   const newer = await launchDevice();
   for (const number of [1, 2]) await newer.move(level(number), 1);
-  const older = await newer.relaunch({ isPlayable: (game) => game.undoStack.length === 0 });
+  const older = await newer.relaunch({ upgrade: (game) => (game.undoStack.length === 0 ? game : null) });
   await older.open(level(1));
   older.progress.finish(await older.open(level(2)));
-  const updated = await older.relaunch({ isPlayable: () => true });
+  const updated = await older.relaunch({ upgrade: (game) => game });
   expect(Object.keys(updated.games.index)).toEqual([level(1)]);
   expect((await updated.open(level(1))).undoStack).toHaveLength(1);
 });

@@ -83,6 +83,7 @@ describe('two tabs', () => {
   async function closeTab() {
     await tab.stores.suspend();
     for (const [key, text] of [...device.storage.map]) device.stores.adopt(key, text);
+    await device.saving.retry();
   }
 
   test('keep each other’s wins', async () => {
@@ -97,10 +98,11 @@ describe('two tabs', () => {
     const moved = await tab.move(LEVEL, 1);
     await closeTab();
     const told = jest.fn();
-    device.stores.visitStores.follow(moved, told);
     expect((await device.open(LEVEL)).cells).toEqual(moved.cells);
+    device.stores.visitStores.follow(moved, told);
     tab.saveClock(moved, 5000);
     await closeTab();
+    expect((await device.open(LEVEL)).elapsedMs).toBe(5000);
     expect(told).not.toHaveBeenCalled();
   });
 
@@ -112,7 +114,7 @@ describe('two tabs', () => {
   });
 
   test('are linked and unlinked together', async () => {
-    await tab.sync.createCode();
+    await tab.sync.join('ABCDE-12345');
     await closeTab();
     device.solve(LEVEL);
     await device.sync.syncNow();
@@ -145,7 +147,7 @@ describe('records that cannot be used', () => {
   };
 
   beforeEach(async () => {
-    await device.sync.createCode();
+    await device.sync.join('ABCDE-12345');
     device.solve('ladder-lits-1');
     device.settings.update({ theme: 'dark' });
     device.progress.addPlayTime(5);
@@ -189,7 +191,7 @@ describe('records that cannot be used', () => {
   });
 
   test('a game that does not fit its board is set aside, and its puzzle can be played again', async () => {
-    const hurt = await device.crash({ isPlayable: (game) => game.undoStack.length === 0 });
+    const hurt = await device.crash({ upgrade: (game) => (game.undoStack.length === 0 ? game : null) });
     expect((await hurt.open(LEVEL)).undoStack).toEqual([]);
     await hurt.sync.syncNow();
     expect([hurt.saving.setAside, (await hurt.open(LEVEL)).undoStack]).toEqual([[`game/${LEVEL}`], []]);
@@ -289,7 +291,7 @@ describe('storage limits', () => {
     const api = createStandInApi();
     await api.push('progress', everythingSolved());
     const full = await launchDevice({ api, storage: createMemoryStorage() });
-    await full.sync.createCode();
+    await full.sync.join('ABCDE-12345');
     await full.sync.syncNow();
     for (const type of TYPES) for (const level of upTo(30)) full.save(longGame(ladderId(type, level)));
     const again = await full.relaunch();
@@ -302,7 +304,7 @@ describe('storage limits', () => {
 
     const joined = await again.crash({ api: createStandInApi() });
     await joined.sync.unlink();
-    await joined.sync.createCode();
+    await joined.sync.join('ABCDE-12345');
     await joined.sync.syncNow();
     const pushes = joined.api.calls
       .filter(([, kind]) => kind === 'progress')
