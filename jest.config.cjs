@@ -1,14 +1,22 @@
 // Everything from play/ down is plain ES modules, and runs several times faster untransformed.
 const logic = {
   displayName: 'logic',
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/testing/nodeEnvironment.cjs',
   transform: {},
   testMatch: ['<rootDir>/{engine,puzzles,play,stores,cli,locales,scripts,bench}/**/__tests__/**/*.test.js'],
-  sandboxInjectedGlobals: ['Math'],
 };
 
-// The checks that take minutes, such as those over every bundled puzzle.
-const sweeps = { ...logic, displayName: 'sweeps', testMatch: ['<rootDir>/**/__tests__/**/*.sweep.js'] };
+// The checks that take minutes: those over every bundled puzzle, and at full depth the tests that use testing/depth.js.
+const sweeps = {
+  ...logic,
+  displayName: 'sweeps',
+  globals: { IS_SWEEP: true },
+  testMatch: [
+    '<rootDir>/**/__tests__/**/*.sweep.js',
+    '<rootDir>/puzzles/*/__tests__/*.test.js',
+    '<rootDir>/**/__tests__/{hermes,randomPlay}.test.js',
+  ],
+};
 
 const server = {
   ...logic,

@@ -9,6 +9,7 @@ import { offersOf } from '../../engine/steps.js';
 import { blankCells } from '../../play/game.js';
 import { brokenRuleSentence } from '../../play/hints/words.js';
 import { isWon, mistakesOf, viewOf } from '../../play/judge.js';
+import { byDepth } from '../../testing/depth.js';
 import { boardOf, generate, SizeError } from '../common/puzzle.js';
 import { Sketch } from '../common/sketch.js';
 import { counterexampleTo, solutionsOf } from './counter.js';
@@ -16,7 +17,9 @@ import { partFilledGame, playByHints, STARTS, wrongMarkAt } from './hintChecks.j
 import { sentenceFaults, stepFaults, strictT } from './stepChecks.js';
 
 // Set SAMPLES for a longer run.
-const SAMPLES = Number(process.env.SAMPLES ?? 2);
+const SAMPLES = Number(process.env.SAMPLES ?? byDepth(1, 2));
+// The counter needs seconds for a large board with clues missing.
+const LOOSENED = process.env.SAMPLES ? DIFFICULTIES : byDepth(DIFFICULTIES.slice(0, 2), DIFFICULTIES);
 
 /** Takes away about a tenth of the clues, and at least one. */
 function dropClues(type, puzzle, random) {
@@ -69,22 +72,23 @@ function describeDifficulty(type, { encode, loosen }, difficulty) {
     }
   });
 
-  test('on under-clued boards it gets stuck, and concludes only what holds in every solution', () => {
-    const random = new Random(difficulty);
-    let ambiguous = 0;
-    for (let i = 0; i < 30 * SAMPLES && ambiguous < SAMPLES; i++) {
-      const puzzle = puzzles[i % SAMPLES];
-      const loose = loosen ? loosen(puzzle, random) : dropClues(type, puzzle, random);
-      const board = boardOf(type, loose);
-      const { status } = grade(board);
-      const count = solutionsOf(encode, loose).length;
-      if (count === 0) expect(status).not.toBe('solved');
-      else expect(counterexampleTo(encode, loose, type.writeSolution(board))).toBeNull();
-      if (count > 1) expect(status).toBe('stuck');
-      if (count > 1) ambiguous++;
-    }
-    expect(ambiguous).toBe(SAMPLES);
-  });
+  if (LOOSENED.includes(difficulty))
+    test('on under-clued boards it gets stuck, and concludes only what holds in every solution', () => {
+      const random = new Random(difficulty);
+      let ambiguous = 0;
+      for (let i = 0; i < 30 * SAMPLES && ambiguous < SAMPLES; i++) {
+        const puzzle = puzzles[i % SAMPLES];
+        const loose = loosen ? loosen(puzzle, random) : dropClues(type, puzzle, random);
+        const board = boardOf(type, loose);
+        const { status } = grade(board);
+        const count = solutionsOf(encode, loose).length;
+        if (count === 0) expect(status).not.toBe('solved');
+        else expect(counterexampleTo(encode, loose, type.writeSolution(board))).toBeNull();
+        if (count > 1) expect(status).toBe('stuck');
+        if (count > 1) ambiguous++;
+      }
+      expect(ambiguous).toBe(SAMPLES);
+    });
 
   test.each(Object.keys(STARTS))('hints alone finish it from %s', (start) => {
     for (const puzzle of puzzles.slice(0, Math.ceil(SAMPLES / 2))) {

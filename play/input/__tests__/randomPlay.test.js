@@ -5,6 +5,7 @@ import { newGame, redo, restart, undo } from '../../game.js';
 import { applyHint, findHint } from '../../hints/hint.js';
 import { drawFlags } from '../../flags/picture.js';
 import { drawPage } from '../../hints/picture.js';
+import { byDepth } from '../../../testing/depth.js';
 import { stopAfter, wordsOf } from '../../hints/reading.js';
 import { brokenRuleSentence } from '../../hints/words.js';
 import { isWon, mistakesOf } from '../../judge.js';
@@ -17,7 +18,7 @@ import { beginStroke, extendStroke } from '../stroke.js';
 import { styleOf } from '../styles/index.js';
 import { generated, Player, t } from './player.js';
 
-const TURNS = 500;
+const TURNS = byDepth(100, 500);
 
 function expectSound(sketch, words) {
   expect(JSON.stringify(sketch.shapes())).not.toMatch(/NaN|"[xy]":null|"text":"undefined/);
