@@ -1,4 +1,4 @@
-import { bitIndexes } from '../bits.js';
+import { bitIndexes, highestBitIndex } from '../bits.js';
 import { unique } from '../lists.js';
 import { agree, follow, suppose } from '../walk.js';
 import { maskOf } from './board.js';
@@ -100,7 +100,15 @@ export class Cases {
     const held = values.clash === 'cell' ? [[from, values.held]] : [];
     return this.stop(make, key, [from, cell, to], {
       ...evidence,
-      values: { ...values, left, barred: this.letterOf(cell), digit, to: this.letterOf(to), next },
+      values: {
+        ...values,
+        highest: highestBitIndex(this.board.digitsOf(to)),
+        left,
+        barred: this.letterOf(cell),
+        digit,
+        to: this.letterOf(to),
+        next,
+      },
       facts: [[to, 1 << next]],
       pattern: {
         beams,

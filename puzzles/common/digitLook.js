@@ -70,7 +70,8 @@ function drawStruck(sketch, board, cell, digits, { layer, fill, stroke }, slotOf
   for (const digit of bitIndexes(digits)) {
     const { x, y, size } = slotOf(board, cell, digit);
     const reach = 0.42 * size;
-    sketch.line(x - reach, y + reach, x + reach, y - reach, { layer, stroke, width: size / 9 });
+    // A rising stroke would run along a 7 and make it look like a 1.
+    sketch.line(x - reach, y - reach, x + reach, y + reach, { layer, stroke, width: size / 9 });
   }
 }
 

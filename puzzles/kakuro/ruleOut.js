@@ -1,6 +1,6 @@
 import { bitCount, bitIndexes } from '../../engine/bits.js';
 import { maskOf } from '../../engine/candidates/board.js';
-import { candidatesFact, drawingOf } from '../../engine/candidates/evidence.js';
+import { drawingOf } from '../../engine/candidates/evidence.js';
 import { cheapest, times } from '../../engine/lists.js';
 import { clash, follow, suppose } from '../../engine/walk.js';
 import { asSum } from './combinations.js';
@@ -21,11 +21,13 @@ function crowding(board, cells, digits) {
   return {
     size: digits.length,
     rulesOut: (combination) => (combination & mask) === mask,
-    values: { reason: places.length === 0 ? 'noCell' : 'fewCells', digits, count: places.length },
-    premises: others.map((cell) => [cell, ~mask]),
-    focus: [],
-    pattern: { spots, struck: others.map((cell) => [cell, mask]) },
-    culprits: places.length === 0 ? cells : places,
+    tell: () => ({
+      values: { reason: places.length === 0 ? 'noCell' : 'fewCells', digits, count: places.length },
+      premises: others.map((cell) => [cell, ~mask]),
+      focus: [],
+      spots,
+      culprits: places.length === 0 ? cells : places,
+    }),
   };
 }
 
@@ -34,19 +36,19 @@ function starving(board, cells, combination) {
   const candidates = cells.reduce((digits, cell) => digits | board.candidatesAt(cell), 0);
   const usable = candidates & combination;
   if (bitCount(usable) >= cells.length) return [];
-  const isAlone = cells.length === 1;
   return {
     size: cells.length,
     rulesOut: (other) => (other & candidates & ~usable) === 0,
-    values: {
-      reason: isAlone ? 'noDigit' : 'fewDigits',
-      digits: bitIndexes(isAlone ? candidates : usable),
-      cells: cells.length,
+    tell(used) {
+      const lacking = used & ~usable;
+      const reason = cells.length === 1 ? 'noDigit' : 'fewDigits';
+      return {
+        values: { reason, digits: bitIndexes(usable), lacking: bitIndexes(lacking), cells: cells.length },
+        premises: cells.map((cell) => [cell, ~lacking]),
+        focus: cells,
+        culprits: cells,
+      };
     },
-    premises: cells.map((cell) => candidatesFact(board, cell)),
-    focus: cells,
-    pattern: {},
-    culprits: cells,
   };
 }
 
@@ -78,17 +80,17 @@ export function ruleOut(board, run, cells, combinations, key, { values, facts = 
   const reasons = combinations.flatMap((combination) => reasonsAgainst(board, cells, combination));
   for (let left = combinations; left.length > 0;) {
     const useful = reasons.filter((reason) => left.some(reason.rulesOut));
+    // The reason that rules out most, where a simpler one is worth a little more than one combination.
     const reason = cheapest(useful, ({ size, rulesOut }) => size - left.filter(rulesOut).length * 0.9);
-    const out = left.filter(reason.rulesOut).map(asSum);
-    left = left.filter((combination) => !reason.rulesOut(combination));
-    const { premises, focus, pattern, culprits } = reason;
+    const out = left.filter(reason.rulesOut);
+    left = left.filter((combination) => !out.includes(combination));
+    const { spots, culprits, ...told } = reason.tell(out.reduce((used, digits) => used | digits));
     const fields = {
-      values: { ...reason.values, out, left: left.map(asSum) },
-      premises,
-      focus,
+      ...told,
+      values: { ...told.values, out: out.map(asSum), left: left.map(asSum) },
       area,
       clues: about.clues,
-      draw: drawingOf(board, pattern),
+      draw: drawingOf(board, { spots, struck: told.premises.map(([cell, mask]) => [cell, ~mask]) }),
     };
     stops.push(
       left.length > 0

@@ -1,3 +1,4 @@
+import { bitIndexes } from '../../engine/bits.js';
 import { maskOf } from '../../engine/candidates/board.js';
 import { drawingOf, struckDigits } from '../../engine/candidates/evidence.js';
 import { groundsOf, struckOut } from '../../engine/candidates/grounds.js';
@@ -59,20 +60,23 @@ export function walkTrial(board, views, premises) {
     maskOf(struck),
   );
 
-  const pictureOf = (masks, supposed, spots, pattern) => {
-    const isPlain = ([cell]) => !board.isDecided(cell) && ![...supposed, ...spots].some(([other]) => other === cell);
-    const notes = cells.map((cell, i) => [cell, masks[i]]).filter(isPlain);
-    return drawingOf(board, { notes, supposed, spots, ends: spots, ...pattern });
+  const pictureOf = (masks, supposed, ends = [], needed = [], pattern = {}) => {
+    const isOpen = ([cell]) => !board.isDecided(cell) && ![...supposed, ...ends].some(([other]) => other === cell);
+    const notes = cells.map((cell, i) => [cell, masks[i]]).filter(isOpen);
+    const places = notes.flatMap(([cell, mask]) => bitIndexes(mask & maskOf(needed)).map((height) => [cell, height]));
+    return drawingOf(board, { notes, supposed, spots: [...ends, ...places], ends, ...pattern });
   };
   const stopsOf = (trial, supposed, put) => {
     const told = trial.fault ? tellFault(board, cells, trial.fault) : tellChoice(board, cells, trial.choice);
     const { key, values, at = area, pattern } = told;
+    const needed = trial.fault?.needed ?? [];
+    const then = needed.length > 0 ? 'needed' : key;
     const spots = put ? [put.spot] : [];
-    const stop = (trial.fault ? clash : follow)(put ? put.key : key, {
+    const stop = (trial.fault ? clash : follow)(put ? put.key : then, {
       ...evidence,
-      values: { ...values, put: put?.spot[1], then: key },
+      values: { ...values, put: put?.spot[1], then, needed, fault: key },
       at,
-      draw: pictureOf(trial.heights, supposed, spots, pattern),
+      draw: pictureOf(trial.heights, supposed, spots, needed, pattern),
     });
     const cases = (trial.cases ?? []).flatMap((each, i) => {
       const [place, height] = trial.choice.options[i];
@@ -91,7 +95,7 @@ export function walkTrial(board, views, premises) {
       ...evidence,
       values: { struck, count: struck.length },
       at: [board.placeOfSlot(target)],
-      draw: pictureOf(heights, supposed, []),
+      draw: pictureOf(heights, supposed),
     }),
     ...stopsOf(trialOf(heights, clues), supposed),
     struckOut('failed', struck, evidence),

@@ -28,8 +28,8 @@ function faultOf(heights, clues) {
   if (height) return { key: 'noPlace', height };
   for (const { view, wanted } of clues) {
     const outwards = view & 1 ? [...heights].reverse() : heights;
-    const stretches = risingStretches(outwards);
-    if (stretches.length > wanted) return { key: 'tooMany', view, stretches };
+    const rise = risingStretches(outwards);
+    if (rise.stretches.length > wanted) return { key: 'tooMany', view, ...rise };
     const shortfall = shortfallOf(outwards, wanted);
     if (shortfall) return { key: 'tooFew', view, ...shortfall };
   }

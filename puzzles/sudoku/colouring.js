@@ -61,6 +61,7 @@ export const colouring = ({ longest, ...fields }) =>
     id: 'colouring',
     shapes: [times(longest, (i) => (i === 0 ? ANY_UNIT : BOTH_STRONG))],
     mayStopShort: true,
+    sweeping: true,
     // A scope of its own, so that the whole board is coloured before any other chain is tried.
     scope: { ...emptyCells },
     explain: (board, cell, found) => explainColours(board, found),

@@ -22,7 +22,7 @@ const seenIn = (order) => range(SIDE).filter((place) => order[place] === Math.ma
 
 test('every order has a building in view in each rising stretch', () => {
   const property = fc.property(anyLine, (heights) => {
-    const stretches = risingStretches(heights);
+    const { stretches } = risingStretches(heights);
     return ordersOf(heights).every((order) =>
       stretches.every((places) => seenIn(order).some((place) => places.includes(place))),
     );
@@ -59,6 +59,7 @@ test('a line that no order fits has a trial whose every case ends in a fault', (
 
 test.each([
   ['1 234 234 234 5', 2, { key: 'tooMany', stretches: [[0], [1], [4]] }],
+  ['123 4 1235 123 123', 2, { key: 'tooMany', stretches: [[0], [1], [2]], needed: [5] }],
   ['4 123 123 5 123', 3, { key: 'tooFew', visible: [0, 3] }],
   ['4 1235 1235 1235 1235', 3, { key: 'tooFew', floor: 4, taller: [5], most: 2 }],
 ])('%s fails the clue %i at a glance', (text, wanted, fault) => {
