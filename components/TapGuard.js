@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useId, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -39,6 +39,18 @@ export function useTapGuard(scene, { unasked = false } = {}) {
     return guardLastTap;
   }, [scene, unasked]);
 }
+
+/** Gives a control's `onPress` back with a guard for when the press takes the control away, and leaves another in its place. */
+export function useGuardedPress(onPress) {
+  const id = useId();
+  useLayoutEffect(() => () => void (lastTap?.pressed === id && guardLastTap()), [id]);
+  return (event) => {
+    notePress(id);
+    onPress?.(event);
+  };
+}
+
+const notePress = (id) => lastTap && (lastTap.pressed = id);
 
 function noteTap({ nativeEvent: { pageX, pageY } }) {
   lastTap = { x: pageX, y: pageY, at: performance.now() };

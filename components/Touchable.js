@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../theme/index.js';
 import { isFocusVisible } from './focus';
+import { useGuardedPress } from './TapGuard.js';
 import { usePressOnLift } from './usePressOnLift';
 
 /** Focus handlers, and the `ring` style to wear while keys or a remote hold the focus. */
@@ -22,7 +23,8 @@ export function useFocusRing({ onFocus, onBlur, inside } = {}) {
 }
 
 /** The base of every control: it dims when pressed or disabled, and shows the focus. */
-export function Touchable({ style, disabled, ringInside, onFocus, onBlur, ...rest }) {
+export function Touchable({ style, disabled, ringInside, onFocus, onBlur, onPress, ...others }) {
+  const rest = { ...others, onPress: useGuardedPress(onPress) };
   const { ring, ...focusProps } = useFocusRing({ onFocus, onBlur, inside: ringInside });
   const pressing = usePressOnLift(rest, disabled);
   return (
