@@ -206,7 +206,7 @@ test('a level that is first to need a technique links to it, and Next follows ea
   await launch(page);
   await openLevel(page, 'slant', 1);
   const name = t(`slant:techniques.${newTechniquesAt('slant', 1)[0]}.name`);
-  await page.getByRole('button', { name }).tap();
+  await page.getByRole('link', { name }).tap();
   await expect(page.getByTestId('technique')).toContainText(name);
 
   await launch(page);

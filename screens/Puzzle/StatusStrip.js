@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
-import { useTapGuard } from '../../components/TapGuard.js';
+import { guardLastTap } from '../../components/TapGuard.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
@@ -79,14 +79,17 @@ function Tip({ session, commands }) {
     session,
     useShallow((state) => [state.tip, state.nudge]),
   );
-  useTapGuard(tip?.isNamed);
   if (!tip) return null;
+  function name() {
+    session.nameTip();
+    guardLastTap();
+  }
   return (
     <Touchable
       testID="tip"
       role={tip.isNamed ? 'link' : 'button'}
       ringInside
-      onPress={tip.isNamed ? () => commands.learn(tip.step.technique) : session.nameTip}
+      onPress={tip.isNamed ? () => commands.learn(tip.step.technique) : name}
       style={[styles.button, styles.message]}
     >
       <Line weight="medium" tone="primary">
