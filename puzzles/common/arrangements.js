@@ -44,3 +44,13 @@ export const pointingOut =
     for (const paint of [CASING, RING])
       for (const place of rings) sketch.circle(...centreOf(place), place.w / 2 - 0.18, paint);
   };
+
+/** The technique, with a frame round its area in place of outlines on its evidence. A tint alone is lost under shading. */
+export const framingArea = (technique) => ({
+  ...technique,
+  explain(board, ...witnesses) {
+    const told = technique.explain(board, ...witnesses);
+    const frame = told.area.map(({ x, y }) => board.grid.cellAt(x, y));
+    return { ...told, isQuiet: true, draw: pointingOut(board.grid, { frame }) };
+  },
+});

@@ -44,7 +44,7 @@ export const tintingAreaAlone = (technique) => ({
   explain(board, ...witnesses) {
     const told = technique.explain(board, ...witnesses);
     const { area = [], premises = [], clues = [] } = told;
-    if (area.length === 0) return told;
+    if (area.length === 0 || told.isQuiet) return told;
     const outside = [...premises.filter((cell) => cell >= 0 && board.isDecided(cell)), ...clues]
       .map((cell) => board.grid.placeOf(cell))
       .filter((place) => !area.some((part) => contains(part, place)));

@@ -1,10 +1,10 @@
 import { lowestBitIndex } from '../../engine/bits.js';
 import { Board, NO_CLUE } from '../../engine/board.js';
 import { codeOf, numberOfCode } from '../../engine/codes.js';
-import { Flood } from '../../engine/connectivity/flood.js';
+import { Room } from '../../engine/connectivity/room.js';
 import { range } from '../../engine/lists.js';
 import { LARGE, UNWRITTEN } from './numbers.js';
-import { likelyNumbersAt } from './room.js';
+import { fits, likelyNumbersAt } from './room.js';
 import { Shapes } from './shapes.js';
 
 const LARGEST_CODE = 1023;
@@ -29,7 +29,7 @@ export class FillominoBoard extends Board {
     this.sizes = this.track(size);
     this.nextMember = this.track(size);
     this.emptySides = this.track(size);
-    // As bits, the numbers on one or more of a cell's sides, and those on two or more.
+    // As bits, the numbers on one or more of a cell's sides, and those on two or more. Both hold those struck out of it too.
     this.touchedOnce = this.track(size);
     this.touchedTwice = this.track(size);
     // What the scopes choose from. Each starts with its length.
@@ -40,8 +40,10 @@ export class FillominoBoard extends Board {
     // While a step is being explained: the cells that were found in the way, and the eliminations used.
     this.seen = null;
     // Scratch space for the techniques.
-    this.room = new Flood(this.grid);
-    this.pocket = new Flood(this.grid);
+    this.room = new Room(this.grid, this.numbers, 0, (cell) => fits(this, cell, this.roomNumber, this.roomRoot));
+    this.roomNumber = 0;
+    this.roomRoot = -1;
+    this.pocket = new Room(this.grid, this.numbers, 0);
     this.distance = new Int32Array(size);
     this.suspects = new Int32Array(size);
     // The versions at which a cell or a root was last found to leave too much open.
@@ -74,6 +76,10 @@ export class FillominoBoard extends Board {
   onNarrow(slot, before, after) {
     if (slot >= this.answerCount) this.narrow(slot - this.answerCount, 1 << LARGE);
     else if ((after & UNWRITTEN) === 0) this.onWritten(slot, lowestBitIndex(after));
+    else {
+      this.touchedOnce[slot] |= before & ~after;
+      this.touchedTwice[slot] |= before & ~after;
+    }
   }
 
   onWritten(cell, bit) {

@@ -21,7 +21,7 @@ export function aboutGroup(board, root, evidence, pointers) {
 
 /** The one empty cell beside a group that it can take, or -1. `isExit` judges those that touch another equal number or have it struck. */
 function soleExit(board, root, isExit) {
-  const { beside, numbers, nextMember, slots, touchedTwice, seen } = board;
+  const { beside, numbers, nextMember, touchedTwice, seen } = board;
   const number = numbers[root];
   const bit = bitOf(number);
   let exit = -1;
@@ -31,7 +31,7 @@ function soleExit(board, root, isExit) {
       const next = beside[side];
       if (next < 0 || next === exit) continue;
       if (numbers[next] !== 0) seen?.cells.push(next);
-      else if ((slots[next] & ~touchedTwice[next] & bit) !== 0 || isExit(board, next, number, root)) {
+      else if ((touchedTwice[next] & bit) === 0 || isExit(board, next, number, root)) {
         if (exit >= 0) return -1;
         exit = next;
       }

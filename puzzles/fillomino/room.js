@@ -18,6 +18,11 @@ export function noteGroupsBeside(board, cell, number) {
   for (const next of board.grid.neighboursOf(cell)) if (board.numbers[next] === number) noteGroup(board, next);
 }
 
+function noteWithRim(board, flood) {
+  const cells = flood.list();
+  board.seen.cells.push(...cells, ...rimOf(board.grid, cells));
+}
+
 /** Runs a check again, and returns the clues and premises that it rested on. */
 export function evidenceFor(board, check) {
   const seen = { cells: [], eliminations: [] };
@@ -69,40 +74,17 @@ export function fits(board, cell, number, root) {
 
 /** Floods `board.room` with the cells that a group of `number` could spread to from a cell, avoiding one. Stops at `enough`. */
 export function measureRoom(board, start, number, avoided, enough) {
-  const { room, beside, numbers, nextMember, slots, seen } = board;
-  const { cells, stamps } = room;
-  const stamp = ++room.stamp;
-  const root = numbers[start] === 0 ? -1 : board.roots[start];
+  const { room } = board;
   const bit = bitOf(number);
-  let count = 0;
-  let member = start;
-  do {
-    stamps[member] = stamp;
-    cells[count++] = member;
-    member = nextMember[member];
-  } while (member !== start);
-  if (avoided >= 0) stamps[avoided] = stamp;
-  const own = root < 0 ? 0 : count;
-  for (let i = 0; i < count && count < enough; i++) {
-    const cell = cells[i];
-    // Only a cell that touches another equal number needs a closer look.
-    const touched = i < own ? board.touchedTwice : board.touchedOnce;
-    if (seen !== null) seen.cells.push(cell);
-    for (let side = cell * 4, end = side + 4; side < end; side++) {
-      const next = beside[side];
-      if (next < 0 || stamps[next] === stamp) continue;
-      const held = numbers[next];
-      if (
-        held === 0 ? (slots[next] & ~touched[next] & bit) !== 0 || fits(board, next, number, root) : held === number
-      ) {
-        stamps[next] = stamp;
-        cells[count++] = next;
-        if (count === enough) break;
-      } else if (seen !== null) seen.cells.push(next);
-    }
-  }
-  room.count = count;
-  return count;
+  const own = room.begin(start, board.nextMember).count;
+  if (avoided >= 0) room.block(avoided);
+  board.roomNumber = number;
+  board.roomRoot = board.numbers[start] === 0 ? -1 : board.roots[start];
+  // Only a cell that touches another equal number needs a closer look, and those beside the group touch it once already.
+  if (board.roomRoot >= 0) room.fill(number, enough, board.touchedTwice, bit, own);
+  room.fill(number, enough, board.touchedOnce, bit);
+  if (board.seen !== null) noteWithRim(board, room);
+  return room.count;
 }
 
 export const hasRoom = (board, cell, number) => measureRoom(board, cell, number, -1, number) >= number;
@@ -148,23 +130,8 @@ const canHold = (board, cell, number) => isWithinReach(board, cell, number) && h
 
 /** Floods `board.pocket` with the empty cells that connect to one. Returns how many, or 0 if there are more than `largest`. */
 export function measurePocket(board, start, largest) {
-  const { pocket, beside, numbers, seen } = board;
-  const { cells, stamps } = pocket;
-  const stamp = ++pocket.stamp;
-  let count = 1;
-  stamps[start] = stamp;
-  cells[0] = start;
-  for (let i = 0; i < count && count <= largest; i++) {
-    for (let side = cells[i] * 4, end = side + 4; side < end; side++) {
-      const next = beside[side];
-      if (next < 0 || stamps[next] === stamp) continue;
-      if (numbers[next] === 0) {
-        stamps[next] = stamp;
-        cells[count++] = next;
-      } else if (seen !== null) seen.cells.push(next);
-    }
-  }
-  pocket.count = count;
+  const count = board.pocket.begin(start, board.nextMember).fill(0, largest + 1, board.numbers, 0);
+  if (board.seen !== null) noteWithRim(board, board.pocket);
   return count > largest ? 0 : count;
 }
 

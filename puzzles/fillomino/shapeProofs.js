@@ -5,7 +5,7 @@ import { casesFor, shortestCase, walkOfShapes } from '../../engine/shapes/proof.
 import { supposing, trialBoardOf } from '../../engine/shapes/trialBoard.js';
 import { framingShape, pointingOut } from '../common/arrangements.js';
 import { numbersTriedAt, tooLittleRoom } from './numberProofs.js';
-import { evidenceFor, hasRoom, isDeadCell } from './room.js';
+import { emptyAmong, hasRoom, isDeadCell } from './room.js';
 
 /** The walks through a group's shapes. They are found on a trial board, where each shape is written in full. */
 
@@ -19,11 +19,24 @@ function waysToFinish(board, root, most) {
   return shapes.list(root, most) ? range(shapes.count).map((shape) => shapes.cellsOf(shape)) : null;
 }
 
-/** The end of a key, which says whether a group can run into other cells of its number as it grows. */
-function joiningOf(board, root) {
-  const { clues, premises } = evidenceFor(board, () => board.shapes[0].list(root, MOST_CASES));
-  const met = [...clues, ...premises.map(([slot]) => slot % board.answerCount)];
-  return met.some((cell) => board.numbers[cell] === board.numbers[root] && board.roots[cell] !== root) ? 'Joining' : '';
+/**
+ * Why other cells of its number leave a group only these ways: the `crosses` beside them that no way can take, and the end
+ * of a key that says so. A cell that is `leftOut` gets no cross.
+ */
+function limitsOf(board, root, ways, leftOut) {
+  const { grid, numbers, roots } = board;
+  const isKin = (cell) => numbers[cell] === numbers[root] && roots[cell] !== root;
+  const taken = ways.flat();
+  const joined = rimOf(grid, taken)
+    .filter(isKin)
+    .flatMap((cell) => board.membersOf(cell));
+  const own = [...board.membersOf(root), ...taken];
+  const besideOwn = rimOf(grid, own);
+  const bars = (cell) => (next) => isKin(next) && (besideOwn.includes(cell) || !joined.includes(next));
+  const crosses = emptyAmong(board, rimOf(grid, [...own, ...joined])).filter(
+    (cell) => cell !== leftOut && grid.neighboursOf(cell).some(bars(cell)),
+  );
+  return { crosses, ending: crosses.length > 0 ? 'Crossed' : joined.length > 0 ? 'Joining' : '' };
 }
 
 /** The case of one way. `judge(cells)` looks at the board with it written, and gives the case's fields or null. */
@@ -58,11 +71,13 @@ function pushing(board, root) {
   const ways = waysToFinish(board, root, MOST_PUSHED_SHAPES);
   const cases = ways && casesFor(ways, (cells) => harmfulCase(board, number, cells, false));
   if (cases === null) return null;
-  const key = cases.length === 0 ? 'leavesNoWay' : `pushes${joiningOf(board, root)}`;
+  const { crosses, ending } = limitsOf(board, root, ways, -1);
+  const key = cases.length === 0 ? 'leavesNoWay' : `pushes${ending}`;
   return {
     key,
     values: { number, count: cases.length, ...board.grid.addressOf(root) },
     at: placesOfGroup(board, root),
+    draw: pointingOut(board.grid, { crosses: cases.length > 0 ? crosses : [] }),
     cases,
   };
 }
@@ -79,40 +94,42 @@ const harmfulCase = (board, number, cells, mayPush) =>
     return direct ?? (mayPush ? shortestCase(neighbours.map((root) => pushing(board, root))) : null);
   });
 
-/** `casesOf(trial, number, ways)` picks the ways to show. `key` names the first sentence and the last. */
-const walkOfWays = (key, casesOf) => (board, member, target, premises) => {
+/** Shows the ways that take the target, or those that do not. `key` names the first sentence and the last. */
+const walkOfWays = (key, takeTarget, caseOf) => (board, member, target, premises) => {
   const trial = trialBoardOf(board, premises);
   const { grid, numbers, roots, sizes } = trial;
   const root = roots[member];
   const number = numbers[root];
-  const cases = casesOf(trial, number, waysToFinish(trial, root, MOST_CASES) ?? [], target);
+  const ways = (waysToFinish(trial, root, MOST_CASES) ?? []).filter((cells) => cells.includes(target) === takeTarget);
+  const cases = casesFor(ways, (cells) => caseOf(trial, number, cells, target));
   if (!cases?.length) return [];
   const values = { number, size: sizes[root], count: cases.length };
-  const draw = pointingOut(grid, { frame: trial.membersOf(root) });
+  const frame = trial.membersOf(root);
+  const { crosses, ending } = limitsOf(trial, root, ways, target);
   return walkOfShapes(
     {
-      listing: { key: `${key}Ways${joiningOf(trial, root)}`, values, at: [grid.placeOf(target)], draw },
+      listing: {
+        key: `${key}Ways${ending}`,
+        values,
+        at: [grid.placeOf(target)],
+        draw: pointingOut(grid, { frame, crosses }),
+      },
       cases,
-      ending: { key: `${key}End`, values, draw },
+      ending: { key: `${key}End`, values, draw: pointingOut(grid, { frame }) },
     },
     premises,
   );
 };
 
-export const walkOfAgreement = walkOfWays('all', (board, number, ways, target) =>
-  ways.map((cells) =>
-    caseOfWay(board, number, cells, () => ({
-      key: 'takes',
-      survives: true,
-      values: { number },
-      at: [board.grid.placeOf(target)],
-    })),
-  ),
+export const walkOfAgreement = walkOfWays('all', true, (board, number, cells, target) =>
+  caseOfWay(board, number, cells, () => ({
+    key: 'takes',
+    survives: true,
+    values: { number },
+    at: [board.grid.placeOf(target)],
+  })),
 );
 
-export const walkOfHarms = walkOfWays('other', (board, number, ways, target) =>
-  casesFor(
-    ways.filter((cells) => !cells.includes(target)),
-    (cells) => harmfulCase(board, number, cells, true),
-  ),
+export const walkOfHarms = walkOfWays('other', false, (board, number, cells) =>
+  harmfulCase(board, number, cells, true),
 );

@@ -1,6 +1,7 @@
 import { noBlock } from '../../engine/connectivity/blocks.js';
 import { bottleneck, onlyExit } from '../../engine/connectivity/connectedShade.js';
 import { unique } from '../../engine/lists.js';
+import { framingArea } from '../common/arrangements.js';
 import { writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
 import { tintingAreaAlone } from '../common/shadeLook.js';
@@ -41,7 +42,7 @@ export const lits = {
     twinShape,
     makesBlock,
     isolated,
-    { ...bottleneck, id: 'bottleneck', tier: 3, simple: true },
+    { ...framingArea(bottleneck), id: 'bottleneck', tier: 3, simple: true },
     knownShape,
     bridge,
     twoRegions,

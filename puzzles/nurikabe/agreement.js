@@ -63,8 +63,8 @@ function evidenceOfHarms(board, island, harms) {
   const done = all.flatMap((shape) => (!missing.includes(shape) && harmOf(board, shapes.cellsOf(shape), harms)) || []);
   return [
     ...targets.flatMap((target) => explainTarget(board, target, [island])),
-    ...unique(done.flatMap(({ rival }) => rival ?? [])).flatMap((rival) => fenceOf(board, rival)),
-    ...done.flatMap(({ side, seas }) => (side ? [...seas, ...rimOf(grid, side)] : [])),
+
+    ...done.flatMap(({ side, seas, premises }) => premises ?? [...seas, ...rimOf(grid, side)]),
   ];
 }
 

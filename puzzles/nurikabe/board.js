@@ -1,6 +1,7 @@
 import { EITHER, NO_CLUE } from '../../engine/board.js';
 import { ConnectedShadeBoard } from '../../engine/connectivity/connectedShade.js';
 import { Flood } from '../../engine/connectivity/flood.js';
+import { Room } from '../../engine/connectivity/room.js';
 import { Reach, ReachMap } from './reach.js';
 import { Shapes } from './shapes.js';
 import { Targets } from './targets.js';
@@ -30,6 +31,7 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     this.cellsBehind = new Int32Array(grid.size);
     this.exitsGroup = -1;
     this.exitsVersion = -1;
+    this.room = new Room(grid, this.claim, UNCLAIMED);
     this.reach = new Reach(this);
     this.reachFromTarget = new Reach(this);
     this.reachWithTarget = new Reach(this);

@@ -1,5 +1,5 @@
 import { EITHER } from '../../engine/board.js';
-import { FOOTPRINT } from './reach.js';
+import { explainRoom, FOOTPRINT, hasRoom } from './reach.js';
 import { endCountOf, endOf } from './targets.js';
 import { LAND, SEA } from './terrain.js';
 
@@ -56,7 +56,7 @@ export function layFootprint(board, cells, from, to) {
 /** A rival that the footprint leaves too little room, or -1. */
 export function islandCrowded(board) {
   const { cells, count } = board.rivals;
-  for (let i = 0; i < count; i++) if (!board.reach.hasRoom(cells[i], FOOTPRINT)) return cells[i];
+  for (let i = 0; i < count; i++) if (!hasRoom(board, cells[i], FOOTPRINT)) return cells[i];
   return -1;
 }
 
@@ -92,12 +92,12 @@ export function isHarmless(board, shape, harms) {
   return (harms & CUTS_SEA) === 0 || seaCutOff(board, cells, starts[shape], starts[shape + 1]) < 0;
 }
 
-/** For explanations: the `rival` that some cells crowd, or else the smaller `side` of the sea that they cut and a sea cell in each side, or null. */
+/** For explanations: the `rival` that some cells crowd and its room, or else the smaller `side` of the sea that they cut and a sea cell in each side, or null. */
 export function harmOf(board, cells, harms) {
   const { flood, map } = board;
   layFootprint(board, cells, 0, cells.length);
   const rival = harms & CROWDS ? islandCrowded(board) : -1;
-  if (rival >= 0) return { rival };
+  if (rival >= 0) return { rival, ...explainRoom(board, rival, FOOTPRINT) };
   const beyond = harms & CUTS_SEA ? seaCutOff(board, cells, 0, cells.length) : -1;
   if (beyond < 0) return null;
   const near = flood.list();

@@ -1,5 +1,6 @@
 import { noBlock } from '../../engine/connectivity/blocks.js';
 import { bottleneck, onlyExit, walledOff } from '../../engine/connectivity/connectedShade.js';
+import { framingArea } from '../common/arrangements.js';
 import { readClueRows, writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
 import { tintingAreaAlone } from '../common/shadeLook.js';
@@ -40,7 +41,7 @@ export const nurikabe = {
     exactRoom,
     outOfReach,
     { ...walledOff, id: 'walled-off', tier: 3 },
-    { ...bottleneck, id: 'sea-bottleneck', tier: 3, simple: true },
+    { ...framingArea(bottleneck), id: 'sea-bottleneck', tier: 3, simple: true },
     needsRoom,
     oneOwner,
     poolBreaker,

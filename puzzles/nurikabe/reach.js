@@ -1,4 +1,5 @@
-import { Flood } from '../../engine/connectivity/flood.js';
+import { Flood, rimOf } from '../../engine/connectivity/flood.js';
+import { unique } from '../../engine/lists.js';
 import { pointingOut } from '../common/arrangements.js';
 import { LAND, UNCLAIMED } from './terrain.js';
 
@@ -37,15 +38,16 @@ export class Reach extends Flood {
     return group < 0 ? 1 : group === this.island ? 0 : this.board.sizeOf[group];
   }
 
-  /** Goes on from the starting cells, never through `blocked`, and stops early once it holds `enough`. */
-  explore(blocked, enough) {
+  /** Goes on from the starting cells, never through `blocked`. */
+  explore(blocked) {
     const { board, beside, queue, cost, cameFrom, cells, island, stamps, stamp } = this;
     const { groupOf, sizeOf, claim } = board;
+
     const { stamps: footprint, stamp: inFootprint } = board.footprint;
     const needs = board.needs(island);
     let { count } = this;
     let queued = count;
-    for (let head = 0; head < queued && count < enough; head++) {
+    for (let head = 0; head < queued; head++) {
       const cell = queue[head];
       const group = groupOf[cell];
       const spent = cost[cell];
@@ -72,7 +74,7 @@ export class Reach extends Flood {
     return this;
   }
 
-  measure(island, blocked = -1, enough = this.cells.length) {
+  measure(island, blocked = -1) {
     const { nextInGroup } = this.board;
     this.begin(island);
     let cell = island;
@@ -80,14 +82,27 @@ export class Reach extends Flood {
       this.setOutFrom(cell, 0);
       cell = nextInGroup[cell];
     } while (cell !== island);
-    return this.explore(blocked, enough);
-  }
-
-  hasRoom(island, blocked) {
-    const clue = this.board.clues[island];
-    return this.measure(island, blocked, clue).count >= clue;
+    return this.explore(blocked);
   }
 }
+
+/** The cells that an island could spread to, avoiding one, until they are enough: `board.room`, or `board.reach` if stray land may be too large to join. */
+function roomOf(board, island, blocked) {
+  const { room, clues, footprint, groupOf } = board;
+  const own = room.begin(island, board.nextInGroup).count;
+  if (blocked >= 0) room.block(blocked);
+  else if (blocked === FOOTPRINT)
+    for (let i = 0; i < footprint.count; i++) room.stamps[footprint.cells[i]] = room.stamp;
+  const count = room.fill(island, clues[island], clues, 0);
+  board.work += count;
+  for (let i = own; i < count && count === clues[island]; i++) {
+    if (groupOf[room.cells[i]] >= 0 && board.sizeOf[groupOf[room.cells[i]]] > 1)
+      return board.reach.measure(island, blocked);
+  }
+  return room;
+}
+
+export const hasRoom = (board, island, blocked) => roomOf(board, island, blocked).count >= board.clues[island];
 
 /** For each cell, how many growing islands can reach it, and the first and last of them. */
 export class ReachMap {
@@ -126,9 +141,18 @@ export class ReachMap {
 export const gapBetween = ({ rowOf, columnOf }, a, b) =>
   Math.abs(rowOf[a] - rowOf[b]) + Math.abs(columnOf[a] - columnOf[b]);
 
+/** The marks at or beside a cell that matter to an island which comes up against it. */
+function marksMet(board, island, cell) {
+  if (board.slots[cell] === LAND) return board.cellsOf(board.groupOf[cell]);
+  if (board.isDecided(cell)) return [cell];
+  if (board.isFreeFor(cell, island)) return [];
+  // Where a player has joined two numbers, the rival is the island itself.
+  return board.cellsOf(board.groupsBeside(cell).find((group) => group !== island && board.hasNumber(group)) ?? island);
+}
+
 /** An island's cells, and the sea and land that hold it back: all of it, or what lies on the way to the targets. */
 export function fenceOf(board, island, blocked = -1, targets = null) {
-  const { grid, slots, groupOf } = board;
+  const { grid } = board;
   const reach = board.reach.measure(island, blocked);
   const fence = new Set(board.cellsOf(island));
   for (const cell of reach.list()) {
@@ -136,16 +160,22 @@ export function fenceOf(board, island, blocked = -1, targets = null) {
     for (const next of grid.neighboursOf(cell)) {
       if (next === blocked || spare < 0 || fence.has(next)) continue;
       if (targets?.every((target) => gapBetween(grid, next, target) > spare)) continue;
-      if (slots[next] === LAND) board.cellsOf(groupOf[next]).forEach((land) => fence.add(land));
-      else if (board.isDecided(next)) fence.add(next);
-      else if (!board.isFreeFor(next, island)) {
-        // Where a player has joined two numbers, the rival is the island itself.
-        const rival = board.groupsBeside(next).find((group) => group !== island && board.hasNumber(group)) ?? island;
-        board.cellsOf(rival).forEach((land) => fence.add(land));
-      }
+      for (const mark of marksMet(board, island, next)) fence.add(mark);
     }
   }
   return [...fence];
+}
+
+/** The `area` and `premises` of an island that `hasRoom` denies, and whether it `meetsStray` land too large to join. */
+export function explainRoom(board, island, blocked) {
+  const flood = roomOf(board, island, blocked);
+  const room = flood.list();
+  const fence = rimOf(board.grid, room).flatMap((cell) => marksMet(board, island, cell));
+  return {
+    area: room.map(board.grid.placeOf),
+    premises: unique([...board.cellsOf(island), ...fence]),
+    meetsStray: flood !== board.room,
+  };
 }
 
 /** Why the islands other than `spared` cannot get to the targets. Those whose number is too far away need no evidence. */

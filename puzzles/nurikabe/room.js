@@ -2,7 +2,7 @@ import { EITHER } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { unique } from '../../engine/lists.js';
 import { wholeBoard } from '../../engine/stage.js';
-import { aboutIsland, areaOfReach, describeIsland, fenceOf, fencesBefore } from './reach.js';
+import { aboutIsland, areaOfReach, describeIsland, explainRoom, fenceOf, fencesBefore, hasRoom } from './reach.js';
 import { LAND, SEA } from './terrain.js';
 
 /** Techniques that count how far islands can grow. */
@@ -92,15 +92,19 @@ export const needsRoom = {
     for (let i = 0; i < count; i++) for (let cell = cells[i]; cell >= 0; cell = cameFrom[cell]) cellsBehind[cell]++;
     for (let i = 0; i < count && spare >= 0; i++) {
       const cell = cells[i];
-      if (board.slots[cell] !== EITHER || cellsBehind[cell] <= spare || board.reach.hasRoom(island, cell)) continue;
+      if (board.slots[cell] !== EITHER || cellsBehind[cell] <= spare || hasRoom(board, island, cell)) continue;
       board.conclude(cell, LAND);
-      if (board.step(island, cell, board.reach.count)) return true;
+      if (board.step(island, cell)) return true;
     }
     return false;
   },
-  explain: (board, site, island, cell, room) => ({
-    ...aboutIsland(board, island, fenceOf(board, island, cell)),
-    values: { ...describeIsland(board, island), count: room },
-    area: areaOfReach(board, island, cell),
-  }),
+  explain(board, site, island, cell) {
+    const { area, premises, meetsStray } = explainRoom(board, island, cell);
+    return {
+      ...aboutIsland(board, island, premises),
+      values: { ...describeIsland(board, island), count: area.length },
+      key: meetsStray ? 'stray' : 'text',
+      area,
+    };
+  },
 };

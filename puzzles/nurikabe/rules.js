@@ -4,7 +4,7 @@ import { rimOf } from '../../engine/connectivity/flood.js';
 import { everyCell } from '../../engine/stage.js';
 import { cellsOfTarget, explainTarget } from './targets.js';
 import { groups } from './islands.js';
-import { areaOfReach, fenceOf } from './reach.js';
+import { explainRoom, hasRoom } from './reach.js';
 import { everyIsland } from './room.js';
 import { LAND } from './terrain.js';
 
@@ -62,12 +62,11 @@ export const rules = [
     scope: everyIsland,
     find(board, site) {
       const island = board.islands[site];
-      return board.isGrowing(island) && !board.reach.hasRoom(island, -1) && board.fail(island);
+      return board.isGrowing(island) && !hasRoom(board, island, -1) && board.fail(island);
     },
     explain: (board, site, island) => ({
       values: { clue: board.clues[island] },
-      premises: fenceOf(board, island),
-      area: areaOfReach(board, island),
+      ...explainRoom(board, island, -1),
     }),
   },
   {

@@ -3,7 +3,7 @@ import { fewestOf, range, unique } from '../../engine/lists.js';
 import { chooseBans, walkOfShapes } from '../../engine/shapes/proof.js';
 import { framingShape, pointingOut } from '../common/arrangements.js';
 import { getsTo, harmOf, layFootprint, listConcerns, MISSES_TARGET } from './harms.js';
-import { describeIsland, FOOTPRINT } from './reach.js';
+import { describeIsland } from './reach.js';
 import { MOST_SHAPES } from './shapes.js';
 import { placesOfTarget, reasonsForSoleIsland, trialOf } from './targetProofs.js';
 import { LAND, SEA } from './terrain.js';
@@ -18,7 +18,7 @@ function tellHarm(board, cells, harms, subject) {
   const { grid } = board;
   const harm = harmOf(board, cells, harms);
   if (harm === null) return null;
-  const { rival, side } = harm;
+  const { rival, area, meetsStray, side } = harm;
   const own = { own: board.clues[board.shapes.island] };
   if (side)
     return {
@@ -27,11 +27,11 @@ function tellHarm(board, cells, harms, subject) {
       area: side.map(grid.placeOf),
       at: side.filter((cell) => board.map[cell] === SEA).map(grid.placeOf),
     };
-  const room = board.reach.measure(rival, FOOTPRINT).list();
+
   return {
-    key: `crowds${subject}`,
-    values: { ...describeIsland(board, rival), ...own, count: room.length },
-    area: room.map(grid.placeOf),
+    key: `crowds${subject}${meetsStray ? 'Stray' : ''}`,
+    values: { ...describeIsland(board, rival), ...own, count: area.length },
+    area,
     at: [grid.placeOf(rival)],
   };
 }

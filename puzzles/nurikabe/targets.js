@@ -67,19 +67,19 @@ export function explainTarget(board, target, spared) {
 
 /** The cells that an island can still reach if it also gets to a target. The way forks somewhere, so every fork is tried. */
 export function reachWith(board, island, target) {
-  const { reachFromTarget, reachWithTarget, grid } = board;
+  const { reachFromTarget, reachWithTarget } = board;
   const reach = board.reachMap.update().of(island);
   reachFromTarget.begin(island);
   for (let end = 0, ends = endCountOf(board, target); end < ends; end++) {
     const cell = endOf(board, target, end);
     if (reach.has(cell)) reachFromTarget.setOutFrom(cell, reach.priceOf(cell));
   }
-  reachFromTarget.explore(-1, grid.size);
+  reachFromTarget.explore(-1);
   reachWithTarget.begin(island);
   for (let i = 0; i < reachFromTarget.count; i++) {
     const fork = reachFromTarget.cells[i];
     const cost = reach.cost[fork] + reachFromTarget.cost[fork] - reach.priceOf(fork);
     if (reach.has(fork) && cost <= board.needs(island)) reachWithTarget.setOutFrom(fork, cost);
   }
-  return reachWithTarget.explore(-1, grid.size);
+  return reachWithTarget.explore(-1);
 }
