@@ -95,22 +95,31 @@ export const fewShapesAgree = {
   },
 };
 
+/** Lists an island's shapes and concerns, and finds what those that do no harm at all agree on. */
+function findWidestAgreement(board, island) {
+  if (!board.isGrowing(island) || board.shapes.list(island, MOST_SHAPES) === 0) return 0;
+  listConcerns(board, island);
+  return findAgreement(board, ANY_HARM);
+}
+
+/** One kind of harm makes a plainer proof, so what it alone shows comes first. */
+export const shapesAgreeButForOneHarm = {
+  ...shapesTechnique,
+  tier: 5,
+  find(board, site) {
+    const island = board.islands[site];
+    if (findWidestAgreement(board, island) === 0) return false;
+    for (let i = 0; i < PLAIN_HARMS.length; i++) {
+      if (findAgreement(board, PLAIN_HARMS[i]) > 0 && offerAgreement(board, island, PLAIN_HARMS[i])) return true;
+    }
+    return false;
+  },
+};
+
 export const harmlessShapesAgree = {
   ...shapesTechnique,
   tier: 5,
   simple: true,
-  find(board, site) {
-    const island = board.islands[site];
-    if (!board.isGrowing(island) || board.shapes.list(island, MOST_SHAPES) === 0) return false;
-    listConcerns(board, island);
-    const most = findAgreement(board, ANY_HARM);
-    if (most === 0) return false;
-    // One kind of harm makes a plainer proof, so what it alone shows comes first.
-    for (let i = 0; i < PLAIN_HARMS.length; i++) {
-      const count = findAgreement(board, PLAIN_HARMS[i]);
-      if (count > 0 && offerAgreement(board, island, PLAIN_HARMS[i])) return true;
-      if (count === most) return false;
-    }
-    return findAgreement(board, ANY_HARM) > 0 && offerAgreement(board, island, ANY_HARM);
-  },
+  find: (board, site) =>
+    findWidestAgreement(board, board.islands[site]) > 0 && offerAgreement(board, board.islands[site], ANY_HARM),
 };

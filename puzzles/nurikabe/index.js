@@ -4,7 +4,7 @@ import { framingArea } from '../common/arrangements.js';
 import { readClueRows, writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
 import { tintingAreaAlone } from '../common/shadeLook.js';
-import { fewShapesAgree, harmlessShapesAgree } from './agreement.js';
+import { fewShapesAgree, harmlessShapesAgree, shapesAgreeButForOneHarm } from './agreement.js';
 import { NurikabeBoard } from './board.js';
 import { flags } from './flags.js';
 import { generator } from './generator.js';
@@ -47,6 +47,7 @@ export const nurikabe = {
     poolBreaker,
     fewShapesAgree,
     spokenFor,
+    shapesAgreeButForOneHarm,
     twoTargets,
     harmlessShapesAgree,
   ].map(tintingAreaAlone),
