@@ -21,6 +21,8 @@ export const couldFill = ({ slots, grid, width }, block) =>
 const openInBlock = ({ slots, width }, block) =>
   (slots[block] >> 1) + (slots[block + 1] >> 1) + (slots[block + width] >> 1) + (slots[block + width + 1] >> 1);
 
+export const lacksOneCell = (board, block) => couldFill(board, block) && openInBlock(board, block) === 1;
+
 const fillingBlocks = {
   count: (board) => board.grid.size,
   wake(board, cell, stage) {
@@ -38,7 +40,7 @@ const explainBlock = ({ grid }, block) => ({ premises: cellsOfBlock(grid, block)
 export const noBlock = {
   scope: fillingBlocks,
   find(board, block) {
-    if (!couldFill(board, block) || openInBlock(board, block) !== 1) return false;
+    if (!lacksOneCell(board, block)) return false;
     for (let corner = 0; corner < 4; corner++) {
       const cell = cornerOf(board.width, block, corner);
       if (board.slots[cell] === EITHER) board.conclude(cell, NO);

@@ -1,6 +1,7 @@
 import { range } from '../lists.js';
 
 const trialBoards = new WeakMap();
+const depths = new WeakMap();
 
 /**
  * A second board on which an explanation can lay shapes. It knows what the player sees, which is their marks and the step's
@@ -17,11 +18,12 @@ export function trialBoardOf(board, premises) {
 
 /** What `look` returns while the facts hold on a trial board. Calls may nest. */
 export function supposing(trial, facts, look) {
-  // Facts only ever add to the trail, so its length tells nested calls apart.
-  const level = trial.trailLength;
+  const level = depths.get(trial) ?? 0;
+  depths.set(trial, level + 1);
   trial.save(level);
   trial.assume(facts);
   const seen = look();
   trial.restore(level);
+  depths.set(trial, level);
   return seen;
 }

@@ -131,13 +131,15 @@ const cutsOff = (usableOf, moreEvidence) => ({
   },
 });
 
-export const neighboursOf = ({ neighbourList, firstNeighbour }, region) =>
-  Array.from(neighbourList.subarray(firstNeighbour[region], firstNeighbour[region + 1]));
+export const openNeighboursOf = ({ neighbourList, firstNeighbour, openIn }, region) =>
+  Array.from(neighbourList.subarray(firstNeighbour[region], firstNeighbour[region + 1])).filter(
+    (other) => openIn[other] > 0,
+  );
 
 const evidenceOfNeighbours = (board, piece, region) =>
-  neighboursOf(board, region)
-    .filter((neighbour) => board.openIn[neighbour] > 0)
-    .flatMap((neighbour) => evidenceOfClashes(board, piece, region, neighbour, TOUCHES_KNOWN_TWIN));
+  openNeighboursOf(board, region).flatMap((neighbour) =>
+    evidenceOfClashes(board, piece, region, neighbour, TOUCHES_KNOWN_TWIN),
+  );
 
 export const failsAsBridge = { ...cutsOff(usableWith, () => []), mayApply: liesBetween };
 export const squeezesOff = cutsOff(usableBesideNeighbours, evidenceOfNeighbours);

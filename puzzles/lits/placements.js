@@ -124,7 +124,7 @@ const withoutFaults = (id, tier, level) => ({
       values: { count: board.pendingCount },
       premises,
       isQuiet: true,
-      walk: () => walkOfFaults(board, region, premises, mask, level >= levels.SQUEEZES_OFF),
+      walk: () => walkOfFaults(board, region, premises, mask),
     };
   },
 });

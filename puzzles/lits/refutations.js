@@ -1,11 +1,11 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
-import { cellsOfBlock, couldFill, placeOfBlock } from '../../engine/connectivity/blocks.js';
-import { fewestOf, range, sum, unique } from '../../engine/lists.js';
+import { cellsOfBlock, lacksOneCell, placeOfBlock } from '../../engine/connectivity/blocks.js';
+import { fewestOf, sum, unique } from '../../engine/lists.js';
 import { casesFor, lengthOf, shortestCase } from '../../engine/shapes/proof.js';
 import { supposing } from '../../engine/shapes/trialBoard.js';
 import { framingShape, pointingOut } from '../common/arrangements.js';
 import { blockFilledBy } from './clashes.js';
-import { neighboursOf, partCutOff } from './cuts.js';
+import { openNeighboursOf, partCutOff } from './cuts.js';
 import { finishedTwinBeside, hasWayOut } from './faults.js';
 import { cellsOfPiece, covers, LETTERS } from './tetrominoes.js';
 
@@ -47,13 +47,14 @@ function plainFault(board, piece, region) {
 }
 
 /** The undecided cells that are the last of a 2×2 block. */
-const lastOfBlocks = (board) =>
-  unique(
-    range(board.grid.size)
-      .filter((block) => couldFill(board, block))
-      .map((block) => cellsOfBlock(board.grid, block).filter((cell) => board.slots[cell] === EITHER))
-      .flatMap((open) => (open.length === 1 ? open : [])),
-  );
+function lastOfBlocks(board) {
+  const cells = [];
+  for (let block = 0; block < board.grid.size; block++) {
+    if (lacksOneCell(board, block))
+      cells.push(cellsOfBlock(board.grid, block).find((cell) => board.slots[cell] === EITHER));
+  }
+  return unique(cells);
+}
 
 const coversAny = (board, piece, cells) => cells.some((cell) => covers(board.pieces, piece, cell));
 
@@ -80,7 +81,7 @@ function crowding(board, neighbour, blocked, depth) {
 
 /** With a piece laid, a part of the board can get out only through cells that no sound piece of a neighbour covers. */
 function squeezing(board, piece, region, blocked, depth) {
-  const neighbours = neighboursOf(board, region).filter((neighbour) => board.openIn[neighbour] > 0);
+  const neighbours = openNeighboursOf(board, region);
   const refutations = new Map();
   const refute = (other, neighbour) => {
     if (!refutations.has(other)) refutations.set(other, refutationWithin(board, other, neighbour, depth));
@@ -127,10 +128,10 @@ function refutationWithin(board, piece, region, depth, maySqueeze = false) {
   const plain = plainFault(board, piece, region);
   if (plain || depth === 0) return plain && caseOfPiece(board, piece, plain);
   const facts = board.cellsIn(region).map((cell) => [cell, covers(board.pieces, piece, cell) ? YES : NO]);
-  const dots = unusedBy(board, piece, region);
+  const dots = maySqueeze ? unusedBy(board, piece, region) : [];
   const fault = supposing(board, facts, () => {
     const blocked = lastOfBlocks(board);
-    const neighbours = neighboursOf(board, region).filter((neighbour) => board.openIn[neighbour] > 0);
+    const neighbours = openNeighboursOf(board, region);
     let found = null;
     for (let inner = 0; inner < depth && found === null; inner++) {
       const squeeze = maySqueeze && inner < 2 && squeezing(board, piece, region, blocked, inner);
