@@ -69,7 +69,7 @@ for (const { id } of TYPES) {
   test(`${id}: one level is solved by keyboard alone, and the next by D-pad, Select and Back`, async ({ page }) => {
     await openLevel(page, id, 1);
     await solveByKeyboard(page);
-    await expect(page.getByTestId('result')).toContainText('A first solve without hints');
+    await expect(page.getByTestId('result')).toContainText('On no leaderboard');
 
     const press = await connectGamepad(page);
     await expect(page.getByTestId('result').getByRole('button', { name: 'Next level' })).toBeFocused();

@@ -15,9 +15,9 @@ const IN_PARTS = { inParts: true };
 // Small pages keep each write short, and a damaged one costs little.
 function pageOf(section, key) {
   if (section === 'freeHints' || section === 'streakDays') return `${PREFIX}${section}-${key.slice(0, 4)}`;
-  if (section !== 'puzzles') return PREFIX + section;
+  if (section !== 'puzzles' && section !== 'firsts') return PREFIX + section;
   const { source, type, date } = parsePuzzleId(key);
-  return `${PREFIX}${source}-${type ?? date.slice(0, 7)}`;
+  return `${PREFIX}${section === 'firsts' ? 'firsts-' : ''}${source}-${type ?? date.slice(0, 7)}`;
 }
 
 /** Holds and saves the progress document (see play/merge.js). The settings, progress and games stores are views of it. */

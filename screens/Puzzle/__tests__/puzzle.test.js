@@ -60,7 +60,7 @@ test('a screen reader alone solves a level, and hears the win', async () => {
     for (let tap = 0; tap < taps; tap++) activate(element);
   }
   await pass(1000);
-  expect(screen.getByText(/^A first solve without hints/)).toBeOnTheScreen();
+  expect(screen.getByText(/^On no leaderboard/)).toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     expect.stringMatching(/^Solved in/),
     expect.anything(),
