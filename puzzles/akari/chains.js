@@ -51,6 +51,11 @@ function limitBetween({ beside, clues, bulbsBeside }, a, b) {
 const areRivals = (board, a, b) => board.corridorBetween(a, b) >= 0 || limitBetween(board, a, b) >= 0;
 
 function ends(board, start, end, chains) {
+  // Nearly all cells are plainly no rivals, and are turned away without a call.
+  const { rowOf, columnOf } = board.grid;
+  const down = rowOf[end] - rowOf[start];
+  const across = columnOf[end] - columnOf[start];
+  if (down !== 0 && across !== 0 && down * down + across * across > 2) return false;
   if (!areRivals(board, start, end) || chains.clashesOnTheWay(board, end, areRivals)) return false;
   board.conclude(start, NO);
   return board.step(chains.chainTo(end));
@@ -64,19 +69,18 @@ function explainLimit(board, a, b, values) {
 function tellLink(board, { from, to, reason }, end) {
   const demand = reason >> 2;
   const shut = board.demands.cells[reason];
-  const kind = board.isNumber(demand) ? 'Number' : 'Dark';
-  const facts = [[to, YES]];
+  const kind = board.isNumber(demand) ? 'Number' : demand === to ? 'Itself' : demand === shut ? 'Shut' : 'Dark';
+  const told = { ...explainDemand(board, demand, [shut], kind === 'Dark'), facts: [[to, YES]] };
   if (board.corridorBetween(from, shut) < 0) {
     // The chain may come back to this cell, which cannot show both a dot and a bulb.
     const dots = shut === end ? [] : [[shut, NO]];
     return [
       follow('fills', { ...explainLimit(board, from, shut), facts: dots, at: [board.grid.placeOf(shut)] }),
-      follow(`dotted${kind}`, { ...explainDemand(board, demand, [shut]), facts }),
+      follow(`dotted${kind}`, told),
     ];
   }
-  const told = explainDemand(board, demand, [shut]);
   const draw = (sketch) => [showBeam(board, from, shut), told.draw].forEach((part) => part(sketch));
-  return follow(`lit${kind}`, { ...told, facts, draw });
+  return follow(`lit${kind}`, { ...told, draw });
 }
 
 function explain(board, start, chain) {

@@ -72,11 +72,11 @@ export function demandsOf(board) {
 export const dotsAmong = (board, premises) => premises.filter((cell) => board.slots[cell] === NO);
 
 /** The fields of a stop that rests on a demand, with diamonds in some of its cells. */
-export function explainDemand(board, demand, diamonds) {
+export function explainDemand(board, demand, diamonds, isRinged = true) {
   const isNumber = board.isNumber(demand);
   const values = { clue: board.clues[demand], count: board.needs(demand), free: board.openBeside[demand] };
   const told = isNumber ? { values, clues: [demand], premises: stateOf(board, demand) } : explainDark(board, demand);
-  const rings = isNumber ? [] : [demand];
+  const rings = isNumber || !isRinged ? [] : [demand];
   // A tint would hide which cells are lit.
   return { ...told, area: [], focus: dotsAmong(board, told.premises), draw: pointAt(board, { rings, diamonds }) };
 }

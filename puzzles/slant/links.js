@@ -96,7 +96,7 @@ function explain(board, point, chain, key) {
     ...first,
     key,
     area: cells.map(board.grid.placeOf),
-    walk: [...first.walk, ...second.walk, agree(key, told)],
+    walk: [...first.walk, ...second.walk, agree(key, failure ? told : { ...told, premises: [], area: atEnds.at })],
   };
 }
 
