@@ -25,7 +25,9 @@ export function explainRepeats(board, cell, chain, touches) {
   const { grid, clues } = board;
   const { start, links } = chain;
   const isShaded = start === cell;
-  const shaded = [...(isShaded ? [cell] : []), ...links.map(({ to }) => to)];
+  // The cells in the middle of a chain only lead to its ends, and are no part of the wall.
+  const ends = links.map(({ to }) => to).filter((to) => !links.some(({ from }) => from === to));
+  const shaded = isShaded ? [cell, ...ends] : ends;
   const kept = links.map(({ reason }) => reason);
   const last = shaded[shaded.length - 1];
   const values = { number: clues[cell], ...grid.addressOf(cell) };

@@ -1,8 +1,11 @@
 import * as fc from 'fast-check';
 import { grade } from '../../../engine/grade.js';
 import { toRows } from '../../../engine/lists.js';
+import { advance } from '../../../engine/solve.js';
 import { offersOf } from '../../../engine/steps.js';
+import { ladderPuzzle } from '../../../play/bundled.js';
 import { expectSound } from '../../__tests__/shadeOracle.js';
+import { stepFaults } from '../../__tests__/stepChecks.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf } from '../../common/puzzle.js';
 import { KEPT as K, SHADED as S } from '../board.js';
@@ -71,4 +74,18 @@ test('offset pairs are walked from the supposed cell to the two that touch', () 
     ['column', 2, S],
     ['touching'],
   ]);
+});
+
+test('a chain that closes a wall shows the wall between its two ends', () => {
+  const puzzle = ladderPuzzle('hitori', 143);
+  const board = boardOf(hitori, puzzle);
+  const chains = [];
+  do {
+    while (advance(board, 1));
+    chains.push(
+      ...offersOf(board, board.stages).filter(({ technique, key }) => technique === 'twin-chain' && key === 'wall'),
+    );
+  } while (advance(board, 5));
+  expect(chains).not.toEqual([]);
+  expect(chains.flatMap((step) => stepFaults(hitori, puzzle, step))).toEqual([]);
 });
