@@ -1,7 +1,9 @@
+import { grade } from '../../engine/grade.js';
 import { newGame } from '../../play/game.js';
 import { applyHint, findHint } from '../../play/hints/hint.js';
 import { walkSentences } from '../../play/hints/words.js';
 import { levelsOf } from '../../scripts/packing/bundled.js';
+import { boardOf } from '../common/puzzle.js';
 import { typeById } from '../index.js';
 import { stepFaults, strictT } from './stepChecks.js';
 
@@ -16,11 +18,11 @@ test.each([
   ['fillomino', [220, 246, 285], ['would-choke', 'knock-on']],
   ['nurikabe', [183, 248, 262, 270], ['pool-breaker', 'shapes-agree', 'spoken-for', 'two-duties']],
   ['lits', [197, 249, 264], ['two-regions', 'squeeze', 'region-chain']],
-])('%s walks every Expert and Extreme hint, with one reason a stop', (id, numbers, techniques) => {
+])('%s walks every Expert and Extreme step, with one reason a stop', (id, numbers, techniques) => {
   const levels = levelsOf(id);
   const met = numbers.flatMap((number) => {
     const puzzle = levels[number - 1];
-    const hard = pagesOf(puzzle).filter(({ tier }) => tier >= 4);
+    const hard = [...pagesOf(puzzle), ...grade(boardOf(typeById(id), puzzle)).steps].filter(({ tier }) => tier >= 4);
     for (const page of hard) {
       expect(page.walk.length).toBeGreaterThanOrEqual(2);
       expect(stepFaults(typeById(id), puzzle, page)).toEqual([]);
