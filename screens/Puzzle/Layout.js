@@ -6,6 +6,7 @@ import { TouchArea } from '../../components/board/TouchSurface.js';
 import { Card } from '../../components/Card.js';
 import { Page } from '../../components/Screen.js';
 import { Sheet } from '../../components/Sheet.js';
+import { useTapGuard } from '../../components/TapGuard.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { frameOf } from '../../play/input/frame.js';
@@ -56,11 +57,14 @@ function Tall({ puzzle, header, status, board, controls, hint, onCloseHint, room
   // The room that the controls had, so that the board stays as it is under a hint.
   const keptHeight = Math.min(Math.max(dockHeight, hintHeight), maxHeight);
   const sheetHeight = Math.min(Math.max(dockHeight, hintHeight), hintHeight * 1.25);
+  const hidesStatus = Boolean(hint) && isCramped;
+  // A board that moves puts another cell under the finger.
+  useTapGuard(`${frame.cell} ${hidesStatus}`);
   return (
     <>
       <View style={styles.column}>
         {header}
-        {!(hint && isCramped) && status}
+        {!hidesStatus && status}
       </View>
       <View
         onLayout={({ nativeEvent }) => setBoardHeight(Math.round(nativeEvent.layout.height))}

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button.js';
 import { Header } from '../../components/Header.js';
-import { useTapGuard } from '../../components/TapGuard.js';
+import { guardLastTap, useTapGuard } from '../../components/TapGuard.js';
 import { DeviceKeys } from '../../hooks/actions/DeviceKeys';
 import { useRoom } from '../../hooks/useRoom.js';
 import { Board } from './Board.js';
@@ -38,9 +38,11 @@ function ScreenKeptAwake() {
   return null;
 }
 
-/** Each page of a hint, the pause and the picker put other controls under the finger. */
+/** The pause and each page of a hint put other controls under the finger. A move that closes a hint does not. */
 function Scenes({ session }) {
-  useTapGuard(useStore(session, ({ reading, paused, hand }) => reading ?? `${paused} ${hand.picker !== null}`));
+  const reading = useStore(session, (state) => state.reading);
+  useTapGuard(useStore(session, ({ paused }) => paused));
+  useLayoutEffect(() => void (reading && guardLastTap()), [reading]);
   return null;
 }
 
