@@ -44,5 +44,8 @@ export function placeName(t, { width, height }, { x, y, w, h }) {
   if (w === 0 && h === 0) return name(`${y === height ? 'bottom' : 'top'}${x === width ? 'Right' : 'Left'}Corner`);
   if (h === 0) return name(y === height ? 'bottomSide' : 'topSide');
   if (w === 0) return name(x === width ? 'rightSide' : 'leftSide');
-  return w * h === 1 ? name('cell') : name('block', { lastRow: y + h, lastColumn: x + w });
+  if (w * h === 1) return name('cell');
+  if (h === 1) return name(w === width ? 'row' : 'partOfRow', { lastColumn: x + w });
+  if (w === 1) return name(h === height ? 'column' : 'partOfColumn', { lastRow: y + h });
+  return name('block', { lastRow: y + h, lastColumn: x + w });
 }

@@ -87,6 +87,8 @@ test.each([
   [{ x: 0.5, y: 1.5, w: 0, h: 1 }, 'the way down from row 2, column 1'],
   [{ x: 4, y: 0, w: 0, h: 0 }, 'the top right corner of row 1, column 4'],
   [{ x: 1, y: 1, w: 2, h: 3 }, 'rows 2 to 4, columns 2 to 3'],
+  [{ x: 0, y: 1, w: 4, h: 1 }, 'row 2'],
+  [{ x: 2, y: 1, w: 1, h: 2 }, 'column 3, rows 2 to 3'],
   [{ x: -1, y: 2, w: 1, h: 1 }, 'the clue left of row 3'],
   [{ x: 1, y: 4, w: 1, h: 1 }, 'the clue below column 2'],
 ])('the place %j is named "%s"', (place, name) => {
