@@ -19,6 +19,8 @@ const zones = [
   { target: paths(['cli', 'server']), from: paths(layers.slice(0, 4).flat()) },
 ];
 
+const reactRules = expo.flatMap(({ rules = {} }) => Object.keys(rules)).filter((name) => name.startsWith('react'));
+
 module.exports = [
   {
     ignores: ['puzzles/packed/', 'dist/', 'out/', '.expo/', 'test-results/', 'playwright-report/', '**/node_modules/'],
@@ -34,6 +36,11 @@ module.exports = [
   {
     files: ['play/**', 'puzzles/**', 'engine/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', '@react-*'] }] },
+  },
+  {
+    // These cannot import React, and its rules are a third of the time that linting takes.
+    files: ['play/**', 'puzzles/**', 'engine/**'],
+    rules: Object.fromEntries(reactRules.map((name) => [name, 'off'])),
   },
   {
     files: ['services/**'],
