@@ -88,3 +88,72 @@ test('a game begun on one device is finished on the other', async ({ page: phone
   await expect(tablet.getByTestId('undo')).toBeEnabled();
   await solveByTouch(tablet);
 });
+
+test.describe('a puzzle that both devices have played', () => {
+  async function playOn(page, from, to) {
+    const game = await gameOn(page);
+    await playByTouch(page, game, movesToSolve(game).slice(from, to));
+    return (await gameOn(page)).cells;
+  }
+
+  test('keeps both boards, says so, and ends on one when the other solves it', async ({ page: phone, server }) => {
+    const tablet = await server.newDevice();
+    const boards = [];
+    for (const [page, from, to] of [
+      [phone, 0, 4],
+      [tablet, 5, 6],
+    ]) {
+      await seed(page, TUTORIALS_SEEN);
+      await launch(page);
+      await openLevel(page, 'slant');
+      boards.push(await playOn(page, from, to));
+    }
+    await linkDevices(phone, tablet);
+    for (const page of [phone, tablet, phone]) await syncNow(page);
+
+    await launch(phone);
+    await openLevel(phone, 'slant');
+    await expect(phone.getByTestId('toast')).toContainText('Undo shows the other');
+    await phone.screenshot({ path: '/tmp/sync/1.png' });
+    expect((await gameOn(phone)).cells).toEqual(boards[1]);
+    await phone.getByTestId('undo').click();
+    await expect.poll(async () => (await gameOn(phone)).cells).toEqual(boards[0]);
+
+    await launch(tablet);
+    await openLevel(tablet, 'slant');
+    await solveByTouch(phone);
+    await syncNow(phone);
+    await tablet.evaluate(() => ['offline', 'online'].forEach((name) => dispatchEvent(new Event(name))));
+    await expect(tablet.getByText('Solved on another device')).toBeVisible({ timeout: 40000 });
+    await tablet.screenshot({ path: '/tmp/sync/2.png' });
+  });
+
+  test('in Free Play leaves each game within reach', async ({ page: phone, server }) => {
+    const tablet = await server.newDevice();
+    const openFreePlay = (page) => launch(page).then(() => page.getByRole('tab', { name: 'Free Play' }).click());
+    const boards = [];
+    for (const page of [phone, tablet]) {
+      await seed(page, TUTORIALS_SEEN);
+      await openFreePlay(page);
+      await page.getByRole('radio', { name: 'Slant' }).click();
+      await page.getByRole('button', { name: 'Play Slant', exact: true }).click();
+      await page.getByRole('grid').waitFor();
+      boards.push(await playOn(page, 0, 2));
+    }
+    await linkDevices(phone, tablet);
+    for (const page of [tablet, phone]) await syncNow(page);
+    await openFreePlay(phone);
+    await phone.screenshot({ path: '/tmp/sync/3.png' });
+    await phone.getByTestId('earlier-game').click();
+    await phone.getByRole('grid').waitFor();
+    await phone.getByTestId('undo').click();
+    await phone.getByTestId('redo').click();
+    await expect.poll(async () => (await gameOn(phone)).cells).toEqual(boards[0]);
+    await openFromSettings(phone, 'Linked devices');
+    await phone.getByRole('button', { name: 'Unlink this device' }).click();
+    await phone.getByRole('dialog').getByRole('button', { name: 'Unlink' }).click();
+    await phone.getByRole('button', { name: 'Delete this device' }).click();
+    await phone.waitForTimeout(600);
+    await phone.screenshot({ path: '/tmp/sync/4.png' });
+  });
+});

@@ -24,6 +24,7 @@ const documents = some({
     ['ladder-lits-1', 'daily-2027-01-01-2'],
     some({ hints: small, aided: yes, bestMs: small, closedAt: small }),
   ),
+  firsts: mapOf(['ladder-lits-1'], some({ hintAt: small, cleanAt: small })),
   bests: mapOf(['lits-easy', 'constructor'], small),
   streakDays: mapOf(DATES, yes),
   freeHints: mapOf(DATES, purse),

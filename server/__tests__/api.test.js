@@ -93,7 +93,7 @@ describe.each(DATABASES)('on %s', (database) => {
         400,
         'PUT /sync/games',
         'endless nesting',
-        JSON.stringify({ games: [game(1)] }).replace('"hint":null', `"hint":${nested}`),
+        JSON.stringify({ games: [game(1)] }).replace('"paid":null', `"paid":${nested}`),
       ],
       [400, 'POST /results', 'a hint', rankedResult(LEVEL, { hintsUsed: 1 })],
       [400, 'POST /results', 'a replay', rankedResult(LEVEL, { firstSolve: false })],
