@@ -6,7 +6,7 @@ import { linkDevices, openFromSettings, test } from './syncServer.js';
 test.slow();
 
 // The easiest day of the week.
-const MONDAY = new Date('2027-01-11T12:00:00Z');
+const MONDAY = new Date('2027-01-04T12:00:00Z');
 
 async function openFirstDaily(page) {
   await page.clock.setFixedTime(MONDAY);
