@@ -114,7 +114,6 @@ test.describe('a puzzle that both devices have played', () => {
     await launch(phone);
     await openLevel(phone, 'slant');
     await expect(phone.getByTestId('toast')).toContainText('Undo shows the other');
-    await phone.screenshot({ path: '/tmp/sync/1.png' });
     expect((await gameOn(phone)).cells).toEqual(boards[1]);
     await phone.getByTestId('undo').click();
     await expect.poll(async () => (await gameOn(phone)).cells).toEqual(boards[0]);
@@ -125,7 +124,6 @@ test.describe('a puzzle that both devices have played', () => {
     await syncNow(phone);
     await tablet.evaluate(() => ['offline', 'online'].forEach((name) => dispatchEvent(new Event(name))));
     await expect(tablet.getByText('Solved on another device')).toBeVisible({ timeout: 40000 });
-    await tablet.screenshot({ path: '/tmp/sync/2.png' });
   });
 
   test('in Free Play leaves each game within reach', async ({ page: phone, server }) => {
@@ -143,17 +141,10 @@ test.describe('a puzzle that both devices have played', () => {
     await linkDevices(phone, tablet);
     for (const page of [tablet, phone]) await syncNow(page);
     await openFreePlay(phone);
-    await phone.screenshot({ path: '/tmp/sync/3.png' });
     await phone.getByTestId('earlier-game').click();
     await phone.getByRole('grid').waitFor();
     await phone.getByTestId('undo').click();
     await phone.getByTestId('redo').click();
     await expect.poll(async () => (await gameOn(phone)).cells).toEqual(boards[0]);
-    await openFromSettings(phone, 'Linked devices');
-    await phone.getByRole('button', { name: 'Unlink this device' }).click();
-    await phone.getByRole('dialog').getByRole('button', { name: 'Unlink' }).click();
-    await phone.getByRole('button', { name: 'Delete this device' }).click();
-    await phone.waitForTimeout(600);
-    await phone.screenshot({ path: '/tmp/sync/4.png' });
   });
 });

@@ -98,6 +98,18 @@ describe('a game', () => {
     expect([shown(game), shown(undo(game)), game.hasOtherBoard]).toEqual([99, 20, true]);
   });
 
+  test('that was damaged comes back, even after a move on the blank board in its place', async () => {
+    await link();
+    await playMoves(a, 1, 20);
+    await sync(a, a);
+    await a.stores.suspend();
+    a.storage.map.set(`game/${LEVEL}`, '{');
+    a = await a.crash();
+    await a.move(LEVEL, 99);
+    await sync(a);
+    expect(shown(undo(await a.open(LEVEL)))).toBe(20);
+  });
+
   test('does not lose a move made by a slow clock to one that is only running', async () => {
     b = await launchDevice({ api, now: () => Date.now() - 2 * MINUTE_MS });
     await link();
@@ -169,7 +181,18 @@ describe('across versions', () => {
     expect(shown(await b.open(LEVEL))).toBe(7);
   });
 
-  test('sections, ids and fields of a newer app stay on the server as they are', async () => {
+  test('a field and a layer of a newer app outlast moves and a rival board', async () => {
+    await link();
+    const { cells, ...game } = withMove(await a.open(LEVEL), 1);
+    a.save({ ...game, cells: { ...cells, stickers: [3] }, mood: 'calm' });
+    await sync(a, b);
+    await playMoves(a, 2, 2);
+    await playMoves(b, 3, 3);
+    await sync(a, b, a);
+    expect(await a.open(LEVEL)).toMatchObject({ hasOtherBoard: true, mood: 'calm', cells: { stickers: [3] } });
+  });
+
+  test('sections and ids of a newer app stay on the server as they are', async () => {
     const future = [
       ['practised', 'akari-corner', 3],
       ['puzzles', 'own-akari-x', { bestMs: 5 }],

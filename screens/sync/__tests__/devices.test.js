@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createSyncApi } from '../../../services/syncApi.js';
 import { loadStores, useSync } from '../../../stores/index.js';
 import { renderRoute } from '../../../testing/render.js';
@@ -37,8 +37,19 @@ test('a refused code is explained beside the field, and a good one links', async
   expect(await screen.findByText('2 devices are linked')).toBeOnTheScreen();
 });
 
+const link = () => act(() => useSync.getState().join('ABCDE-12345').then(useSync.getState().syncNow));
+
+test('after unlinking, deleting says what stays with the other devices', async () => {
+  await link();
+  await press('Unlink this device');
+  await press('Unlink');
+  await press('Delete this device’s data from the server');
+  await press('Delete');
+  expect(await screen.findByText(/Delete the rest on one of your other devices/)).toBeOnTheScreen();
+});
+
 test('deleting asks first', async () => {
-  await press('Show a code');
+  await link();
   await press('Delete my data from the server');
   await press('Cancel');
   expect(api.calls).not.toContainEqual(['deleteGroup']);
