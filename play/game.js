@@ -1,12 +1,14 @@
-import { times } from '../engine/lists.js';
+import { sum, times } from '../engine/lists.js';
 import { typeById } from '../puzzles/index.js';
 
 /**
  * @typedef {object} Cells What is written on a board, in layers. 0 is always "nothing", and a layer that a type lacks is empty.
  * @property {number[]} marks One a spot (a cell or an edge).
  * @property {number[]} notes One a cell, with bit `d` for the number `d`.
- * @property {number[]} walls One a cell: WALL_RIGHT and WALL_BELOW.
+ * @property {number[]} walls One a cell: the bits of puzzles/common/walls.js.
  * @property {number[]} claims One a cell: 1 + the cell of the number that it belongs to.
+ * @property {number[]} tints One a cell: 1 for dotted, and 2 for striped.
+ * @property {number[]} trial What the others held before the try (trial.js).
  */
 
 /** @typedef {[layer: number, index: number, value: number]} Edit */
@@ -18,10 +20,9 @@ export const MARKS = 0;
 export const NOTES = 1;
 export const WALLS = 2;
 export const CLAIMS = 3;
-export const LAYERS = ['marks', 'notes', 'walls', 'claims'];
-
-export const WALL_RIGHT = 1;
-export const WALL_BELOW = 2;
+export const TINTS = 4;
+export const TRIAL = 5;
+export const LAYERS = ['marks', 'notes', 'walls', 'claims', 'tints', 'trial'];
 
 // A move is a flat list of changes, in order, each a layer, an index, the value before and the value after.
 const CHANGE_LENGTH = 4;
@@ -29,9 +30,10 @@ const CHANGE_LENGTH = 4;
 /** @returns {Cells} */
 export function blankCells(puzzle) {
   const { input } = typeById(puzzle.type);
-  const zeros = (count) => times(count, () => 0);
-  const ofCells = (name) => [name, zeros(input.pencils.includes(name) ? puzzle.width * puzzle.height : 0)];
-  return { ...Object.fromEntries(LAYERS.map(ofCells)), marks: zeros(input.spotCount(puzzle)) };
+  const size = puzzle.width * puzzle.height;
+  const ofPencil = (name) => (input.pencils.includes(name) ? size : 0);
+  const lengths = [input.spotCount(puzzle), ofPencil('notes'), ofPencil('walls'), ofPencil('claims'), size];
+  return Object.fromEntries([...lengths, 1 + sum(lengths)].map((length, at) => [LAYERS[at], times(length, () => 0)]));
 }
 
 /** The layers alone, of anything that has them. */

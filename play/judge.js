@@ -3,6 +3,7 @@ import { isContradictory } from '../engine/solve.js';
 import { boardOf } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
 import { flagsOn } from './flags/mistakes.js';
+import { pencilFlagsOf } from './flags/pencils.js';
 
 /**
  * @typedef {object} View A position, ready to be drawn, spoken or judged: the player's `marks`, `notes` and `proven`, and:
@@ -35,11 +36,19 @@ function judgingBoardOf(puzzle, marks) {
  * crossed, so a player who skips helper marks is told as much as one who makes them.
  * @returns {import('./flags/mistakes.js').Flag[]}
  */
-export function mistakesOf({ type, puzzle, board, marks }) {
+function markFlagsOf({ type, puzzle, board, marks }) {
   const barred = type.flags.ruledOut?.(board) ?? [];
   if (barred.length === 0) return flagsOn(board, board);
   const facts = barred.map((slot) => [slot, type.input.helperMark]);
   return flagsOn(judgingBoardOf(puzzle, marks).assume(facts), board);
+}
+
+/** The rules that the marks, walls and claims break. A solved board's pencils do not matter. */
+export function mistakesOf(view) {
+  const ofPencils = pencilFlagsOf(view);
+  return ofPencils.length === 0 || isWon(view.puzzle, view.marks)
+    ? markFlagsOf(view)
+    : [...markFlagsOf(view), ...ofPencils];
 }
 
 /** Judged by the rules, with every blank read as a helper mark. */

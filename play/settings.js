@@ -12,6 +12,7 @@ const FIELDS = {
   leftHanded: [z.boolean(), false],
   language: [z.nullable(z.string()), null],
   showMistakes: [z.boolean(), true],
+  showClock: [z.boolean(), true],
   nudges: [z.boolean(), true],
   dailyLimitMin: [z.nullable(z.int().check(z.gte(DAILY_LIMITS.min), z.lte(DAILY_LIMITS.max))), null],
   colorBlindMode: [z.enum(COLOR_BLIND_MODES), 'off'],

@@ -2,8 +2,9 @@ import * as z from 'zod/mini';
 import { numberOfCode } from '../engine/codes.js';
 import { boardOf } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
-import { blankCells, changesOf, CLAIMS, GAME_FORMAT, LAYERS } from './game.js';
+import { blankCells, changesOf, CLAIMS, GAME_FORMAT, LAYERS, MARKS, TINTS, TRIAL } from './game.js';
 import { openPayment } from './hints/payment.js';
+import { placeOfEntry } from './trial.js';
 
 // Format 1 had a layer of the solver's own slots, for what hints had proved. Hints work that out again.
 const PROVEN = 2;
@@ -48,11 +49,14 @@ function upgrade(saved) {
   const fits = (marks) => marks.length === blank.marks.length;
   if (game.format !== GAME_FORMAT || !fits(game.cells.marks) || !fits(type.input.solutionMarks(puzzle))) return null;
 
+  const isWritten = {
+    [MARKS]: (index, value) => type.input.isMark(puzzle, index, value),
+    [CLAIMS]: (index, value) => board.clues[value - 1] > 0,
+    [TINTS]: (index, value) => value <= 2,
+    [TRIAL]: (index, value) => index === 0 || isValue(...placeOfEntry(blank, index), value - 1),
+  };
   const isValue = (layer, index, value) =>
-    value === 0 ||
-    (Number.isInteger(value) &&
-      value > 0 &&
-      (layer === CLAIMS ? board.clues[value - 1] > 0 : layer > 0 || type.input.isMark(puzzle, index, value)));
+    value === 0 || (Number.isInteger(value) && value > 0 && (isWritten[layer]?.(index, value) ?? true));
   const layers = LAYERS.map((name, layer) => {
     const values = game.cells[name]?.length === blank[name].length ? game.cells[name] : blank[name];
     return [name, values.map((value, index) => (isValue(layer, index, value) ? value : 0))];

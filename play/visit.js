@@ -3,6 +3,7 @@ import { isFree, paymentAfter } from './hints/payment.js';
 import { undoWrongMarks } from './hints/wrongMarks.js';
 import { createJudge } from './judge.js';
 import { playWithNotes } from './notes.js';
+import { discardTry } from './trial.js';
 
 /**
  * @typedef {object} VisitStores All that a visit needs from outside. Stand-ins make a visit that saves nothing.
@@ -28,12 +29,14 @@ export function createVisit(opened, stores, elapsedMs) {
 
   /** Gives `{hint}`, or why not: the wallet is `{refusal: 'empty'}`, or there is `{refusal: 'none'}` to give. */
   function takeHint() {
-    const hint = findHint(game);
+    // A try is a guess, so a hint speaks of the board before it, and acting on the hint discards it.
+    const known = discardTry(game);
+    const hint = findHint(known);
     if (!hint) return { refusal: 'none' };
-    const isPaid = !isFree(game, hint);
+    const isPaid = !isFree(known, hint);
     if (isPaid && !stores.spendHint(game.id)) return { refusal: 'empty' };
     lastHint = hint;
-    save({ ...game, paid: paymentAfter(game, hint) }, isPaid);
+    save({ ...game, paid: paymentAfter(known, hint) }, isPaid);
     return { hint };
   }
 
@@ -61,8 +64,8 @@ export function createVisit(opened, stores, elapsedMs) {
     /** Plays the edits of a tap, a stroke or a key. */
     write: (edits) => move((position) => playWithNotes(position, judge(position.cells).view.board, edits)),
     takeHint,
-    applyHint: (hint) => move((position) => applyHint(position, hint)),
-    undoWrongMarks: () => move(undoWrongMarks),
+    applyHint: (hint) => move((position) => applyHint(discardTry(position), hint)),
+    undoWrongMarks: () => move((position) => undoWrongMarks(discardTry(position))),
     /** Whether the hint last taken can stay open on the board as it stands. */
     hasPendingHint: () => lastHint !== null && isBeingFollowed(game, lastHint),
     /** Saves the clock, and any `fields` that are no move, such as the timer. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ACTIONS } from '../../play/input/actions.js';
 import { styleOf } from '../../play/input/styles/index.js';
+import { toolsOf } from '../../play/input/tools.js';
 import { typeById } from '../../puzzles/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Card } from '../Card.js';
@@ -14,6 +15,7 @@ const LISTED_KEYS = [
   'redo',
   'restart',
   'hint',
+  'tools',
   'pause',
   'timer',
   'guide',
@@ -50,17 +52,35 @@ function Shortcut({ keyName, meaning }) {
   );
 }
 
+function ToolsHelp({ type }) {
+  const { t } = useTranslation('tools');
+  return (
+    <Part title={t('title')} sentences={[t('help.intro'), t('help.keys')]}>
+      {[...toolsOf(type, false), ...toolsOf(type, true).slice(-2)].map(({ name, action }) => (
+        <Shortcut
+          key={name}
+          keyName={ACTIONS[action].keys[0]}
+          meaning={t('help.tool', { name: t(`names.${name}`), about: t(`about.${name}`) })}
+        />
+      ))}
+    </Part>
+  );
+}
+
 /** How a type is played by touch, keyboard and controller. `type` is the type's id. */
 export function ControlsHelp({ type: id }) {
   const { t } = useTranslation('puzzle', { keyPrefix: 'controls' });
   const type = typeById(id);
-  const { style } = type.input;
+  const { style, variant } = type.input;
+  const { t: ofTools } = useTranslation('tools');
+  const more = variant || styleOf({ type }).selects ? [ofTools(`help.${variant ?? style}`)] : [];
   return (
     <>
       <Part
         title={t('touchTitle')}
-        sentences={[...t(`touch.${style}`, { returnObjects: true }), t('zoom'), t('timer')]}
+        sentences={[...t(`touch.${style}`, { returnObjects: true }), ...more, t('zoom'), t('timer')]}
       />
+      <ToolsHelp type={type} />
       <Part title={t('keysTitle')} sentences={[t(`keys.${style}`)]}>
         <Shortcut keyName={t('shortcut.arrows')} meaning={t('shortcut.move')} />
         {LISTED_KEYS.map((action) => (
@@ -76,5 +96,5 @@ const styles = createStyles({
   part: { gap: 8 },
   shortcut: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   key: { minWidth: 32, paddingHorizontal: 8, paddingVertical: 3, borderWidth: 1, borderRadius: 6 },
-  meaning: { maxWidth: '100%' },
+  meaning: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

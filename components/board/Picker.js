@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { digitOf } from '../../play/input/actions.js';
 import { PICKER_COLUMNS } from '../../play/input/hand.js';
-import { edgeKindOf } from '../../play/input/speech.js';
 import { styleOf } from '../../play/input/styles/index.js';
 import { RADIUS, TOUCH_SIZE, createStyles, scaled, useTheme } from '../../theme/index.js';
 import { Icon } from '../Icon.js';
@@ -21,11 +20,8 @@ export const KEY_FACES = {
   other: { text: '+10', label: 'palette.addTen' },
 };
 
-function faceOf(t, view, hand, { action, side, edge }) {
-  if (side) {
-    const mark = view.type.input.markNames[view.marks[edge]] ?? 'empty';
-    return { icon: `arrow-${side}`, label: t(`${edgeKindOf(view)}.${side}.${mark}`) };
-  }
+function faceOf(t, hand, { action, side, label }) {
+  if (side) return { icon: `arrow-${side}`, label: t(label) };
   if (digitOf(action) !== null) return { text: digitOf(action), label: String(digitOf(action)) };
   const face = { ...KEY_FACES[action], label: t(KEY_FACES[action].label) };
   return action === 'tool' ? { ...face, icon: hand.other ? 'pencil' : face.icon, on: hand.other } : face;
@@ -65,7 +61,7 @@ function Key({ face: { icon, text, label, on }, focused, small, onPress }) {
 export function Picker({ view, hand, box, frame, onChoose }) {
   const { t } = useTranslation('puzzle');
   const { colors } = useTheme();
-  const choices = styleOf(view).choices(view, hand.picker.cell);
+  const choices = styleOf(view, hand).choices(view, hand.picker.cell);
   const width = PICKER_COLUMNS * scaled(TOUCH_SIZE) + 2 * EDGE;
   const height = Math.ceil(choices.length / PICKER_COLUMNS) * scaled(TOUCH_SIZE) + 2 * EDGE;
   const below = box.top + box.height;
@@ -84,7 +80,7 @@ export function Picker({ view, hand, box, frame, onChoose }) {
       {choices.map((choice, index) => (
         <Key
           key={choice.action ?? choice.side}
-          face={faceOf(t, view, hand, choice)}
+          face={faceOf(t, hand, choice)}
           small={hand.other}
           focused={index === hand.picker.index}
           onPress={() => onChoose(index)}

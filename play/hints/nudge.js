@@ -1,6 +1,7 @@
 import { cheapest, sum } from '../../engine/lists.js';
 import { centreOf, contains, grow, overlap, placeRound, uniquePlaces } from '../../puzzles/common/places.js';
 import { evidenceOf } from '../flags/mistakes.js';
+import { discardTry } from '../trial.js';
 import { knowledgeOf } from './knowledge.js';
 
 export const NUDGE_AFTER_MS = 90_000;
@@ -54,7 +55,7 @@ function placesFor(board, step, avoided) {
  * `area` is the box round the places.
  */
 export function findNudge(game) {
-  const { view, wrong, wayOn } = knowledgeOf(game);
+  const { view, wrong, wayOn } = knowledgeOf(discardTry(game));
   const avoided = wrong.map(({ place }) => grow(place, 0.25));
   const firstOf = ({ pages }) => pages.find((page) => !page.routine) ?? pages[pages.length - 1];
   const chain = wayOn(

@@ -1,5 +1,6 @@
 import { unique } from '../../engine/lists.js';
 import { typeById } from '../../puzzles/index.js';
+import { cellsBeforeTry } from '../trial.js';
 import { undoWrongMarks } from './wrongMarks.js';
 
 /**
@@ -19,11 +20,12 @@ function unsolvedSpots(puzzle, marks) {
 /** A payment that any new real mark spends. */
 export const openPayment = (puzzle, marks) => ({ told: [], awaited: unsolvedSpots(puzzle, marks) });
 
-/** Whether the last payment has yet to bring its mark. */
+/** Whether the last payment has yet to bring its mark. A tried mark does not count, or this would tell if it is right. */
 export function hasCredit({ puzzle, cells, paid }) {
   if (!paid) return false;
   const solution = typeById(puzzle.type).input.solutionMarks(puzzle);
-  return paid.awaited.every((spot) => cells.marks[spot] !== solution[spot]);
+  const { marks } = cellsBeforeTry(cells);
+  return paid.awaited.every((spot) => marks[spot] !== solution[spot]);
 }
 
 const wasTold = ({ paid }, hint) => hint.realSpots.some((spot) => paid?.told.includes(spot));

@@ -11,7 +11,7 @@ export function say(t, key, values) {
 }
 
 export const brokenRuleSentence = (t, typeId, { technique, key, values }) =>
-  say(t, `${typeId}:mistakes.${technique}.${key}`, values);
+  say(t, key.includes(':') ? key : `${typeId}:mistakes.${technique}.${key}`, values);
 
 export function stepSentence(t, typeId, step) {
   if (step.technique !== WRONG_MARK) return say(t, `${typeId}:techniques.${step.technique}.${step.key}`, step.values);

@@ -3,8 +3,9 @@ import { breaksRule, explainPending } from '../../engine/steps.js';
 import { refute } from '../../engine/whatIf.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
 import { contains } from '../../puzzles/common/places.js';
+import { wallsOf } from '../../puzzles/common/walls.js';
 import { typeById } from '../../puzzles/index.js';
-import { CLAIMS, MARKS, movesBefore, NOTES, undoTo, WALL_BELOW, WALL_RIGHT, WALLS } from '../game.js';
+import { CLAIMS, MARKS, movesBefore, NOTES, undoTo, WALLS } from '../game.js';
 import { missingNotes } from '../notes.js';
 
 /**
@@ -35,17 +36,10 @@ function wrongClaims({ puzzle, cells: { claims, marks } }, { grid, type }, solut
   });
 }
 
-function wrongWalls({ cells: { walls } }, { grid }, solution) {
-  return walls.flatMap((bits, index) => {
-    const { x, y } = grid.placeOf(index);
-    return [
-      { value: WALL_RIGHT, beyond: index + 1, place: { x: x + 1, y, w: 0, h: 1 } },
-      { value: WALL_BELOW, beyond: index + grid.width, place: { x, y: y + 1, w: 1, h: 0 } },
-    ]
-      .filter(({ value, beyond }) => bits & value && solution[index] === solution[beyond])
-      .map(({ value, place }) => ({ layer: WALLS, index, value, place }));
-  });
-}
+const wrongWalls = ({ cells: { walls } }, { grid }, solution) =>
+  wallsOf(walls, grid)
+    .filter(({ cell, beyond }) => solution[cell] === solution[beyond])
+    .map(({ cell, bit, place }) => ({ layer: WALLS, index: cell, value: bit, place }));
 
 function struckDigits(game, board, solution) {
   const { marks, notes } = game.cells;

@@ -1,8 +1,10 @@
 import { grow, overlap } from '../../puzzles/common/places.js';
+import { WALL_BELOW, WALL_RIGHT } from '../../puzzles/common/walls.js';
 import { say } from '../hints/words.js';
+import { firstTried, isTried, isTrying } from '../trial.js';
 import { DIRECTIONS } from './actions.js';
 import { gridOfView } from './styles/common.js';
-import { edgesOfCell } from './styles/lines.js';
+import { edgeKindOf, edgesOfCell } from './styles/lines.js';
 import { placeBetween, rectangleOver } from './styles/rectangles.js';
 
 /** @typedef {[key: string, values?: object]} Phrase One of the things that a screen reader says, not yet translated. */
@@ -27,8 +29,6 @@ export function edgePhrases({ type, marks }, edges, kind) {
   return phrases.length > 0 ? phrases : [['puzzle:cell.noLines']];
 }
 
-export const edgeKindOf = ({ type }) => (type.input.through === 'corners' ? 'side' : 'way');
-
 function spanValues({ x, y, w, h }) {
   return { row: y + 1, lastRow: y + h, column: x + 1, lastColumn: x + w, area: w * h };
 }
@@ -48,6 +48,31 @@ const MARK_PHRASES = {
   rectangles: rectanglePhrases,
 };
 
+function wallPhrases(view, cell) {
+  const { walls, puzzle } = view;
+  const sides = [
+    walls[cell - puzzle.width] & WALL_BELOW,
+    walls[cell] & WALL_RIGHT,
+    walls[cell] & WALL_BELOW,
+    walls[cell - 1] & WALL_RIGHT,
+  ];
+  return DIRECTIONS.filter((_, direction) => sides[direction]).map((side) => [`tools:wall.${side}`]);
+}
+
+function tryPhrases(view, cell) {
+  if (!isTrying(view)) return [];
+  const spotsAt = { lines: edgesOfCell, rectangles: rectangleOver }[view.type.input.style];
+  const spots = [spotsAt?.(view, cell) ?? cell].flat().filter((spot) => spot >= 0);
+  if (spots.includes(firstTried(view))) return [['tools:cell.firstTried']];
+  return spots.some((spot) => isTried(view, spot)) ? [['tools:cell.tried']] : [];
+}
+
+const toolPhrases = (view, cell) => [
+  ...wallPhrases(view, cell),
+  ...(view.tints[cell] > 0 ? [[`tools:cell.${view.tints[cell] === 1 ? 'dotted' : 'striped'}`]] : []),
+  ...tryPhrases(view, cell),
+];
+
 /** A point or an edge touches the cells round it. */
 const touches = (cell, place) => overlap(cell, place) || (place.w * place.h === 0 && overlap(cell, grow(place, 0.01)));
 
@@ -63,6 +88,7 @@ export function phrasesOfCells(view, { mistakes = [], targets = [] } = {}) {
       ['puzzle:cell.position', grid.addressOf(cell)],
       ...MARK_PHRASES[type.input.style](view, cell),
       ...[type.look.describe(view, cell) ?? []].flat().map(({ key, values }) => [`${type.id}:cell.${key}`, values]),
+      ...toolPhrases(view, cell),
       ...(isIn(broken) ? [[mistakes[0].isCalm ? 'puzzle:cell.unfinished' : 'puzzle:cell.mistake']] : []),
       ...(isIn(targets) ? [['puzzle:cell.target']] : []),
     ];

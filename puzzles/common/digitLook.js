@@ -51,12 +51,15 @@ function drawNotes(sketch, board, cell, digits, paint, slotOf = noteSlot) {
   }
 }
 
+/** The player's notes in a cell. `board` has the `grid` and the `highest` digit. */
+export const drawNotesOf = (sketch, board, cell, digits) => drawNotes(sketch, board, cell, digits, NOTE);
+
 /** Givens, the player's digits, and notes in the cells that are still empty. */
 export function drawDigits(sketch, { board, marks, notes }) {
   for (let cell = 0; cell < board.grid.size; cell++) {
     if (board.givenAt(cell) > 0) writeInCell(sketch, board.grid, cell, board.givenAt(cell), GIVEN);
     else if (marks[cell] !== 0) writeInCell(sketch, board.grid, cell, marks[cell], WRITTEN);
-    else drawNotes(sketch, board, cell, notes[cell], NOTE);
+    else drawNotesOf(sketch, board, cell, notes[cell]);
   }
 }
 

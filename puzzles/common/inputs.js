@@ -6,6 +6,7 @@ import { unique } from '../../engine/lists.js';
 /**
  * @typedef {object} Input How a player writes on a board. Marks are one whole number a spot, and 0 is a blank.
  * @property {'shade' | 'diagonals' | 'digits' | 'numbers' | 'lines' | 'rectangles'} style Picks the gestures and the palette.
+ * @property {'runs' | 'paths'} [variant] Gestures that go beyond the style's (play/input/styles/).
  * @property {number} helperMark The mark that is never required (a dot or cross), or 0 if there is none.
  * @property {string[]} pencils The layers that it has besides its marks (play/game.js).
  * @property {(puzzle, spot: number, mark: number) => boolean} isMark Whether a number above 0 can be written at a spot.

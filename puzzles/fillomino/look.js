@@ -1,9 +1,12 @@
 import { bitIndexes } from '../../engine/bits.js';
+import { drawNotesOf } from '../common/digitLook.js';
 import { textRows } from '../common/format.js';
 import { CLUE_TEXT, drawBorders, drawGrid, fillCell, noMargins, PEN_TEXT, writeInCell } from '../common/parts.js';
 import { CLUE, GROUND, MARK } from '../common/sketch.js';
+import { wallsOf } from '../common/walls.js';
 
 const TINTS = 8;
+const WALL = { layer: MARK, stroke: 'pen', width: 0.1 };
 const MOST_STRUCK_SHOWN = 3;
 
 const sized = (paint, number) => (number > 99 ? { ...paint, size: 0.4 } : paint);
@@ -39,7 +42,7 @@ export const look = {
   },
 
   /** A group of the right size is tinted and closed in. Before that, borders show only between different numbers. */
-  draw(sketch, { puzzle, board, marks }) {
+  draw(sketch, { puzzle, board, marks, notes, walls }) {
     const { numbers, grid, clues } = board;
     const isComplete = (cell) => numbers[cell] > 0 && board.sizeAt(cell) === numbers[cell];
     drawGrid(sketch, puzzle);
@@ -47,7 +50,10 @@ export const look = {
       if (isComplete(cell)) fillCell(sketch, grid, cell, { layer: GROUND, fill: `tint${numbers[cell] % TINTS}` });
       if (clues[cell] > 0) writeInCell(sketch, grid, cell, clues[cell], sized(CLUE_TEXT, clues[cell]));
       else if (marks[cell] > 0) writeInCell(sketch, grid, cell, marks[cell], sized(PEN_TEXT, marks[cell]));
+      else drawNotesOf(sketch, { grid, highest: 9 }, cell, notes[cell]);
     }
+    for (const { place } of wallsOf(walls, grid))
+      sketch.line(place.x, place.y, place.x + place.w, place.y + place.h, WALL);
     const divides = (a, b) =>
       numbers[a] !== numbers[b] && ((numbers[a] > 0 && numbers[b] > 0) || isComplete(a) || isComplete(b));
     drawBorders(sketch, grid, divides);

@@ -18,7 +18,7 @@ const MOST_RUNS = 100;
 export const nonogram = {
   id: 'nonogram',
   Board: NonogramBoard,
-  input: shadeInput({ helper: 'cross' }),
+  input: { ...shadeInput({ helper: 'cross' }), variant: 'runs' },
   flags,
   rules,
   techniques: [

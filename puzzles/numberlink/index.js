@@ -18,7 +18,7 @@ import { sharedNeighbours } from './squares.js';
 export const numberlink = {
   id: 'numberlink',
   Board: NumberlinkBoard,
-  input: lineInput('centres'),
+  input: { ...lineInput('centres'), variant: 'paths' },
   flags,
   rules,
   techniques: [

@@ -2,26 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
+import { useTapGuard } from '../../components/TapGuard.js';
 import { hasCredit } from '../../play/hints/payment.js';
+import { isTrying } from '../../play/trial.js';
 import { useProgress, useSettings } from '../../stores/index.js';
+import { useTheme } from '../../theme/index.js';
 import { NoticeRow } from './Notice.js';
 import { Palette } from './Palette.js';
 import { Remarks } from './Remarks.js';
 import { NextButton } from './ResultSheet.js';
-import { Tool, ToolRow } from './Tool.js';
+import { Tool, TOOL_ICONS, ToolRow } from './Tool.js';
 
 function Tools({ session, commands, toolsRef, balance, canReread }) {
   const { t } = useTranslation('puzzle');
   const leftHanded = useSettings((settings) => settings.leftHanded);
-  const [paused, canUndo, canRedo, hasMarks] = useStore(
+  const { board } = useTheme();
+  const [paused, canUndo, canRedo, trying] = useStore(
     session,
     useShallow(({ paused: isPaused, game: { undoStack, redoStack, cells } }) => [
       isPaused,
       undoStack.length > 0,
       redoStack.length > 0,
-      Object.values(cells).some((layer) => layer.some(Boolean)),
+      isTrying(cells),
     ]),
   );
+  useTapGuard(trying);
   const tool = (name, icon, isUsable, more) => (
     <Tool
       key={name}
@@ -34,9 +39,15 @@ function Tools({ session, commands, toolsRef, balance, canReread }) {
     />
   );
   const history = [tool('undo', 'undo', canUndo && !paused), tool('redo', 'redo', canRedo && !paused)];
+  const endOfTry = (name) =>
+    tool(name, TOOL_ICONS[name], !paused, {
+      label: t(`tools:names.${name}`),
+      tint: board.whatIf,
+      onPress: () => session.press(name),
+    });
   const others = [
-    tool('guide', 'book-open-variant', true, { ref: toolsRef }),
-    tool('restart', 'restart', hasMarks && !paused),
+    ...(trying ? ['discard', 'keep'].map(endOfTry) : [tool('guide', 'book-open-variant', true, { ref: toolsRef })]),
+    tool('tools', 'toolbox-outline', !paused, { label: t('tools:title'), ref: trying ? toolsRef : undefined }),
     tool('hint', canReread ? 'lightbulb-on' : 'lightbulb-outline', (balance > 0 || canReread) && !paused, {
       badge: balance,
       spoken: canReread ? t('tools.rereadHint') : t('tools.hintsLeft', { count: balance }),

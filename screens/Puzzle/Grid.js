@@ -8,7 +8,8 @@ import { cellId, SpokenCells } from '../../components/board/SpokenCells.js';
 import { takeFocus } from '../../components/board/takeFocus.js';
 import { isFocusVisible } from '../../components/focus';
 import { placesInFocus } from '../../play/hints/reading.js';
-import { cellOfNode } from '../../play/input/hand.js';
+import { cellOfCursor } from '../../play/input/hand.js';
+import { viewBeforeTry } from '../../play/input/tryPicture.js';
 import { staysInGrid } from './useKeys.js';
 
 const LAG_MS = 120;
@@ -44,7 +45,8 @@ export function Grid({ session, box }) {
   );
   const { view, hand } = session.getState();
   const { puzzle } = view;
-  const { view: described, mistakes, reading } = useLaggingState(session) ?? {};
+  const { view: lagging, mistakes, reading } = useLaggingState(session) ?? {};
+  const described = reading ? viewBeforeTry(lagging) : lagging;
   const targets = useMemo(() => (reading ? placesInFocus(described.board, reading) : undefined), [described, reading]);
 
   const ref = useRef(null);
@@ -58,7 +60,7 @@ export function Grid({ session, box }) {
       ref={ref}
       label={t('board', { name: t(`${puzzle.type}:name`), width: puzzle.width, height: puzzle.height })}
       cursor={hand.cursor}
-      activeId={keyed ? cellId(puzzle, cellOfNode(view, hand.cursor)) : undefined}
+      activeId={keyed ? cellId(puzzle, cellOfCursor(view, hand)) : undefined}
       canMove={(direction) => staysInGrid({ view, hand }, direction)}
       onFocus={() => session.setState({ inGrid: true, keyed: keyed || isFocusVisible() })}
       onBlur={() => !session.getState().hand.picker && session.setState({ inGrid: false })}

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { NOTES } from '../../play/game.js';
 import { stopAfter, wordsOf } from '../../play/hints/reading.js';
+import { isTrying } from '../../play/trial.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, TOUCH_SIZE, createStyles, useTheme } from '../../theme/index.js';
 import { useMainFocus } from './useMainFocus.js';
@@ -103,6 +104,11 @@ export function HintPanel({ session, commands }) {
         style={styles.fill}
         contentContainerStyle={styles.words}
       >
+        {isTrying(session.getState().view) && page === 0 && part === undefined && (
+          <Text testID="hint-in-try" variant="tag" style={{ color: board.whatIf }}>
+            {t('tools:hintInTry')}
+          </Text>
+        )}
         <Paragraph testID="hint-text">{text}</Paragraph>
         {others && <Text variant="label">{others}</Text>}
         <View style={styles.place}>

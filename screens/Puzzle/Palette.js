@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { KEY_FACES } from '../../components/board/Picker.js';
 import { SegmentedButtons } from '../../components/SegmentedButtons.js';
+import { useTapGuard } from '../../components/TapGuard.js';
 import { digitOf } from '../../play/input/actions.js';
 import { usedUpDigits } from '../../play/input/styles/digits.js';
 import { styleOf } from '../../play/input/styles/index.js';
 import { useSettings } from '../../stores/index.js';
 import { Tool, ToolRow } from './Tool.js';
+import { ToolInHand } from './ToolInHand.js';
 
 const MOST_DIGITS_IN_ONE_ROW = 6;
 const ICONS = {
@@ -46,7 +48,7 @@ const PadKey = memo(function PadKey({ session, action, usedUp, on, span, t }) {
   const pressing = {
     onTouchStart: () => (aimed.current = session.aim()),
     onTouchEnd: () => (aimed.current = undefined),
-    onPress: () => session.press(action, { cursor: aimed.current }),
+    onPress: () => session.press(action, { cursor: aimed.current, fromPad: true }),
   };
   if (digit === null) {
     const { icon, text, label } = KEY_FACES[action];
@@ -58,8 +60,9 @@ const PadKey = memo(function PadKey({ session, action, usedUp, on, span, t }) {
       text={String(digit)}
       spoken={usedUp ? t('palette.usedUp', { digit }) : undefined}
       dim={usedUp}
+      on={on}
       {...pressing}
-      onLongPress={() => session.press(action, { cursor: aimed.current, shift: true })}
+      onLongPress={() => session.press(action, { cursor: aimed.current, fromPad: true, shift: true })}
     />
   );
 });
@@ -68,6 +71,7 @@ function Pad({ session }) {
   const { t } = useTranslation('puzzle');
   const { view } = session.getState();
   const notesOn = useStore(session, ({ hand }) => hand.other);
+  const held = useStore(session, ({ hand }) => hand.digit);
   const usedUp = useStore(session, (state) => usedUpDigits(state.view).join(''));
   const actions = useMemo(
     () =>
@@ -81,11 +85,13 @@ function Pad({ session }) {
       key={action}
       {...{ session, action, span, t }}
       usedUp={usedUp.includes(digitOf(action))}
-      on={action === 'tool' ? notesOn : undefined}
+      on={action === 'tool' ? notesOn : action === `digit${held}` || undefined}
     />
   );
   const digits = actions.filter((action) => digitOf(action) !== null).map((action) => keyOf(action));
   const extra = keyOf(actions.find((action) => action === 'tool' || action === 'other'));
+  // A pad with +10 has no place for Notes until they are on, and then they take half of Erase.
+  const notes = notesOn && actions.includes('other') && keyOf('tool');
   const half = Math.ceil(digits.length / 2);
   return digits.length <= MOST_DIGITS_IN_ONE_ROW ? (
     <>
@@ -95,11 +101,18 @@ function Pad({ session }) {
   ) : (
     <>
       <ToolRow end={extra}>{digits.slice(0, half)}</ToolRow>
-      <ToolRow end={keyOf('erase', 1 + (digits.length % 2))}>{digits.slice(half)}</ToolRow>
+      <ToolRow end={keyOf('erase', notes ? 1 : 1 + (digits.length % 2))}>
+        {digits.slice(half)}
+        {notes}
+      </ToolRow>
     </>
   );
 }
 
-/** The pad of a style that writes numbers, or else the choice of what a tap paints. */
-export const Palette = ({ session }) =>
-  styleOf(session.getState().view).selects ? <Pad session={session} /> : <MarkChoice session={session} />;
+/** The choices of the tool in hand, or the pad of a style that writes numbers, or else the choice of what a tap paints. */
+export function Palette({ session }) {
+  const tool = useStore(session, ({ hand }) => hand.tool);
+  useTapGuard(tool);
+  if (tool) return <ToolInHand session={session} tool={tool} />;
+  return styleOf(session.getState().view).selects ? <Pad session={session} /> : <MarkChoice session={session} />;
+}

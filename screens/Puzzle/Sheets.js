@@ -3,8 +3,9 @@ import { useStore } from 'zustand';
 import { WAVE_MS } from '../../components/board/effects.js';
 import { ResultSheet } from './ResultSheet.js';
 import { TimerSheet } from './TimerSheet.js';
+import { ToolsSheet } from './ToolsSheet.js';
 
-const SHEETS = { timer: TimerSheet, timeUp: TimerSheet, result: ResultSheet };
+const SHEETS = { tools: ToolsSheet, timer: TimerSheet, timeUp: TimerSheet, result: ResultSheet };
 
 /** The modal sheet that is open, if any. The result waits for the wave. */
 export function Sheets(props) {

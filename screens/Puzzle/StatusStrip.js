@@ -9,32 +9,39 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { clockText } from '../../play/dates.js';
+import { hasSeveral } from '../../play/input/styles/pad.js';
+import { isTrying } from '../../play/trial.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, TEXT_STYLES, TOUCH_SIZE, createStyles, scaled } from '../../theme/index.js';
 import { timeLeftText } from './clock.js';
-import { mistakeSentence, tipSentence } from './commentary.js';
+import { digitSentence, mistakeSentence, tipSentence } from './commentary.js';
 
 const MESSAGE_LINES = 3;
 const MOST_TEXT_SCALE = 1.4;
 
 function Clock({ session, onSetTimer }) {
   const { t } = useTranslation('puzzle');
+  const isShown = useSettings((settings) => settings.showClock);
   const [time, left] = useStore(
     session,
-    useShallow((state) => [clockText(state.clockMs), timeLeftText(state)]),
+    useShallow((state) => [isShown && clockText(state.clockMs), timeLeftText(state)]),
   );
   return (
     <Touchable
       testID="clock"
-      aria-label={t(left ? 'clock.labelWithTimer' : 'clock.label', { time, left })}
+      aria-label={t(`clock.${isShown ? 'label' : 'hidden'}${left ? 'WithTimer' : ''}`, { time, left })}
       ringInside
       onPress={onSetTimer}
       onLongPress={onSetTimer}
       style={[styles.button, styles.clock]}
     >
-      <Text variant="heading" tabular maxScale={MOST_TEXT_SCALE}>
-        {time}
-      </Text>
+      {isShown ? (
+        <Text variant="heading" tabular maxScale={MOST_TEXT_SCALE}>
+          {time}
+        </Text>
+      ) : (
+        <Icon name="timer-outline" tone="muted" />
+      )}
       {left && (
         <View style={styles.timer}>
           <Icon name="timer-sand" size={12} tone="primary" />
@@ -52,6 +59,15 @@ function statusKey({ result, paused, reading, tip, hand, keyed, view }) {
   if (hand.pen || hand.anchor !== null) return hand.pen ? 'pen' : 'anchor';
   if (tip && !reading) return 'tip';
   return keyed ? 'keys' : view.type.input.style;
+}
+
+/** What a tool, a held digit, a selection or a try has the board do, if any. */
+function toolSentence(t, { hand, view, reading }) {
+  if (reading) return null;
+  if (hand.tool) return t(`tools:status.${hand.tool}`);
+  if (hand.digit !== null) return digitSentence(t, hand);
+  if (hasSeveral(hand)) return t('tools:status.several');
+  return isTrying(view) ? t('tools:status.trying') : null;
 }
 
 /** A nudge takes the place of a calm flag, and not of a mistake. */
@@ -115,8 +131,15 @@ function Message({ session, commands, notice }) {
   const { t } = useTranslation('puzzle');
   const key = useStore(session, statusKey);
   const mistakes = useStore(session, flagsToName);
+  const ofTool = useStore(session, (state) => toolSentence(t, state));
   if (key === 'tip' && !mistakes) return <Tip session={session} commands={commands} />;
   const isReminder = key === 'keys' || key === session.getState().view.type.input.style;
+  if (ofTool && isReminder && !mistakes)
+    return (
+      <Line weight="medium" tone="primary" style={styles.message}>
+        {ofTool}
+      </Line>
+    );
   if (notice && isReminder && !mistakes) return <NoticeLine notice={notice} />;
   const tone = mistakes?.[0].isCalm ? 'text' : 'error';
   return (

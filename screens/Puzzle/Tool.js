@@ -12,15 +12,29 @@ const PADDING = 2;
 // A key's borders and padding.
 const FRAME = 2 * (1 + PADDING);
 
-/** An outlined key that shares a row: an `icon` over its `label`, or large `text`. `on` makes it a switch. */
-export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, dim, span = 1, ...rest }) {
+export const TOOL_ICONS = {
+  fillNotes: 'dialpad',
+  crossOut: 'close',
+  digitFirst: 'numeric',
+  notes: 'pencil-outline',
+  walls: 'border-left-variant',
+  claims: 'arrow-expand',
+  tints: 'format-color-fill',
+  try: 'flask-outline',
+  keep: 'check-bold',
+  discard: 'delete-outline',
+  restart: 'restart',
+};
+
+/** An outlined key that shares a row: an `icon` over its `label`, or large `text`. `on` makes it a switch, and `tint` makes it stand out. */
+export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, dim, tint, span = 1, ...rest }) {
   const { colors } = useTheme();
   const { isShort } = useRoom();
   const tone = on ? 'onPrimary' : dim ? 'muted' : 'text';
   const look = {
     flexGrow: span,
     flexBasis: scaled(span * FRAME + (span - 1) * GAP),
-    borderColor: on ? colors.primary : dim ? colors.divider : colors.border,
+    borderColor: on ? colors.primary : dim ? colors.divider : (tint ?? colors.border),
     backgroundColor: on ? colors.primary : text && !dim ? colors.raised : undefined,
   };
   return (
@@ -38,7 +52,7 @@ export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, d
       ) : (
         <>
           <View style={styles.face}>
-            <Icon name={icon} size={20} tone={tone} />
+            <Icon name={icon} size={20} tone={tone} color={tint} />
             {badge !== undefined && (
               <Text variant="label" tone="primary" maxScale={1.2}>
                 {badge}
@@ -54,11 +68,11 @@ export const Tool = memo(function Tool({ icon, text, label, spoken, badge, on, d
   );
 });
 
-/** A row of tools. Its `end` lies under the thumb: on the right, or on the left for a left-handed player. */
-export function ToolRow({ end, children }) {
+/** A row of tools. Its `end` lies under the thumb: on the right, or on the left for a left-handed player. One that `isTall` stays so in a short window. */
+export function ToolRow({ end, isTall, children }) {
   const leftHanded = useSettings((settings) => settings.leftHanded);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTall && styles.tall]}>
       {leftHanded && end}
       {children}
       {!leftHanded && end}
@@ -68,6 +82,7 @@ export function ToolRow({ end, children }) {
 
 const styles = createStyles({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  tall: { minHeight: 50, alignContent: 'stretch' },
   tool: {
     minHeight: 50,
     // A long label widens its key in a browser. A phone shrinks the label instead.

@@ -6,9 +6,10 @@ import { freshAmong } from '../../play/flags/mistakes.js';
 import { lastSpot } from '../../play/game.js';
 import { wordsOf } from '../../play/hints/reading.js';
 import { brokenRuleSentence, placeName, techniqueName } from '../../play/hints/words.js';
-import { cellOfNode, placeOfNode } from '../../play/input/hand.js';
+import { cellOfCursor, placeOfCursor } from '../../play/input/hand.js';
 import { edgePhrases, phrasesOfCells, spoken } from '../../play/input/speech.js';
 import { edgesAtNode } from '../../play/input/styles/lines.js';
+import { wallsAsLines } from '../../play/input/styles/walls.js';
 import { distanceBetween } from '../../puzzles/common/places.js';
 import { cue } from '../../services/feedback.js';
 
@@ -27,16 +28,24 @@ export function tipSentence(t, { view, nudge, tip }) {
   return t('puzzle:status.lookFor', { technique: techniqueName(t, view.type.id, tip.step.technique) });
 }
 
-const isOnCorner = ({ view, hand }) => placeOfNode(view, hand.cursor).w === 0;
+const toolSentence = (t, { tool }) =>
+  tool ? t('tools:said.taken', { tool: t(`tools:names.${tool}`) }) : t('tools:said.putDown');
+
+export const digitSentence = (t, { digit, other }) =>
+  digit === null ? t('tools:said.putDown') : t(`tools:status.${other ? 'noteDigit' : 'digit'}`, { digit });
+
+const isOnCorner = ({ view, hand }) => placeOfCursor(view, hand).w === 0;
 
 function cursorLabel(t, state) {
   const { view, hand, mistakes } = state;
-  if (!isOnCorner(state)) return spoken(t, phrasesOfCells(view, { mistakes })(cellOfNode(view, hand.cursor)));
-  const corner = placeName(t, view.puzzle, placeOfNode(view, hand.cursor));
-  return [corner, spoken(t, edgePhrases(view, edgesAtNode(view, hand.cursor), 'way'))].join(t('hints:listSeparator'));
+  if (!isOnCorner(state)) return spoken(t, phrasesOfCells(view, { mistakes })(cellOfCursor(view, hand)));
+  const corner = placeName(t, view.puzzle, placeOfCursor(view, hand));
+  const lined = hand.tool === 'walls' ? wallsAsLines(view) : view;
+  return [corner, spoken(t, edgePhrases(lined, edgesAtNode(lined, hand.cursor), 'way'))].join(t('hints:listSeparator'));
 }
 
-const written = ({ view }) => [...view.marks, ...view.notes].filter(Boolean).length;
+const written = ({ view }) =>
+  [...view.marks, ...view.notes, ...view.walls, ...view.claims, ...view.tints].filter(Boolean).length;
 
 /** The sound, if any, and the sentence for the flags that have just appeared. Empty if none has. */
 function onFlags(t, now, before) {
@@ -48,7 +57,7 @@ function onFlags(t, now, before) {
 
 function onMove(t, now, before) {
   if (now.result) return ['win', t('puzzle:said.won', { time: clockText(now.result.timeMs) })];
-  const done = now.cause === 'move' ? cursorLabel(t, now) : t(`puzzle:said.${now.cause}`);
+  const done = now.cause === 'move' ? cursorLabel(t, now) : t([`puzzle:said.${now.cause}`, `tools:said.${now.cause}`]);
   const [sound, ...flagged] = onFlags(t, now, before);
   return [sound ?? (written(now) < written(before) ? 'erase' : 'mark'), done, ...flagged];
 }
@@ -62,6 +71,8 @@ function commentOn(t, now, before) {
   if (now.tip?.isNamed && !before.tip?.isNamed) return [null, tipSentence(t, now)];
   if (now.nudge && !before.nudge)
     return [null, t('puzzle:said.nudge', { place: placeName(t, now.view.puzzle, now.nudge.area) })];
+  if (now.hand.tool !== before.hand.tool) return [null, toolSentence(t, now.hand)];
+  if (now.hand.digit !== before.hand.digit) return [null, digitSentence(t, now.hand)];
   if (now.hand.pen && !before.hand.pen) return [null, t('puzzle:status.pen')];
   if (now.hand.anchor !== null && before.hand.anchor === null) return [null, t('puzzle:status.anchor')];
   // A browser reads the active cell by itself.

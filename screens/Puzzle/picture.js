@@ -1,28 +1,27 @@
 import { drawFlags, isOutlined } from '../../play/flags/picture.js';
 import { drawPage } from '../../play/hints/picture.js';
 import { sketchIn } from '../../play/input/frame.js';
-import { placeOfNode } from '../../play/input/hand.js';
-import { drawCursor, drawSelection, drawSpan } from '../../play/input/picture.js';
+import { placeOfCursor } from '../../play/input/hand.js';
+import { drawCursor, drawLinesInUse, drawSelection, drawSpan, drawTints } from '../../play/input/picture.js';
 import { styleOf } from '../../play/input/styles/index.js';
+import { selectedCells } from '../../play/input/styles/pad.js';
+import { sketchOfTry, viewBeforeTry } from '../../play/input/tryPicture.js';
+import { isTrying } from '../../play/trial.js';
 
 const DRAWN = ['view', 'draft', 'mistakes', 'hand', 'keyed', 'inGrid', 'reading', 'result'];
 
-function shapesOf(sketchOf, { view, draft, mistakes, hand, keyed, inGrid, reading, result }) {
-  const shown = draft?.view ?? view;
-  const sketch = sketchOf(shown).copy();
-  if (result) return sketch.shapes();
-  if (reading) drawPage(sketch, shown, reading.hint.pages[reading.page], reading.part);
-  else {
-    const { selects } = styleOf(view);
-    const span = draft?.span ?? (hand.anchor !== null && [hand.anchor, hand.cursor]);
-    if (selects) drawSelection(sketch, shown, hand.cursor);
-    const flags = draft?.mistakes ?? mistakes;
-    drawFlags(sketch, flags);
-    if (span) drawSpan(sketch, view, ...span);
-    if (selects || (keyed && (inGrid || hand.picker)))
-      drawCursor(sketch, view, hand, isOutlined(flags, placeOfNode(view, hand.cursor)));
-  }
-  return sketch.shapes();
+function drawHand(sketch, { view, draft, mistakes, hand, keyed, inGrid }) {
+  const { selects, isStraight } = styleOf(view, hand);
+  const span = draft?.span ?? (hand.anchor !== null && [hand.anchor, hand.cursor]);
+  const selected = selectedCells(hand);
+  if (selects) drawSelection(sketch, draft?.view ?? view, hand);
+  if (isStraight && (span || selected.length > 0))
+    drawLinesInUse(sketch, view, ...(span || [hand.cursor, hand.cursor]));
+  const flags = draft?.mistakes ?? mistakes;
+  drawFlags(sketch, flags);
+  if (span) drawSpan(sketch, view, ...span);
+  if ((selects && hand.digit === null && selected.length === 1) || (keyed && (inGrid || hand.picker)))
+    drawCursor(sketch, view, hand, isOutlined(flags, placeOfCursor(view, hand)));
 }
 
 /** Draws a session in a frame. `select` gives a state's shapes, and draws again only what has changed. */
@@ -31,19 +30,36 @@ export function createPicture(frame) {
   let drawn;
   let shapes;
 
-  /** The board alone, without the cursor, mistakes or a hint. */
-  function sketchOf(view) {
+  function plainSketch(view) {
+    const sketch = sketchIn(frame);
+    view.type.look.draw(sketch, view);
+    return sketch;
+  }
+
+  /** The board with its tints and its try, but without the cursor or mistakes. */
+  function sketchInPlay(view) {
     if (!sketches.has(view)) {
-      const sketch = sketchIn(frame);
-      view.type.look.draw(sketch, view);
+      const sketch = isTrying(view) ? sketchOfTry(frame, view) : plainSketch(view);
+      drawTints(sketch, view);
       sketches.set(view, sketch);
     }
-    return sketches.get(view);
+    return sketches.get(view).copy();
+  }
+
+  /** A hint has tints of its own, so the player's are left out. */
+  function sketchOf(state) {
+    const { view, draft, reading, result } = state;
+    if (result) return plainSketch(view);
+    const shown = draft?.view ?? view;
+    const sketch = reading ? plainSketch(viewBeforeTry(shown)) : sketchInPlay(shown);
+    if (reading) drawPage(sketch, viewBeforeTry(shown), reading.hint.pages[reading.page], reading.part);
+    else drawHand(sketch, state);
+    return sketch;
   }
 
   return {
     select(state) {
-      if (!drawn || DRAWN.some((field) => state[field] !== drawn[field])) shapes = shapesOf(sketchOf, state);
+      if (!drawn || DRAWN.some((field) => state[field] !== drawn[field])) shapes = sketchOf(state).shapes();
       drawn = state;
       return shapes;
     },

@@ -5,6 +5,7 @@ import { redo, restart, undo } from '../../play/game.js';
 import { changeBetween } from '../../play/input/changes.js';
 import { activate, AT_REST, choose, newHand, press } from '../../play/input/hand.js';
 import { styleOf } from '../../play/input/styles/index.js';
+import { isTrying } from '../../play/trial.js';
 import { createVisit } from '../../play/visit.js';
 import { useSettings, visitStores } from '../../stores/index.js';
 import { createClock } from './clock.js';
@@ -26,11 +27,11 @@ import { createStrokes } from './strokes.js';
  * @property {number} clockMs
  * @property {boolean} deserted There has been no input for so long that the screen may sleep.
  * @property {boolean} paused
- * @property {'timer' | 'timeUp' | 'result' | null} sheet
+ * @property {'tools' | 'timer' | 'timeUp' | 'result' | null} sheet
  * @property {object | null} result Set by the winning move.
  * @property {boolean} celebrating The wave is running, and the result has yet to be shown.
  * @property {'solved' | 'closed'} [ended] How another device has ended the game.
- * @property {string | null} cause What changed the game last: move, undone, redone, restarted, applied or synced.
+ * @property {string | null} cause What changed the game last: move, undone, redone, restarted, applied, synced, or a tool's name.
  */
 
 /** `keyed` says that the player came here by keys. `stores` are the visit's. */
@@ -75,11 +76,13 @@ export function createSession(opened, keyed, stores = visitStores) {
     set({ game: visit.game() });
   }
 
-  function carryOut({ edits = [], hand }, more) {
+  function carryOut({ edits = [], change, cause = 'move', hand }, more) {
+    // Under a hint the try is out of sight, so an input only brings it back.
+    if (get().reading && isTrying(get().view)) return set({ reading: null, inGrid: true, draft: null });
     // The hint lies where the pad does, so choosing a cell to write in puts it away.
-    const makesWay = get().reading && styleOf(get().view).selects && { reading: null };
-    const moved = visit.write(edits);
-    show(moved, 'move', { hand: { ...get().hand, ...hand }, ...makesWay, ...more });
+    const makesWay = get().reading && (styleOf(get().view).selects || hand?.tool) && { reading: null };
+    const moved = change ? visit.move(change) : visit.write(edits);
+    return show(moved, cause, { hand: { ...get().hand, ...hand }, ...makesWay, ...more });
   }
 
   /** Wraps an action of the player's, which needs a board in play and puts the nudge out. */
@@ -96,7 +99,7 @@ export function createSession(opened, keyed, stores = visitStores) {
       const { view, hand } = get();
       const moved = visit.move(change);
       const rewritten = moved && changeBetween(view, judge(visit.game().cells).view);
-      const selection = rewritten && styleOf(view).selects && { cursor: rewritten.spot };
+      const selection = rewritten && styleOf(view, hand).selects && { cursor: rewritten.spot };
       show(moved, cause, { hand: { ...hand, ...AT_REST, ...selection }, ...(rewritten && { rewritten }) });
     });
 

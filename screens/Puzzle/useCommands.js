@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/Toast.js';
+import { styleOf } from '../../play/input/styles/index.js';
 import { useProgress } from '../../stores/index.js';
 import { SOURCES } from './opening.js';
 
@@ -19,6 +20,13 @@ export function useCommands(session, params) {
       hint() {
         const outcome = session.openHint();
         if (outcome === 'empty' || outcome === 'none') showToast(t(`hint.${outcome}`), { error: true });
+      },
+      tools: () => !session.getState().result && !session.getState().paused && session.showSheet('tools'),
+      fill() {
+        const { view } = session.getState();
+        const { fill } = styleOf(view);
+        if (fill && session.press('fill') && session.getState().view === view)
+          showToast(t(`tools:nothingToFill.${fill.name}`));
       },
       pause: () => session.setPaused(!session.getState().paused),
       timer: () => !session.getState().result && session.showSheet('timer'),

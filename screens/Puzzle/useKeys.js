@@ -20,7 +20,7 @@ function inHint(session, action, source) {
 
 /** A D-pad leaves the grid by its border, unless it is held down or in the middle of something. */
 export function staysInGrid({ view, hand }, direction) {
-  return Boolean(hand.picker || hand.pen) || hand.anchor !== null || nodeToward(view, hand.cursor, direction) >= 0;
+  return Boolean(hand.picker || hand.pen) || hand.anchor !== null || nodeToward(view, hand, direction) >= 0;
 }
 
 /** Routes the actions of the keyboard, the controller and the remote. `toolsRef` is where Back takes the focus. */

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { createStore } from 'zustand';
-import { placeOfNode } from '../../play/input/hand.js';
+import { placeOfCursor } from '../../play/input/hand.js';
 import { isInSight, pinched, pointInCells, showing, sightOf, UNZOOMED } from '../../play/input/zoom.js';
 import { grow } from '../../puzzles/common/places.js';
 
@@ -14,8 +14,7 @@ function createWindow(session, frame) {
 
   const touches = {
     ...session.strokes,
-    begin: (point, other) =>
-      isInSight(sight(), inCells(point)) && session.strokes.begin(inCells(point), other, sight()),
+    begin: (point, other) => session.strokes.begin(inCells(point), other, sight()),
     extend: (point) => session.strokes.extend(inCells(point)),
     beginPinch: (fingers) => (pinchedFrom = fingers),
     pinch: (fingers) => set({ moving: pinched(frame, get().zoom, pinchedFrom, fingers) }),
@@ -28,7 +27,7 @@ function createWindow(session, frame) {
     if (isNew('reading') || isNew('result')) set({ zoom: UNZOOMED });
     else if (isNew('nudge') && !isInSight(sight(), now.nudge.area)) show(now.nudge.area);
     else if (isNew('rewritten')) show(now.rewritten.place);
-    else if (now.keyed && now.hand.cursor !== before.hand.cursor) show(placeOfNode(now.view, now.hand.cursor));
+    else if (now.keyed && now.hand.cursor !== before.hand.cursor) show(placeOfCursor(now.view, now.hand));
   }
 
   return { store, touches, follow };

@@ -56,6 +56,7 @@ export function SettingsScreen({ navigation }) {
       <Section title={t('settings.playing')}>
         <LinkRow icon="book-open-variant" label={t('guide.title')} onPress={() => navigation.navigate('Guide')} />
         <SwitchRow icon="alert-circle-outline" detail={t('settings.showMistakesAbout')} {...bound('showMistakes')} />
+        <SwitchRow icon="clock-outline" detail={t('settings.showClockAbout')} {...bound('showClock')} />
         <SwitchRow icon="shimmer" detail={t('settings.nudgesAbout')} {...bound('nudges')} />
         <SwitchRow icon="hand-back-left-outline" {...bound('leftHanded')} />
         <SwitchRow

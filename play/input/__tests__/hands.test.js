@@ -5,8 +5,8 @@ import { ladderPuzzle } from '../../bundled.js';
 import { undo } from '../../game.js';
 import { viewOf } from '../../judge.js';
 import { changeBetween } from '../changes.js';
-import { placeOfNode } from '../hand.js';
-import { beginStroke, editsOfStroke, extendStroke } from '../stroke.js';
+import { placeOfCursor } from '../hand.js';
+import { beginStroke, extendStroke, outcomeOfStroke } from '../stroke.js';
 import { trackTouches } from '../touches.js';
 import { Player } from './player.js';
 
@@ -21,7 +21,7 @@ describe.each(TYPE_IDS)('%s', (type) => {
       const still = beginStroke(view, start, false, { cell, left: -9, top: -9, right: 99, bottom: 99 });
       const to = { x: start.x + (8 * Math.cos(angle)) / cell, y: start.y + (8 * Math.sin(angle)) / cell };
       const rolled = extendStroke(view, still, to);
-      expect([rolled.path, editsOfStroke(view, rolled)]).toEqual([still.path, editsOfStroke(view, still)]);
+      expect([rolled.path, outcomeOfStroke(view, rolled)]).toEqual([still.path, outcomeOfStroke(view, still)]);
     });
     fc.assert(rolls, { seed: 1, numRuns: 40 });
   });
@@ -37,7 +37,7 @@ describe.each(TYPE_IDS)('%s', (type) => {
     const stays = fc.property(fc.array(pointIn(-3, 9), { maxLength: 4 }), (points) => {
       const begun = beginStroke(view, { x: 2.2, y: 2.2 }, false, sight);
       const { path } = points.reduce((stroke, point) => extendStroke(view, stroke, point), begun);
-      const places = path.map((node) => placeOfNode(view, node));
+      const places = path.map((node) => placeOfCursor(view, { cursor: node }));
       return places.every(({ x, y, w, h }) => Math.min(x, y) >= 1 && Math.max(x + w, y + h) <= 3);
     });
     fc.assert(stays, { seed: 1, numRuns: 40 });
@@ -48,7 +48,7 @@ test('an undo is traced to its cell, note, edge or rectangle', () => {
   const placeUndone = ({ game, view }) => changeBetween(view, viewOf(game.puzzle, undo(game).cells)).place;
   const player = (type) => new Player(ladderPuzzle(type, 1));
   const noted = player('sudoku').keys('^digit1');
-  expect(placeUndone(noted)).toEqual(placeOfNode(noted.view, noted.hand.cursor));
+  expect(placeUndone(noted)).toEqual(placeOfCursor(noted.view, noted.hand));
   expect(placeUndone(player('slant').keys('right down select'))).toEqual({ x: 1, y: 1, w: 1, h: 1 });
   expect(placeUndone(player('shikaku').keys('select right down select'))).toEqual({ x: 0, y: 0, w: 2, h: 2 });
   expect(placeUndone(player('slitherlink').keys('^right'))).toMatchObject({ x: -0.15, w: 1.3 });

@@ -1,11 +1,12 @@
 import { translator } from '../../../cli/translator.js';
 import { generate } from '../../../puzzles/common/puzzle.js';
 import { typeById } from '../../../puzzles/index.js';
-import { newGame, play } from '../../game.js';
+import { newGame } from '../../game.js';
 import { mistakesOf, viewOf } from '../../judge.js';
+import { playWithNotes } from '../../notes.js';
 import { newHand, press } from '../hand.js';
 import { phrasesOfCells, spoken } from '../speech.js';
-import { beginStroke, editsOfStroke, extendStroke } from '../stroke.js';
+import { beginStroke, extendStroke, outcomeOfStroke } from '../stroke.js';
 
 export const t = translator('en', {
   saveMissing: true,
@@ -30,15 +31,15 @@ export class Player {
 
   carryOut(outcome) {
     this.hand = { ...this.hand, ...outcome?.hand };
-    this.set(play(this.game, outcome?.edits ?? []));
+    this.set(outcome?.change?.(this.game) ?? playWithNotes(this.game, this.view.board, outcome?.edits ?? []));
     return this;
   }
 
   stroke(points, other = false, sight = undefined) {
     const [first, ...rest] = points.map(([x, y]) => ({ x, y }));
-    const begun = beginStroke(this.view, first, other, sight);
+    const begun = beginStroke(this.view, first, other, sight, this.hand);
     const stroke = begun && rest.reduce((sofar, point) => extendStroke(this.view, sofar, point), begun);
-    return this.carryOut(stroke && { edits: editsOfStroke(this.view, stroke) });
+    return this.carryOut(stroke && outcomeOfStroke(this.view, stroke));
   }
 
   /** Actions between spaces, with ^ for Shift. */

@@ -10,12 +10,15 @@ import { stopAfter, wordsOf } from '../../hints/reading.js';
 import { brokenRuleSentence } from '../../hints/words.js';
 import { isWon, mistakesOf } from '../../judge.js';
 import { gameSchema } from '../../schemas.js';
+import { cellsBeforeTry, isTrying } from '../../trial.js';
+import { upgradeGame } from '../../upgrade.js';
 import { ACTIONS, DIRECTIONS } from '../actions.js';
 import { frameOf, sketchIn } from '../frame.js';
 import { activate } from '../hand.js';
-import { drawCursor, drawSelection, drawSpan } from '../picture.js';
+import { drawCursor, drawSelection, drawSpan, drawTints } from '../picture.js';
 import { beginStroke, extendStroke } from '../stroke.js';
 import { styleOf } from '../styles/index.js';
+import { sketchOfTry } from '../tryPicture.js';
 import { generated, Player, t } from './player.js';
 
 const TURNS = byDepth(100, 500);
@@ -26,6 +29,7 @@ function expectSound(sketch, words) {
 }
 
 function readAndApplyHint(player, frame) {
+  player.keys('discard');
   const hint = findHint(player.game);
   for (let stop = hint && { page: 0 }; stop; stop = stopAfter({ hint, ...stop }, 1)) {
     const sketch = sketchIn(frame);
@@ -70,17 +74,22 @@ describe.each(TYPES.map(({ id }) => id))('%s', (id) => {
       () => player.set(random.pick([undo, undo, redo, restart])(player.game)),
       () => readAndApplyHint(player, frame),
       ...Array(5).fill(() => player.keys(anyKey(), { typedAt: 0 })),
+      () => player.keys(random.pick(['tint', 'pencil', 'back', 'back', 'fill', 'try', 'try', 'keep', 'discard'])),
       ...Array(3).fill(() => player.keys(random.pick([...DIRECTIONS, 'select']))),
     ];
     for (let turn = 0; turn < TURNS; turn++) {
+      const before = player.game;
       random.pick(moves)();
+      // Whatever is played in a try, the board under it stays.
+      if (isTrying(before.cells) && isTrying(player.game.cells))
+        expect(cellsBeforeTry(player.game.cells)).toEqual(cellsBeforeTry(before.cells));
       const { view, hand } = player;
       const mistakes = mistakesOf(view);
-      const sketch = sketchIn(frame);
-      view.type.look.draw(sketch, view);
+      const sketch = sketchOfTry(frame, view);
+      drawTints(sketch, view);
       drawFlags(sketch, mistakes);
       drawCursor(sketch, view, hand);
-      if (styleOf(view).selects) drawSelection(sketch, view, hand.cursor);
+      if (styleOf(view, hand).selects) drawSelection(sketch, view, hand);
       if (hand.anchor !== null) drawSpan(sketch, view, hand.anchor, hand.cursor);
       expectSound(sketch, [player.label(anyCell()), ...mistakes.map((mistake) => brokenRuleSentence(t, id, mistake))]);
       expect(view.marks.some((mark, spot) => mark !== 0 && view.locked[spot])).toBe(false);
@@ -88,6 +97,7 @@ describe.each(TYPES.map(({ id }) => id))('%s', (id) => {
     }
     let { game } = player;
     expect(gameSchema.safeParse({ ...game, device: '00000000' }).success).toBe(true);
+    expect(upgradeGame(game)).toEqual(game);
     while (game.undoStack.length > 0) game = undo(game);
     expect(game.cells).toEqual(newGame(puzzle).cells);
   });

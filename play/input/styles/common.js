@@ -5,6 +5,8 @@ import { editsOfMark } from '../../marking.js';
 /**
  * @typedef {object} Outcome What an input does: `edits` to play as one move, and the fields of the hand that change.
  * @property {import('../../game.js').Edit[]} [edits]
+ * @property {(game: object) => object} [change] A move that is more than edits, and the `cause` that names it.
+ * @property {string} [cause]
  * @property {Partial<import('../hand.js').Hand>} [hand]
  */
 
@@ -16,6 +18,12 @@ import { editsOfMark } from '../../marking.js';
  * @property {(view, point: {x: number, y: number}, other: boolean) => Edit[]} tap
  * @property {(view, path: number[], other: boolean) => Edit[]} stroke
  * @property {(view, from, to, other: boolean) => Edit[]} [flick] A drag too short to reach another node, if not a tap.
+ * @property {(view, stroke: import('../stroke.js').Stroke) => Outcome} [touch] In place of `tap` and `stroke`, where the hand matters.
+ * @property {(view, line: {x: number, y: number}) => Outcome} [tapMargin] A tap beside a row `y` or a column `x`. The other is -1.
+ * @property {{name: string, edits: (view, game) => Edit[]}} [fill] Writes what follows from the rules alone.
+ * @property {(hand) => boolean} [gathers] Whether Shift and an arrow select several cells.
+ * @property {boolean} [holdsDigits] With no cell selected, the pad puts a digit in the hand.
+ * @property {boolean} [isStraight] A stroke keeps to one row or column.
  * @property {(view, cell: number) => Choice[]} [choices] The keys of the picker.
  * @property {(view, path: number[]) => Edit[]} [carry] What Shift and an arrow do, if not a stroke.
  * @property {boolean} [hasTools] The palette switches between a mark and its `other`.

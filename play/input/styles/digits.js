@@ -1,7 +1,7 @@
 import { times } from '../../../engine/lists.js';
-import { MARKS, NOTES } from '../../game.js';
 import { editsOfMark } from '../../marking.js';
-import { onCells } from './common.js';
+import { editsToFillNotes } from '../../notes.js';
+import { digitChoices, hasSeveral, selectByTouch, selectedCells, toggleNotes, withPad } from './pad.js';
 
 /** The number that each cell shows, given or written, or 0. */
 export function numbersShown({ type, puzzle, marks, locked }) {
@@ -19,47 +19,53 @@ export function usedUpDigits(view) {
   );
 }
 
-export const digitChoices = (highest) => times(highest, (index) => ({ action: `digit${index + 1}` }));
-
-/** The parts of a style in which a cell is selected and then written in. Select opens the picker on its number. */
-export const withPad = {
-  ...onCells,
-  selects: true,
-  tap: () => [],
-  select(view, { cursor }) {
-    if (view.locked[cursor]) return {};
-    const index = this.choices(view).findIndex(({ action }) => action === `digit${view.marks[cursor]}`);
-    return { hand: { picker: { cell: cursor, index: Math.max(index, 0) } } };
-  },
-};
-
-function toggleNote({ marks, notes }, cell, digit) {
-  const bit = 1 << digit;
-  return [
-    [MARKS, cell, 0],
-    [NOTES, cell, marks[cell] === 0 ? notes[cell] ^ bit : notes[cell] | bit],
-  ];
+/** Several cells always take a note. A cell that has the digit loses it. */
+function write(view, cells, digit, asNote) {
+  if (asNote || cells.length > 1) return toggleNotes(view, cells, digit);
+  return editsOfMark(view, cells[0], view.marks[cells[0]] === digit ? 0 : digit);
 }
 
-/** The digit goes first, and then the notes beneath it. */
-const erase = (view, { cursor }) => ({ edits: [[view.marks[cursor] === 0 ? NOTES : MARKS, cursor, 0]] });
+const NOTHING_SELECTED = { digit: null, selection: [] };
+
+/** Keys act at the cursor, which they show, and the pad only on what is selected. */
+const hasNoCell = (hand, { fromPad }) => fromPad && (hand.digit !== null || selectedCells(hand).length === 0);
+
+const atCursor = (hand) => (hasSeveral(hand) ? hand.selection : null);
+
+function erase(view, hand, how) {
+  if (hasNoCell(hand, how)) return { hand: NOTHING_SELECTED };
+  return withPad.erase(view, { ...hand, selection: atCursor(hand) });
+}
 
 export const digits = {
   ...withPad,
-  hasTools: true,
-  stroke: () => [],
+  holdsDigits: true,
+  gathers: () => true,
+  fill: { name: 'fillNotes', edits: editsToFillNotes },
   choices: ({ type, puzzle }) => [
     ...digitChoices(type.input.highestDigit(puzzle)),
     { action: 'erase' },
     { action: 'tool' },
   ],
+  touch(view, stroke) {
+    const { hand, path, other, isRepeat } = stroke;
+    if (hand.digit === null) return selectByTouch(view, stroke);
+    return { edits: isRepeat && path.length === 1 ? [] : write(view, path, hand.digit, other) };
+  },
+  tapMargin: () => ({ hand: NOTHING_SELECTED }),
+  select(view, hand) {
+    if (hand.digit !== null) return { edits: write(view, [hand.cursor], hand.digit, hand.other) };
+    return { hand: { selection: atCursor(hand), ...withPad.select.call(this, view, hand).hand } };
+  },
   erase,
   other: (view, { other }) => ({ hand: { other: !other } }),
-  digit(view, hand, digit, { shift = false }) {
-    const { cursor } = hand;
-    if (digit === 0) return erase(view, hand);
-    if (view.locked[cursor] || digit > view.type.input.highestDigit(view.puzzle)) return {};
-    if (hand.other !== shift) return { edits: toggleNote(view, cursor, digit) };
-    return { edits: editsOfMark(view, cursor, view.marks[cursor] === digit ? 0 : digit) };
+  digit(view, hand, digit, how) {
+    if (digit === 0) return erase(view, hand, how);
+    if (digit > view.type.input.highestDigit(view.puzzle)) return {};
+    if (hasNoCell(hand, how) || (view.locked[hand.cursor] && !hasSeveral(hand)))
+      return { hand: { digit: hand.digit === digit ? null : digit, selection: [] } };
+    const selection = atCursor(hand);
+    const edits = write(view, selection ?? [hand.cursor], digit, hand.other !== Boolean(how.shift));
+    return { edits, hand: { digit: null, selection } };
   },
 };

@@ -42,7 +42,7 @@ function edgeAlongFlick(view, from, to) {
 }
 
 /** Each edge of a stroke, with the node that it leaves and its direction. Going back over the last takes it out. */
-function stepsAlong(view, path) {
+export function stepsAlong(view, path) {
   const { nodes, edgesAt } = latticeOfView(view);
   const steps = [];
   path.slice(1).forEach((next, index) => {
@@ -56,7 +56,7 @@ function stepsAlong(view, path) {
 }
 
 /** Where a stroke that has rubbed a line out turns off it, or -1. Running straight past the line's end is no turn. */
-function turnOffLine(view, steps) {
+export function turnOffLine(view, steps) {
   const index = steps.findIndex(({ edge }) => view.marks[edge] !== YES);
   if (index < 1) return -1;
   const [before, { node, direction }] = steps.slice(index - 1);
@@ -75,6 +75,11 @@ function stroke(view, path, other) {
 }
 
 const toggleEdge = (view, edge, other) => (edge < 0 ? [] : toggle(view, [edge], other ? NO : YES));
+
+const markName = ({ type, marks }, edge) => type.input.markNames[marks[edge]] ?? 'empty';
+
+/** Whether a cell's edges are its sides or the ways out of it. */
+export const edgeKindOf = ({ type }) => (type.input.through === 'corners' ? 'side' : 'way');
 
 const togglePen = (pen, other) => ({ hand: { pen: pen?.other === other ? null : { other } } });
 
@@ -97,5 +102,9 @@ export const lines = {
     edgesOfCell(view, cell)
       .map((edge, direction) => ({ side: DIRECTIONS[direction], edge }))
       .filter(({ edge }) => edge >= 0)
-      .map((choice) => ({ ...choice, edits: writeAll(view, [choice.edge], cycled(view.marks[choice.edge], YES)) })),
+      .map(({ side, edge }) => ({
+        side,
+        label: `puzzle:${edgeKindOf(view)}.${side}.${markName(view, edge)}`,
+        edits: writeAll(view, [edge], cycled(view.marks[edge], YES)),
+      })),
 };

@@ -1,16 +1,26 @@
 import { writeAll } from './common.js';
-import { digitChoices, numbersShown, withPad } from './digits.js';
+import { numbersShown } from './digits.js';
+import { digitChoices, hasSeveral, selectByTouch, selectedCells, toggleNotes, withPad } from './pad.js';
 
 /** A digit typed this soon after another, in the same cell, joins it. */
 export const JOIN_WITHIN_MS = 1000;
 
 const largestNumber = ({ puzzle }) => puzzle.width * puzzle.height;
 
+/** The first cell's number, or its blank, is dragged along. */
+const carry = (view, path) => writeAll(view, path, numbersShown(view)[path[0]]);
+
 export const numbers = {
   ...withPad,
-  /** The first cell's number, or its blank, is dragged along. */
-  stroke: (view, path, other) => writeAll(view, path, other ? 0 : numbersShown(view)[path[0]]),
-  choices: () => [...digitChoices(9), { action: 'other' }, { action: 'erase' }],
+  carry,
+  gathers: ({ other }) => other,
+  /** With Notes on, a drag selects. The right button erases. */
+  touch(view, stroke) {
+    const { hand, path, other } = stroke;
+    if (other !== hand.other) return { edits: writeAll(view, path, 0) };
+    return hand.other || path.length === 1 ? selectByTouch(view, stroke) : { edits: carry(view, path) };
+  },
+  choices: () => [...digitChoices(9), { action: 'other' }, { action: 'erase' }, { action: 'tool' }],
 
   /** Adds ten, and the next digit gives the units. Past the size of the board it starts again. */
   other(view, { cursor }) {
@@ -23,7 +33,10 @@ export const numbers = {
   },
 
   /** `typedAt` is given for a keyboard only, so that a quick correction on the pad replaces the number. */
-  digit(view, { cursor, typed }, digit, { typedAt }) {
+  digit(view, hand, digit, { typedAt, shift = false }) {
+    const { cursor, typed } = hand;
+    if (digit > 0 && !typed?.tens && (hand.other !== shift || hasSeveral(hand)))
+      return { edits: toggleNotes(view, selectedCells(hand), digit), hand: { typed: null } };
     const joined = (typed?.tens ?? view.marks[cursor] * 10) + digit;
     const awaited = typed?.cell === cursor && (typed.tens > 0 || typedAt - typed.at < JOIN_WITHIN_MS);
     return {

@@ -35,25 +35,28 @@ function tapCell(view, cell) {
   return mistakesOf(viewOf(view.puzzle, withEdits(cellsOf(view), edits))).length > mistakesOf(view).length ? [] : edits;
 }
 
-function stroke(view, path, other) {
-  const [first, last] = [path[0], path[path.length - 1]];
-  if (other) return remove(view, path);
-  if (path.length === 1) return tapCell(view, first);
-  return first === last ? [] : draw(view, first, last);
+/** A style whose strokes `draw` between their two ends. The other mark is to `remove`. */
+export function cornerToCorner(ways) {
+  function stroke(view, path, other) {
+    const [first, last] = [path[0], path[path.length - 1]];
+    if (other) return ways.remove(view, path);
+    if (path.length === 1) return ways.tapCell(view, first);
+    return first === last ? [] : ways.draw(view, first, last);
+  }
+  const erase = (view, { cursor }) => ({ edits: ways.remove(view, [cursor]), hand: { anchor: null } });
+  return {
+    ...onCells,
+    stroke,
+    anchors: true,
+    hasTools: true,
+    select(view, { cursor, anchor, other }) {
+      if (other) return erase(view, { cursor });
+      if (anchor === null) return { hand: { anchor: cursor } };
+      return { edits: stroke(view, anchor === cursor ? [cursor] : [anchor, cursor], false), hand: { anchor: null } };
+    },
+    other: erase,
+    erase,
+  };
 }
 
-const erase = (view, { cursor }) => ({ edits: remove(view, [cursor]), hand: { anchor: null } });
-
-export const rectangles = {
-  ...onCells,
-  stroke,
-  anchors: true,
-  hasTools: true,
-  select(view, { cursor, anchor, other }) {
-    if (other) return erase(view, { cursor });
-    if (anchor === null) return { hand: { anchor: cursor } };
-    return { edits: stroke(view, anchor === cursor ? [cursor] : [anchor, cursor], false), hand: { anchor: null } };
-  },
-  other: erase,
-  erase,
-};
+export const rectangles = cornerToCorner({ draw, remove, tapCell });
