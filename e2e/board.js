@@ -74,6 +74,14 @@ export function movesToSolve({ puzzle, cells }) {
 /** Waits until a tap is no longer taken for the second of a double tap. Playwright's own taps wait by themselves. */
 export const untilSettled = (page) => page.getByTestId('tap-shield').last().waitFor({ state: 'detached' });
 
+/** Chooses from the Tools sheet, by the tool's name in code. */
+export async function chooseTool(page, name) {
+  await page.getByTestId('tools').tap();
+  await page.getByTestId(`tool-${name}`).tap();
+  await page.getByTestId('tools-sheet').waitFor({ state: 'detached' });
+  await untilSettled(page);
+}
+
 /** Real touch events. Points are `[x, y]` in cells from the grid's corner. It rests for `pauseMs` after each lift. */
 export async function fingerOn(page, { width }, { pauseMs = 0 } = {}) {
   await untilSettled(page);

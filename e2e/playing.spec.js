@@ -18,6 +18,7 @@ import {
   savedGame,
   solveByTouch,
   TUTORIALS_SEEN,
+  chooseTool,
 } from './board.js';
 import { button, expect, launch, seed, settings, test } from './fixtures.js';
 
@@ -69,7 +70,7 @@ test('check 6: ten moves are undone to the start, and redone', async ({ page }) 
   for (let move = 0; move < 10; move++) await page.getByTestId('redo').tap();
   expect(await marksOn(page)).toEqual(played);
 
-  await page.getByTestId('restart').tap();
+  await chooseTool(page, 'restart');
   expect(await marksOn(page)).toEqual(game.cells.marks);
   await page.getByTestId('undo').tap();
   expect(await marksOn(page)).toEqual(played);

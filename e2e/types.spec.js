@@ -13,6 +13,7 @@ import {
   solveByKeyboard,
   solveByTouch,
   TUTORIALS_SEEN,
+  chooseTool,
 } from './board.js';
 import { expect, launch, seed, test } from './fixtures.js';
 
@@ -46,7 +47,7 @@ for (const { id } of TYPES) {
     await playByTouch(page, blank, movesToBreakARule(blank));
     await expect(page.getByTestId('status')).not.toHaveText(reminder);
     await expect(page.getByRole('log')).toContainText('Mistake.');
-    await page.getByTestId('restart').tap();
+    await chooseTool(page, 'restart');
     await expect(page.getByTestId('status')).toHaveText(reminder);
     await expect(flagged).toHaveCount(0);
 
