@@ -19,7 +19,7 @@ import { sentenceFaults, stepFaults, strictT } from './stepChecks.js';
 // Set SAMPLES for a longer run.
 const SAMPLES = Number(process.env.SAMPLES ?? byDepth(1, 2));
 // The counter needs seconds for a large board with clues missing, and so do hints from an empty one.
-const IN_FULL = process.env.SAMPLES ? DIFFICULTIES : byDepth(DIFFICULTIES.slice(0, 2), DIFFICULTIES);
+const IN_FULL = process.env.SAMPLES ? DIFFICULTIES : byDepth(['easy'], DIFFICULTIES);
 
 /** Takes away about a tenth of the clues, and at least one. */
 function dropClues(type, puzzle, random) {
