@@ -36,10 +36,10 @@ test('check 4: with three free hints, a new Ladder win makes four and a Free Pla
   await expect(balance).toHaveAccessibleName('4 hints');
 });
 
-test('a solved level opens the next, also after a relaunch', async ({ page }) => {
+test('a solved level opens one more, also after a relaunch', async ({ page }) => {
   await launch(page);
   await openLadder(page);
-  await expect(page.getByTestId('level-2')).toHaveAccessibleName(/Locked/);
+  await expect(page.getByTestId('level-4')).toHaveAccessibleName(/Locked/);
   await button(page, 'Play level 1').tap();
   await solveAndRelaunch(page);
 
@@ -47,9 +47,21 @@ test('a solved level opens the next, also after a relaunch', async ({ page }) =>
   await expect(page.getByTestId('ladder-slant')).toContainText(/Level 2.*1\/300/);
   await openLadder(page);
   await expect(page.getByTestId('level-1')).toHaveAccessibleName(/Solved/);
-  await expect(page.getByTestId('level-3')).toHaveAccessibleName(/Locked/);
+  await expect(page.getByTestId('level-4')).toHaveAccessibleName(/Open/);
+  await expect(page.getByTestId('level-5')).toHaveAccessibleName(/Locked/);
   await page.getByTestId('level-2').tap();
   expect((await gameOn(page)).id).toBe('ladder-slant-2');
+});
+
+test('a level with a move looks begun, and Continue goes back to it', async ({ page }) => {
+  await launch(page);
+  await openLevel(page, 'slant', 3);
+  await page.keyboard.press('Space');
+  await page.keyboard.press('q');
+  await expect(page.getByTestId('level-3')).toHaveAccessibleName(/Begun/);
+  await expect(button(page, 'Continue level 3')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('ladder-slant')).toContainText('Level 3');
 });
 
 test('a Ladder keeps its current level in view, and every difficulty can be started', async ({ page }) => {
@@ -63,8 +75,8 @@ test('a Ladder keeps its current level in view, and every difficulty can be star
   await page.keyboard.press('q');
   await expect(page.getByTestId('level-115')).toBeInViewport({ ratio: 1 });
   await page.getByRole('tab', { name: 'Extreme' }).tap();
-  await expect(page.getByTestId('level-241')).toHaveAccessibleName(/Open/);
-  await expect(page.getByTestId('level-242')).toHaveAccessibleName(/Locked/);
+  await expect(page.getByTestId('level-243')).toHaveAccessibleName(/Open/);
+  await expect(page.getByTestId('level-244')).toHaveAccessibleName(/Locked/);
 });
 
 test('a new technique links to its example in the guide', async ({ page }) => {

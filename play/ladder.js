@@ -11,18 +11,42 @@ export const blockOfLevel = (level) => Math.floor((level - 1) / LEVELS_PER_DIFFI
 
 export const difficultyOfLevel = (level) => DIFFICULTIES[blockOfLevel(level)];
 
-/** Solving a level opens the next, and the first level of each difficulty is always open. */
-export function levelState(records, type, level) {
-  const record = records[ladderId(type, level)];
-  if (isSolved(record)) return isRanked(record) ? 'solved' : 'hinted';
-  const startsDifficulty = (level - 1) % LEVELS_PER_DIFFICULTY === 0;
-  return startsDifficulty || isSolved(records[ladderId(type, level - 1)]) ? 'open' : 'locked';
+// Enough to pass a blocker or a dull stretch.
+const OPEN_AT_ONCE = 3;
+
+/**
+ * @typedef {object} Level
+ * @property {number} level
+ * @property {string} difficulty
+ * @property {'locked' | 'open' | 'begun' | 'solved' | 'hinted'} state
+ * @property {number} [playedAt] When it was solved or last moved in, if it has been.
+ */
+
+/** @returns {Level[]} The first few unsolved levels of each difficulty are open. `games` is the index of open games. */
+export function levelsOfLadder(type, records, games = {}) {
+  const unsolved = Object.fromEntries(DIFFICULTIES.map((difficulty) => [difficulty, 0]));
+  return LEVELS.map((level) => {
+    const id = ladderId(type, level);
+    const [record, game] = [records[id], games[id]];
+    const difficulty = difficultyOfLevel(level);
+    if (isSolved(record))
+      return { level, difficulty, state: isRanked(record) ? 'solved' : 'hinted', playedAt: record.closedAt ?? 0 };
+    const isOpen = unsolved[difficulty]++ < OPEN_AT_ONCE;
+    if (game?.moves > 0) return { level, difficulty, state: 'begun', playedAt: game.updatedAt };
+    return { level, difficulty, state: isOpen ? 'open' : 'locked' };
+  });
 }
 
-/** `next` follows the highest level solved. At the top it is the lowest one left, and then null. */
-export function ladderProgress(records, type) {
-  const solved = LEVELS.filter((level) => isSolved(records[ladderId(type, level)]));
-  const highest = solved[solved.length - 1] ?? 0;
-  const next = highest < LADDER_LEVELS ? highest + 1 : LEVELS.find((level, index) => solved[index] !== level);
-  return { solved: solved.length, next: next ?? null };
+export const isDone = ({ state }) => state === 'solved' || state === 'hinted';
+
+const lastPlayed = (levels) =>
+  levels.reduce((last, level) => (level.playedAt >= (last?.playedAt ?? 0) ? level : last), undefined);
+
+/** The first of `levels` that can be played from number `from` on, or else the first that was passed over. */
+export function firstOpen(levels, from) {
+  const open = levels.filter(({ state }) => state === 'open' || state === 'begun');
+  return open.find(({ level }) => level >= from) ?? open[0];
 }
+
+/** Where to go on among `levels`: the one that was last played, or the next open one if that is solved. */
+export const currentOf = (levels) => firstOpen(levels, lastPlayed(levels)?.level ?? 0);

@@ -1,11 +1,16 @@
+import * as fc from 'fast-check';
 import { times } from '../../engine/lists.js';
-import { difficultyOfLevel, ladderProgress, levelState } from '../ladder.js';
+import { currentOf, difficultyOfLevel, firstOpen, levelsOfLadder } from '../ladder.js';
 import { ladderId } from '../puzzleIds.js';
 
-const solved = (levels, record = { bestMs: 9000 }) =>
-  Object.fromEntries(levels.map((level) => [ladderId('slant', level), record]));
-const openLevels = (records) =>
-  times(300, (i) => i + 1).filter((level) => levelState(records, 'slant', level) === 'open');
+const byId = (levels, valueAt) =>
+  Object.fromEntries(levels.map((level, index) => [ladderId('slant', level), valueAt(index)]));
+/** Solved in the order given. */
+const solved = (levels) => byId(levels, (index) => ({ bestMs: 9000, closedAt: 100 + index }));
+const game = (level, moves, updatedAt) => byId([level], () => ({ moves, updatedAt }));
+const inState = (wanted, ...play) =>
+  levelsOfLadder('slant', ...play).flatMap(({ level, state }) => (state === wanted ? [level] : []));
+const current = (...play) => currentOf(levelsOfLadder('slant', ...play))?.level;
 
 test('each difficulty has 60 levels', () => {
   expect([1, 60, 61, 240, 241, 300].map(difficultyOfLevel)).toEqual([
@@ -18,14 +23,46 @@ test('each difficulty has 60 levels', () => {
   ]);
 });
 
-test('the first level of each difficulty is open, and solving a level opens the next', () => {
-  expect(openLevels({})).toEqual([1, 61, 121, 181, 241]);
-  expect(openLevels(solved([1, 2, 121]))).toEqual([3, 61, 122, 181, 241]);
+test('the next three unsolved levels of each difficulty are open', () => {
+  expect(inState('open', {})).toEqual([1, 2, 3, 61, 62, 63, 121, 122, 123, 181, 182, 183, 241, 242, 243]);
+  expect(inState('open', solved([1, 3, 4, 61])).slice(0, 6)).toEqual([2, 5, 6, 62, 63, 64]);
 });
 
-test('the next level follows the highest solved, then fills the gaps', () => {
-  expect(ladderProgress({}, 'slant')).toEqual({ solved: 0, next: 1 });
-  expect(ladderProgress(solved([1, 2, 121]), 'slant')).toEqual({ solved: 3, next: 122 });
-  expect(ladderProgress(solved([1, 2, 300]), 'slant')).toEqual({ solved: 3, next: 3 });
-  expect(ladderProgress(solved(times(300, (i) => i + 1)), 'slant')).toEqual({ solved: 300, next: null });
+test('a level with moves is begun, but not one that was only opened, or a replay', () => {
+  const games = { ...game(1, 4, 500), ...game(2, 0, 1), ...game(3, 4, 500) };
+  expect(inState('begun', solved([1]), games)).toEqual([3]);
+  expect(inState('open', solved([1]), games).slice(0, 3)).toEqual([2, 4, 61]);
+});
+
+test('Continue follows where the player last played', () => {
+  expect(current({})).toBe(1);
+  expect(current(solved([1, 241]))).toBe(242);
+  expect(current(solved([1, 241, 2]))).toBe(3);
+  expect(current(solved([1, 2]), game(241, 3, 500))).toBe(241);
+  expect(current(solved([1, 2]), game(241, 3, 50))).toBe(3);
+  expect(current(solved([1, 2]), game(241, 0, 500))).toBe(3);
+});
+
+test('Continue passes a skipped level, and comes back to it at the top', () => {
+  expect(current(solved([2, 3]), game(1, 3, 50))).toBe(4);
+  expect(current(solved([2, 3, 1]))).toBe(4);
+  expect(current(solved(times(299, (i) => i + 2)))).toBe(1);
+  expect(current(solved(times(300, (i) => i + 1)))).toBeUndefined();
+});
+
+test('whichever open levels are solved, the next one is the first unsolved after it', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(), { maxLength: 40 }), (choices) => {
+      const order = [];
+      for (const choice of choices) {
+        const open = inState('open', solved(order));
+        const level = open[choice % open.length];
+        order.push(level);
+        const after = times(300 - level, (i) => level + 1 + i).find((other) => !order.includes(other));
+        expect(firstOpen(levelsOfLadder('slant', solved(order)), level + 1).level).toBe(after);
+        expect(current(solved(order))).toBe(after);
+      }
+    }),
+    { seed: 5, numRuns: 20 },
+  );
 });

@@ -1,7 +1,7 @@
 import { bundledDaily, ladderPuzzle } from '../../play/bundled.js';
 import { dailyInSlices, dailyPlan } from '../../play/daily.js';
 import { newGame } from '../../play/game.js';
-import { difficultyOfLevel, LADDER_LEVELS } from '../../play/ladder.js';
+import { difficultyOfLevel, firstOpen, levelsOfLadder } from '../../play/ladder.js';
 import { dailyId, ladderId } from '../../play/puzzleIds.js';
 import { isSolved } from '../../play/records.js';
 import { prepareFreePuzzle, takeFreePuzzle } from '../../services/freePlay.js';
@@ -49,7 +49,12 @@ export const SOURCES = {
     plan: ({ type, level }) => ({ type, difficulty: difficultyOfLevel(level) }),
     prepare: ({ type, level }) => prepare(ladderId(type, level), () => ladderPuzzle(type, level)),
     open: ({ type, level }) => open(ladderId(type, level), () => ladderPuzzle(type, level)),
-    next: (params) => (params.level < LADDER_LEVELS ? { ...params, level: params.level + 1 } : null),
+    next(params, records) {
+      const levels = levelsOfLadder(params.type, records);
+      // A finished Ladder is replayed in order.
+      const next = firstOpen(levels, params.level + 1) ?? levels[params.level];
+      return next ? { ...params, level: next.level } : null;
+    },
   },
   daily: {
     plan: ({ date, slot }) => dailyPlan(date)[slot - 1],

@@ -2,18 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../../components/Progress.js';
 import { CardStatus, TypeCard, TypeCards } from '../../components/TypeCard.js';
-import { LADDER_LEVELS, ladderProgress } from '../../play/ladder.js';
+import { currentOf, isDone, levelsOfLadder } from '../../play/ladder.js';
 import { TYPES } from '../../puzzles/index.js';
-import { useProgress } from '../../stores/index.js';
+import { usePlayInView } from '../ladder/usePlayInView.js';
 
 export function LaddersTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const records = useProgress((progress) => progress.records);
+  const { records, games } = usePlayInView();
 
   const cards = TYPES.map((type) => {
-    const { solved, next } = ladderProgress(records, type.id);
-    const values = { name: t(`${type.id}:name`), solved, total: LADDER_LEVELS, level: next };
+    const levels = levelsOfLadder(type.id, records, games);
+    const solved = levels.filter(isDone).length;
+    const next = currentOf(levels)?.level;
+    const values = { name: t(`${type.id}:name`), solved, total: levels.length, level: next };
     return (
       <TypeCard
         key={type.id}
@@ -25,7 +27,7 @@ export function LaddersTab() {
         onPress={() => navigation.navigate('Ladder', { type: type.id })}
       >
         <CardStatus type={type} action={next && t('ladder.level', values)} detail={t('ladder.fraction', values)} />
-        {solved > 0 && <ProgressBar share={solved / LADDER_LEVELS} accent={type.look.accent} />}
+        {solved > 0 && <ProgressBar share={solved / levels.length} accent={type.look.accent} />}
       </TypeCard>
     );
   });

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,41 +15,26 @@ import { useColumnWidth } from '../../hooks/useColumnWidth.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { newTechniquesAt } from '../../play/bundled.js';
-import { LADDER_LEVELS, LEVELS, difficultyOfLevel, ladderProgress, levelState } from '../../play/ladder.js';
-import { ladderId } from '../../play/puzzleIds.js';
+import { currentOf, isDone, levelsOfLadder } from '../../play/ladder.js';
 import { typeById } from '../../puzzles/index.js';
-import { useGames, useProgress } from '../../stores/index.js';
 import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
 import { useUnpackedAhead } from '../useUnpackedAhead.js';
 import { LevelTile, NEW_TECHNIQUE_ICON, STATE_ICONS } from './LevelTile.js';
+import { usePlayInView } from './usePlayInView.js';
 
 // Each divides a difficulty's levels into whole rows.
 const COLUMN_CHOICES = [10, 6, 5, 4, 3];
 const TILE_WIDTH = 52;
 
-/** The records as of the last time that the screen was in front, since a hidden list cannot scroll to a new level. */
-function useRecordsInView() {
-  const [shown, setShown] = useState(useProgress.getState().records);
-  useFocusEffect(
-    useCallback(() => {
-      setShown(useProgress.getState().records);
-      return useProgress.subscribe(({ records }) => setShown(records));
-    }, []),
-  );
-  return shown;
-}
-
-/** It follows the saved games by itself, so that opening a level does not draw the grid again. */
-function PlayButton({ type, level, accent, onOpen }) {
+function PlayButton({ type, current: { level, state }, accent, onOpen }) {
   const { t } = useTranslation();
-  const started = useGames(({ index }) => Boolean(index[ladderId(type, level)]));
   useUnpackedAhead([{ source: 'ladder', type, level }]);
   return (
     <Button
       kind="primary"
       accent={accent}
       icon="play"
-      label={t(started ? 'ladder.continue' : 'ladder.play', { level })}
+      label={t(state === 'begun' ? 'ladder.continue' : 'ladder.play', { level })}
       onPress={() => onOpen(level)}
       {...FIRST_FOCUS}
     />
@@ -98,17 +82,15 @@ export function LadderScreen({ navigation, route }) {
   const { type } = route.params;
   const { t } = useTranslation();
   const { accent } = typeById(type).look;
-  const records = useRecordsInView();
-  const { solved, next } = ladderProgress(records, type);
+  const { records, games } = usePlayInView();
+  const ladder = levelsOfLadder(type, records, games);
   const [picked, setPicked] = useState(null);
-  const difficulty = picked ?? difficultyOfLevel(next ?? LADDER_LEVELS);
+  const difficulty = picked ?? (currentOf(ladder) ?? ladder.at(-1)).difficulty;
 
-  const levels = LEVELS.filter((level) => difficultyOfLevel(level) === difficulty).map((level) => ({
-    level,
-    state: levelState(records, type, level),
-    techniques: newTechniquesAt(type, level),
-  }));
-  const current = levels.find(({ level }) => level === next) ?? levels.find(({ state }) => state === 'open');
+  const levels = ladder
+    .filter((level) => level.difficulty === difficulty)
+    .map((level) => ({ ...level, techniques: newTechniquesAt(type, level.level) }));
+  const current = currentOf(levels);
 
   const fitting = useColumnWidth() / (scaled(TILE_WIDTH) * (0.5 + useTextScale() / 2));
   const columns = COLUMN_CHOICES.find((count) => count <= fitting) ?? COLUMN_CHOICES.at(-1);
@@ -127,7 +109,7 @@ export function LadderScreen({ navigation, route }) {
       <Column>
         <Header
           title={t(`${type}:name`)}
-          subtitle={t('ladder.progress', { solved, total: LADDER_LEVELS })}
+          subtitle={t('ladder.progress', { solved: ladder.filter(isDone).length, total: ladder.length })}
           right={<IconButton icon="book-open-variant" label={t('guide.title')} onPress={() => read()} />}
         />
         <DifficultyPicker tabs value={difficulty} onChange={setPicked} />
@@ -162,7 +144,7 @@ export function LadderScreen({ navigation, route }) {
               onPress={() => read(id)}
             />
           ))}
-          <PlayButton type={type} level={current.level} accent={accent} onOpen={open} />
+          <PlayButton type={type} current={current} accent={accent} onOpen={open} />
         </Footer>
       )}
     </Page>

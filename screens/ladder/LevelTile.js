@@ -10,6 +10,7 @@ import { RADIUS, createStyles, useTheme } from '../../theme/index.js';
 export const STATE_ICONS = {
   locked: 'lock-outline',
   open: 'play',
+  begun: 'pencil',
   solved: 'check-bold',
   hinted: 'lightbulb-on-outline',
 };
@@ -22,6 +23,7 @@ export const LevelTile = memo(function LevelTile({ level, state, teaches, accent
   const { box, tone } = {
     locked: { box: { borderColor: colors.divider }, tone: 'muted' },
     open: { box: { borderColor: colors.primary, borderWidth: 2, backgroundColor: colors.raised }, tone: 'primary' },
+    begun: { box: { borderColor: colors.primary, backgroundColor: colors.primary }, tone: 'onPrimary' },
     solved: { box: filled, tone: 'onAccent' },
     hinted: { box: filled, tone: 'onAccent' },
   }[state];
