@@ -64,6 +64,6 @@ export const overlap = lineTechnique({
   tell: (line) => ({
     key: line.first === line.last ? 'single' : 'text',
     values: roomOf(line),
-    lanes: [[packed(line, line.from, 0)], [packed(line, line.from + line.slack, 0)]],
+    lanes: [packed(line, line.from, 0), packed(line, line.from + line.slack, 0)],
   }),
 });

@@ -44,7 +44,7 @@ export const glue = lineTechnique({
     const start = to - runs[last];
     return line.offer(span(start, highestBitIndex(loose)), 0, last, span(start, to));
   },
-  tell: (line) => ({ lanes: [[line.focus]], fromStart: isFocusAtStart(line) }),
+  tell: (line) => ({ lanes: [line.focus], fromStart: isFocusAtStart(line) }),
 });
 
 export const outOfReach = lineTechnique({
@@ -57,7 +57,7 @@ export const outOfReach = lineTechnique({
     const reach = span(highestBitIndex(loose) - length + 1, lowestBitIndex(loose) + length);
     return line.offer(0, ~reach, line.first, reach & span(line.from, line.to));
   },
-  tell: (line) => ({ lanes: [[line.focus]] }),
+  tell: (line) => ({ lanes: [line.focus] }),
 });
 
 export const smallGap = lineTechnique({
@@ -96,11 +96,11 @@ export const split = lineTechnique({
     }
     return false;
   },
-  tell: (line) => ({ values: { longest: line.longest }, lanes: [[line.focus]] }),
+  tell: (line) => ({ values: { longest: line.longest }, lanes: [line.focus] }),
 });
 
-export const mercury = lineTechnique({
-  id: 'mercury',
+export const outOfReachAtEnd = lineTechnique({
+  id: 'out-of-reach',
   tier: 3,
   simple: true,
   look(line) {
@@ -115,11 +115,15 @@ export const mercury = lineTechnique({
     const back = startOfStretch(loose, far);
     return far >= to - runs[last] && line.offer(0, span(back + runs[last], to), last, span(back, back + runs[last]));
   },
-  tell: ({ focus, cross }) => ({ lanes: [[focus]], fromStart: lowestBitIndex(cross) < lowestBitIndex(focus) }),
+  tell: ({ focus, cross }) => ({
+    key: 'end',
+    lanes: [focus],
+    fromStart: lowestBitIndex(cross) < lowestBitIndex(focus),
+  }),
 });
 
-export const bounce = lineTechnique({
-  id: 'bounce',
+export const glueAtCross = lineTechnique({
+  id: 'glue',
   tier: 3,
   simple: true,
   look(line) {
@@ -138,5 +142,5 @@ export const bounce = lineTechnique({
     }
     return false;
   },
-  tell: (line) => ({ values: { shortest: line.shortest }, lanes: [[line.focus]] }),
+  tell: (line) => ({ key: 'cross', values: { shortest: line.shortest }, lanes: [line.focus] }),
 });

@@ -1,8 +1,11 @@
 import { bitIndexes, lowestBitIndex } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
+import { fewestOf } from '../../engine/lists.js';
+import { agree, clash, follow, suppose } from '../../engine/walk.js';
 import { everyLine } from './board.js';
 import { span } from './line.js';
-import { pare } from './lineTechnique.js';
+import { limitsOf, limitStops, refutationStops, sceneOf, withMark } from './lineProofs.js';
+import { runsLeft } from './packing.js';
 
 /**
  * Where a line is the edge of what is still open, each cell shaded in it starts a known run in the line that crosses it.
@@ -49,41 +52,91 @@ function findTowards(board, index, way) {
   return false;
 }
 
+/** Why shading `target` shades `cells` in its line: by a run's overlap where that shows it, and else a cell at a time. */
+function spreadStops(board, scene, target, cells) {
+  const { line, stop, factsOf } = scene;
+  const marks = withMark(line, target, YES);
+  const stops = [];
+  let rest = cells & ~target;
+  line.arrange(marks.yes, marks.no);
+  for (const run of runsLeft(line)) {
+    const covered = line.overlapOf(run) & line.open & ~target;
+    if ((covered & rest) === 0) continue;
+    rest &= ~covered;
+    const lanes = limitsOf(line.starts[run], line.runs[run]);
+    const fields = { runs: [run], cells: covered, lanes, facts: factsOf(covered, YES) };
+    const isAlone = line.first === line.last;
+    if (isAlone && lanes[0] === lanes[1])
+      return [stop(follow, 'spreadFixed', { ...fields, lanes: [], layout: lanes[0] })];
+    const limits = isAlone
+      ? []
+      : [true, false].flatMap((fromStart) => limitStops(scene, follow, marks, fromStart, run));
+    stops.push(...limits, stop(follow, isAlone ? 'spreadAlone' : 'spread', fields));
+  }
+  for (const cell of bitIndexes(rest).map((position) => 1 << position)) {
+    const drawBlank = (sketch) => board.type.look.drawFact(sketch, { board }, factsOf(cell, NO)[0], SUPPOSED);
+    const withBlank = (one) => ({ ...one, draw: (sketch) => [one.draw, drawBlank].forEach((draw) => draw(sketch)) });
+    const trial = [
+      stop(follow, 'tryBlank', { cells: cell }),
+      ...refutationStops(scene, follow, follow, withMark(marks, cell, NO)),
+    ];
+    stops.push(...trial.map(withBlank), stop(follow, 'notBlank', { cells: cell, facts: factsOf(cell, YES) }));
+  }
+  return stops;
+}
+
+function explain(board, index, way, target, forced, goesOn) {
+  const next = board.lineAt(index + way);
+  const depth = depthOf(board, index);
+  const distanceOf = (position) => Math.abs(position - lowestBitIndex(target));
+  const maskOf = (positions) => positions.reduce((mask, position) => mask | (1 << position), 0);
+  const furthestFirst = bitIndexes(forced).sort((a, b) => distanceOf(b) - distanceOf(a));
+  const cells = maskOf(fewestOf(furthestFirst, (some) => refuses(next, maskOf(some), goesOn)));
+  const crossingsOf = (mask) => bitIndexes(mask).map((position) => crossingAt(board, index, position));
+  const runClueOf = (crossing) => board.clueOfRun(crossing, runFromEdge(board.lineAt(crossing), depth, way));
+  const behind = (crossing) =>
+    board.cellsOf(crossing, way > 0 ? span(0, depth) : span(depth + 1, board.lines[crossing].length));
+  const marksIn = (lineIndex) => board.cellsOf(lineIndex, board.shaded[lineIndex] | board.crossed[lineIndex]);
+  const area = [board.placeOfLine(index), board.placeOfLine(index + way)];
+
+  function walk() {
+    const [own, beside] = [sceneOf(board, index), sceneOf(board, index + way)];
+    const crossingStop = (key, starts, mask) =>
+      beside.stop(follow, key, {
+        cells: starts,
+        facts: beside.factsOf(starts, mask),
+        clues: crossingsOf(starts).map(runClueOf),
+        area: crossingsOf(starts).map((crossing) => board.placeOfLine(crossing)),
+        known: crossingsOf(starts)
+          .flatMap(behind)
+          .map((cell) => [cell, board.slots[cell]]),
+      });
+    const [long, short] = [cells & goesOn, cells & ~goesOn];
+    return [
+      own.stop(suppose, 'supposeShaded', { cells: target, facts: own.factsOf(target, YES) }),
+      ...spreadStops(board, own, target, cells),
+      ...(long === 0 ? [] : [crossingStop('goesOn', long, YES)]),
+      ...(short === 0 ? [] : [crossingStop('stops', short, NO)]),
+      ...refutationStops(beside, follow, clash, { yes: next.yes | long, no: next.no | short }),
+      own.stop(agree, 'soCross', { cells: target }),
+    ];
+  }
+
+  return {
+    values: { next: board.labelsOf(index + way) },
+    clues: [index, index + way],
+    premises: [...marksIn(index), ...marksIn(index + way), ...crossingsOf(cells | target).flatMap(behind)],
+    focus: [],
+    area,
+    home: area,
+    walk,
+  };
+}
+
 export const edgeLogic = {
   id: 'edge-logic',
   tier: 5,
   scope: { count: everyLine.count },
   find: (board, index) => findTowards(board, index, 1) || findTowards(board, index, -1),
-  explain(board, index, way, target, forced, goesOn) {
-    const next = board.lineAt(index + way);
-    let cells = forced;
-    for (const position of bitIndexes(forced))
-      if (refuses(next, cells ^ (1 << position), goesOn)) cells ^= 1 << position;
-    const ownLine = pare(board.lineAt(index), (pared) => (cells & ~shadedWith(pared, target)) === 0);
-    const nextLine = pare(next, (pared) => refuses(pared, cells, goesOn));
-    const depth = depthOf(board, index);
-    const crossings = bitIndexes(cells | target).map((position) => crossingAt(board, index, position));
-    const behind = (crossing) => (way > 0 ? span(0, depth) : span(depth + 1, board.lines[crossing].length));
-    const facts = [
-      ...board.cellsOf(index, forced & ~target).map((cell) => [cell, YES]),
-      ...board.cellsOf(index + way, cells & goesOn).map((cell) => [cell, YES]),
-      ...board.cellsOf(index + way, cells & ~goesOn).map((cell) => [cell, NO]),
-    ];
-    const runClueOf = (crossing) => board.clueOfRun(crossing, runFromEdge(board.lineAt(crossing), depth, way));
-    return {
-      values: { clue: board.labelsOf(index), next: board.labelsOf(index + way) },
-      clues: [
-        index,
-        index + way,
-        ...bitIndexes(cells).map((position) => runClueOf(crossingAt(board, index, position))),
-      ],
-      premises: [
-        ...board.cellsOf(index, ownLine.yes | ownLine.no),
-        ...board.cellsOf(index + way, nextLine.yes | nextLine.no),
-        ...crossings.flatMap((crossing) => board.cellsOf(crossing, behind(crossing))),
-      ],
-      area: [board.placeOfLine(index), board.placeOfLine(index + way)],
-      draw: (sketch) => facts.forEach((fact) => board.type.look.drawFact(sketch, { board }, fact, SUPPOSED)),
-    };
-  },
+  explain,
 };

@@ -2,13 +2,13 @@ import { times } from '../../engine/lists.js';
 import { writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
 import { anchored, exactFit, lineDone, overlap } from './basics.js';
-import { bounce, glue, join, mercury, outOfReach, runDone, smallGap, split } from './blocks.js';
+import { glue, glueAtCross, join, outOfReach, outOfReachAtEnd, runDone, smallGap, split } from './blocks.js';
 import { clueLayoutOf, NonogramBoard } from './board.js';
 import { edgeLogic } from './edgeLogic.js';
 import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { look } from './look.js';
-import { bothEnds, forcing, noRunReaches, onlyRun, runsAgree } from './placements.js';
+import { noRunReaches, onlyRun, overlapRoundCrosses, overlapRoundShading, runsAgree } from './placements.js';
 import { rules } from './rules.js';
 
 // A run that is longer than its line is a clash, not a malformed puzzle.
@@ -32,12 +32,12 @@ export const nonogram = {
     glue,
     smallGap,
     split,
-    bounce,
-    mercury,
-    forcing,
+    glueAtCross,
+    outOfReachAtEnd,
+    overlapRoundCrosses,
     onlyRun,
     runsAgree,
-    bothEnds,
+    overlapRoundShading,
     noRunReaches,
     edgeLogic,
   ],

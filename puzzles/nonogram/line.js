@@ -147,14 +147,9 @@ export class Line {
     return true;
   }
 
-  /** After `arrange`: the cells that some run covers at both of its extremes. */
-  overlaps() {
-    const { runs, starts } = this;
-    let cells = 0;
-    for (let run = 0; run < this.count; run++) {
-      cells |= span(highestBitIndex(starts[run]), lowestBitIndex(starts[run]) + runs[run]);
-    }
-    return cells;
+  /** After `arrange`: the cells that a run covers at both of its limits. */
+  overlapOf(run) {
+    return span(highestBitIndex(this.starts[run]), lowestBitIndex(this.starts[run]) + this.runs[run]);
   }
 
   /** Records a technique's conclusions, and tells whether any of them is new. */

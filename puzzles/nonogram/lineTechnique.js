@@ -1,43 +1,9 @@
 import { bitCount, bitIndexes } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
-import { OVERLAY } from '../common/sketch.js';
+import { drawArrow, drawBars, drawFrames } from './bars.js';
 import { openLines } from './board.js';
 import { Line } from './line.js';
-
-const BAR = { layer: OVERLAY, fill: 'whatIf', stroke: 'paper', width: 0.04 };
-const BAR_THICKNESS = 0.22;
-// Each corner's depth into the line, and its distance across it.
-const ARROW = [
-  [0, 0.24],
-  [0.36, 0.5],
-  [0, 0.76],
-];
-
-/** Draws each mask of cells as bars along a line, in the lane at its near (0) or far (1) side. */
-function drawBars(sketch, board, index, lanes) {
-  const { x, y } = board.placeOfLine(index);
-  lanes.forEach((masks, lane) => {
-    const side = lane === 0 ? 0.02 : 0.98 - BAR_THICKNESS;
-    for (const mask of masks) {
-      const ends = bitIndexes(mask & ~(mask >> 1));
-      bitIndexes(mask & ~(mask << 1)).forEach((start, i) => {
-        const length = ends[i] - start + 0.8;
-        if (board.isRow(index)) sketch.rect(start + 0.1, y + side, length, BAR_THICKNESS, BAR, 1);
-        else sketch.rect(x + side, start + 0.1, BAR_THICKNESS, length, BAR, 1);
-      });
-    }
-  });
-}
-
-/** Points into a line from its start or its end. */
-function drawArrow(sketch, board, index, fromStart) {
-  const { x, y, w, h } = board.placeOfLine(index);
-  const along = (depth, length) => (fromStart ? depth : length - depth);
-  const corners = ARROW.map(([depth, across]) =>
-    board.isRow(index) ? [along(depth, w), y + across] : [x + across, along(depth, h)],
-  );
-  sketch.polyline(corners, BAR, true);
-}
+import { sceneOf } from './lineProofs.js';
 
 /** A copy of a line with every mark taken off that `holds` can do without. */
 export function pare({ length, runs, count, yes, no }, holds) {
@@ -52,9 +18,25 @@ export function pare({ length, runs, count, yes, no }, holds) {
   return copy.setMarks(yes & kept, no & kept);
 }
 
+/** The marks that give the same step and the same picture as the whole line does. */
+function marksNeeded(line, look, tell) {
+  const { shade, cross, run, focus } = line;
+  const lanes = String(tell(line).lanes);
+  const { yes, no } = pare(
+    line,
+    (pared) =>
+      look(pared) &&
+      ((shade & ~pared.shade) | (cross & ~pared.cross)) === 0 &&
+      pared.run === run &&
+      pared.focus === focus &&
+      String(tell(pared).lanes) === lanes,
+  );
+  return yes | no;
+}
+
 /**
- * A technique within one line. `look(line)` ends with `line.offer`.
- * `tell(line)` may give the sentence's `key` and `values`, `lanes` of bars to draw, and `fromStart` if it counts from one end.
+ * A technique within one line. `look(line)` ends with `line.offer`. `tell(line)` may give the sentence's `key` and `values`,
+ * the `runs` that it names, two `lanes` of bars, a `layout` of frames, `fromStart` if it counts from one end, and `walk(scene)`.
  */
 export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
   ...traits,
@@ -67,26 +49,28 @@ export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
     return board.step();
   },
   explain(board, index) {
-    const found = board.lines[index];
-    const { shade, cross, run, runs, focus } = found;
-    const { key, values, lanes = [], fromStart } = tell(found);
-    // The evidence gives the same picture as the whole line does.
-    const { yes, no } = pare(
-      found,
-      (pared) =>
-        look(pared) &&
-        ((shade & ~pared.shade) | (cross & ~pared.cross)) === 0 &&
-        pared.run === run &&
-        pared.focus === focus &&
-        String(tell(pared).lanes ?? []) === String(lanes),
-    );
+    const line = board.lines[index];
+    const { key, values, runs = line.run < 0 ? [] : [line.run], lanes = [], layout = 0, fromStart, walk } = tell(line);
+    const count = bitCount(line.shade | line.cross);
+    const area = [board.placeOfLine(index)];
     return {
       key,
-      values: { clue: board.labelsOf(index), run: runs[run] ?? 0, block: bitCount(focus), ...values },
-      clues: [run < 0 ? index : board.clueOfRun(index, run)],
-      premises: board.cellsOf(index, yes | no),
-      area: [board.placeOfLine(index)],
+      values: {
+        clue: board.labelsOf(index),
+        run: line.runs[runs[0]] ?? 0,
+        block: bitCount(line.focus),
+        count,
+        ...values,
+      },
+      clues: runs.length === 0 ? [index] : runs.map((run) => board.clueOfRun(index, run)),
+      // A walk's layouts heed every mark, so that none of them lies across one that the player can see.
+      premises: board.cellsOf(index, walk ? line.yes | line.no : marksNeeded(line, look, tell)),
+      focus: walk && board.cellsOf(index, line.focus),
+      area,
+      home: area,
+      walk: walk && (() => walk(sceneOf(board, index))),
       draw(sketch) {
+        drawFrames(sketch, board, index, layout, 0);
         drawBars(sketch, board, index, lanes);
         if (fromStart !== undefined) drawArrow(sketch, board, index, fromStart);
       },

@@ -1,28 +1,44 @@
 import { highestBitIndex, lowestBitIndex } from '../../engine/bits.js';
-import { range, unique } from '../../engine/lists.js';
+import { NO, YES } from '../../engine/board.js';
 import { endsOf } from './blocks.js';
 import { coverOf, endOfStretch, span } from './line.js';
+import { limitsOf, reachesRound, walkOfGap, walkOfOverlap, walkOfOwners, walkOfTrial } from './lineProofs.js';
 import { lineTechnique } from './lineTechnique.js';
+import { runsLeft, unionOf } from './packing.js';
 
 /** Techniques that work out where each run of a line can lie. */
-
-const runsLeft = ({ first, last }) => range(last - first + 1).map((i) => first + i);
-
-/** The runs pushed as far as they go towards each end. */
-const tellExtremes = (line) => ({
-  lanes: [lowestBitIndex, highestBitIndex].map((startOf) =>
-    runsLeft(line).map((run) => coverOf(1 << startOf(line.starts[run]), line.runs[run])),
-  ),
-});
 
 /** Heeds the crosses and the finished runs at the ends, but no other shading. */
 const arrangeRoundCrosses = (line) => line.arrange(line.yes & ~line.loose, line.no);
 
-export const forcing = lineTechnique({
-  id: 'forcing',
+function offerOverlap(line) {
+  for (let run = line.first; run <= line.last; run++) if (line.offer(line.overlapOf(run), 0, run, 0)) return true;
+  return false;
+}
+
+function tellOverlap(line, key, yes) {
+  const lanes = limitsOf(line.starts[line.run], line.runs[line.run]);
+  return { key, lanes, walk: (scene) => walkOfOverlap(scene, { yes, no: line.no }, line, lanes) };
+}
+
+export const overlapRoundCrosses = lineTechnique({
+  id: 'overlap',
   tier: 3,
-  look: (line) => line.no !== 0 && arrangeRoundCrosses(line) && line.offer(line.overlaps(), 0, -1, 0),
-  tell: tellExtremes,
+  look: (line) => line.no !== 0 && arrangeRoundCrosses(line) && offerOverlap(line),
+  tell: (line) => tellOverlap(line, 'crosses', 0),
+});
+
+const firstOf = (cells) => cells & -cells;
+
+export const overlapRoundShading = lineTechnique({
+  id: 'overlap',
+  tier: 4,
+  look: (line) =>
+    line.arrange(line.yes, line.no) && (offerOverlap(line) || line.offer(firstOf(line.open & ~line.blanks), 0, -1, 0)),
+  tell: (line) =>
+    line.run < 0
+      ? { key: 'every', walk: (scene) => walkOfTrial(scene, line.shade, NO) }
+      : tellOverlap(line, 'shading', line.yes),
 });
 
 const startsCovering = (line, run, start, end) => line.starts[run] & span(end - line.runs[run], start + 1);
@@ -63,19 +79,20 @@ function findOwners(line, alone) {
 }
 
 function tellOwners(line) {
-  const startsOf = (run) => startsCovering(line, run, lowestBitIndex(line.focus), highestBitIndex(line.focus) + 1);
-  const owners = runsLeft(line).filter((run) => startsOf(run) !== 0);
-  const reach = owners.reduce((cells, run) => cells | coverOf(startsOf(run), line.runs[run]), 0);
-  const isBeyond = (line.cross & ~((reach << 1) | (reach >> 1))) !== 0 || reach !== line.focus;
-  return {
-    key: line.shade !== 0 ? 'shade' : isBeyond && line.run >= 0 ? 'beyond' : 'whole',
-    values: { lengths: unique(owners.map((run) => line.runs[run])) },
-    lanes: [[line.focus]],
-  };
+  const { focus, runs } = line;
+  const owners = runsLeft(line).flatMap((run) => {
+    const starts = startsCovering(line, run, lowestBitIndex(focus), highestBitIndex(focus) + 1);
+    return starts === 0 ? [] : [{ run, limits: limitsOf(starts, runs[run]) }];
+  });
+  const reach = unionOf(owners.flatMap(({ limits }) => limits));
+  const isBeyond = (line.cross & ~((reach << 1) | (reach >> 1))) !== 0 || reach !== focus;
+  const outcome = line.shade !== 0 ? 'shade' : isBeyond && line.run >= 0 ? 'beyond' : 'whole';
+  const key = owners.length > 1 ? `${outcome}Either` : outcome;
+  return { key, runs: owners.map(({ run }) => run), walk: (scene) => walkOfOwners(scene, line, owners, key) };
 }
 
 export const onlyRun = lineTechnique({
-  id: 'only-run',
+  id: 'which-run',
   tier: 3,
   ease: 0.7,
   look: (line) => findOwners(line, true),
@@ -83,37 +100,36 @@ export const onlyRun = lineTechnique({
 });
 
 export const runsAgree = lineTechnique({
-  id: 'runs-agree',
+  id: 'which-run',
   tier: 4,
   look: (line) => findOwners(line, false),
   tell: tellOwners,
 });
 
-export const bothEnds = lineTechnique({
-  id: 'both-ends',
-  tier: 4,
-  look: (line) =>
-    line.arrange(line.yes, line.no) && (line.offer(line.overlaps(), 0, -1, 0) || line.offer(~line.blanks, 0, -1, 0)),
-  tell: (line) => ({ ...tellExtremes(line), key: (line.shade & line.overlaps()) === 0 ? 'every' : 'text' }),
-});
-
-/** Each run's reach, in alternate lanes. */
-const tellReaches = (line) => ({
-  lanes: [0, 1].map((lane) =>
-    runsLeft(line)
-      .filter((run) => (run - line.first) % 2 === lane)
-      .map((run) => coverOf(line.starts[run], line.runs[run])),
-  ),
-});
+/** The cells that lie beyond the reach of the runs before `after`, and short of that of the rest. */
+function gapBefore({ starts, runs, first, last, length }, after) {
+  const from = after === first ? 0 : highestBitIndex(starts[after - 1]) + runs[after - 1];
+  return span(from, after > last ? length : lowestBitIndex(starts[after]));
+}
 
 export const noRunReaches = lineTechnique({
   id: 'no-run-reaches',
   tier: 4,
   look(line) {
     if (!line.arrange(line.yes, line.no)) return false;
-    let reached = 0;
-    for (let run = 0; run < line.count; run++) reached |= coverOf(line.starts[run], line.runs[run]);
-    return line.offer(0, ~reached, -1, 0);
+    let unreached = line.open;
+    for (let run = line.first; run <= line.last; run++) unreached &= ~coverOf(line.starts[run], line.runs[run]);
+    if (unreached === 0) return false;
+    for (let after = line.first; after <= line.last + 1; after++) {
+      if (line.offer(0, gapBefore(line, after), after, 0)) return true;
+    }
+    return line.offer(0, firstOf(unreached), -1, 0);
   },
-  tell: tellReaches,
+  tell(line) {
+    const { run: after, cross, first, last } = line;
+    if (after < 0) return { key: 'trial', walk: (scene) => walkOfTrial(scene, cross, YES) };
+    const gap = { before: after - 1, after };
+    const key = after === first || after > last ? 'end' : 'between';
+    return { ...reachesRound(line, gap), key, walk: (scene) => walkOfGap(scene, gap, cross, key) };
+  },
 });

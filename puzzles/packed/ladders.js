@@ -210,29 +210,9 @@ export const LADDERS = {
     "firstLevel": 96,
     "lessonLevel": 125
    },
-   "bounce": {
-    "firstLevel": 129,
-    "lessonLevel": 129
-   },
-   "mercury": {
-    "firstLevel": 125,
-    "lessonLevel": 125
-   },
-   "forcing": {
-    "firstLevel": 121,
-    "lessonLevel": 135
-   },
-   "only-run": {
+   "which-run": {
     "firstLevel": 133,
     "lessonLevel": 138
-   },
-   "runs-agree": {
-    "firstLevel": 208,
-    "lessonLevel": 210
-   },
-   "both-ends": {
-    "firstLevel": 212,
-    "lessonLevel": 212
    },
    "no-run-reaches": {
     "firstLevel": 181,
@@ -566,20 +546,12 @@ export const LADDERS = {
     "firstLevel": 61,
     "lessonLevel": 61
    },
-   "corner-owner": {
-    "firstLevel": 74,
-    "lessonLevel": 75
-   },
    "only-reach": {
-    "firstLevel": 81,
+    "firstLevel": 74,
     "lessonLevel": 81
    },
-   "prime-strip": {
-    "firstLevel": 99,
-    "lessonLevel": 99
-   },
    "common-cells": {
-    "firstLevel": 121,
+    "firstLevel": 99,
     "lessonLevel": 126
    },
    "area-count": {
@@ -591,16 +563,8 @@ export const LADDERS = {
     "lessonLevel": 181
    },
    "shared-space": {
-    "firstLevel": 245,
-    "lessonLevel": 245
-   },
-   "number-and-gap": {
-    "firstLevel": 251,
-    "lessonLevel": 253
-   },
-   "two-gaps": {
     "firstLevel": 241,
-    "lessonLevel": 268
+    "lessonLevel": 245
    },
    "forcing-chain": {
     "firstLevel": 256,

@@ -45,7 +45,7 @@ export class ShikakuBoard extends Board {
     this.visited = new Int32Array(size);
     this.visit = 0;
     this.squeezes = { version: -1, cells: [], cellsLength: 0, entries: [], length: 0, from: [], to: [] };
-    this.chain = { queue: [], cause: [], parent: [], depth: [] };
+    this.chains = null;
     this.core = { left: 0, top: 0, right: 0, bottom: 0 };
   }
 
@@ -172,8 +172,8 @@ export class ShikakuBoard extends Board {
   }
 
   /** The block that the first `count` options all cover. */
-  coreOfOptions(count) {
-    const { core, options } = this;
+  coreOf(options, count) {
+    const { core } = this;
     core.left = core.top = 0;
     core.right = this.width;
     core.bottom = this.height;

@@ -1,45 +1,56 @@
-import { EITHER, NO, YES } from '../../engine/board.js';
+import { EITHER, YES } from '../../engine/board.js';
 import { STEP_X, STEP_Y } from '../../engine/grid.js';
-import { sum, unique } from '../../engine/lists.js';
+import { sum } from '../../engine/lists.js';
+import { clash, ruleOut, suppose } from '../../engine/walk.js';
 import { NOBODY } from './board.js';
-import { drawnFacts, openOver, showOptions, showSpots, whyRuledOut } from './evidence.js';
+import { drawnFacts, showSpots, waysOver, whyNoOtherWays } from './evidence.js';
+import { explainFall, stepToEither, stepToMark, stepToRulingOut } from './outcomes.js';
 import { everyRectangle, openCells } from './scopes.js';
+import { clueOf, coverStops, placing } from './stops.js';
 
 /** Techniques that rule a rectangle out by what it would leave for the others. */
 
-const MOST_OPTIONS_SHOWN = 6;
+/** Calls `endStep` with each number's rectangles that would leave nothing to cover an empty cell. */
+function findStranding(board, cell, endStep) {
+  const count = board.drawn[cell] !== NOBODY || board.isNumber(cell) ? 0 : board.gather(cell);
+  if (count === 0) return false;
+  const { slots, left, top, right, bottom, answerCount, numberOf } = board;
+  const { left: coreLeft, top: coreTop, right: coreRight, bottom: coreBottom } = board.coreOf(board.options, count);
+  if (coreRight - coreLeft === 1 && coreBottom - coreTop === 1) return false;
+  let fallen = null;
+  // To overlap rectangles that share a cell is to overlap the block that they share.
+  for (let rect = 0; rect < answerCount; rect++) {
+    if (slots[rect] !== EITHER || left[rect] >= coreRight || right[rect] <= coreLeft) continue;
+    if (top[rect] >= coreBottom || bottom[rect] <= coreTop || board.covers(rect, cell)) continue;
+    if (fallen !== null && numberOf[rect] === numberOf[fallen[0]]) fallen.push(rect);
+    else if (fallen !== null && endStep(board, fallen)) return true;
+    else fallen = [rect];
+  }
+  return fallen !== null && endStep(board, fallen);
+}
 
-export const wouldStrand = {
+function explainStranding(board, cell, fallen) {
+  const premises = whyNoOtherWays(board, cell, (way) => fallen.every((rect) => board.overlaps(rect, way)));
+  const ways = waysOver(board, cell, premises);
+  const { left, top, right, bottom } = board.coreOf(ways, ways.length);
+  const area = [{ x: left, y: top, w: right - left, h: bottom - top }];
+  const draw = showSpots(board, [cell]);
+  const caseOf = (rect) => ruleOut('strands', { ...placing(board, rect), area, at: [board.grid.placeOf(cell)], draw });
+  const stops = () => [...coverStops(board, cell, ways, area), ...fallen.map(caseOf)];
+  return explainFall(board, fallen, { key: 'text', premises, area, draw, stops });
+}
+
+// Each has a scope of its own, so that steps which end on a mark are looked for everywhere first.
+const stranding = (endStep) => ({
   id: 'would-strand',
   tier: 4,
-  scope: openCells,
-  find(board, cell) {
-    const count = board.drawn[cell] !== NOBODY || board.isNumber(cell) ? 0 : board.gather(cell);
-    if (count === 0) return false;
-    const { slots, left, top, right, bottom, answerCount } = board;
-    const core = board.coreOfOptions(count);
-    if (core.right - core.left === 1 && core.bottom - core.top === 1) return false;
-    // To overlap rectangles that share a cell is to overlap the block that they share.
-    for (let rect = 0; rect < answerCount; rect++) {
-      if (slots[rect] !== EITHER || left[rect] >= core.right || right[rect] <= core.left) continue;
-      if (top[rect] >= core.bottom || bottom[rect] <= core.top || board.covers(rect, cell)) continue;
-      board.conclude(rect, NO);
-      if (board.step(rect)) return true;
-    }
-    return false;
-  },
-  explain(board, cell, rect) {
-    const number = board.numberOf[rect];
-    const options = openOver(board, cell);
-    const drawings = [showOptions(board, options.slice(0, MOST_OPTIONS_SHOWN)), showSpots(board, [cell])];
-    return {
-      values: { clue: board.clues[number] },
-      clues: unique([number, ...options.map((option) => board.numberOf[option])]),
-      premises: whyRuledOut(board, [cell], (other) => !board.overlaps(rect, other)),
-      draw: (sketch) => drawings.forEach((draw) => draw(sketch)),
-    };
-  },
-};
+  scope: { ...openCells },
+  find: (board, cell) => findStranding(board, cell, endStep),
+  explain: explainStranding,
+});
+
+export const strandingToMark = stranding(stepToMark);
+export const strandingToRulingOut = stranding(stepToRulingOut);
 
 const LARGEST_POCKET = 24;
 
@@ -107,23 +118,27 @@ export const areaCount = {
       let total = 0;
       for (let i = 0; i < area; i++) if (board.isNumber(pocket[i])) total += clues[pocket[i]];
       if (total === area) continue;
-      board.conclude(rect, NO);
-      if (board.step(options[opening])) return true;
+      return stepToEither(board, [rect], options[opening]);
     }
     return false;
   },
-  explain(board, rect, first) {
+  explain(board, rect, fallen, first) {
     const cells = Array.from(board.pocket.subarray(0, floodPocket(board, first, rect)));
     const numbers = cells.filter((cell) => board.isNumber(cell));
     const total = sum(numbers.map((number) => board.clues[number]));
-    return {
-      key: total === 0 ? 'empty' : 'text',
-      values: { clue: board.clues[board.numberOf[rect]], area: cells.length, total },
-      clues: numbers,
+    const terms = numbers.map((number) => board.clues[number]);
+    const values = { clue: clueOf(board, rect), area: cells.length, terms, total, count: numbers.length };
+    const area = cells.map(board.grid.placeOf);
+    const pocket = { values, clues: numbers, area, draw: showSpots(board, cells) };
+    return explainFall(board, fallen, {
+      ...pocket,
+      key: 'text',
       premises: drawnFacts(board, cells.flatMap(board.grid.neighboursOf)),
-      focus: [],
-      area: cells.map(board.grid.placeOf),
-      draw: showSpots(board, cells),
-    };
+      home: area,
+      stops: () => [
+        suppose('closes', { ...pocket, facts: [[rect, YES]], clues: [] }),
+        clash(total === 0 ? 'emptyPocket' : 'pocket', { ...pocket, at: area }),
+      ],
+    });
   },
 };

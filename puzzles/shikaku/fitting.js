@@ -1,9 +1,14 @@
 import { EITHER, NO_CLUE, YES } from '../../engine/board.js';
 import { NOBODY } from './board.js';
-import { drawnFacts, openOver, showOptions, showSpots, whyRuledOut } from './evidence.js';
+import { showSpots, waysOver, whyRuledOut } from './evidence.js';
+import { commonCellStops, concludeCommonCells, whyClaimed } from './outcomes.js';
 import { openCells, openNumbers } from './scopes.js';
+import { restsOnRuledOut, walkOn } from './stops.js';
 
 /** Techniques that look at one number's rectangles, or at the rectangles over one cell. */
+
+/** A sentence speaks of crossed rectangles only when its picture has some. */
+const resting = (board, premises) => ({ key: restsOnRuledOut(board, premises) ? 'crossed' : 'text', premises });
 
 export const onlyRectangle = {
   id: 'only-rectangle',
@@ -19,10 +24,10 @@ export const onlyRectangle = {
     const number = board.numbers[index];
     const { w, h } = board.placeOfSlot(rect);
     return {
-      key: w * h === 1 ? 'single' : 'text',
+      ...resting(board, whyRuledOut(board, [number])),
+      ...(w * h === 1 && { key: 'single' }),
       values: { clue: w * h, w, h },
       clues: [number],
-      premises: whyRuledOut(board, [number]),
     };
   },
 };
@@ -59,90 +64,52 @@ export const onlyCover = {
     return {
       values: { clue: board.clues[number] },
       clues: [number, cell],
-      premises: whyRuledOut(board, [cell]),
+      ...resting(board, whyRuledOut(board, [cell])),
       draw: showSpots(board, [cell]),
     };
-  },
-};
-
-const isWall = (board, cell) => cell < 0 || board.drawn[cell] !== NOBODY;
-
-/** The first of two walled sides that meet, or -1. */
-function cornerSide(board, cell) {
-  const { beside } = board.grid;
-  for (let side = 0; side < 4; side++) {
-    if (isWall(board, beside[cell * 4 + side]) && isWall(board, beside[cell * 4 + ((side + 1) & 3)])) return side;
-  }
-  return -1;
-}
-
-function findSoleOwner(board, cell) {
-  const count = coversByOneNumber(board, cell);
-  if (count === 0) return false;
-  const number = board.numberOf[board.options[0]];
-  if (count === board.choicesLeft[number]) return false;
-  board.concludeOwner(cell, number);
-  return board.step(number);
-}
-
-const explainSoleOwner = (board, cell, number) => ({
-  values: { clue: board.clues[number] },
-  clues: [number],
-  premises: whyRuledOut(board, [cell], (rect) => board.numberOf[rect] !== number),
-});
-
-export const cornerOwner = {
-  id: 'corner-owner',
-  tier: 2,
-  scope: openCells,
-  find: (board, cell) =>
-    coversByOneNumber(board, cell) > 0 && cornerSide(board, cell) >= 0 && findSoleOwner(board, cell),
-  explain(board, cell, number) {
-    const told = explainSoleOwner(board, cell, number);
-    const side = cornerSide(board, cell);
-    const walls = [side, (side + 1) & 3].map((direction) => board.grid.beside[cell * 4 + direction]);
-    return { ...told, premises: [...told.premises, ...drawnFacts(board, walls)] };
   },
 };
 
 export const onlyReach = {
   id: 'only-reach',
   tier: 2,
-  ease: 0.5,
+  ease: 0.7,
   scope: openCells,
-  find: findSoleOwner,
-  explain: explainSoleOwner,
+  find(board, cell) {
+    const count = coversByOneNumber(board, cell);
+    if (count === 0) return false;
+    const number = board.numberOf[board.options[0]];
+    if (count === board.choicesLeft[number]) return false;
+    board.concludeOwner(cell, number);
+    return board.step(number);
+  },
+  explain: (board, cell, number) => ({
+    values: { clue: board.clues[number] },
+    clues: [number],
+    ...resting(
+      board,
+      whyRuledOut(board, [cell], (rect) => board.numberOf[rect] !== number),
+    ),
+  }),
 };
 
-function isWantedByAnother(board, cell, number) {
-  const { slots, nextLink, linked } = board;
-  for (let link = board.firstLink[cell]; link >= 0; link = nextLink[link]) {
-    if (slots[linked[link]] === EITHER && board.numberOf[linked[link]] !== number) return true;
-  }
-  return false;
-}
-
-/** Only cells that another number could still want are worth a step. */
 function findCommonCells(board, index) {
   const number = board.numbers[index];
   if (board.drawn[number] !== NOBODY || board.gather(number) === 0) return false;
-  const { left, top, right, bottom } = board.coreOfOptions(board.choicesLeft[number]);
-  for (let y = top; y < bottom; y++) {
-    for (let cell = y * board.width + left, end = y * board.width + right; cell < end; cell++) {
-      if (isWantedByAnother(board, cell, number)) board.concludeOwner(cell, number);
-    }
-  }
+  concludeCommonCells(board, number, board.choicesLeft[number]);
   return board.step();
 }
 
 function explainCommonCells(board, index) {
   const number = board.numbers[index];
-  const options = openOver(board, number);
+  const premises = whyClaimed(board, number);
+  const ways = waysOver(board, number, premises);
   return {
-    values: { clue: board.clues[number], ways: options.length, count: board.pendingCount },
+    key: isPrime(board.clues[number]) ? 'strip' : 'text',
+    values: { clue: board.clues[number], ways: ways.length, count: board.pendingCount },
     clues: [number],
-    premises: whyRuledOut(board, [number]),
-    draw: showOptions(board, options),
+    premises,
+    walk: () => walkOn(board, premises, commonCellStops(board, number, ways, 'way')),
   };
 }
 
@@ -152,7 +119,7 @@ function isPrime(number) {
 }
 
 export const primeStrip = {
-  id: 'prime-strip',
+  id: 'common-cells',
   tier: 2,
   scope: openNumbers,
   find: (board, index) => isPrime(board.clues[board.numbers[index]]) && findCommonCells(board, index),

@@ -2,13 +2,13 @@ import { toRows } from '../../engine/lists.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { rectangleInput } from '../common/inputs.js';
 import { NOBODY, ShikakuBoard } from './board.js';
-import { areaCount, wouldStrand } from './crowding.js';
-import { commonCells, cornerOwner, onlyCover, onlyReach, onlyRectangle, primeStrip } from './fitting.js';
+import { areaCount, strandingToMark, strandingToRulingOut } from './crowding.js';
+import { commonCells, onlyCover, onlyReach, onlyRectangle, primeStrip } from './fitting.js';
 import { flags } from './flags.js';
 import { generator } from './generator.js';
+import { forcingChain, sharedSpace } from './knockOns.js';
 import { look } from './look.js';
 import { rules } from './rules.js';
-import { forcingChain, numberAndGap, sharedSpace, twoGaps } from './squeezes.js';
 
 export const shikaku = {
   id: 'shikaku',
@@ -19,15 +19,13 @@ export const shikaku = {
   techniques: [
     onlyRectangle,
     onlyCover,
-    cornerOwner,
     onlyReach,
     primeStrip,
     commonCells,
     areaCount,
-    wouldStrand,
+    strandingToMark,
+    strandingToRulingOut,
     sharedSpace,
-    numberAndGap,
-    twoGaps,
     forcingChain,
   ],
   generator,

@@ -2,7 +2,6 @@ import { NO, YES } from '../../engine/board.js';
 import { numberOfCode } from '../../engine/codes.js';
 import { toRows } from '../../engine/lists.js';
 import { textRows } from '../common/format.js';
-import { untint } from '../common/hintMarks.js';
 import { CLUE_TEXT, drawGrid, FINISHED_CLUE_TEXT, noMargins, writeInCell } from '../common/parts.js';
 import { centreOf, contains, drawPlace, grow, overlap } from '../common/places.js';
 import { CLUE, GROUND, MARK } from '../common/sketch.js';
@@ -54,17 +53,6 @@ function drawFact(sketch, { board }, [slot, mask], { colour, opacity }) {
     drawOwner(sketch, board, slot - board.answerCount, numberOfCode(mask), colour, opacity);
   else if (mask === YES) drawPlace(sketch, place, { layer: MARK, fill: colour, opacity: 0.3 * opacity }, INSET);
   else if (mask === NO) drawRuledOut(sketch, place, colour, opacity);
-}
-
-const drawProven = (sketch, view, fact) =>
-  drawFact(sketch, view, fact, { colour: 'helper', opacity: fact[1] === NO ? 0.35 : 1 });
-
-/** Draws the premises that no drawn rectangle shows, and takes their tint off, so that only what the sentence names stands out. */
-export function drawQuietly(sketch, board, premises) {
-  for (const fact of premises.filter(([slot, mask]) => slot >= board.answerCount || mask === NO)) {
-    untint(sketch, board.placeOfSlot(fact[0]));
-    drawProven(sketch, { board }, fact);
-  }
 }
 
 /** A claim shows until a rectangle is drawn over it. */

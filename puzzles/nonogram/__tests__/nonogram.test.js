@@ -62,7 +62,7 @@ test.each([
   ['anchored', 0, YES],
   ['glue', 1, YES],
   ['small-gap', 1, NO],
-  ['mercury', 3, YES],
+  ['out-of-reach', 3, YES],
 ])('%s has an arrow at the end that it counts from', (technique, position, mask) => {
   const length = 12;
   const arrowAt = (cell) => {
