@@ -3,7 +3,7 @@ import { STEP_X, STEP_Y } from '../../engine/grid.js';
 import { sum } from '../../engine/lists.js';
 import { clash, ruleOut, suppose } from '../../engine/walk.js';
 import { NOBODY } from './board.js';
-import { drawnFacts, showSpots, waysOver, whyNoOtherWays } from './evidence.js';
+import { drawnFacts, showNook, showSpots, waysOver, whyNoOtherWays } from './evidence.js';
 import { explainFall, stepToEither, stepToMark, stepToRulingOut } from './outcomes.js';
 import { everyRectangle, openCells } from './scopes.js';
 import { clueOf, coverStops, placing } from './stops.js';
@@ -34,9 +34,9 @@ function explainStranding(board, cell, fallen) {
   const ways = waysOver(board, cell, premises);
   const { left, top, right, bottom } = board.coreOf(ways, ways.length);
   const area = [{ x: left, y: top, w: right - left, h: bottom - top }];
-  const draw = showSpots(board, [cell]);
+  const draw = showNook(board, cell, area[0]);
   const caseOf = (rect) => ruleOut('strands', { ...placing(board, rect), area, at: [board.grid.placeOf(cell)], draw });
-  const stops = () => [...coverStops(board, cell, ways, area), ...fallen.map(caseOf)];
+  const stops = () => [...coverStops(board, ways, { area, draw }), ...fallen.map(caseOf)];
   return explainFall(board, fallen, { key: 'text', premises, area, draw, stops });
 }
 

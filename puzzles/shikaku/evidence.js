@@ -1,6 +1,6 @@
 import { EITHER, NO, YES } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
-import { grow } from '../common/places.js';
+import { drawPlace, grow } from '../common/places.js';
 import { MARK, OVERLAY, SHADE } from '../common/sketch.js';
 import { cellsIn, NOBODY } from './board.js';
 
@@ -69,3 +69,9 @@ export function showSpots(board, cells) {
   const places = cells.filter((cell) => !board.isNumber(cell)).map(board.grid.placeOf);
   return (sketch) => places.forEach(({ x, y }) => sketch.circle(x + 0.5, y + 0.5, SPOT_RADIUS, SPOT));
 }
+
+/** A `draw` that rings a cell, and frames the block that all its rectangles share. */
+export const showNook = (board, cell, block) => (sketch) => {
+  drawPlace(sketch, block, { ...SPOT, width: 0.08 }, 0.02);
+  showSpots(board, [cell])(sketch);
+};

@@ -5,7 +5,7 @@ import { openOver, showSpots, waysOver, whyNoOtherWays, whyRuledOut } from './ev
 import { explainFall, stepToEither } from './outcomes.js';
 import { everyRectangle } from './scopes.js';
 import { ENTRY, MOST_OPTIONS, shutsOut, squeezesBy } from './squeezes.js';
-import { aboutCell, kindOf, placing } from './stops.js';
+import { aboutCell, clueOf, kindOf, placing } from './stops.js';
 
 /** Techniques that rule a rectangle out by putting its squeezes together. */
 
@@ -50,18 +50,21 @@ function leftStop(board, cell, ways, mayPlace) {
   return follow(`forced${kindOf(board, cell)}`, fields);
 }
 
-const blockedFields = (board, cell, ways) => ({ ...aboutCell(board, cell, ways), at: [board.grid.placeOf(cell)] });
+/** The fields of a stop at which supposing `rect` has left a cell none of its `ways`. */
+function blockedFields(board, rect, cell, ways) {
+  const fields = aboutCell(board, cell, ways);
+  return { ...fields, values: { ...fields.values, clue: clueOf(board, rect) }, at: [board.grid.placeOf(cell)] };
+}
 
 function walkOfCollision(board, [rect, ...alike], cells) {
   const [first, second] = cells
     .map((cell) => ({ cell, ways: waysLeft(board, cell, rect) }))
     .sort((a, b) => a.ways.length - b.ways.length);
-  const blocked = blockedFields(board, second.cell, second.ways);
+  const blocked = blockedFields(board, rect, second.cell, second.ways);
   const kind = kindOf(board, second.cell);
   const caseOf = (way, i) => {
-    const values = { ...blocked.values, way: i + 1 };
     const facts = [rect, way].map((placed) => [placed, YES]);
-    return ruleOut(`wayBlocks${kind}`, { ...blocked, values, facts });
+    return ruleOut(`${i === first.ways.length - 1 ? 'lastWay' : 'way'}Blocks${kind}`, { ...blocked, facts });
   };
   const alikeStop = (other) =>
     ruleOut('alike', { ...placing(board, other), at: cells.map(board.grid.placeOf), draw: showSpots(board, cells) });
@@ -145,7 +148,7 @@ export const forcingChain = {
     const { walk } = explainChain(chain, {
       opening: [suppose('takes', placing(board, rect)), leftStop(board, cell, ways, false)],
       tellLink: ({ to, reason }) => leftStop(board, reason, [to], true),
-      ending: clash(`blocks${kindOf(board, cell)}`, blockedFields(board, cell, ways)),
+      ending: clash(`blocks${kindOf(board, cell)}`, blockedFields(board, rect, cell, ways)),
     });
     const groundsOf = ({ from, reason }) => whySqueezed(board, reason, (way) => board.overlaps(from, way));
     return explainFall(board, fallen, {

@@ -34,24 +34,24 @@ function drawOwner(sketch, board, cell, number, colour, opacity) {
   sketch.text(x, y, board.clues[number], { layer: CLUE, fill: colour, size: 0.36, weight: 'bold', opacity });
 }
 
+function drawUnmarked(sketch, place, colour, opacity) {
+  drawPlace(sketch, place, { layer: MARK, fill: colour, opacity: 0.3 * opacity }, INSET);
+  drawPlace(sketch, place, { layer: MARK, stroke: colour, width: 0.06, opacity }, INSET);
+}
+
 /** Crosses stand in the corners, where they hide no number. */
 function drawRuledOut(sketch, place, colour, opacity) {
   const { x, y, w, h } = grow(place, -0.2);
-  sketch.rect(x, y, w, h, { layer: MARK, stroke: colour, width: 0.025, opacity });
-  const cross = { layer: MARK, stroke: colour, width: 0.05, opacity };
-  for (const [cornerX, cornerY] of [
-    [x, y],
-    [x + w, y + h],
-  ]) {
-    sketch.cross(cornerX, cornerY, 0.08, cross);
-  }
+  sketch.rect(x, y, w, h, { layer: MARK, stroke: colour, width: 0.04, opacity });
+  const cross = { layer: MARK, stroke: colour, width: 0.08 };
+  for (const cornerX of [x, x + w]) for (const cornerY of [y, y + h]) sketch.cross(cornerX, cornerY, 0.12, cross);
 }
 
 function drawFact(sketch, { board }, [slot, mask], { colour, opacity }) {
   const place = board.placeOfSlot(slot);
   if (slot >= board.answerCount)
     drawOwner(sketch, board, slot - board.answerCount, numberOfCode(mask), colour, opacity);
-  else if (mask === YES) drawPlace(sketch, place, { layer: MARK, fill: colour, opacity: 0.3 * opacity }, INSET);
+  else if (mask === YES) drawUnmarked(sketch, place, colour, opacity);
   else if (mask === NO) drawRuledOut(sketch, place, colour, opacity);
 }
 

@@ -74,7 +74,7 @@ export function commonCellStops(board, number, ways, key) {
 }
 
 /**
- * Explains a step of any of the three kinds. `stops()` shows why the rectangles fall, and the sentence's key is `key`
+ * Explains a step of any of the three kinds. `stops()` shows that each rectangle falls, and the sentence's key is `key`
  * followed by `RuledOut`, `Rectangle` or `Claim`.
  */
 export function explainFall(board, fallen, { key, values, clues = [], premises: grounds, stops, ...picture }) {
@@ -87,9 +87,7 @@ export function explainFall(board, fallen, { key, values, clues = [], premises: 
   const ways = waysOver(board, number, premises).filter((rect) => !fallen.includes(rect));
   const told = { clue, count: board.pendingCount, ways: ways.length + fallen.length };
   const ending = () =>
-    isClaim
-      ? commonCellStops(board, number, ways, 'otherWay')
-      : [agree(isRuledOut ? 'ruledOut' : 'lastWay', { values: told, clues: [number] })];
+    isClaim ? commonCellStops(board, number, ways, 'otherWay') : [agree('lastWay', { values: told, clues: [number] })];
   return {
     ...picture,
     key: `${key}${isClaim ? 'Claim' : isRuledOut ? 'RuledOut' : 'Rectangle'}`,
@@ -101,6 +99,6 @@ export function explainFall(board, fallen, { key, values, clues = [], premises: 
       drawPlace(sketch, board.placeOfClue(number), OUTLINE);
       picture.draw(sketch);
     },
-    walk: () => walkOn(board, premises, [...stops(), ...ending()]),
+    walk: () => walkOn(board, premises, [...stops(), ...(isRuledOut ? [] : ending())]),
   };
 }

@@ -34,29 +34,30 @@ export function walkOn(board, premises, stops) {
 }
 
 /** The fields of a stop about a cell that needs a rectangle, with some of its `ways` dotted. */
-export function aboutCell(board, cell, ways = [], values = {}) {
+export function aboutCell(board, cell, ways = []) {
   const drawings = [showOptions(board, ways), showSpots(board, [cell])];
   return {
     clues: board.isNumber(cell) ? [cell] : [],
-    values: { other: board.clues[cell], count: ways.length, ...values },
+    values: { other: board.clues[cell], count: ways.length },
     draw: (sketch) => drawings.forEach((draw) => draw(sketch)),
   };
 }
 
 /** The fields of a stop that puts a rectangle on the board. */
-export const placing = (board, rect, values = {}) => ({
+export const placing = (board, rect) => ({
   facts: [[rect, YES]],
-  values: { clue: clueOf(board, rect), ...values },
+  values: { clue: clueOf(board, rect) },
 });
 
-/** Every way to cover an empty cell, a few to a stop, with the `area` that they share. */
-export function coverStops(board, cell, ways, area) {
+/** Every way to cover an empty cell, a few to a stop, over the `area` and the `draw` of the block that they share. */
+export function coverStops(board, ways, { area, draw }) {
   const groups = inGroupsOf(MOST_SHOWN_TOGETHER, ways);
   return groups.map((group, index) =>
     given(groups.length === 1 ? 'covers' : index === 0 ? 'coversFirst' : 'coversMore', {
-      ...aboutCell(board, cell, group, { ways: ways.length }),
+      values: { count: group.length, ways: ways.length },
       clues: unique(group.map((rect) => board.numberOf[rect])),
       area,
+      draw: (sketch) => [showOptions(board, group), draw].forEach((part) => part(sketch)),
     }),
   );
 }
