@@ -4,11 +4,11 @@ import { Flood } from '../connectivity/flood.js';
 export const MOST_CASES = 6;
 
 const UNSEEN = 0;
-const SEEN = 1;
+export const SEEN = 1;
 
 /**
  * Every way to grow one group of cells to a size, and the cells on which the sound ones agree. A shape takes in each group
- * of its kind that it touches. A type adds `listNeighbours(cell)`, which calls `offer` for each empty neighbour that is free.
+ * of its kind that it touches. A type adds `listNeighbours(cell)`, which marks each free neighbour `seen` and puts it on the `frontier`.
  */
 export class ShapeList {
   /** `kinds` holds what each cell is. A group goes by one of its cells, and `nextInGroup` links its cells into a ring. */
@@ -50,11 +50,6 @@ export class ShapeList {
     this.grow(0, 0, size);
     this.backTo(0, 0);
     return this.triesLeft >= 0;
-  }
-
-  offer(cell) {
-    this.seen[cell] = SEEN;
-    this.frontier[this.frontierLength++] = cell;
   }
 
   takeGroup(group) {

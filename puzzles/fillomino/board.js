@@ -40,10 +40,15 @@ export class FillominoBoard extends Board {
     // While a step is being explained: the cells that were found in the way, and the eliminations used.
     this.seen = null;
     // Scratch space for the techniques.
-    this.room = new Room(this.grid, this.numbers, 0, (cell) => fits(this, cell, this.roomNumber, this.roomRoot));
-    this.roomNumber = 0;
-    this.roomRoot = -1;
-    this.pocket = new Room(this.grid, this.numbers, 0);
+    const groups = { holders: this.numbers, free: 0, nextInGroup: this.nextMember };
+    this.pocket = new Room(this.grid, groups);
+    // Only a cell that touches another equal number needs a closer look, and those beside the group touch it once already.
+    this.room = new Room(this.grid, {
+      ...groups,
+      doubts: this.touchedOnce,
+      nearDoubts: this.touchedTwice,
+      admits: (cell, number, start) => fits(this, cell, number, this.numbers[start] === 0 ? -1 : this.roots[start]),
+    });
     this.distance = new Int32Array(size);
     this.suspects = new Int32Array(size);
     // The versions at which a cell or a root was last found to leave too much open.

@@ -74,17 +74,9 @@ export function fits(board, cell, number, root) {
 
 /** Floods `board.room` with the cells that a group of `number` could spread to from a cell, avoiding one. Stops at `enough`. */
 export function measureRoom(board, start, number, avoided, enough) {
-  const { room } = board;
-  const bit = bitOf(number);
-  const own = room.begin(start, board.nextMember).count;
-  if (avoided >= 0) room.block(avoided);
-  board.roomNumber = number;
-  board.roomRoot = board.numbers[start] === 0 ? -1 : board.roots[start];
-  // Only a cell that touches another equal number needs a closer look, and those beside the group touch it once already.
-  if (board.roomRoot >= 0) room.fill(number, enough, board.touchedTwice, bit, own);
-  room.fill(number, enough, board.touchedOnce, bit);
-  if (board.seen !== null) noteWithRim(board, room);
-  return room.count;
+  const count = board.room.fill(start, number, enough, bitOf(number), avoided, null);
+  if (board.seen !== null) noteWithRim(board, board.room);
+  return count;
 }
 
 export const hasRoom = (board, cell, number) => measureRoom(board, cell, number, -1, number) >= number;
@@ -130,7 +122,7 @@ const canHold = (board, cell, number) => isWithinReach(board, cell, number) && h
 
 /** Floods `board.pocket` with the empty cells that connect to one. Returns how many, or 0 if there are more than `largest`. */
 export function measurePocket(board, start, largest) {
-  const count = board.pocket.begin(start, board.nextMember).fill(0, largest + 1, board.numbers, 0);
+  const count = board.pocket.fill(start, 0, largest + 1, 0, -1, null);
   if (board.seen !== null) noteWithRim(board, board.pocket);
   return count > largest ? 0 : count;
 }

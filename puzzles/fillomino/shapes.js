@@ -1,5 +1,5 @@
 import { Flood } from '../../engine/connectivity/flood.js';
-import { MOST_CASES, ShapeList } from '../../engine/shapes/list.js';
+import { MOST_CASES, SEEN, ShapeList } from '../../engine/shapes/list.js';
 import { bitOf } from './numbers.js';
 import { isEliminated, noteGroupsBeside } from './room.js';
 
@@ -29,9 +29,10 @@ export class Shapes extends ShapeList {
     if (evidence !== null) evidence.cells.push(cell, ...board.grid.neighboursOf(cell));
     for (let side = cell * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
-      if (next < 0 || seen[next] !== 0 || kinds[next] !== 0) continue;
+      if (next < 0 || seen[next] === SEEN || kinds[next] !== 0) continue;
       if ((slots[next] & this.bit) === 0 && isEliminated(board, next, this.kind)) continue;
-      this.offer(next);
+      seen[next] = SEEN;
+      this.frontier[this.frontierLength++] = next;
       if (evidence !== null) noteGroupsBeside(board, next, this.kind);
     }
   }

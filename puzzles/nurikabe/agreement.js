@@ -97,9 +97,12 @@ export const fewShapesAgree = {
 
 /** Lists an island's shapes and concerns, and finds what those that do no harm at all agree on. */
 function findWidestAgreement(board, island) {
-  if (!board.isGrowing(island) || board.shapes.list(island, MOST_SHAPES) === 0) return 0;
-  listConcerns(board, island);
-  return findAgreement(board, ANY_HARM);
+  if (!board.isGrowing(island) || board.noAgreementAt[island] === board.version) return 0;
+  const isListed = board.shapes.list(island, MOST_SHAPES) > 0;
+  if (isListed) listConcerns(board, island);
+  const count = isListed ? findAgreement(board, ANY_HARM) : 0;
+  if (count === 0) board.noAgreementAt[island] = board.version;
+  return count;
 }
 
 /** One kind of harm makes a plainer proof, so what it alone shows comes first. */

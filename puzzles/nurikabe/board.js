@@ -31,7 +31,9 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     this.cellsBehind = new Int32Array(grid.size);
     this.exitsGroup = -1;
     this.exitsVersion = -1;
-    this.room = new Room(grid, this.claim, UNCLAIMED);
+    // The version at which an island's harmless shapes were last found to agree on nothing.
+    this.noAgreementAt = new Int32Array(grid.size).fill(-1);
+    this.room = new Room(grid, { holders: this.claim, free: UNCLAIMED, nextInGroup: this.nextInGroup });
     this.reach = new Reach(this);
     this.reachFromTarget = new Reach(this);
     this.reachWithTarget = new Reach(this);

@@ -89,13 +89,9 @@ export class Reach extends Flood {
 /** The cells that an island could spread to, avoiding one, until they are enough: `board.room`, or `board.reach` if stray land may be too large to join. */
 function roomOf(board, island, blocked) {
   const { room, clues, footprint, groupOf } = board;
-  const own = room.begin(island, board.nextInGroup).count;
-  if (blocked >= 0) room.block(blocked);
-  else if (blocked === FOOTPRINT)
-    for (let i = 0; i < footprint.count; i++) room.stamps[footprint.cells[i]] = room.stamp;
-  const count = room.fill(island, clues[island], clues, 0);
+  const count = room.fill(island, island, clues[island], 0, blocked, blocked === FOOTPRINT ? footprint : null);
   board.work += count;
-  for (let i = own; i < count && count === clues[island]; i++) {
+  for (let i = board.sizeOf[island]; i < count && count === clues[island]; i++) {
     if (groupOf[room.cells[i]] >= 0 && board.sizeOf[groupOf[room.cells[i]]] > 1)
       return board.reach.measure(island, blocked);
   }

@@ -1,5 +1,5 @@
 import { EITHER } from '../../engine/board.js';
-import { ShapeList } from '../../engine/shapes/list.js';
+import { SEEN, ShapeList } from '../../engine/shapes/list.js';
 import { UNCLAIMED } from './terrain.js';
 
 // Beyond these, an island has too many ways to grow for a person to go through them.
@@ -31,8 +31,10 @@ export class Shapes extends ShapeList {
     const { claim } = this.board;
     for (let side = cell * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
-      if (next < 0 || seen[next] !== 0 || kinds[next] !== EITHER) continue;
-      if (claim[next] === UNCLAIMED || claim[next] === island) this.offer(next);
+      if (next < 0 || seen[next] === SEEN || kinds[next] !== EITHER) continue;
+      if (claim[next] !== UNCLAIMED && claim[next] !== island) continue;
+      seen[next] = SEEN;
+      this.frontier[this.frontierLength++] = next;
     }
   }
 

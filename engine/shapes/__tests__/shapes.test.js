@@ -4,7 +4,7 @@ import { Room } from '../../connectivity/room.js';
 import { gridOf } from '../../grid.js';
 import { range } from '../../lists.js';
 import { caseUpTo } from '../../walk.js';
-import { ShapeList } from '../list.js';
+import { SEEN, ShapeList } from '../list.js';
 import { chooseBans, walkOfShapes } from '../proof.js';
 
 const [EMPTY, OWN, WALL] = [1, 2, 4];
@@ -31,8 +31,11 @@ function groupsOf(kinds) {
 
 class AnyShapes extends ShapeList {
   listNeighbours(cell) {
-    for (const next of grid.neighboursOf(cell))
-      if (this.kinds[next] === EMPTY && this.seen[next] === 0) this.offer(next);
+    for (const next of grid.neighboursOf(cell)) {
+      if (this.kinds[next] !== EMPTY || this.seen[next] === SEEN) continue;
+      this.seen[next] = SEEN;
+      this.frontier[this.frontierLength++] = next;
+    }
   }
 }
 
@@ -78,10 +81,10 @@ test('a room stops at enough, and keeps out of blocked and refused cells', () =>
     (kinds, enough, blocked, refused) => {
       fc.pre(kinds[blocked] === EMPTY && kinds[refused] === EMPTY);
       const { nextInGroup, sizeOf } = groupsOf(kinds);
-      const room = new Room(grid, kinds, EMPTY, (next) => next !== refused).begin(0, nextInGroup).block(blocked);
+      const room = new Room(grid, { holders: kinds, free: EMPTY, nextInGroup, admits: (next) => next !== refused });
       const open = kinds.map((kind, at) => (at === blocked || at === refused ? WALL : kind));
       const whole = partAt(open, 0, EMPTY | OWN).length;
-      expect(room.fill(OWN, enough, kinds, EMPTY)).toBe(Math.max(sizeOf[0], Math.min(whole, enough)));
+      expect(room.fill(0, OWN, enough, EMPTY, blocked, null)).toBe(Math.max(sizeOf[0], Math.min(whole, enough)));
     },
   );
   fc.assert(property, { seed: 1, numRuns: 100 });
