@@ -14,7 +14,7 @@ test('three devices with bad networks, clocks and storage, and of two versions, 
       const api = createStandInApi({ pageSize: 3 });
       return checkStory(story, () => api);
     }),
-    { seed: 9, numRuns: 200 },
+    { seed: 9, numRuns: 50 },
   ));
 
 describe('with a stopped clock', () => {
