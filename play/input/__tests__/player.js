@@ -1,4 +1,5 @@
 import { translator } from '../../../cli/translator.js';
+import { toRows } from '../../../engine/lists.js';
 import { generate } from '../../../puzzles/common/puzzle.js';
 import { typeById } from '../../../puzzles/index.js';
 import { newGame } from '../../game.js';
@@ -17,11 +18,19 @@ export const t = translator('en', {
 
 export const generated = (type, difficulty = 'easy') => generate(typeById(type), { difficulty, seed: 'input' });
 
+/** A generated puzzle's size, with no clues but those given by cell. */
+export function bare(type, clues = {}) {
+  const puzzle = generated(type);
+  const cells = toRows(puzzle.width, puzzle.height, (cell) => clues[cell] ?? null);
+  return { ...puzzle, givens: { ...puzzle.givens, cells } };
+}
+
 /** Plays a puzzle through the input modules, with no screen. */
 export class Player {
   constructor(puzzle) {
     this.set(newGame(puzzle));
     this.hand = newHand(this.view);
+    this.gestures = [];
   }
 
   set(game) {
@@ -36,6 +45,7 @@ export class Player {
   }
 
   stroke(points, other = false, sight = undefined) {
+    this.gestures.push({ points });
     const [first, ...rest] = points.map(([x, y]) => ({ x, y }));
     const begun = beginStroke(this.view, first, other, sight, this.hand);
     const stroke = begun && rest.reduce((sofar, point) => extendStroke(this.view, sofar, point), begun);
@@ -47,6 +57,12 @@ export class Player {
     for (const action of actions.split(' '))
       this.carryOut(press(this.view, this.hand, action.replace('^', ''), { shift: action[0] === '^', ...how }));
     return this;
+  }
+
+  /** A key on the screen. */
+  pad(action) {
+    this.gestures.push({ action, view: this.view, hand: this.hand });
+    return this.keys(action, { fromPad: true });
   }
 
   /** The marks by spot. */

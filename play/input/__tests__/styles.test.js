@@ -1,17 +1,9 @@
 import { NO, YES } from '../../../engine/board.js';
-import { toRows } from '../../../engine/lists.js';
 import { undo } from '../../game.js';
 import { activate } from '../hand.js';
 import { usedUpDigits } from '../styles/digits.js';
 import { JOIN_WITHIN_MS } from '../styles/numbers.js';
-import { generated, Player } from './player.js';
-
-/** A generated puzzle's size, with no clues but those given by cell. */
-function bare(type, clues = {}) {
-  const puzzle = generated(type);
-  const cells = toRows(puzzle.width, puzzle.height, (cell) => clues[cell] ?? null);
-  return { ...puzzle, givens: { ...puzzle.givens, cells } };
-}
+import { bare, generated, Player } from './player.js';
 
 const along = (...xs) => xs.map((x) => [x, 0.5]);
 const at = (x, y) => [[x, y]];
