@@ -1,5 +1,6 @@
+import * as fc from 'fast-check';
 import { emptyProgress, mergeProgress } from '../merge.js';
-import { HINT_PACK, hintRefund, hintSpending, purchaseCredit, walletOn } from '../wallet.js';
+import { HINT_PACK, hintRefund, hintSpending, overdraftBetween, purchaseCredit, walletOn } from '../wallet.js';
 
 const DATE = '2027-01-06';
 const apply = (progress, ...steps) =>
@@ -46,4 +47,42 @@ test('two devices that refund the same missing hint give back one', () => {
   const overfull = apart(apply(fresh, spend(1)), win('one'), win('two'));
   expect(balances(overfull)).toEqual([5, 0]);
   expect(balances(apply(overfull, spend(1)))).toEqual([4, 0]);
+});
+
+test('however three devices spend and sync, the last pack pays only for hints spent after it, and none is made up', () => {
+  const steps = fc.array(
+    fc.tuple(fc.nat(2), fc.constantFrom('buy', 'spend', 'spend', 'sync', 'sync'), fc.integer({ min: 1, max: 6 })),
+    {
+      maxLength: 25,
+      size: 'max',
+    },
+  );
+  const property = fc.property(steps, (story) => {
+    let server = apply(fresh, spend(5));
+    const devices = [server, server, server];
+    const truth = { packs: 0, left: 0, ofLastPack: 0, blind: 0 };
+    const bought = (on) => balances(devices[on])[1];
+    function sync(on) {
+      devices[on] = [server, overdraftBetween(devices[on], server)].reduce(mergeProgress, devices[on]);
+      server = mergeProgress(server, devices[on]);
+    }
+    for (const [on, action, count] of story) {
+      if (action === 'sync') sync(on);
+      if (action === 'buy') {
+        devices[on] = apply(devices[on], buy(`pack${++truth.packs}`));
+        Object.assign(truth, { left: truth.left + 5, ofLastPack: 5 });
+      }
+      for (let hints = action === 'spend' ? Math.min(count, bought(on)) : 0; hints > 0; hints--) {
+        if (bought(on) !== truth.left || devices[on].purchases[HINT_PACK].credits.length < truth.packs) truth.blind++;
+        devices[on] = apply(devices[on], spend(1, `device${on}`));
+        truth.left--;
+        truth.ofLastPack--;
+      }
+    }
+    [0, 1, 2, 0, 1, 2, 0, 1].forEach(sync);
+    expect([bought(1), bought(2)]).toEqual([bought(0), bought(0)]);
+    expect(bought(0)).toBeGreaterThanOrEqual(Math.max(truth.left, truth.ofLastPack));
+    expect(bought(0)).toBeLessThanOrEqual(Math.max(0, truth.left + truth.blind));
+  });
+  fc.assert(property, { seed: 3, numRuns: 500 });
 });
