@@ -8,7 +8,7 @@ import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { SHORTCUTS } from '../play/input/actions.js';
 import { COLUMN_WIDTH, PAGE_PADDING, RADIUS, createStyles, scaled, useTheme } from '../theme/index.js';
 import { steerFocus } from './focus';
-import { TapGuard, useTapGuard } from './TapGuard.js';
+import { TapGuard, useArrivalGuard } from './TapGuard.js';
 
 const SLIDE = { duration: 220 };
 
@@ -51,27 +51,16 @@ function Panel({ height, margins, insistent, onClose, children, contentStyle, ..
   );
 }
 
-/**
- * A bottom sheet, as tall as its content or `height`. Render it only while it is open: `onClose` asks the owner to stop.
- * It dims the screen, keeps the focus and closes on Escape or Back, with `overlay` drawn above it all.
- * A `clear` one hardly dims. It is centred unless given `margins`. One that comes up `unasked` takes no taps at first.
- * An `insistent` one is not closed by a tap beside it, a swipe or a shortcut.
- * With `modal={false}` it only lies over the bottom of its parent, and the screen stays in use.
- */
-export function Sheet({ label, modal = true, clear, unasked, overlay, ...panel }) {
+function ModalSheet({ label, clear, unasked, overlay, ...panel }) {
   const { colors } = useTheme();
   const dismiss = () => panel.insistent || panel.onClose();
-  useTapGuard(label, { unasked });
+  useArrivalGuard({ unasked });
   useActions((action) => {
     if (action === 'back') panel.onClose();
     else if (SHORTCUTS.includes(action)) dismiss();
     else steerFocus(action);
     return !SHORTCUTS.includes(action);
-  }, modal);
-  if (!modal)
-    return (
-      <Panel role="dialog" aria-label={label} collapsable={false} onAccessibilityEscape={panel.onClose} {...panel} />
-    );
+  });
   return (
     <Modal
       transparent
@@ -98,6 +87,21 @@ export function Sheet({ label, modal = true, clear, unasked, overlay, ...panel }
         </TapGuard>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+/**
+ * A bottom sheet, as tall as its content or `height`. Render it only while it is open: `onClose` asks the owner to stop.
+ * It dims the screen, keeps the focus and closes on Escape or Back, with `overlay` drawn above it all.
+ * A `clear` one hardly dims. It is centred unless given `margins`. One that comes up `unasked` takes no taps at first.
+ * An `insistent` one is not closed by a tap beside it, a swipe or a shortcut.
+ * With `modal={false}` it only lies over the bottom of its parent, and the screen stays in use.
+ */
+export function Sheet({ modal = true, ...sheet }) {
+  if (modal) return <ModalSheet {...sheet} />;
+  const { label, ...panel } = sheet;
+  return (
+    <Panel role="dialog" aria-label={label} collapsable={false} onAccessibilityEscape={panel.onClose} {...panel} />
   );
 }
 

@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect } from 'react';
+import { useId, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -28,16 +28,22 @@ export function guardLastTap() {
   raiseShield({ left, top, width: 2 * DOUBLE_TAP_REACH, height: 2 * DOUBLE_TAP_REACH }, DOUBLE_TAP_MS);
 }
 
-/**
- * Call it from whatever puts other controls under the finger: as it mounts, as it unmounts, and when `scene` changes.
- * For a moment, taps near the last one reach nothing. If it comes up `unasked`, no tap does.
- */
-export function useTapGuard(scene, { unasked = false } = {}) {
+/** For a part that puts other controls under the finger whenever `scene` changes. */
+export function useTapGuard(scene) {
+  const shown = useRef(scene);
+  useLayoutEffect(() => {
+    if (shown.current !== scene) guardLastTap();
+    shown.current = scene;
+  }, [scene]);
+}
+
+/** For a part that covers others as it comes and bares them as it goes. If it comes up `unasked`, no tap reaches it at first. */
+export function useArrivalGuard({ unasked = false } = {}) {
   useLayoutEffect(() => {
     if (unasked) raiseShield(StyleSheet.absoluteFill, NOTICING_MS);
     else guardLastTap();
     return guardLastTap;
-  }, [scene, unasked]);
+  }, [unasked]);
 }
 
 /** Gives a control's `onPress` back with a guard for when the press takes the control away, and leaves another in its place. */
@@ -62,7 +68,7 @@ function Shield() {
   return box && <View testID="tap-shield" aria-hidden style={[styles.shield, box]} />;
 }
 
-/** Goes round all that a window shows: the app, or a modal. See `useTapGuard`. */
+/** Goes round all that a window shows: the app, or a modal. It notes the taps, and holds the shield. */
 export function TapGuard({ children }) {
   return (
     <View style={styles.window}>

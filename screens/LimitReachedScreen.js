@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
 import { Message } from '../components/Message.js';
-import { useTapGuard } from '../components/TapGuard.js';
+import { useArrivalGuard } from '../components/TapGuard.js';
 import { useTimeUntil } from '../hooks/useTimeUntil.js';
 import { useProgress, useToday } from '../stores/index.js';
 
@@ -11,7 +11,7 @@ export function LimitReachedScreen({ navigation }) {
   const { t } = useTranslation();
   const time = useTimeUntil(useToday((today) => today.nextResetAt));
   const extendPlay = useProgress((progress) => progress.extendPlay);
-  useTapGuard('limit', { unasked: true });
+  useArrivalGuard({ unasked: true });
 
   // While no time is left, going back leads home instead of to the puzzle.
   useEffect(() => {

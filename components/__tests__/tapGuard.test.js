@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { TapGuard, useTapGuard } from '../TapGuard.js';
+import { TapGuard, useArrivalGuard } from '../TapGuard.js';
 import { Touchable } from '../Touchable.js';
 
 jest.useFakeTimers();
@@ -17,7 +17,7 @@ function tap(testID) {
 }
 
 function Alarm() {
-  useTapGuard('alarm', { unasked: true });
+  useArrivalGuard({ unasked: true });
   return null;
 }
 

@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button.js';
 import { Header } from '../../components/Header.js';
-import { guardLastTap, useTapGuard } from '../../components/TapGuard.js';
+import { guardLastTap, useArrivalGuard, useTapGuard } from '../../components/TapGuard.js';
 import { DeviceKeys } from '../../hooks/actions/DeviceKeys';
 import { useRoom } from '../../hooks/useRoom.js';
 import { Board } from './Board.js';
@@ -38,9 +38,10 @@ function ScreenKeptAwake() {
   return null;
 }
 
-/** The pause and each page of a hint put other controls under the finger. A move that closes a hint does not. */
+/** The puzzle's opening, the pause and each page of a hint put other controls under the finger. A move that closes a hint does not. */
 function Scenes({ session }) {
   const reading = useStore(session, (state) => state.reading);
+  useArrivalGuard();
   useTapGuard(useStore(session, ({ paused }) => paused));
   useLayoutEffect(() => void (reading && guardLastTap()), [reading]);
   return null;
