@@ -80,6 +80,14 @@ test('a digit is held, a double tap writes a lone note, and no tool moves the bo
   expect(await page.getByRole('grid').boundingBox()).toEqual(box);
 });
 
+test("Fillomino's Notes take over from the tool in hand", async ({ page }) => {
+  await openAnyLevel(page, 'fillomino', 1);
+  for (const name of ['walls', 'notes']) await chooseTool(page, name);
+  await page.getByTestId('key-2').tap();
+  await expect(page.getByRole('gridcell', { name: /notes 2/ })).toHaveCount(1);
+  await expect(page.getByRole('switch', { name: 'Notes' })).toBeChecked();
+});
+
 test('the tools answer to keys, and the clock can be hidden', async ({ page }) => {
   await seed(page, settings({ showClock: false }));
   await openAnyLevel(page, 'slitherlink', 1);

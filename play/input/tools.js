@@ -31,6 +31,7 @@ export const TOOL_ACTIONS = {
   tint: () => ({ tool: 'tints' }),
   pencil: (view) => ({ tool: pencilOf(view) }),
   deselect: (view) => (styleOf(view).holdsDigits ? { tool: null } : {}),
+  putDown: () => ({ tool: null }),
   try: () => ({ change: beginTry, cause: 'try' }),
   keep: () => ({ change: keepTry, cause: 'keep' }),
   discard: () => ({ change: discardTry, cause: 'discard' }),

@@ -7,6 +7,7 @@ import { lettersIn, Text } from '../../components/Text.js';
 import { sum } from '../../engine/lists.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { say } from '../../play/hints/words.js';
+import { selectedCells } from '../../play/input/styles/pad.js';
 import { TEXT_STYLES, createStyles, scaled } from '../../theme/index.js';
 
 const LINES = 4;
@@ -33,11 +34,11 @@ function scaleToFit(texts, { width, height }, largest) {
   return scales.find(fits) ?? scales[scales.length - 1];
 }
 
-const RemarkLines = memo(function RemarkLines({ shown: [view, cursor, paused] }) {
+const RemarkLines = memo(function RemarkLines({ shown: [view, cursor, isSilent] }) {
   const { t } = useTranslation();
   const textScale = Math.min(useTextScale(), MOST_SCALE);
   const [box, setBox] = useState({ width: Infinity, height: Infinity });
-  const remarks = paused ? [] : (view.type.look.remark(view, cursor) ?? []);
+  const remarks = isSilent ? [] : (view.type.look.remark(view, cursor) ?? []);
   const texts = remarks.map(({ key, values }) => say(t, `${view.type.id}:remarks.${key}`, values));
   const scale = scaleToFit(texts, box, textScale);
   const size = { fontSize: SIZE * scale, lineHeight: LINE * scale };
@@ -62,7 +63,7 @@ const RemarkLines = memo(function RemarkLines({ shown: [view, cursor, paused] })
 export function Remarks({ session }) {
   const selected = useStore(
     session,
-    useShallow((state) => [state.view, state.hand.cursor, state.paused]),
+    useShallow((state) => [state.view, state.hand.cursor, state.paused || selectedCells(state.hand).length !== 1]),
   );
   // The board shows a move first.
   return <RemarkLines shown={useDeferredValue(selected)} />;

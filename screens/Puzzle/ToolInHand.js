@@ -27,8 +27,7 @@ export function ToolInHand({ session, tool }) {
   const clear = tool === 'tints' && (
     <Tool icon="eraser" label={t('palette.clearTints')} onPress={() => session.press('erase', { shift: true })} />
   );
-  const putDown = () => session.press(tool === 'tints' ? 'tint' : 'pencil');
-  const done = <Tool testID="tool-done" icon="check" label={t('done')} onPress={putDown} />;
+  const done = <Tool testID="tool-done" icon="check" label={t('done')} onPress={() => session.press('putDown')} />;
   return styleOf(session.getState().view).selects ? (
     <>
       <ToolRow>{choices}</ToolRow>

@@ -12,7 +12,7 @@ import { useMainFocus } from './useMainFocus.js';
 
 const RESTART = { name: 'restart', action: 'restart' };
 
-/** The rarer tools. Choosing one closes the sheet and does what its key does. */
+/** The rarer tools. Choosing one closes the sheet, puts down the tool in hand, and does what its key does. */
 export function ToolsSheet({ session, commands }) {
   const { t } = useTranslation('tools');
   const { view } = session.getState();
@@ -22,6 +22,7 @@ export function ToolsSheet({ session, commands }) {
   const close = () => session.showSheet(null);
   function use(action) {
     close();
+    if (session.getState().hand.tool) session.press('putDown');
     if (action in commands) commands[action]();
     else session.press(action);
   }

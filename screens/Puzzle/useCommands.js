@@ -23,6 +23,7 @@ export function useCommands(session, params) {
       },
       tools: () => !session.getState().result && !session.getState().paused && session.showSheet('tools'),
       fill() {
+        session.closeHint();
         const { view } = session.getState();
         const { fill } = styleOf(view);
         if (fill && session.press('fill') && session.getState().view === view)
