@@ -1,6 +1,6 @@
 import { STEP_X, STEP_Y } from '../../engine/grid.js';
 import { drawFrame } from './hintMarks.js';
-import { centreOf } from './places.js';
+import { centreOf, grow } from './places.js';
 import { CLUE, MARK, OVERLAY } from './sketch.js';
 
 /** What the walks through a group's shapes draw. */
@@ -11,6 +11,7 @@ const OUTER_SHAPE = { ...SHAPE, width: 0.04 };
 const SHAPE_INSET = 0.08;
 const FRAME = { layer: OVERLAY, stroke: 'evidence', width: 0.1, square: true };
 const RING = { layer: OVERLAY, stroke: 'evidence', width: 0.08 };
+const RING_INSET = 0.16;
 // Keeps a ring visible on shading.
 const CASING = { layer: CLUE, stroke: 'paper', width: 0.16 };
 const CROSS = { layer: OVERLAY, stroke: 'error', width: 0.07 };
@@ -41,8 +42,10 @@ export const pointingOut =
     drawFrame(sketch, grid, frame, FRAME);
     for (const cell of crosses) sketch.cross(...centreOf(grid.placeOf(cell)), 0.17, CROSS);
     for (const cell of dots) sketch.circle(...centreOf(grid.placeOf(cell)), 0.09, DOT);
-    for (const paint of [CASING, RING])
-      for (const place of rings) sketch.circle(...centreOf(place), place.w / 2 - 0.18, paint);
+    for (const paint of [CASING, RING]) {
+      for (const { x, y, w, h } of rings.map((place) => grow(place, -RING_INSET)))
+        sketch.rect(x, y, w, h, paint, 0.5 - RING_INSET);
+    }
   };
 
 /** The technique, with a frame round its area in place of outlines on its evidence. A tint alone is lost under shading. */

@@ -95,6 +95,24 @@ function piecesThrough(board, region, cell) {
   return count;
 }
 
+/**
+ * Shades one of the cells that all `left` pieces cover: the one that fewest pieces leave out, since its proof goes through each
+ * of those. A cell that none leaves out owes nothing to a fault, so it comes last.
+ */
+function concludePlainest(board, region, covering, left) {
+  const fitting = board.fitting[region];
+  let plainest = -1;
+  let fewest = Infinity;
+  for (let cell = board.firstCell[region]; cell >= 0; cell = board.nextCell[cell]) {
+    if (board.slots[cell] !== EITHER || covering[cell] !== left) continue;
+    const cases = fitting - piecesThrough(board, region, cell) || fitting;
+    if (cases >= fewest) continue;
+    plainest = cell;
+    fewest = cases;
+  }
+  if (plainest >= 0) board.conclude(plainest, YES);
+}
+
 /** Drops the pieces with a fault. Either few are left, and they agree, or the few through one cell have all been dropped. */
 const withoutFaults = (id, tier, level) => ({
   id,
@@ -107,7 +125,7 @@ const withoutFaults = (id, tier, level) => ({
     const left = sieve.sift(region, level);
     if (left === 0 || left === sieve.sift(region, level - 1)) return false;
     const covering = sieve.tally(region, level);
-    if (left <= MOST_CASES) concludeCovered(board, region, covering, left, YES);
+    if (left <= MOST_CASES) (tier >= 3 ? concludePlainest : concludeCovered)(board, region, covering, left, YES);
     if (board.step(YES)) return true;
     for (let cell = board.firstCell[region]; cell >= 0; cell = board.nextCell[cell]) {
       if (board.slots[cell] !== EITHER || covering[cell] > 0) continue;
