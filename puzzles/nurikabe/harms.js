@@ -54,7 +54,7 @@ export function layFootprint(board, cells, from, to) {
 }
 
 /** A rival that the footprint leaves too little room, or -1. */
-export function islandCrowded(board) {
+function islandCrowded(board) {
   const { cells, count } = board.rivals;
   for (let i = 0; i < count; i++) if (!hasRoom(board, cells[i], FOOTPRINT)) return cells[i];
   return -1;
@@ -64,7 +64,7 @@ export function islandCrowded(board) {
  * Fills `board.map` with these cells as land, and with the rest of the footprint as sea if they finish the island. Floods one
  * part of the sea, and returns a sea cell outside that part, or -1.
  */
-export function seaCutOff(board, cells, from, to) {
+function seaCutOff(board, cells, from, to) {
   const { map, footprint, grid } = board;
   board.work += grid.size >> 2;
   map.set(board.slots);
