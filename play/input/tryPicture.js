@@ -1,5 +1,6 @@
 import { drawBadge } from '../../puzzles/common/hintMarks.js';
-import { CLUE, MARK, OVERLAY, SHADE, Sketch } from '../../puzzles/common/sketch.js';
+import { grow } from '../../puzzles/common/places.js';
+import { CLUE, GRID, MARK, OVERLAY, SHADE, Sketch } from '../../puzzles/common/sketch.js';
 import { cellsOf } from '../game.js';
 import { viewOf } from '../judge.js';
 import { cellsBeforeTry, firstTried, isTried, isTrying } from '../trial.js';
@@ -7,11 +8,13 @@ import { cellsBeforeTry, firstTried, isTried, isTrying } from '../trial.js';
 /** Draws a try for any type: the shapes that the board did not have before it are in pencil. */
 
 const PENCIL = 'whatIf';
-const MARK_LAYERS = [SHADE, MARK, CLUE];
 // These lie on a mark, and must stay apart from it.
 const BACKINGS = [undefined, 'paper', 'onHue', 'onShade'];
 const DOG_EAR = { layer: OVERLAY, fill: PENCIL, stroke: 'paper', width: 0.02 };
 const EAR = 0.26;
+
+/** Washes under the marks, and borders that draw themselves, keep their colours. */
+const isMark = ({ layer, fill }) => [SHADE, MARK, CLUE].includes(layer) || (layer === GRID && Boolean(fill));
 
 const inPencil = (colour) => (BACKINGS.includes(colour) ? colour : PENCIL);
 
@@ -59,13 +62,15 @@ export function viewBeforeTry(view) {
 function drawTriedSpots(sketch, view) {
   const { type, puzzle, marks } = view;
   const first = firstTried(view);
+  // Diagonals are broken lines already, and their cells' corners hold clues.
+  const hasFreeCorners = type.input.style !== 'diagonals';
   marks.forEach((mark, spot) => {
     if (mark === 0 || !isTried(view, spot)) return;
     const place = type.input.placeOfSpot(puzzle, spot, mark);
     const { x, y, w, h } = place;
     const corner = [0, 1, 2].map((at) => [x + (at === 1 ? EAR : 0), y + (at === 2 ? EAR : 0)]);
-    if (spot === first) drawBadge(sketch, place, '?');
-    else if (w * h > 0) sketch.polyline(corner, DOG_EAR, true);
+    if (spot === first) drawBadge(sketch, hasFreeCorners ? place : grow(place, -0.3), '?');
+    else if (hasFreeCorners && w * h > 0) sketch.polyline(corner, DOG_EAR, true);
   });
 }
 
@@ -75,7 +80,7 @@ export function sketchOfTry(frame, view) {
   const remember = (shape, paint) => known.add(shape) && paint;
   view.type.look.draw(new RepaintedSketch(frame, remember), viewBeforeTry(view));
   const inked = new RepaintedSketch(frame, (shape, paint) =>
-    known.has(shape) || !MARK_LAYERS.includes(paint.layer)
+    known.has(shape) || !isMark(paint)
       ? paint
       : { ...paint, fill: inPencil(paint.fill), stroke: inPencil(paint.stroke) },
   );

@@ -21,9 +21,11 @@ function drawTiles(sketch, board, region) {
   const shaded = board.shadedCellsIn(region);
   for (const cell of shaded) {
     const { x, y } = grid.placeOf(cell);
-    const joins = (direction) => (shaded.includes(grid.beside[cell * 4 + direction]) ? 1 : 0);
-    sketch.rect(x + INSET, y + INSET, SIDE + joins(RIGHT), SIDE, paint, 0.1);
-    if (joins(DOWN)) sketch.rect(x + INSET, y + INSET, SIDE, SIDE + 1, paint, 0.1);
+    const joins = (direction) => shaded.includes(grid.beside[cell * 4 + direction]);
+    // A tile is apart from its joins, so that a try can draw it in another ink than its neighbour.
+    sketch.rect(x + INSET, y + INSET, SIDE, SIDE, paint, INSET);
+    if (joins(RIGHT)) sketch.rect(x + 1 - 2 * INSET, y + INSET, 4 * INSET, SIDE, paint);
+    if (joins(DOWN)) sketch.rect(x + INSET, y + 1 - 2 * INSET, SIDE, 4 * INSET, paint);
   }
   if (shape >= 0) writeInCell(sketch, grid, shaded[1], LETTERS[shape], LETTER);
 }

@@ -2,13 +2,17 @@ import * as fc from 'fast-check';
 import { NO, YES } from '../../../engine/board.js';
 import { bitIndexes } from '../../../engine/bits.js';
 import { toRows } from '../../../engine/lists.js';
-import { redo, undo } from '../../game.js';
+import { OVERLAY } from '../../../puzzles/common/sketch.js';
+import { TYPES } from '../../../puzzles/index.js';
+import { MARKS, redo, undo } from '../../game.js';
 import { brokenRuleSentence } from '../../hints/words.js';
 import { mistakesOf } from '../../judge.js';
 import { firstTried, isTrying } from '../../trial.js';
+import { frameOf } from '../frame.js';
 import { activate } from '../hand.js';
 import { beginStroke, outcomeOfStroke } from '../stroke.js';
 import { edgesAtNode } from '../styles/lines.js';
+import { sketchOfTry } from '../tryPicture.js';
 import { bare, generated, Player, t } from './player.js';
 
 /** The middles of cells, given as 'xy' between spaces. */
@@ -186,6 +190,22 @@ describe('Try', () => {
     expect(redo(undo(discarded.game)).cells).toEqual(discarded.game.cells);
     const kept = trying().keys('keep');
     expect([kept.marks, isTrying(kept.view)]).toEqual([{ 1: YES, 3: YES }, false]);
+  });
+
+  test.each(TYPES.map(({ id }) => id))('%s draws a tried mark in pencil, and no other', (id) => {
+    const player = new Player(generated(id));
+    const { type, puzzle, locked } = player.view;
+    const [kept, tried] = type.input
+      .solutionMarks(puzzle)
+      .flatMap((mark, spot) =>
+        locked[spot] || [0, type.input.helperMark].includes(mark) ? [] : [[MARKS, spot, mark]],
+      );
+    const hasPencil = ({ view }) =>
+      sketchOfTry(frameOf(puzzle, { width: 340 }), view)
+        .shapes()
+        .some(({ layer, fill, stroke }) => layer < OVERLAY && [fill, stroke].includes('whatIf'));
+    expect(hasPencil(player.carryOut({ edits: [kept] }).keys('try'))).toBe(false);
+    expect(hasPencil(player.carryOut({ edits: [tried] }))).toBe(true);
   });
 
   test('marks its first mark, and says which are in pencil', () => {
