@@ -18,6 +18,8 @@ module.exports = defineConfig({
     isMobile: true,
     locale: 'en-US',
     timezoneId: 'UTC',
+    // Only e2e/offline.spec.js waits for the whole app to be cached.
+    serviceWorkers: 'block',
     actionTimeout: 15000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: which.sync(process.env.CHROMIUM ?? 'chromium') },

@@ -1,4 +1,4 @@
-// Draws the app's icon and writes each size of it into assets/. Run with `npm run assets`.
+// Draws the app's icon and writes each size of it into assets/ and public/. Run with `npm run assets`.
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import { BRAND } from '../theme/palettes.js';
@@ -19,6 +19,8 @@ const PICTURES = {
   'adaptive-icon': { width: 1024, height: 1024, reach: 100 },
   splash: { width: 512, height: 512, reach: 62, ground: 28 },
   favicon: { width: 96, height: 96, reach: 54, ground: 22 },
+  '../public/icon-192': { width: 192, height: 192, reach: 62, ground: 0 },
+  '../public/icon-512': { width: 512, height: 512, reach: 76, ground: 0 },
   'tv-banner': { width: 640, height: 360, reach: 62, ground: 0 },
 };
 

@@ -8,6 +8,7 @@ import { onReconnect } from '../services/connection.js';
 import { createLocalGameCenter } from '../services/gameCenter.js';
 import { secretStore } from '../services/secretStore';
 import { createSyncApi } from '../services/syncApi.js';
+import { keepUpToDate } from '../services/updates';
 import { createStores } from './createStores.js';
 import { onSavedElsewhere } from './otherWindows';
 
@@ -39,6 +40,7 @@ async function start() {
   stores.resume();
   onReconnect(useSync.getState().syncNow);
   onSavedElsewhere(stores.adopt);
+  keepUpToDate(useSaveStatus.getState().retry);
   AppState.addEventListener('change', (state) => (state === 'active' ? stores.resume() : stores.suspend()));
 }
 

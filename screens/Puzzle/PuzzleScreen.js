@@ -8,6 +8,7 @@ import { Header } from '../../components/Header.js';
 import { Message } from '../../components/Message.js';
 import { Page } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { restartIfOutdated } from '../../services/updates';
 import { useProgress } from '../../stores/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { GUTTER } from './Layout.js';
@@ -80,7 +81,8 @@ function Visit({ params, navigation }) {
     return () => (isWanted = false);
   }, [mayOpen, source, params]);
 
-  if (failed) return <Failed onRetry={() => setOutcome({})} onBack={() => navigation.goBack()} />;
+  if (failed)
+    return <Failed onRetry={() => restartIfOutdated().then(() => setOutcome({}))} onBack={() => navigation.goBack()} />;
   if (!session) return <Waiting type={type} />;
   return (
     <OtherDevice session={session} onLeave={() => navigation.goBack()}>

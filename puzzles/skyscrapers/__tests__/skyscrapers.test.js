@@ -37,7 +37,7 @@ test.each([
   ['facing clues that add up to too much', boardWith(9, { left: [5], right: [6] }), 'contradiction'],
 ])('%s is graded', (_, puzzle, status) => expect(grade(boardOf(skyscrapers, parsePuzzle(puzzle))).status).toBe(status));
 
-test('a board over 9x9 is invalid', () => expect(() => parsePuzzle(boardWith(10))).toThrow('side 9 or less'));
+test('a board over 9x9 is invalid', () => expect(() => parsePuzzle(boardWith(10))).toThrow('expected.square'));
 
 test('from any clues it concludes only what holds in every solution', () => {
   const edge = fc.array(fc.constantFrom(null, null, null, null, null, 1, 2, 2, 3, 4), { minLength: 4, maxLength: 4 });

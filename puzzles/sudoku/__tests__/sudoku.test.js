@@ -32,9 +32,9 @@ test.each([
 ])('%s is graded', (_, puzzle, status) => expect(statusOf(puzzle)).toBe(status));
 
 test('boxes that do not fit and boards over 9x9 are invalid', () => {
-  expect(() => parsePuzzle(boardWith(4, 3))).toThrow('side 9 or less');
+  expect(() => parsePuzzle(boardWith(4, 3))).toThrow('expected.square');
   const puzzle = boardWith(3, 2);
-  expect(() => parsePuzzle({ ...puzzle, givens: { ...puzzle.givens, boxHeight: 3 } })).toThrow('as many cells');
+  expect(() => parsePuzzle({ ...puzzle, givens: { ...puzzle.givens, boxHeight: 3 } })).toThrow('expected.boxes');
 });
 
 test.each([4, 6, 8, 9])('givens of side %i are the same after a half turn', (side) => {
