@@ -51,7 +51,7 @@ const expectBalance = (page, count) => expect(page.getByTestId('hint')).toHaveTe
 
 test('a chain is one hint of several pages, and Apply is one move', async ({ page }) => {
   const { game, hint } = positionWhere(
-    playedByHints('sudoku'),
+    playedByHints('skyscrapers'),
     ({ pages }) => pages.length > 1 && !pages.some(({ walk }) => walk),
   );
   await open(page, game);
@@ -252,6 +252,7 @@ test('what the notes already show is read for free behind one line', async ({ pa
   await page.getByTestId('groundwork').tap();
   await expect(page.getByTestId('hint-page')).toHaveText(`1 of ${pages.length}`);
   await expect(page.getByTestId('hint-text')).toHaveText(stepSentence(t, 'skyscrapers', pages[0]));
+  await page.keyboard.press('Escape');
   await expectBalance(page, 4);
 });
 

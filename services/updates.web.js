@@ -16,10 +16,13 @@ export function keepUpToDate(save) {
   if (__DEV__ || !serviceWorker) return;
   let hadVersion = serviceWorker.controller !== null;
   serviceWorker.addEventListener('controllerchange', () => (hadVersion ? restart() : (hadVersion = true)));
-  serviceWorker.register('./sw.js').then(
-    (registration) => registration?.waiting?.postMessage({ type: 'SKIP_WAITING' }),
-    () => {},
-  );
+  serviceWorker
+    .register('./sw.js')
+    .then((registration) =>
+      registration.waiting ? registration.waiting.postMessage({ type: 'SKIP_WAITING' }) : registration.update(),
+    )
+    // Offline, there is no new version to find.
+    .catch(() => {});
 }
 
 /** For a script that failed to load. If a new version has replaced this one on the server, trying again cannot find it. */

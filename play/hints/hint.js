@@ -57,12 +57,15 @@ export function applyHint(game, hint) {
   return playWithNotes(game, view.board, editsOfHint(view, hint, hint.steps));
 }
 
-/** Whether an open hint can stay open: the player has written only a part of what it says, and nothing else. */
+/** Whether an open hint can stay open: the player has yet to write all that it says, and has changed nothing else. */
 export function isBeingFollowed({ puzzle, cells }, hint) {
+  if (hint.wrong) return false;
   const view = viewOf(puzzle, hint.cells);
   const applied = withEdits(hint.cells, editsOfHint(view, hint, hint.steps));
   const isOnTheWay = (name) =>
-    cells[name].every((value, index) => value === hint.cells[name][index] || value === applied[name][index]);
+    cells[name].every(
+      (value, index) => value === hint.cells[name][index] || applied[name][index] !== hint.cells[name][index],
+    );
   const point = editsOfHint(view, hint, hint.pages.slice(-1));
   const isLacking = ([layer, index]) => cells[LAYERS[layer]][index] !== applied[LAYERS[layer]][index];
   return LAYERS.every(isOnTheWay) && point.some(isLacking);
