@@ -3,7 +3,7 @@ import { InvalidArgumentError, Option, program } from 'commander';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { isDate } from '../play/dates.js';
 import { LADDER_LEVELS } from '../play/ladder.js';
-import { SizeError } from '../puzzles/common/puzzle.js';
+import { SIZE_NAMES, SizeError } from '../puzzles/common/puzzle.js';
 import { languages } from './languages.js';
 import { typeIds } from './types.js';
 
@@ -22,7 +22,10 @@ const oneOf = (flags, description, choices) =>
     );
 const upTo = (most) =>
   parsed((text) => /^\d+$/.test(text) && text <= most && Number(text), `a whole number from 1 to ${most}`);
-const size = parsed((text) => /^(\d+) ?[x×] ?(\d+)$/.exec(text)?.slice(1).map(Number), 'WxH, such as 10x8');
+const size = parsed(
+  (text) => (SIZE_NAMES.includes(text) ? text : /^(\d+) ?[x×] ?(\d+)$/.exec(text)?.slice(1).map(Number)),
+  `${SIZE_NAMES.join(', ')} or WxH, such as 10x8`,
+);
 const date = parsed((text) => isDate(text) && text, 'a date from 1970 on, as YYYY-MM-DD');
 const type = () => oneOf('--type <type>', 'the puzzle type', typeIds()).makeOptionMandatory();
 
@@ -40,7 +43,7 @@ command('generate', 'make new puzzles', async () => (await import('./generate.js
   .addOption(type())
   .addOption(oneOf('--difficulty <difficulty>', 'the difficulty', DIFFICULTIES).makeOptionMandatory())
   .option('--seed <seed>', 'any text; the same arguments always give the same puzzles', '1')
-  .option('--size <WxH>', 'in cells (default: as in Free Play)', size)
+  .option('--size <size>', 'small, standard or large, as in Free Play, or WxH in cells', size, 'standard')
   .option('--count <count>', 'how many different puzzles', upTo(MOST_PUZZLES), 1);
 
 command('ladder', 'print the bundled levels', async () => (await import('./bundled.js')).printLadder)

@@ -73,6 +73,10 @@ export class Board {
     this.hadLongWalk = false;
     this.hardest = 0;
     this.openAtHardest = 1;
+    // At how many separate points the hardest tier was needed, and how many slots its last step left open.
+    this.pointsAtHardest = 0;
+    this.openAfterHardest = 0;
+    this.expertSteps = 0;
   }
 
   /** An array that is saved and restored with the board. Pass the array that it replaces to grow one. */
@@ -106,6 +110,8 @@ export class Board {
     this.hadLongWalk = false;
     this.hardest = 0;
     this.openAtHardest = 1;
+    this.pointsAtHardest = 0;
+    this.expertSteps = 0;
     this.setUp();
     const { allStages } = this;
     for (let i = 0; i < allStages.length; i++) allStages[i].reset(this.trailLength, true);

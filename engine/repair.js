@@ -1,4 +1,4 @@
-import { neededTier } from './search.js';
+import { shortfall } from './search.js';
 import { solve } from './solve.js';
 
 /**
@@ -13,6 +13,7 @@ import { solve } from './solve.js';
 
 /**
  * For types whose clues cannot be stripped: changes a draft where the solver gets stuck, until it is solved at the job's tier.
+ * A solved draft costs `tooEasyCost` for each hard step or tier that it falls short by.
  * Returns the clues, or null after `patience` tries without gain.
  */
 export function* repair(job, draft, { patience = 100, tooEasyCost = 4, worsePercent = 5 } = {}) {
@@ -21,7 +22,7 @@ export function* repair(job, draft, { patience = 100, tooEasyCost = 4, worsePerc
     if (draft.measure) return draft.measure();
     const solved = solve(board.start(draft.clues), tier);
     if (!solved) return board.open + 1;
-    return neededTier(board, tier) ? 0 : tooEasyCost * Math.max(1, tier - board.hardest);
+    return tooEasyCost * (shortfall(job) + Math.max(0, tier - board.hardest - 1));
   };
   const undecidedSlots = () => {
     if (draft.stuckAt) return draft.stuckAt();

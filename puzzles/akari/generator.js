@@ -64,7 +64,12 @@ function plainestFirst(board, walls) {
 }
 
 export const generator = {
-  freePlaySizes: squares(7, 8, 10, 10, 10),
+  freePlaySizes: {
+    small: squares(7, 7, 7, 7, 8),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  dailySizes: squares(7, 8, 10, 10, 10),
   ladderSizes: [
     squares(5, 6, 7, 8),
     squares(6, 7, 8, 9),

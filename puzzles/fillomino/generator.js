@@ -94,7 +94,12 @@ function patchwise({ size, rowOf, columnOf }, random) {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 9, 9),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 7),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  dailySizes: squares(6, 7, 8, 9, 9),
   ladderSizes: [
     squares(4, 5, 6, 7),
     squares(5, 6, 7, 8, 9),

@@ -27,7 +27,12 @@ function restrip(job, clues, planted) {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 9, 9),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 7),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(14, 14, 14, 14, 14),
+  },
+  dailySizes: squares(6, 7, 8, 9, 9),
   ladderSizes: [squares(4, 5, 6, 7), squares(6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
   refuse: refuseSidesOutside([3, 4, 4, 5, 5], 14),
   *attempt(job) {

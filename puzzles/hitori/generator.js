@@ -192,7 +192,12 @@ class Draft {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 9, 10),
+  freePlaySizes: {
+    small: squares(6, 6, 7, 7, 8),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  dailySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [
     squares(4, 5, 6, 7),
     squares(5, 6, 7, 8),

@@ -57,7 +57,12 @@ function draftOf({ board, random, tier }, white) {
 const refuseSides = refuseSidesOutside([3, 4, 5, 6, 7], 14);
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 8, 9),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 8),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(14, 14, 14, 14, 14),
+  },
+  dailySizes: squares(6, 7, 8, 8, 9),
   ladderSizes: [
     [[5, 5], [6, 5], [5, 4], [5, 6], [7, 5], [7, 6], [6, 7], ...squares(4, 6, 6, 7, 7)],
     squares(5, 6, 7, 8),

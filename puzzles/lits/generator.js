@@ -190,7 +190,12 @@ class Draft {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 8, 8),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 8),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  dailySizes: squares(6, 7, 8, 8, 8),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
   attempts: 600,
   refuse: refuseSidesOutside([4, 4, 5, 5, 6], 15),

@@ -106,7 +106,12 @@ class Necklace {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 9, 10),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 8),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  dailySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [
     [[5, 4], [6, 5], ...squares(6, 7, 8)],
     squares(6, 7, 8, 9),

@@ -56,7 +56,12 @@ function givesTooMuchAway(board, clues, tier) {
 }
 
 export const generator = {
-  freePlaySizes: squares(8, 10, 12, 15, 15),
+  freePlaySizes: {
+    small: squares(8, 10, 10, 10, 10),
+    standard: squares(15, 15, 15, 15, 15),
+    large: squares(20, 20, 20, 20, 20),
+  },
+  dailySizes: squares(8, 10, 12, 15, 15),
   ladderSizes: [
     [[5, 5], [6, 5], ...squares(6, 7, 8, 10)],
     squares(7, 8, 10, 12),

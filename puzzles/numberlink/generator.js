@@ -47,7 +47,13 @@ function pairsWanted({ width, height }, tier, random) {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 9, 10),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 8),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(14, 14, 14, 14, 14),
+  },
+  substantialStops: 4,
+  dailySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [
     [[4, 3], [5, 4], ...squares(5, 6, 7)],
     squares(5, 6, 7, 8),

@@ -197,7 +197,12 @@ class Chart {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 7, 7, 7),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 7),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  dailySizes: squares(6, 7, 7, 7, 7),
   ladderSizes: [squares(4, 5, 6, 7), squares(5, 6, 7, 8), squares(6, 7, 8, 9), squares(7, 8, 9, 10), squares(8, 9, 10)],
   attempts: 300,
   refuse: refuseSidesOutside([4, 4, 4, 5, 5], 15),

@@ -91,7 +91,12 @@ class Draft {
 }
 
 export const generator = {
-  freePlaySizes: squares(7, 9, 10, 11, 11),
+  freePlaySizes: {
+    small: squares(7, 7, 8, 8, 9),
+    standard: squares(10, 10, 10, 11, 11),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  dailySizes: squares(7, 9, 10, 11, 11),
   ladderSizes: [
     squares(4, 5, 6, 7, 8),
     squares(6, 7, 8, 9, 10),

@@ -18,7 +18,12 @@ function seenIn(cells, heights) {
 }
 
 export const generator = {
-  freePlaySizes: squares(5, 5, 6, 6, 6),
+  freePlaySizes: {
+    small: squares(4, 4, 5, 5, 5),
+    standard: squares(5, 5, 6, 6, 6),
+    large: squares(7, 7, 7, 7, 7),
+  },
+  dailySizes: squares(5, 5, 6, 6, 6),
   ladderSizes: [
     squares(4, 4, 5, 5, 6),
     squares(4, 5, 5, 6),

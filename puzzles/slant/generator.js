@@ -41,7 +41,13 @@ function strippingOrder(job, clues) {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 8, 9),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 7),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  substantialStops: 3,
+  dailySizes: squares(6, 7, 8, 8, 9),
   ladderSizes: [
     [[3, 3], [4, 3], ...squares(4, 5, 6, 7)],
     squares(5, 6, 7, 8),

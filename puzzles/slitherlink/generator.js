@@ -16,7 +16,12 @@ function numbersOf(loop, { grid, sidesOf }) {
 }
 
 export const generator = {
-  freePlaySizes: squares(6, 7, 8, 9, 10),
+  freePlaySizes: {
+    small: squares(6, 7, 7, 7, 7),
+    standard: squares(10, 10, 10, 10, 10),
+    large: squares(15, 15, 15, 15, 15),
+  },
+  dailySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [
     [[3, 3], [4, 3], [5, 4], ...squares(5, 6, 7)],
     squares(5, 6, 7, 8),

@@ -94,7 +94,11 @@ function* buildUp(job, digits, clues) {
 }
 
 export const generator = {
-  freePlaySizes: squares(9, 9, 9, 9, 9),
+  freePlaySizes: {
+    small: squares(6, 6, 6, null, null),
+    standard: squares(9, 9, 9, 9, 9),
+  },
+  dailySizes: squares(9, 9, 9, 9, 9),
   ladderSizes: [squares(4, 6, 9, 9, 9), squares(6, 9, 9, 9), squares(9), squares(9), squares(9)],
   attempts: 10000,
   refuse(width, height, tier) {

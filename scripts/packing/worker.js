@@ -16,7 +16,7 @@ export const digestOf = (puzzle) => hashOf(fingerprintOf(puzzle));
 export const dailiesOf = (date) => [1, 2, 3, 4, 5].map((slot) => finish(dailyInSlices(date, slot)));
 
 function candidateOf(type, difficulty, size, number) {
-  const puzzle = generate(type, { difficulty, seed: seedOfCandidate(number), size });
+  const puzzle = generate(type, { difficulty, seed: seedOfCandidate(number), size, plain: true });
   const { score, steps } = grade(boardOf(type, puzzle));
   const clutter = {};
   for (const { technique, premises, clues, conclusions } of steps) {
