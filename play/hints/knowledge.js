@@ -5,7 +5,7 @@ import { nextSteps } from './nextSteps.js';
 import { mendingOf, wrongMarksOf } from './wrongMarks.js';
 
 /** Marks and claims are premises. Notes may be partial, so they never are. */
-function assumeWritten(board, { marks, claims }) {
+export function assumeWritten(board, { marks, claims }) {
   const claimed = claims.flatMap((claim, cell) => (claim === 0 ? [] : [board.factOfClaim(cell, claim)]));
   return board.loadMarks(marks).assume(claimed);
 }
