@@ -24,8 +24,8 @@ export function useLessonRoom({ manyWords = false } = {}) {
   return { beside, room: { ...room, largestCell: Math.min(width, height) / FEWEST_CELLS_ACROSS } };
 }
 
-/** A board that fades from one of its `frames` (`{ cells, page }`) to the next. Children lie over it. */
-export function LessonBoard({ puzzle, frames, index, room, label, children }) {
+/** A board that fades from one of its `frames` (`{ cells, page }`) to the next. */
+export function LessonBoard({ puzzle, frames, index, room, label }) {
   const picture = ({ cells, page }) => <BoardPicture puzzle={puzzle} cells={cells} page={page} {...room} />;
   return (
     <View accessible role="img" aria-label={label} testID="lesson-board" style={styles.board}>
@@ -35,7 +35,6 @@ export function LessonBoard({ puzzle, frames, index, room, label, children }) {
           {picture(frames[index])}
         </Animated.View>
       )}
-      {children}
     </View>
   );
 }

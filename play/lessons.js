@@ -1,65 +1,72 @@
-import { nextExplainedStep } from '../engine/solve.js';
-import { applyStep } from '../engine/steps.js';
 import { puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
-import { boardOf } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
 import { LADDERS } from '../puzzles/packed/ladders.js';
-import { blankCells, MARKS, newGame, withEdits } from './game.js';
+import { newGame } from './game.js';
+import { realMarksOf } from './hints/chain.js';
 import { applyHint, findHint } from './hints/hint.js';
-import { marksOfStep } from './hints/chain.js';
-import { ladderPuzzle } from './bundled.js';
-import { LEVELS } from './ladder.js';
+import { viewOf } from './judge.js';
+import { editsOfStep, exerciseOf, gameAt, readingOf } from './practice/exercise.js';
+import { positionCount, positionOf, techniquesOf } from './practice/positions.js';
 
 /**
  * @typedef {object} Lesson Moves on a real board. The techniques themselves find them, so they cannot drift from the hints.
  * @property {import('../puzzles/common/puzzle.js').PuzzleDef} puzzle
- * @property {{before: Cells, page: import('../engine/steps.js').Step, after: Cells}[]} steps
+ * @property {{before: Cells, page: import('../engine/steps.js').Step}[]} steps
  */
 
-const TUTORIAL_MOVES = 3;
+const TUTORIAL_HINTS = 3;
 
-/** The techniques that a type's Ladder uses, from easy to hard. */
-export const lessonIds = (type) => Object.keys(LADDERS[type].techniques);
+/** The techniques of a type that have an example, from easy to hard. */
+export const lessonIds = (type) => techniquesOf(type).flatMap(({ id }) => (positionCount(type, id) > 0 ? [id] : []));
 
-const withStep = (board, cells, step) =>
-  withEdits(
-    cells,
-    marksOfStep(board, step).map((mark) => [MARKS, ...mark]),
-  );
-
-function firstUse(puzzle, id) {
-  const board = boardOf(typeById(puzzle.type), puzzle);
-  let before = blankCells(puzzle);
-  while (board.open > 0) {
-    const page = nextExplainedStep(board);
-    if (page.technique === id) return { puzzle, steps: [{ before, page, after: withStep(board, before, page) }] };
-    before = withStep(board, before, applyStep(board, page));
-  }
-  return null;
-}
-
-/** @returns {Lesson} The first use of a technique in the level that was packed for it, or in the next one that needs it. */
+/** @returns {Lesson} On the technique's smallest position, which practice leaves out. */
 export function techniqueLesson(type, id) {
-  const { lessonLevel, firstLevel } = LADDERS[type].techniques[id];
-  for (const level of [lessonLevel, ...LEVELS.slice(firstLevel - 1)]) {
-    const lesson = firstUse(ladderPuzzle(type, level), id);
-    if (lesson) return lesson;
-  }
-  throw new Error(`No ${type} level uses "${id}"`);
+  const { game, reading } = exerciseOf(positionOf(type, id, 0));
+  return { puzzle: game.puzzle, steps: [{ before: game.cells, page: reading.hint.pages[reading.page] }] };
 }
 
-/** @returns {Lesson & {solved: Cells}} The first few hints of a tiny puzzle that is in no Ladder, and its finished board. */
+/** One step of a hint as an Exercise, with the steps before it written in. */
+function exerciseOfStep(game, steps, index) {
+  const step = steps[index];
+  const { puzzle, cells } = applyHint(game, { steps: steps.slice(0, index) });
+  const view = viewOf(puzzle, cells);
+  const reading = readingOf(view, [step], step);
+  const moves = editsOfStep(view, step);
+  const answers = moves.map((edit) => ({ edit, reading: () => reading }));
+  return { game: gameAt({ puzzle, cells }), reading, moves, answers: () => answers };
+}
+
+/**
+ * The first few hints of a tiny puzzle that is in no Ladder, as `exercises`, and its `solved` board. If they need dots or
+ * crosses, the first step that makes one is an exercise too.
+ */
 export function tutorialOf(type) {
   const identity = { id: `tutorial-${type}`, type, difficulty: 'easy', source: 'free', seed: 'tutorial' };
   const puzzle = puzzleOf(identity, unpackBlock(LADDERS[type].tutorial));
-  const steps = [];
+  const { helperMark, solutionMarks } = typeById(type).input;
+  const exercises = [];
   let game = newGame(puzzle);
-  for (let hint = findHint(game); hint; hint = findHint(game)) {
-    const before = game.cells;
+  for (let count = 0, hint; count < TUTORIAL_HINTS && (hint = findHint(game)); count++) {
+    const { steps } = hint;
+    const { board } = viewOf(puzzle, game.cells);
+    const isHelperNew = helperMark !== 0 && !game.cells.marks.includes(helperMark);
+    const ofHelper = isHelperNew ? steps.slice(0, -1).findIndex((step) => realMarksOf(board, step).length === 0) : -1;
+    if (ofHelper >= 0) exercises.push(exerciseOfStep(game, steps, ofHelper));
+    exercises.push(exerciseOfStep(game, steps, steps.length - 1));
     game = applyHint(game, hint);
-    steps.push({ before, page: hint.pages[hint.pages.length - 1], after: game.cells });
   }
   // Dots and crosses are no part of a solution, and the rules do not mention them.
-  const marks = game.cells.marks.map((mark) => (mark === typeById(type).input.helperMark ? 0 : mark));
-  return { puzzle, steps: steps.slice(0, TUTORIAL_MOVES), solved: { ...game.cells, marks } };
+  const { locked } = viewOf(puzzle, game.cells);
+  const marks = solutionMarks(puzzle).map((mark, spot) => (mark === helperMark || locked[spot] ? 0 : mark));
+  return { puzzle, exercises, reached: game.cells, solved: { marks } };
+}
+
+/** The kinds of mark that an exercise shows and the rules do not mention: 'notes', 'claims', or such as 'shade-dot'. */
+export function optionalMarksIn({ type: { input }, board, marks, locked, ...pencils }, { reading }) {
+  const [{ premises, conclusions }] = reading.hint.pages;
+  const drawn = [...premises, ...conclusions].map((fact) => board.markOfFact(...fact)).filter(Boolean);
+  const shown = [...marks, ...drawn.flatMap(([spot, mark]) => (locked[spot] ? [] : [mark]))];
+  const hasHelper = input.helperMark !== 0 && shown.includes(input.helperMark);
+  const written = input.pencils.filter((layer) => pencils[layer].some(Boolean));
+  return hasHelper ? [Object.values(input.markNames).join('-'), ...written] : written;
 }

@@ -43,6 +43,7 @@ const RULES = {
   freeHints: mergePurse,
   purchases: mergePurse,
   tutorials: either,
+  techniques: either,
   settings: newestSetting,
 };
 

@@ -46,6 +46,7 @@ export const progressSchema = z.partial(
     freeHints: z.record(date, purse),
     purchases: z.record(name, purse),
     tutorials: z.record(typeId, z.literal(true)),
+    techniques: z.record(name, z.literal(true)),
     settings: z.record(name, setting),
   }),
 );

@@ -12,7 +12,9 @@ import { ROUTES } from './routes.js';
 const Stack = createNativeStackNavigator();
 
 // On an iPhone, a stroke from the first column would be taken for a swipe back.
-const OPTIONS = { Puzzle: { gestureEnabled: false } };
+const OPTIONS = Object.fromEntries(
+  ['Puzzle', 'Tutorial', 'Practice', 'KeySteps'].map((name) => [name, { gestureEnabled: false }]),
+);
 
 const ScreenFrame = ({ navigation, children }) => (
   <ErrorBoundary onHome={() => navigation.reset({ routes: [{ name: 'Home' }] })}>{children}</ErrorBoundary>

@@ -4,6 +4,8 @@ export { SaveNotice } from '../components/SaveNotice.js';
 export { GuideScreen as Guide } from './guide/GuideScreen.js';
 export { LadderScreen as Ladder } from './ladder/LadderScreen.js';
 export { LimitReachedScreen as LimitReached } from './LimitReachedScreen.js';
+export { KeyStepsScreen as KeySteps } from './practice/KeyStepsScreen.js';
+export { PracticeScreen as Practice } from './practice/PracticeScreen.js';
 export { SOURCES } from './Puzzle/opening.js';
 export { PuzzleScreen as Puzzle } from './Puzzle/PuzzleScreen.js';
 export { SettingsScreen as Settings } from './settings/SettingsScreen.js';

@@ -1,5 +1,4 @@
 #!/usr/bin/env node
-import { writeFileSync } from 'node:fs';
 import { Option, program } from 'commander';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { shelfOf } from '../play/bundled.js';
@@ -10,6 +9,7 @@ import { DAILIES } from '../puzzles/packed/dailies.js';
 import { LADDERS } from '../puzzles/packed/ladders.js';
 import { DAILY_YEARS, datesOf } from './packing/bundled.js';
 import { buildLadder } from './packing/ladder.js';
+import { savePacked } from './packing/save.js';
 import { digestOf } from './packing/worker.js';
 import { onAllCores } from './pool.js';
 
@@ -30,11 +30,7 @@ const isToBuild = (packed, name) =>
 const years = DAILY_YEARS.filter((year) => isToBuild(DAILIES, String(year)));
 const types = TYPES.filter(({ id }) => isToBuild(LADDERS, id));
 
-function save(file, name, packed) {
-  const text = `// Built by scripts/packPuzzles.js.\nexport const ${name} = ${JSON.stringify(packed, null, 1)};\n`;
-  writeFileSync(new URL(`../puzzles/packed/${file}`, import.meta.url), text);
-  console.log(`${file}: ${Math.round(text.length / 1000)} KB`);
-}
+const save = (file, name, packed) => savePacked(file, name, packed, 'packPuzzles.js');
 
 async function buildYear(year, run) {
   const shelves = {};

@@ -11,6 +11,8 @@ import { decode } from './vault.js';
 const CLOCK_KEY = 'play-clock';
 const clockSchema = z.object({ date, playedMs: milliseconds, extensionsMs: milliseconds });
 
+const techniqueKey = (type, technique) => `${type}-${technique}`;
+
 export function createProgress({ vault, ledger, today, useSettings, games, device, now, onWin }) {
   let savedClock;
   const localDate = () => today.refresh().localDate;
@@ -23,6 +25,7 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
       records: rankedRecords(progress),
       bests: progress.bests,
       tutorialsSeen: progress.tutorials,
+      hasFound: (type, technique) => techniqueKey(type, technique) in progress.techniques,
       wallet: walletOn(progress, day),
       streak: streakOn(progress, today.useToday.getState()),
       entitlements: entitlementsOf(progress),
@@ -64,6 +67,7 @@ export function createProgress({ vault, ledger, today, useSettings, games, devic
     },
 
     markTutorialSeen: (type) => ledger.change({ tutorials: { [type]: true } }),
+    markFound: (type, technique) => ledger.change({ techniques: { [techniqueKey(type, technique)]: true } }),
     addPlayTime: (ms) => changeClock((clock) => ({ ...clock, playedMs: clock.playedMs + Math.max(0, Math.round(ms)) })),
     extendPlay: () => changeClock((clock) => extendPlayClock(clock, limitMin())),
   }));

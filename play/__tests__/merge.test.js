@@ -29,6 +29,7 @@ const documents = some({
   streakDays: mapOf(DATES, yes),
   freeHints: mapOf(DATES, purse),
   purchases: mapOf(['hint-pack'], purse),
+  techniques: mapOf(['lits-bridge', 'sudoku-x-wing'], yes),
   tutorials: mapOf(['lits', 'constructor'], yes),
   settings: mapOf(['theme', 'volume'], setting),
 });

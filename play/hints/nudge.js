@@ -42,7 +42,7 @@ function joined(places) {
 }
 
 /** The step's own line, box, run, region or island, or else a patch. Undefined if neither lies clear of `avoided`. */
-function placesFor(board, step, avoided) {
+export function placesFor(board, step, avoided = []) {
   const isClear = (area) => !avoided.some((place) => overlap(area, place));
   if (step.home?.length > 0) return step.home.every(isClear) ? joined(step.home) : undefined;
   const patch = patchFor(board, step, isClear);

@@ -60,7 +60,7 @@ export const placesOfStop = (board, page, stop) =>
       : (stop.at ?? factsOfStop(page, stop).map(([slot]) => board.placeOfSlot(slot))),
   );
 
-function drawTargets(sketch, places) {
+export function drawTargets(sketch, places) {
   for (const place of places) drawOutlined(sketch, place, TARGET_TINT, TARGET);
 }
 

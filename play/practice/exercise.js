@@ -2,12 +2,13 @@ import { bitIndexes } from '../../engine/bits.js';
 import { cheapest } from '../../engine/lists.js';
 import { applyStep, briefOffersOf, History } from '../../engine/steps.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
-import { CLAIMS, MARKS, newGame, NOTES } from '../game.js';
+import { newGame, NOTES } from '../game.js';
 import { isNews, realMarksOf } from '../hints/chain.js';
 import { assumeWritten } from '../hints/knowledge.js';
 import { easiestOffers } from '../hints/nextSteps.js';
 import { isWritable, notedValues } from '../hints/writing.js';
 import { viewOf } from '../judge.js';
+import { editOfFact } from './moments.js';
 
 /**
  * @typedef {object} Answer One thing that a player can write to show that they have found a step.
@@ -16,6 +17,7 @@ import { viewOf } from '../judge.js';
  *
  * @typedef {object} Exercise A board with a step to find on it.
  * @property {object} game
+ * @property {import('../game.js').Edit[]} moves What the plainest way has the player write.
  * @property {() => Answer[]} answers All that counts. Working them out waits for the player's first move.
  * @property {import('../hints/reading.js').Reading} reading The plainest way to an answer.
  */
@@ -33,12 +35,8 @@ const evidenceSize = ({ premises, clues }) => premises.length + clues.length;
 /** The single things that a player would write for a step. */
 export const editsOfStep = (view, step) =>
   writtenFactsOf(view, step).flatMap(([slot, mask]) => {
-    const { board } = view;
-    const mark = board.markOfFact(slot, mask);
-    if (mark) return [[MARKS, ...mark]];
-    const claim = board.claimOfFact?.(slot, mask);
-    if (claim) return [[CLAIMS, ...claim]];
-    return bitIndexes(view.notes[slot] & ~mask).map((digit) => [NOTES, slot, digit]);
+    const edit = editOfFact(view.board, [slot, mask]);
+    return edit ? [edit] : bitIndexes(view.notes[slot] & ~mask).map((digit) => [NOTES, slot, digit]);
   });
 
 /** A position's notes are complete, so unlike a player's they are premises. */
@@ -136,11 +134,13 @@ export function plainestWayAt({ technique, puzzle, cells }) {
 export function exerciseOf(position) {
   const { view, steps, own } = plainestWayAt(position);
   const reading = readingOf(view, steps, own);
-  const plainest = editsOfStep(view, steps.at(-1)).map((edit) => ({ edit, reading: () => reading }));
+  const moves = editsOfStep(view, steps.at(-1));
+  const plainest = moves.map((edit) => ({ edit, reading: () => reading }));
   let answers;
   return {
     game: gameAt(position),
     reading,
+    moves,
     answers: () => (answers ??= [...plainest, ...answersAt(view, position.technique)]),
   };
 }

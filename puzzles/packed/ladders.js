@@ -3,100 +3,76 @@ export const LADDERS = {
  "sudoku": {
   "techniques": {
    "last-cell": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "box-single": {
-    "firstLevel": 2,
-    "lessonLevel": 2
+    "firstLevel": 2
    },
    "hidden-single": {
-    "firstLevel": 37,
-    "lessonLevel": 62
+    "firstLevel": 37
    },
    "naked-single": {
-    "firstLevel": 57,
-    "lessonLevel": 71
+    "firstLevel": 57
    },
    "pointing": {
-    "firstLevel": 61,
-    "lessonLevel": 63
+    "firstLevel": 61
    },
    "claiming": {
-    "firstLevel": 92,
-    "lessonLevel": 217
+    "firstLevel": 92
    },
    "naked-pair": {
-    "firstLevel": 73,
-    "lessonLevel": 73
+    "firstLevel": 73
    },
    "hidden-pair": {
-    "firstLevel": 84,
-    "lessonLevel": 165
+    "firstLevel": 84
    },
    "naked-triple": {
-    "firstLevel": 170,
-    "lessonLevel": 276
+    "firstLevel": 170
    },
    "hidden-triple": {
-    "firstLevel": 165,
-    "lessonLevel": 165
+    "firstLevel": 165
    },
    "x-wing": {
-    "firstLevel": 135,
-    "lessonLevel": 136
+    "firstLevel": 135
    },
    "skyscraper": {
-    "firstLevel": 121,
-    "lessonLevel": 140
+    "firstLevel": 121
    },
    "two-string-kite": {
-    "firstLevel": 128,
-    "lessonLevel": 128
+    "firstLevel": 128
    },
    "swordfish": {
-    "firstLevel": 202,
-    "lessonLevel": 202
+    "firstLevel": 202
    },
    "turbot-fish": {
-    "firstLevel": 214,
-    "lessonLevel": 214
+    "firstLevel": 214
    },
    "xy-wing": {
-    "firstLevel": 181,
-    "lessonLevel": 183
+    "firstLevel": 181
    },
    "xyz-wing": {
-    "firstLevel": 210,
-    "lessonLevel": 210
+    "firstLevel": 210
    },
    "w-wing": {
-    "firstLevel": 186,
-    "lessonLevel": 188
+    "firstLevel": 186
    },
    "finned-x-wing": {
-    "firstLevel": 225,
-    "lessonLevel": 251
+    "firstLevel": 225
    },
    "colouring": {
-    "firstLevel": 263,
-    "lessonLevel": 263
+    "firstLevel": 263
    },
    "x-chain": {
-    "firstLevel": 260,
-    "lessonLevel": 260
+    "firstLevel": 260
    },
    "finned-swordfish": {
-    "firstLevel": 272,
-    "lessonLevel": 272
+    "firstLevel": 272
    },
    "xy-chain": {
-    "firstLevel": 241,
-    "lessonLevel": 241
+    "firstLevel": 241
    },
    "alternating-chain": {
-    "firstLevel": 245,
-    "lessonLevel": 248
+    "firstLevel": 245
    }
   },
   "tutorial": "izbRMdGpVkpOzckpVrKKjs4rzcnRMdQBUyAiVifaCKgCIgzkQKVMdIyAHLgqqI7YWB2lpPyK8MyUkgwlKyMwxyM1Mz2jBMirRbbGGKgDaC7UdCAPbLQx1FwgCZQ3jo2t1bGIBQA=",
@@ -111,52 +87,40 @@ export const LADDERS = {
  "slant": {
   "techniques": {
    "all-or-none": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "edge-clue": {
-    "firstLevel": 5,
-    "lessonLevel": 6
+    "firstLevel": 5
    },
    "clue-full": {
-    "firstLevel": 1,
-    "lessonLevel": 4
+    "firstLevel": 1
    },
    "clue-needs-all": {
-    "firstLevel": 9,
-    "lessonLevel": 9
+    "firstLevel": 9
    },
    "diamond": {
-    "firstLevel": 14,
-    "lessonLevel": 14
+    "firstLevel": 14
    },
    "diagonal-ones": {
-    "firstLevel": 70,
-    "lessonLevel": 70
+    "firstLevel": 70
    },
    "shared-pair": {
-    "firstLevel": 61,
-    "lessonLevel": 77
+    "firstLevel": 61
    },
    "no-loop": {
-    "firstLevel": 125,
-    "lessonLevel": 127
+    "firstLevel": 125
    },
    "run-of-clues": {
-    "firstLevel": 121,
-    "lessonLevel": 135
+    "firstLevel": 121
    },
    "dead-ends": {
-    "firstLevel": 181,
-    "lessonLevel": 183
+    "firstLevel": 181
    },
    "linked-cells": {
-    "firstLevel": 198,
-    "lessonLevel": 200
+    "firstLevel": 198
    },
    "loop-chain": {
-    "firstLevel": 241,
-    "lessonLevel": 241
+    "firstLevel": 241
    }
   },
   "tutorial": "izbWMdapVirIz8wrKVayio7OK83J0THSAVMgIlYnGsqDUEA+shIjIN8QoRqiJLYWaGRyak4O2EQlfSUdpZgYCAFUDmfDBUAKIBik1SwWAA==",
@@ -171,56 +135,43 @@ export const LADDERS = {
  "nonogram": {
   "techniques": {
    "line-done": {
-    "firstLevel": 1,
-    "lessonLevel": 25
+    "firstLevel": 1
    },
    "exact-fit": {
-    "firstLevel": 1,
-    "lessonLevel": 32
+    "firstLevel": 1
    },
    "anchored": {
-    "firstLevel": 16,
-    "lessonLevel": 21
+    "firstLevel": 16
    },
    "overlap": {
-    "firstLevel": 5,
-    "lessonLevel": 5
+    "firstLevel": 5
    },
    "join": {
-    "firstLevel": 83,
-    "lessonLevel": 83
+    "firstLevel": 83
    },
    "out-of-reach": {
-    "firstLevel": 61,
-    "lessonLevel": 62
+    "firstLevel": 61
    },
    "run-done": {
-    "firstLevel": 79,
-    "lessonLevel": 79
+    "firstLevel": 79
    },
    "glue": {
-    "firstLevel": 114,
-    "lessonLevel": 135
+    "firstLevel": 114
    },
    "small-gap": {
-    "firstLevel": 65,
-    "lessonLevel": 67
+    "firstLevel": 65
    },
    "split": {
-    "firstLevel": 96,
-    "lessonLevel": 125
+    "firstLevel": 96
    },
    "which-run": {
-    "firstLevel": 133,
-    "lessonLevel": 138
+    "firstLevel": 133
    },
    "no-run-reaches": {
-    "firstLevel": 181,
-    "lessonLevel": 189
+    "firstLevel": 181
    },
    "edge-logic": {
-    "firstLevel": 241,
-    "lessonLevel": 241
+    "firstLevel": 241
    }
   },
   "tutorial": "izbVMdWpVirKLy9WsoqONo3ViTYEYmMgBrGNdIxiY3WUkvNzwNKGQC5QgQ5I2gTOAonG1gJNSU7NgamDQqCsgY4BkAUkwWyIOIiNrAYsBmYDzbGMBQA=",
@@ -235,44 +186,34 @@ export const LADDERS = {
  "akari": {
   "techniques": {
    "clue-needs-all": {
-    "firstLevel": 1,
-    "lessonLevel": 2
+    "firstLevel": 1
    },
    "clue-full": {
-    "firstLevel": 9,
-    "lessonLevel": 16
+    "firstLevel": 9
    },
    "lights-itself": {
-    "firstLevel": 5,
-    "lessonLevel": 19
+    "firstLevel": 5
    },
    "only-light": {
-    "firstLevel": 22,
-    "lessonLevel": 22
+    "firstLevel": 22
    },
    "clue-corner": {
-    "firstLevel": 61,
-    "lessonLevel": 64
+    "firstLevel": 61
    },
    "diagonal-clues": {
-    "firstLevel": 68,
-    "lessonLevel": 68
+    "firstLevel": 68
    },
    "keep-the-light": {
-    "firstLevel": 142,
-    "lessonLevel": 142
+    "firstLevel": 142
    },
    "shared-corridors": {
-    "firstLevel": 88,
-    "lessonLevel": 90
+    "firstLevel": 88
    },
    "last-bulb": {
-    "firstLevel": 126,
-    "lessonLevel": 127
+    "firstLevel": 126
    },
    "chain": {
-    "firstLevel": 181,
-    "lessonLevel": 188
+    "firstLevel": 181
    }
   },
   "tutorial": "izbVMdWpVkpOzckpVrKKjs4rzcnRMdQx0gEzQESsDkRQ1xAhhiIBFTdAEUQQUH0oEkAxqPLYWmTbQcIGQAMNgKqhLDgbDMFsqCoUcaA5ZrEA",
@@ -287,56 +228,43 @@ export const LADDERS = {
  "hitori": {
   "techniques": {
    "beside-shaded": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "repeat": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "triple": {
-    "firstLevel": 9,
-    "lessonLevel": 9
+    "firstLevel": 9
    },
    "sandwich": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "last-exit": {
-    "firstLevel": 2,
-    "lessonLevel": 2
+    "firstLevel": 2
    },
    "pair-and-third": {
-    "firstLevel": 61,
-    "lessonLevel": 61
+    "firstLevel": 61
    },
    "corner-triple": {
-    "firstLevel": 70,
-    "lessonLevel": 70
+    "firstLevel": 70
    },
    "corner-pair": {
-    "firstLevel": 77,
-    "lessonLevel": 77
+    "firstLevel": 77
    },
    "diagonal-wall": {
-    "firstLevel": 125,
-    "lessonLevel": 125
+    "firstLevel": 125
    },
    "parallel-pairs": {
-    "firstLevel": 152,
-    "lessonLevel": 155
+    "firstLevel": 152
    },
    "offset-pairs": {
-    "firstLevel": 121,
-    "lessonLevel": 121
+    "firstLevel": 121
    },
    "twins-make-wall": {
-    "firstLevel": 181,
-    "lessonLevel": 182
+    "firstLevel": 181
    },
    "twin-chain": {
-    "firstLevel": 245,
-    "lessonLevel": 246
+    "firstLevel": 245
    }
   },
   "tutorial": "izbRMdGpVkpOzckpVrKKjjbSAUHjWB2ghLGOoY4RkAUWgYoBRXRMYmNrkfUY6hgAxQ2A8gZAFhCCWWBRIAtEg8SAeixjAQ==",
@@ -351,80 +279,61 @@ export const LADDERS = {
  "nurikabe": {
   "techniques": {
    "island-complete": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "between-islands": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "island-exit": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "stray-exit": {
-    "firstLevel": 26,
-    "lessonLevel": 61
+    "firstLevel": 26
    },
    "surrounded": {
-    "firstLevel": 16,
-    "lessonLevel": 16
+    "firstLevel": 16
    },
    "no-pool": {
-    "firstLevel": 11,
-    "lessonLevel": 11
+    "firstLevel": 11
    },
    "sea-exit": {
-    "firstLevel": 2,
-    "lessonLevel": 6
+    "firstLevel": 2
    },
    "too-big": {
-    "firstLevel": 85,
-    "lessonLevel": 136
+    "firstLevel": 85
    },
    "last-cell-corner": {
-    "firstLevel": 65,
-    "lessonLevel": 65
+    "firstLevel": 65
    },
    "exact-room": {
-    "firstLevel": 69,
-    "lessonLevel": 72
+    "firstLevel": 69
    },
    "out-of-reach": {
-    "firstLevel": 61,
-    "lessonLevel": 64
+    "firstLevel": 61
    },
    "walled-off": {
-    "firstLevel": 149,
-    "lessonLevel": 149
+    "firstLevel": 149
    },
    "sea-bottleneck": {
-    "firstLevel": 125,
-    "lessonLevel": 135
+    "firstLevel": 125
    },
    "needs-room": {
-    "firstLevel": 121,
-    "lessonLevel": 124
+    "firstLevel": 121
    },
    "one-owner": {
-    "firstLevel": 132,
-    "lessonLevel": 132
+    "firstLevel": 132
    },
    "pool-breaker": {
-    "firstLevel": 181,
-    "lessonLevel": 183
+    "firstLevel": 181
    },
    "shapes-agree": {
-    "firstLevel": 187,
-    "lessonLevel": 188
+    "firstLevel": 187
    },
    "spoken-for": {
-    "firstLevel": 249,
-    "lessonLevel": 262
+    "firstLevel": 249
    },
    "two-duties": {
-    "firstLevel": 269,
-    "lessonLevel": 270
+    "firstLevel": 269
    }
   },
   "tutorial": "izbRMdGpVkpOzckpVrKKjs4rzcnRQRAmsTroQiACRdQQRcgYSVVsLbLRBjpgCFRoCNQDhECWAZAGYjALxDYE6TE0iAUA",
@@ -439,92 +348,70 @@ export const LADDERS = {
  "slitherlink": {
   "techniques": {
    "three-beside-zero": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "corner-clue": {
-    "firstLevel": 9,
-    "lessonLevel": 9
+    "firstLevel": 9
    },
    "clue-full": {
-    "firstLevel": 1,
-    "lessonLevel": 2
+    "firstLevel": 1
    },
    "clue-needs-all": {
-    "firstLevel": 2,
-    "lessonLevel": 7
+    "firstLevel": 2
    },
    "early-loop": {
-    "firstLevel": 13,
-    "lessonLevel": 14
+    "firstLevel": 13
    },
    "loop-done": {
-    "firstLevel": 28,
-    "lessonLevel": 28
+    "firstLevel": 28
    },
    "no-branch": {
-    "firstLevel": 5,
-    "lessonLevel": 5
+    "firstLevel": 5
    },
    "line-goes-on": {
-    "firstLevel": 2,
-    "lessonLevel": 2
+    "firstLevel": 2
    },
    "dead-end": {
-    "firstLevel": 3,
-    "lessonLevel": 7
+    "firstLevel": 3
    },
    "adjacent-threes": {
-    "firstLevel": 61,
-    "lessonLevel": 70
+    "firstLevel": 61
    },
    "diagonal-threes": {
-    "firstLevel": 94,
-    "lessonLevel": 122
+    "firstLevel": 94
    },
    "line-into-clue": {
-    "firstLevel": 62,
-    "lessonLevel": 64
+    "firstLevel": 62
    },
    "corner-two": {
-    "firstLevel": 61,
-    "lessonLevel": 64
+    "firstLevel": 61
    },
    "way-out": {
-    "firstLevel": 72,
-    "lessonLevel": 75
+    "firstLevel": 72
    },
    "one-on-edge": {
-    "firstLevel": 77,
-    "lessonLevel": 78
+    "firstLevel": 77
    },
    "two-beside-three": {
-    "firstLevel": 146,
-    "lessonLevel": 146
+    "firstLevel": 146
    },
    "shared-corner": {
-    "firstLevel": 121,
-    "lessonLevel": 126
+    "firstLevel": 121
    },
    "forced-loop": {
-    "firstLevel": 133,
-    "lessonLevel": 133
+    "firstLevel": 133
    },
    "inside-outside": {
-    "firstLevel": 150,
-    "lessonLevel": 191
+    "firstLevel": 150
    },
    "corner-chain": {
-    "firstLevel": 185,
-    "lessonLevel": 273
+    "firstLevel": 185
    },
    "coloured-clue": {
-    "firstLevel": 181,
-    "lessonLevel": 184
+    "firstLevel": 181
    },
    "sealed-off": {
-    "firstLevel": 241,
-    "lessonLevel": 246
+    "firstLevel": 241
    }
   },
   "tutorial": "izbWMdapVkpOzckpVrKKjs4rzckBioCoWB2gpIGOMZBGFo2tBarPAKk10DHUMQDKAkkdQyQaIh6ro1QGU4VQh1ABVlOrYxELAA==",
@@ -539,36 +426,28 @@ export const LADDERS = {
  "shikaku": {
   "techniques": {
    "only-rectangle": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "only-cover": {
-    "firstLevel": 61,
-    "lessonLevel": 61
+    "firstLevel": 61
    },
    "only-reach": {
-    "firstLevel": 74,
-    "lessonLevel": 81
+    "firstLevel": 74
    },
    "common-cells": {
-    "firstLevel": 99,
-    "lessonLevel": 126
+    "firstLevel": 99
    },
    "area-count": {
-    "firstLevel": 129,
-    "lessonLevel": 130
+    "firstLevel": 129
    },
    "would-strand": {
-    "firstLevel": 181,
-    "lessonLevel": 181
+    "firstLevel": 181
    },
    "shared-space": {
-    "firstLevel": 241,
-    "lessonLevel": 245
+    "firstLevel": 241
    },
    "forcing-chain": {
-    "firstLevel": 256,
-    "lessonLevel": 259
+    "firstLevel": 256
    }
   },
   "tutorial": "izbVMdWpVkpOzckpVrKKjjbWMdHJK83JQRCxOtFgNlTcCEUQC0GElBlEyFjHODa2Fmh7UWp6Zn4e2H4DHUMIBKo1AFpmBFYFY5vqmAHZJkC3mGCwgSaZxwIA",
@@ -583,64 +462,49 @@ export const LADDERS = {
  "hakyuu": {
   "techniques": {
    "lone-cell": {
-    "firstLevel": 7,
-    "lessonLevel": 7
+    "firstLevel": 7
    },
    "last-cell": {
-    "firstLevel": 1,
-    "lessonLevel": 6
+    "firstLevel": 1
    },
    "hidden-single": {
-    "firstLevel": 1,
-    "lessonLevel": 13
+    "firstLevel": 1
    },
    "naked-single": {
-    "firstLevel": 35,
-    "lessonLevel": 43
+    "firstLevel": 35
    },
    "crossfire": {
-    "firstLevel": 61,
-    "lessonLevel": 63
+    "firstLevel": 61
    },
    "naked-pair": {
-    "firstLevel": 75,
-    "lessonLevel": 75
+    "firstLevel": 75
    },
    "hidden-pair": {
-    "firstLevel": 93,
-    "lessonLevel": 93
+    "firstLevel": 93
    },
    "naked-triple": {
-    "firstLevel": 179,
-    "lessonLevel": 179
+    "firstLevel": 179
    },
    "pair-in-line": {
-    "firstLevel": 125,
-    "lessonLevel": 125
+    "firstLevel": 125
    },
    "two-regions": {
-    "firstLevel": 121,
-    "lessonLevel": 123
+    "firstLevel": 121
    },
    "xy-wing": {
-    "firstLevel": 181,
-    "lessonLevel": 181
+    "firstLevel": 181
    },
    "w-wing": {
-    "firstLevel": 194,
-    "lessonLevel": 197
+    "firstLevel": 194
    },
    "x-chain": {
-    "firstLevel": 186,
-    "lessonLevel": 189
+    "firstLevel": 186
    },
    "xy-chain": {
-    "firstLevel": 251,
-    "lessonLevel": 252
+    "firstLevel": 251
    },
    "alternating-chain": {
-    "firstLevel": 241,
-    "lessonLevel": 262
+    "firstLevel": 241
    }
   },
   "tutorial": "izbRMdGpVipKTc/MzytWsoqONtAxBMFYHSDLQMcIyjIGQgTLODZWRyk5NScHrMMYqMpEJ680JweowBTMQBBAIaAZUN1gUSMkydhaoOVoBpmCTTEBaULRbAiUBYqD9JjHAgA=",
@@ -655,76 +519,58 @@ export const LADDERS = {
  "masyu": {
   "techniques": {
    "white-goes-through": {
-    "firstLevel": 1,
-    "lessonLevel": 6
+    "firstLevel": 1
    },
    "black-blocked": {
-    "firstLevel": 1,
-    "lessonLevel": 20
+    "firstLevel": 1
    },
    "black-arms": {
-    "firstLevel": 22,
-    "lessonLevel": 22
+    "firstLevel": 22
    },
    "white-must-turn": {
-    "firstLevel": 9,
-    "lessonLevel": 9
+    "firstLevel": 9
    },
    "early-loop": {
-    "firstLevel": 13,
-    "lessonLevel": 13
+    "firstLevel": 13
    },
    "loop-done": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "no-branch": {
-    "firstLevel": 2,
-    "lessonLevel": 2
+    "firstLevel": 2
    },
    "line-goes-on": {
-    "firstLevel": 2,
-    "lessonLevel": 6
+    "firstLevel": 2
    },
    "dead-end": {
-    "firstLevel": 3,
-    "lessonLevel": 5
+    "firstLevel": 3
    },
    "three-whites": {
-    "firstLevel": 93,
-    "lessonLevel": 130
+    "firstLevel": 93
    },
    "adjacent-blacks": {
-    "firstLevel": 78,
-    "lessonLevel": 79
+    "firstLevel": 78
    },
    "arm-into-white": {
-    "firstLevel": 108,
-    "lessonLevel": 161
+    "firstLevel": 108
    },
    "no-room-to-turn": {
-    "firstLevel": 66,
-    "lessonLevel": 66
+    "firstLevel": 66
    },
    "black-between-whites": {
-    "firstLevel": 155,
-    "lessonLevel": 155
+    "firstLevel": 155
    },
    "forced-loop": {
-    "firstLevel": 121,
-    "lessonLevel": 137
+    "firstLevel": 121
    },
    "inside-outside": {
-    "firstLevel": 149,
-    "lessonLevel": 184
+    "firstLevel": 149
    },
    "pearl-chain": {
-    "firstLevel": 216,
-    "lessonLevel": 216
+    "firstLevel": 216
    },
    "sealed-off": {
-    "firstLevel": 248,
-    "lessonLevel": 253
+    "firstLevel": 248
    }
   },
   "tutorial": "izbVMdGpVkpOzckpVrKKjlZKyklMzlbSySvNyYEQSuUZmSWpSjpQmVidaIQcKgGUginGIYthOMQGqMmxtUCXZIBcYagDhkAtBjpgiMKCycbqKJVBVEPkQOqxs4EmW8YCAA==",
@@ -739,88 +585,67 @@ export const LADDERS = {
  "skyscrapers": {
   "techniques": {
    "clue-one": {
-    "firstLevel": 5,
-    "lessonLevel": 5
+    "firstLevel": 5
    },
    "staircase": {
-    "firstLevel": 1,
-    "lessonLevel": 3
+    "firstLevel": 1
    },
    "facing-clues": {
-    "firstLevel": 12,
-    "lessonLevel": 61
+    "firstLevel": 12
    },
    "too-near": {
-    "firstLevel": 8,
-    "lessonLevel": 8
+    "firstLevel": 8
    },
    "last-cell": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "hidden-single": {
-    "firstLevel": 2,
-    "lessonLevel": 2
+    "firstLevel": 2
    },
    "naked-single": {
-    "firstLevel": 74,
-    "lessonLevel": 74
+    "firstLevel": 74
    },
    "second-tallest": {
-    "firstLevel": 63,
-    "lessonLevel": 63
+    "firstLevel": 63
    },
    "must-hide": {
-    "firstLevel": 82,
-    "lessonLevel": 82
+    "firstLevel": 82
    },
    "must-rise": {
-    "firstLevel": 61,
-    "lessonLevel": 61
+    "firstLevel": 61
    },
    "front-screen": {
-    "firstLevel": 69,
-    "lessonLevel": 69
+    "firstLevel": 69
    },
    "naked-pair": {
-    "firstLevel": 130,
-    "lessonLevel": 130
+    "firstLevel": 130
    },
    "hidden-pair": {
-    "firstLevel": 134,
-    "lessonLevel": 134
+    "firstLevel": 134
    },
    "best-case": {
-    "firstLevel": 125,
-    "lessonLevel": 125
+    "firstLevel": 125
    },
    "worst-case": {
-    "firstLevel": 121,
-    "lessonLevel": 125
+    "firstLevel": 121
    },
    "naked-triple": {
-    "firstLevel": 176,
-    "lessonLevel": 280
+    "firstLevel": 176
    },
    "x-wing": {
-    "firstLevel": 150,
-    "lessonLevel": 188
+    "firstLevel": 150
    },
    "few-orders": {
-    "firstLevel": 181,
-    "lessonLevel": 192
+    "firstLevel": 181
    },
    "xy-wing": {
-    "firstLevel": 185,
-    "lessonLevel": 185
+    "firstLevel": 185
    },
    "xy-chain": {
-    "firstLevel": 251,
-    "lessonLevel": 252
+    "firstLevel": 251
    },
    "alternating-chain": {
-    "firstLevel": 241,
-    "lessonLevel": 259
+    "firstLevel": 241
    }
   },
   "tutorial": "dY67DoAgDEX/hbkL0jj4K4RF4yupYhQn4797QaIuLk17mvuwTEyHCn5RlS3IkKbCkap9CH5KSANGJG0XMuAE1rEfbsJZ1bQiG4g1NO8i98DDvtczfmm0S7dx7kS1j2lORmdUIo0Nudg5y1A1akp3AQ==",
@@ -835,52 +660,40 @@ export const LADDERS = {
  "numberlink": {
   "techniques": {
    "no-branch": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "line-goes-on": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "both-sides": {
-    "firstLevel": 5,
-    "lessonLevel": 9
+    "firstLevel": 5
    },
    "never-join": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "only-exit": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "third-way": {
-    "firstLevel": 61,
-    "lessonLevel": 70
+    "firstLevel": 61
    },
    "shared-neighbours": {
-    "firstLevel": 67,
-    "lessonLevel": 67
+    "firstLevel": 67
    },
    "dead-pocket": {
-    "firstLevel": 121,
-    "lessonLevel": 122
+    "firstLevel": 121
    },
    "bottleneck": {
-    "firstLevel": 126,
-    "lessonLevel": 195
+    "firstLevel": 126
    },
    "crossing-count": {
-    "firstLevel": 181,
-    "lessonLevel": 184
+    "firstLevel": 181
    },
    "chequerboard": {
-    "firstLevel": 206,
-    "lessonLevel": 212
+    "firstLevel": 206
    },
    "border-order": {
-    "firstLevel": 241,
-    "lessonLevel": 255
+    "firstLevel": 241
    }
   },
   "tutorial": "izbRMdapVkpOzckpVrKKjjbUMQIK5JXm5MTqRIMoMBsoiCxkCFMSWwvUmwHSZ6BjoGMIlAeSOgZAGkgC+bE6SmUQUyF8iDhYplbH0DgWAA==",
@@ -895,64 +708,49 @@ export const LADDERS = {
  "lits": {
   "techniques": {
    "region-complete": {
-    "firstLevel": 4,
-    "lessonLevel": 4
+    "firstLevel": 4
    },
    "four-cells": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "overlap": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "out-of-reach": {
-    "firstLevel": 2,
-    "lessonLevel": 9
+    "firstLevel": 2
    },
    "no-block": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "only-exit": {
-    "firstLevel": 9,
-    "lessonLevel": 9
+    "firstLevel": 9
    },
    "twin-shape": {
-    "firstLevel": 3,
-    "lessonLevel": 3
+    "firstLevel": 3
    },
    "makes-block": {
-    "firstLevel": 61,
-    "lessonLevel": 61
+    "firstLevel": 61
    },
    "isolated": {
-    "firstLevel": 83,
-    "lessonLevel": 205
+    "firstLevel": 83
    },
    "bottleneck": {
-    "firstLevel": 141,
-    "lessonLevel": 144
+    "firstLevel": 141
    },
    "known-shape": {
-    "firstLevel": 121,
-    "lessonLevel": 124
+    "firstLevel": 121
    },
    "bridge": {
-    "firstLevel": 135,
-    "lessonLevel": 156
+    "firstLevel": 135
    },
    "two-regions": {
-    "firstLevel": 181,
-    "lessonLevel": 197
+    "firstLevel": 181
    },
    "squeeze": {
-    "firstLevel": 245,
-    "lessonLevel": 264
+    "firstLevel": 245
    },
    "region-chain": {
-    "firstLevel": 249,
-    "lessonLevel": 249
+    "firstLevel": 249
    }
   },
   "tutorial": "izbRMdGpVipKTc/MzytWsoqONtABw1idaEMdIyCEsEBshJhRbGwtUFdyak4OWA9IHgjB8gZAFkwPjAUSMwTpMTSIBQA=",
@@ -967,68 +765,52 @@ export const LADDERS = {
  "kakuro": {
   "techniques": {
    "last-cell": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "crossing-runs": {
-    "firstLevel": 1,
-    "lessonLevel": 1
+    "firstLevel": 1
    },
    "naked-single": {
-    "firstLevel": 61,
-    "lessonLevel": 61
+    "firstLevel": 61
    },
    "only-combination": {
-    "firstLevel": 62,
-    "lessonLevel": 62
+    "firstLevel": 62
    },
    "too-high-or-low": {
-    "firstLevel": 61,
-    "lessonLevel": 67
+    "firstLevel": 61
    },
    "required-digit": {
-    "firstLevel": 64,
-    "lessonLevel": 64
+    "firstLevel": 64
    },
    "partners": {
-    "firstLevel": 70,
-    "lessonLevel": 70
+    "firstLevel": 70
    },
    "naked-pair": {
-    "firstLevel": 147,
-    "lessonLevel": 150
+    "firstLevel": 147
    },
    "sum-limits": {
-    "firstLevel": 121,
-    "lessonLevel": 121
+    "firstLevel": 121
    },
    "every-combination": {
-    "firstLevel": 127,
-    "lessonLevel": 127
+    "firstLevel": 127
    },
    "cannot-fit": {
-    "firstLevel": 151,
-    "lessonLevel": 183
+    "firstLevel": 151
    },
    "hidden-pair": {
-    "firstLevel": 140,
-    "lessonLevel": 140
+    "firstLevel": 140
    },
    "naked-triple": {
-    "firstLevel": 206,
-    "lessonLevel": 215
+    "firstLevel": 206
    },
    "few-combinations": {
-    "firstLevel": 181,
-    "lessonLevel": 183
+    "firstLevel": 181
    },
    "sum-difference": {
-    "firstLevel": 241,
-    "lessonLevel": 248
+    "firstLevel": 241
    },
    "alternating-chain": {
-    "firstLevel": 261,
-    "lessonLevel": 287
+    "firstLevel": 261
    }
   },
   "tutorial": "izbRMdGpVkpOzckpVrKKjq5WSkwuyi8GsvNKc3J0lFLyy/Mg7FqgMmxyxrgkzHFJgE2L1UGyyxjVIrBiMIHdABNU3ea4dIMIFJX4/GSCw5TYWJAqeAAZ6IAh0FgDHUMdIyjLCBiKhmAWSNQYpMc8FgA=",
@@ -1043,60 +825,46 @@ export const LADDERS = {
  "fillomino": {
   "techniques": {
    "only-exit": {
-    "firstLevel": 1,
-    "lessonLevel": 2
+    "firstLevel": 1
    },
    "enclosed-cell": {
-    "firstLevel": 7,
-    "lessonLevel": 9
+    "firstLevel": 7
    },
    "group-complete": {
-    "firstLevel": 73,
-    "lessonLevel": 73
+    "firstLevel": 73
    },
    "merge-too-large": {
-    "firstLevel": 91,
-    "lessonLevel": 94
+    "firstLevel": 91
    },
    "exact-room": {
-    "firstLevel": 61,
-    "lessonLevel": 66
+    "firstLevel": 61
    },
    "enclosed-pair": {
-    "firstLevel": 84,
-    "lessonLevel": 84
+    "firstLevel": 84
    },
    "only-number": {
-    "firstLevel": 68,
-    "lessonLevel": 71
+    "firstLevel": 68
    },
    "must-pass": {
-    "firstLevel": 121,
-    "lessonLevel": 122
+    "firstLevel": 121
    },
    "only-reach": {
-    "firstLevel": 147,
-    "lessonLevel": 186
+    "firstLevel": 147
    },
    "hidden-group": {
-    "firstLevel": 127,
-    "lessonLevel": 127
+    "firstLevel": 127
    },
    "shapes-agree": {
-    "firstLevel": 131,
-    "lessonLevel": 196
+    "firstLevel": 131
    },
    "would-choke": {
-    "firstLevel": 181,
-    "lessonLevel": 190
+    "firstLevel": 181
    },
    "would-strand": {
-    "firstLevel": 194,
-    "lessonLevel": 194
+    "firstLevel": 194
    },
    "knock-on": {
-    "firstLevel": 241,
-    "lessonLevel": 246
+    "firstLevel": 241
    }
   },
   "tutorial": "izbRMdGpVkpOzckpVrKKjs4rzcnRMQKKmcTqwDhgCsQ31jGEcIyBHKg4mDCMja1FNsUYbgQyy1DHGKrTCMgC6zGLBQA=",

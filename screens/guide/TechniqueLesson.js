@@ -12,6 +12,7 @@ import { useRoom } from '../../hooks/useRoom.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
 import { stepSentence, techniqueName } from '../../play/hints/words.js';
 import { lessonIds, techniqueLesson } from '../../play/lessons.js';
+import { useProgress } from '../../stores/index.js';
 
 /** The bare position, then the evidence, and last the whole hint, which the words describe. */
 const framesOf = ({ before: cells, page }) => [
@@ -25,6 +26,18 @@ function About({ type, technique }) {
   return (
     <Passage>
       <Text variant="heading">{t(`${type}:techniques.${technique}.about`)}</Text>
+    </Passage>
+  );
+}
+
+function Spotting({ type, technique }) {
+  const { t } = useTranslation();
+  return (
+    <Passage testID="spot">
+      <Text variant="label" tone="muted">
+        {t('practice:spot')}
+      </Text>
+      <Text>{t(`${type}:techniques.${technique}.spot`)}</Text>
     </Passage>
   );
 }
@@ -46,16 +59,18 @@ function Example({ type, technique }) {
       <Passage testID="example">
         <Paragraph>{stepSentence(t, type, page)}</Paragraph>
       </Passage>
+      <Spotting type={type} technique={technique} />
       <Button kind="link" icon="replay" label={t('guide.replay')} onPress={replay} />
     </LessonLayout>
   );
 }
 
-/** One technique: what it is, and a position where it runs. */
+/** One technique: what it is, a position where it runs, how to spot it, and the way to practise it. */
 export function TechniqueLesson({ type, technique }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useRoom();
+  const isFound = useProgress(({ hasFound }) => hasFound(type, technique));
   const ids = lessonIds(type);
   const place = ids.indexOf(technique);
   const turn = (by) => navigation.setParams({ technique: ids.at((place + by) % ids.length) });
@@ -74,7 +89,17 @@ export function TechniqueLesson({ type, technique }) {
       }
       footer={[
         <Button key="previous" label={t('guide.previous')} onPress={() => turn(-1)} />,
-        <Button key="next" label={t('common.next')} onPress={() => turn(1)} {...FIRST_FOCUS} />,
+        place >= 0 && (
+          <Button
+            key="practise"
+            kind="primary"
+            icon={isFound ? 'check' : undefined}
+            label={t('practice:practise')}
+            onPress={() => navigation.push('Practice', { type, technique })}
+            {...FIRST_FOCUS}
+          />
+        ),
+        <Button key="next" label={t('common.next')} onPress={() => turn(1)} />,
       ]}
     >
       {place >= 0 ? <Example type={type} technique={technique} /> : <About type={type} technique={technique} />}

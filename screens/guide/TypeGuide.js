@@ -7,14 +7,15 @@ import { ControlsHelp } from '../../components/board/ControlsHelp.js';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Sentences } from '../../components/Passage.js';
-import { LinkRow } from '../../components/Row.js';
+import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { Section, SectionTitle } from '../../components/Section.js';
 import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { DIFFICULTIES } from '../../engine/solve.js';
 import { useColumnWidth } from '../../hooks/useColumnWidth.js';
-import { lessonIds, tutorialOf } from '../../play/lessons.js';
-import { typeById } from '../../puzzles/index.js';
+import { tutorialOf } from '../../play/lessons.js';
+import { techniquesOf } from '../../play/practice/positions.js';
+import { useProgress } from '../../stores/index.js';
 import { createStyles, scaled } from '../../theme/index.js';
 
 const TABS = ['rules', 'techniques', 'controls'];
@@ -37,7 +38,7 @@ function Rules({ type }) {
       <Sentences items={t(`${type}:tips`, { returnObjects: true })} />
       <Button
         icon="play-circle-outline"
-        label={t('guide.watchTutorial')}
+        label={t('practice:tutorial.try')}
         onPress={() => navigation.navigate('Tutorial', { type })}
       />
     </>
@@ -47,24 +48,30 @@ function Rules({ type }) {
 function Techniques({ type }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { techniques } = typeById(type);
-  const tierOf = (id) => techniques.find((technique) => technique.id === id)?.tier;
+  const hasFound = useProgress((progress) => progress.hasFound);
   const groups = DIFFICULTIES.map((difficulty, index) => ({
     difficulty,
-    ids: lessonIds(type).filter((id) => tierOf(id) === index + 1),
+    ids: techniquesOf(type).flatMap(({ id, tier }) => (tier === index + 1 ? [id] : [])),
   }));
   return groups
     .filter(({ ids }) => ids.length > 0)
     .map(({ difficulty, ids }) => (
       <Section key={difficulty} title={t(`difficulty.${difficulty}`)}>
         {ids.map((technique) => (
-          <LinkRow
+          <Row
             key={technique}
             testID="technique-row"
             label={t(`${type}:techniques.${technique}.name`)}
             detail={t(`${type}:techniques.${technique}.about`)}
             onPress={() => navigation.push('Guide', { type, technique })}
-          />
+          >
+            {hasFound(type, technique) && (
+              <View testID="found" accessible role="img" aria-label={t('practice:found')}>
+                <Icon name="check-circle" tone="success" />
+              </View>
+            )}
+            <Icon name="chevron-right" tone="muted" />
+          </Row>
         ))}
       </Section>
     ));

@@ -1,13 +1,10 @@
-/** The points, in cells, that a finger passes to make the first real mark of a step. Empty when it makes none. */
-export function gesturePath(input, puzzle, { before, after }) {
-  const spot = after.marks.findIndex((mark, index) => mark !== before.marks[index] && mark !== input.helperMark);
-  if (spot < 0) return [];
-  const { x, y, w, h } = input.placeOfSpot(puzzle, spot, after.marks[spot]);
-  if (w === 0 || h === 0)
-    return [
-      [x, y],
-      [x + w, y + h],
-    ];
-  const first = [x + 0.5, y + 0.5];
-  return w * h === 1 ? [first] : [first, [x + w - 0.5, y + h - 0.5]];
+/** The points, in cells, that a finger passes to make a mark. A helper mark takes a tap. */
+export function gesturePath(input, puzzle, [, spot, mark]) {
+  const { x, y, w, h } = input.placeOfSpot(puzzle, spot, mark);
+  if (mark === input.helperMark || w * h === 1) return [[x + w / 2, y + h / 2]];
+  const inset = w === 0 || h === 0 ? 0 : 0.5;
+  return [
+    [x + inset, y + inset],
+    [x + w - inset, y + h - inset],
+  ];
 }

@@ -44,13 +44,12 @@ async function gatherCandidates(type, run, taken, batchCount) {
   return byTier;
 }
 
-/** For each technique that the levels use, where it first turns up and where it is plainest to see. */
+/** For each technique that the levels use, where it first turns up. */
 function techniqueIndex(type, levels) {
   const index = {};
   for (const { id } of type.techniques) {
-    const using = levels.filter(({ clutter }) => id in clutter);
-    const plainest = cheapest(using, ({ clutter }) => clutter[id]);
-    if (plainest) index[id] = { firstLevel: levels.indexOf(using[0]) + 1, lessonLevel: levels.indexOf(plainest) + 1 };
+    const firstLevel = levels.findIndex(({ clutter }) => id in clutter) + 1;
+    if (firstLevel > 0) index[id] = { firstLevel };
   }
   return index;
 }

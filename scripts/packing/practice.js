@@ -1,10 +1,9 @@
 import { cheapest, sum, times } from '../../engine/lists.js';
 import { DIFFICULTIES } from '../../engine/solve.js';
-import { blankCells } from '../../play/game.js';
 import { plainestWayAt } from '../../play/practice/exercise.js';
-import { withFacts, withNotesFor } from '../../play/practice/moments.js';
+import { momentsOf } from '../../play/practice/moments.js';
 import { positionCount, positionOf, POSITIONS_A_TECHNIQUE, techniquesOf } from '../../play/practice/positions.js';
-import { boardOf, generate, SizeError } from '../../puzzles/common/puzzle.js';
+import { generate, SizeError } from '../../puzzles/common/puzzle.js';
 import { dailiesOfType, levelsOf } from './bundled.js';
 import { fingerprintOf } from './fingerprint.js';
 
@@ -30,21 +29,15 @@ function clutterOf(position) {
 }
 
 /** Solves a puzzle, and gives its plainest position for each of the `wanted` techniques that it needs. */
-function harvest(type, puzzle, wanted) {
-  const board = boardOf(type, puzzle);
+function harvest(puzzle, wanted) {
   const found = new Map();
   const tries = {};
-  let cells = blankCells(puzzle);
-  while (board.open > 0 && board.stages.some((stage) => stage.next(board))) {
-    const technique = board.technique.id;
-    const facts = times(board.pendingCount, (i) => [board.pendingSlots[i], board.pendingMasks[i]]);
-    if (wanted.includes(technique) && (tries[technique] = (tries[technique] ?? 0) + 1) <= MOST_TRIES_A_PUZZLE) {
-      const position = { technique, puzzle, cells: withNotesFor(cells, board, facts) };
-      const clutter = clutterOf(position) ?? Infinity;
-      if (clutter < (found.get(technique)?.clutter ?? Infinity)) found.set(technique, { ...position, clutter });
-    }
-    cells = withFacts(cells, board, facts);
-    board.applyPending();
+  for (const { technique, cells } of momentsOf(puzzle)) {
+    tries[technique] = (tries[technique] ?? 0) + 1;
+    if (!wanted.includes(technique) || tries[technique] > MOST_TRIES_A_PUZZLE) continue;
+    const position = { technique, puzzle, cells: cells() };
+    const clutter = clutterOf(position) ?? Infinity;
+    if (clutter < (found.get(technique)?.clutter ?? Infinity)) found.set(technique, { ...position, clutter });
   }
   return [...found.values()];
 }
@@ -110,7 +103,7 @@ export function buildPractice(type, { rounds, afresh }) {
     for (const tier of new Set(wanted.flatMap(({ technique }) => tiersOf(technique)))) {
       const open = lacking.filter((list) => list.technique.tier === tier || ids.includes(list.technique.id));
       const sought = open.map(({ technique }) => technique.id);
-      for (const position of roundOf(type, tier, round).filter(isNew).flatMap((one) => harvest(type, one, sought))) {
+      for (const position of roundOf(type, tier, round).filter(isNew).flatMap((one) => harvest(one, sought))) {
         open[sought.indexOf(position.technique)].pool.push(position);
       }
     }

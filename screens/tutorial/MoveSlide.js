@@ -1,0 +1,106 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { announce } from '../../components/announce';
+import { takeFocus } from '../../components/board/takeFocus.js';
+import { IconButton } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
+import { Text } from '../../components/Text.js';
+import { useReducedMotion } from '../../hooks/useReducedMotion.js';
+import { useTimeline } from '../../hooks/useTimeline.js';
+import { wordsOf } from '../../play/hints/reading.js';
+import { optionalMarksIn } from '../../play/lessons.js';
+import { showEvidence, showPage, showTargets } from '../../play/practice/pointers.js';
+import { useOverlay, useScratchSession, useVerdict } from '../practice/scratch.js';
+import { Prompt, ScratchBoard } from '../practice/ScratchBoard.js';
+import { Palette } from '../Puzzle/Palette.js';
+import { gestureMs } from './gestureAnimation.js';
+import { GestureCue } from './GestureCue.js';
+import { gesturePath } from './gesturePath.js';
+import { useLottieView } from './lottie';
+
+// A wrong move is taken back after this long, so that the board is ready for another try.
+const WRONG_MS = 1500;
+
+/** The evidence, then the move with a finger making it, and last the places left for the player. */
+function framesOf({ input }, { game, reading, moves }) {
+  const [page] = reading.hint.pages;
+  const path = gesturePath(input, game.puzzle, moves[0]);
+  return [
+    { overlay: showEvidence(page), ms: 700 },
+    { overlay: showPage(page), path, ms: gestureMs(path) + 1200 },
+    { overlay: showTargets(page) },
+  ];
+}
+
+function takeAllBack(session) {
+  session.getState().game.undoStack.forEach(() => session.undo());
+}
+
+function gestureOf(t, { input }, [[, , mark]], keyed) {
+  if (mark !== input.helperMark) return t(keyed ? 'tutorial.byKeys' : `app:tutorial.gestures.${input.style}`);
+  const helper = t(`puzzle:palette.${input.markNames[mark]}`);
+  return t(keyed ? 'tutorial.helperByKeys' : 'tutorial.helperGesture', { helper });
+}
+
+/** One move of the tutorial: shown, and then the player's to make. `buttons(nextRef)` lead on whether or not they do. */
+export function MoveSlide({ exercise, header, buttons, onLeave }) {
+  const { t } = useTranslation('practice');
+  const LottieView = useLottieView();
+  const reducedMotion = useReducedMotion();
+  const session = useScratchSession(exercise.game);
+  const verdict = useVerdict(session, exercise);
+  const keyed = useStore(session, (state) => state.keyed);
+  const view = useMemo(() => session.getState().view, [session]);
+  const frames = useMemo(() => framesOf(view.type, exercise), [view, exercise]);
+  const [index, replay] = useTimeline(frames);
+  const hasMoved = useStore(session, ({ game }) => game.undoStack.length > 0);
+  const { overlay, path } = hasMoved ? frames.at(-1) : frames[index];
+  const { text, spoken } = wordsOf(t, view, exercise.reading);
+  const { kind, isWhole } = verdict;
+  const nextRef = useRef(null);
+
+  useOverlay(session, overlay);
+  useEffect(() => void announce(spoken), [spoken]);
+  useEffect(() => {
+    if (kind !== 'wrong') return undefined;
+    const timer = setTimeout(() => takeAllBack(session), WRONG_MS);
+    return () => clearTimeout(timer);
+  }, [kind, session]);
+  useEffect(() => {
+    if (!isWhole || !session.getState().keyed) return;
+    session.setState({ inGrid: false });
+    takeFocus(nextRef.current);
+  }, [isWhole, session]);
+
+  function showAgain() {
+    takeAllBack(session);
+    replay();
+  }
+
+  const gesture = gestureOf(t, view.type, exercise.moves, keyed);
+  const said = kind === 'open' ? 'yourTurn' : kind === 'found' && !isWhole ? 'foundPart' : kind;
+  const cue = (frame) => path && LottieView && !reducedMotion && <GestureCue {...{ LottieView, frame, path }} />;
+  return (
+    <ScratchBoard
+      testID="tutorial"
+      session={session}
+      commands={{ undo: () => session.undo(), hint: showAgain, leave: onLeave }}
+      header={{ ...header, right: <IconButton icon="replay" label={t('app:guide.replay')} onPress={showAgain} /> }}
+      prompt={<Prompt kind={kind} text={t(`tutorial.${said}`, { gesture })} />}
+      onBoard={cue}
+      toolsRef={nextRef}
+    >
+      <Text testID="tutorial-text" variant="small">
+        {text}
+      </Text>
+      {optionalMarksIn(view, exercise).map((name) => (
+        <Text key={name} variant="tag" weight="regular" tone="muted">
+          {t(`tutorial.marks.${name}`)}
+        </Text>
+      ))}
+      <Palette session={session} />
+      <ButtonRow>{buttons(nextRef)}</ButtonRow>
+    </ScratchBoard>
+  );
+}
