@@ -173,8 +173,8 @@ function pickNumber(mark) {
   return mark < 10 ? ones : [...ones, ...tens];
 }
 
-/** The actions that solve a blank game from `cursor`. Unless `types`, they are only the D-pad, Select and Back. */
-function actionsToSolve(game, cursor, types) {
+/** The actions that make `moves` on blank spots, from `cursor`. Unless `types`, they are only the D-pad, Select and Back. */
+function actionsToPlay(game, cursor, types, moves = movesToSolve(game)) {
   const view = viewOf(game.puzzle, game.cells);
   const { grid, offset } = styleOf(view).nodes(view);
   let at = grid.placeOf(cursor);
@@ -202,15 +202,19 @@ function actionsToSolve(game, cursor, types) {
     rectangles: ({ x, y, w, h }) => [...goTo(x, y), 'select', ...goTo(x + w - 1, y + h - 1), 'select'],
   };
   const { style, placeOfSpot } = view.type.input;
-  return movesToSolve(game).flatMap(([spot, mark]) => ways[style](placeOfSpot(game.puzzle, spot, mark), mark));
+  return moves.flatMap(([spot, mark]) => ways[style](placeOfSpot(game.puzzle, spot, mark), mark));
 }
 
 const cursorOn = async (page) => Number(await page.getByRole('grid').getAttribute('data-cursor'));
 
-export async function solveByKeyboard(page) {
-  for (const action of actionsToSolve(await gameOn(page), await cursorOn(page), true)) {
+export async function playByKeyboard(page, game, moves) {
+  for (const action of actionsToPlay(game, await cursorOn(page), true, moves)) {
     await page.keyboard.press(ACTIONS[action].keys[0]);
   }
+}
+
+export async function solveByKeyboard(page) {
+  await playByKeyboard(page, await gameOn(page));
   await page.getByTestId('result').waitFor();
 }
 
@@ -242,6 +246,6 @@ export async function connectGamepad(page) {
 }
 
 export async function solveByGamepad(page, press) {
-  await press(...actionsToSolve(await gameOn(page), await cursorOn(page), false));
+  await press(...actionsToPlay(await gameOn(page), await cursorOn(page), false));
   await page.getByTestId('result').waitFor();
 }

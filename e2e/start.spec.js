@@ -1,4 +1,5 @@
 import { LADDERS } from '../puzzles/packed/ladders.js';
+import { PRACTICE } from '../puzzles/packed/practice.js';
 import { button, expect, launch, test } from './fixtures.js';
 
 test('the exported app plays from a folder of a static server', async ({ page, baseURL }) => {
@@ -34,7 +35,7 @@ test('Home needs no gestures, animations or packed puzzles from the first script
   const later = page.waitForResponse(/\/later-\w+\.js$/);
   await launch(page);
   const [firstText, laterText] = await Promise.all([first, later].map(async (response) => (await response).text()));
-  const signs = ['[Reanimated]', '[react-native-gesture-handler]', LADDERS.sudoku.tutorial.slice(0, 40)];
+  const signs = ['[Reanimated]', '[react-native-gesture-handler]', ...[LADDERS.sudoku.tutorial, PRACTICE.sudoku].map((block) => block.slice(0, 40))];
   expect(signs.filter((sign) => firstText.includes(sign))).toEqual([]);
   expect(signs.filter((sign) => laterText.includes(sign))).toEqual(signs);
 });

@@ -36,6 +36,9 @@ export async function tour(page, look, chosen = {}) {
   await look('techniques');
   await page.getByTestId('technique-row').first().click();
   await at('technique');
+  await press('practice:practise');
+  await at('practice');
+  await back();
   await back();
   await back();
   await press('ladder.play', { level: 1 });
@@ -57,6 +60,9 @@ export async function tour(page, look, chosen = {}) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await solveByTouch(page);
   await look('result');
+  await press('practice:keySteps.title');
+  await at('key-steps');
+  await back();
   await page.getByTestId('result').getByRole('button').last().click();
   await page.getByTestId('hint').waitFor();
 

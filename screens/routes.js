@@ -7,7 +7,19 @@ import { useTheme } from '../theme/index.js';
 import { HomeScreen } from './home/HomeScreen.js';
 import { useLater } from './useLater';
 
-const LATER = ['Puzzle', 'Tutorial', 'Guide', 'Practice', 'KeySteps', 'Ladder', 'Settings', 'Store', 'LimitReached', 'Devices', 'GameCenter'];
+const LATER = [
+  'Puzzle',
+  'Tutorial',
+  'Guide',
+  'Practice',
+  'KeySteps',
+  'Ladder',
+  'Settings',
+  'Store',
+  'LimitReached',
+  'Devices',
+  'GameCenter',
+];
 
 function Arriving({ failed, onRetry, onBack }) {
   const { t } = useTranslation();

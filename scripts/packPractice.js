@@ -8,7 +8,9 @@ import { buildPractice } from './packing/practice.js';
 import { savePacked } from './packing/save.js';
 
 program
-  .description('Packs the positions of the lessons and of practice. It keeps those that are still valid, and adds what is missing.')
+  .description(
+    'Packs the positions of the lessons and of practice. It keeps those that are still valid, and adds what is missing.',
+  )
   .addArgument(new Argument('[types...]', 'the types to pack, or all').choices(TYPE_IDS))
   .option('--afresh', 'keep none of the positions')
   .option('--rounds <count>', 'give up after this many puzzles of each size and difficulty', Number, 300)

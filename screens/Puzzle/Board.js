@@ -70,13 +70,14 @@ function Cover({ session }) {
   );
 }
 
-/** The board in play, or a cover in its place while paused. */
-export function Board({ session, frame }) {
+/** The board in play, or a cover in its place while paused. Children lie over it. */
+export function Board({ session, frame, children }) {
   const paused = useStore(session, (state) => state.paused);
   const { store: zoomStore, touches } = useZoom(session, frame);
   return (
     <View style={{ width: frame.width, height: frame.height }}>
       {paused ? <Cover session={session} /> : <LiveBoard {...{ session, frame, zoomStore, touches }} />}
+      {children}
     </View>
   );
 }

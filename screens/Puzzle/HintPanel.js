@@ -41,14 +41,14 @@ function Heading({ name, onLearn }) {
 
 const Action = (props) => <Button maxScale={MOST_FRAME_SCALE} style={styles.button} {...props} />;
 
-function Buttons({ session, reading }) {
+function Buttons({ session, reading, applyLabel }) {
   const { t } = useTranslation('puzzle');
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const { hint, page, part } = reading;
   const [previous, next] = [-1, 1].map((steps) => stopAfter(reading, steps));
   const apply = {
     testID: 'apply',
-    label: t(hint.wrong ? (hint.wrong.layer === NOTES ? 'hint.putBack' : 'hint.remove') : 'hint.apply'),
+    label: applyLabel ?? t(hint.wrong ? (hint.wrong.layer === NOTES ? 'hint.putBack' : 'hint.remove') : 'hint.apply'),
     onPress: () => session.applyHint(),
   };
   const onward = next && {
@@ -73,7 +73,7 @@ function Buttons({ session, reading }) {
 }
 
 /** The open hint: its technique, why the move is forced, where, and what to do with it. */
-export function HintPanel({ session, commands }) {
+export function HintPanel({ session, commands, applyLabel }) {
   const { t } = useTranslation('puzzle');
   const { board } = useTheme();
   const reading = useStore(session, (state) => state.reading);
@@ -128,7 +128,7 @@ export function HintPanel({ session, commands }) {
           </Touchable>
         )}
       </ScrollView>
-      <Buttons session={session} reading={reading} />
+      <Buttons {...{ session, reading, applyLabel }} />
     </>
   );
 }

@@ -146,7 +146,7 @@ function Wide({ puzzle, header, status, board, controls, hint, room }) {
 }
 
 /** Places the parts of the screen: the controls under the board, or beside it in a wide window. `board` takes the Frame. */
-export function Layout({ onTouch, children, ...parts }) {
+export function Layout({ testID = 'puzzle', onTouch, children, ...parts }) {
   const room = useRoom();
   const Arrangement = room.isWide ? Wide : Tall;
   const noticeTouch = () => {
@@ -154,7 +154,7 @@ export function Layout({ onTouch, children, ...parts }) {
     return false;
   };
   return (
-    <Page testID="puzzle" onStartShouldSetResponderCapture={noticeTouch}>
+    <Page testID={testID} onStartShouldSetResponderCapture={noticeTouch}>
       <TouchArea>
         <Arrangement {...parts} room={room} />
       </TouchArea>

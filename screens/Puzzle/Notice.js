@@ -23,8 +23,15 @@ function noticeOfLevel(t, { source, type, level }, commands) {
   return { testID: 'new-technique', icon: 'school-outline', link, onPress: () => commands.learn(techniques[0]) };
 }
 
+const noticeOfReplay = (t, commands) => ({
+  testID: 'key-steps-again',
+  icon: 'key-outline',
+  link: t('practice:keySteps.again'),
+  onPress: commands.keySteps,
+});
+
 /**
- * That no hints are left, or else what is new in this level. It lies `underTools`, or `inStrip` where a pad in a short
+ * The key steps of a puzzle solved before, that no hints are left, or else what is new in this level. It lies `underTools`, or `inStrip` where a pad in a short
  * window leaves it no room but the board's.
  */
 export function useNotice(session, commands, params) {
@@ -33,10 +40,11 @@ export function useNotice(session, commands, params) {
   const canReread = useStore(session, ({ game }) => hasCredit(game));
   const isCrowded = useRoom().isShort && styleOf(session.getState().view).selects;
   const toStore = { icon: 'storefront-outline', link: t('hint.store'), onPress: commands.store };
-  const notice =
+  const ofPlay =
     isEmpty && !canReread
       ? { testID: 'no-hints', text: t('hint.empty'), ...toStore }
       : noticeOfLevel(t, params, commands);
+  const notice = session.getState().game.replay ? noticeOfReplay(t, commands) : ofPlay;
   return isCrowded ? { inStrip: notice } : { underTools: notice };
 }
 

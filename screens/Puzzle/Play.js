@@ -27,7 +27,7 @@ function onAppState(listener) {
 }
 const isAppInFront = () => !['background', 'inactive'].includes(AppState.currentState);
 
-function Keys({ session }) {
+export function Keys({ session }) {
   return <DeviceKeys capturing={useStore(session, ({ inGrid, result }) => inGrid && !result)} />;
 }
 
@@ -39,7 +39,7 @@ function ScreenKeptAwake() {
 }
 
 /** The puzzle's opening, the pause and each page of a hint put other controls under the finger. A move that closes a hint does not. */
-function Scenes({ session }) {
+export function Scenes({ session }) {
   const reading = useStore(session, (state) => state.reading);
   useArrivalGuard();
   useTapGuard(useStore(session, ({ paused }) => paused));

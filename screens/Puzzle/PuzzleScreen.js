@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/Button.js';
-import { isFocusVisible } from '../../components/focus';
+import { cameByKeys } from '../../components/focus/cameByKeys.js';
 import { Header } from '../../components/Header.js';
 import { Message } from '../../components/Message.js';
 import { Page } from '../../components/Screen.js';
@@ -19,8 +19,6 @@ import { createSession } from './session.js';
 
 // A puzzle that opens faster than this shows no spinner.
 const PATIENCE_MS = 250;
-
-const cameByKeys = () => (Platform.OS === 'web' ? isFocusVisible() : Platform.isTV);
 
 function Waiting({ type }) {
   const { t } = useTranslation('puzzle');

@@ -8,7 +8,7 @@ import { selectedCells } from '../../play/input/styles/pad.js';
 import { sketchOfTry, viewBeforeTry } from '../../play/input/tryPicture.js';
 import { isTrying } from '../../play/trial.js';
 
-const DRAWN = ['view', 'draft', 'mistakes', 'hand', 'keyed', 'inGrid', 'reading', 'result'];
+const DRAWN = ['view', 'draft', 'mistakes', 'hand', 'keyed', 'inGrid', 'reading', 'result', 'overlay'];
 
 function drawHand(sketch, { view, draft, mistakes, hand, keyed, inGrid }) {
   const { selects, isStraight } = styleOf(view, hand);
@@ -53,7 +53,10 @@ export function createPicture(frame) {
     const shown = draft?.view ?? view;
     const sketch = reading ? plainSketch(viewBeforeTry(shown)) : sketchInPlay(shown);
     if (reading) drawPage(sketch, viewBeforeTry(shown), reading.hint.pages[reading.page], reading.part);
-    else drawHand(sketch, state);
+    else {
+      state.overlay?.(sketch, shown);
+      drawHand(sketch, state);
+    }
     return sketch;
   }
 

@@ -22,6 +22,7 @@ import { createStrokes } from './strokes.js';
  * @property {boolean} keyed Keys were used last, so the cursor shows.
  * @property {boolean} inGrid Directions move the cursor, and not the focus between controls.
  * @property {{hint: object, page: number, part?: number} | null} reading The open hint.
+ * @property {(sketch, view) => void} [overlay] What practice points at, while the board stays in play.
  * @property {object | null} nudge The nudge that glows.
  * @property {object | null} tip The last nudge, whose message stays until the board changes. Once `isNamed`, it says what to look for.
  * @property {number} clockMs

@@ -39,6 +39,7 @@ export function useCommands(session, params) {
       },
       store: () => navigation.navigate('Store'),
       learn: (technique) => navigation.navigate('Guide', { type, technique }),
+      keySteps: () => navigation.navigate('KeySteps', { puzzle: session.getState().game.puzzle }),
       hasNext: () => nextParams() !== null,
       next: () => (nextParams() ? navigation.replace('Puzzle', nextParams()) : navigation.goBack()),
     };

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { ladderPuzzle } from '../../play/bundled.js';
 import { lessonIds } from '../../play/lessons.js';
 import { TYPES } from '../../puzzles/index.js';
 import { loadStores, useProgress, useSettings } from '../../stores/index.js';
@@ -26,6 +27,8 @@ const SCREENS = {
   Ladder: [{ type: 'slant' }, 'Play level 1'],
   Tutorial: [{ type: 'slant' }, /^Step 1 of/],
   Guide: [{ type: 'slant' }, 'Tips'],
+  Practice: [{ type: 'slant', technique: 'diamond' }, 'Show me'],
+  KeySteps: [{ puzzle: ladderPuzzle('slant', 1) }, 'Next key step'],
   Puzzle: [{ source: 'ladder', type: 'slant', level: 1 }, 'Undo'],
   Settings: [undefined, 'Left-handed layout'],
   Store: [undefined, 'Buy for $0.99'],

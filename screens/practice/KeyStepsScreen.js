@@ -40,7 +40,10 @@ function Steps({ puzzle, steps, navigation }) {
   return (
     <ScratchBoard
       testID="key-steps"
-      header={{ title: t(`${type}:name`), subtitle: t('keySteps.subtitle', { number: index + 1, total: steps.length }) }}
+      header={{
+        title: t(`${type}:name`),
+        subtitle: t('keySteps.subtitle', { number: index + 1, total: steps.length }),
+      }}
       prompt={<Prompt text={t('keySteps.about')} />}
       applyLabel={t(isLast ? 'app:common.done' : 'keySteps.next')}
       {...{ session, commands, toolsRef }}

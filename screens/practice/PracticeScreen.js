@@ -14,7 +14,7 @@ import { placeRound } from '../../puzzles/common/places.js';
 import { useProgress } from '../../stores/index.js';
 import { Palette } from '../Puzzle/Palette.js';
 import { Remarks } from '../Puzzle/Remarks.js';
-import { Tool, ToolRow } from '../Puzzle/Tool.js';
+import { Tool, TOOL_ICONS, ToolRow } from '../Puzzle/Tool.js';
 import { useMainFocus } from '../Puzzle/useMainFocus.js';
 import { openReading, useOverlay, useScratchSession, useVerdict } from './scratch.js';
 import { Prompt, ScratchBoard } from './ScratchBoard.js';
@@ -38,14 +38,20 @@ function taskOf(t, { input }, [[layer]]) {
 
 function Tools({ session, commands, toolsRef, helpLabel }) {
   const { t } = useTranslation('practice');
+  const { pencils } = session.getState().view.type.input;
   const canUndo = useStore(session, ({ game }) => game.undoStack.length > 0);
-  const undo = <Tool testID="undo" icon="undo" label={t('puzzle:tools.undo')} disabled={!canUndo} onPress={commands.undo} />;
+  const undo = (
+    <Tool testID="undo" icon="undo" label={t('puzzle:tools.undo')} disabled={!canUndo} onPress={commands.undo} />
+  );
   return (
     <>
       {session.getState().view.type.look.remark && <Remarks session={session} />}
       <Palette session={session} />
       <ToolRow end={undo}>
         <Tool ref={toolsRef} icon="book-open-variant" label={t('lesson')} onPress={commands.guide} />
+        {pencils.includes('claims') && (
+          <Tool icon={TOOL_ICONS.claims} label={t('tools:names.claims')} onPress={() => session.press('pencil')} />
+        )}
         <Tool testID="show-me" icon="lightbulb-outline" label={helpLabel} onPress={commands.hint} />
       </ToolRow>
     </>
@@ -134,7 +140,12 @@ function Position({ type, technique, number, total, navigation }) {
   };
   const parts = { session, commands, toolsRef };
   return (
-    <ScratchBoard testID="practice" header={header} prompt={<Prompt kind={verdict.kind} {...wordsOfPrompt()} />} {...parts}>
+    <ScratchBoard
+      testID="practice"
+      header={header}
+      prompt={<Prompt kind={verdict.kind} {...wordsOfPrompt()} />}
+      {...parts}
+    >
       {found ? (
         <Found {...parts} isLast={isLast} about={t(`${type}:techniques.${technique}.about`)} />
       ) : (

@@ -24,7 +24,8 @@ const LOOKS = { found: { icon: 'check-circle', tone: 'success' }, wrong: { icon:
 /** What to do, or how the last move went, by its verdict's `kind`. Its height is kept, so that the board never shifts. */
 export function Prompt({ kind, text, spoken = text }) {
   const { icon, tone } = LOOKS[kind] ?? {};
-  const minHeight = PROMPT_LINES * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_PROMPT_SCALE) + scaled(6);
+  const minHeight =
+    PROMPT_LINES * scaled(TEXT_STYLES.tag.line) * Math.min(useTextScale(), MOST_PROMPT_SCALE) + scaled(6);
   useEffect(() => void announce(spoken), [spoken]);
   return (
     <Card style={[styles.prompt, { minHeight }]}>
@@ -67,6 +68,13 @@ export function ScratchBoard({ session, commands, header, prompt, onBoard, tools
 }
 
 const styles = createStyles({
-  prompt: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: 2, paddingHorizontal: 10 },
+  prompt: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: 2,
+    paddingHorizontal: 10,
+  },
   words: { flexShrink: 1 },
 });

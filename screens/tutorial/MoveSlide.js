@@ -29,7 +29,7 @@ function framesOf({ input }, { game, reading, moves }) {
   return [
     { overlay: showEvidence(page), ms: 700 },
     { overlay: showPage(page), path, ms: gestureMs(path) + 1200 },
-    { overlay: showTargets(page) },
+    { overlay: showTargets(page), path },
   ];
 }
 
@@ -80,7 +80,7 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
 
   const gesture = gestureOf(t, view.type, exercise.moves, keyed);
   const said = kind === 'open' ? 'yourTurn' : kind === 'found' && !isWhole ? 'foundPart' : kind;
-  const cue = (frame) => path && LottieView && !reducedMotion && <GestureCue {...{ LottieView, frame, path }} />;
+  const cue = (frame) => path && !hasMoved && LottieView && !reducedMotion && <GestureCue {...{ LottieView, frame, path }} />;
   return (
     <ScratchBoard
       testID="tutorial"

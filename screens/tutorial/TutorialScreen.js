@@ -74,7 +74,12 @@ export function TutorialScreen({ navigation, route }) {
   const buttons = (nextRef) => [
     !isLast && <Button key="skip" label={t('tutorial.skip')} onPress={finish} />,
     <View key="turn" style={styles.turn}>
-      <IconButton icon="chevron-left" label={t('guide.previous')} disabled={step === 0} onPress={() => setStep(step - 1)} />
+      <IconButton
+        icon="chevron-left"
+        label={t('guide.previous')}
+        disabled={step === 0}
+        onPress={() => setStep(step - 1)}
+      />
       <Button
         ref={nextRef}
         kind="primary"

@@ -25,20 +25,22 @@ describe.each(TYPES)('$id', (type) => {
   });
 
   test('the tutorial plays a tiny puzzle', () => {
-    const { puzzle, steps, solved } = tutorialOf(type.id);
-    expect(steps.length).toBeGreaterThanOrEqual(2);
+    const { puzzle, exercises, solved } = tutorialOf(type.id);
+    // With the rules and the ending, that makes at most six steps.
+    expect([2, 3, 4]).toContain(exercises.length);
     expect(isWon(puzzle, solved.marks)).toBe(true);
     expect(puzzle.width * puzzle.height).toBeLessThanOrEqual(36);
   });
 });
 
-test('the Ladders teach at least 150 named techniques', () => {
+test('the guide teaches at least 150 named techniques', () => {
   expect(sum(TYPES.map(({ id }) => lessonIds(id).length))).toBeGreaterThanOrEqual(150);
 });
 
 test.each([
   ['ladders.js', 600_000],
   ['dailies.js', 700_000],
+  ['practice.js', 300_000],
 ])('%s is at most %d bytes', (file, limit) => {
   expect(statSync(new URL(`../../puzzles/packed/${file}`, import.meta.url)).size).toBeLessThanOrEqual(limit);
 });

@@ -8,7 +8,7 @@ import { LEVELS_PER_DIFFICULTY } from '../../play/ladder.js';
  * @property {number} score
  * @property {string} shape The same for puzzles whose solutions look alike.
  * @property {boolean} [isSpare] One of the many small puzzles that widen the choice for the first levels.
- * @property {Record<string, number>} clutter For each technique that it needs, how much there is to see at its first use.
+ * @property {string[]} needs Its techniques.
  */
 
 const BEAM_WIDTH = 150;
@@ -49,7 +49,7 @@ function repeatsShape(course, { shape }) {
 }
 
 function extend(course, candidate, due) {
-  const needed = Object.keys(candidate.clutter);
+  const needed = candidate.needs;
   const fresh = needed.filter((id) => !course.known.includes(id));
   const known = fresh.length > 0 ? [...course.known, ...fresh].sort() : course.known;
   const practising = course.sinceNew < PRACTICE_LEVELS;
@@ -71,14 +71,14 @@ function extend(course, candidate, due) {
  * levels to practise it, seldom shrinks the board or repeats a solution, and uses every technique that the candidates do.
  */
 export function chooseCourse(candidatesByTier) {
-  const usesOf = (id) => candidatesByTier.flat().filter(({ clutter }) => id in clutter).length;
-  const all = [...new Set(candidatesByTier.flat().flatMap(({ clutter }) => Object.keys(clutter)))];
+  const usesOf = (id) => candidatesByTier.flat().filter(({ needs }) => needs.includes(id)).length;
+  const all = [...new Set(candidatesByTier.flat().flatMap(({ needs }) => needs))];
   const rare = all.filter((id) => usesOf(id) < 10);
   const shelves = candidatesByTier.flatMap((candidates) =>
-    shelvesOf(candidates, ({ clutter }) => rare.some((id) => id in clutter)),
+    shelvesOf(candidates, ({ needs }) => rare.some((id) => needs.includes(id))),
   );
   const shelvesWith = (id) =>
-    shelves.flatMap((shelf, level) => (shelf.some(({ clutter }) => id in clutter) ? [level] : []));
+    shelves.flatMap((shelf, level) => (shelf.some(({ needs }) => needs.includes(id)) ? [level] : []));
   const spans = all.map((id) => ({ id, first: shelvesWith(id)[0], last: shelvesWith(id).pop() }));
 
   let beam = [{ previous: null, last: null, known: [], newest: [], sinceNew: PRACTICE_LEVELS, cost: 0 }];

@@ -29,17 +29,17 @@ async function gatherCandidates(type, run, taken, batchCount) {
   const regular = new Set(easy.map(({ digest }) => digest));
   // Of those that count as copies, the one with the fewest techniques stays.
   const gentlestFirst = [...easy, ...spares.flat()]
-    .sort((a, b) => Object.keys(a.clutter).length - Object.keys(b.clutter).length)
+    .sort((a, b) => a.needs.length - b.needs.length)
     .map((candidate) => ({ ...candidate, isSpare: !regular.has(candidate.digest) }));
   const byTier = [gentlestFirst, ...harder].map((ofTier) => ofTier.filter(isUsable));
 
   const unmet = () =>
-    type.techniques.filter(({ id }) => byTier.flat().filter(({ clutter }) => id in clutter).length < 3);
+    type.techniques.filter(({ id }) => byTier.flat().filter(({ needs }) => needs.includes(id)).length < 3);
   for (let extra = 0; extra < (batchCount * batchCount) / 2 && unmet().length > 0; extra++) {
     const wanted = unmet();
     const { tier } = wanted[extra % wanted.length];
     const more = await batch(DIFFICULTIES[tier - 1], batchCount + extra);
-    byTier[tier - 1].push(...more.filter(({ clutter }) => wanted.some(({ id }) => id in clutter)).filter(isUsable));
+    byTier[tier - 1].push(...more.filter(({ needs }) => wanted.some(({ id }) => needs.includes(id))).filter(isUsable));
   }
   return byTier;
 }
@@ -48,7 +48,7 @@ async function gatherCandidates(type, run, taken, batchCount) {
 function techniqueIndex(type, levels) {
   const index = {};
   for (const { id } of type.techniques) {
-    const firstLevel = levels.findIndex(({ clutter }) => id in clutter) + 1;
+    const firstLevel = levels.findIndex(({ needs }) => needs.includes(id)) + 1;
     if (firstLevel > 0) index[id] = { firstLevel };
   }
   return index;

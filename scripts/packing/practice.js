@@ -88,7 +88,9 @@ export function buildPractice(type, { rounds, afresh }) {
   }));
   const lacking = lists.filter(({ kept }) => kept.length < POSITIONS_A_TECHNIQUE);
   const others = lacking.length > 0 ? [...levelsOf(type.id), ...dailiesOfType(type.id)] : [];
-  const taken = new Set([...others, ...lacking.flatMap(({ kept }) => kept.map((one) => one.puzzle))].map(fingerprintOf));
+  const taken = new Set(
+    [...others, ...lacking.flatMap(({ kept }) => kept.map((one) => one.puzzle))].map(fingerprintOf),
+  );
   const isNew = (puzzle) => !taken.has(fingerprintOf(puzzle)) && taken.add(fingerprintOf(puzzle));
 
   for (let round = 0; round < rounds; round++) {
@@ -103,7 +105,9 @@ export function buildPractice(type, { rounds, afresh }) {
     for (const tier of new Set(wanted.flatMap(({ technique }) => tiersOf(technique)))) {
       const open = lacking.filter((list) => list.technique.tier === tier || ids.includes(list.technique.id));
       const sought = open.map(({ technique }) => technique.id);
-      for (const position of roundOf(type, tier, round).filter(isNew).flatMap((one) => harvest(one, sought))) {
+      for (const position of roundOf(type, tier, round)
+        .filter(isNew)
+        .flatMap((one) => harvest(one, sought))) {
         open[sought.indexOf(position.technique)].pool.push(position);
       }
     }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { grade } from '../../engine/grade.js';
+import { unique } from '../../engine/lists.js';
 import { tierOf } from '../../engine/solve.js';
 import { dailyInSlices } from '../../play/daily.js';
 import { seedOfCandidate } from '../../play/bundled.js';
@@ -18,12 +19,9 @@ export const dailiesOf = (date) => [1, 2, 3, 4, 5].map((slot) => finish(dailyInS
 function candidateOf(type, difficulty, size, number) {
   const puzzle = generate(type, { difficulty, seed: seedOfCandidate(number), size, plain: true });
   const { score, steps } = grade(boardOf(type, puzzle));
-  const clutter = {};
-  for (const { technique, premises, clues, conclusions } of steps) {
-    clutter[technique] ??= puzzle.width * puzzle.height + 2 * (premises.length + clues.length) + conclusions.length;
-  }
+  const needs = unique(steps.map(({ technique }) => technique));
   const shape = hashOf(type.generator.shapeOf?.(boardOf(type, puzzle)) ?? shapeOf(puzzle));
-  return { number, puzzle, score, clutter, shape, digest: digestOf(puzzle) };
+  return { number, puzzle, score, needs, shape, digest: digestOf(puzzle) };
 }
 
 /** @returns {import('./course.js').Candidate[]} The numbers take the tier's first `sizeCount` sizes in turn. A seed that finds no puzzle is passed over. */

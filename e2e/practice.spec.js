@@ -1,0 +1,124 @@
+import { translator } from '../cli/translator.js';
+import { MARKS } from '../play/game.js';
+import { tutorialOf } from '../play/lessons.js';
+import { exerciseOf } from '../play/practice/exercise.js';
+import { positionOf, techniquesOf } from '../play/practice/positions.js';
+import { openLevel, playByKeyboard, playByTouch, solveByTouch, TUTORIALS_SEEN, untilSettled } from './board.js';
+import { button, expect, launch, seed, solvedLevels, test } from './fixtures.js';
+
+const t = translator('en');
+const prompt = (page) => page.getByTestId('prompt');
+const back = (page) => button(page, 'Back').last().tap();
+const savedKeys = (page) => page.evaluate(() => Object.keys(localStorage).filter((key) => /^(game|progress)\//.test(key)));
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+async function openPractice(page, type, technique) {
+  await launch(page);
+  await page.getByRole('tab', { name: 'Ladders' }).tap();
+  await page.getByTestId(`ladder-${type}`).tap();
+  await button(page, 'How to play').tap();
+  await page.getByRole('tab', { name: 'Techniques' }).tap();
+  const row = techniquesOf(type).findIndex(({ id }) => id === technique);
+  await page.getByTestId('technique-row').nth(row).tap();
+  await expect(page.getByTestId('spot')).toContainText(t(`${type}:techniques.${technique}.spot`));
+  await button(page, 'Practise').tap();
+  await page.getByRole('grid').waitFor();
+  await untilSettled(page);
+}
+
+const exerciseAt = (type, technique, number) => exerciseOf(positionOf(type, technique, number));
+const firstMove = ({ moves }) => [moves[0].slice(1)];
+
+// One technique of each input style. Pointing strikes a note, with the keys that write a digit.
+for (const [type, technique] of [
+  ['akari', 'only-light'],
+  ['slant', 'diamond'],
+  ['sudoku', 'pointing'],
+  ['fillomino', 'only-exit'],
+  ['masyu', 'black-arms'],
+  ['shikaku', 'only-rectangle'],
+]) {
+  test(`${type}: ${technique} is practised by touch and by keyboard, and ticked off`, async ({ page }) => {
+    await openPractice(page, type, technique);
+    const [first, second] = [1, 2].map((number) => exerciseAt(type, technique, number));
+    await playByTouch(page, first.game, firstMove(first));
+    await expect(prompt(page)).toContainText('You found it');
+    await button(page, 'Next position').tap();
+    await expect(page.getByText('Practice 2 of 5')).toBeVisible();
+    await playByKeyboard(page, second.game, firstMove(second));
+    await expect(prompt(page)).toContainText('You found it');
+    await page.keyboard.press('Enter');
+    await expect(page.getByText('Practice 3 of 5')).toBeVisible();
+
+    await back(page);
+    await back(page);
+    await expect(page.getByTestId('found')).toHaveCount(1);
+    await expect.poll(() => savedKeys(page)).toEqual(['progress/techniques']);
+  });
+}
+
+test('Show me goes from the area to the evidence to the walk, for free and without a tick', async ({ page }) => {
+  await openPractice(page, 'sudoku', 'xy-chain');
+  for (const words of ['tinted area', 'evidence']) {
+    await page.getByTestId('show-me').tap();
+    await expect(prompt(page)).toContainText(words);
+  }
+  await page.getByTestId('show-me').tap();
+  await button(page, 'Show steps').tap();
+  await expect(page.getByTestId('hint-page')).toContainText('Step 1 of');
+  await page.getByTestId('apply').tap();
+  await expect(prompt(page)).toContainText('That is the move');
+  await back(page);
+  await back(page);
+  await expect(page.getByTestId('technique-row').first()).toBeVisible();
+  await expect(page.getByTestId('found')).toHaveCount(0);
+  expect(await savedKeys(page)).toEqual([]);
+});
+
+test('a wrong move gets its reason, and can be taken back', async ({ page }) => {
+  await openPractice(page, 'slant', 'diamond');
+  const { game, moves } = exerciseAt('slant', 'diamond', 1);
+  await playByTouch(page, game, [[moves[0][1], 3 - moves[0][2]]]);
+  await expect(page.getByTestId('hint-text')).toContainText('cannot be right');
+  await button(page, 'Remove').tap();
+  await expect(prompt(page)).toContainText('Find it');
+});
+
+test('the tutorial takes each move from the player', async ({ page }) => {
+  await launch(page);
+  await page.getByRole('tab', { name: 'Ladders' }).tap();
+  await page.getByTestId('ladder-sudoku').tap();
+  await button(page, 'Play level 1').tap();
+  for (const [index, { game, moves }] of tutorialOf('sudoku').exercises.entries()) {
+    await button(page, 'Next').tap();
+    await expect(prompt(page)).toContainText('Your turn');
+    const marks = moves.filter(([layer]) => layer === MARKS).map((edit) => edit.slice(1));
+    await (index === 0 ? playByKeyboard : playByTouch)(page, game, marks);
+    await expect(prompt(page)).toContainText("That's it");
+  }
+  await button(page, 'Next').tap();
+  await button(page, 'Done').tap();
+  await expect(page.getByTestId('puzzle')).toBeVisible();
+});
+
+test('the result leads through the key steps and back', async ({ page }) => {
+  await seed(page, TUTORIALS_SEEN);
+  await launch(page);
+  await openLevel(page, 'slant');
+  await solveByTouch(page);
+  await button(page, 'Key steps').tap();
+  for (const number of [1, 2, 3]) {
+    await expect(page.getByText(`Key step ${number} of 3`)).toBeVisible();
+    await page.getByTestId('apply').tap();
+  }
+  await expect(page.getByTestId('result')).toContainText('Ranked');
+});
+
+test('a solved level offers its key steps again', async ({ page }) => {
+  await seed(page, { ...TUTORIALS_SEEN, ...solvedLevels('sudoku', 1) });
+  await launch(page);
+  await openLevel(page, 'sudoku');
+  await page.getByText("See this puzzle's key steps").tap();
+  await expect(page.getByTestId('hint-text')).toBeVisible();
+});
