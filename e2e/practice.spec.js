@@ -9,7 +9,8 @@ import { button, expect, launch, seed, solvedLevels, test } from './fixtures.js'
 const t = translator('en');
 const prompt = (page) => page.getByTestId('prompt');
 const back = (page) => button(page, 'Back').last().tap();
-const savedKeys = (page) => page.evaluate(() => Object.keys(localStorage).filter((key) => /^(game|progress)\//.test(key)));
+const savedKeys = (page) =>
+  page.evaluate(() => Object.keys(localStorage).filter((key) => /^(game|progress)\//.test(key)));
 
 test.use({ viewport: { width: 360, height: 640 } });
 

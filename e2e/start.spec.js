@@ -35,7 +35,11 @@ test('Home needs no gestures, animations or packed puzzles from the first script
   const later = page.waitForResponse(/\/later-\w+\.js$/);
   await launch(page);
   const [firstText, laterText] = await Promise.all([first, later].map(async (response) => (await response).text()));
-  const signs = ['[Reanimated]', '[react-native-gesture-handler]', ...[LADDERS.sudoku.tutorial, PRACTICE.sudoku].map((block) => block.slice(0, 40))];
+  const signs = [
+    '[Reanimated]',
+    '[react-native-gesture-handler]',
+    ...[LADDERS.sudoku.tutorial, PRACTICE.sudoku].map((block) => block.slice(0, 40)),
+  ];
   expect(signs.filter((sign) => firstText.includes(sign))).toEqual([]);
   expect(signs.filter((sign) => laterText.includes(sign))).toEqual(signs);
 });

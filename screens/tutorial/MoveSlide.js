@@ -80,7 +80,8 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
 
   const gesture = gestureOf(t, view.type, exercise.moves, keyed);
   const said = kind === 'open' ? 'yourTurn' : kind === 'found' && !isWhole ? 'foundPart' : kind;
-  const cue = (frame) => path && !hasMoved && LottieView && !reducedMotion && <GestureCue {...{ LottieView, frame, path }} />;
+  const cue = (frame) =>
+    path && !hasMoved && LottieView && !reducedMotion && <GestureCue {...{ LottieView, frame, path }} />;
   return (
     <ScratchBoard
       testID="tutorial"
