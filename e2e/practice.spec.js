@@ -37,7 +37,7 @@ for (const [type, technique] of [
   ['slant', 'diamond'],
   ['sudoku', 'pointing'],
   ['fillomino', 'only-exit'],
-  ['masyu', 'black-arms'],
+  ['masyu', 'line-goes-on'],
   ['shikaku', 'only-rectangle'],
 ]) {
   test(`${type}: ${technique} is practised by touch and by keyboard, and ticked off`, async ({ page }) => {
@@ -113,7 +113,7 @@ test('the result leads through the key steps and back', async ({ page }) => {
     await expect(page.getByText(`Key step ${number} of 3`)).toBeVisible();
     await page.getByTestId('apply').tap();
   }
-  await expect(page.getByTestId('result')).toContainText('Ranked');
+  await expect(page.getByTestId('result')).toContainText('0Hints used');
 });
 
 test('a solved level offers its key steps again', async ({ page }) => {

@@ -31,14 +31,15 @@ function exerciseOfStep(game, steps, index) {
   const { puzzle, cells } = applyHint(game, { steps: steps.slice(0, index) });
   const view = viewOf(puzzle, cells);
   const reading = readingOf(view, [step], step);
-  const moves = editsOfStep(view, step);
+  const isHelper = ([, , mark]) => mark === view.type.input.helperMark;
+  const moves = editsOfStep(view, step).sort((a, b) => isHelper(a) - isHelper(b));
   const answers = moves.map((edit) => ({ edit, reading: () => reading }));
   return { game: gameAt({ puzzle, cells }), reading, moves, answers: () => answers };
 }
 
 /**
  * The first few hints of a tiny puzzle that is in no Ladder, as `exercises`, and its `solved` board. If they need dots or
- * crosses, the first step that makes one is an exercise too.
+ * crosses, the first step that makes only those is an exercise too.
  */
 export function tutorialOf(type) {
   const identity = { id: `tutorial-${type}`, type, difficulty: 'easy', source: 'free', seed: 'tutorial' };
@@ -49,7 +50,7 @@ export function tutorialOf(type) {
   for (let count = 0, hint; count < TUTORIAL_HINTS && (hint = findHint(game)); count++) {
     const { steps } = hint;
     const { board } = viewOf(puzzle, game.cells);
-    const isHelperNew = helperMark !== 0 && !game.cells.marks.includes(helperMark);
+    const isHelperNew = helperMark !== 0 && exercises.length === count;
     const ofHelper = isHelperNew ? steps.slice(0, -1).findIndex((step) => realMarksOf(board, step).length === 0) : -1;
     if (ofHelper >= 0) exercises.push(exerciseOfStep(game, steps, ofHelper));
     exercises.push(exerciseOfStep(game, steps, steps.length - 1));

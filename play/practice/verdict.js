@@ -6,7 +6,7 @@ import { missingNotes } from '../notes.js';
 /**
  * @typedef {object} Verdict What a player has done on an exercise's board.
  * @property {'open' | 'found' | 'other' | 'wrong'} kind `other` is a right move that the step does not make.
- * @property {boolean} [isWhole] All of the exercise's `moves` are made.
+ * @property {import('../game.js').Edit[]} [left] Once found: those of the exercise's `moves` that are not yet made.
  * @property {() => import('../hints/reading.js').Reading} [reading] Why what was found is right, or what is wrong is wrong.
  */
 
@@ -37,5 +37,6 @@ export function verdictOn(exercise, game, board) {
   const isMade = ([layer, index, value]) =>
     layer === NOTES ? ((struck[index] >> value) & 1) === 1 : cells[LAYERS[layer]][index] === value;
   const answer = exercise.answers().find(({ edit }) => isMade(edit));
-  return answer ? { kind: 'found', isWhole: exercise.moves.every(isMade), reading: answer.reading } : { kind: 'other' };
+  if (!answer) return { kind: 'other' };
+  return { kind: 'found', left: exercise.moves.filter((edit) => !isMade(edit)), reading: answer.reading };
 }

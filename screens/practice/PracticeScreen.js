@@ -31,14 +31,15 @@ const PENCILS = { [NOTES]: 'tool', [CLAIMS]: 'pencil' };
 
 const pageOf = ({ hint, page }) => hint.pages[page];
 
-function taskOf(t, { input }, [[layer]]) {
+function taskOf(t, { input }, { reading, moves: [[layer]] }) {
+  if (reading.page < reading.hint.pages.length - 1) return t('task.sequel');
   if (layer in PENCILS || !input.helperMark) return t(`task.${LAYERS[layer]}`);
   return t('task.helper', { helper: t(`puzzle:palette.${input.markNames[input.helperMark]}`) });
 }
 
 function Tools({ session, commands, toolsRef, helpLabel }) {
   const { t } = useTranslation('practice');
-  const { pencils } = session.getState().view.type.input;
+  const offersClaims = useStore(session, ({ view, hand }) => view.claims.length > 0 && !hand.tool);
   const canUndo = useStore(session, ({ game }) => game.undoStack.length > 0);
   const undo = (
     <Tool testID="undo" icon="undo" label={t('puzzle:tools.undo')} disabled={!canUndo} onPress={commands.undo} />
@@ -49,7 +50,7 @@ function Tools({ session, commands, toolsRef, helpLabel }) {
       <Palette session={session} />
       <ToolRow end={undo}>
         <Tool ref={toolsRef} icon="book-open-variant" label={t('lesson')} onPress={commands.guide} />
-        {pencils.includes('claims') && (
+        {offersClaims && (
           <Tool icon={TOOL_ICONS.claims} label={t('tools:names.claims')} onPress={() => session.press('pencil')} />
         )}
         <Tool testID="show-me" icon="lightbulb-outline" label={helpLabel} onPress={commands.hint} />
@@ -107,7 +108,7 @@ function Position({ type, technique, number, total, navigation }) {
     if (found && !found.isAided) useProgress.getState().markFound(type, technique);
   }, [found, type, technique]);
 
-  const learn = (id) => navigation.popTo('Guide', { type, technique: id });
+  const learn = (id) => navigation.push('Guide', { type, technique: id });
   const commands = {
     undo: () => session.undo(),
     redo: () => session.redo(),
@@ -127,7 +128,7 @@ function Position({ type, technique, number, total, navigation }) {
     if (found?.isAided) return { text: t(isLast ? 'verdict.foundAidedLast' : 'verdict.foundAided') };
     const isHelpNewer = verdict.kind === 'open' || (verdict.kind === 'other' && help > 0);
     if (!isHelpNewer) return { text: t(`verdict.${verdict.kind}`) };
-    if (help === 0) return { text: taskOf(t, view.type, exercise.moves) };
+    if (help === 0) return { text: taskOf(t, view.type, exercise) };
     const place = placeName(t, view.puzzle, placeRound(areaOf(view.board, page)));
     return { text: t(HELP[help].prompt), spoken: `${t(HELP[help].prompt)}\n${t('areaSpoken', { place })}` };
   }

@@ -4,8 +4,9 @@ import { cameByKeys } from '../../components/focus/cameByKeys.js';
 import { verdictOn } from '../../play/practice/verdict.js';
 import { createSession } from '../Puzzle/session.js';
 
-// A second tap may yet turn a diagonal or finish a number, so a wrong move stands for this long before it is called wrong.
-const GRACE_MS = 1000;
+// A second tap may yet turn a diagonal or finish a number, so a move stands for a while before it is judged.
+const GRACE_MS = { found: 400, other: 400, wrong: 1000 };
+const OPEN = { kind: 'open' };
 
 const SAVING_NOTHING = { save: (game) => game, follow: () => () => {}, spendHint: () => false, finish: () => null };
 
@@ -22,13 +23,13 @@ export function useVerdict(session, exercise) {
   const game = useStore(session, (state) => state.game);
   const isDrawing = useStore(session, ({ draft, hand }) => draft !== null || Boolean(hand.pen));
   const verdict = useMemo(() => verdictOn(exercise, game, session.getState().view.board), [exercise, game, session]);
-  const [standing, setStanding] = useState(null);
+  const [standing, setStanding] = useState(OPEN);
   useEffect(() => {
-    if (verdict.kind !== 'wrong' || isDrawing) return undefined;
-    const timer = setTimeout(() => setStanding(verdict), GRACE_MS);
+    if (isDrawing) return undefined;
+    const timer = setTimeout(() => setStanding(verdict), GRACE_MS[verdict.kind] ?? 0);
     return () => clearTimeout(timer);
   }, [verdict, isDrawing]);
-  return verdict.kind === 'wrong' && standing !== verdict ? { kind: 'open' } : verdict;
+  return standing.kind === 'wrong' && standing !== verdict ? OPEN : standing;
 }
 
 export const openReading = (session, reading) => session.setState({ reading, inGrid: false });

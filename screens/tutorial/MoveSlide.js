@@ -57,7 +57,8 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
   const hasMoved = useStore(session, ({ game }) => game.undoStack.length > 0);
   const { overlay, path } = hasMoved ? frames.at(-1) : frames[index];
   const { text, spoken } = wordsOf(t, view, exercise.reading);
-  const { kind, isWhole } = verdict;
+  const { kind, left = exercise.moves } = verdict;
+  const isWhole = left.length === 0;
   const nextRef = useRef(null);
 
   useOverlay(session, overlay);
@@ -78,7 +79,7 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
     replay();
   }
 
-  const gesture = gestureOf(t, view.type, exercise.moves, keyed);
+  const gesture = !isWhole && gestureOf(t, view.type, left, keyed);
   const said = kind === 'open' ? 'yourTurn' : kind === 'found' && !isWhole ? 'foundPart' : kind;
   const cue = (frame) =>
     path && !hasMoved && LottieView && !reducedMotion && <GestureCue {...{ LottieView, frame, path }} />;

@@ -53,7 +53,7 @@ describe.each(TYPES)('$id', (type) => {
   test('each move of the tutorial can be made, and its optional marks are explained', () => {
     for (const exercise of tutorialOf(type.id).exercises) {
       expect(exercise.moves.map(([layer]) => layer)).toContain(MARKS);
-      expect(after(exercise, ...exercise.moves)).toMatchObject({ kind: 'found', isWhole: true });
+      expect(after(exercise, ...exercise.moves)).toMatchObject({ kind: 'found', left: [] });
       for (const name of optionalMarksIn(viewAt(exercise), exercise)) {
         expect(strictT(`practice:tutorial.marks.${name}`)).not.toContain('{{');
       }
