@@ -14,7 +14,7 @@ const sweeps = {
   testMatch: [
     '<rootDir>/**/__tests__/**/*.sweep.js',
     '<rootDir>/puzzles/*/__tests__/*.test.js',
-    '<rootDir>/**/__tests__/{hermes,randomPlay,positions}.test.js',
+    '<rootDir>/**/__tests__/{hermes,rule,randomPlay,positions}.test.js',
   ],
 };
 
