@@ -3,17 +3,19 @@ import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { endOfStretch } from './line.js';
 import { Picture } from './picture.js';
 
-// Thin, sparse shapes give short runs, and so harder puzzles.
+// Thin, sparse shapes give short runs, and so harder puzzles. Branches give lines of many runs.
 const STYLES = [
-  { shadedPercent: 60, bodyPercent: 55, thickPercent: 80 },
-  { shadedPercent: 52, bodyPercent: 45, thickPercent: 60 },
-  { shadedPercent: 41, bodyPercent: 37, thickPercent: 20 },
-  { shadedPercent: 37, bodyPercent: 32, thickPercent: 35 },
-  { shadedPercent: 32, bodyPercent: 30, thickPercent: 55 },
+  { shadedPercent: 60, bodyPercent: 55, thickPercent: 80, branchPercent: 0 },
+  { shadedPercent: 52, bodyPercent: 45, thickPercent: 60, branchPercent: 0 },
+  { shadedPercent: 0, bodyPercent: 33, thickPercent: 20, branchPercent: 170 },
+  { shadedPercent: 0, bodyPercent: 28, thickPercent: 25, branchPercent: 200 },
+  { shadedPercent: 0, bodyPercent: 22, thickPercent: 15, branchPercent: 190 },
 ];
 // Any more is a block with specks in it.
 const MOST_SHADED_PERCENT = 74;
-const MOST_OVERLAP_PERCENT = [100, 40, 23, 16, 13];
+const MOST_OVERLAP_PERCENT = [100, 40, 40, 18, 18];
+const MANY_RUNS = 3;
+const FIRST_TIER_OF_MANY_RUNS = 3;
 
 /** The picture's clues. Null if a line is empty, or has so many runs that the margins would crowd the grid. */
 function cluesOf(board, { rows }) {
@@ -55,6 +57,13 @@ function givesTooMuchAway(board, clues, tier) {
   return 100 * given > (MOST_OVERLAP_PERCENT[tier - 1] + allowance) * shaded;
 }
 
+/** Boards of up to 8 by 8 have little room for such lines. Each two lines more must bring one. */
+function hasManyRuns(board, clues) {
+  let count = 0;
+  for (let index = 0; index < board.lineCount; index++) if (clues[index] >= MANY_RUNS) count++;
+  return 2 * count >= board.lineCount - 16;
+}
+
 export const generator = {
   freePlaySizes: {
     small: squares(8, 10, 10, 10, 10),
@@ -76,6 +85,7 @@ export const generator = {
     const picture = new Picture(board.width, board.height, random).paint(STYLES[tier - 1]);
     if (100 * picture.shadedCount() > MOST_SHADED_PERCENT * board.grid.size) return null;
     const clues = cluesOf(board, picture);
-    return clues && !givesTooMuchAway(board, clues, tier) ? clues : null;
+    if (clues === null || givesTooMuchAway(board, clues, tier)) return null;
+    return tier < FIRST_TIER_OF_MANY_RUNS || hasManyRuns(board, clues) ? clues : null;
   },
 };

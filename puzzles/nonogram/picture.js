@@ -5,7 +5,7 @@ import { span } from './line.js';
 const ROUND_X = [0, 1, 1, 1, 0, -1, -1, -1];
 const ROUND_Y = [-1, -1, 0, 1, 1, 1, 0, -1];
 
-/** A connected silhouette, as one bit mask a row: a body with limbs, knobs and holes, often the same on both sides. */
+/** A connected silhouette, as one bit mask a row: a body with limbs, branches, knobs and holes, often the same on both sides. */
 export class Picture {
   constructor(width, height, random) {
     this.width = width;
@@ -55,6 +55,26 @@ export class Picture {
     if (width + height > 14 && random.chance(30)) this.stamp(x, y, random.between(2, 4), random.between(2, 4));
   }
 
+  /** A straight branch from the outline, which stops short of other shading, so that the lines across it gain a run. */
+  growBranch(startX, startY, way, length, thickness) {
+    const dx = ROUND_X[way];
+    const dy = ROUND_Y[way];
+    let x = startX + dx;
+    let y = startY + dy;
+    for (
+      let step = 0;
+      step < length && x >= 0 && y >= 0 && x < this.width && y < this.height;
+      step++, x += dx, y += dy
+    ) {
+      const right = x + (dx === 0 ? thickness : 1);
+      const bottom = y + (dy === 0 ? thickness : 1);
+      const round = span(dx > 0 ? x : x - 1, dx < 0 ? right : right + 1);
+      for (let row = dy > 0 ? y : y - 1; row < (dy < 0 ? bottom : bottom + 1); row++)
+        if ((this.rows[row] & round) !== 0) return;
+      for (let row = y; row < bottom && row < this.height; row++) this.rows[row] |= this.stretch(x, right);
+    }
+  }
+
   /** Holes keep a shaded rim, so the shape stays in one piece. */
   punchHole() {
     const { random, rows } = this;
@@ -83,8 +103,11 @@ export class Picture {
     return count;
   }
 
-  /** `bodyPercent` is the body's share of each side, and `thickPercent` the share of limbs that are two cells thick. */
-  paint({ shadedPercent, bodyPercent, thickPercent }) {
+  /**
+   * `bodyPercent` is the body's share of each side, and `thickPercent` the share of limbs that are two cells thick. Limbs grow
+   * until `shadedPercent` is reached, and then branches are tried `branchPercent` times for each hundred cells.
+   */
+  paint({ shadedPercent, bodyPercent, thickPercent, branchPercent }) {
     const { random, width, height } = this;
     const sideOf = (side) => Math.max(1, Math.floor((side * (bodyPercent + random.between(-12, 12))) / 100));
     const thickness = () => (width + height > 12 && random.chance(thickPercent) ? 2 : 1);
@@ -106,6 +129,13 @@ export class Picture {
       if (!this.has(x, y)) continue;
       this.growLimb(x, y, random.below(8), random.between(2, Math.max(2, (width + height) >> 2)), thickness());
       count = this.shadedCount();
+    }
+    for (let tries = (width * height * branchPercent) / 100; tries > 0; tries--) {
+      const cell = random.below(width * height);
+      const x = cell % width;
+      const y = (cell - x) / width;
+      if (((this.rows[y] >> x) & 1) === 0) continue;
+      this.growBranch(x, y, 2 * random.below(4), random.between(3, (width + height + 6) >> 1), thickness());
     }
     for (let tries = (width * height) >> 4; tries > 0; tries--) this.punchHole();
     return this;

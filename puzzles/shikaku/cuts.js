@@ -1,16 +1,13 @@
 /** @typedef {{x: number, y: number, w: number, h: number, cell: number}} Piece A planted rectangle, and the cell of its number. */
 
-// Middling blocks have the most shapes, and so make the hardest boards. A few larger ones are let in for the look.
-const LARGEST_AREA = [9, 12, 12, 10, 8];
-const BLOCK_WEIGHT = [16, 24, 60, 70, 70];
+const LARGEST_AREA = [15, 21, 24, 24, 24];
+// How often a piece is chosen, by its area. Middling blocks have the most shapes, and so make the hardest boards.
+const STRIP_WEIGHTS = { 2: 3, 3: 15, 4: 6, 5: 13, 6: 3, 7: 5, 9: 1 };
+const BLOCK_WEIGHTS = { 4: 30, 6: 32, 8: 20, 9: 50, 10: 14, 12: 12, 15: 14 };
+const LARGE_BLOCK_WEIGHT = 4;
 
-function weightOf(w, h, tier) {
-  const area = w * h;
-  if (area === 1 || area > LARGEST_AREA[tier - 1] + 4) return 0;
-  if (area > LARGEST_AREA[tier - 1]) return w > 1 && h > 1 ? 2 : 0;
-  if (w > 1 && h > 1) return BLOCK_WEIGHT[tier - 1] >> (area === 9 ? 1 : 0);
-  return area === 2 ? 4 : area <= 4 ? 10 : area <= 6 ? 4 : 1;
-}
+const weightOf = (w, h) =>
+  w === 1 || h === 1 ? (STRIP_WEIGHTS[w * h] ?? 0) : (BLOCK_WEIGHTS[w * h] ?? LARGE_BLOCK_WEIGHT);
 
 /** Leftover strips gather at the far sides, so those are chosen at random. */
 function mirrored(pieces, random, width, height) {
@@ -24,7 +21,7 @@ function mirrored(pieces, random, width, height) {
 export function cutUp({ board: { width, height }, random, tier }) {
   const filledTo = new Int32Array(width);
   const pieces = [];
-  const largest = Math.min(16, Math.max(6, (width * height) >> 2));
+  const largest = Math.min(LARGEST_AREA[tier - 1], Math.max(6, (width * height) >> 2));
   for (;;) {
     let x = 0;
     for (let column = 1; column < width; column++) if (filledTo[column] < filledTo[x]) x = column;
@@ -39,7 +36,7 @@ export function cutUp({ board: { width, height }, random, tier }) {
         if (y + 1 === height && gap - w === 1) continue;
         // Pieces that end level with a neighbour or leave one row over tend to make dull, ambiguous boards.
         const isAwkward = y + h + 1 === height || (y + h < height && x > 0 && filledTo[x - 1] === y + h);
-        const weight = weightOf(w, h, tier) * (isAwkward ? 1 : 2);
+        const weight = weightOf(w, h) * (isAwkward ? 1 : 2);
         total += weight;
         if (weight === 0 || random.below(total) >= weight) continue;
         piece.w = w;

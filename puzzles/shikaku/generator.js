@@ -10,7 +10,9 @@ import { canRecut, cutUp, flushPairs } from './cuts.js';
 const STANDARD_TIER = 2;
 const LEAST_DIFFERENT_NUMBERS = 3;
 // Moves without gain before a fresh cut pays better, by tier. An Easy draft gets one for each piece.
-const PATIENCE = [null, 6, 6, 12, 12];
+const PATIENCE = [null, 6, 6, 12, 30];
+// A number in the middle of its piece has more ways to lie, so the harder tiers put it there this often.
+const MIDDLE_PERCENT = [0, 0, 60, 60, 60];
 
 /** A cut board whose numbers move about in their pieces. No move lets two pieces be cut anew, which is the commonest second solution. */
 class Draft {
@@ -27,7 +29,10 @@ class Draft {
   }
 
   anyCellOf({ x, y, w, h }) {
-    return (y + this.random.below(h)) * this.board.width + x + this.random.below(w);
+    const { random } = this;
+    const { width } = this.board;
+    if (!random.chance(MIDDLE_PERCENT[this.tier - 1])) return (y + random.below(h)) * width + x + random.below(w);
+    return (y + ((h - random.below(2)) >> 1)) * width + x + ((w - random.below(2)) >> 1);
   }
 
   put(piece, cell) {
