@@ -1,6 +1,6 @@
 import { EITHER, YES } from '../../engine/board.js';
 import { STEP_X, STEP_Y } from '../../engine/grid.js';
-import { sum } from '../../engine/lists.js';
+import { sum, unique } from '../../engine/lists.js';
 import { clash, ruleOut, suppose } from '../../engine/walk.js';
 import { NOBODY } from './board.js';
 import { drawnFacts, showNook, showSpots, waysOver, whyNoOtherWays } from './evidence.js';
@@ -10,23 +10,32 @@ import { clueOf, coverStops, placing } from './stops.js';
 
 /** Techniques that rule a rectangle out by what it would leave for the others. */
 
-/** Calls `endStep` with each number's rectangles that would leave nothing to cover an empty cell. */
-function findStranding(board, cell, endStep) {
+/** The rectangles that would leave nothing to cover an empty cell, or null if there are none. */
+function strandingRectangles(board, cell) {
   const count = board.drawn[cell] !== NOBODY || board.isNumber(cell) ? 0 : board.gather(cell);
-  if (count === 0) return false;
-  const { slots, left, top, right, bottom, answerCount, numberOf } = board;
-  const { left: coreLeft, top: coreTop, right: coreRight, bottom: coreBottom } = board.coreOf(board.options, count);
-  if (coreRight - coreLeft === 1 && coreBottom - coreTop === 1) return false;
-  let fallen = null;
+  if (count === 0) return null;
+  const { slots, firstLink, nextLink, linked, width } = board;
+  const { left, top, right, bottom } = board.coreOf(board.options, count);
+  let rects = null;
   // To overlap rectangles that share a cell is to overlap the block that they share.
-  for (let rect = 0; rect < answerCount; rect++) {
-    if (slots[rect] !== EITHER || left[rect] >= coreRight || right[rect] <= coreLeft) continue;
-    if (top[rect] >= coreBottom || bottom[rect] <= coreTop || board.covers(rect, cell)) continue;
-    if (fallen !== null && numberOf[rect] === numberOf[fallen[0]]) fallen.push(rect);
-    else if (fallen !== null && endStep(board, fallen)) return true;
-    else fallen = [rect];
+  for (let y = top; y < bottom; y++) {
+    for (let shared = y * width + left, end = y * width + right; shared < end; shared++) {
+      if (shared === cell) continue;
+      for (let link = firstLink[shared]; link >= 0; link = nextLink[link]) {
+        if (slots[linked[link]] === EITHER && !board.covers(linked[link], cell)) (rects ??= []).push(linked[link]);
+      }
+    }
   }
-  return fallen !== null && endStep(board, fallen);
+  return rects && unique(rects);
+}
+
+/** One number's rectangles fall together. */
+function findStranding(board, cell, endStep) {
+  const rects = strandingRectangles(board, cell);
+  if (rects === null) return false;
+  const { numberOf } = board;
+  const fallenOf = (number) => rects.filter((rect) => numberOf[rect] === number);
+  return unique(rects.map((rect) => numberOf[rect])).some((number) => endStep(board, fallenOf(number)));
 }
 
 function explainStranding(board, cell, fallen) {

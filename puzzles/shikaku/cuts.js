@@ -36,7 +36,8 @@ export function cutUp({ board: { width, height }, random, tier }) {
         if (y + 1 === height && gap - w === 1) continue;
         // Pieces that end level with a neighbour or leave one row over tend to make dull, ambiguous boards.
         const isAwkward = y + h + 1 === height || (y + h < height && x > 0 && filledTo[x - 1] === y + h);
-        const weight = weightOf(w, h) * (isAwkward ? 1 : 2);
+        // Narrow gaps take only upright pieces, so lying ones are favoured where they fit.
+        const weight = weightOf(w, h) * (isAwkward ? 1 : 2) * (w > h ? 3 : w === h ? 2 : 1);
         total += weight;
         if (weight === 0 || random.below(total) >= weight) continue;
         piece.w = w;

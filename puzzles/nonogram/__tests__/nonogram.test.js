@@ -5,10 +5,14 @@ import { gridOf } from '../../../engine/grid.js';
 import { range, times } from '../../../engine/lists.js';
 import { DIFFICULTIES } from '../../../engine/solve.js';
 import { offersOf } from '../../../engine/steps.js';
+import { byDepth } from '../../../testing/depth.js';
+import { solutionsOf } from '../../__tests__/counter.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf, generate } from '../../common/puzzle.js';
 import { nonogram } from '../index.js';
 import { Line } from '../line.js';
+import { limitsOf } from '../lineProofs.js';
+import { pack, runsLeft } from '../packing.js';
 import * as oracle from './oracle.js';
 
 const puzzleOf = (rows, cols) => ({ width: cols.length, height: rows.length, givens: { rows, cols } });
@@ -81,4 +85,41 @@ test.each([
     return sketch.base;
   };
   expect([arrowAt(position), arrowAt(length - 1 - position)]).toEqual([0, length]);
+});
+
+test('packing by hand ends where a run can lie nearest to that end, or on a fault just when nothing fits', () => {
+  const cells = fc.nat(2 ** 14 - 1);
+  const property = fc.property(
+    cells,
+    cells,
+    cells,
+    fc.nat(13),
+    fc.boolean(),
+    (pattern, marked, also, cell, isShaded) => {
+      const runs = oracle.runsOf(range(14).map((position) => (pattern >> position) & 1));
+      const known = marked & also & ~(1 << cell);
+      const line = new Line(14).setClue(runs, 0, runs.length).setMarks(known & pattern, known & ~pattern);
+      const marks = { yes: line.yes | (isShaded << cell), no: line.no | (!isShaded << cell) };
+      const fits = line.arrange(marks.yes, marks.no);
+      for (const run of runsLeft(line)) {
+        const ends = [true, false].map((fromStart) => pack(line, marks, fromStart, run).pop());
+        expect(ends.map(({ fault }) => fault === null)).toEqual([fits, fits]);
+        if (fits) expect(ends.map((end) => end.cells[run])).toEqual(limitsOf(line.starts[run], runs[run]));
+      }
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: byDepth(200, 3000) });
+});
+
+test.each(['hard', 'expert', 'extreme'])('a third of the lines of %s puzzles have three runs or more', (difficulty) => {
+  const puzzles = times(byDepth(5, 30), (i) => generate(nonogram, { difficulty, seed: `runs-${i}` }));
+  const lines = puzzles.flatMap(({ givens }) => [...givens.rows, ...givens.cols]);
+  expect(lines.filter((runs) => runs.length >= 3).length / lines.length).toBeGreaterThan(1 / 3);
+});
+
+describe.each([15, 20])('on a side of %i', (side) => {
+  test.each(byDepth(['hard'], DIFFICULTIES))('%s has exactly its stored solution', (difficulty) => {
+    const puzzle = generate(nonogram, { difficulty, seed: 'large', size: [side, side] });
+    expect(solutionsOf(oracle.encode, puzzle)).toEqual([puzzle.solution]);
+  });
 });

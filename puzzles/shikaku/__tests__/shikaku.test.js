@@ -1,10 +1,14 @@
 import * as fc from 'fast-check';
+import { NO } from '../../../engine/board.js';
 import { grade } from '../../../engine/grade.js';
 import { gridOf } from '../../../engine/grid.js';
-import { toRows } from '../../../engine/lists.js';
+import { times, toRows } from '../../../engine/lists.js';
+import { DIFFICULTIES } from '../../../engine/solve.js';
+import { ladderPuzzle } from '../../../play/bundled.js';
+import { byDepth } from '../../../testing/depth.js';
 import { solutionsOf } from '../../__tests__/counter.js';
 import { describeType } from '../../__tests__/typeSuite.js';
-import { boardOf } from '../../common/puzzle.js';
+import { boardOf, generate } from '../../common/puzzle.js';
 import { cellsIn } from '../board.js';
 import { canRecut, flushPairs } from '../cuts.js';
 import { shikaku } from '../index.js';
@@ -57,4 +61,30 @@ test('a flush pair can be cut anew just when it has a second solution', () => {
     expect(canRecut(grid, pieces)).toBe(solutionsOf(oracle.encode, puzzle).length > 1);
   });
   fc.assert(property, { seed: 1, numRuns: 100 });
+});
+
+test.each(['hard', 'expert', 'extreme'])('%s puzzles have large and odd areas', (difficulty) => {
+  const puzzles = times(byDepth(6, 30), (i) => generate(shikaku, { difficulty, seed: `areas-${i}` }));
+  const areas = puzzles.flatMap(({ givens }) => givens.cells.flat().filter(Boolean));
+  const shareOf = (isCounted) => areas.filter(isCounted).length / areas.length;
+  expect(shareOf((area) => [4, 6, 8].includes(area))).toBeLessThan(0.6);
+  expect(shareOf((area) => area % 2 === 1)).toBeGreaterThan(0.2);
+  expect(shareOf((area) => area > 12)).toBeGreaterThan(0.015);
+});
+
+test.each(byDepth(['hard'], DIFFICULTIES))('%s at 15x15 has exactly its stored solution', (difficulty) => {
+  const puzzle = generate(shikaku, { difficulty, seed: 'large', size: [15, 15] });
+  expect(solutionsOf(oracle.encode, puzzle)).toEqual([puzzle.solution]);
+});
+
+test('rectangles that fall for one reason make one step, which goes on to a claim or a rectangle where it can', () => {
+  const steps = [241, 270, 299].flatMap((level) => grade(boardOf(shikaku, ladderPuzzle('shikaku', level))).steps);
+  const strandings = steps.filter(({ technique }) => technique === 'would-strand');
+  expect(new Set(strandings.map(({ key }) => key))).toEqual(new Set(['textClaim', 'textRectangle', 'textRuledOut']));
+  const rulingOut = strandings.filter(({ key }) => key === 'textRuledOut');
+  expect(rulingOut.some(({ conclusions }) => conclusions.filter(([, mask]) => mask === NO).length > 1)).toBe(true);
+  for (const { walk, conclusions } of rulingOut) {
+    const refuted = walk.filter(({ isWholeCase }) => isWholeCase).map(({ facts }) => facts[0][0]);
+    expect(refuted).toEqual(conclusions.map(([rect]) => rect));
+  }
 });
