@@ -9,6 +9,8 @@ import { canRecut, cutUp, flushPairs } from './cuts.js';
 
 const STANDARD_TIER = 2;
 const LEAST_DIFFERENT_NUMBERS = 3;
+const LARGE_AREA = 14;
+const ROOM_FOR_LARGE_AREA = 100;
 // Moves without gain before a fresh cut pays better, by tier. An Easy draft gets one for each piece.
 const PATIENCE = [null, 6, 6, 12, 30];
 // A number in the middle of its piece has more ways to lie, so the harder tiers put it there this often.
@@ -57,23 +59,29 @@ class Draft {
     return false;
   }
 
+  openPieces() {
+    return this.pieces.filter(({ cell }) => this.board.drawn[cell] === NOBODY);
+  }
+
   /** Drafts that hold out longer against the lower tiers cost less. */
   measure() {
     const { board, tier, pieces } = this;
     let cost = 1;
+    let holdouts = pieces;
     board.start(this.clues);
     for (let level = STANDARD_TIER; level < tier; level++) {
       solve(board, level);
       const share = board.openShare();
       if (share < LEAST_OPEN_SHARE) {
         // A cut that gives way to the standard techniques at once is not worth a move.
-        this.suspects = this.moved === null && level === STANDARD_TIER ? [] : pieces;
+        this.suspects = this.moved === null && level === STANDARD_TIER ? [] : holdouts;
         return cost + tier - level - share;
       }
       cost += 1 - share;
+      holdouts = this.openPieces();
     }
     if (solve(board, tier)) return neededTier(board, tier) ? 0 : cost;
-    this.suspects = pieces.filter(({ cell }) => board.drawn[cell] === NOBODY);
+    this.suspects = this.openPieces();
     return cost + this.suspects.length / 10;
   }
 
@@ -95,6 +103,12 @@ class Draft {
   }
 }
 
+function isVaried({ board, tier }, pieces) {
+  const areas = pieces.map(({ w, h }) => w * h);
+  const needsLarge = tier > STANDARD_TIER && board.grid.size >= ROOM_FOR_LARGE_AREA;
+  return unique(areas).length >= LEAST_DIFFERENT_NUMBERS && (!needsLarge || Math.max(...areas) >= LARGE_AREA);
+}
+
 export const generator = {
   freePlaySizes: {
     small: squares(7, 7, 8, 8, 9),
@@ -113,7 +127,7 @@ export const generator = {
   refuse: refuseSidesOutside([3, 4, 5, 7, 8], 20),
   *attempt(job) {
     const pieces = cutUp(job);
-    if (pieces === null || unique(pieces.map(({ w, h }) => w * h)).length < LEAST_DIFFERENT_NUMBERS) return null;
+    if (pieces === null || !isVaried(job, pieces)) return null;
     const draft = new Draft(job, pieces);
     if (!draft.placeNumbers()) return null;
     const patience = PATIENCE[job.tier - 1] ?? pieces.length;
