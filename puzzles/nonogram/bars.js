@@ -8,7 +8,7 @@ const BAR_THICKNESS = 0.22;
 // The rim shows a frame on shading.
 const FRAME_RIM = { layer: OVERLAY, stroke: 'paper', width: 0.16 };
 const FRAME = { layer: OVERLAY + 1, stroke: 'whatIf', width: 0.1 };
-const FRAME_FILL = { layer: OVERLAY + 1, fill: 'whatIf', opacity: 0.45 };
+const FRAME_FILL = { layer: OVERLAY + 1, fill: 'whatIf', opacity: 0.65 };
 const FRAME_INSET = 0.22;
 const ARROW_PAINT = { layer: OVERLAY + 2, fill: 'ink', stroke: 'paper', width: 0.08 };
 // Each corner's depth into the line, and its distance across it.

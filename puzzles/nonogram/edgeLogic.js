@@ -126,7 +126,7 @@ function explain(board, index, way, target, forced, goesOn) {
     values: { next: board.labelsOf(index + way) },
     clues: [index, index + way],
     premises: [...marksIn(index), ...marksIn(index + way), ...crossingsOf(cells | target).flatMap(behind)],
-    focus: [],
+    isQuiet: true,
     area,
     home: area,
     walk,

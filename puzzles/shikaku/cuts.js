@@ -2,9 +2,9 @@
 
 const LARGEST_AREA = [15, 21, 24, 24, 24];
 // How often a piece is chosen, by its area. Middling blocks have the most shapes, and so make the hardest boards.
-const STRIP_WEIGHTS = { 2: 3, 3: 15, 4: 6, 5: 13, 6: 3, 7: 5, 9: 1 };
-const BLOCK_WEIGHTS = { 4: 30, 6: 32, 8: 20, 9: 50, 10: 14, 12: 12, 15: 14 };
-const LARGE_BLOCK_WEIGHT = 4;
+const STRIP_WEIGHTS = { 2: 4, 3: 20, 4: 7, 5: 11, 6: 2, 7: 3 };
+const BLOCK_WEIGHTS = { 4: 48, 6: 42, 8: 18, 9: 36, 10: 8, 12: 8, 15: 14 };
+const LARGE_BLOCK_WEIGHT = 2;
 
 const weightOf = (w, h) =>
   w === 1 || h === 1 ? (STRIP_WEIGHTS[w * h] ?? 0) : (BLOCK_WEIGHTS[w * h] ?? LARGE_BLOCK_WEIGHT);
@@ -37,7 +37,7 @@ export function cutUp({ board: { width, height }, random, tier }) {
         // Pieces that end level with a neighbour or leave one row over tend to make dull, ambiguous boards.
         const isAwkward = y + h + 1 === height || (y + h < height && x > 0 && filledTo[x - 1] === y + h);
         // Narrow gaps take only upright pieces, so lying ones are favoured where they fit.
-        const weight = weightOf(w, h) * (isAwkward ? 1 : 2) * (w > h ? 3 : w === h ? 2 : 1);
+        const weight = weightOf(w, h) * (isAwkward ? 1 : 5) * (w > h ? 2 : 1);
         total += weight;
         if (weight === 0 || random.below(total) >= weight) continue;
         piece.w = w;

@@ -12,7 +12,7 @@ const LEAST_DIFFERENT_NUMBERS = 3;
 const LARGE_AREA = 14;
 const ROOM_FOR_LARGE_AREA = 100;
 // Moves without gain before a fresh cut pays better, by tier. An Easy draft gets one for each piece.
-const PATIENCE = [null, 6, 6, 12, 30];
+const PATIENCE = [null, 6, 6, 12, 20];
 // A number in the middle of its piece has more ways to lie, so the harder tiers put it there this often.
 const MIDDLE_PERCENT = [0, 0, 60, 60, 60];
 
@@ -59,29 +59,24 @@ class Draft {
     return false;
   }
 
-  openPieces() {
-    return this.pieces.filter(({ cell }) => this.board.drawn[cell] === NOBODY);
-  }
-
   /** Drafts that hold out longer against the lower tiers cost less. */
   measure() {
     const { board, tier, pieces } = this;
     let cost = 1;
-    let holdouts = pieces;
+
     board.start(this.clues);
     for (let level = STANDARD_TIER; level < tier; level++) {
       solve(board, level);
       const share = board.openShare();
       if (share < LEAST_OPEN_SHARE) {
         // A cut that gives way to the standard techniques at once is not worth a move.
-        this.suspects = this.moved === null && level === STANDARD_TIER ? [] : holdouts;
+        this.suspects = this.moved === null && level === STANDARD_TIER ? [] : pieces;
         return cost + tier - level - share;
       }
       cost += 1 - share;
-      holdouts = this.openPieces();
     }
     if (solve(board, tier)) return neededTier(board, tier) ? 0 : cost;
-    this.suspects = this.openPieces();
+    this.suspects = pieces.filter(({ cell }) => board.drawn[cell] === NOBODY);
     return cost + this.suspects.length / 10;
   }
 

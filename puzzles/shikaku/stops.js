@@ -49,9 +49,12 @@ export const placing = (board, rect) => ({
   values: { clue: clueOf(board, rect) },
 });
 
-/** Every way to cover an empty cell, a few to a stop, over the `area` and the `draw` of the block that they share. */
+/** Every way to cover an empty cell, two together or else a number at a time, over the `area` and the `draw` of the block that they share. */
 export function coverStops(board, ways, { area, draw }) {
-  const groups = inGroupsOf(MOST_SHOWN_TOGETHER, ways);
+  const waysOf = (number) => ways.filter((rect) => board.numberOf[rect] === number);
+  const numbers = unique(ways.map((rect) => board.numberOf[rect]));
+  const groups =
+    ways.length <= 2 ? [ways] : numbers.flatMap((number) => inGroupsOf(MOST_SHOWN_TOGETHER, waysOf(number)));
   return groups.map((group, index) =>
     given(groups.length === 1 ? 'covers' : index === 0 ? 'coversFirst' : 'coversMore', {
       values: { count: group.length, ways: ways.length },
