@@ -5,11 +5,11 @@ import { Picture } from './picture.js';
 
 // Thin, sparse shapes give short runs, and so harder puzzles. Branches give lines of many runs.
 const STYLES = [
-  { shadedPercent: 60, bodyPercent: 55, thickPercent: 80, branchPercent: 0 },
-  { shadedPercent: 52, bodyPercent: 45, thickPercent: 60, branchPercent: 0 },
-  { shadedPercent: 0, bodyPercent: 33, thickPercent: 20, branchPercent: 170 },
-  { shadedPercent: 0, bodyPercent: 28, thickPercent: 25, branchPercent: 200 },
-  { shadedPercent: 0, bodyPercent: 22, thickPercent: 15, branchPercent: 190 },
+  { shadedPercent: 60, bodyPercent: 55, thickPercent: 80, branching: 0 },
+  { shadedPercent: 52, bodyPercent: 45, thickPercent: 60, branching: 0 },
+  { shadedPercent: 0, bodyPercent: 33, thickPercent: 20, branching: 3.5 },
+  { shadedPercent: 0, bodyPercent: 28, thickPercent: 25, branching: 4 },
+  { shadedPercent: 0, bodyPercent: 22, thickPercent: 15, branching: 3.8 },
 ];
 // Any more is a block with specks in it.
 const MOST_SHADED_PERCENT = 74;
@@ -79,7 +79,7 @@ export const generator = {
     squares(12, 13, 15),
   ],
   refuse: (width, height, tier) => refuseSidesOutside([3, 5, 5, 6, 7], tier === 1 ? 25 : 30)(width, height, tier),
-  attempts: 10000,
+  attempts: 40000,
   // Painting afresh is quicker than repairing a picture, and keeps its outline clean.
   *attempt({ board, random, tier }) {
     const picture = new Picture(board.width, board.height, random).paint(STYLES[tier - 1]);

@@ -1,4 +1,4 @@
-import { bitCount } from '../../engine/bits.js';
+import { bitCount, lowestBitIndex } from '../../engine/bits.js';
 import { span } from './line.js';
 
 // The eight cells round one, clockwise from the one above.
@@ -55,6 +55,18 @@ export class Picture {
     if (width + height > 14 && random.chance(30)) this.stamp(x, y, random.between(2, 4), random.between(2, 4));
   }
 
+  /** The shaded cells of a row that have room for a branch on one side. */
+  sproutsIn(y, way) {
+    const { rows, height } = this;
+    const rowAt = (row) => (row < 0 || row >= height ? 0 : rows[row]);
+    if (ROUND_X[way] === 0) {
+      const ahead = rowAt(y + ROUND_Y[way]) | rowAt(y + 2 * ROUND_Y[way]);
+      return rows[y] & ~(ahead | (ahead << 1) | (ahead >> 1));
+    }
+    const band = rowAt(y - 1) | rows[y] | rowAt(y + 1);
+    return rows[y] & ~(ROUND_X[way] > 0 ? (band >> 1) | (band >> 2) : (band << 1) | (band << 2));
+  }
+
   /** A straight branch from the outline, which stops short of other shading, so that the lines across it gain a run. */
   growBranch(startX, startY, way, length, thickness) {
     const dx = ROUND_X[way];
@@ -105,9 +117,9 @@ export class Picture {
 
   /**
    * `bodyPercent` is the body's share of each side, and `thickPercent` the share of limbs that are two cells thick. Limbs grow
-   * until `shadedPercent` is reached, and then branches are tried `branchPercent` times for each hundred cells.
+   * until `shadedPercent` is reached, and then each row is tried for branches about `branching` times.
    */
-  paint({ shadedPercent, bodyPercent, thickPercent, branchPercent }) {
+  paint({ shadedPercent, bodyPercent, thickPercent, branching }) {
     const { random, width, height } = this;
     const sideOf = (side) => Math.max(1, Math.floor((side * (bodyPercent + random.between(-12, 12))) / 100));
     const thickness = () => (width + height > 12 && random.chance(thickPercent) ? 2 : 1);
@@ -130,12 +142,13 @@ export class Picture {
       this.growLimb(x, y, random.below(8), random.between(2, Math.max(2, (width + height) >> 2)), thickness());
       count = this.shadedCount();
     }
-    for (let tries = (width * height * branchPercent) / 100; tries > 0; tries--) {
-      const cell = random.below(width * height);
-      const x = cell % width;
-      const y = (cell - x) / width;
-      if (((this.rows[y] >> x) & 1) === 0) continue;
-      this.growBranch(x, y, 2 * random.below(4), random.between(3, (width + height + 6) >> 1), thickness());
+    for (let tries = height * branching; tries > 0; tries--) {
+      const y = random.below(height);
+      const way = 2 * random.below(4);
+      const sprouts = this.sproutsIn(y, way);
+      for (let rest = sprouts && sprouts & random.below(1 << width); rest !== 0; rest &= rest - 1) {
+        this.growBranch(lowestBitIndex(rest), y, way, random.between(3, (width + height + 6) >> 1), thickness());
+      }
     }
     for (let tries = (width * height) >> 4; tries > 0; tries--) this.punchHole();
     return this;

@@ -118,7 +118,7 @@ export const generator = {
     squares(9, 10, 11, 12),
     squares(10, 11, 12),
   ],
-  attempts: 1500,
+  attempts: 6000,
   refuse: refuseSidesOutside([3, 4, 5, 7, 8], 20),
   *attempt(job) {
     const pieces = cutUp(job);
