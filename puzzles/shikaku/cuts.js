@@ -9,16 +9,8 @@ const LARGE_BLOCK_WEIGHT = 2;
 const weightOf = (w, h) =>
   w === 1 || h === 1 ? (STRIP_WEIGHTS[w * h] ?? 0) : (BLOCK_WEIGHTS[w * h] ?? LARGE_BLOCK_WEIGHT);
 
-/** Leftover strips gather at the far sides, so those are chosen at random. */
-function mirrored(pieces, random, width, height) {
-  if (random.chance(50)) for (const piece of pieces) piece.x = width - piece.x - piece.w;
-  if (random.chance(50)) for (const piece of pieces) piece.y = height - piece.y - piece.h;
-  for (const piece of pieces) piece.cell = piece.y * width + piece.x;
-  return pieces;
-}
-
 /** Cuts the board into rectangles from the top left on, or gives null where a single cell is left over. */
-export function cutUp({ board: { width, height }, random, tier }) {
+function cutFromTop(width, height, { random, tier }) {
   const filledTo = new Int32Array(width);
   const pieces = [];
   const largest = Math.min(LARGEST_AREA[tier - 1], Math.max(6, (width * height) >> 2));
@@ -26,7 +18,7 @@ export function cutUp({ board: { width, height }, random, tier }) {
     let x = 0;
     for (let column = 1; column < width; column++) if (filledTo[column] < filledTo[x]) x = column;
     const y = filledTo[x];
-    if (y === height) return mirrored(pieces, random, width, height);
+    if (y === height) return pieces;
     let gap = 1;
     while (x + gap < width && filledTo[x + gap] === y) gap++;
     const piece = { x, y, w: 0, h: 0, cell: 0 };
@@ -48,6 +40,20 @@ export function cutUp({ board: { width, height }, random, tier }) {
     filledTo.fill(y + piece.h, x, x + piece.w);
     pieces.push(piece);
   }
+}
+
+/** Cutting from the top leaves upright strips, and leftovers at the far sides, so the cut is turned and mirrored at random. */
+export function cutUp(job) {
+  const { random } = job;
+  const { width, height } = job.board;
+  const isTurned = random.chance(50);
+  const cut = isTurned ? cutFromTop(height, width, job) : cutFromTop(width, height, job);
+  if (cut === null) return null;
+  const pieces = isTurned ? cut.map(({ x, y, w, h }) => ({ x: y, y: x, w: h, h: w, cell: 0 })) : cut;
+  if (random.chance(50)) for (const piece of pieces) piece.x = width - piece.x - piece.w;
+  if (random.chance(50)) for (const piece of pieces) piece.y = height - piece.y - piece.h;
+  for (const piece of pieces) piece.cell = piece.y * width + piece.x;
+  return pieces;
 }
 
 /** The pairs of pieces that together make a rectangle. No other pair's space can be cut in a second way. */
