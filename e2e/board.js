@@ -20,11 +20,14 @@ export const TUTORIALS_SEEN = {
 /** The record for `seed` that holds a game in progress. */
 export const savedGame = (game) => ({ [`game/${game.id}`]: { ...game, updatedAt: 1, device: '00000000' } });
 
-/** From Home. It resumes the open game of that type and difficulty, if there is one. Names are as shown. */
+/** From Home. It resumes the open game of that type and difficulty, or starts the smallest. Names are as shown. */
 export async function openFreePlay(page, typeName, difficultyName = 'Easy') {
   await page.getByRole('tab', { name: 'Free Play' }).click();
   await page.getByRole('radio', { name: typeName }).click();
   await page.getByRole('radio', { name: difficultyName }).click();
+  const sizes = page.getByRole('radiogroup', { name: 'Size' }).getByRole('radio');
+  const started = sizes.and(page.getByLabel('in progress'));
+  await ((await started.count()) > 0 ? started : sizes).first().click();
   await page.getByRole('button', { name: /^(Play|Continue)/ }).click();
   await page.getByRole('grid').waitFor();
 }

@@ -11,7 +11,10 @@ import { hintRefund } from './wallet.js';
 export const isSolved = (record) => record?.bestMs !== undefined;
 export const isRanked = (record) => isSolved(record) && !record.aided;
 export const hintsUsedOn = (record) => record?.hints ?? 0;
-export const bestKey = (type, difficulty) => `${type}-${difficulty}`;
+export const bestKey = (type, difficulty, size) => [type, size, difficulty].filter(Boolean).join('-');
+
+/** A Free Play puzzle's size, such as "15x15". At a Daily's size the id has none, and shares the best time of Dailies and levels. */
+export const sizeInId = (id) => parsePuzzleId(id).seed?.match(/^(\d\d?x\d\d?)\./)?.[1];
 
 /** The change that says that `hints` hints have been used on a puzzle in all. */
 export function hintCount(progress, id, hints) {
@@ -31,7 +34,7 @@ export function settleWin(progress, game, date, now) {
   const hintsUsed = Math.max(game.hintsUsed, hintsUsedOn(progress.puzzles[id]));
   const firstSolve = !isSolved(progress.puzzles[id]);
   const ranked = firstSolve && hintsUsed === 0;
-  const key = bestKey(puzzle.type, puzzle.difficulty);
+  const key = bestKey(puzzle.type, puzzle.difficulty, sizeInId(id));
   const refund = firstSolve && source !== 'free' && hintRefund(progress, date, id);
   const changes = [
     hintCount(progress, id, hintsUsed),

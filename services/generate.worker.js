@@ -1,9 +1,11 @@
-import { generate } from '../puzzles/common/puzzle.js';
+import { finish, generateInSlices } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
+import { reportingProgress } from './slices.js';
 
 addEventListener('message', ({ data: { request }, ports: [reply] }) => {
   try {
-    reply.postMessage({ puzzle: generate(typeById(request.type), request) });
+    const slices = generateInSlices(typeById(request.type), request);
+    reply.postMessage({ puzzle: finish(reportingProgress(slices, (progress) => reply.postMessage({ progress }))) });
   } catch (error) {
     reply.postMessage({ failure: error.message });
   }

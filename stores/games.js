@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { create } from 'zustand';
+import { choiceOfId, isSameChoice } from '../play/freePlay.js';
 import { isClosed, isNewer, stampAfter } from '../play/merge.js';
 import { hintCount, hintsUsedOn, isSolved, markedIfReplay } from '../play/records.js';
 import { gameSchema, gameSummarySchema, puzzleId } from '../play/schemas.js';
@@ -26,8 +27,12 @@ export const openGameIds = (index, prefix = '') =>
     .filter((id) => id.startsWith(prefix))
     .sort((a, b) => index[b].updatedAt - index[a].updatedAt);
 
-/** The id of the last played Free Play game of a type and difficulty, if one is open. */
-export const openFreeGameId = (index, type, difficulty) => openGameIds(index, `free-${type}-${difficulty}-`)[0];
+/** The open Free Play games, less those of types that only a newer release knows. */
+export const openFreeGameIds = (index) => openGameIds(index, 'free-').filter(choiceOfId);
+
+/** The id of the last played Free Play game of a type, difficulty and size, if one is open. */
+export const openFreeGameId = (index, choice) =>
+  openGameIds(index, `free-${choice.type}-${choice.difficulty}-`).find((id) => isSameChoice(choiceOfId(id), choice));
 
 /** A game stays until it is solved or the player abandons it. `upgrade(game)` gives one as this version plays it, or null. */
 export function createGames({ vault, ledger, outbox, device, launchId, now, upgrade, onOpen }) {

@@ -31,7 +31,7 @@ const stores = createStores({
 });
 
 export const { useSettings, useProgress, useGames, useToday, useShop, useSync, useSaveStatus, visitStores } = stores;
-export { openFreeGameId, openGameIds } from './games.js';
+export { openFreeGameId, openFreeGameIds, openGameIds } from './games.js';
 
 let loading = null;
 

@@ -95,7 +95,7 @@ function* buildUp(job, digits, clues) {
 
 export const generator = {
   freePlaySizes: {
-    small: squares(6, 6, 6, null, null),
+    small: squares(6, 6, null, null, null),
     standard: squares(9, 9, 9, 9, 9),
   },
   dailySizes: squares(9, 9, 9, 9, 9),

@@ -12,6 +12,7 @@ import { restartIfOutdated } from '../../services/updates';
 import { useProgress } from '../../stores/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { GUTTER } from './Layout.js';
+import { Making } from './Making.js';
 import { SOURCES } from './opening.js';
 import { OtherDevice } from './OtherDevice.js';
 import { Play } from './Play.js';
@@ -20,7 +21,7 @@ import { createSession } from './session.js';
 // A puzzle that opens faster than this shows no spinner.
 const PATIENCE_MS = 250;
 
-function Waiting({ type }) {
+function Waiting({ type, children }) {
   const { t } = useTranslation('puzzle');
   const { colors } = useTheme();
   const [isSlow, setSlow] = useState(false);
@@ -36,6 +37,7 @@ function Waiting({ type }) {
           <View style={styles.middle}>
             <ActivityIndicator size="large" color={colors.primary} aria-label={t('app:common.loading')} />
             <Text tone="muted">{t('opening.making')}</Text>
+            {children}
           </View>
         </>
       )}
@@ -81,7 +83,7 @@ function Visit({ params, navigation }) {
 
   if (failed)
     return <Failed onRetry={() => restartIfOutdated().then(() => setOutcome({}))} onBack={() => navigation.goBack()} />;
-  if (!session) return <Waiting type={type} />;
+  if (!session) return <Waiting type={type}>{params.source === 'free' && <Making choice={params} />}</Waiting>;
   return (
     <OtherDevice session={session} onLeave={() => navigation.goBack()}>
       <Play session={session} params={params} />
@@ -96,5 +98,5 @@ export const PuzzleScreen = ({ route: { params }, navigation }) => (
 
 const styles = createStyles({
   header: { paddingHorizontal: GUTTER },
-  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12, padding: 24 },
 });

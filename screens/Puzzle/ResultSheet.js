@@ -11,6 +11,7 @@ import { TypeIcon } from '../../components/TypeIcon.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { clockText } from '../../play/dates.js';
 import { parsePuzzleId } from '../../play/puzzleIds.js';
+import { sizeInId } from '../../play/records.js';
 import { typeById } from '../../puzzles/index.js';
 import { createStyles, scaled } from '../../theme/index.js';
 import { DailyProgress } from '../home/DailyProgress.js';
@@ -97,6 +98,7 @@ export function ResultSheet({ session, commands, subtitle }) {
   const { result } = session.getState();
   const { timeMs, hintsUsed, firstSolve } = result;
   const kind = { name: t(`${result.type}:name`), difficulty: t(`app:difficulty.${result.difficulty}`) };
+  const size = sizeInId(result.puzzleId)?.replace('x', '×');
   const { margins } = useSideBySide(session.getState().game.puzzle);
   const close = () => session.showSheet(null);
   return (
@@ -127,7 +129,7 @@ export function ResultSheet({ session, commands, subtitle }) {
       </View>
       {firstSolve && (
         <Text variant="caption" tone="muted" center>
-          {t('result.bestCovers', kind)}
+          {size ? t('result.bestOfSize', { ...kind, size }) : t('result.bestCovers', kind)}
         </Text>
       )}
       {result.source === 'daily' && <Day result={result} />}

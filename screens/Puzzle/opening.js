@@ -28,15 +28,15 @@ async function prepare(id, unpack) {
 const open = (id, makePuzzle) =>
   useGames.getState().open(id, async () => newGame(unpacked.get(id) ?? (await makePuzzle())));
 
-async function openFree({ type, difficulty, fresh, id }, isWanted) {
-  const take = () => takeFreePuzzle(type, difficulty);
+async function openFree({ type, difficulty, size, fresh, id }, isWanted) {
+  const choice = { type, difficulty, size };
   const { index } = useGames.getState();
-  const resumed = !fresh && (index[id] ? id : openFreeGameId(index, type, difficulty));
-  const puzzle = resumed ? null : await take();
+  const resumed = !fresh && (index[id] ? id : openFreeGameId(index, choice));
+  const puzzle = resumed ? null : await takeFreePuzzle(choice, isWanted);
   // A player who gave up waiting has not started it.
-  if (!isWanted()) return null;
-  const game = await (resumed ? open(resumed, take) : open(puzzle.id, () => puzzle));
-  prepareFreePuzzle(type, difficulty);
+  if (!resumed && !puzzle) return null;
+  const game = await open(resumed || puzzle.id, () => puzzle ?? takeFreePuzzle(choice, isWanted));
+  prepareFreePuzzle(choice);
   return game;
 }
 
@@ -70,6 +70,6 @@ export const SOURCES = {
   free: {
     plan: (params) => params,
     open: openFree,
-    next: ({ source, type, difficulty }) => ({ source, type, difficulty, fresh: true }),
+    next: ({ source, type, difficulty, size }) => ({ source, type, difficulty, size, fresh: true }),
   },
 };

@@ -12,7 +12,8 @@ import { useTextScale } from '../../hooks/useTextScale.js';
 import { useProgress } from '../../stores/index.js';
 import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
 import { DailyTab } from './DailyTab.js';
-import { FreePlayActions, FreePlayTab, useFreePlayChoice } from './FreePlayTab.js';
+import { FreePlayActions } from './FreePlayActions.js';
+import { FreePlayTab, useFreePlayChoice } from './FreePlayTab.js';
 import { LaddersTab } from './LaddersTab.js';
 
 const TABS = ['daily', 'ladders', 'free'];

@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 import { ladderId } from '../../play/puzzleIds.js';
 import { isSolved } from '../../play/records.js';
 import { launchDevice, withMove } from '../../testing/device.js';
+import { choiceOfId } from '../../play/freePlay.js';
 import { openFreeGameId, openGameIds } from '../games.js';
 
 const LEVEL = 'ladder-akari-1';
@@ -47,9 +48,9 @@ describe('open games', () => {
       await jest.advanceTimersByTimeAsync(1);
       await device.move(id, 1);
     }
-    expect(openFreeGameId(device.games.index, 'lits', 'hard')).toBe('free-lits-hard-b');
+    expect(openFreeGameId(device.games.index, choiceOfId('free-lits-hard-a'))).toBe('free-lits-hard-b');
     device.games.abandon('free-lits-hard-b');
-    expect(openFreeGameId(device.games.index, 'lits', 'hard')).toBe('free-lits-hard-a');
+    expect(openFreeGameId(device.games.index, choiceOfId('free-lits-hard-a'))).toBe('free-lits-hard-a');
   });
 
   test('a change made on the way to the background is written without waiting for a timer', async () => {
