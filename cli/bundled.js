@@ -1,7 +1,7 @@
 import { bundledDaily, ladderPuzzle } from '../play/bundled.js';
 import { dailyInSlices, dailyPlan } from '../play/daily.js';
 import { LEVELS } from '../play/ladder.js';
-import { finish } from '../puzzles/common/puzzle.js';
+import { finish } from '../engine/slices.js';
 import { printPuzzle } from './output.js';
 
 export async function printLadder(options) {

@@ -228,6 +228,11 @@ export class Board {
     this.trailRemoved[this.trailLength++] = 0;
   }
 
+  /** The work done since `start`, which bounds a solve of any puzzle. A type adds what its techniques may do a lot of. */
+  work() {
+    return this.probeCount * this.slotCount;
+  }
+
   /** Whether the puzzle still makes sense with NO_CLUE here. */
   canDropClue() {
     return false;

@@ -1,5 +1,7 @@
-import { isContradictory, nextExplainedStep } from './solve.js';
+import { finish } from './slices.js';
+import { isContradictory, nextStepInSlices } from './solve.js';
 import { applyStep } from './steps.js';
+import { isOutOfWork } from './whatIf.js';
 
 // More moves than this on offer make a step no easier to spot. Hard ones are costly to count, and seldom many.
 const mostOffersCounted = (tier) => (tier <= 2 ? 24 : 4);
@@ -25,11 +27,12 @@ function movesOnOffer(board, tier) {
  * step costs the open slots that must be scanned, divided by the moves on offer among them.
  * @returns {{status: 'solved' | 'stuck' | 'contradiction', tier: number, score: number, steps: import('./steps.js').Step[]}}
  */
-export function grade(board) {
+export function* gradeInSlices(board) {
   const steps = [];
   let effort = 0;
-  while (!isContradictory(board) && board.open > 0) {
-    const step = nextExplainedStep(board);
+  while (!isContradictory(board) && board.open > 0 && !isOutOfWork(board)) {
+    yield;
+    const step = yield* nextStepInSlices(board);
     if (step === null) break;
     effort += board.open / (step.isWhatIf ? 1 : movesOnOffer(board, step.tier));
     steps.push(applyStep(board, step));
@@ -39,3 +42,5 @@ export function grade(board) {
   const status = isContradictory(board) ? 'contradiction' : board.open === 0 ? 'solved' : 'stuck';
   return { status, tier, score: tier * 1000 + Math.round((999 * effort) / (effort + MIDDLING_EFFORT)), steps };
 }
+
+export const grade = (board) => finish(gradeInSlices(board));

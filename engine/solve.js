@@ -1,3 +1,4 @@
+import { finish } from './slices.js';
 import { breaksRule, explainPending } from './steps.js';
 import { findWhatIf } from './whatIf.js';
 
@@ -47,11 +48,13 @@ export function solve(board, maxTier) {
 }
 
 /** The step that `advance` would take, explained and not yet applied. Only when every named technique is stuck, a what-if. */
-export function nextExplainedStep(board) {
-  if (findNamedStep(board, TOP_TIER) === 0) return findWhatIf(board);
+export function* nextStepInSlices(board) {
+  if (findNamedStep(board, TOP_TIER) === 0) return yield* findWhatIf(board);
   const step = explainPending(board);
   board.pendingCount = 0;
   return step;
 }
+
+export const nextExplainedStep = (board) => finish(nextStepInSlices(board));
 
 export const isContradictory = (board) => board.clash >= 0 || breaksRule(board);

@@ -8,8 +8,10 @@ const WHAT_IF = 'what-if';
 export const LONGEST_WALK = { 4: 4, 5: 10 };
 // A supposition also forces steps that have no part in its contradiction, so the search follows more than it shows.
 const FOLLOWED_STEPS = 48;
-// Bounds the search on huge boards, in suppositions times slots.
+// Bounds the search on huge boards, in the board's units of work.
 const SEARCH_BUDGET = 2e7;
+
+export const isOutOfWork = (board) => board.work() > SEARCH_BUDGET;
 
 function findSimpleStep(board) {
   const { stages } = board;
@@ -111,21 +113,22 @@ export function refute(board, slot, bit) {
 
 /**
  * The first what-if of tier 4, or else the shortest one, or null. Once a solve has needed a longer one, its label is settled,
- * and the first of any length will do. Leaves the board as it was.
+ * and the first of any length will do. Leaves the board as it was, and yields between suppositions.
  */
-export function findWhatIf(board) {
-  if (board.probeCount * board.slotCount > SEARCH_BUDGET || breaksRule(board)) return null;
+export function* findWhatIf(board) {
+  if (breaksRule(board)) return null;
   const { slotCount, nextProbe } = board;
   const harmless = new Int32Array(slotCount);
   const enough = LONGEST_WALK[board.hadLongWalk ? 5 : 4];
   let best = null;
   let longest = LONGEST_WALK[5];
   board.save(0);
-  for (let i = 0; i < slotCount && (best === null || best.chain.length > enough); i++) {
+  for (let i = 0; i < slotCount && (best === null || best.chain.length > enough) && !isOutOfWork(board); i++) {
     const slot = (nextProbe + i) % slotCount;
     for (let rest = board.supposable(slot); rest !== 0; rest &= rest - 1) {
       const bit = rest & -rest;
       if ((harmless[slot] & bit) !== 0) continue;
+      yield;
       const contradicts = leadsToContradiction(board, slot, bit, harmless);
       board.restore(0);
       if (!contradicts) continue;

@@ -129,6 +129,17 @@ describe('solve', () => {
     );
   });
 
+  test('gives up in seconds on a huge board with one huge number', () => {
+    const cells = Array.from({ length: 30 }, (_, y) =>
+      Array.from({ length: 30 }, (_, x) => (x === 15 && y === 15 ? 899 : null)),
+    );
+    const { lines } = puzzles(
+      'solve --json',
+      JSON.stringify({ type: 'fillomino', width: 30, height: 30, givens: { cells } }),
+    );
+    expect(lines[0].status).toBe('stuck');
+  });
+
   test('says how to save a file that is UTF-16', () => {
     expect(puzzles('solve --json', Buffer.from(`\uFEFF${SOLVABLE}`, 'utf16le')).lines[0].error).toContain('UTF-8');
   });

@@ -42,7 +42,7 @@ describe.each(['slant', 'slitherlink'])('in %s', (id) => {
 
   test('hints finish a puzzle that needs one', () => {
     const { puzzle } = graded.find(({ status }) => status === 'solved');
-    expect(playByHints(type, newGame(puzzle)).faults).toEqual([]);
+    expect(playByHints(type, newGame({ ...puzzle, source: 'own' })).faults).toEqual([]);
     expect(playByHints(type, partFilledGame(type, puzzle, new Random(id), { percent: 10 })).faults).toEqual([]);
   });
 });

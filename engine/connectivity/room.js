@@ -14,6 +14,8 @@ export class Room extends Flood {
     this.doubts = doubts;
     this.nearDoubts = nearDoubts;
     this.admits = admits;
+    // The cells of all its fills, which a solve counts as work.
+    this.filled = 0;
   }
 
   /** Spreads from the group at `start`, and returns the count. It keeps out of the cell `avoided` (or -1) and the Flood `barred` (or null). */
@@ -44,6 +46,7 @@ export class Room extends Flood {
       }
     }
     this.count = count;
+    this.filled += count;
     return count;
   }
 }

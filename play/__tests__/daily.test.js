@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { sum, times } from '../../engine/lists.js';
 import { tierOf } from '../../engine/solve.js';
-import { finish } from '../../puzzles/common/puzzle.js';
+import { finish } from '../../engine/slices.js';
 import { bundledDaily } from '../bundled.js';
 import { dailyInSlices, dailyPlan, isLeftOver } from '../daily.js';
 import { addDays } from '../dates.js';

@@ -1,6 +1,8 @@
 import { cheapest } from '../../engine/lists.js';
+import { finish } from '../../engine/slices.js';
 import { nextExplainedStep } from '../../engine/solve.js';
 import { applyStep, briefOffersOf, History } from '../../engine/steps.js';
+import { findWhatIf } from '../../engine/whatIf.js';
 import { distanceBetween } from '../../puzzles/common/places.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
 import { canEndHint, chainTo, MOST_PAGES, realMarksOf } from './chain.js';
@@ -29,9 +31,15 @@ export function easiestOffers(board) {
 
 /** Solves on, easiest first, until real marks are on offer. Gives the chains to those, or null if the techniques run out. */
 function chainsFromBoard(view, board, allows) {
+  // Only a puzzle that the player brought can need a what-if.
+  const whatIfs = () => (view.puzzle.source === 'own' ? [finish(findWhatIf(board))].filter(Boolean) : []);
+  function nextOffers() {
+    const named = easiestOffers(board);
+    return named.length > 0 ? named : whatIfs();
+  }
   const history = new History();
   const isReal = (step) => realMarksOf(board, step).length > 0;
-  for (let offers = easiestOffers(board); offers.length > 0; offers = easiestOffers(board)) {
+  for (let offers = nextOffers(); offers.length > 0; offers = nextOffers()) {
     const chains = offers
       .filter(isReal)
       .map((step) => chainTo(view, history, step))

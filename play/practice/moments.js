@@ -1,5 +1,6 @@
 import { times } from '../../engine/lists.js';
 import { applyStep, explainPending } from '../../engine/steps.js';
+import { finish } from '../../engine/slices.js';
 import { findWhatIf } from '../../engine/whatIf.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
 import { typeById } from '../../puzzles/index.js';
@@ -27,7 +28,7 @@ function withNotesFor(cells, board, facts) {
 /** As `nextExplainedStep`, but a named step is explained only on request. */
 function nextStep(board) {
   if (!board.stages.some((stage) => stage.next(board))) {
-    const whatIf = findWhatIf(board);
+    const whatIf = finish(findWhatIf(board));
     return whatIf && { ...whatIf, explain: () => whatIf };
   }
   const { id, tier, routine } = board.technique;

@@ -1,5 +1,6 @@
 import { Random } from '../../engine/random.js';
 import { searchForPuzzle } from '../../engine/search.js';
+import { finish } from '../../engine/slices.js';
 import { tierOf } from '../../engine/solve.js';
 
 /**
@@ -86,13 +87,6 @@ export function* generateInSlices(type, { difficulty, seed, size, plain = size =
     solution: type.writeSolution(board),
     stepCount: board.stepCount,
   };
-}
-
-/** Runs sliced work to its end. */
-export function finish(slices) {
-  let slice = slices.next();
-  while (!slice.done) slice = slices.next();
-  return slice.value;
 }
 
 /** @returns {PuzzleDef} */

@@ -8,6 +8,7 @@ import { fits, likelyNumbersAt } from './room.js';
 import { Shapes } from './shapes.js';
 
 const LARGEST_CODE = 1023;
+const FILLED_CELLS_A_UNIT = 4;
 
 /** One slot a cell, with a bit for each number. A second slot a cell says which number it is, if it is a large one. */
 export class FillominoBoard extends Board {
@@ -60,6 +61,7 @@ export class FillominoBoard extends Board {
 
   setUp() {
     const { clues, hemmed, sideCounts } = this;
+    this.room.filled = 0;
     this.numbers.fill(0);
     this.sizes.fill(0);
     this.touchedOnce.fill(0);
@@ -133,6 +135,10 @@ export class FillominoBoard extends Board {
     const members = [cell];
     for (let next = this.nextMember[cell]; next !== cell; next = this.nextMember[next]) members.push(next);
     return members;
+  }
+
+  work() {
+    return super.work() + this.room.filled / FILLED_CELLS_A_UNIT;
   }
 
   canDropClue() {

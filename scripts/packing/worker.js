@@ -4,7 +4,8 @@ import { unique } from '../../engine/lists.js';
 import { tierOf } from '../../engine/solve.js';
 import { dailyInSlices } from '../../play/daily.js';
 import { seedOfCandidate } from '../../play/bundled.js';
-import { boardOf, finish, generate, SizeError } from '../../puzzles/common/puzzle.js';
+import { finish } from '../../engine/slices.js';
+import { boardOf, generate, SizeError } from '../../puzzles/common/puzzle.js';
 import { typeById } from '../../puzzles/index.js';
 import { fingerprintOf, shapeOf } from './fingerprint.js';
 

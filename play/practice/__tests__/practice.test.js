@@ -1,6 +1,7 @@
 import { grade } from '../../../engine/grade.js';
 import { strictT } from '../../../puzzles/__tests__/stepChecks.js';
-import { boardOf, finish } from '../../../puzzles/common/puzzle.js';
+import { finish } from '../../../engine/slices.js';
+import { boardOf } from '../../../puzzles/common/puzzle.js';
 import { TYPES, typeById } from '../../../puzzles/index.js';
 import { ladderPuzzle } from '../../bundled.js';
 import { MARKS, NOTES, play } from '../../game.js';
