@@ -2,7 +2,7 @@ import { bitIndexes, highestBitIndex } from '../bits.js';
 import { unique } from '../lists.js';
 import { agree, follow, suppose } from '../walk.js';
 import { maskOf } from './board.js';
-import { confinement, drawingOf, reasonsAgainst, targetsOf } from './evidence.js';
+import { confinement, drawingOf, targetsOf, whyOnly } from './evidence.js';
 import { KIND_NAMES } from './layout.js';
 
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -89,14 +89,13 @@ export class Cases {
     const { board } = this;
     if (unit !== undefined)
       return { ...confinement(board, unit, 1 << digit, [cell, to]), left: KIND_NAMES[board.units[unit].kind] };
-    const { premises } = reasonsAgainst(board, [cell], board.digitsOf(cell) & ~maskOf([digit, next]));
-    const seen = premises.filter(([slot]) => slot !== cell);
-    return { premises: seen, left: seen.length > 0 ? 'cellSeen' : 'cell' };
+    const { key, ...why } = whyOnly(board, cell, maskOf([digit, next]));
+    return { ...why, left: key };
   }
 
   forcingStop(make, key, { barred: [cell, digit], forced, unit }, from, values) {
     const [to, next] = forced;
-    const { left, beams, ...evidence } = this.whyForced(cell, digit, forced, unit);
+    const { left, beams, struck = [], drawn = 0, ...evidence } = this.whyForced(cell, digit, forced, unit);
     const held = values.clash === 'cell' ? [[from, values.held]] : [];
     return this.stop(make, key, [from, cell, to], {
       ...evidence,
@@ -104,6 +103,7 @@ export class Cases {
         ...values,
         highest: highestBitIndex(this.board.digitsOf(to)),
         left,
+        struck,
         barred: this.letterOf(cell),
         digit,
         to: this.letterOf(to),
@@ -113,7 +113,7 @@ export class Cases {
       pattern: {
         beams,
         arrows: from === cell ? [] : [[from, cell]],
-        struck: [[cell, 1 << digit]],
+        struck: [[cell, (1 << digit) | drawn]],
         supposed: [forced, ...held],
       },
     });

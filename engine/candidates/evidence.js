@@ -1,4 +1,4 @@
-import { bitIndexes } from '../bits.js';
+import { bitCount, bitIndexes } from '../bits.js';
 import { cheapest, unique } from '../lists.js';
 import { STRIDE } from './board.js';
 
@@ -89,6 +89,18 @@ export function reasonsAgainst(board, cells, digits) {
   return reasons;
 }
 
+// More digits than this in one cell are too small to read.
+const MOST_DRAWN = 4;
+
+/** Why a cell holds one of `kept`: written digits (`premises`) and those `struck` before, which are `drawn` if there is room. */
+export function whyOnly(board, cell, kept) {
+  const reasons = reasonsAgainst(board, [cell], board.digitsOf(cell) & ~kept).premises;
+  const premises = reasons.filter(([slot]) => slot !== cell);
+  const lost = reasons.reduce((digits, [slot, mask]) => (slot === cell ? digits | ~mask : digits), 0);
+  const key = `cell${premises.length > 0 ? 'Seen' : ''}${lost !== 0 ? 'Struck' : ''}`;
+  return { premises, struck: bitIndexes(lost), drawn: bitCount(lost | kept) <= MOST_DRAWN ? lost : 0, key };
+}
+
 /** The evidence that, in a unit, `digits` fit only in `kept`. */
 export function confinement(board, unit, digits, kept) {
   const { cells, area } = board.units[unit];
@@ -103,5 +115,8 @@ export function explainPlaces(board, unit, digit) {
   const places = placesOf(board, unit, digit);
   const { beams, ...evidence } = confinement(board, unit, 1 << digit, places);
   const spots = places.map((cell) => [cell, digit]);
-  return { ...evidence, isCrossed: beams.length > 0, values: { digit }, draw: drawingOf(board, { beams, spots }) };
+  // An outline would make a struck candidate look like one of the written digits.
+  const [focus, struck] = [true, false].map((is) => evidence.focus.filter((cell) => board.isDecided(cell) === is));
+  const draw = drawingOf(board, { beams, spots, struck: struck.map((cell) => [cell, 1 << digit]) });
+  return { ...evidence, focus, isCrossed: beams.length > 0, values: { digit }, draw };
 }

@@ -1,6 +1,6 @@
-import { bitIndexes } from '../bits.js';
+import { bitIndexes, highestBitIndex } from '../bits.js';
 import { agree, asStop, given } from '../walk.js';
-import { drawingOf, explainPlaces } from './evidence.js';
+import { drawingOf, explainPlaces, whyOnly } from './evidence.js';
 import { KIND_NAMES } from './layout.js';
 
 /** A hint is often read without notes, so its walk first shows where the candidates that it uses come from. */
@@ -18,6 +18,21 @@ function absencesIn(board, premises) {
   return absences;
 }
 
+/** What the player's notes already lack is shown by those notes, uncovered. The rest was struck on the hint's earlier pages. */
+function stopsOfStruck(board, targets, notes) {
+  const partOf = (digitsOf) =>
+    targets
+      .map((target) => ({ ...target, struck: target.struck & digitsOf(notes[target.cell] || ~0) }))
+      .filter(({ struck }) => struck !== 0);
+  const stopsOf = (key, part, draw) => {
+    const values = { count: part.length, struck: bitIndexes(part.reduce((all, { struck }) => all | struck, 0)) };
+    return part.length > 0 ? [given(key, { values, at: part.map(({ cell }) => board.grid.placeOf(cell)), draw })] : [];
+  };
+  const onPages = partOf((noted) => noted);
+  const inNotes = partOf((noted) => ~noted);
+  return [...stopsOf('noted', inNotes), ...stopsOf('earlier', onPages, drawingOf(board, { targets: onPages }))];
+}
+
 /** The stops that show why empty cells lack what `premises` say that they lack: first by the clues, and then by earlier steps. */
 export function groundsOf(board, premises) {
   const absences = absencesIn(board, premises);
@@ -30,22 +45,33 @@ export function groundsOf(board, premises) {
       struck: digits & board.candidatesByRules(cell),
     }))
     .filter(({ struck }) => struck !== 0);
-  const earlier = given('earlier', {
-    values: { count: targets.length, struck: bitIndexes(targets[0]?.struck ?? 0) },
-    at: targets.map(({ cell }) => board.placeOfSlot(cell)),
-    draw: drawingOf(board, { targets }),
-  });
-  return [...board.walkAbsences(absences), ...(targets.length > 0 ? [earlier] : [])];
+  const forNotes = (notes) => stopsOfStruck(board, targets, notes);
+  return [...board.walkAbsences(absences), ...forNotes([]).map((stop) => ({ ...stop, forNotes }))];
 }
 
 /** The stop that shows where a unit can put a digit. */
 export function placesStop(board, unit, digit) {
-  const { values, isCrossed, ...evidence } = explainPlaces(board, unit, digit);
+  const { values, isCrossed, struckEarlier, ...evidence } = explainPlaces(board, unit, digit);
   const kind = KIND_NAMES[board.units[unit].kind];
-  return given(isCrossed ? 'placesCrossed' : `places.${kind}`, {
+  const key = isCrossed ? 'placesCrossed' : `places.${kind}`;
+  return given(struckEarlier ? `${isCrossed ? key : 'places'}Struck` : key, {
     ...evidence,
     values: { ...values, type: board.type.id, kind },
   });
+}
+
+/** The stop that shows which written digits leave a cell its candidates, if any do. */
+export function candidatesStops(board, cell) {
+  const kept = board.candidatesAt(cell);
+  const { premises, struck, drawn, key } = whyOnly(board, cell, kept);
+  if (premises.length === 0) return [];
+  const stop = given(`candidates.${key}`, {
+    premises,
+    values: { struck, digits: bitIndexes(kept), highest: highestBitIndex(board.digitsOf(cell)) },
+    at: [board.placeOfSlot(cell)],
+    draw: drawingOf(board, { targets: [{ cell, kept, struck: drawn }] }),
+  });
+  return [stop];
 }
 
 /** The last stop of a walk whose argument is one paragraph: the step's own sentence and picture. */
@@ -55,13 +81,13 @@ export const restated = (technique, { key = 'text', values = {}, clues = [], are
 /** The last stop of a walk, with the step's conclusions and a sentence that names what they strike. */
 export const struckOut = (key, struck, fields) => agree(key, { values: { struck, count: struck.length }, ...fields });
 
-/** Gives a technique that has no cases a walk whenever its candidates need showing. */
-export const withGrounds = (technique) => ({
+/** Gives a technique that has no cases a walk whenever its candidates need showing. `more(board, premises)` adds stops to it. */
+export const withGrounds = (technique, more = () => []) => ({
   ...technique,
   explain(board, ...witnesses) {
     const told = technique.explain(board, ...witnesses);
     const walk = () => {
-      const grounds = groundsOf(board, told.premises);
+      const grounds = [...groundsOf(board, told.premises), ...more(board, told.premises)];
       return grounds.length > 0 ? [...grounds, restated(technique.id, told)] : [];
     };
     return { ...told, walk };

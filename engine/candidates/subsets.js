@@ -2,7 +2,7 @@ import { bitCount, bitIndexes, lowestBitIndex } from '../bits.js';
 import { times } from '../lists.js';
 import { everyUnit, STRIDE, UNWRITTEN } from './board.js';
 import { candidatesFact, cellsAt, confinement, drawingOf, placesOf, struckDigits, targetsOf } from './evidence.js';
-import { groundsOf, placesStop, restated, withGrounds } from './grounds.js';
+import { candidatesStops, groundsOf, placesStop, restated, withGrounds } from './grounds.js';
 
 // A table spares the call for masks of up to nine digits or cells.
 const SMALL = 1 << 10;
@@ -70,7 +70,7 @@ function valuesOf(board, digits) {
 /** `size` cells of a unit, or up to `largest`, have only as many digits between them. */
 export function nakedSubset({ size, largest = size, ...fields }) {
   const searches = times(largest - size + 1, (i) => new SubsetSearch(size + i, size + i, strikeOutside));
-  return withGrounds({
+  const technique = {
     id: `naked-${SIZE_NAMES[size]}`,
     scope: everyUnit,
     find(board, unit) {
@@ -96,7 +96,8 @@ export function nakedSubset({ size, largest = size, ...fields }) {
       home: board.units[unit].area,
     }),
     ...fields,
-  });
+  };
+  return withGrounds(technique, (board, premises) => premises.flatMap(([cell]) => candidatesStops(board, cell)));
 }
 
 /** `size` digits that a unit must hold have only `size` cells between them. */

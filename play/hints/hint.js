@@ -18,7 +18,10 @@ import { mendingOf, movesBeforeWrong, wrongMarkPage } from './wrongMarks.js';
  * @property {import('../game.js').Cells} cells The board that it is true of.
  */
 
-const inFull = (step) => step.inFull?.() ?? step;
+function inFull(step, { notes }) {
+  const full = step.inFull?.() ?? step;
+  return { ...full, walk: full.walk?.flatMap((stop) => stop.forNotes?.(notes) ?? stop) };
+}
 
 function wrongMarkHint(game, { view, wrong: all }) {
   const wrong = cheapest(all, (one) => movesBeforeWrong(game, one));
@@ -36,13 +39,14 @@ export function findHint(game) {
   if (!chain) return null;
   const { steps, proof } = chain;
   const pages = chain.pages.map((step) => ({
-    ...inFull(step),
+    ...inFull(step, view),
     conclusions: step.conclusions.filter((fact) => isNews(view, fact)),
   }));
   const groundwork = proof.filter((step) => !steps.includes(step));
   const realSpots = realMarksOf(view.board, pages[pages.length - 1]).map(([spot]) => spot);
   const hint = { pages, steps, groundwork, realSpots, wrong: null, cells: game.cells };
-  const pagesOf = (step) => (groundwork.includes(step) ? [inFull(step)] : (pages[chain.pages.indexOf(step)] ?? []));
+  const pagesOf = (step) =>
+    groundwork.includes(step) ? [inFull(step, view)] : (pages[chain.pages.indexOf(step)] ?? []);
   return { ...hint, withGroundwork: () => ({ ...hint, pages: proof.flatMap(pagesOf), groundwork: [] }) };
 }
 

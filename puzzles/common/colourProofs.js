@@ -81,15 +81,17 @@ const edgesOf = (moves) => moves.map(({ by }) => by).filter((by) => by >= 0);
 const cluesOf = (moves) => moves.filter(({ by }) => by < 0).map(({ by }) => ~by);
 
 /** Moves across marks come a few to a stop, and a move past a clue has a stop to itself. */
-function groupsOf(moves) {
+function groupsOf(moves, isOneTrail = true) {
   const most = Math.max(MOVES_A_STOP, Math.ceil(moves.length / MOST_SPREADING_STOPS));
   const groups = [];
   for (const move of moves) {
     const last = groups[groups.length - 1];
-    if (last && last.length < most && last[0].by >= 0 && move.by >= 0) last.push(move);
+    const fits = last && last.length < most && last[0].by >= 0 && move.by >= 0;
+    if (fits && (!isOneTrail || last[last.length - 1].face === move.from)) last.push(move);
     else groups.push([move]);
   }
-  return groups;
+  // One trail a stop is easier to follow, until the stops become too many.
+  return isOneTrail && groups.length > MOST_SPREADING_STOPS ? groupsOf(moves, false) : groups;
 }
 
 function tellClueMove(board, stopOf, move, patches) {
@@ -195,12 +197,13 @@ function explainSealing(board, site, edge, unknown, sideOfUnknown, side) {
   const coloured = [{ face: outside, colour: DOTTED }, ...known, { face: unknown, colour: sideOfUnknown }];
   const drawPiece = (sketch) => drawInnerFrame(sketch, grid, piece, board.type.input.nodeOffset);
   const decisive = [...coloured, ...supposed].filter(({ face }) => [beyond, ...piece, ...walls].includes(face));
+  const area = piece.map((face) => placeOfFace(board, face));
   const lettered = side === STRIPED ? [within, beyond] : [within];
   return {
     key,
     premises: unique([...lines, ...edgesOf([...known, ...supposed])]),
     focus: [],
-    area: piece.map((face) => placeOfFace(board, face)),
+    area,
     draw: drawPiece,
     walk: () => [
       ...colouringStops(board, outside, known),
@@ -211,6 +214,7 @@ function explainSealing(board, site, edge, unknown, sideOfUnknown, side) {
       ...spreadingStops(board, follow, coloured, supposed),
       clash(`lines:walk.sealed.${key}`, {
         at: [board.placeOfSlot(edge)],
+        area,
         draw(sketch) {
           drawPatches(sketch, board, decisive);
           drawPiece(sketch);

@@ -1,5 +1,5 @@
 import { patterns } from '../../engine/lines/patterns.js';
-import { agree, clash, follow, suppose } from '../../engine/walk.js';
+import { agree, clash, follow, given, suppose } from '../../engine/walk.js';
 import { drawPointed } from '../common/lineLook.js';
 import { BLACK, WHITE } from './board.js';
 
@@ -43,7 +43,8 @@ export const widerPatterns = patterns(PEARLS, { tier: 3, drawPointed }, [
         [suppose, 'suppose.black', '..... ..... ..... ..b.. ..L.. ..... ..L..'],
         [follow, 'between.parallel', '..... ..... ..... ..... L...L w.o.w L...L'],
         [clash, 'between.blocked', '..... ..... ..... o.b.o'],
-        [agree, 'otherWay.black', '..... ..... ..... ..b..'],
+        [given, 'noArm', '..... ..... ..... ..... ..X..'],
+        [agree, 'otherWay.black', '..L.. ..... ..L.. ..b..'],
       ]),
     ],
   },
@@ -54,7 +55,8 @@ export const widerPatterns = patterns(PEARLS, { tier: 3, drawPointed }, [
         [suppose, 'suppose.black', '...bL.L'],
         [follow, 'arm.through', '.......wL.-'],
         [clash, 'arm.noTurn', '.......w'],
-        [agree, 'otherWay.black', '...b'],
+        [given, 'noArm', '....X'],
+        [agree, 'otherWay.black', 'L.Lb'],
       ]),
     ],
   },

@@ -116,7 +116,7 @@ export const chequerboardCount = {
     const draw = together(frame, tintCells(board, striped, STRIPED), tintCells(board, dotted, DOTTED));
     const counting = (group, colour) => ({
       values,
-      draw: together(frame, tintCells(board, group, colour), badgeCells(board, group, needsOf(group))),
+      draw: together(tintCells(board, group, colour), badgeCells(board, group, needsOf(group))),
     });
     const exits = { values, premises: crossesAmong(board, ways), draw };
     const lines = range(board.pendingCount).filter((i) => board.pendingMasks[i] === YES);

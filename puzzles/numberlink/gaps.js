@@ -1,10 +1,10 @@
 import { YES } from '../../engine/board.js';
 import { range } from '../../engine/lists.js';
-import { crossesAmong } from '../common/lineLook.js';
 import { STRIPED } from '../common/tints.js';
 import { FREE } from './freeSpace.js';
 import { nameTips, ringCells, tintCells, together } from './pointers.js';
 import { withTips } from './routes.js';
+import { doorsOf, drawBars, wallsOf } from './walls.js';
 
 /**
  * A gap is too narrow if more pairs must pass it than it has cells. Each pair's rear tip, as seen along a heading, is sent to
@@ -125,11 +125,13 @@ export const narrowGap = {
       premises: told.premises,
       key: gap.length > 0 ? 'text' : 'shut',
       values: { pairs: pairs.map((pair) => board.labelOf(pair)), needed: pairs.length, count: gap.length },
-      focus: crossesAmong(board, told.premises),
+      focus: [],
+      isQuiet: true,
       // The outline of a dead end with a focus goes round its area.
       area: gap.length > 0 ? gap.map(board.grid.placeOf) : told.area,
       draw: together(
         tintCells(board, room, STRIPED),
+        drawBars(board, wallsOf(board, room, doorsOf(board, room, gap))),
         nameTips(
           board,
           tips,

@@ -28,7 +28,7 @@ function tracePairs(board) {
   return times(nodeCount, (cell) => pairOfPath.get(rootOf(paths, cell)) ?? -1);
 }
 
-function pairsOfCells(board) {
+export function pairsOfCells(board) {
   if (board.traced?.version !== board.version) board.traced = { version: board.version, pairs: tracePairs(board) };
   return board.traced.pairs;
 }

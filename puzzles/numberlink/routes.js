@@ -1,10 +1,11 @@
 import { lowestBitIndex } from '../../engine/bits.js';
 import { NO, YES } from '../../engine/board.js';
 import { cheapest, range, unique } from '../../engine/lists.js';
-import { agree, given } from '../../engine/walk.js';
+import { agree, clash, given, suppose } from '../../engine/walk.js';
 import { crossesAmong, drawHighlight } from '../common/lineLook.js';
 import { FREE, GOAL } from './freeSpace.js';
 import { frameCells, ringCells, together, TRAIL } from './pointers.js';
+import { doorsOf, drawBars, wallsOf, wallStops } from './walls.js';
 
 /** Techniques that ask how a pair's two tips can still reach each other. */
 
@@ -17,6 +18,26 @@ export function withTips(board, tips, { room, premises, area }) {
 }
 
 const tipsOf = (board, pair) => [board.tipOf(pair, 0), board.tipOf(pair, 1)];
+
+/** The walk of a step that rests on a closed room: its `opening`, why each way out but the `doors` is closed, and its `ending`. */
+function walkRoom(board, pair, { room, area }, doors, { values, opening, ending }) {
+  const walls = wallsOf(board, room, doors, pair);
+  const shown = { values, area, draw: frameCells(board, room) };
+  const over = (stop, ...draws) => ({
+    ...stop,
+    ...shown,
+    draw: together(shown.draw, ...draws, ...(stop.draw ? [stop.draw] : [])),
+  });
+  const [first, ...rest] = ending;
+  return [
+    over(opening),
+    ...wallStops(board, walls, shown),
+    over(first, drawBars(board, walls)),
+    ...rest.map((stop) => over(stop)),
+  ];
+}
+
+const ringTips = (board, pair) => ringCells(board, tipsOf(board, pair));
 
 export const deadPocket = {
   id: 'dead-pocket',
@@ -48,10 +69,30 @@ export const deadPocket = {
     const pocket = board.freeSpace.explainRoom(next, tip);
     const beyond = board.freeSpace.explainRoom(partner, tip);
     const isPocket = pocket.area.length <= beyond.area.length;
+    const values = { pair: board.labelOf(pair) };
+    const way = board.pendingSlots[0];
+    const walkPocket = () =>
+      walkRoom(board, pair, pocket, [way], {
+        values,
+        opening: suppose('pocket.suppose', { facts: [[way, YES]] }),
+        ending: [clash('pocket.so', { at: [board.grid.placeOf(partner)] })],
+      });
+    const walkBeyond = () => {
+      const doors = doorsOf(board, beyond.room, [tip]);
+      return walkRoom(board, pair, beyond, doors, {
+        values,
+        opening: given('room.opening', { draw: ringTips(board, pair) }),
+        ending: [
+          given('room.meet', { draw: (sketch) => drawHighlight(sketch, board, doors) }),
+          agree('room.elsewhere'),
+        ],
+      });
+    };
     return {
       ...withTips(board, [tip, partner], isPocket ? pocket : beyond),
       key: isPocket ? 'text' : 'beyond',
-      values: { pair: board.labelOf(pair) },
+      values,
+      walk: isPocket ? walkPocket : walkBeyond,
     };
   },
 };
@@ -99,11 +140,18 @@ export const onlyDoor = {
   sweeping: true,
   scope: everyPair,
   find: (board, pair) => findAtBottlenecks(board, pair, takeOnlyDoor),
-  explain: (board, pair, cell, end) => ({
-    ...withTips(board, tipsOf(board, pair), board.freeSpace.explainRoom(board.tipOf(pair, end), cell)),
-    key: 'line',
-    values: { pair: board.labelOf(pair) },
-  }),
+  explain(board, pair, cell, end) {
+    const closed = board.freeSpace.explainRoom(board.tipOf(pair, end), cell);
+    const values = { pair: board.labelOf(pair) };
+    const opening = given('room.opening', { draw: ringTips(board, pair) });
+    return {
+      ...withTips(board, tipsOf(board, pair), closed),
+      key: 'line',
+      values,
+      walk: () =>
+        walkRoom(board, pair, closed, [board.pendingSlots[0]], { values, opening, ending: [agree('room.onlyDoor')] }),
+    };
+  },
 };
 
 function keepOthersOut(board, pair, cell) {
@@ -129,12 +177,21 @@ export const reservedCell = {
   scope: everyPair,
   find: (board, pair) => findAtBottlenecks(board, pair, keepOthersOut),
   explain(board, pair, cell, other) {
-    const told = withTips(board, [...tipsOf(board, pair), other], smallerRoom(board, pair, cell));
+    const closed = smallerRoom(board, pair, cell);
+    const told = withTips(board, [...tipsOf(board, pair), other], closed);
+    const values = { pair: board.labelOf(pair), other: board.labelOf(board.pairAt(other)) };
+    const draw = ringCells(board, [cell]);
     return {
       ...told,
       key: 'cross',
-      values: { pair: board.labelOf(pair), other: board.labelOf(board.pairAt(other)) },
-      draw: together(told.draw, ringCells(board, [cell])),
+      values,
+      draw: together(told.draw, draw),
+      walk: () =>
+        walkRoom(board, pair, closed, doorsOf(board, closed.room, [cell]), {
+          values,
+          opening: given('room.opening', { draw: ringTips(board, pair) }),
+          ending: [given('room.onlyCell', { draw }), agree('room.keptOut', { draw })],
+        }),
     };
   },
 };

@@ -17,6 +17,8 @@ const AT_LEAST_ONE = LEAVING + AT_MOST_ONE;
 // The node of a cell's first corner that stands for the number itself, where its chains start.
 const START = 7;
 const CLAIM_KEYS = ['one', 'even', 'bound'];
+// By how many of a dot's ways would lead off the board.
+const DOT_PLACINGS = ['inner', 'border', 'boardCorner'];
 const LONGEST_CHAIN = 6;
 
 // The kinds of link, which are also their reasons.
@@ -129,12 +131,15 @@ function explain(board, site, chain) {
       shown.filter((node) => node !== chain.start).map((node) => [cornerOf(node), letterOf(node)]),
     );
   const marksAcross = (node) => [corners.firstOut[cornerOf(node)], corners.secondOut[cornerOf(node)]];
+  // Nothing shows a way off the board, so a dot on the border has sentences of its own.
+  const placing = (node) => DOT_PLACINGS[marksAcross(node).filter((edge) => edge < 0).length];
 
   function tellLink({ from, to, reason }) {
     const claim = CLAIM_KEYS[claimOf(to)];
     const values = { from: letterOf(from), to: letterOf(to) };
     const number = { ...tellNumber(board, cellOf(to), values), draw: drawNodes(from, to) };
-    if (reason === BY_MARKS) return given(`marks.${claim}`, { ...number, clues: [], premises: marksAcross(to) });
+    if (reason === BY_MARKS)
+      return given(`marks.${placing(to)}.${claim}`, { ...number, clues: [], premises: marksAcross(to) });
     if (reason === BY_DOT) return given(`dot.${claim}`, { values, draw: number.draw });
     return given(`${LINK_KEYS[reason]}.${claim}`, number);
   }
@@ -143,7 +148,11 @@ function explain(board, site, chain) {
   const leaves = (end & LEAVING) !== 0;
   const move = board.pendingMasks[0] === YES ? 'line' : 'cross';
   const ending = leaves
-    ? agree(`out.${CLAIM_KEYS[claimOf(end)]}.${move}`, { ...last, clues: [], premises: marksAcross(end) })
+    ? agree(`out.${placing(end)}.${CLAIM_KEYS[claimOf(end)]}.${move}`, {
+        ...last,
+        clues: [],
+        premises: marksAcross(end),
+      })
     : agree(`corner.${outcomeOf(board, cellOf(end), claimOf(end))}`, last);
   const told = explainChain({ links }, { opening: [], tellLink, ending });
   const needsNeighbour = links.length < chain.links.length || links.length === 1;

@@ -9,7 +9,7 @@ import {
   explainLines,
   firstLineOfSite,
 } from '../../engine/candidates/fish.js';
-import { groundsOf } from '../../engine/candidates/grounds.js';
+import { candidatesStops, groundsOf } from '../../engine/candidates/grounds.js';
 import { SubsetSearch } from '../../engine/candidates/subsets.js';
 import { agree, clash, follow, suppose } from '../../engine/walk.js';
 
@@ -62,6 +62,7 @@ export const xyzWing = {
       draw: drawingOf(board, { spots, ends, links, letters: cases.letters }),
       walk: () => [
         ...groundsOf(board, premises),
+        ...candidatesStops(board, pivot),
         ...cases.supposeStriking(ends[0]),
         ...links.flatMap(caseOfWing),
         cases.agree('allThree', ends, values),
