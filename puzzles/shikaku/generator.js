@@ -1,7 +1,7 @@
 import { NO_CLUE } from '../../engine/board.js';
 import { unique } from '../../engine/lists.js';
 import { repair } from '../../engine/repair.js';
-import { LEAST_OPEN_SHARE, neededTier } from '../../engine/search.js';
+import { LEAST_OPEN_SHARE, shortfall } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { NOBODY } from './board.js';
@@ -9,6 +9,7 @@ import { canRecut, cutUp, flushPairs } from './cuts.js';
 
 const STANDARD_TIER = 2;
 const LEAST_DIFFERENT_NUMBERS = 3;
+const COST_OF_MISSING_STEP = 0.2;
 const LARGE_AREA = 14;
 const ROOM_FOR_LARGE_AREA = 100;
 // Moves without gain before a fresh cut pays better, by tier. An Easy draft gets one for each piece.
@@ -18,7 +19,9 @@ const MIDDLE_PERCENT = [0, 0, 60, 60, 60];
 
 /** A cut board whose numbers move about in their pieces. No move lets two pieces be cut anew, which is the commonest second solution. */
 class Draft {
-  constructor({ board, random, tier }, pieces) {
+  constructor(job, pieces) {
+    const { board, random, tier } = job;
+    this.job = job;
     this.board = board;
     this.random = random;
     this.tier = tier;
@@ -63,7 +66,6 @@ class Draft {
   measure() {
     const { board, tier, pieces } = this;
     let cost = 1;
-
     board.start(this.clues);
     for (let level = STANDARD_TIER; level < tier; level++) {
       solve(board, level);
@@ -75,7 +77,11 @@ class Draft {
       }
       cost += 1 - share;
     }
-    if (solve(board, tier)) return neededTier(board, tier) ? 0 : cost;
+    if (solve(board, tier)) {
+      const missing = shortfall(this.job);
+      this.suspects = pieces;
+      return missing === 0 ? 0 : cost + missing * COST_OF_MISSING_STEP;
+    }
     this.suspects = pieces.filter(({ cell }) => board.drawn[cell] === NOBODY);
     return cost + this.suspects.length / 10;
   }
