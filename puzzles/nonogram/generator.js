@@ -66,7 +66,7 @@ function hasManyRuns(board, clues) {
 
 export const generator = {
   freePlaySizes: {
-    small: squares(8, 10, 10, 10, 10),
+    small: squares(8, 10, 10, 12, 13),
     standard: squares(15, 15, 15, 15, 15),
     large: squares(20, 20, 20, 20, 20),
   },

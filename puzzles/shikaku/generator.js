@@ -13,7 +13,7 @@ const COST_OF_MISSING_STEP = 0.2;
 const LARGE_AREA = 14;
 const ROOM_FOR_LARGE_AREA = 100;
 // Moves without gain before a fresh cut pays better, by tier. An Easy draft gets one for each piece.
-const PATIENCE = [null, 6, 6, 12, 20];
+const PATIENCE = [null, 6, 6, 12, 30];
 // A number in the middle of its piece has more ways to lie, so the harder tiers put it there this often.
 const MIDDLE_PERCENT = [0, 0, 60, 60, 60];
 
