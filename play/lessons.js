@@ -62,12 +62,9 @@ export function tutorialOf(type) {
   return { puzzle, exercises, reached: game.cells, solved: { marks } };
 }
 
-/** The kinds of mark that an exercise shows and the rules do not mention: 'notes', 'claims', or such as 'shade-dot'. */
-export function optionalMarksIn({ type: { input }, board, marks, locked, ...pencils }, { reading }) {
-  const [{ premises, conclusions }] = reading.hint.pages;
-  const drawn = [...premises, ...conclusions].map((fact) => board.markOfFact(...fact)).filter(Boolean);
-  const shown = [...marks, ...drawn.flatMap(([spot, mark]) => (locked[spot] ? [] : [mark]))];
-  const hasHelper = input.helperMark !== 0 && shown.includes(input.helperMark);
-  const written = input.pencils.filter((layer) => pencils[layer].some(Boolean));
-  return hasHelper ? [Object.values(input.markNames).join('-'), ...written] : written;
+/** The kinds of mark on a board or its palette that the rules do not mention: 'notes', 'claims', or such as 'shade-dot'. */
+export function optionalMarksIn(view) {
+  const { helperMark, markNames, pencils } = view.type.input;
+  const written = pencils.filter((layer) => view[layer].some(Boolean));
+  return helperMark === 0 ? written : [Object.values(markNames).join('-'), ...written];
 }

@@ -5,7 +5,7 @@ const MOST_KEY_STEPS = 3;
 
 /**
  * A puzzle's few hardest steps in the order of its solve, each `{cells, step}`. Within a tier, a technique's first use comes
- * before any second one. It yields between steps, so that a caller can slice the work.
+ * before any second one, and Easy steps count only in an Easy puzzle. It yields between steps, so that a caller can slice the work.
  */
 export function* keyStepsInSlices(puzzle) {
   const order = typeById(puzzle.type).techniques.map(({ id }) => id);
@@ -20,5 +20,6 @@ export function* keyStepsInSlices(puzzle) {
     if (kept.includes(entry)) Object.assign(entry, { cells: cells(), step: explain() });
     yield;
   }
-  return kept.sort((a, b) => a.number - b.number).map(({ cells, step }) => ({ cells, step }));
+  const worthSeeing = kept.filter(({ tier }) => tier > 1 || kept[0].tier === 1);
+  return worthSeeing.sort((a, b) => a.number - b.number).map(({ cells, step }) => ({ cells, step }));
 }

@@ -80,7 +80,8 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
   }
 
   const gesture = !isWhole && gestureOf(t, view.type, left, keyed);
-  const said = kind === 'open' ? 'yourTurn' : kind === 'found' && !isWhole ? 'foundPart' : kind;
+  const isShowing = !hasMoved && index < frames.length - 1;
+  const said = { open: isShowing ? 'watch' : 'yourTurn', found: isWhole ? 'found' : 'foundPart' }[kind] ?? kind;
   const cue = (frame) =>
     path && !hasMoved && LottieView && !reducedMotion && <GestureCue {...{ LottieView, frame, path }} />;
   return (
@@ -96,7 +97,7 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
       <Text testID="tutorial-text" variant="small">
         {text}
       </Text>
-      {optionalMarksIn(view, exercise).map((name) => (
+      {optionalMarksIn(view).map((name) => (
         <Text key={name} variant="tag" weight="regular" tone="muted">
           {t(`tutorial.marks.${name}`)}
         </Text>

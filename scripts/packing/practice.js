@@ -20,6 +20,8 @@ function clutterOf(position) {
   const way = plainestWayAt(position);
   if (!way) return null;
   const { view, steps, own, rivals } = way;
+  // Groundwork that nobody can write down cannot be filled in.
+  if (steps[0] !== own) return null;
   const order = view.type.techniques.map(({ id }) => id);
   const isEarlier = ({ technique }) => order.indexOf(technique) < order.indexOf(own.technique);
   const ofRivals = sum(rivals.map((rival) => (isEarlier(rival) ? 12 : 1)));
@@ -55,9 +57,9 @@ function generated(type, tier, size, seed) {
 const roundOf = (type, tier, round) =>
   type.generator.ladderSizes[tier - 1].flatMap((size, i) => generated(type, tier, size, `practice-${round}-${i}`));
 
-/** Adds to `kept` from `pool`, aiming at sizes from the smallest to Free Play's. A puzzle that is `used` costs no more bytes. */
+/** Adds to `kept` from `pool`, aiming at sizes from the smallest to the Ladder's largest. A puzzle that is `used` costs no more bytes. */
 function choose(type, { tier }, kept, pool, used) {
-  const [width, height] = type.generator.freePlaySizes[tier - 1];
+  const [width, height] = type.generator.ladderSizes[tier - 1].at(-1);
   const smallest = Math.sqrt(Math.min(...[...kept, ...pool].map(({ puzzle }) => areaOf(puzzle))));
   const sideAt = (place) => smallest + ((Math.sqrt(width * height) - smallest) * place) / (POSITIONS_A_TECHNIQUE - 1);
   const chosen = [...kept];
