@@ -18,11 +18,11 @@ export class ConnectedShadeBoard extends Board {
     this.exitSoughtAt = new Int32Array(this.grid.size).fill(-1);
     this.shading = this.track(2);
     // Costly analyses add the cells or cases that they go through.
-    this.work = 0;
+    this.analysed = 0;
   }
 
   setUp() {
-    this.work = 0;
+    this.analysed = 0;
     this.shading[0] = 0;
     this.shading[1] = -1;
   }
@@ -48,7 +48,7 @@ export class ConnectedShadeBoard extends Board {
   }
 
   supposable(cell) {
-    return this.work < MOST_WORK ? super.supposable(cell) : 0;
+    return this.analysed < MOST_WORK ? super.supposable(cell) : 0;
   }
 
   explainSupposition(cell, bit) {

@@ -68,7 +68,7 @@ export class Sieve {
         fellAt[piece] = next;
         left--;
       }
-      board.work += end - first;
+      board.analysed += end - first;
       survivors[row + next] = left;
       levelDone[region] = next;
     }

@@ -14,7 +14,7 @@ export const ANY_HARM = 7;
 export function listConcerns(board, island) {
   const { ownTargets, rivals, islands } = board;
   const { cells, count, soleIslandOf } = board.targets.update();
-  board.work += board.grid.size >> 2;
+  board.analysed += board.grid.size >> 2;
   ownTargets.clear();
   rivals.clear();
   for (let i = 0; i < count; i++) if (soleIslandOf[cells[i]] === island) ownTargets.add(cells[i]);
@@ -66,7 +66,7 @@ function islandCrowded(board) {
  */
 function seaCutOff(board, cells, from, to) {
   const { map, footprint, grid } = board;
-  board.work += grid.size >> 2;
+  board.analysed += grid.size >> 2;
   map.set(board.slots);
   if (to - from === board.needs(board.shapes.island)) {
     for (let i = 0; i < footprint.count; i++) if (map[footprint.cells[i]] === EITHER) map[footprint.cells[i]] = SEA;

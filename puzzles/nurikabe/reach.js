@@ -70,7 +70,7 @@ export class Reach extends Flood {
       }
     }
     this.count = count;
-    board.work += queued;
+    board.analysed += queued;
     return this;
   }
 
@@ -90,7 +90,7 @@ export class Reach extends Flood {
 function roomOf(board, island, blocked) {
   const { room, clues, footprint, groupOf } = board;
   const count = room.fill(island, island, clues[island], 0, blocked, blocked === FOOTPRINT ? footprint : null);
-  board.work += count;
+  board.analysed += count;
   for (let i = board.sizeOf[island]; i < count && count === clues[island]; i++) {
     if (groupOf[room.cells[i]] >= 0 && board.sizeOf[groupOf[room.cells[i]]] > 1)
       return board.reach.measure(island, blocked);
