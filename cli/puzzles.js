@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { InvalidArgumentError, Option, program } from 'commander';
 import { DIFFICULTIES } from '../engine/solve.js';
+import { COURSES } from '../play/courses.js';
 import { isDate } from '../play/dates.js';
 import { LADDER_LEVELS } from '../play/ladder.js';
 import { SIZE_NAMES, SizeError } from '../puzzles/common/puzzle.js';
@@ -48,6 +49,7 @@ command('generate', 'make new puzzles', async () => (await import('./generate.js
 
 command('ladder', 'print the bundled levels', async () => (await import('./bundled.js')).printLadder)
   .addOption(type())
+  .addOption(oneOf('--course <course>', 'another course than the classic one', Object.keys(COURSES)))
   .option('--level <level>', 'just this one', upTo(LADDER_LEVELS));
 
 command('daily', "print a day's five puzzles", async () => (await import('./bundled.js')).printDaily).requiredOption(

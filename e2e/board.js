@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { times } from '../engine/lists.js';
 import { ladderPuzzle } from '../play/bundled.js';
+import { coursesOf } from '../play/courses.js';
 import { newGame } from '../play/game.js';
 import { ACTIONS } from '../play/input/actions.js';
 import { PICKER_COLUMNS } from '../play/input/hand.js';
@@ -36,6 +37,7 @@ export async function openFreePlay(page, typeName, difficultyName = 'Easy') {
 export async function openLevel(page, type, level = 1) {
   await page.getByRole('tab', { name: 'Ladders' }).click();
   await page.getByTestId(`ladder-${type}`).click();
+  if (coursesOf(type).length > 1) await page.getByRole('tab', { name: 'Classic' }).click();
   await page.getByTestId(`level-${level}`).click();
   await page.getByRole('grid').waitFor();
 }

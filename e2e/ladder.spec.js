@@ -54,14 +54,16 @@ test('a solved level opens one more, also after a relaunch', async ({ page }) =>
 });
 
 test('a level with a move looks begun, and Continue goes back to it', async ({ page }) => {
+  await seed(page, solvedLevels('slant', 49));
   await launch(page);
-  await openLevel(page, 'slant', 3);
+  await openLevel(page, 'slant', 52);
   await page.keyboard.press('Space');
   await page.keyboard.press('q');
-  await expect(page.getByTestId('level-3')).toHaveAccessibleName(/Begun/);
-  await expect(button(page, 'Continue level 3')).toBeVisible();
+  await expect(page.getByTestId('level-52')).toHaveAccessibleName(/Begun/);
+  await expect(page.getByTestId('level-52')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Continue level 52')).toBeVisible();
   await page.keyboard.press('Escape');
-  await expect(page.getByTestId('ladder-slant')).toContainText('Level 3');
+  await expect(page.getByTestId('ladder-slant')).toContainText('Level 52');
 });
 
 test('a Ladder keeps its current level in view, and every difficulty can be started', async ({ page }) => {

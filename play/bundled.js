@@ -1,28 +1,30 @@
+import { tierOf } from '../engine/solve.js';
 import { puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
+import { PACKED_COURSES } from '../puzzles/packed/courses.js';
 import { DAILIES } from '../puzzles/packed/dailies.js';
 import { LADDERS } from '../puzzles/packed/ladders.js';
+import { difficultiesOf } from './courses.js';
 import { identityOfDaily } from './daily.js';
-import { blockOfLevel, difficultyOfLevel, LEVELS_PER_DIFFICULTY } from './ladder.js';
+import { difficultyOfLevel } from './ladder.js';
 import { ladderId } from './puzzleIds.js';
 
 /** A level is one of many candidates, each generated from the seed of its number. */
 export const seedOfCandidate = (number) => `ladder-${number}`;
 
+const packOf = (type, course) => (course ? PACKED_COURSES[course] : LADDERS[type]);
+
 /** @returns {import('../puzzles/common/puzzle.js').PuzzleDef} */
-export function ladderPuzzle(type, level) {
-  const [candidate, ...entry] = unpackBlock(LADDERS[type].blocks[blockOfLevel(level)])[
-    (level - 1) % LEVELS_PER_DIFFICULTY
-  ];
-  const difficulty = difficultyOfLevel(level);
-  return puzzleOf(
-    { id: ladderId(type, level), type, difficulty, source: 'ladder', seed: seedOfCandidate(candidate) },
-    entry,
-  );
+export function ladderPuzzle(type, level, course) {
+  const difficulty = difficultyOfLevel(level, course);
+  const block = unpackBlock(packOf(type, course).blocks[tierOf(difficulty) - 1]);
+  const [origin, ...entry] = block[level - 1 - difficultiesOf(course).indexOf(difficulty)];
+  const seed = course ? origin : seedOfCandidate(origin);
+  return puzzleOf({ id: ladderId(type, level, course), type, difficulty, source: 'ladder', seed }, entry);
 }
 
-/** The techniques that no earlier level needs. */
-export const newTechniquesAt = (type, level) =>
-  Object.entries(LADDERS[type].techniques).flatMap(([id, { firstLevel }]) => (firstLevel === level ? [id] : []));
+/** The techniques that no earlier level of the course needs. */
+export const newTechniquesAt = (type, level, course) =>
+  Object.entries(packOf(type, course).techniques).flatMap(([id, { firstLevel }]) => (firstLevel === level ? [id] : []));
 
 /** Dailies are packed in one block for each type and year, under their month and day. */
 export const shelfOf = (date) => ({ year: date.slice(0, 4), day: date.slice(5) });

@@ -1,15 +1,13 @@
 import { times } from '../engine/lists.js';
 import { DIFFICULTIES } from '../engine/solve.js';
+import { coursesOf, difficultiesOf } from './courses.js';
 import { ladderId } from './puzzleIds.js';
 import { isRanked, isSolved } from './records.js';
 
-export const LEVELS_PER_DIFFICULTY = 60;
-export const LADDER_LEVELS = LEVELS_PER_DIFFICULTY * DIFFICULTIES.length;
+export const LADDER_LEVELS = difficultiesOf().length;
 export const LEVELS = times(LADDER_LEVELS, (index) => index + 1);
 
-export const blockOfLevel = (level) => Math.floor((level - 1) / LEVELS_PER_DIFFICULTY);
-
-export const difficultyOfLevel = (level) => DIFFICULTIES[blockOfLevel(level)];
+export const difficultyOfLevel = (level, course) => difficultiesOf(course)[level - 1];
 
 // Enough to pass a blocker or a dull stretch.
 const OPEN_AT_ONCE = 3;
@@ -23,12 +21,12 @@ const OPEN_AT_ONCE = 3;
  */
 
 /** @returns {Level[]} The first few unsolved levels of each difficulty are open. `games` is the index of open games. */
-export function levelsOfLadder(type, records, games = {}) {
+export function levelsOfCourse({ type, course }, records, games = {}) {
   const unsolved = Object.fromEntries(DIFFICULTIES.map((difficulty) => [difficulty, 0]));
-  return LEVELS.map((level) => {
-    const id = ladderId(type, level);
+  return difficultiesOf(course).map((difficulty, index) => {
+    const level = index + 1;
+    const id = ladderId(type, level, course);
     const [record, game] = [records[id], games[id]];
-    const difficulty = difficultyOfLevel(level);
     if (isSolved(record))
       return { level, difficulty, state: isRanked(record) ? 'solved' : 'hinted', playedAt: record.closedAt ?? 0 };
     const isOpen = unsolved[difficulty]++ < OPEN_AT_ONCE;
@@ -39,8 +37,8 @@ export function levelsOfLadder(type, records, games = {}) {
 
 export const isDone = ({ state }) => state === 'solved' || state === 'hinted';
 
-const lastPlayed = (levels) =>
-  levels.reduce((last, level) => (level.playedAt >= (last?.playedAt ?? 0) ? level : last), undefined);
+const lastPlayed = (list) =>
+  list.reduce((last, item) => (item.playedAt >= (last?.playedAt ?? 0) ? item : last), undefined);
 
 /** The first of `levels` that can be played from number `from` on, or else the first that was passed over. */
 export function firstOpen(levels, from) {
@@ -50,3 +48,14 @@ export function firstOpen(levels, from) {
 
 /** Where to go on among `levels`: the one that was last played, or the next open one if that is solved. */
 export const currentOf = (levels) => firstOpen(levels, lastPlayed(levels)?.level ?? 0);
+
+/** The course to show, as `{course, levels}`: of those with levels left, the one that was played last, or else the first. */
+export function leadingCourse(type, records, games) {
+  const all = coursesOf(type).map((course) => ({ course, levels: levelsOfCourse({ type, course }, records, games) }));
+  const unfinished = all.filter(({ levels }) => !levels.every(isDone));
+  const choices = (unfinished.length > 0 ? unfinished : all).map((choice) => ({
+    ...choice,
+    playedAt: lastPlayed(choice.levels)?.playedAt,
+  }));
+  return lastPlayed(choices) ?? choices[0];
+}

@@ -2,9 +2,8 @@
 import { Argument, program } from 'commander';
 import { sum, times } from '../engine/lists.js';
 import { DIFFICULTIES } from '../engine/solve.js';
-import { LADDER_LEVELS } from '../play/ladder.js';
 import { TYPE_IDS } from '../puzzles/index.js';
-import { DAILY_YEARS } from './packing/bundled.js';
+import { DAILY_YEARS, levelCountOf } from './packing/bundled.js';
 import { onAllCores } from './pool.js';
 
 program
@@ -22,7 +21,7 @@ const chunksOf = (total) =>
 const byDifficulty = (chunks) =>
   DIFFICULTIES.flatMap((difficulty) => chunks.map((chunk) => ({ difficulty, ...chunk })));
 const parts = {
-  ladders: chunksOf(LADDER_LEVELS),
+  ladders: chunksOf(Math.max(...TYPE_IDS.map(levelCountOf))),
   dailies: DAILY_YEARS.map((year) => ({ year })),
   generated: byDifficulty(chunksOf(count)),
   hints: byDifficulty(chunksOf(count)),

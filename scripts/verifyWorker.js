@@ -5,7 +5,7 @@ import { solutionsOf } from '../puzzles/__tests__/counter.js';
 import { partFilledGame, playByHints, STARTS } from '../puzzles/__tests__/hintChecks.js';
 import { generate } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
-import { dailiesOfType, levelsOf } from './packing/bundled.js';
+import { dailiesOfType, levelsOfAllCourses } from './packing/bundled.js';
 
 async function proveUnique(type, puzzles) {
   const { encode } = await import(`../puzzles/${type}/__tests__/oracle.js`);
@@ -16,7 +16,7 @@ async function proveUnique(type, puzzles) {
 const generateRange = ({ type, difficulty, from, to }) =>
   times(to - from, (i) => generate(typeById(type), { difficulty, seed: `verify-${from + i}` }));
 
-export const ladders = ({ type, from, to }) => proveUnique(type, levelsOf(type).slice(from, to));
+export const ladders = ({ type, from, to }) => proveUnique(type, levelsOfAllCourses(type).slice(from, to));
 
 export const dailies = ({ type, year }) => proveUnique(type, dailiesOfType(type, [year]));
 

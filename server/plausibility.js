@@ -17,7 +17,7 @@ const MOST_BYTES_ELSEWHERE = 32e3;
 
 /** For each source, the type and difficulty that a parsed id stands for. */
 const PLANS = {
-  ladder: ({ type, level }) => ({ type, difficulty: difficultyOfLevel(level) }),
+  ladder: ({ type, level, course }) => ({ type, difficulty: difficultyOfLevel(level, course) }),
   daily: ({ date, slot }) => dailyPlan(date)[slot - 1],
   free: (id) => id,
 };

@@ -16,8 +16,8 @@ const IN_PARTS = { inParts: true };
 function pageOf(section, key) {
   if (section === 'freeHints' || section === 'streakDays') return `${PREFIX}${section}-${key.slice(0, 4)}`;
   if (section !== 'puzzles' && section !== 'firsts') return PREFIX + section;
-  const { source, type, date } = parsePuzzleId(key);
-  return `${PREFIX}${section === 'firsts' ? 'firsts-' : ''}${source}-${type ?? date.slice(0, 7)}`;
+  const { source, course, type, date } = parsePuzzleId(key);
+  return `${PREFIX}${section === 'firsts' ? 'firsts-' : ''}${course ?? source}-${type ?? date.slice(0, 7)}`;
 }
 
 /** Holds and saves the progress document (see play/merge.js). The settings, progress and games stores are views of it. */

@@ -182,6 +182,14 @@ test('ladder prints every level in order, or one', () => {
   expect(puzzles('ladder --type slant --level 301').status).toBe(1);
 });
 
+test('ladder prints another course, of the type that has it', () => {
+  const { lines } = puzzles('ladder --type nonogram --course pictures --json');
+  expect(lines).toHaveLength(165);
+  expect(lines[164]).toEqual(ladderPuzzle('nonogram', 165, 'pictures'));
+  expect(puzzles('ladder --type nonogram --course pictures --level 166').stderr).toContain('has 165 levels');
+  expect(puzzles('ladder --type slant --course pictures').stderr).toContain('slant has no course');
+});
+
 test('daily prints five puzzles for any real date', () => {
   expect(puzzles('daily --date 2028-02-29 --json').lines).toEqual(
     [1, 2, 3, 4, 5].map((slot) => bundledDaily('2028-02-29', slot)),

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { times } from '../../engine/lists.js';
-import { currentOf, difficultyOfLevel, firstOpen, levelsOfLadder } from '../ladder.js';
+import { currentOf, difficultyOfLevel, firstOpen, leadingCourse, levelsOfCourse } from '../ladder.js';
 import { ladderId } from '../puzzleIds.js';
 
 const byId = (levels, valueAt) =>
@@ -9,11 +9,11 @@ const byId = (levels, valueAt) =>
 const solved = (levels) => byId(levels, (index) => ({ bestMs: 9000, closedAt: 100 + index }));
 const game = (level, moves, updatedAt) => byId([level], () => ({ moves, updatedAt }));
 const inState = (wanted, ...play) =>
-  levelsOfLadder('slant', ...play).flatMap(({ level, state }) => (state === wanted ? [level] : []));
-const current = (...play) => currentOf(levelsOfLadder('slant', ...play))?.level;
+  levelsOfCourse({ type: 'slant' }, ...play).flatMap(({ level, state }) => (state === wanted ? [level] : []));
+const current = (...play) => currentOf(levelsOfCourse({ type: 'slant' }, ...play))?.level;
 
 test('each difficulty has 60 levels', () => {
-  expect([1, 60, 61, 240, 241, 300].map(difficultyOfLevel)).toEqual([
+  expect([1, 60, 61, 240, 241, 300].map((level) => difficultyOfLevel(level))).toEqual([
     'easy',
     'easy',
     'medium',
@@ -59,10 +59,31 @@ test('whichever open levels are solved, the next one is the first unsolved after
         const level = open[choice % open.length];
         order.push(level);
         const after = times(300 - level, (i) => level + 1 + i).find((other) => !order.includes(other));
-        expect(firstOpen(levelsOfLadder('slant', solved(order)), level + 1).level).toBe(after);
+        expect(firstOpen(levelsOfCourse({ type: 'slant' }, solved(order)), level + 1).level).toBe(after);
         expect(current(solved(order))).toBe(after);
       }
     }),
     { seed: 5, numRuns: 20 },
   );
+});
+
+test('Pictures lead until the classic course has progress, and then whichever was played last', () => {
+  const lead = (records, games) => leadingCourse('nonogram', records, games).course;
+  const classic = { 'ladder-nonogram-1': { bestMs: 9000, closedAt: 100 } };
+  const allPictures = times(165, (i) => [`pictures-nonogram-${i + 1}`, { bestMs: 9000, closedAt: 200 }]);
+  expect(lead({})).toBe('pictures');
+  expect(lead(solved([1]), { 'ladder-nonogram-1': { moves: 0, updatedAt: 1 } })).toBe('pictures');
+  expect(lead(classic)).toBeUndefined();
+  expect(lead({}, { 'ladder-nonogram-1': { moves: 2, updatedAt: 50 } })).toBeUndefined();
+  expect(lead(classic, { 'pictures-nonogram-2': { moves: 2, updatedAt: 200 } })).toBe('pictures');
+  expect(lead(Object.fromEntries(allPictures))).toBeUndefined();
+  expect(leadingCourse('slant', {}).levels).toHaveLength(300);
+});
+
+test('each course opens its own levels', () => {
+  const records = { 'ladder-nonogram-2': { bestMs: 9000 }, 'pictures-nonogram-1': { bestMs: 9000 } };
+  const open = levelsOfCourse({ type: 'nonogram', course: 'pictures' }, records).filter(
+    ({ state }) => state === 'open',
+  );
+  expect(open.map(({ level }) => level)).toEqual([2, 3, 4, 41, 42, 43, 81, 82, 83, 121, 122, 123, 146, 147, 148]);
 });

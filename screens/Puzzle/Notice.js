@@ -15,8 +15,8 @@ const MOST_SCALE = 1.4;
 
 /** @typedef {{testID: string, text?: string, icon: string, link: string, onPress: () => void}} Notice A link, after a sentence if any. */
 
-function noticeOfLevel(t, { source, type, level }, commands) {
-  const techniques = source === 'ladder' ? newTechniquesAt(type, level) : [];
+function noticeOfLevel(t, { source, type, level, course }, commands) {
+  const techniques = source === 'ladder' ? newTechniquesAt(type, level, course) : [];
   if (techniques.length === 0) return null;
   const technique = techniques.map((id) => techniqueName(t, type, id)).join(t('hints:listSeparator'));
   const link = t('newTechnique', { technique });

@@ -16,6 +16,8 @@ import { typeById } from '../../puzzles/index.js';
 import { createStyles, scaled } from '../../theme/index.js';
 import { DailyProgress } from '../home/DailyProgress.js';
 import { useDailySet } from '../home/useDailySet.js';
+import { pictureOf } from '../ladder/reveal.js';
+import { FramedPicture } from '../ladder/Thumbnail.js';
 import { useSideBySide } from './Layout.js';
 import { useMainFocus } from './useMainFocus.js';
 
@@ -100,6 +102,7 @@ export function ResultSheet({ session, commands, subtitle }) {
   const kind = { name: t(`${result.type}:name`), difficulty: t(`app:difficulty.${result.difficulty}`) };
   const size = sizeInId(result.puzzleId)?.replace('x', '×');
   const { margins } = useSideBySide(session.getState().game.puzzle);
+  const picture = pictureOf(t, parsePuzzleId(result.puzzleId));
   const close = () => session.showSheet(null);
   return (
     <Sheet
@@ -112,10 +115,10 @@ export function ResultSheet({ session, commands, subtitle }) {
       overlay={<Confetti />}
     >
       <View style={styles.row}>
-        <TypeIcon type={result.type} />
+        {picture ? <FramedPicture puzzle={picture.puzzle} /> : <TypeIcon type={result.type} />}
         <View style={styles.fill}>
           <Text role="heading" variant="title">
-            {t('result.title')}
+            {picture?.name ?? t('result.title')}
           </Text>
           <Text variant="caption" tone="muted" maxScale={MOST_FIGURE_SCALE}>
             {subtitle}

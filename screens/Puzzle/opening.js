@@ -1,7 +1,7 @@
 import { bundledDaily, ladderPuzzle } from '../../play/bundled.js';
 import { dailyInSlices, dailyPlan } from '../../play/daily.js';
 import { newGame } from '../../play/game.js';
-import { difficultyOfLevel, firstOpen, levelsOfLadder } from '../../play/ladder.js';
+import { difficultyOfLevel, firstOpen, levelsOfCourse } from '../../play/ladder.js';
 import { dailyId, ladderId } from '../../play/puzzleIds.js';
 import { isSolved } from '../../play/records.js';
 import { prepareFreePuzzle, takeFreePuzzle } from '../../services/freePlay.js';
@@ -9,7 +9,7 @@ import { runInSlices } from '../../services/slices.js';
 import { openFreeGameId, useGames } from '../../stores/index.js';
 
 /**
- * @typedef {{source: 'ladder', type, level} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, fresh?, id?}} Params
+ * @typedef {{source: 'ladder', type, level, course?} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, fresh?, id?}} Params
  * What the Puzzle route is opened with.
  */
 
@@ -46,12 +46,13 @@ async function openFree({ type, difficulty, size, fresh, id }, isWanted) {
  */
 export const SOURCES = {
   ladder: {
-    plan: ({ type, level }) => ({ type, difficulty: difficultyOfLevel(level) }),
-    prepare: ({ type, level }) => prepare(ladderId(type, level), () => ladderPuzzle(type, level)),
-    open: ({ type, level }) => open(ladderId(type, level), () => ladderPuzzle(type, level)),
+    plan: ({ type, level, course }) => ({ type, difficulty: difficultyOfLevel(level, course) }),
+    prepare: ({ type, level, course }) =>
+      prepare(ladderId(type, level, course), () => ladderPuzzle(type, level, course)),
+    open: ({ type, level, course }) => open(ladderId(type, level, course), () => ladderPuzzle(type, level, course)),
     next(params, records) {
-      const levels = levelsOfLadder(params.type, records);
-      // A finished Ladder is replayed in order.
+      const levels = levelsOfCourse(params, records);
+      // A finished course is replayed in order.
       const next = firstOpen(levels, params.level + 1) ?? levels[params.level];
       return next ? { ...params, level: next.level } : null;
     },

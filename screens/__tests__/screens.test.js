@@ -49,7 +49,8 @@ test.each(Object.entries(SCREENS))('%s renders', async (route, [params, text]) =
 test('Home lists every type under Ladders and Free Play', async () => {
   await renderRoute('Home');
   await press('Ladders', 'tab');
-  expect(screen.getAllByText('0/300')).toHaveLength(TYPES.length);
+  expect(screen.getAllByText('0/300')).toHaveLength(TYPES.length - 1);
+  expect(screen.getByText('Pictures 0/165')).toBeOnTheScreen();
   await press('Free Play', 'tab');
   await press('Slant', 'radio');
   expect(screen.getByText('Play Slant')).toBeOnTheScreen();

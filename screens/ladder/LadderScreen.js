@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
@@ -10,25 +11,42 @@ import { Icon } from '../../components/Icon.js';
 import { LinkRow } from '../../components/Row.js';
 import { Column, Footer, Page } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
+import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { Text } from '../../components/Text.js';
 import { useColumnWidth } from '../../hooks/useColumnWidth.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { newTechniquesAt } from '../../play/bundled.js';
-import { currentOf, isDone, levelsOfLadder } from '../../play/ladder.js';
+import { COURSES, coursesOf } from '../../play/courses.js';
+import { currentOf, isDone, leadingCourse, levelsOfCourse } from '../../play/ladder.js';
 import { typeById } from '../../puzzles/index.js';
 import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
 import { useUnpackedAhead } from '../useUnpackedAhead.js';
 import { LevelTile, NEW_TECHNIQUE_ICON, STATE_ICONS } from './LevelTile.js';
+import { pictureOf } from './reveal.js';
 import { usePlayInView } from './usePlayInView.js';
 
-// Each divides a difficulty's levels into whole rows.
+// Each divides a classic difficulty's levels into whole rows.
 const COLUMN_CHOICES = [10, 6, 5, 4, 3];
 const TILE_WIDTH = 52;
+const PICTURE_TILE_WIDTH = 64;
 
-function PlayButton({ type, current: { level, state }, accent, onOpen }) {
+/** How often the player has come back to the screen. A list that was hidden has lost its place, and is laid out afresh. */
+function useReturnCount() {
+  const departures = useRef(0);
+  const [count, setCount] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      setCount(departures.current);
+      return () => departures.current++;
+    }, []),
+  );
+  return count;
+}
+
+function PlayButton({ type, course, current: { level, state }, accent, onOpen }) {
   const { t } = useTranslation();
-  useUnpackedAhead([{ source: 'ladder', type, level }]);
+  useUnpackedAhead([{ source: 'ladder', type, level, course }]);
   return (
     <Button
       kind="primary"
@@ -39,6 +57,12 @@ function PlayButton({ type, current: { level, state }, accent, onOpen }) {
       {...FIRST_FOCUS}
     />
   );
+}
+
+function CoursePicker({ type, ...rest }) {
+  const { t } = useTranslation();
+  const options = coursesOf(type).map((value) => ({ value, label: t(`ladder.courses.${value ?? 'classic'}`) }));
+  return options.length > 1 && <SegmentedButtons tabs label={t('ladder.course')} options={options} {...rest} />;
 }
 
 function Legend() {
@@ -83,25 +107,36 @@ export function LadderScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { accent } = typeById(type).look;
   const { records, games } = usePlayInView();
-  const ladder = levelsOfLadder(type, records, games);
+  const [course, setCourse] = useState(() => leadingCourse(type, records, games).course);
+  const ladder = levelsOfCourse({ type, course }, records, games);
   const [picked, setPicked] = useState(null);
   const difficulty = picked ?? (currentOf(ladder) ?? ladder.at(-1)).difficulty;
 
   const levels = ladder
     .filter((level) => level.difficulty === difficulty)
-    .map((level) => ({ ...level, techniques: newTechniquesAt(type, level.level) }));
+    .map((item) => ({
+      ...item,
+      techniques: newTechniquesAt(type, item.level, course),
+      picture: isDone(item) ? pictureOf(t, { type, level: item.level, course }) : null,
+    }));
   const current = currentOf(levels);
 
-  const fitting = useColumnWidth() / (scaled(TILE_WIDTH) * (0.5 + useTextScale() / 2));
+  const reveals = COURSES[course]?.reveals;
+  const fitting = useColumnWidth() / (scaled(reveals ? PICTURE_TILE_WIDTH : TILE_WIDTH) * (0.5 + useTextScale() / 2));
   const columns = COLUMN_CHOICES.find((count) => count <= fitting) ?? COLUMN_CHOICES.at(-1);
+  const returnCount = useReturnCount();
   // Some of what came before stays in view.
   const rowsBefore = useRoom().isLow ? 1 : 2;
   const topIndex = Math.max(0, Math.floor(levels.indexOf(current) / columns) - rowsBefore) * columns;
 
   const open = useCallback(
-    (level) => navigation.navigate('Puzzle', { source: 'ladder', type, level }),
-    [navigation, type],
+    (level) => navigation.navigate('Puzzle', { source: 'ladder', type, level, course }),
+    [navigation, type, course],
   );
+  function changeCourse(chosen) {
+    setCourse(chosen);
+    setPicked(null);
+  }
   const read = (technique) => navigation.navigate('Guide', { type, technique });
 
   return (
@@ -112,23 +147,36 @@ export function LadderScreen({ navigation, route }) {
           subtitle={t('ladder.progress', { solved: ladder.filter(isDone).length, total: ladder.length })}
           right={<IconButton icon="book-open-variant" label={t('guide.title')} onPress={() => read()} />}
         />
-        <DifficultyPicker tabs value={difficulty} onChange={setPicked} />
+        <View style={styles.pickers}>
+          <CoursePicker type={type} value={course} onChange={changeCourse} style={styles.picker} />
+          <DifficultyPicker tabs value={difficulty} onChange={setPicked} style={styles.picker} />
+        </View>
       </Column>
       <Column style={styles.grid}>
         <FlashList
-          key={`${difficulty} ${columns} ${topIndex}`}
+          key={`${course} ${difficulty} ${columns} ${topIndex} ${returnCount}`}
           data={levels}
           numColumns={columns}
           initialScrollIndex={topIndex || undefined}
           keyExtractor={({ level }) => String(level)}
           contentContainerStyle={styles.gridContent}
-          renderItem={({ item: { level, state, techniques } }) => (
-            <LevelTile level={level} state={state} teaches={techniques.length > 0} accent={accent} onOpen={open} />
+          renderItem={({ item: { level, state, techniques, picture } }) => (
+            <LevelTile
+              {...{ level, state, picture, accent }}
+              isTall={reveals}
+              teaches={techniques.length > 0}
+              onOpen={open}
+            />
           )}
           ListFooterComponent={
             <View style={styles.notes}>
               <Legend />
               <Syllabus type={type} levels={levels} onRead={read} />
+              {reveals && (
+                <Text variant="caption" tone="muted" center>
+                  {t(`ladder.credits.${course}`)}
+                </Text>
+              )}
             </View>
           }
         />
@@ -144,7 +192,7 @@ export function LadderScreen({ navigation, route }) {
               onPress={() => read(id)}
             />
           ))}
-          <PlayButton type={type} current={current} accent={accent} onOpen={open} />
+          <PlayButton type={type} course={course} current={current} accent={accent} onOpen={open} />
         </Footer>
       )}
     </Page>
@@ -152,6 +200,8 @@ export function LadderScreen({ navigation, route }) {
 }
 
 const styles = createStyles({
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  picker: { flexGrow: 1, maxWidth: '100%' },
   grid: { flex: 1, marginTop: 6, paddingHorizontal: 0 },
   gridContent: { paddingHorizontal: PAGE_PADDING - 3, paddingTop: 3, paddingBottom: PAGE_PADDING },
   notes: { gap: 12, marginHorizontal: 3, marginTop: 10 },

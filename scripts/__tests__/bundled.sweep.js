@@ -2,13 +2,14 @@
 import { createHash } from 'node:crypto';
 import { isAcceptable } from '../../engine/search.js';
 import { tierOf } from '../../engine/solve.js';
+import { COURSES } from '../../play/courses.js';
 import { difficultyOfLevel } from '../../play/ladder.js';
 import { tutorialOf } from '../../play/lessons.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
-import { TYPES } from '../../puzzles/index.js';
-import { dailiesOfType, levelsOf } from '../packing/bundled.js';
+import { typeById, TYPES } from '../../puzzles/index.js';
+import { dailiesOfType, levelsOf, levelsOfAllCourses } from '../packing/bundled.js';
 import { fingerprintOf } from '../packing/fingerprint.js';
-import { RELEASED } from './released.js';
+import { RELEASED, RELEASED_COURSES } from './released.js';
 
 const digestOf = (puzzles) =>
   createHash('sha256')
@@ -41,10 +42,23 @@ describe.each(TYPES)('$id', (type) => {
   });
 
   test('no level is a copy of another, of the tutorial or of a Daily, and no Daily repeats', () => {
-    const ofLevels = new Set(levels.map(fingerprintOf));
-    expect(ofLevels.size).toBe(300);
+    const ofCourses = levelsOfAllCourses(type.id);
+    const ofLevels = new Set(ofCourses.map(fingerprintOf));
+    expect(levels).toHaveLength(300);
+    expect(ofLevels.size).toBe(ofCourses.length);
     expect(ofLevels).not.toContain(fingerprintOf(tutorialOf(type.id).puzzle));
     expect(dailies.filter((daily) => ofLevels.has(fingerprintOf(daily)))).toEqual([]);
     expect(new Set(dailies.map(({ givens }) => JSON.stringify(givens))).size).toBe(dailies.length);
+  });
+});
+
+describe.each(Object.entries(COURSES).map(([course, { type }]) => [type, course]))('%s %s', (type, course) => {
+  test('released levels never change', () => {
+    expect(digestOf(levelsOf(type, course))).toBe(RELEASED_COURSES[course]);
+  });
+
+  test('the techniques solve every level at exactly its difficulty', () => {
+    const unverified = levelsOf(type, course).filter((puzzle) => !isVerified(typeById(type), puzzle));
+    expect(unverified.map(({ id }) => id)).toEqual([]);
   });
 });

@@ -16,3 +16,6 @@ export const RELEASED = {
   skyscrapers: ['033c02f2124dff92', '05e6b878aebe2879'],
   kakuro: ['53cc04184622a18d', '7566cd81b3601aa0'],
 };
+
+/** The same for the levels of each other course. */
+export const RELEASED_COURSES = { pictures: '6e3d86398b28a134' };

@@ -1,5 +1,5 @@
 import { times } from '../../engine/lists.js';
-import { LEVELS_PER_DIFFICULTY } from '../../play/ladder.js';
+import { LEVELS_PER_DIFFICULTY } from '../../play/courses.js';
 
 /**
  * @typedef {object} Candidate

@@ -1,6 +1,6 @@
 import { cheapest, times } from '../../engine/lists.js';
 import { DIFFICULTIES } from '../../engine/solve.js';
-import { LEVELS_PER_DIFFICULTY } from '../../play/ladder.js';
+import { LEVELS_PER_DIFFICULTY } from '../../play/courses.js';
 import { entryOf, packBlock } from '../../puzzles/common/packing.js';
 
 const BATCH = 60;

@@ -22,6 +22,7 @@ test.each([
   ['a Daily of the future', rankedResult('daily-2099-01-01-1')],
   ['a date that no calendar has', { ...rankedResult(DAILY), puzzleId: 'daily-2027-02-31-1' }],
   ['an Easy level sent as Extreme', rankedResult(LEVEL, { difficulty: 'extreme' })],
+  ['a Medium picture sent as Easy', rankedResult('pictures-nonogram-41', { difficulty: 'easy' })],
   ['a Daily sent as another type', rankedResult(DAILY, { type: 'other' })],
   ['a Daily sent as Extreme', rankedResult(DAILY, { difficulty: 'extreme' })],
   ['a 1 ms solve', rankedResult(LEVEL, { timeMs: 1 })],
@@ -34,6 +35,15 @@ test.each([
 test('a clock that is past midnight a little early, an old Daily and a type of a newer app are let through', async () => {
   const ids = [`daily-${addDays(utcDateOf(Date.now()), 1)}-5`, DAILY, 'ladder-newtype-300'];
   for (const id of ids) expect((await ann.call('POST /results', rankedResult(id))).status).toBe(200);
+});
+
+test('a picture is synced, and counts on its Ladder’s board', async () => {
+  const id = 'pictures-nonogram-165';
+  const progress = { puzzles: { [id]: { bestMs: 60000 } } };
+  await ann.call('PUT /sync/progress', { progress });
+  expect((await pullAll(ann.call))[0].progress).toMatchObject(progress);
+  expect((await ann.call('POST /results', rankedResult(id, { difficulty: 'extreme' }))).status).toBe(200);
+  expect((await ann.call('GET /leaderboards/ladder-nonogram')).body.you.score).toBe(1);
 });
 
 test('the longest streak that anyone can have is let through', () => {
