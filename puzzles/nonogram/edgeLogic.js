@@ -43,6 +43,8 @@ function findTowards(board, index, way) {
     if (crossing.runs[run] > 1) goesOn |= rest & -rest;
   }
   const next = board.lineAt(index + way);
+  // A cell that its own crossing line rules out is left to the easier techniques.
+  edge &= ~((goesOn & next.no) | (~goesOn & next.yes));
   for (let rest = edge; rest !== 0; rest &= rest - 1) {
     const cells = shadedWith(line, rest & -rest) & edge;
     if (cells === 0 || !refuses(next, cells, goesOn)) continue;
