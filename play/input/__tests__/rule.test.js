@@ -22,7 +22,7 @@ describe.each(TYPES.map(({ id }) => id))('%s: what a step concludes can be writt
       }
     }
     let game = changeTo(newGame(puzzle), steps[0].before);
-    expectByHand(game, steps[0].after);
+    expectByHand(game, applyHint(game, { steps: [steps[0].page] }).cells);
     for (let count = 0; count < MOST_HINTS && !isWon(puzzle, game.cells.marks); count++) {
       const applied = applyHint(game, findHint(game));
       expect(inSight(applied.cells)).not.toEqual(inSight(game.cells));
