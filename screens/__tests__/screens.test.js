@@ -56,6 +56,16 @@ test('Home lists every type under Ladders and Free Play', async () => {
   expect(screen.getByText('Play Slant')).toBeOnTheScreen();
 });
 
+test('only a solved picture has a thumbnail and a name', async () => {
+  const puzzle = ladderPuzzle('nonogram', 2, 'pictures');
+  await renderRoute('Ladder', { type: 'nonogram' });
+  await act(() => useProgress.getState().finish({ id: puzzle.id, puzzle, elapsedMs: 9000, hintsUsed: 0 }));
+  await pass(100);
+  expect(screen.getByLabelText('Level 2, Solved, Chess rook')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('thumbnail', { includeHiddenElements: true })).toHaveLength(1);
+  expect(screen.queryByLabelText(/Calculator/)).toBeNull();
+});
+
 test('a language is chosen from a sheet', async () => {
   await renderRoute('Settings');
   await press(/Language/);
