@@ -44,6 +44,8 @@ export function useKeys(session, commands, toolsRef, enabled) {
     if (action === 'back') return back(source);
     if (!state.keyed) session.setState({ keyed: true });
     if (action in commands && action in ACTIONS) return void commands[action]();
+    // Keep and Discard come with the Tools button, which a practice board lacks.
+    if (action === 'try' && !commands.tools) return false;
     // A key meant for the board must not skip the result.
     if (state.celebrating) return true;
     if (state.reading && steers(action)) return inHint(session, action, source);
