@@ -1,27 +1,28 @@
 import { repair } from '../../engine/repair.js';
-import { neededTier } from '../../engine/search.js';
+import { neededTier, shortfall } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { Paths } from './paths.js';
 
 // On big boards, the cells to a pair. Longer paths leave more to work out.
-const CELLS_A_PAIR = [6, 7, 8, 8, 10];
+const CELLS_A_PAIR = [7, 8, 8, 8, 10];
 
 // Most boards leave the basic techniques with little to do, and those are seldom solved at all. These are shares of the board that
 // the basics leave open: the one to steer for, and the most that is worth a full solve.
 const BEST_OPEN_PERCENT = 55;
 const MOST_OPEN_PERCENT = 75;
-const STIRS_A_CHANGE = 4;
+const ROUNDS_A_CHANGE = 4;
 
 /** Planted paths as a draft for `repair`. */
-function draftOf({ board, random, tier }, paths) {
+function draftOf(job, paths) {
+  const { board, random, tier } = job;
   const kept = paths.state.slice();
   const draft = {
     clues: paths.clues(),
     stuckAt: () => [],
     change() {
       kept.set(paths.state);
-      for (let i = 0; i < STIRS_A_CHANGE; i++) paths.tryTakeOvers(random);
+      for (let i = 0; i < ROUNDS_A_CHANGE; i++) paths.tryTakeOvers(random);
       draft.clues = paths.clues();
       return true;
     },
@@ -29,7 +30,7 @@ function draftOf({ board, random, tier }, paths) {
     measure() {
       solve(board.start(draft.clues), Math.min(tier - 1, 2));
       const openPercent = Math.floor((100 * board.open) / board.answerCount);
-      if (openPercent <= MOST_OPEN_PERCENT && solve(board, tier) && neededTier(board, tier)) return 0;
+      if (openPercent <= MOST_OPEN_PERCENT && solve(board, tier) && neededTier(board, tier)) return shortfall(job);
       return 1 + Math.abs(openPercent - BEST_OPEN_PERCENT);
     },
   };
