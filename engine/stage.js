@@ -17,6 +17,7 @@ class Stage {
     this.wakeClue = first.scope.wakeClue;
     this.tier = first.tier;
     this.simple = isSimple(first);
+    this.isLastResort = first.lastResort === true;
     this.ring = new Int32Array(0);
     this.queued = new Uint8Array(0);
     this.wrap = -1;
@@ -143,7 +144,7 @@ export function stagesOf(techniques) {
   for (const technique of techniques) {
     const last = stages[stages.length - 1];
     const fits = last?.scope === technique.scope && last.tier === technique.tier && last.simple === isSimple(technique);
-    if (fits) last.include(technique);
+    if (fits && !technique.lastResort && !last.isLastResort) last.include(technique);
     else stages.push(new Stage(technique));
   }
   return stages;

@@ -162,9 +162,11 @@ function findAgain(board, moment, { stage, technique, site }, brief) {
   return full;
 }
 
-/** Leaves the first broken rule pending, if there is one. */
-export function breaksRule(board) {
+/** Leaves the first broken rule pending, if there is one. Only a thorough look tries the rules of last resort. */
+export function breaksRule(board, isThorough = false) {
   const { ruleStages } = board;
-  for (let i = 0; i < ruleStages.length; i++) if (ruleStages[i].next(board)) return true;
+  for (let i = 0; i < ruleStages.length; i++) {
+    if ((isThorough || !ruleStages[i].isLastResort) && ruleStages[i].next(board)) return true;
+  }
   return false;
 }

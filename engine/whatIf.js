@@ -1,6 +1,6 @@
 import { EITHER } from './board.js';
-import { unique } from './lists.js';
-import { applyStep, breaksRule, explainPending, History } from './steps.js';
+import { cheapest, unique } from './lists.js';
+import { applyStep, breaksRule, explainPending, History, offersOf } from './steps.js';
 import { asStop, suppose } from './walk.js';
 
 const WHAT_IF = 'what-if';
@@ -8,6 +8,8 @@ const WHAT_IF = 'what-if';
 export const LONGEST_WALK = { 4: 4, 5: 10 };
 // A supposition also forces steps that have no part in its contradiction, so the search follows more than it shows.
 const FOLLOWED_STEPS = 48;
+// Where every walk is too long, this many of the shortest are tried again in a thriftier order.
+const MOST_RETRIED = 6;
 // Bounds the search on huge boards, in the board's units of work.
 const SEARCH_BUDGET = 2e7;
 
@@ -20,7 +22,7 @@ function findSimpleStep(board) {
 }
 
 /** Follows a supposition without explaining. If it ends quietly, what it forced is added to `harmless`. */
-function leadsToContradiction(board, slot, bit, harmless) {
+function leadsToContradiction(board, slot, bit, harmless, isThorough) {
   const start = board.trailLength;
   board.probeCount++;
   board.narrow(slot, bit);
@@ -29,7 +31,7 @@ function leadsToContradiction(board, slot, bit, harmless) {
     board.applyPending();
     followed++;
   }
-  if (board.clash >= 0 || breaksRule(board)) return true;
+  if (board.clash >= 0 || breaksRule(board, isThorough)) return true;
   if (followed === FOLLOWED_STEPS) return false;
   for (let i = start; i < board.trailLength; i++) {
     const forced = board.trail[i];
@@ -48,18 +50,30 @@ const clashAt = (board, slot) => ({
   area: [],
 });
 
+const easiestStep = (board) => (findSimpleStep(board) ? explainPending(board) : undefined);
+
+/** The simple step that rests on the fewest others. It is costly to find, and gives shorter walks. */
+function nearestStep(board, history) {
+  const offers = offersOf(
+    board,
+    board.stages.filter(({ simple }) => simple),
+  );
+  return cheapest(offers, (offer) => history.supportOf(offer).length);
+}
+
 /** Follows the supposition again, explaining as it goes, and keeps the steps that the contradiction rests on. */
-function walkToContradiction(board, slot, bit) {
+function walkToContradiction(board, slot, bit, isThorough = false, nextStep = easiestStep) {
   const history = new History();
   const supposed = applyStep(board, { conclusions: [[slot, bit]], premises: [] });
   history.add(supposed);
   let last = supposed;
-  while (board.clash < 0 && !breaksRule(board)) {
-    if (history.steps.length > FOLLOWED_STEPS || !findSimpleStep(board)) return null;
-    last = applyStep(board, explainPending(board));
+  while (board.clash < 0 && !breaksRule(board, isThorough)) {
+    const step = history.steps.length <= FOLLOWED_STEPS && nextStep(board, history);
+    if (!step) return null;
+    last = applyStep(board, step);
     history.add(last);
   }
-  const clashed = board.clash >= 0 && !breaksRule(board);
+  const clashed = board.clash >= 0 && !breaksRule(board, isThorough);
   const broken = clashed ? clashAt(board, board.clash) : explainPending(board);
   const support = history.supportOf(clashed ? { premises: [...last.premises, ...broken.premises] } : broken);
   const chain = unique(clashed ? [...support, last] : support).filter((step) => step !== supposed);
@@ -111,15 +125,27 @@ export function refute(board, slot, bit) {
   return walk && stepOfWalk(board, walk);
 }
 
+/** The first of the shortest `walks` that comes within bounds when it is walked by the nearest steps, or null. */
+function* shortenOne(board, walks, isThorough) {
+  for (const { supposition } of walks.sort((a, b) => a.chain.length - b.chain.length).slice(0, MOST_RETRIED)) {
+    yield;
+    const walk = walkToContradiction(board, ...supposition, isThorough, nearestStep);
+    board.restore(0);
+    if (walk !== null && walk.chain.length <= LONGEST_WALK[5]) return walk;
+  }
+  return null;
+}
+
 /**
- * The first what-if of tier 4, or else the shortest one, or null. Once a solve has needed a longer one, its label is settled,
- * and the first of any length will do. Leaves the board as it was, and yields between suppositions.
+ * The first walk of tier 4, or else the shortest one, or null. Once a solve has needed a longer one, its label is settled,
+ * and the first of any length will do.
  */
-export function* findWhatIf(board) {
-  if (breaksRule(board)) return null;
+function* findWalk(board, isThorough) {
+  if (breaksRule(board, isThorough)) return null;
   const { slotCount, nextProbe } = board;
   const harmless = new Int32Array(slotCount);
   const enough = LONGEST_WALK[board.hadLongWalk ? 5 : 4];
+  const tooLong = [];
   let best = null;
   let longest = LONGEST_WALK[5];
   board.save(0);
@@ -129,18 +155,25 @@ export function* findWhatIf(board) {
       const bit = rest & -rest;
       if ((harmless[slot] & bit) !== 0) continue;
       yield;
-      const contradicts = leadsToContradiction(board, slot, bit, harmless);
+      const contradicts = leadsToContradiction(board, slot, bit, harmless, isThorough);
       board.restore(0);
       if (!contradicts) continue;
-      const walk = walkToContradiction(board, slot, bit);
+      const walk = walkToContradiction(board, slot, bit, isThorough);
       board.restore(0);
-      if (walk === null || walk.chain.length > longest) continue;
-      best = walk;
-      longest = walk.chain.length - 1;
+      if (walk === null) continue;
+      if (walk.chain.length > longest) tooLong.push(walk);
+      else [best, longest] = [walk, walk.chain.length - 1];
     }
   }
-  if (best === null) return null;
-  if (best.chain.length > LONGEST_WALK[4]) board.hadLongWalk = true;
-  board.nextProbe = best.supposition[0];
-  return stepOfWalk(board, best);
+  return best ?? (yield* shortenOne(board, tooLong, isThorough));
+}
+
+/** A what-if, or null. Leaves the board as it was, and yields between suppositions. */
+export function* findWhatIf(board) {
+  let walk = yield* findWalk(board, false);
+  if (walk === null && board.ruleStages.some(({ isLastResort }) => isLastResort)) walk = yield* findWalk(board, true);
+  if (walk === null) return null;
+  if (walk.chain.length > LONGEST_WALK[4]) board.hadLongWalk = true;
+  board.nextProbe = walk.supposition[0];
+  return stepOfWalk(board, walk);
 }

@@ -46,3 +46,25 @@ describe.each(['slant', 'slitherlink'])('in %s', (id) => {
     expect(playByHints(type, partFilledGame(type, puzzle, new Random(id), { percent: 10 })).faults).toEqual([]);
   });
 });
+
+describe('where no what-if by the easiest steps is short enough', () => {
+  const type = typeById('slitherlink');
+  function whatIfsOf(picture) {
+    const cells = picture.split(' ').map((row) => [...row].map((sign) => (sign === '.' ? null : Number(sign))));
+    const puzzle = { type: type.id, width: cells[0].length, height: cells.length, givens: { cells } };
+    const { status, steps } = grade(boardOf(type, puzzle));
+    const whatIfs = steps.filter((step) => step.isWhatIf);
+    expect(status).toBe('solved');
+    expect(whatIfs.flatMap((step) => stepFaults(type, puzzle, step))).toEqual([]);
+    return whatIfs;
+  }
+
+  test('a long one is walked again by the nearest steps', () => {
+    expect(whatIfsOf('2.21.. 2..1.2 .212.1 1.122. 2.2..3 ..21.2').length).toBeGreaterThan(0);
+  });
+
+  test('one may end on a rule of last resort', () => {
+    const whatIfs = whatIfsOf('2...3.00 ..3.2... 1..2.3.2 .2.3..2. .1..2.2. 3.3.1..1 ...1.2.. 12.2...2');
+    expect(whatIfs.map(({ walk }) => walk[walk.length - 1].technique)).toContain('cut-in-two');
+  });
+});

@@ -85,15 +85,10 @@ function suspectsOf(board, colours) {
   return suspects;
 }
 
-/**
- * Why a `side` would be cut in two if the `unknown` face lay on `sideOfUnknown`: the `piece` that is cut off, a face of that side
- * `within` it and one `beyond` it, the `lines` and faces (`walls`) round it, and the moves that colour all those faces.
- */
-export function proveSealing(board, edge, unknown, sideOfUnknown, side) {
-  const { outside, before, after, grid } = board.faces;
-  const colours = coloursOf(board, PLAIN);
+/** The `piece` of a `side` that the assigned faces cut off, and the `lines` and faces (`walls`) round it. */
+function cutOf(board, side) {
+  const { outside, before, after } = board.faces;
   const { sides, reached } = board.sealing;
-  assign(board, colours, colours[unknown] ^ sideOfUnknown);
   const pieceOf = (face) => {
     spread(board, face);
     return range(outside + 1).filter((other) => reached[other] === 1);
@@ -104,7 +99,45 @@ export function proveSealing(board, edge, unknown, sideOfUnknown, side) {
   const rim = range(board.answerCount).filter((way) => members.has(before[way]) !== members.has(after[way]));
   const [lines, gaps] = [true, false].map((isLine) => rim.filter((way) => (board.slots[way] === YES) === isLine));
   const walls = unique(gaps.map((way) => (members.has(before[way]) ? after[way] : before[way])));
+  return { piece, lines, walls };
+}
 
+/** The faces of a `side` that take the least effort to colour: one within the `piece`, and one beyond it. */
+function facesApart({ sealing: { sides } }, side, piece, effortOf) {
+  const ofSide = range(sides.length).filter((face) => sides[face] === side);
+  return [true, false].map((isMember) =>
+    cheapest(
+      ofSide.filter((face) => piece.includes(face) === isMember),
+      effortOf,
+    ),
+  );
+}
+
+/** A rule's `find`, for a side that the marks cut in two. Its witness is that side. */
+export function findSealed(board) {
+  scratchOf(board);
+  assign(board, coloursOf(board, PLAIN), -1);
+  for (let side = 0; side < 2; side++) if (strandedFace(board, side) >= 0) return board.fail(side);
+  return false;
+}
+
+/** As `proveSealing`, for the side that `findSealed` found. */
+export function proveSealed(board, side) {
+  const cut = cutOf(board, side);
+  const trailTo = trailsFrom(board, board.faces.outside, PLAIN);
+  const [within, beyond] = facesApart(board, side, cut.piece, (face) => trailTo(face).length);
+  return { ...cut, within, beyond, known: unique([...cut.walls, within, beyond].flatMap(trailTo)) };
+}
+
+/**
+ * Why a `side` would be cut in two if the `unknown` face lay on `sideOfUnknown`: the cut, a face of that side `within` its piece
+ * and one `beyond` it, and the moves that colour all the faces that matter.
+ */
+export function proveSealing(board, edge, unknown, sideOfUnknown, side) {
+  const { outside, before, after, grid } = board.faces;
+  const colours = coloursOf(board, PLAIN);
+  assign(board, colours, colours[unknown] ^ sideOfUnknown);
+  const { piece, lines, walls } = cutOf(board, side);
   const isSupposed = (face) => colours[face] >> 1 !== outside;
   const trails = [trailsFrom(board, outside, PLAIN), trailsFrom(board, unknown, PLAIN, sideOfUnknown)];
   const trailTo = (face) => trails[Number(isSupposed(face))](face);
@@ -114,13 +147,7 @@ export function proveSealing(board, edge, unknown, sideOfUnknown, side) {
     Math.abs(grid.columnOf[face] - grid.columnOf[unknown]) + Math.abs(grid.rowOf[face] - grid.rowOf[unknown]);
   const effortOf = (face) =>
     face === outside ? 0 : distanceOf(face) + 4 * trailTo(face).filter((move) => !coloured.has(move)).length;
-  const ofSide = range(outside + 1).filter((face) => sides[face] === side);
-  const [within, beyond] = [true, false].map((isMember) =>
-    cheapest(
-      ofSide.filter((face) => members.has(face) === isMember),
-      effortOf,
-    ),
-  );
+  const [within, beyond] = facesApart(board, side, piece, effortOf);
   const moves = unique([...coloured, ...trailTo(within), ...trailTo(beyond)]);
   const [known, supposed] = [false, true].map((wanted) => moves.filter(({ face }) => isSupposed(face) === wanted));
   return { piece, within, beyond, lines, walls, known, supposed };

@@ -1,6 +1,6 @@
 import { EITHER, YES } from '../../engine/board.js';
 import { findByColours, trailsFrom } from '../../engine/lines/colouring.js';
-import { findSealing, proveSealing } from '../../engine/lines/sealedOff.js';
+import { findSealed, findSealing, proveSealed, proveSealing } from '../../engine/lines/sealedOff.js';
 import { unique } from '../../engine/lists.js';
 import { wholeBoard } from '../../engine/stage.js';
 import { agree, clash, follow, given, suppose } from '../../engine/walk.js';
@@ -183,28 +183,32 @@ export const insideOutside = (tier, kind) => ({
   },
 });
 
+/** A piece of one side, framed, and lettered with the face that it cannot reach. The outside needs no letter. */
+const drawCut =
+  (board, patches, { piece, within, beyond }, side) =>
+  (sketch) => {
+    drawPatches(sketch, board, patches);
+    drawInnerFrame(sketch, board.faces.grid, piece, board.type.input.nodeOffset);
+    (side === STRIPED ? [within, beyond] : [within]).forEach((face, i) => drawLetter(sketch, board, face, 'AB'[i]));
+  };
+
+const sideKey = (side) => (side === STRIPED ? 'inside' : 'outside');
+
 function explainSealing(board, site, edge, unknown, sideOfUnknown, side) {
-  const { piece, within, beyond, lines, walls, known, supposed } = proveSealing(
-    board,
-    edge,
-    unknown,
-    sideOfUnknown,
-    side,
-  );
+  const proof = proveSealing(board, edge, unknown, sideOfUnknown, side);
+  const { piece, beyond, lines, walls, known, supposed } = proof;
   const { outside, grid } = board.faces;
-  const key = `${side === STRIPED ? 'inside' : 'outside'}.${moveKey(board)}`;
+  const key = `${sideKey(side)}.${moveKey(board)}`;
   const fact = [edge, EITHER ^ board.pendingMasks[0]];
   const coloured = [{ face: outside, colour: DOTTED }, ...known, { face: unknown, colour: sideOfUnknown }];
-  const drawPiece = (sketch) => drawInnerFrame(sketch, grid, piece, board.type.input.nodeOffset);
   const decisive = [...coloured, ...supposed].filter(({ face }) => [beyond, ...piece, ...walls].includes(face));
   const area = piece.map((face) => placeOfFace(board, face));
-  const lettered = side === STRIPED ? [within, beyond] : [within];
   return {
     key,
     premises: unique([...lines, ...edgesOf([...known, ...supposed])]),
     focus: [],
     area,
-    draw: drawPiece,
+    draw: (sketch) => drawInnerFrame(sketch, grid, piece, board.type.input.nodeOffset),
     walk: () => [
       ...colouringStops(board, outside, known),
       suppose(`lines:walk.supposeSide.${fact[1] === YES ? 'line' : 'cross'}.${COLOUR_NAMES[sideOfUnknown]}`, {
@@ -215,11 +219,7 @@ function explainSealing(board, site, edge, unknown, sideOfUnknown, side) {
       clash(`lines:walk.sealed.${key}`, {
         at: [board.placeOfSlot(edge)],
         area,
-        draw(sketch) {
-          drawPatches(sketch, board, decisive);
-          drawPiece(sketch);
-          lettered.forEach((face, i) => drawLetter(sketch, board, face, 'AB'[i]));
-        },
+        draw: drawCut(board, decisive, proof, side),
       }),
     ],
   };
@@ -232,4 +232,30 @@ export const sealedOff = {
   scope: wholeBoard,
   find: findSealing,
   explain: explainSealing,
+};
+
+/** The same argument as the end of a what-if. It is much to take in at one stop, so it is a last resort. */
+export const sideCutInTwo = {
+  id: 'cut-in-two',
+  hidden: true,
+  lastResort: true,
+  scope: wholeBoard,
+  find: findSealed,
+  explain(board, site, side) {
+    const proof = proveSealed(board, side);
+    const premises = unique([...proof.lines, ...edgesOf(proof.known)]);
+    const crosses = crossesAmong(board, premises);
+    const drawColours = drawCut(board, [{ face: board.faces.outside, colour: DOTTED }, ...proof.known], proof, side);
+    return {
+      key: `lines:mistakes.cut-in-two.${sideKey(side)}`,
+      premises,
+      focus: [],
+      isQuiet: true,
+      area: [placeOfFace(board, proof.within)],
+      draw(sketch) {
+        drawColours(sketch);
+        drawCrosses(sketch, board, crosses);
+      },
+    };
+  },
 };

@@ -3,7 +3,7 @@ import { INNER, LINKED, PLAIN } from '../../engine/lines/colouring.js';
 import { loopDone, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
 import { toRows } from '../../engine/lists.js';
-import { insideOutside, sealedOff } from '../common/colourProofs.js';
+import { insideOutside, sealedOff, sideCutInTwo } from '../common/colourProofs.js';
 import { forcedLoop } from '../common/forcedLoop.js';
 import { lineInput } from '../common/inputs.js';
 import { writeEdges } from '../common/lineLook.js';
@@ -22,7 +22,7 @@ export const masyu = {
   Board: MasyuBoard,
   input: lineInput('centres'),
   flags,
-  rules: [...pearlRules, ...loopRules],
+  rules: [...pearlRules, ...loopRules, sideCutInTwo],
   techniques: [
     ...pearlBasics,
     earlyLoop,

@@ -1,7 +1,7 @@
 import { INNER, LINKED, PLAIN } from '../../engine/lines/colouring.js';
 import { loopDone, loopRules } from '../../engine/lines/loop.js';
 import { deadEnd, earlyLoop, lineGoesOn, noBranch } from '../../engine/lines/paths.js';
-import { insideOutside, sealedOff } from '../common/colourProofs.js';
+import { insideOutside, sealedOff, sideCutInTwo } from '../common/colourProofs.js';
 import { forcedLoop } from '../common/forcedLoop.js';
 import { readClueRows, writeClueRows } from '../common/format.js';
 import { lineInput } from '../common/inputs.js';
@@ -20,7 +20,7 @@ export const slitherlink = {
   Board: SlitherlinkBoard,
   input: lineInput('corners'),
   flags,
-  rules: [...countRules, ...loopRules],
+  rules: [...countRules, ...loopRules, sideCutInTwo],
   techniques: [
     ...openings,
     clueFull,

@@ -1,4 +1,6 @@
 import { ladderPuzzle } from '../../../play/bundled.js';
+import { newGame } from '../../../play/game.js';
+import { applyHint, findHint } from '../../../play/hints/hint.js';
 import { walkSentences } from '../../../play/hints/words.js';
 import { lessonIds, techniqueLesson } from '../../../play/lessons.js';
 import { sentenceFaults, strictT } from '../../../puzzles/__tests__/stepChecks.js';
@@ -48,4 +50,17 @@ test.each([220, 240])('in Kakuro %i, every combination that a walk lists is rule
 test("a Kakuro cell's candidates come with the run that causes them", () => {
   const { walk } = stepsOf('kakuro', 121).find(({ technique }) => technique === 'partners');
   expect(walk[0]).toMatchObject({ kind: 'given', key: expect.stringMatching(/^run\./), clues: [expect.any(Number)] });
+});
+
+test('a walk credits the notes with what they show, and earlier pages only where there are some', () => {
+  let game = newGame(ladderPuzzle('skyscrapers', 290));
+  const noted = [];
+  for (let hint = findHint(game); hint; game = applyHint(game, hint), hint = findHint(game)) {
+    const stops = hint.pages[0].walk ?? [];
+    expect(stops.map(({ key }) => key)).not.toContain('earlier');
+    const places = stops.flatMap(({ key, at }) => (key === 'noted' ? at : []));
+    noted.push(...places.map(({ x, y }) => game.cells.notes[y * game.puzzle.width + x]));
+  }
+  expect(noted.length).toBeGreaterThan(0);
+  expect(noted).not.toContain(0);
 });

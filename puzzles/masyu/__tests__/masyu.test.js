@@ -28,6 +28,7 @@ describeType(masyu, oracle, {
     branch: board(null, from(12, UP, LEFT, DOWN)),
     'loose-end': board(null, from(0, RIGHT), from(0, DOWN)),
     'closed-loop': board('white', [...from(0, RIGHT, DOWN), ...from(6, UP, LEFT)]),
+    'cut-in-two': board(null, [...from(0, RIGHT), ...from(4, DOWN)], [...from(1, RIGHT), ...from(5, DOWN)]),
     'no-loop': { ...board(null, []), marks: Array(edgeCount).fill(NO) },
   },
 });
