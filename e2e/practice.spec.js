@@ -3,7 +3,15 @@ import { MARKS } from '../play/game.js';
 import { tutorialOf } from '../play/lessons.js';
 import { exerciseOf } from '../play/practice/exercise.js';
 import { positionOf, techniquesOf } from '../play/practice/positions.js';
-import { openLevel, playByKeyboard, playByTouch, solveByTouch, TUTORIALS_SEEN, untilSettled } from './board.js';
+import {
+  connectGamepad,
+  openLevel,
+  playByKeyboard,
+  playByTouch,
+  solveByTouch,
+  TUTORIALS_SEEN,
+  untilSettled,
+} from './board.js';
 import { button, expect, launch, seed, solvedLevels, test } from './fixtures.js';
 
 const t = translator('en');
@@ -122,4 +130,21 @@ test('a solved level offers its key steps again', async ({ page }) => {
   await openLevel(page, 'sudoku');
   await page.getByText("See this puzzle's key steps").tap();
   await expect(page.getByTestId('hint-text')).toBeVisible();
+});
+
+test('a controller gets through the tutorial without making a move', async ({ page }) => {
+  await launch(page);
+  await page.getByRole('tab', { name: 'Ladders' }).tap();
+  await page.getByTestId('ladder-slant').tap();
+  await button(page, 'Play level 1').tap();
+  await button(page, 'Next').tap();
+  const press = await connectGamepad(page);
+  for (const step of [2, 3, 4]) {
+    await expect(page.getByText(`Step ${step} of 5`)).toBeVisible();
+    await untilSettled(page);
+    await press('right', 'back');
+    await expect(button(page, 'Next')).toBeFocused();
+    await press('select');
+  }
+  await expect(button(page, 'Done')).toBeFocused();
 });

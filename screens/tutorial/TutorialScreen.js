@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { announce } from '../../components/announce';
 import { Button, IconButton } from '../../components/Button.js';
-import { FIRST_FOCUS } from '../../components/focus';
+import { FIRST_FOCUS, recoverFocus } from '../../components/focus';
 import { LessonBoard, LessonLayout, useLessonRoom } from '../../components/LessonBoard.js';
 import { Paragraph } from '../../components/Paragraph.js';
 import { Passage, Sentences } from '../../components/Passage.js';
@@ -31,6 +32,11 @@ function StillSlide({ kind, puzzle, frames, header, buttons }) {
   const { t } = useTranslation();
   const { beside, room } = useLessonRoom({ manyWords: kind === 'rules' });
   const [index, replay] = useTimeline(frames);
+  useEffect(() => {
+    announce(t(`tutorial.${kind}`));
+    // The button that led here has gone with its slide.
+    recoverFocus();
+  }, [t, kind]);
   const board = <LessonBoard {...{ puzzle, frames, index, room }} label={t('guide.exampleBoard')} />;
   return (
     <Screen
