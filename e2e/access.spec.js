@@ -67,6 +67,8 @@ for (const [input, connect] of Object.entries(INPUTS)) {
     await choose('down', button(page, 'Play level 1'));
     await choose('down', button(page, 'Next'));
     await expect(page.getByText(/^Step 2 of/)).toBeVisible();
+    // As in a puzzle, a D-pad's first Back only leaves the board.
+    if (input === 'a D-pad') await press('back');
     await press('back');
     await expect(button(page, 'Play level 1')).toBeFocused();
     await press('back');

@@ -36,7 +36,7 @@ export async function tour(page, look, chosen = {}) {
   await look('techniques');
   await page.getByTestId('technique-row').first().click();
   await at('technique');
-  await press('practice:practise');
+  await page.getByTestId('practise').click();
   await at('practice');
   await back();
   await back();
@@ -60,7 +60,7 @@ export async function tour(page, look, chosen = {}) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await solveByTouch(page);
   await look('result');
-  await press('practice:keySteps.title');
+  await page.getByTestId('to-key-steps').click();
   await at('key-steps');
   await back();
   await page.getByTestId('result').getByRole('button').last().click();

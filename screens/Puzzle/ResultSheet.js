@@ -148,7 +148,7 @@ export function ResultSheet({ session, commands, subtitle }) {
       </View>
       <ButtonRow>
         <Button label={t('app:common.close')} onPress={close} />
-        <Button label={t('practice:keySteps.title')} onPress={commands.keySteps} />
+        <Button testID="to-key-steps" label={t('practice:keySteps.title')} onPress={commands.keySteps} />
         <NextButton session={session} commands={commands} />
       </ButtonRow>
     </Sheet>

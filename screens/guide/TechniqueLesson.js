@@ -92,6 +92,7 @@ export function TechniqueLesson({ type, technique }) {
         place >= 0 && (
           <Button
             key="practise"
+            testID="practise"
             kind="primary"
             icon={isFound ? 'check' : undefined}
             label={t('practice:practise')}
