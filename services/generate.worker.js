@@ -1,4 +1,5 @@
-import { finish, generateInSlices } from '../puzzles/common/puzzle.js';
+import { finish } from '../engine/slices.js';
+import { generateInSlices } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
 import { reportingProgress } from './slices.js';
 
