@@ -7,7 +7,7 @@ import { DIFFICULTIES } from '../engine/solve.js';
 import { newGame } from '../play/game.js';
 import { applyHint, findHint } from '../play/hints/hint.js';
 import { drawPage } from '../play/hints/picture.js';
-import { wordsOf } from '../play/hints/reading.js';
+import { viewUnder, wordsOf } from '../play/hints/reading.js';
 import { viewOf } from '../play/judge.js';
 import { generate } from '../puzzles/common/puzzle.js';
 import { TYPE_IDS, typeById } from '../puzzles/index.js';
@@ -42,9 +42,9 @@ const wanted = new Set(
 
 /** The hint's pages up to the technique's own, and then its walk. */
 function cardsOf(game, hint, last) {
-  const view = viewOf(game.puzzle, game.cells);
   const stops = times(hint.pages[last].walk?.length ?? 0, (part) => ({ page: last, part }));
   return [...times(last + 1, (page) => ({ page })), ...stops].map(({ page, part }) => {
+    const view = viewUnder(viewOf(game.puzzle, game.cells), { hint, page });
     const { name, text, where } = wordsOf(t, view, { hint, page, part });
     const svg = svgOf(view, theme.board, (sketch) => drawPage(sketch, view, hint.pages[page], part));
     const count = part === undefined ? `page ${page + 1}` : `step ${part + 1} of ${stops.length}`;

@@ -1,6 +1,9 @@
 import { times } from '../../engine/lists.js';
+import { cellsOf, withEdits } from '../game.js';
+import { viewOf } from '../judge.js';
 import { placesOfStop, targetsOf } from './picture.js';
 import { placeName, stepSentence, stopSentence, techniqueName } from './words.js';
+import { editsOfFacts } from './writing.js';
 
 /** @typedef {{hint: import('./hint.js').Hint, page: number, part?: number}} Reading A page of a hint, or a part of its walk. */
 
@@ -16,6 +19,15 @@ const stopsOf = ({ pages }) =>
 export function stopAfter({ hint, page, part }, steps) {
   const stops = stopsOf(hint);
   return stops[stops.findIndex((stop) => stop.page === page && stop.part === part) + steps];
+}
+
+/** The board under a page: the player's, with what the pages before it have concluded. */
+export function viewUnder(view, { hint, page }) {
+  const edits = editsOfFacts(
+    view,
+    hint.pages.slice(0, page).flatMap(({ conclusions }) => conclusions),
+  );
+  return edits.length === 0 ? view : viewOf(view.puzzle, withEdits(cellsOf(view), edits));
 }
 
 /** The places that the reader should look at. */

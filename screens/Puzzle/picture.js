@@ -1,5 +1,6 @@
 import { drawFlags, isOutlined } from '../../play/flags/picture.js';
 import { drawPage } from '../../play/hints/picture.js';
+import { viewUnder } from '../../play/hints/reading.js';
 import { sketchIn } from '../../play/input/frame.js';
 import { placeOfCursor } from '../../play/input/hand.js';
 import { drawCursor, drawLinesInUse, drawSelection, drawSpan, drawTints } from '../../play/input/picture.js';
@@ -47,16 +48,20 @@ export function createPicture(frame) {
   }
 
   /** A hint has tints of its own, so the player's are left out. */
+  function sketchOfPage(view, { hint, page, part }) {
+    const sketch = plainSketch(view);
+    drawPage(sketch, view, hint.pages[page], part);
+    return sketch;
+  }
+
   function sketchOf(state) {
     const { view, draft, reading, result } = state;
     if (result) return plainSketch(view);
     const shown = draft?.view ?? view;
-    const sketch = reading ? plainSketch(viewBeforeTry(shown)) : sketchInPlay(shown);
-    if (reading) drawPage(sketch, viewBeforeTry(shown), reading.hint.pages[reading.page], reading.part);
-    else {
-      state.overlay?.(sketch, shown);
-      drawHand(sketch, state);
-    }
+    if (reading) return sketchOfPage(viewUnder(viewBeforeTry(shown), reading), reading);
+    const sketch = sketchInPlay(shown);
+    state.overlay?.(sketch, shown);
+    drawHand(sketch, state);
     return sketch;
   }
 

@@ -15,6 +15,7 @@ import { editsOfMark } from '../../marking.js';
 import { createVisit } from '../../visit.js';
 import { marksOfStep } from '../chain.js';
 import { findHint } from '../hint.js';
+import { viewUnder } from '../reading.js';
 import { stepSentence } from '../words.js';
 
 const SAMPLES = Number(process.env.SAMPLES ?? 2);
@@ -69,6 +70,16 @@ test.each([
     if (hint.realSpots.length > 0) arrivals++;
   }
   expect(visit.wallet.spent).toBe(arrivals);
+});
+
+test("a page is shown over what the hint's earlier pages have struck", () => {
+  const visit = visitOf(newGame(ladderPuzzle('skyscrapers', 269)));
+  let { hint } = visit.takeHint();
+  for (; hint.pages.length < 2; { hint } = visit.takeHint()) visit.applyHint(hint);
+  const [cell, kept] = hint.pages[0].conclusions[0];
+  const { notes } = viewUnder(visit.view(), { hint, page: 1 });
+  expect([notes[cell] > 0, notes[cell] & ~kept]).toEqual([true, 0]);
+  expect(viewUnder(visit.view(), { hint, page: 0 })).toBe(visit.view());
 });
 
 describe('in Sudoku 121', () => {
