@@ -8,7 +8,8 @@ export async function tour(page, look, chosen = {}) {
   const named = (role, key, values) => page.getByRole(role, { name: t(key, values), exact: true });
   const tab = (key) => named('tab', key).click();
   const press = (key, values) => named('button', key, values).last().click();
-  const back = () => press('common.back');
+  // In German, Undo has the same name, and comes later.
+  const back = () => named('button', 'common.back').first().click();
   async function at(testId, name = testId) {
     await page.getByTestId(testId).waitFor();
     await look(name);
