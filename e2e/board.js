@@ -141,6 +141,8 @@ const BY_TOUCH = {
   numbers: writeNumber,
   // Half the edges are dragged and half tapped.
   lines: (finger, { x, y, w, h }) => (w > 0 ? finger.drag([x, y], [x + w, y]) : finger.drag([x, y + h / 2])),
+  // A drag would reroute a path instead of making a wrong branch.
+  paths: (finger, place) => finger.drag(centreOf(place)),
   rectangles: (finger, { x, y, w, h }) => finger.drag([x + 0.5, y + 0.5], [x + w - 0.5, y + h - 0.5]),
 };
 
@@ -149,7 +151,7 @@ export async function playByTouch(page, game, moves, pace) {
   const { type, puzzle, marks } = viewOf(game.puzzle, game.cells);
   const finger = await fingerOn(page, puzzle, pace);
   for (const [spot, mark] of moves) {
-    await BY_TOUCH[type.input.style](
+    await (BY_TOUCH[type.input.variant] ?? BY_TOUCH[type.input.style])(
       finger,
       type.input.placeOfSpot(puzzle, spot, mark || undefined),
       mark,
