@@ -1,4 +1,4 @@
-import { perSize } from './lists.js';
+import { perSize, range } from './lists.js';
 
 /** Directions run clockwise, so `direction ^ 2` is the opposite one. */
 export const UP = 0;
@@ -39,6 +39,12 @@ export const gridOf = perSize((width, height) => {
     placeOfColumn: (x) => ({ x, y: 0, w: 1, h: height }),
     /** The row and column as a person counts them, for sentences. */
     addressOf: (cell) => ({ row: rowOf[cell] + 1, column: columnOf[cell] + 1 }),
+    /** How many steps across sides part two cells. */
+    gapBetween: (a, b) => Math.abs(rowOf[a] - rowOf[b]) + Math.abs(columnOf[a] - columnOf[b]),
     neighboursOf: (cell) => Array.from(beside.subarray(cell * 4, cell * 4 + 4)).filter((other) => other >= 0),
   };
 });
+
+/** Every cell, from the nearest to `origin` to the farthest. */
+export const cellsOutwardFrom = ({ size, gapBetween }, origin) =>
+  range(size).sort((a, b) => gapBetween(origin, a) - gapBetween(origin, b) || a - b);

@@ -67,14 +67,12 @@ function roomAround({ flood, slots }, cell, blocked = -1) {
 /** The evidence that a room is walled in while shading lies outside it. That shading is the last premise. */
 function explainRoom({ grid, slots }, room) {
   const inside = new Set(room);
-  const { rowOf, columnOf } = grid;
-  const distanceOf = (cell) => Math.abs(rowOf[cell] - rowOf[room[0]]) + Math.abs(columnOf[cell] - columnOf[room[0]]);
   const elsewhere = range(grid.size).filter((cell) => slots[cell] === YES && !inside.has(cell));
   return {
     premises: [
       ...room.filter((cell) => slots[cell] === YES),
       ...rimOf(grid, room).filter((cell) => slots[cell] === NO),
-      cheapest(elsewhere, distanceOf) ?? -1,
+      cheapest(elsewhere, (cell) => grid.gapBetween(cell, room[0])) ?? -1,
     ],
     area: room.map(grid.placeOf),
   };

@@ -10,7 +10,14 @@ const SIZES = [
   [1, 2, 2, 3, 3, 3, 4, 4, 4, 4, 5, 5, 5, 6, 6, 7, 8],
   [2, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 6, 7, 7],
 ];
-const LARGEST_PLANTED = 9;
+const LARGEST_ORDINARY = 9;
+// From this side up, a board has about one group above 9 for each so many cells.
+const SIDE_FOR_LONG = 7;
+const CELLS_A_LONG_GROUP = 60;
+const LONGEST = 16;
+// How often a group grows from its newest cell, in percent.
+const COMPACT = 50;
+const WINDING = 90;
 const SMALLEST_PATCH = 8;
 const HARDEST_SHARED_TIER = 3;
 
@@ -25,10 +32,10 @@ function touches(beside, numbers, cells, count, number) {
 }
 
 /** Grows a blob of up to `size` empty cells in `flood`. Every start of its list is connected too. */
-function growBlob(flood, numbers, first, size, random) {
+function growBlob(flood, numbers, first, size, random, fromTip) {
   flood.clear().add(first);
   for (let tries = 0; flood.count < size && tries < 6 * size; tries++) {
-    const from = flood.cells[random.chance(50) ? flood.count - 1 : random.below(flood.count)];
+    const from = flood.cells[random.chance(fromTip) ? flood.count - 1 : random.below(flood.count)];
     const next = flood.beside[from * 4 + random.below(4)];
     if (next >= 0 && numbers[next] === 0) flood.add(next);
   }
@@ -49,7 +56,7 @@ function absorb(flood, numbers, cell) {
   const { beside } = flood;
   for (let side = cell * 4; side < cell * 4 + 4; side++) {
     const number = beside[side] < 0 ? 0 : numbers[beside[side]];
-    if (number === 0 || number === LARGEST_PLANTED) continue;
+    if (number === 0 || number >= LARGEST_ORDINARY) continue;
     floodGroup(flood, numbers, beside[side]);
     if (touches(beside, numbers, flood.add(cell).cells, number + 1, number + 1)) continue;
     for (let i = 0; i <= number; i++) numbers[flood.cells[i]] = number + 1;
@@ -58,16 +65,35 @@ function absorb(flood, numbers, cell) {
   return false;
 }
 
+/** These go first, while there is room for them. False if one did not fit. */
+function plantLongGroups({ board, random }, numbers) {
+  const { room: flood, beside, grid } = board;
+  const side = Math.min(board.width, board.height);
+  let left = side < SIDE_FOR_LONG ? 0 : Math.floor((grid.size + random.below(CELLS_A_LONG_GROUP)) / CELLS_A_LONG_GROUP);
+  for (let tries = 0; left > 0 && tries < grid.size; tries++) {
+    const first = random.below(grid.size);
+    const size = random.between(LARGEST_ORDINARY + 1, Math.min(LONGEST, side + 4));
+    if (numbers[first] !== 0) continue;
+    growBlob(flood, numbers, first, size, random, WINDING);
+    if (flood.count < size || touches(beside, numbers, flood.cells, size, size)) continue;
+    for (let i = 0; i < size; i++) numbers[flood.cells[i]] = size;
+    left--;
+  }
+  return left === 0;
+}
+
 /** A number for each cell, or null if one was left that fits nowhere. */
-export function plantGroups({ board, random, tier }) {
+export function plantGroups(job) {
+  const { board, random, tier } = job;
   const { room: flood, beside, grid } = board;
   const numbers = new Int32Array(grid.size);
+  if (!plantLongGroups(job, numbers)) return null;
   const largest = Math.max(3, Math.min(board.width, board.height));
   for (let cell = 0; cell < grid.size; cell++) {
     for (let tries = 0; numbers[cell] === 0; tries++) {
       if (tries === 6) return null;
       const wanted = Math.min(largest, random.pick(SIZES[tier - 1]));
-      growBlob(flood, numbers, cell, wanted, random);
+      growBlob(flood, numbers, cell, wanted, random, COMPACT);
       let size = flood.count;
       while (size > 0 && touches(beside, numbers, flood.cells, size, size)) size--;
       // Leftover cells would make far more 1s than were asked for.

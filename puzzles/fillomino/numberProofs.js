@@ -15,6 +15,15 @@ const groupsBeside = (board, cells, number) =>
       .flatMap((next) => board.membersOf(next)),
   );
 
+/** A `draw` with a frame of its own round the group of each cell. */
+function framingGroups(board, cells, dots = []) {
+  const frames = unique(cells.map((cell) => board.roots[cell])).map((root) => board.membersOf(root));
+  return (sketch) => {
+    for (const frame of frames) pointingOut(board.grid, { frame })(sketch);
+    pointingOut(board.grid, { dots })(sketch);
+  };
+}
+
 /** For a number that `hasRoom` denies. Its `key` gains "Crossed" if cells are barred. */
 export function tooLittleRoom(board, cell, number, key) {
   const { grid } = board;
@@ -44,14 +53,14 @@ function reasonAgainst(board, cell, number) {
   isWithinReach(board, cell, number);
   const tried = board.room.list();
   const clear = tried.filter((other) => joinedAt([other]).length === 0);
-  const sizes = tried
-    .filter((other) => !clear.includes(other))
-    .map((other) => board.distance[other] + joinedAt([other]).length);
+  const touching = tried.filter((other) => !clear.includes(other));
+  const sizes = touching.map((other) => board.distance[other] + joinedAt([other]).length);
+  const crosses = touching.filter((other) => other !== cell);
   return {
     key: 'tooFar',
     values: { number, count: clear.length, size: Math.min(...sizes) },
     area: clear.map(grid.placeOf),
-    draw: pointingOut(grid, { frame: joinedAt(tried), dots: clear.slice(1) }),
+    draw: pointingOut(grid, { frame: joinedAt(tried), dots: clear.slice(1), crosses }),
   };
 }
 
@@ -66,20 +75,17 @@ export function numbersTriedAt(board, cell, kept) {
   const dropped = allowed.filter((number) => number !== kept);
   const finished = grid.neighboursOf(cell).filter((next) => dropped.includes(numbers[next]) && board.isFinished(next));
   const touched = dropped.filter((number) => finished.some((next) => numbers[next] === number));
-  const finishedGroups = finished.map((next) => board.membersOf(next));
   const touching = {
     key: 'touchesFinished',
     values: { numbers: touched, count: touched.length },
-    draw(sketch) {
-      for (const frame of finishedGroups) pointingOut(grid, { frame })(sketch);
-    },
+    draw: framingGroups(board, finished),
   };
 
   const others = dropped.filter((number) => !touched.includes(number));
   return {
     values: { numbers: allowed, count: pocket.length, ...grid.addressOf(cell) },
     area: pocket.map(grid.placeOf),
-    draw: pointingOut(grid, { dots: pocket.slice(1) }),
+    draw: framingGroups(board, entering, pocket.slice(1)),
     reasons: [
       ...(touched.length > 0 ? [touching] : []),
       ...others.map((number) => reasonAgainst(board, cell, number)),

@@ -1,7 +1,15 @@
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { pointingOut } from '../common/arrangements.js';
 import { walkOfLastNumber } from './numberProofs.js';
-import { evidenceFor, largestPocketFor, measurePocket, noteGroup, SEVERAL, soleNumberAt } from './room.js';
+import {
+  evidenceFor,
+  isWithinReach,
+  largestPocketFor,
+  measurePocket,
+  noteGroup,
+  SEVERAL,
+  soleNumberAt,
+} from './room.js';
 import { hemmedCells, pocketCells } from './scopes.js';
 
 /** Techniques that ask which numbers an empty cell in a small pocket could hold. */
@@ -36,17 +44,7 @@ const sealedPocket = (fields, size) => ({
 export const enclosedCell = sealedPocket({ id: 'enclosed-cell', tier: 1, scope: loneCells }, 1);
 export const enclosedPair = sealedPocket({ id: 'enclosed-pair', tier: 2, scope: hemmedCells(1) }, 2);
 
-const rimHasGrowing = (board, number) => {
-  for (let i = 0; i < board.pocket.count; i++) {
-    for (let side = board.pocket.cells[i] * 4, end = side + 4; side < end; side++) {
-      const next = board.beside[side];
-      if (next >= 0 && board.numbers[next] === number && !board.isFinished(next)) return true;
-    }
-  }
-  return false;
-};
-
-/** `accepts` sorts the cases by whether the one number left comes from a group on the pocket's rim. */
+/** `accepts` sorts the cases by whether a group on the pocket's rim can bring the one number left as far as the cell. */
 const lastNumber = (fields, largestFor, accepts) => ({
   ...fields,
   sweeping: true,
@@ -55,7 +53,7 @@ const lastNumber = (fields, largestFor, accepts) => ({
     if (severalNumbersAt[cell] === version || measurePocket(board, cell, largestFor(board, cell)) === 0) return false;
     const number = soleNumberAt(board, cell);
     if (number === SEVERAL) severalNumbersAt[cell] = version;
-    if (number <= 0 || !accepts(rimHasGrowing(board, number))) return false;
+    if (number <= 0 || !accepts(isWithinReach(board, cell, number, false))) return false;
     board.concludeNumber(cell, number);
     return board.step(number);
   },
@@ -67,6 +65,7 @@ const lastNumber = (fields, largestFor, accepts) => ({
     const evidence = evidenceFor(board, () => {
       measurePocket(board, cell, largestFor(board, cell));
       soleNumberAt(board, cell);
+      isWithinReach(board, cell, number, false);
       for (const other of alike) noteGroup(board, other);
     });
     return {

@@ -87,8 +87,8 @@ export const barredRound = (board, cells, number) =>
 
 export const emptyAmong = (board, cells) => cells.filter((cell) => board.numbers[cell] === 0);
 
-/** Whether an empty cell could lie in a new group of `number`, or is near enough to one on the board. If not, `board.room` holds the cells tried. */
-export function isWithinReach(board, start, number) {
+/** Whether an empty cell is near enough to a group of `number`, or could lie in a new one. If not, `board.room` holds the cells tried. */
+export function isWithinReach(board, start, number, mayBeNew = true) {
   const { room, beside, numbers, distance } = board;
   const { cells, stamps } = room;
   const stamp = ++room.stamp;
@@ -105,7 +105,7 @@ export function isWithinReach(board, start, number) {
       noteGroupsBeside(board, cell, number);
       continue;
     }
-    if (++free === number) return true;
+    if (++free === number && mayBeNew) return true;
     for (let side = cell * 4, end = side + 4; side < end; side++) {
       const next = beside[side];
       if (next < 0 || numbers[next] !== 0 || stamps[next] === stamp) continue;

@@ -33,8 +33,10 @@ function limitsOf(board, root, ways, leftOut) {
   const own = [...board.membersOf(root), ...taken];
   const besideOwn = rimOf(grid, own);
   const bars = (cell) => (next) => isKin(next) && (besideOwn.includes(cell) || !joined.includes(next));
+  const missing = numbers[root] - board.sizes[root];
+  const isNear = (cell) => [...board.membersOf(root), ...joined].some((from) => grid.gapBetween(from, cell) <= missing);
   const crosses = emptyAmong(board, rimOf(grid, [...own, ...joined])).filter(
-    (cell) => cell !== leftOut && grid.neighboursOf(cell).some(bars(cell)),
+    (cell) => cell !== leftOut && isNear(cell) && grid.neighboursOf(cell).some(bars(cell)),
   );
   return { crosses, ending: crosses.length > 0 ? 'Crossed' : joined.length > 0 ? 'Joining' : '' };
 }
@@ -76,8 +78,9 @@ function pushing(board, root) {
   return {
     key,
     values: { number, count: cases.length, ...board.grid.addressOf(root) },
-    at: placesOfGroup(board, root),
-    draw: pointingOut(board.grid, { crosses: cases.length > 0 ? crosses : [] }),
+    ...(cases.length === 0
+      ? { at: placesOfGroup(board, root) }
+      : { draw: pointingOut(board.grid, { frame: board.membersOf(root), crosses }) }),
     cases,
   };
 }

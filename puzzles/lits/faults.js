@@ -46,6 +46,8 @@ function isBoundToBe(board, region, shape) {
   return true;
 }
 
+export const knownTwinBeside = (board, piece, region) => shadedBeside(board, piece, region, isBoundToBe);
+
 export function hasWayOut({ slots, regionOf, pieces: { rim, firstRim } }, piece, region) {
   for (let at = firstRim[piece], end = firstRim[piece + 1]; at < end; at++) {
     if (slots[rim[at]] !== NO && regionOf[rim[at]] !== region) return true;
@@ -86,7 +88,7 @@ export const FAULTS = [
       rimOf(board.grid, cellsOfPiece(board.pieces, piece)).filter((cell) => board.regionOf[cell] !== region),
   },
   {
-    find: (board, piece, region) => shadedBeside(board, piece, region, isBoundToBe),
+    find: knownTwinBeside,
     evidence: (board, piece, region, cell) => board.sieve.evidenceFor(board.regionOf[cell], ISOLATED),
   },
   failsAsBridge,

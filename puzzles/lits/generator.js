@@ -1,23 +1,33 @@
 import { NO } from '../../engine/board.js';
 import { Flood } from '../../engine/connectivity/flood.js';
+import { cellsOutwardFrom } from '../../engine/grid.js';
 import { improve } from '../../engine/improve.js';
-import { neededTier } from '../../engine/search.js';
+import { missingSteps, shortfall } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { HOLE, Layout } from './layout.js';
 
 // The most regions in a hundred that are a bare tetromino, by tier.
 const BARE_PERCENT = [35, 25, 20, 20, 20];
-const REGIONS_PER_HUNDRED_CELLS = 17;
+// With fewer regions in a hundred cells, they are too roomy to solve.
+const FEWEST_REGIONS = 15;
 const LARGEST_REGION = 13;
-const REPLACE_PERCENT = 70;
+const REPLACE_PERCENT = 90;
+// A flaw weighs more than a missing hard step, and than each tenth of the board that the easier tiers decide too early.
+const FLAW_COST = 2;
+const OPEN_PERCENT = 25;
+// Where no change helps, a few are made regardless, which is far cheaper than planting again.
+const MOST_SHAKES = 12;
+const CHANGES_A_SHAKE = 14;
 
 /**
  * The solver is told that holes are unshaded, and wherever it gets stuck another hole is made. So a draft can always be solved,
  * and the search only has to get rid of its holes, by laying the tetrominoes near them anew.
  */
 class Draft {
-  constructor({ board, random, tier }) {
+  constructor(job) {
+    const { board, random, tier } = job;
+    this.job = job;
     this.board = board;
     this.grid = board.grid;
     this.random = random;
@@ -29,22 +39,22 @@ class Draft {
     this.order = random.order(board.grid.size);
   }
 
-  /** Pieces with few contacts come first, so that the shading spreads out before it fills in. */
+  /** Works outward from one cell, which packs the pieces closer than scattering them does. */
   plant() {
     const { layout, random, grid } = this;
-    const wanted = Math.round((grid.size * REGIONS_PER_HUNDRED_CELLS) / 100);
-    const order = random.order(layout.pieces.count);
-    layout.put(order[0], layout.count++);
-    for (let mostContacts = 2; mostContacts <= 4 && layout.count < wanted;) {
-      const planted = layout.count;
-      for (let i = 0; i < order.length && layout.count < wanted; i++) {
-        if (layout.canLay(order[i], mostContacts)) layout.put(order[i], layout.count++);
+    const origin = random.below(grid.size);
+    const outward = cellsOutwardFrom(grid, origin);
+    const { through } = layout.pieces;
+    layout.put(random.pick(through[origin]), layout.count++);
+    for (let mostContacts = 3; mostContacts <= 4; mostContacts++) {
+      for (const cell of outward) {
+        const piece = layout.cells[cell] === NO ? this.pieceThrough(cell, -1, mostContacts) : -1;
+        if (piece >= 0) layout.put(piece, layout.count++);
       }
-      if (layout.count === planted) mostContacts++;
     }
     for (let region = 0; region < layout.count; region++) this.touched.add(region);
     this.fillHoles();
-    return layout.count >= wanted - (wanted >> 3);
+    return 100 * layout.count >= FEWEST_REGIONS * grid.size;
   }
 
   /** Gives a hole to a touched region beside it in which it makes no rival piece. Bare regions come first. */
@@ -81,7 +91,7 @@ class Draft {
       holes -= sizeOf[region];
       if (sizeOf[region] === 4) bare++;
     }
-    return holes + Math.max(0, bare);
+    return FLAW_COST * (holes + Math.max(0, bare));
   }
 
   touchBeside(cell) {
@@ -92,25 +102,30 @@ class Draft {
     }
   }
 
+  /** Any piece but `shunned` that can be laid through a cell, or -1. */
+  pieceThrough(cell, shunned, mostContacts) {
+    const { layout } = this;
+    const choices = layout.pieces.through[cell];
+    const start = this.random.below(choices.length);
+    for (let i = 0; i < choices.length; i++) {
+      const piece = choices[(start + i) % choices.length];
+      if (piece !== shunned && layout.canLay(piece, mostContacts)) return piece;
+    }
+    return -1;
+  }
+
   /** Lays a region's tetromino anew, through a given cell. It may take unshaded cells from next door. */
   replacePiece(region, cell) {
     const { layout } = this;
-    const choices = layout.pieces.through[cell];
     const own = layout.pieceOf[region];
-    const start = this.random.below(choices.length);
     layout.paint(own, NO);
-    for (let i = 0; i < choices.length; i++) {
-      const piece = choices[(start + i) % choices.length];
-      if (piece === own || !layout.canLay(piece)) continue;
-      for (let at = 0; at < 4; at++) {
-        this.touchBeside(layout.pieces.cells[own * 4 + at]);
-        this.touchBeside(layout.pieces.cells[piece * 4 + at]);
-      }
-      layout.put(piece, region);
-      return true;
+    const piece = this.pieceThrough(cell, own);
+    for (let at = 0; at < 4 && piece >= 0; at++) {
+      this.touchBeside(layout.pieces.cells[own * 4 + at]);
+      this.touchBeside(layout.pieces.cells[piece * 4 + at]);
     }
-    layout.put(own, region);
-    return false;
+    layout.put(piece >= 0 ? piece : own, region);
+    return piece >= 0;
   }
 
   /** Mostly a hole, if there is one. */
@@ -167,7 +182,7 @@ class Draft {
     return best;
   }
 
-  /** Solves, making holes as needed. Returns the flaws, with one more if it is too easy, or any number above `most`. */
+  /** Solves, making holes as needed. Returns the cost of its flaws and of being too easy, or any number above `most`. */
   measure(most) {
     const { board, layout, clues, tier } = this;
     for (let cell = 0; cell < board.grid.size; cell++) clues[cell] = Math.max(layout.regionOf[cell], 0);
@@ -177,15 +192,19 @@ class Draft {
       board.sieve.planted[board.regionOf[layout.pieces.cells[piece * 4]]] = piece;
     }
     this.tellHoles();
+    solve(board, tier - 1);
+    const ease = tier === 1 ? 0 : Math.max(0, Math.ceil((OPEN_PERCENT - 100 * board.openShare()) / 10));
+    if (this.flaws() + ease > most) return most + 1;
     while (!solve(board, tier)) {
       const hole = this.nextHole();
       const region = layout.regionOf[hole];
       layout.give(hole, HOLE);
       layout.dropLooseCells(region);
-      if (this.flaws() > most) return most + 1;
+      if (this.flaws() + ease > most) return most + 1;
       this.tellHoles();
     }
-    return this.flaws() + (neededTier(board, tier) ? 0 : 1);
+    const cost = this.flaws() + ease;
+    return cost + (cost === 0 ? shortfall(this.job) : missingSteps(this.job));
   }
 }
 
@@ -205,6 +224,10 @@ export const generator = {
     const { size } = job.board.grid;
     // Most holes can be closed without asking the solver.
     yield* improve(draft, () => draft.flaws(), size);
-    return (yield* improve(draft, (most) => draft.measure(most), 6 * size)) === 0 ? draft.clues : null;
+    for (let shakes = 0; shakes < MOST_SHAKES; shakes++) {
+      if ((yield* improve(draft, (most) => draft.measure(most), size)) === 0) return draft.clues;
+      for (let i = 0; i < CHANGES_A_SHAKE; i++) draft.change();
+    }
+    return null;
   },
 };

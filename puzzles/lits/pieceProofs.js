@@ -7,7 +7,6 @@ import { trialBoardOf } from '../../engine/shapes/trialBoard.js';
 import { framingShape, pointingOut } from '../common/arrangements.js';
 import { blockFilledBy } from './clashes.js';
 import { partsHangingOn } from './cuts.js';
-import { SQUEEZES_OFF } from './levels.js';
 import { caseOfPiece, refutationOf } from './refutations.js';
 import { covers } from './tetrominoes.js';
 
@@ -85,9 +84,7 @@ export function walkOfFaults(source, region, premises, mask) {
     .filter((piece) => targets.some((cell) => covers(board.pieces, piece, cell) !== (mask === YES)));
   const offered = [...bansOfDoors(board, region), ...bansOfBlocks(board, opposed)];
   const { bans, left } = chooseBans(opposed, offered, () => WORTH_OF_A_PIECE);
-  const cases = casesFor(left, (piece) =>
-    refutationOf(board, piece, region, source.sieve.fellAt[piece] === SQUEEZES_OFF),
-  );
+  const cases = casesFor(left, (piece) => refutationOf(board, piece, region, source.sieve.fellAt[piece]));
   if (cases === null) return [];
   const side = mask === NO ? 'through' : targets.length === 1 ? 'without' : 'withoutSome';
   const listing = {

@@ -6,7 +6,8 @@ import { supposing } from '../../engine/shapes/trialBoard.js';
 import { framingShape, pointingOut } from '../common/arrangements.js';
 import { blockFilledBy } from './clashes.js';
 import { openNeighboursOf, partCutOff } from './cuts.js';
-import { finishedTwinBeside, hasWayOut } from './faults.js';
+import { finishedTwinBeside, hasWayOut, knownTwinBeside } from './faults.js';
+import { SQUEEZES_OFF, TOUCHES_KNOWN_TWIN } from './levels.js';
 import { cellsOfPiece, covers, LETTERS } from './tetrominoes.js';
 
 /** The shortest way to tell why a piece cannot be its region's, as a Case (engine/shapes/proof.js) found on a trial board. */
@@ -28,18 +29,23 @@ export const caseOfPiece = (board, piece, { values, ...fields }) => {
 const unusedBy = (board, piece, region) =>
   board.cellsIn(region).filter((cell) => board.slots[cell] === EITHER && !covers(board.pieces, piece, cell));
 
-const framing = ({ grid }, frame, crosses) => ({
+const framing = ({ grid }, frame, crosses, rings) => ({
   area: frame.map(grid.placeOf),
-  draw: pointingOut(grid, { frame, crosses }),
+  draw: pointingOut(grid, { frame, crosses, rings }),
 });
 
 /** What is wrong with a piece at a glance, or null. */
 function plainFault(board, piece, region) {
   const { grid } = board;
+  const twin = finishedTwinBeside(board, piece, region);
+  if (twin >= 0)
+    return {
+      key: 'twin',
+      values: grid.addressOf(twin),
+      at: board.shadedCellsIn(board.regionOf[twin]).map(grid.placeOf),
+    };
   const block = blockFilledBy(board, piece, piece);
   if (block >= 0) return { key: 'block', at: [placeOfBlock(grid, block)] };
-  const twin = finishedTwinBeside(board, piece, region);
-  if (twin >= 0) return { key: 'twin', at: board.shadedCellsIn(board.regionOf[twin]).map(grid.placeOf) };
   if (board.regionCount > 1 && !hasWayOut(board, piece, region))
     return { key: 'alone', dots: unusedBy(board, piece, region) };
   const part = partCutOff(board, piece, region, []);
@@ -113,23 +119,34 @@ function squeezing(board, piece, region, blocked, depth) {
   const crosses = blocked.filter(
     (cell) => needed.includes(cell) || through.some((other) => covers(board.pieces, other, cell)),
   );
-  const at = exits.map(board.grid.placeOf);
   return {
     key: exits.length === 0 ? 'sealsOff' : keyOf('squeezes', crosses, cases),
     values: { count: cases.length },
-    at,
     cases,
-    ...framing(board, partCutOff(board, piece, region, needed), crosses),
+    ...framing(board, partCutOff(board, piece, region, needed), crosses, exits.map(board.grid.placeOf)),
   };
+}
+
+const factsOf = (board, piece, region) =>
+  board.cellsIn(region).map((cell) => [cell, covers(board.pieces, piece, cell) ? YES : NO]);
+
+/** Goes through a neighbour's pieces, to show that each sound one is this piece's twin. Only blocks that were nearly full before it are crossed. */
+function twinOfKnownShape(board, piece, region) {
+  const twin = knownTwinBeside(board, piece, region);
+  if (twin < 0) return null;
+  const blocked = lastOfBlocks(board);
+  const fault = supposing(board, factsOf(board, piece, region), () =>
+    crowding(board, board.regionOf[twin], blocked, 0),
+  );
+  return fault && caseOfPiece(board, piece, fault);
 }
 
 /** A case whose own cases go at most `depth` deep, or null. */
 function refutationWithin(board, piece, region, depth, maySqueeze = false) {
   const plain = plainFault(board, piece, region);
   if (plain || depth === 0) return plain && caseOfPiece(board, piece, plain);
-  const facts = board.cellsIn(region).map((cell) => [cell, covers(board.pieces, piece, cell) ? YES : NO]);
   const dots = maySqueeze ? unusedBy(board, piece, region) : [];
-  const fault = supposing(board, facts, () => {
+  const fault = supposing(board, factsOf(board, piece, region), () => {
     const blocked = lastOfBlocks(board);
     const neighbours = openNeighboursOf(board, region);
     let found = null;
@@ -145,5 +162,7 @@ function refutationWithin(board, piece, region, depth, maySqueeze = false) {
   return fault && caseOfPiece(board, piece, fault);
 }
 
-export const refutationOf = (board, piece, region, maySqueeze) =>
-  refutationWithin(board, piece, region, DEEPEST, maySqueeze);
+/** `level` is where the piece fell, so that the walk gives the reason that the technique is named for. */
+export const refutationOf = (board, piece, region, level) =>
+  (level === TOUCHES_KNOWN_TWIN && twinOfKnownShape(board, piece, region)) ||
+  refutationWithin(board, piece, region, DEEPEST, level === SQUEEZES_OFF);

@@ -16,7 +16,7 @@ import {
 } from './harms.js';
 import { aboutIsland, fenceOf } from './reach.js';
 import { everyIsland } from './room.js';
-import { walkOfIsland } from './shapeProofs.js';
+import { outcomeOf, walkOfIsland } from './shapeProofs.js';
 import { MOST_SHAPES } from './shapes.js';
 import { explainTarget } from './targets.js';
 import { LAND, SEA } from './terrain.js';
@@ -26,7 +26,7 @@ import { LAND, SEA } from './terrain.js';
 // An island that needs more cells than this is Extreme work to list, however few its shapes turn out to be.
 const LONGEST_AT_A_GLANCE = 9;
 const PLAIN_HARMS = [MISSES_TARGET, CUTS_SEA, CROWDS];
-const KEYS = { 0: 'text', [MISSES_TARGET]: 'targets', [CUTS_SEA]: 'sea', [CROWDS]: 'room', [ANY_HARM]: 'harms' };
+const KEYS = { [MISSES_TARGET]: 'targets', [CUTS_SEA]: 'sea', [CROWDS]: 'room', [ANY_HARM]: 'harms' };
 
 /** Leaves in `shapes.agreed` the undecided cells on which the harmless shapes agree, if those are few. Returns how many. */
 function findAgreement(board, harms) {
@@ -77,7 +77,7 @@ function explain(board, site, island, harms) {
   const premises = unique([...fenceOf(board, island), ...touched, ...evidenceOfHarms(board, island, harms)]);
   return {
     ...aboutIsland(board, island, premises),
-    key: KEYS[harms],
+    key: KEYS[harms] ?? `few${outcomeOf(board.pendingMasks.slice(0, board.pendingCount))}`,
     walk: () => walkOfIsland(board, island, harms, premises),
   };
 }

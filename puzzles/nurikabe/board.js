@@ -47,11 +47,14 @@ export class NurikabeBoard extends ConnectedShadeBoard {
     this.groupOf.fill(-1);
     this.claim.fill(UNCLAIMED);
     this.islandCount = 0;
-    for (let cell = 0; cell < this.grid.size; cell++) {
-      if (this.clues[cell] === NO_CLUE) continue;
-      this.islands[this.islandCount++] = cell;
-      this.narrow(cell, LAND);
-    }
+    for (let cell = 0; cell < this.grid.size; cell++) if (this.clues[cell] !== NO_CLUE) this.onClue(cell);
+  }
+
+  /** A new number goes in an undecided cell. An island's own may be changed. */
+  onClue(cell) {
+    if (this.slots[cell] !== EITHER) return super.onClue(cell);
+    this.islands[this.islandCount++] = cell;
+    this.narrow(cell, LAND);
   }
 
   onNarrow(cell, before, after) {

@@ -2,45 +2,46 @@ import { NO_CLUE } from '../../engine/board.js';
 import { cornerOf, isBlock } from '../../engine/connectivity/blocks.js';
 import { Flood } from '../../engine/connectivity/flood.js';
 import { improve } from '../../engine/improve.js';
-import { neededTier } from '../../engine/search.js';
+import { missingSteps, shortfall } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
+import { layFirstDraft, smallnessOf } from './firstDraft.js';
 import { canShift } from './shifts.js';
 import { LAND, SEA } from './terrain.js';
 
-const LONGEST_ISLAND = [7, 8, 9, 10, 11];
-// By tier: how much each island of 3 or more makes up for, where a 1 weighs 6 and a 2 weighs 4.
-const SMALL_ALLOWANCE = [3, 3, 2, 2, 2];
+const LONGEST_ISLAND = [8, 8, 9, 10, 11];
 // Of a hundred cells, at least this many are the fourth or a later one of their island.
-const LONG_PERCENT = 12;
-// A draft with more flaws than this has far to go, so it must get by without the costly techniques.
-const ROUGH = 10;
-const ROUGH_TIER = 2;
-// Costs, besides the flaws.
-const TOO_EASY = 3;
-const UNSOLVED = 1000;
-const SHIFTING = 10000;
+const LONG_PERCENT = [10, 12, 12, 12, 12];
+// By tier: how much of the board should still be open when each easier tier gets stuck, in percent.
+const OPEN_PERCENT = [[], [45], [55, 40], [55, 40, 24], [55, 45, 35, 24]];
+// A cell that is decided too early costs 1.
+const FLAW_COST = 3;
+const MISSING_STEP_COST = 4;
+// Changes without gain before an attempt ends, for each cell.
+const PATIENCE = 7;
+// How far beyond its number's reach a change may free an island to shift.
+const NEAR = 2;
 
-/**
- * A planted map with its numbers. Short islands are nearly always solvable, so it starts with those and lets them grow
- * and merge for as long as the solver keeps up.
- */
+/** A solved map with its numbers. Its islands grow, merge and move for as long as the solver keeps up. */
 class Chart {
-  constructor({ board, random, tier }) {
+  constructor(job, longest) {
+    const { board, random, tier } = job;
     const { grid } = board;
+    this.job = job;
     this.board = board;
     this.grid = grid;
     this.random = random;
     this.tier = tier;
-    this.longest = Math.min(LONGEST_ISLAND[tier - 1], (grid.size >> 2) + 2);
+    this.longest = longest;
     this.flood = new Flood(grid);
     this.island = new Flood(grid);
     this.shore = new Flood(grid);
-    this.state = new Int32Array(3 * grid.size + 1);
-    this.cells = this.state.subarray(0, grid.size).fill(SEA);
-    this.clues = this.state.subarray(grid.size, 2 * grid.size).fill(NO_CLUE);
-    // How many cells the solver left open, and then those cells.
-    this.undecided = this.state.subarray(2 * grid.size);
+    this.state = new Int32Array(2 * grid.size);
+    this.state.set(board.slots);
+    this.state.set(board.clues, grid.size);
+    this.cells = this.state.subarray(0, grid.size);
+    this.clues = this.state.subarray(grid.size);
+    this.changed = -1;
   }
 
   isPool(block) {
@@ -60,9 +61,9 @@ class Chart {
     return this.flood.clear().add(cell).spread(this.cells, LAND);
   }
 
-  /** Turns a sea cell to land, unless that makes an island longer than `longest` or parts the sea. */
-  raise(cell, longest) {
-    const { cells, flood, grid } = this;
+  /** Turns a sea cell to land, unless that makes an island too long or parts the sea. */
+  raise(cell) {
+    const { cells, flood, grid, longest } = this;
     if (this.islandAt(cell) > longest) return false;
     cells[cell] = LAND;
     flood.clear();
@@ -75,34 +76,6 @@ class Chart {
     }
     if (!isWhole) cells[cell] = SEA;
     return isWhole;
-  }
-
-  /** Grows a new island, mostly from its newest cell and into open water, so that it comes out long. */
-  grow(start, size) {
-    const { grid, random } = this;
-    const island = [start];
-    for (let tries = 0; island.length < size && tries < 5 * size; tries++) {
-      const from = random.chance(70) ? island[island.length - 1] : random.pick(island);
-      const next = grid.beside[from * 4 + random.below(4)];
-      if (next < 0 || this.cells[next] === LAND || (!this.isInPool(next) && random.chance(70))) continue;
-      if (this.raise(next, island.length + 1)) island.push(next);
-    }
-  }
-
-  breakPool(block) {
-    const { grid, random, longest } = this;
-    const corners = random.order(4).map((corner) => cornerOf(grid.width, block, corner));
-    const start = corners.find((cell) => this.raise(cell, 1));
-    if (start === undefined) return corners.some((cell) => this.raise(cell, longest));
-    this.grow(start, random.between(2, 3));
-    return true;
-  }
-
-  plant() {
-    const { grid, random, cells } = this;
-    for (const block of random.order(grid.size)) if (this.isPool(block) && !this.breakPool(block)) return false;
-    for (let cell = 0; cell < grid.size; cell++) if (cells[cell] === LAND) this.renumber(cell, this.tipAt(cell));
-    return true;
   }
 
   /** One end of the island of a cell. That is the cell itself if it is an end. */
@@ -129,21 +102,21 @@ class Chart {
     const { clues } = this;
     const cellCount = this.grid.size;
     let small = -2;
-    let short = Math.floor((cellCount * LONG_PERCENT) / 100);
+    let short = Math.floor((cellCount * LONG_PERCENT[this.tier - 1]) / 100);
     for (let cell = 0; cell < cellCount; cell++) {
       const size = clues[cell];
-      if (size !== NO_CLUE) small += size === 1 ? 6 : size === 2 ? 4 : -SMALL_ALLOWANCE[this.tier - 1];
+      if (size !== NO_CLUE) small += smallnessOf(size);
       if (size > 3) short -= size - 3;
     }
-    return Math.max(0, small) + 2 * Math.max(0, short);
+    return FLAW_COST * (Math.max(0, small) + 2 * Math.max(0, short));
   }
 
   flip(cell) {
     const { cells, clues, grid } = this;
     if (cells[cell] === SEA) {
-      if (!this.raise(cell, this.longest)) return false;
+      if (!this.raise(cell)) return false;
       // A cell that breaks no pool is only ever forced if the island has to start from it.
-      this.renumber(cell, this.random.chance(65) ? this.tipAt(cell) : -1);
+      this.renumber(cell, this.random.chance(35) ? this.tipAt(cell) : -1);
       return true;
     }
     cells[cell] = SEA;
@@ -158,41 +131,45 @@ class Chart {
       const block = cell - cornerOf(grid.width, 0, corner);
       if (!this.isPool(block)) continue;
       const other = cornerOf(grid.width, block, corner ^ this.random.between(1, 3));
-      if (!this.raise(other, this.longest)) return false;
+      if (!this.raise(other)) return false;
       this.renumber(other, -1);
     }
     return joinsSea;
   }
 
   change() {
-    const { random, undecided, grid } = this;
-    const cell =
-      undecided[0] > 0 && random.chance(70) ? undecided[1 + random.below(undecided[0])] : random.below(grid.size);
-    if (this.cells[cell] === SEA || this.clues[cell] !== NO_CLUE || random.chance(70)) return this.flip(cell);
-    this.renumber(cell, this.tipAt(cell));
+    const { random } = this;
+    const cell = random.below(this.grid.size);
+    this.changed = cell;
+    if (this.cells[cell] === SEA || this.clues[cell] !== NO_CLUE || random.chance(60)) return this.flip(cell);
+    this.renumber(cell, cell);
     return true;
   }
 
-  measure(most) {
-    const { board, tier, clues } = this;
-    const { size } = this.grid;
-    let seaSize = size;
-    for (let cell = 0; cell < size; cell++) if (clues[cell] > 0) seaSize -= clues[cell];
-    const flaws = this.flaws();
-    let shifting = 0;
-    for (let cell = 0; cell < size; cell++) {
-      if (clues[cell] < 2 || !canShift(this, cell, seaSize)) continue;
-      if (most < SHIFTING) return Infinity;
-      shifting++;
+  /** Whether an island near the last change can be shifted. */
+  hasShift() {
+    const { clues, grid, changed } = this;
+    let seaSize = grid.size;
+    for (let cell = 0; cell < grid.size; cell++) if (clues[cell] > 0) seaSize -= clues[cell];
+    for (let cell = 0; cell < grid.size && changed >= 0; cell++) {
+      if (clues[cell] < 2 || grid.gapBetween(cell, changed) > clues[cell] + NEAR) continue;
+      if (canShift(this, cell, seaSize)) return true;
     }
-    if (shifting > 0) return SHIFTING + 8 * shifting + flaws;
-    const isSolved = solve(board.start(clues), flaws > ROUGH ? Math.min(tier, ROUGH_TIER) : tier);
-    const tooEasy = neededTier(board, tier) ? 0 : TOO_EASY;
-    const cost = flaws + (isSolved ? tooEasy : UNSOLVED + 2 * board.open);
-    if (cost > most) return cost;
-    const undecided = this.undecided.fill(0);
-    for (let cell = 0; cell < size && !isSolved; cell++) if (!board.isDecided(cell)) undecided[++undecided[0]] = cell;
-    return cost;
+    return false;
+  }
+
+  measure(most) {
+    const { board, tier, grid } = this;
+    if (this.hasShift()) return Infinity;
+    let cost = this.flaws();
+    board.start(this.clues);
+    for (let easier = 1; easier < tier; easier++) {
+      solve(board, easier);
+      cost += Math.max(0, Math.ceil((grid.size * OPEN_PERCENT[tier - 1][easier - 1]) / 100) - board.open);
+      if (cost > most) return cost;
+    }
+    if (!solve(board, tier)) return Infinity;
+    return cost + MISSING_STEP_COST * (cost === 0 ? shortfall(this.job) : missingSteps(this.job) + 1);
   }
 }
 
@@ -207,9 +184,11 @@ export const generator = {
   attempts: 300,
   refuse: refuseSidesOutside([4, 4, 4, 5, 5], 15),
   *attempt(job) {
-    const chart = new Chart(job);
-    if (!chart.plant()) return null;
-    const cost = yield* improve(chart, (most) => chart.measure(most), 9 * job.board.grid.size);
-    return cost === 0 ? chart.clues : null;
+    const { size } = job.board.grid;
+    const longest = Math.min(LONGEST_ISLAND[job.tier - 1], (size >> 2) + 2);
+    if (!(yield* layFirstDraft(job, longest))) return null;
+    const chart = new Chart(job, longest);
+    yield* improve(chart, (most) => chart.measure(most), PATIENCE * size);
+    return chart.flaws() === 0 ? chart.clues : null;
   },
 };

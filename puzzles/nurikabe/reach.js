@@ -134,9 +134,6 @@ export class ReachMap {
   }
 }
 
-export const gapBetween = ({ rowOf, columnOf }, a, b) =>
-  Math.abs(rowOf[a] - rowOf[b]) + Math.abs(columnOf[a] - columnOf[b]);
-
 /** The marks at or beside a cell that matter to an island which comes up against it. */
 function marksMet(board, island, cell) {
   if (board.slots[cell] === LAND) return board.cellsOf(board.groupOf[cell]);
@@ -155,14 +152,18 @@ export function fenceOf(board, island, blocked = -1, targets = null) {
     const spare = board.needs(island) - reach.cost[cell] - 1;
     for (const next of grid.neighboursOf(cell)) {
       if (next === blocked || spare < 0 || fence.has(next)) continue;
-      if (targets?.every((target) => gapBetween(grid, next, target) > spare)) continue;
+      if (targets?.every((target) => grid.gapBetween(next, target) > spare)) continue;
       for (const mark of marksMet(board, island, next)) fence.add(mark);
     }
   }
   return [...fence];
 }
 
-/** The `area` and `premises` of an island that `hasRoom` denies, and whether it `meetsStray` land too large to join. */
+/** The undecided cells beside some of an island's that it may not take, because they touch another island. */
+export const barredBeside = (board, island, cells) =>
+  rimOf(board.grid, cells).filter((cell) => !board.isDecided(cell) && !board.isFreeFor(cell, island));
+
+/** The `area` and `premises` of an island that `hasRoom` denies, the `crosses` that bar it, and whether it `meetsStray` land too large to join. */
 export function explainRoom(board, island, blocked) {
   const flood = roomOf(board, island, blocked);
   const room = flood.list();
@@ -170,13 +171,14 @@ export function explainRoom(board, island, blocked) {
   return {
     area: room.map(board.grid.placeOf),
     premises: unique([...board.cellsOf(island), ...fence]),
+    crosses: barredBeside(board, island, room),
     meetsStray: flood !== board.room,
   };
 }
 
 /** Why the islands other than `spared` cannot get to the targets. Those whose number is too far away need no evidence. */
 export function fencesBefore(board, targets, spared = []) {
-  const isNear = (island) => targets.some((target) => gapBetween(board.grid, island, target) < board.clues[island]);
+  const isNear = (island) => targets.some((target) => board.grid.gapBetween(island, target) < board.clues[island]);
   return Array.from(board.islands.subarray(0, board.islandCount))
     .filter((island) => board.isIsland(island) && !spared.includes(island) && isNear(island))
     .flatMap((island) => fenceOf(board, island, -1, targets));
@@ -189,14 +191,14 @@ export const describeIsland = (board, island) => ({
 });
 
 /** The first page of a step about one island. It alone is framed: the sea and the other islands speak for themselves. */
-export function aboutIsland(board, island, premises) {
+export function aboutIsland(board, island, premises, crosses) {
   const cells = board.cellsOf(island);
   return {
     values: describeIsland(board, island),
     premises,
     isQuiet: true,
     home: cells.map(board.grid.placeOf),
-    draw: pointingOut(board.grid, { frame: cells }),
+    draw: pointingOut(board.grid, { frame: cells, crosses }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { EITHER } from '../../engine/board.js';
 import { aboutIsland, describeIsland, fenceOf, fencesBefore } from './reach.js';
-import { pointingAt, walkOfOnlyWay, walkOfSpokenFor, walkOfTwoTargets } from './targetProofs.js';
+import { addressesOf, pointingAt, walkOfOnlyWay, walkOfSpokenFor, walkOfTwoTargets } from './targetProofs.js';
 import { cellsOfTarget, endCountOf, endOf, explainTarget, kindOf, reachWith, soleIslandFor } from './targets.js';
 import { LAND, SEA } from './terrain.js';
 
@@ -140,7 +140,7 @@ export const twoTargets = {
     const { clue, row, column } = describeIsland(board, busy);
     return {
       ...told,
-      values: { ...told.values, busy: clue, busyRow: row, busyColumn: column },
+      values: { ...told.values, busy: clue, busyRow: row, busyColumn: column, ...addressesOf(board, target, other) },
       draw: pointingAt(board, island, [target, other]),
       walk: () => walkOfTwoTargets(board, premises, target, busy, other, island, cell),
     };

@@ -99,9 +99,9 @@ export const needsRoom = {
     return false;
   },
   explain(board, site, island, cell) {
-    const { area, premises, meetsStray } = explainRoom(board, island, cell);
+    const { area, premises, crosses, meetsStray } = explainRoom(board, island, cell);
     return {
-      ...aboutIsland(board, island, premises),
+      ...aboutIsland(board, island, premises, crosses),
       values: { ...describeIsland(board, island), count: area.length },
       key: meetsStray ? 'stray' : 'text',
       area,

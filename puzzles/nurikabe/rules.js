@@ -64,10 +64,10 @@ export const rules = [
       const island = board.islands[site];
       return board.isGrowing(island) && !hasRoom(board, island, -1) && board.fail(island);
     },
-    explain: (board, site, island) => ({
-      values: { clue: board.clues[island] },
-      ...explainRoom(board, island, -1),
-    }),
+    explain(board, site, island) {
+      const { area, premises } = explainRoom(board, island, -1);
+      return { values: { clue: board.clues[island] }, area, premises };
+    },
   },
   {
     id: 'unreachable',

@@ -82,16 +82,22 @@ function caseOfWay(board, cells, fields) {
 }
 
 /** The sentence names the bans if the picture shows them all, and they are of one kind. */
-function keyOfListing(bans) {
-  if (bans.length === 0) return 'ways';
+function keyOfListing(bans, crosses) {
+  if (bans.length === 0) return crosses.length > 0 ? 'waysPastLand' : 'ways';
   if (bans.every(({ part }) => !part)) return 'waysToRings';
   return bans.every(({ part }) => part?.length === 1) ? 'waysPastCrosses' : 'waysLeft';
 }
 
-function keyOfEnding(conclusions) {
-  const masks = unique(conclusions.map(([, mask]) => mask));
-  return masks.length > 1 ? 'agreeOnBoth' : masks[0] === LAND ? 'agreeOnLand' : 'agreeOnSea';
-}
+/** The end of a key that says what the masks of a step's conclusions make of the dashed cells. */
+export const outcomeOf = (masks) => (unique(masks).length > 1 ? 'Both' : masks[0] === LAND ? 'Land' : 'Sea');
+
+/** The cells in an island's reach that touch stray land, and that no way takes. */
+const cellsTooNearLand = (board, island, ways) =>
+  board.reach
+    .measure(island)
+    .list()
+    .filter((cell) => !board.isDecided(cell) && !ways.some((cells) => cells.includes(cell)))
+    .filter((cell) => board.groupsBeside(cell).some((group) => board.isStray(group)));
 
 export function walkOfIsland(source, island, harms, premises) {
   const { board, known, conclusions } = trialOf(source, premises);
@@ -110,14 +116,17 @@ export function walkOfIsland(source, island, harms, premises) {
   const values = { ...describeIsland(board, island), count: left.length };
   const frame = board.cellsOf(island);
   const rings = bans.flatMap(({ target }) => (target === undefined ? [] : placesOfTarget(board, target)));
-  const crosses = bans.flatMap(({ part }) => (part?.length === 1 ? part : []));
+  const crosses =
+    bans.length === 0
+      ? cellsTooNearLand(board, island, ways)
+      : bans.flatMap(({ part }) => (part?.length === 1 ? part : []));
   const failing = left.filter((shape) => !agrees(shape));
 
   return walkOfShapes(
     {
       bans,
       listing: {
-        key: keyOfListing(bans),
+        key: keyOfListing(bans, crosses),
         values,
         draw: pointingOut(grid, { frame, rings, crosses }),
       },
@@ -127,7 +136,11 @@ export function walkOfIsland(source, island, harms, premises) {
           .filter(agrees)
           .map((shape) => caseOfWay(board, ways[shape], { key: 'way', values, survives: true, at })),
       ],
-      ending: { key: keyOfEnding(conclusions), values, draw: pointingOut(grid, { frame }) },
+      ending: {
+        key: `agreeOn${outcomeOf(conclusions.map(([, mask]) => mask))}`,
+        values: { count: left.length - failing.length },
+        draw: pointingOut(grid, { frame }),
+      },
     },
     known,
   );

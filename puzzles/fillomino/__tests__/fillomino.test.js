@@ -3,10 +3,11 @@ import { grade } from '../../../engine/grade.js';
 import { times, toRows } from '../../../engine/lists.js';
 import { Random } from '../../../engine/random.js';
 import { isContradictory } from '../../../engine/solve.js';
+import { offersOf } from '../../../engine/steps.js';
 import { blankCells } from '../../../play/game.js';
 import { isWon, mistakesOf, viewOf } from '../../../play/judge.js';
 import { describeType } from '../../__tests__/typeSuite.js';
-import { boardOf } from '../../common/puzzle.js';
+import { boardOf, generate } from '../../common/puzzle.js';
 import { plantGroups } from '../generator.js';
 import { fillomino } from '../index.js';
 import * as oracle from './oracle.js';
@@ -55,4 +56,19 @@ test('large numbers are told apart', () => {
   expect(isWon(puzzle, halves(33, 31))).toBe(false);
   const view = viewOf(puzzle, { ...blankCells(puzzle), marks: halves(31, 5000) });
   expect(mistakesOf(view).map(({ technique }) => technique)).toEqual(['no-room']);
+});
+
+test.each(['easy', 'hard'])('a standard %s has a group above 9', (difficulty) => {
+  const { solution } = generate(fillomino, { difficulty, seed: 'long', size: 'standard' });
+  expect(Math.max(...solution.cells.flat())).toBeGreaterThan(9);
+});
+
+test.each([
+  ['hidden-group', 'are too far away', [2, _, _, _, 1], [1, 4, 4, 3, 3], [_, 4, 4, 3, _]],
+  ['only-reach', 'can get there', [4, _, _, _, 1], [1, 2, 2, 3, 3], [_, _, _, 3, _]],
+])('the last number is a %s if equal ones beside the pocket %s', (technique, reason, ...rows) => {
+  const board = boardOf(fillomino, puzzleOf(...rows));
+  const stages = board.stages.filter(({ techniques }) => techniques.some(({ id }) => id === 'only-reach'));
+  const steps = offersOf(board, stages).filter(({ conclusions }) => conclusions[0][0] === 3);
+  expect(steps.map((step) => step.technique)).toEqual([technique]);
 });

@@ -1,13 +1,16 @@
 import * as fc from 'fast-check';
 import { grade } from '../../../engine/grade.js';
 import { sum, toRows } from '../../../engine/lists.js';
-import { DIFFICULTIES } from '../../../engine/solve.js';
+import { Random } from '../../../engine/random.js';
+import { finish } from '../../../engine/slices.js';
+import { DIFFICULTIES, isContradictory, solve } from '../../../engine/solve.js';
 import { offersOf } from '../../../engine/steps.js';
 import { blankCells } from '../../../play/game.js';
 import { viewOf } from '../../../play/judge.js';
 import { expectSound } from '../../__tests__/shadeOracle.js';
 import { describeType } from '../../__tests__/typeSuite.js';
 import { boardOf, generate } from '../../common/puzzle.js';
+import { layFirstDraft } from '../firstDraft.js';
 import { nurikabe } from '../index.js';
 import { LAND as L, SEA as S } from '../terrain.js';
 import * as oracle from './oracle.js';
@@ -65,4 +68,23 @@ test.each(DIFFICULTIES)('%s has long islands, and more of 3 cells or above than 
   const numbers = generate(nurikabe, { difficulty, seed: 'islands' }).givens.cells.flat().filter(Boolean);
   expect(numbers.filter((number) => number <= 2).length).toBeLessThanOrEqual(numbers.length / 2);
   expect(sum(numbers.map((number) => Math.max(0, number - 3)))).toBeGreaterThanOrEqual(4);
+});
+
+test('a first draft is solved by Easy steps alone, to the map that it was built with', () => {
+  const board = new nurikabe.Board(nurikabe, 9, 7);
+  const property = fc.property(fc.nat(), (seed) => {
+    fc.pre(finish(layFirstDraft({ board, random: new Random(`${seed}`) }, 8)));
+    const map = board.slots.slice();
+    expect(solve(board.start(board.clues), 1)).toBe(true);
+    expect(board.slots).toEqual(map);
+    expect(isContradictory(board)).toBe(false);
+  });
+  fc.assert(property, { seed: 1, numRuns: 15 });
+});
+
+test('a way that ends beside stray land counts all of that land', () => {
+  const marks = [0, 0, L, L, L, 0, 0, 0, S, S];
+  const board = boardOf(nurikabe, puzzleOf(5, 2, { 0: 6 })).loadMarks(marks);
+  const [{ walk }] = offersOf(board, board.stages).filter(({ technique }) => technique === 'one-owner');
+  expect(walk[1].values).toMatchObject({ needs: 5, trip: 3, size: 3 });
 });
