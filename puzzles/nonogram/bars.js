@@ -13,9 +13,9 @@ const FRAME_INSET = 0.22;
 const ARROW_PAINT = { layer: OVERLAY + 2, fill: 'ink', stroke: 'paper', width: 0.08 };
 // Each corner's depth into the line, and its distance across it.
 const ARROW = [
-  [0, 0.1],
-  [0.55, 0.5],
-  [0, 0.9],
+  [-0.12, 0.1],
+  [0.3, 0.5],
+  [-0.12, 0.9],
 ];
 
 function drawStretches(sketch, board, index, mask, { inset, side, thickness }, paint) {
