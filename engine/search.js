@@ -15,7 +15,7 @@ const FIRST_STRICT_TIER = tierOf('hard');
 const LEAST_POINTS = 2;
 const LEAST_EXPERT_STEPS = 3;
 // A proof is substantial from this many stops in its walk or, without a walk, this many premises and clues.
-const SUBSTANTIAL_STOPS = 6;
+export const SUBSTANTIAL_STOPS = 6;
 const SUBSTANTIAL_EVIDENCE = 8;
 
 /** Whether the solve that just ended needed `tier`, and did so while a good part of the board was open. */
@@ -38,7 +38,9 @@ export function missingSteps(job) {
 }
 
 function isSubstantial(board) {
-  const { walk, premises, clues } = explainPending(board);
+  const step = explainPending(board);
+  const { walk, premises, clues } = step;
+  if (board.type.generator.isSubstantial) return board.type.generator.isSubstantial(step);
   if (!walk) return premises.length + clues.length >= SUBSTANTIAL_EVIDENCE;
   return walk.length >= (board.type.generator.substantialStops ?? SUBSTANTIAL_STOPS);
 }
@@ -66,6 +68,14 @@ export function shortfall(job) {
   const isFound = reachesSubstance(board.start(board.clues));
   solve(board, TOP_TIER);
   return isFound ? 0 : 1;
+}
+
+/** Solves the clues and weighs each lack apart: tiers, hard steps and a substantial proof. Infinity if the tier cannot solve them. */
+export function shortfallOf(job, clues) {
+  const { board, tier } = job;
+  board.start(clues);
+  const lacksSubstance = needsSubstance(job) && !reachesSubstance(board);
+  return solve(board, tier) ? tier - board.hardest + missingSteps(job) + Number(lacksSubstance) : Infinity;
 }
 
 /** The one gate for every puzzle: solved blind by named techniques, within the rules, at exactly its tier. The solution stays on the board. */

@@ -1,7 +1,6 @@
 import { NO_CLUE } from '../../engine/board.js';
 import { masksOf } from '../../engine/candidates/plant.js';
-import { neededTier } from '../../engine/search.js';
-import { solve } from '../../engine/solve.js';
+import { shortfallOf } from '../../engine/search.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { plantRegions } from './plant.js';
@@ -45,7 +44,7 @@ export const generator = {
     const planted = clues.slice();
     yield* stripClues(job, clues, givens);
     for (let round = 0; round < MOST_RESTRIPS && tier > 1; round++) {
-      if (solve(board.start(clues), tier) && neededTier(board, tier)) break;
+      if (shortfallOf(job, clues) === 0) break;
       yield* restrip(job, clues, planted);
     }
     return clues;

@@ -48,6 +48,7 @@ function explain(board, point, odd, oddOne, closing) {
   return {
     ...told,
     key,
+    values: { ...told.values, loopLength: loop.length },
     premises: unique([...told.premises, ...loop]),
     walk: [
       suppose(key, { ...told, facts: [supposed] }),

@@ -2,7 +2,7 @@ import { bitCount } from '../../engine/bits.js';
 import { NO_CLUE } from '../../engine/board.js';
 import { masksOf, plantDigits } from '../../engine/candidates/plant.js';
 import { cheapest, unique } from '../../engine/lists.js';
-import { staysOpen } from '../../engine/search.js';
+import { shortfallOf, staysOpen } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { squares } from '../common/puzzle.js';
@@ -18,6 +18,7 @@ const EASY_PERCENT_TRIED = [55, 90];
 const FIRST_PAIRS = { 6: 5, 8: 10, 9: 13 };
 const MOST_CANDIDATES_PERCENT = 145;
 const TRIES_A_SOLUTION = 4;
+const RETRIES = 4;
 
 /** Givens come in pairs that a half turn swaps. */
 const twinOf = (board, cell) => board.answerCount - 1 - cell;
@@ -53,31 +54,29 @@ function isTooOpen({ board, tier }) {
   return tier >= 4 && 100 * candidates > MOST_CANDIDATES_PERCENT * board.answerCount;
 }
 
-/** From the board saved at level 1, gives the pair of one of `cells` such that the simple tiers stay stuck. */
-function giveNextPair({ board, tier }, digits, cells) {
-  for (const cell of unique(cells.map((each) => Math.min(each, twinOf(board, each))))) {
-    board.restore(1);
-    if (give(board, digits, cell) && staysOpen(board, Math.min(tier - 1, 2))) return true;
-  }
-  return false;
-}
-
-/** Adds pairs of givens until the tier solves the puzzle. False if the easier tiers would get through first. */
-function* giveUntilSolved(job, digits) {
+/**
+ * Adds pairs of givens, never letting the easier tiers through, until the tier solves the puzzle and it is hard enough.
+ * A pair that leads nowhere is taken back, while `budget.retries` last. The board is saved at `level`.
+ */
+function* giveUntilSolved(job, digits, level, budget) {
   const { board, random, tier } = job;
   const openCells = () => random.order(board.answerCount).filter((cell) => !board.isDecided(cell));
-  for (;;) {
-    yield;
-    board.save(1);
-    // No technique can settle the cells in which another solution differs, so the next given goes there.
-    const rivalled = cellsOfRival(board, openCells(), 1);
-    if (rivalled === null && !isTooOpen(job)) {
-      if (!staysOpen(board, tier - 1)) return false;
-      board.save(1);
-      if (solve(board, tier)) return true;
-    }
-    if (!giveNextPair(job, digits, rivalled ?? openCells())) return false;
+  yield;
+  board.save(level);
+  // No technique can settle the cells in which another solution differs, so the next given goes there.
+  const rivalled = cellsOfRival(board, openCells(), level);
+  if (rivalled === null && !isTooOpen(job)) {
+    if (!staysOpen(board, tier - 1)) return false;
+    board.save(level);
+    if (solve(board, tier)) return shortfallOf(job, board.clues) === 0;
   }
+  for (const cell of unique((rivalled ?? openCells()).map((each) => Math.min(each, twinOf(board, each))))) {
+    board.restore(level);
+    if (!give(board, digits, cell) || !staysOpen(board, Math.min(tier - 1, 2))) continue;
+    if (yield* giveUntilSolved(job, digits, level + 1, budget)) return true;
+    if (--budget.retries < 0) return false;
+  }
+  return false;
 }
 
 /** Stripping a full board mostly ends in an easy puzzle. So harder ones are built up, never letting the easier tiers through. */
@@ -88,14 +87,14 @@ function* buildUp(job, digits, clues) {
   const swaps = swapsOf(layoutOfBoxes(boxWidth, boxHeight), digits, boxWidth, boxHeight);
   board.truth = masksOf(digits);
   for (let tries = 0; tries < TRIES_A_SOLUTION; tries++) {
-    if (giveFirstPairs(job, digits, swaps, clues) && (yield* giveUntilSolved(job, digits))) return board.clues.slice();
+    if (giveFirstPairs(job, digits, swaps, clues) && (yield* giveUntilSolved(job, digits, 1, { retries: RETRIES }))) return board.clues.slice();
   }
   return null;
 }
 
 export const generator = {
   freePlaySizes: {
-    small: squares(6, 6, null, null, null),
+    small: squares(6, 8, 8, 8, 8),
     standard: squares(9, 9, 9, 9, 9),
   },
   dailySizes: squares(9, 9, 9, 9, 9),
