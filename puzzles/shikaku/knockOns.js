@@ -1,6 +1,7 @@
 import { EITHER, YES } from '../../engine/board.js';
 import { anyLinks, chainsOf, explainChain } from '../../engine/chains.js';
 import { clash, follow, ruleOut, suppose } from '../../engine/walk.js';
+import { drawRing } from '../common/hintMarks.js';
 import { openOver, showSpots, waysOver, whyNoOtherWays, whyRuledOut } from './evidence.js';
 import { explainFall, stepToEither } from './outcomes.js';
 import { everyRectangle } from './scopes.js';
@@ -155,7 +156,7 @@ export const forcingChain = {
       key: 'text',
       premises: [...chain.links, { from: rect, reason: cell }].flatMap(groundsOf),
       area: [board.grid.placeOf(cell)],
-      draw: showSpots(board, [cell]),
+      draw: (sketch) => drawRing(sketch, board.grid.placeOf(cell), 0.36),
       stops: () => walk,
     });
   },
