@@ -70,23 +70,16 @@ export function shortfall(job) {
   return isFound ? 0 : 1;
 }
 
-/** Solves the clues and weighs each lack apart: tiers, hard steps and a substantial proof. Infinity if the tier cannot solve them. */
-export function shortfallOf(job, clues) {
-  const { board, tier } = job;
-  board.start(clues);
-  const lacksSubstance = needsSubstance(job) && !reachesSubstance(board);
-  return solve(board, tier) ? tier - board.hardest + missingSteps(job) + Number(lacksSubstance) : Infinity;
-}
+/** Whether the job's tier solves the clues, and they are hard enough. */
+export const isHardEnough = (job, clues) => solve(job.board.start(clues), job.tier) && shortfall(job) === 0;
 
 /** The one gate for every puzzle: solved blind by named techniques, within the rules, at exactly its tier. The solution stays on the board. */
 export function isAcceptable(job, clues) {
   const { board, tier } = job;
   board.truth = null;
   board.start(clues);
-  if (needsSubstance(job)) {
-    if (!reachesSubstance(board)) return false;
-  } else if (tier > 1 && !staysOpen(board, tier - 1)) return false;
-  return solve(board, tier) && missingSteps(job) === 0 && !isContradictory(board);
+  if (tier > 1 && !staysOpen(board, tier - 1)) return false;
+  return solve(board, tier) && shortfall(job) === 0 && !isContradictory(board);
 }
 
 /** Yields between solves, so that a caller can slice the work. Returns the clues, or null after `attempts` failures. */

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sum, times } from '../engine/lists.js';
+import { range, sum } from '../engine/lists.js';
 import { Random } from '../engine/random.js';
 import { solutionsOf } from '../puzzles/__tests__/counter.js';
 import { partFilledGame, playByHints, STARTS } from '../puzzles/__tests__/hintChecks.js';
-import { generate } from '../puzzles/common/puzzle.js';
+import { generate, sizesOffered } from '../puzzles/common/puzzle.js';
 import { typeById } from '../puzzles/index.js';
 import { dailiesOfType, levelsOfAllCourses } from './packing/bundled.js';
 
@@ -13,8 +13,14 @@ async function proveUnique(type, puzzles) {
   return { puzzles: puzzles.length, faults: wrong.map(({ id }) => `${id} does not have exactly its stored solution`) };
 }
 
-const generateRange = ({ type, difficulty, from, to }) =>
-  times(to - from, (i) => generate(typeById(type), { difficulty, seed: `verify-${from + i}` }));
+/** The puzzles take Free Play's sizes in turn. */
+function generateRange({ type: id, difficulty, from, to }) {
+  const type = typeById(id);
+  const sizes = sizesOffered(type, difficulty);
+  return range(to)
+    .slice(from)
+    .map((i) => generate(type, { difficulty, size: sizes[i % sizes.length].name, seed: `verify-${i}` }));
+}
 
 export const ladders = ({ type, from, to }) => proveUnique(type, levelsOfAllCourses(type).slice(from, to));
 

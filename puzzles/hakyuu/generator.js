@@ -1,13 +1,13 @@
 import { NO_CLUE } from '../../engine/board.js';
 import { masksOf } from '../../engine/candidates/plant.js';
-import { shortfallOf } from '../../engine/search.js';
+import { isHardEnough } from '../../engine/search.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { plantRegions } from './plant.js';
 
 // An Easy puzzle leaves some of its givens untried, so that it has a few to spare.
 const EASY_PERCENT_TRIED = [75, 100];
-const MOST_RESTRIPS = 6;
+const MOST_RESTRIPS = 16;
 
 /** Small numbers alone cannot fill a large board, since each needs room. */
 const largestRegion = (size) => (size <= 36 ? 5 : size <= 64 ? 6 : size <= 100 ? 7 : 8);
@@ -16,7 +16,7 @@ const largestRegion = (size) => (size <= 36 ? 5 : size <= 64 ? 6 : size <= 100 ?
 function restrip(job, clues, planted) {
   const cells = job.random.order(job.board.grid.size);
   const old = cells.filter((cell) => clues[cell] !== NO_CLUE);
-  const fresh = cells.filter((cell) => clues[cell] === NO_CLUE).slice(0, old.length + 2);
+  const fresh = cells.filter((cell) => clues[cell] === NO_CLUE).slice(0, 2 * old.length + 2);
   for (const cell of fresh) clues[cell] = planted[cell];
   return stripClues(
     job,
@@ -44,7 +44,7 @@ export const generator = {
     const planted = clues.slice();
     yield* stripClues(job, clues, givens);
     for (let round = 0; round < MOST_RESTRIPS && tier > 1; round++) {
-      if (shortfallOf(job, clues) === 0) break;
+      if (isHardEnough(job, clues)) break;
       yield* restrip(job, clues, planted);
     }
     return clues;

@@ -1,4 +1,6 @@
 import { repair } from '../../engine/repair.js';
+import { SUBSTANTIAL_STOPS } from '../../engine/search.js';
+import { TOP_TIER } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { hasHangingArea, sumDifference } from './areas.js';
 import { NO_SUM, WHITE } from './board.js';
@@ -15,6 +17,11 @@ const WALLS = [
 // A small board has few layouts with one share of white cells, so its share varies.
 const SMALL_BOARD = 30;
 const SMALL_BOARD_SPARE_PERCENT = [-8, 18];
+// A large board can seldom be cut into shorter runs than this.
+const LARGE_BOARD = 100;
+const LARGE_BOARD_RUN = 5;
+// A difference of sums is told in three stops however large its area, so it is substantial from this many runs.
+const MANY_RUNS = 5;
 // How far chance outweighs the pull toward sums with few combinations.
 const NOISE = [3, 5, 6, 7, 7];
 const LOOSENING_NOISE = 21;
@@ -62,6 +69,8 @@ export const generator = {
     standard: squares(10, 10, 10, 10, 10),
     large: squares(14, 14, 14, 14, 14),
   },
+  isSubstantial: ({ technique, tier, clues, walk }) =>
+    technique === sumDifference.id ? clues.length >= MANY_RUNS : tier === TOP_TIER && walk.length >= SUBSTANTIAL_STOPS,
   dailySizes: squares(6, 7, 8, 8, 9),
   ladderSizes: [
     [[5, 5], [6, 5], [5, 4], [5, 6], [7, 5], [7, 6], [6, 7], ...squares(4, 6, 6, 7, 7)],
@@ -82,8 +91,11 @@ export const generator = {
     const { board, random, tier } = job;
     const { longestRun, whitePercent } = WALLS[tier - 1];
     const spare = board.grid.size <= SMALL_BOARD ? random.between(...SMALL_BOARD_SPARE_PERCENT) : 0;
-    const white = layWalls(board.grid, random, { longestRun, whitePercent: whitePercent + spare });
+    const white = layWalls(board.grid, random, {
+      longestRun: board.grid.size >= LARGE_BOARD ? Math.max(longestRun, LARGE_BOARD_RUN) : longestRun,
+      whitePercent: whitePercent + spare,
+    });
     const draft = white && draftOf(job, white);
-    return draft && (yield* repair(job, draft, { patience: 20 + (board.grid.size >> 3), tooEasyCost: 2 }));
+    return draft && (yield* repair(job, draft, { patience: 20 + (board.grid.size >> 3), tooEasyCost: 1 }));
   },
 };

@@ -29,15 +29,14 @@ function wallUp(white, width, first) {
   return walled;
 }
 
-function usesEveryLine(white, { width, height }) {
-  const rows = new Uint8Array(height);
-  const columns = new Uint8Array(width);
-  white.forEach((isWhite, cell) => {
-    rows[Math.floor(cell / width)] |= isWhite;
-    columns[cell % width] |= isWhite;
-  });
-  return rows.lastIndexOf(0) === 0 && columns.lastIndexOf(0) === 0;
+function hasWhite(white, first, stride, length) {
+  for (let i = 0; i < length; i++) if (white[first + i * stride] === 1) return true;
+  return false;
 }
+
+/** Whether the row and the column of a new wall still have a white cell. */
+const leavesLinesUsed = (white, { width, height, rowOf, columnOf }, wall) =>
+  hasWhite(white, rowOf[wall] * width, 1, width) && hasWhite(white, columnOf[wall], width, height);
 
 /** 1 for each white cell, or null if the runs could not be cut down to `longestRun`. */
 export function layWalls(grid, random, { longestRun, whitePercent }) {
@@ -55,8 +54,8 @@ export function layWalls(grid, random, { longestRun, whitePercent }) {
     const isSound =
       walled.length <= MOST_WALLED_AT_ONCE &&
       left > 0 &&
-      flood.clear().add(white.indexOf(1)).spread(white, 1) === left &&
-      usesEveryLine(white, grid);
+      walled.every((wall) => leavesLinesUsed(white, grid, wall)) &&
+      flood.clear().add(white.indexOf(1)).spread(white, 1) === left;
     if (isSound) count = left;
     else for (const undone of walled) white[undone] = 1;
   }

@@ -19,9 +19,9 @@ function seenIn(cells, heights) {
 
 export const generator = {
   freePlaySizes: {
-    small: squares(4, 4, 5, 5, 5),
-    standard: squares(5, 5, 6, 6, 6),
-    large: squares(7, 7, 7, 7, 7),
+    small: squares(5, 5, 5, 5, 5),
+    standard: squares(6, 6, 6, 6, 6),
+    large: squares(8, 8, 8, 8, 8),
   },
   dailySizes: squares(5, 5, 6, 6, 6),
   ladderSizes: [

@@ -18,7 +18,9 @@ function plantDiagonals({ board, random, tier }) {
   for (const cell of random.order(board.grid.size)) {
     const parallel = PARALLEL_PERCENT[tier - 1];
     const sides = parallel > 0 && random.chance(parallel) ? random.order(4) : [];
-    const neighbour = sides.map((side) => board.grid.beside[cell * 4 + side]).find((next) => next >= 0 && !board.isOpen(next));
+    const neighbour = sides
+      .map((side) => board.grid.beside[cell * 4 + side])
+      .find((next) => next >= 0 && !board.isOpen(next));
     const diagonal = neighbour === undefined ? random.between(FALLING, RISING) : board.slots[neighbour];
     const lower = rootOf(board.networks, board.endOf(cell, diagonal, 0));
     const upper = rootOf(board.networks, board.endOf(cell, diagonal, 1));

@@ -2,7 +2,7 @@ import { bitCount } from '../../engine/bits.js';
 import { NO_CLUE } from '../../engine/board.js';
 import { masksOf, plantDigits } from '../../engine/candidates/plant.js';
 import { cheapest, unique } from '../../engine/lists.js';
-import { shortfallOf, staysOpen } from '../../engine/search.js';
+import { isHardEnough, staysOpen } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { stripClues } from '../../engine/stripClues.js';
 import { squares } from '../common/puzzle.js';
@@ -68,7 +68,7 @@ function* giveUntilSolved(job, digits, level, budget) {
   if (rivalled === null && !isTooOpen(job)) {
     if (!staysOpen(board, tier - 1)) return false;
     board.save(level);
-    if (solve(board, tier)) return shortfallOf(job, board.clues) === 0;
+    if (solve(board, tier)) return isHardEnough(job, board.clues);
   }
   for (const cell of unique((rivalled ?? openCells()).map((each) => Math.min(each, twinOf(board, each))))) {
     board.restore(level);
@@ -87,7 +87,8 @@ function* buildUp(job, digits, clues) {
   const swaps = swapsOf(layoutOfBoxes(boxWidth, boxHeight), digits, boxWidth, boxHeight);
   board.truth = masksOf(digits);
   for (let tries = 0; tries < TRIES_A_SOLUTION; tries++) {
-    if (giveFirstPairs(job, digits, swaps, clues) && (yield* giveUntilSolved(job, digits, 1, { retries: RETRIES }))) return board.clues.slice();
+    if (giveFirstPairs(job, digits, swaps, clues) && (yield* giveUntilSolved(job, digits, 1, { retries: RETRIES })))
+      return board.clues.slice();
   }
   return null;
 }
