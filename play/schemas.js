@@ -82,6 +82,7 @@ export const gameSchema = z
     updatedAt: milliseconds,
     device: deviceId,
     seen: z.optional(z.record(deviceId, milliseconds)),
+    replaced: z.optional(z.record(deviceId, milliseconds)),
   })
   .check(z.refine((game) => isShallow(game), 'Nested too deeply'));
 

@@ -1,5 +1,5 @@
 // Two versions of one game. The newest wins, and a board that it would wipe out stays one Undo away.
-import { changeTo, undo, undoTo } from './game.js';
+import { changeTo, LAYERS, undo, undoTo } from './game.js';
 import { isNewer } from './merge.js';
 
 // A game remembers this many of the launches that last changed it. Forgetting one costs at most a needless Undo step.
@@ -45,12 +45,16 @@ function graft(winner, loser) {
   const tip = loser.undoStack.length > shared && hasSameBoard(loser, fork) ? undo(loser) : loser;
   const undoStack = [...changeTo(winner, fork.cells).undoStack, ...tip.undoStack.slice(shared)];
   const grafted = changeTo({ ...tip, undoStack }, winner.cells);
-  return { undoStack: grafted.undoStack, hasOtherBoard: hasSameBoard(tip, winner) ? loser.hasOtherBoard : true };
+  return {
+    undoStack: grafted.undoStack,
+    hasOtherBoard: hasSameBoard(tip, winner) ? loser.hasOtherBoard : true,
+    replaced: { ...loser.replaced, ...winner.replaced, ...(tip === loser && { [loser.device]: loser.updatedAt }) },
+  };
 }
 
 /**
  * What to keep of two versions: one of them as it is, or a new, unstamped game. That has `hasOtherBoard` if its last
- * Undo step leads to the board that lost.
+ * Undo step leads to the board that lost. Its `replaced` maps each device to its last version that lost.
  */
 export function settleVersions(a, b) {
   const [winner, loser] = isNewer(b, a) ? [b, a] : [a, b];
@@ -61,3 +65,25 @@ export function settleVersions(a, b) {
   if (winner.redoStack.length === 0 && passesThrough(loser, winner)) return { ...loser, elapsedMs };
   return { ...loser, ...winner, ...graft(winner, loser), elapsedMs };
 }
+
+/** Whether one Undo shows a board that another device's has replaced. */
+export const isOtherBoardBehind = (game) => Boolean(game.hasOtherBoard) || game.detour !== undefined;
+
+const holdsAllOf = (game, cells) =>
+  LAYERS.every((name) => cells[name].every((value, index) => value === 0 || value === game.cells[name][index]));
+
+/**
+ * `game`, as it is kept on a device that `held` a board which lost. Until the player moves there, that board stays one
+ * Undo away, however far the winner has been played on. `detour` counts the steps added for this, which are not shared.
+ */
+export function withDetour(game, held) {
+  const hasJustLost = game.replaced?.[held.device] === held.updatedAt;
+  const lost = held.detour === undefined ? hasJustLost && held : undo(held);
+  if (!lost || !isSame(game.puzzle.givens, held.puzzle.givens) || holdsAllOf(game, lost.cells)) return game;
+  const { undoStack } = hasSameBoard(undo(game), lost) ? game : changeTo(changeTo(game, lost.cells), game.cells);
+  return { ...game, undoStack, detour: undoStack.length - game.undoStack.length };
+}
+
+/** A game as all devices have it. */
+export const withoutDetour = ({ detour, ...game }) =>
+  detour ? { ...game, undoStack: game.undoStack.slice(0, -detour) } : game;

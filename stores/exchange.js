@@ -1,18 +1,18 @@
+import { MINUTE_MS } from '../play/dates.js';
 import { contestedSolves } from '../play/firsts.js';
 import { entriesOf, own, progressOf } from '../play/merge.js';
 import { MAX_ENTRIES_A_CALL, progressSchema } from '../play/schemas.js';
+import { withoutDetour } from '../play/versions.js';
 import { overdraftBetween } from '../play/wallet.js';
-import { isGone, isRefusal } from '../services/syncApi.js';
+import { isGone, isRefusal, statusOf } from '../services/syncApi.js';
+
+const OFFER_AGAIN_MS = 60 * MINUTE_MS;
 
 const isKnownEntry = (entry) => progressSchema.safeParse(progressOf([entry])).success;
 // A server older than the app refuses new sections and new sorts of id.
 const kindOf = ([section, key]) => `${section}/${key.split('-')[0]}`;
 // The time of a hint must not reach the server after the hint itself, or the hint counts as first.
 const firstsFirst = ([a], [b]) => (b === 'firsts') - (a === 'firsts');
-
-function dropIfRefused(error) {
-  if (!isRefusal(error)) throw error;
-}
 
 /** Runs each step, whatever became of the last, and rejects with the first error. `isHurried()` cuts a failing run short. */
 async function runAll(steps, isHurried = () => false) {
@@ -27,9 +27,25 @@ async function runAll(steps, isHurried = () => false) {
 }
 
 /** One round with the server and the platform: takes what is new, then empties the outbox. Any step may be repeated safely. */
-export function createExchange({ api, gameCenter, vault, ledger, outbox, games, useSettings, onDevices }) {
+export function createExchange({ api, gameCenter, vault, ledger, outbox, games, useSettings, now, onDevices }) {
   // Each launch asks again for what was passed over, since it may be of a version that understands it.
   let mustLookBack = true;
+  const refusedAt = new WeakMap();
+
+  /** What a list of the outbox has to send now. */
+  const dueIn = (list) =>
+    outbox.get()[list].filter((item) => !refusedAt.has(item) || now() - refusedAt.get(item) >= OFFER_AGAIN_MS);
+
+  /** A game or a result that the server does not understand waits, since the server may be older than the app. */
+  async function deliver(list, item, sending) {
+    try {
+      await sending;
+    } catch (error) {
+      if (statusOf(error) === 400) return void refusedAt.set(item, now());
+      if (!isRefusal(error)) throw error;
+    }
+    outbox.settle(list, [item]);
+  }
 
   function queueEverything() {
     outbox.addEntries(entriesOf(ledger.get()));
@@ -99,27 +115,30 @@ export function createExchange({ api, gameCenter, vault, ledger, outbox, games, 
   }
 
   async function pushGames() {
-    for (const item of outbox.get().games) {
+    for (const item of dueIn('games')) {
       const game = await games.read(item.id);
-      if (game) await api.push('games', [game]).catch(dropIfRefused);
-      if (game || !games.useGames.getState().index[item.id]) outbox.settle('games', [item]);
+      if (game) await deliver('games', item, api.push('games', [withoutDetour(game)]));
+      else if (!games.useGames.getState().index[item.id]) outbox.settle('games', [item]);
     }
   }
 
-  /** Calls `send(item, settle)` for each item of a game center's list, for as long as the player has that turned on. */
+  /** Calls `send(item)` for each item of a game center's list, for as long as the player has that turned on. */
   async function report(list, send) {
-    for (const item of outbox.get()[list]) {
-      if (useSettings.getState().gameCenter && outbox.get()[list].includes(item))
-        await send(item, () => outbox.settle(list, [item]));
+    for (const item of dueIn(list)) {
+      if (useSettings.getState().gameCenter && outbox.get()[list].includes(item)) await send(item);
     }
   }
 
-  const submitResults = () =>
-    report('results', (result, settle) => api.submit(result).catch(dropIfRefused).then(settle));
+  const submitResults = () => report('results', (result) => deliver('results', result, api.submit(result)));
 
   // What the platform refuses stays queued for the next round, and is no reason to hold back from the server.
   const reportScores = () =>
-    report('scores', ({ board, score }, settle) => gameCenter.submit(board, score).then(settle, () => {}));
+    report('scores', (item) =>
+      gameCenter.submit(item.board, item.score).then(
+        () => outbox.settle('scores', [item]),
+        () => {},
+      ),
+    );
 
   function exchange(isHurried) {
     let hasPulled = false;
@@ -134,5 +153,5 @@ export function createExchange({ api, gameCenter, vault, ledger, outbox, games, 
     return runAll(steps, isHurried);
   }
 
-  return { exchange, queueEverything };
+  return { exchange, queueEverything, dueIn };
 }

@@ -4,7 +4,7 @@ import { choiceOfId, isSameChoice } from '../play/freePlay.js';
 import { isClosed, isNewer, stampAfter } from '../play/merge.js';
 import { hintCount, hintsUsedOn, isSolved, markedIfReplay } from '../play/records.js';
 import { gameSchema, gameSummarySchema, puzzleId } from '../play/schemas.js';
-import { seenAfter, settleVersions } from '../play/versions.js';
+import { seenAfter, settleVersions, withDetour, withoutDetour } from '../play/versions.js';
 import { decode } from './vault.js';
 
 const PREFIX = 'game/';
@@ -110,7 +110,7 @@ export function createGames({ vault, ledger, outbox, device, launchId, now, upgr
     const game = withHintCount(played);
     const { id } = game;
     if (game.hintsUsed > hintsUsedOn(recordOf(id))) ledger.change(hintCount(ledger.get(), id, game.hintsUsed));
-    if (moved) return keepAsNew({ ...game, hasOtherBoard: undefined }, [game], now());
+    if (moved) return keepAsNew({ ...game, hasOtherBoard: undefined, detour: undefined }, [game], now());
     // A running clock alone neither beats another device's moves nor reopens a game that has been closed.
     return index()[id] && !isNewer(index()[id], game) ? keep(game) : game;
   }
@@ -152,15 +152,18 @@ export function createGames({ vault, ledger, outbox, device, launchId, now, upgr
 
   ledger.subscribe((progress, before) => progress.puzzles !== before.puzzles && onRecordsChanged(before.puzzles));
 
-  function takeIn(theirs, ours) {
+  function takeIn(theirs, held) {
+    const ours = held && withoutDetour(held);
     const settled = ours ? settleVersions(ours, theirs) : theirs;
     if (settled === ours) {
       // The server may be the one that is behind.
       if (isNewer(ours, theirs)) outbox.addGame(ours.id);
       return;
     }
-    if (settled === theirs) put(theirs);
-    const game = settled === theirs ? theirs : keepAsNew(settled, [ours, theirs], 0);
+    const shared = settled === theirs ? theirs : keepAsNew(settled, [ours, theirs], 0);
+    const game = held ? { ...withDetour(shared, held), elapsedMs: Math.max(shared.elapsedMs, held.elapsedMs) } : shared;
+    if (game.elapsedMs > shared.elapsedMs) outbox.addGame(game.id);
+    put(game);
     // A clock that runs in another window must not end the stroke or close the hint in this one.
     if (!ours || !isSameVersion(ours, game)) tell(game.id, { game });
   }
@@ -175,7 +178,7 @@ export function createGames({ vault, ledger, outbox, device, launchId, now, upgr
     // Ours has changed while it was being read.
     if (!isSameVersion(ours ?? {}, index()[id] ?? {})) return receive(sent);
     if (isClosed(theirs, recordOf(id))) return 'taken';
-    if (theirs.status === 'in_progress') takeIn(theirs, ours);
+    if (theirs.status === 'in_progress') takeIn(withoutDetour(theirs), ours);
     else if (ours && isNewer(theirs, ours)) drop([id]);
     return 'taken';
   }

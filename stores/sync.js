@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { sum } from '../engine/lists.js';
 import { isGone, statusOf } from '../services/syncApi.js';
 import { createExchange } from './exchange.js';
 import { createLink } from './link.js';
@@ -25,7 +26,7 @@ function within(ms, promise, otherwise) {
 /** Decides when to talk to the server. Play never waits for any of it. */
 export function createSync(parts) {
   const { api, outbox, useSettings } = parts;
-  const { exchange, queueEverything } = createExchange({ ...parts, onDevices });
+  const { exchange, queueEverything, dueIn } = createExchange({ ...parts, onDevices });
   const link = createLink({ ...parts, queueEverything });
   let timer = null;
   let timerDelay = Infinity;
@@ -36,9 +37,11 @@ export function createSync(parts) {
   let requestsWaiting = 0;
 
   // Results wait, unsent, while the game center is off.
-  const sendable = (list) => (useSettings.getState().gameCenter ? outbox.get()[list].length : 0);
-  const countWaiting = () => outbox.get().entries.length + outbox.get().games.length + sendable('results');
-  const hasWork = () => countWaiting() + sendable('scores') > 0;
+  const ifGameCenter = (list) => (useSettings.getState().gameCenter ? [list] : []);
+  const serverLists = () => ['entries', 'games', ...ifGameCenter('results')];
+  const countWaiting = () => sum(serverLists().map((list) => outbox.get()[list].length));
+  const isAnyDue = (lists) => lists.some((list) => dueIn(list).length > 0);
+  const hasWork = () => isAnyDue([...serverLists(), ...ifGameCenter('scores')]);
   const isInTouch = () => outbox.get().linked || link.isAwaited() || hasWork();
 
   function onDevices(devices) {
@@ -68,7 +71,7 @@ export function createSync(parts) {
   function planNextRound() {
     const backoff = Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1));
     if (failures > 0) syncIn(backoff * (1 + Math.random() / 4));
-    else if (countWaiting() > 0) syncIn(SEND_DELAY_MS);
+    else if (isAnyDue(serverLists())) syncIn(SEND_DELAY_MS);
     else if (isInTouch()) syncIn(POLL_MS);
   }
 

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { DAY_MS } from '../play/dates.js';
 import { undo } from '../play/game.js';
 import { isRanked, isSolved } from '../play/records.js';
+import { withoutDetour } from '../play/versions.js';
 import { HINT_PACK } from '../play/wallet.js';
 import { launchDevice, withMove } from './device.js';
 
@@ -75,7 +76,7 @@ async function sharedState(device) {
   const { records, bests, wallet, streak, entitlements } = device.progress;
   const { update, ...settings } = device.settings;
   const games = {};
-  for (const id of Object.keys(device.games.index)) games[id] = await device.open(id);
+  for (const id of Object.keys(device.games.index)) games[id] = withoutDetour(await device.open(id));
   return JSON.parse(JSON.stringify({ records, bests, wallet, streak, entitlements, settings, games }));
 }
 

@@ -5,18 +5,22 @@ import { Button } from '../../components/Button.js';
 import { FIRST_FOCUS } from '../../components/focus';
 import { Message } from '../../components/Message.js';
 import { showToast } from '../../components/Toast.js';
+import { isOtherBoardBehind } from '../../play/versions.js';
+import { useSync } from '../../stores/index.js';
 
-/** Says what another device has done to the open puzzle. Its children are the game, shown for as long as that goes on. */
+/** Looks for moves after a pause, and says what another device has done to the open puzzle. Its children are the game, shown for as long as that goes on. */
 export function OtherDevice({ session, onLeave, children }) {
   const { t } = useTranslation('sync');
   const ended = useStore(session, (state) => state.ended);
 
   useEffect(() => {
-    if (session.getState().game.hasOtherBoard) showToast(t('game.twoBoards'));
-    return session.subscribe(({ game, view, cause }, before) => {
-      if (cause !== 'synced' || view === before.view) return;
-      if (game.hasOtherBoard) showToast(t('game.twoBoards'));
-      else if (game.undoStack.length !== before.game.undoStack.length) showToast(t('game.caughtUp'));
+    if (isOtherBoardBehind(session.getState().game)) showToast(t('game.twoBoards'));
+    return session.subscribe(({ game, view, cause, paused }, before) => {
+      if (before.paused && !paused) useSync.getState().syncNow();
+      // The board that wins may be the one on show, so only the stamp tells that a version has come.
+      if (cause !== 'synced' || (view === before.view && game.updatedAt === before.game.updatedAt)) return;
+      if (isOtherBoardBehind(game)) showToast(t('game.twoBoards'));
+      else if (view !== before.view) showToast(t('game.caughtUp'));
     });
   }, [session, t]);
 

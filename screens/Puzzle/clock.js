@@ -68,8 +68,9 @@ export function createClock({ getState: get, setState: set }, { startMs, save })
       idleSinceMs = elapsedMs();
       if (get().nudge || get().deserted) set({ nudge: null, deserted: false });
     },
-    /** Takes another device's time for the game, which was not played here. */
-    reset(ms) {
+    /** Takes another device's time for the game, which was not played here, if it is the longer. */
+    catchUp(theirMs) {
+      const ms = Math.max(theirMs, elapsedMs());
       const shift = ms - elapsedMs();
       bankedMs += shift;
       countedMs += shift;

@@ -138,7 +138,7 @@ export function createSession(opened, keyed, stores = visitStores) {
       visit.follow(({ game, ended }) => {
         strokes.cancel();
         if (ended) return set({ ended });
-        clock.reset(game.elapsedMs);
+        clock.catchUp(game.elapsedMs);
         return set({ ...positionOf(game), cause: 'synced', reading: null });
       }),
     ];

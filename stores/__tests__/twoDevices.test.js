@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 import { MINUTE_MS } from '../../play/dates.js';
 import { redo, undo } from '../../play/game.js';
 import { isRanked } from '../../play/records.js';
+import { isOtherBoardBehind } from '../../play/versions.js';
 import { HINT_PACK } from '../../play/wallet.js';
 import { blankGame, launchDevice, withMove } from '../../testing/device.js';
 import { createStandInApi, httpError } from '../../testing/standInApi.js';
@@ -72,6 +73,39 @@ describe('a game', () => {
       expect([game, undo(game), undo(undo(game)), redo(undo(game))].map(shown)).toEqual([99, 30, 29, 99]);
     }
     expect((await b.move(LEVEL, 5)).hasOtherBoard).toBeUndefined();
+  });
+
+  test('keeps a replaced board one Undo away on its own device, however far the other has played on', async () => {
+    await thirtyOnAAndTwentyOnB();
+    await b.move(LEVEL, 97);
+    await sync(b);
+    for (const move of [98, 99]) {
+      await b.move(LEVEL, move);
+      await sync(b, a);
+      a = await a.relaunch();
+      const game = a.saveClock(await a.open(LEVEL), move * 1000);
+      expect([shown(game), shown(undo(game)), isOtherBoardBehind(game)]).toEqual([move, 30, true]);
+      await sync(a, b);
+      const theirs = await b.open(LEVEL);
+      expect([shown(undo(theirs)), isOtherBoardBehind(theirs)]).toEqual([move - 1, false]);
+    }
+    a.save(undo(await a.open(LEVEL)));
+    await sync(a, b);
+    const games = [await a.open(LEVEL), await b.open(LEVEL)];
+    expect([games.map(shown), games.map(isOtherBoardBehind)]).toEqual([
+      [30, 30],
+      [false, false],
+    ]);
+  });
+
+  test('never has its clock put back by a newer board', async () => {
+    await link();
+    const game = await a.move(LEVEL, 1);
+    await sync(a, b);
+    a.saveClock(game, 23000);
+    b.save({ ...withMove(await b.open(LEVEL), 2), elapsedMs: 18000 });
+    await sync(b, a, b);
+    for (const device of [a, b]) expect((await device.open(LEVEL)).elapsedMs).toBe(23000);
   });
 
   test('that was undone and played on, on the other device, is simply taken', async () => {
@@ -204,6 +238,25 @@ describe('across versions', () => {
     await sync(a, b);
     expect([b.sync.problem, Object.keys(b.progress.records)]).toEqual([null, [LEVEL]]);
     for (const [section, key, value] of future) expect(api.held()[section][key]).toEqual(value);
+  });
+
+  test.each([
+    ['an hour later', () => pass(3700)],
+    ['at the next launch', async () => sync((a = await a.relaunch()))],
+  ])('a game and a result that an older server refuses hold up nothing, and go %s', async (_, wait) => {
+    await link();
+    a.stores.resume();
+    a.settings.update({ gameCenter: true });
+    api.failWith = (method, sent, games) =>
+      (sent?.puzzleId === LEVEL || games?.[0]?.id === 'ladder-akari-3') && httpError(400);
+    for (const id of [LEVEL, 'ladder-akari-2']) a.solve(id);
+    for (const id of ['ladder-akari-3', 'ladder-akari-4']) await a.move(id, 1);
+    await pass(600);
+    expect([a.sync.waiting, a.sync.problem, Object.keys(api.held().games)]).toEqual([2, null, ['ladder-akari-4']]);
+    expect(api.calls.filter(([method]) => method === 'submit')).toHaveLength(2);
+    api.failWith = () => {};
+    await wait();
+    expect([a.sync.waiting, api.results.length, Object.keys(api.held().games).length]).toEqual([0, 2, 2]);
   });
 
   test('a section that an older server refuses waits, and holds up nothing else', async () => {
