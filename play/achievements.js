@@ -1,7 +1,8 @@
-import { DAILY_SLOTS, dailyId, parsePuzzleId } from './puzzleIds.js';
+import { DAILY_SLOTS, dailyId, isOwnId, parsePuzzleId } from './puzzleIds.js';
 import { isRanked, isSolved } from './records.js';
 
-const someRecord = (test) => (view) => Object.values(view.records).some(test);
+const someRecord = (test) => (view) =>
+  Object.entries(view.records).some(([id, record]) => !isOwnId(id) && test(record));
 // Personal bests come from ranked solves alone, so their keys say what has been solved without hints.
 const unaidedAt = (difficulty) => (view) => Object.keys(view.bests).some((key) => key.endsWith(`-${difficulty}`));
 

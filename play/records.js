@@ -33,9 +33,9 @@ export function settleWin(progress, game, date, now) {
   const timeMs = Math.max(1, Math.round(game.elapsedMs));
   const hintsUsed = Math.max(game.hintsUsed, hintsUsedOn(progress.puzzles[id]));
   const firstSolve = !isSolved(progress.puzzles[id]);
-  const ranked = firstSolve && hintsUsed === 0;
+  const ranked = firstSolve && hintsUsed === 0 && source !== 'own';
   const key = bestKey(puzzle.type, puzzle.difficulty, sizeInId(id));
-  const refund = firstSolve && source !== 'free' && hintRefund(progress, date, id);
+  const refund = firstSolve && ['ladder', 'daily'].includes(source) && hintRefund(progress, date, id);
   const changes = [
     hintCount(progress, id, hintsUsed),
     { puzzles: { [id]: { bestMs: timeMs } } },

@@ -2,7 +2,7 @@
 import * as z from 'zod/mini';
 import { DIFFICULTIES } from '../engine/solve.js';
 import { isDate } from './dates.js';
-import { ANY_TYPE, parsePuzzleId } from './puzzleIds.js';
+import { ANY_TYPE, isOwnId, parsePuzzleId } from './puzzleIds.js';
 
 const upTo = (most) => z.int().check(z.gte(0), z.lte(most));
 const text = (pattern) => z.string().check(z.regex(pattern));
@@ -110,4 +110,5 @@ export const resultSchema = z
     firstSolve: z.literal(true),
     streak: upTo(1e5),
   })
+  .check(z.refine((result) => !isOwnId(result.puzzleId), "A player's own puzzle is not ranked"))
   .check(z.refine(agreesWithId, 'The type and difficulty must be those that the puzzle id names'));

@@ -13,7 +13,7 @@ const Stack = createNativeStackNavigator();
 
 // On an iPhone, a stroke from the first column would be taken for a swipe back.
 const OPTIONS = Object.fromEntries(
-  ['Puzzle', 'Tutorial', 'Practice', 'KeySteps'].map((name) => [name, { gestureEnabled: false }]),
+  ['Puzzle', 'Tutorial', 'Practice', 'KeySteps', 'TypeSudoku'].map((name) => [name, { gestureEnabled: false }]),
 );
 
 const ScreenFrame = ({ navigation, children }) => (

@@ -4,6 +4,8 @@ export { SaveNotice } from '../components/SaveNotice.js';
 export { GuideScreen as Guide } from './guide/GuideScreen.js';
 export { LadderScreen as Ladder } from './ladder/LadderScreen.js';
 export { LimitReachedScreen as LimitReached } from './LimitReachedScreen.js';
+export { OwnPuzzleScreen as OwnPuzzle } from './own/OwnPuzzleScreen.js';
+export { TypeSudokuScreen as TypeSudoku } from './own/TypeSudokuScreen.js';
 export { KeyStepsScreen as KeySteps } from './practice/KeyStepsScreen.js';
 export { PracticeScreen as Practice } from './practice/PracticeScreen.js';
 export { SOURCES } from './Puzzle/opening.js';

@@ -13,6 +13,8 @@ const LATER = [
   'Guide',
   'Practice',
   'KeySteps',
+  'OwnPuzzle',
+  'TypeSudoku',
   'Ladder',
   'Settings',
   'Store',

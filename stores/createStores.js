@@ -2,6 +2,7 @@ import { deviceId } from '../play/schemas.js';
 import { createGames } from './games.js';
 import { createLedger } from './ledger.js';
 import { createOutbox } from './outbox.js';
+import { createOwnDraft } from './ownDraft.js';
 import { createProgress } from './progress.js';
 import { createRankings } from './rankings.js';
 import { createSettings } from './settings.js';
@@ -66,6 +67,7 @@ export function createStores({ storage, api, billing, gameCenter, randomId, now,
     useShop: shop.useShop,
     useSync: sync.useSync,
     useSaveStatus: vault.useSaveStatus,
+    useOwnDraft: createOwnDraft(parts),
     /** @type {import('../play/visit.js').VisitStores} */
     visitStores: {
       save: games.save,

@@ -2,9 +2,11 @@ import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { choiceOfId, isSameChoice } from '../play/freePlay.js';
 import { isClosed, isNewer, stampAfter } from '../play/merge.js';
+import { parsePuzzleId } from '../play/puzzleIds.js';
 import { hintCount, hintsUsedOn, isSolved, markedIfReplay } from '../play/records.js';
 import { gameSchema, gameSummarySchema, puzzleId } from '../play/schemas.js';
 import { seenAfter, settleVersions, withDetour, withoutDetour } from '../play/versions.js';
+import { TYPE_IDS } from '../puzzles/index.js';
 import { decode } from './vault.js';
 
 const PREFIX = 'game/';
@@ -29,6 +31,10 @@ export const openGameIds = (index, prefix = '') =>
 
 /** The open Free Play games, less those of types that only a newer release knows. */
 export const openFreeGameIds = (index) => openGameIds(index, 'free-').filter(choiceOfId);
+
+/** The same, of the puzzles that the player brought. */
+export const openOwnGameIds = (index) =>
+  openGameIds(index, 'own-').filter((id) => TYPE_IDS.includes(parsePuzzleId(id).type));
 
 /** The id of the last played Free Play game of a type, difficulty and size, if one is open. */
 export const openFreeGameId = (index, choice) =>

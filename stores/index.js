@@ -30,8 +30,18 @@ const stores = createStores({
   upgrade: (game) => upgradeGame(game),
 });
 
-export const { useSettings, useProgress, useGames, useToday, useShop, useSync, useSaveStatus, visitStores } = stores;
-export { openFreeGameId, openFreeGameIds, openGameIds } from './games.js';
+export const {
+  useSettings,
+  useProgress,
+  useGames,
+  useToday,
+  useShop,
+  useSync,
+  useSaveStatus,
+  useOwnDraft,
+  visitStores,
+} = stores;
+export { openFreeGameId, openFreeGameIds, openGameIds, openOwnGameIds } from './games.js';
 
 let loading = null;
 

@@ -1,11 +1,12 @@
 import { gradeInSlices } from '../../engine/grade.js';
 import { Random } from '../../engine/random.js';
 import { DIFFICULTIES } from '../../engine/solve.js';
+import { breaksRule, explainPending } from '../../engine/steps.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
 import { typeById } from '../../puzzles/index.js';
-import { flagsOn } from '../flags/mistakes.js';
+import { evidenceOf } from '../flags/mistakes.js';
 import { blankCells } from '../game.js';
-import { brokenRuleSentence, placeName } from '../hints/words.js';
+import { placeName } from '../hints/words.js';
 import { isWon } from '../judge.js';
 import { ownId } from '../puzzleIds.js';
 import { Refusal, refusalSentence } from './refusal.js';
@@ -32,16 +33,17 @@ function refuseUnplayable({ input }, puzzle) {
  * The same clues always get the same id.
  */
 export function* ownPuzzleInSlices(read) {
-  const { width, height, givens, caveat } = read;
+  const { width, height, givens } = read;
   const type = typeById(read.type);
   refuseUnplayable(type, read);
   const board = boardOf(type, read);
-  const failure = (key, flag) => Object.assign(new Refusal(key), { caveat, clash: flag && { flag, puzzle: read } });
+  const failure = (key, place) => Object.assign(new Refusal(key), { puzzle: read, place });
   const { status, tier, steps } = yield* gradeInSlices(board);
   if (status === 'stuck') throw failure('check.stuck');
   if (status === 'contradiction') {
-    const flag = board.clash < 0 && flagsOn(board, board).find(({ places }) => places.length > 0);
-    throw failure(flag ? (steps.length > 0 ? 'check.clashLater' : 'check.clashAt') : 'check.clash', flag);
+    const [place] = breaksRule(board) ? evidenceOf(board, explainPending(board)) : [];
+    if (!place) throw failure('check.clash');
+    throw failure(steps.length > 0 ? 'check.clashLater' : 'check.clashAt', place);
   }
 
   const seed = fingerprintOf(type.writeGivens(board));
@@ -61,14 +63,9 @@ export function* ownPuzzleInSlices(read) {
   return puzzle;
 }
 
-const clashValues = (t, { flag, puzzle }) => ({
-  place: placeName(t, puzzle, flag.places[0]),
-  rule: brokenRuleSentence(t, puzzle.type, flag),
-});
-
 /** The sentences for a Refusal, from the reader or from the check. */
 export function whyRefused(t, refusal) {
-  const { clash, caveat } = refusal;
-  const cause = refusalSentence(t, clash ? { key: refusal.key, values: clashValues(t, clash) } : refusal);
-  return caveat ? [cause, t(`import:caveat.${caveat}`)] : [cause];
+  const { key, puzzle, place } = refusal;
+  const cause = refusalSentence(t, place ? { key, values: { place: placeName(t, puzzle, place) } } : refusal);
+  return puzzle?.caveat ? [cause, t(`import:caveat.${puzzle.caveat}`)] : [cause];
 }

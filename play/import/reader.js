@@ -1,7 +1,16 @@
 import { parsePuzzle } from './definition.js';
 import { hasLink, readLink } from './link.js';
 import { Refusal } from './refusal.js';
-import { cellsOfLine, cellsWithin, isRuleLine, SIDE, sudokuOfCells, sudokuOfRows } from './sudokuText.js';
+import {
+  cellsOfLine,
+  cellsWithin,
+  isDashes,
+  isRuleLine,
+  SIDE,
+  sudokuOfCells,
+  sudokuOfRows,
+  withoutDashRules,
+} from './sudokuText.js';
 
 /** @typedef {{line: number, puzzle?: object, refusal?: Refusal}} Entry A puzzle that starts on a line, or why there is none. */
 
@@ -10,6 +19,7 @@ export const LONGEST_LINE = 1_000_000;
 const LONGEST_JSON = 20 * LONGEST_LINE;
 // A line with more cells than this is meant as a whole grid, and not as one row.
 const LONGEST_ROW = 2 * SIDE;
+const CODE_FENCE = /^```\w*$/;
 
 function entryOf(line, read) {
   try {
@@ -73,7 +83,8 @@ export function createReader() {
   function endGrid() {
     const { line, rows } = grid;
     grid = null;
-    return [entryOf(line, () => sudokuOfRows(rows))];
+    if (rows.every(({ text }) => isDashes(text))) return [];
+    return [entryOf(line, () => sudokuOfRows(rows.map(({ cells }) => cells)))];
   }
 
   const end = () => (json ? endJson() : grid ? endGrid() : []);
@@ -86,9 +97,10 @@ export function createReader() {
     return json.depth <= 0 || json.length > LONGEST_JSON ? endJson() : [];
   }
 
-  function takeRow(cells) {
+  function takeRow(row) {
     grid ??= { line: number, rows: [] };
-    return grid.rows.push(cells) === SIDE ? endGrid() : [];
+    grid.rows = withoutDashRules([...grid.rows, row]);
+    return grid.rows.length === SIDE ? endGrid() : [];
   }
 
   function take(whole) {
@@ -100,8 +112,8 @@ export function createReader() {
     if (json && continuesJson(json.lines[json.lines.length - 1].text, whole)) return takeJson(text);
     const before = json ? endJson() : [];
     const cells = isRuleLine(text) || /^\[\s*\[/.test(text) ? null : cellsOfLine(whole);
-    if (cells && cells.length <= LONGEST_ROW) return [...before, ...takeRow(cells)];
-    if (text === '' || isRuleLine(text)) return before;
+    if (cells && cells.length <= LONGEST_ROW) return [...before, ...takeRow({ text, cells })];
+    if (text === '' || isRuleLine(text) || CODE_FENCE.test(text)) return before;
     const earlier = [...before, ...end()];
     if (/^(\{|\[\s*([[{]|\]?$))/.test(text)) return [...earlier, ...takeJson(text)];
     return [
@@ -115,10 +127,14 @@ export function createReader() {
 
 /** The one puzzle in pasted text, which may have a title or a greeting round it. Throws a Refusal. */
 export function readPuzzle(text) {
+  if (text.trim() === '') throw new Refusal('empty');
   const reader = createReader();
   const entries = [...text.split(/\r\n?|\n/).flatMap(reader.take), ...reader.end()];
   const puzzles = entries.filter(({ puzzle }) => puzzle);
   if (puzzles.length > 1) throw new Refusal('several', { count: puzzles.length });
+  // With a tenth row, such as one of column numbers, the first nine are not the grid.
+  const extraRows = puzzles.length === 1 && entries.find(({ refusal }) => refusal?.key === 'sudoku.rows')?.refusal;
+  if (extraRows) throw new Refusal('sudoku.rows', { count: SIDE + extraRows.values.count });
   if (puzzles.length === 1) return puzzles[0].puzzle;
   throw entries.find(({ refusal }) => refusal.key !== 'unknown')?.refusal ?? new Refusal('unknown');
 }

@@ -75,16 +75,18 @@ export function NextButton({ session, commands }) {
   );
 }
 
-function rankingKey({ firstSolve, ranked, sent }) {
+function rankingKey({ source, firstSolve, ranked, sent }) {
+  if (source === 'own') return 'result.own';
   if (!firstSolve) return 'result.repeated';
   if (!ranked) return 'result.hinted';
   return sent ? 'result.ranked' : 'result.unsent';
 }
 
 /** A first solve is held against the best of its type and difficulty, and a replay against the puzzle's own. */
-function Best({ result: { firstSolve, bestMs, newBest, puzzleBestMs } }) {
+function Best({ result: { source, firstSolve, bestMs, newBest, puzzleBestMs } }) {
   const { t } = useTranslation('puzzle');
   if (!firstSolve) return <Figure name={t('result.puzzleBest')} value={clockText(puzzleBestMs)} />;
+  if (source === 'own') return null;
   if (bestMs === null) return <Figure name={t('result.best')} value={t('result.noBest')} variant="label" />;
   return (
     <Figure
@@ -130,7 +132,7 @@ export function ResultSheet({ session, commands, subtitle }) {
         <Figure name={t('result.hints')} value={hintsUsed} />
         <Best result={result} />
       </View>
-      {firstSolve && (
+      {firstSolve && result.source !== 'own' && (
         <Text variant="caption" tone="muted" center>
           {size ? t('result.bestOfSize', { ...kind, size }) : t('result.bestCovers', kind)}
         </Text>

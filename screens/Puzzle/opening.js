@@ -9,7 +9,8 @@ import { runInSlices } from '../../services/slices.js';
 import { openFreeGameId, useGames } from '../../stores/index.js';
 
 /**
- * @typedef {{source: 'ladder', type, level, course?} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, fresh?, id?}} Params
+ * @typedef {{source: 'ladder', type, level, course?} | {source: 'daily', date, slot} | {source: 'free', type, difficulty, fresh?, id?}
+ *   | {source: 'own', type, id}} Params
  * What the Puzzle route is opened with.
  */
 
@@ -72,5 +73,11 @@ export const SOURCES = {
     plan: (params) => params,
     open: openFree,
     next: ({ source, type, difficulty, size }) => ({ source, type, difficulty, size, fresh: true }),
+  },
+  // The check saves the game, so there is none to make.
+  own: {
+    plan: (params) => params,
+    open: ({ id }) => open(id, () => Promise.reject(new Error(`The game ${id} is not open`))),
+    next: () => null,
   },
 };

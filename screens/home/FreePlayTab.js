@@ -8,7 +8,7 @@ import { Tile, TileGroup } from '../../components/Tile.js';
 import { TypeIcon } from '../../components/TypeIcon.js';
 import { choiceOfId, FIRST_CHOICE } from '../../play/freePlay.js';
 import { TYPE_IDS } from '../../puzzles/index.js';
-import { openFreeGameId, openFreeGameIds, useGames } from '../../stores/index.js';
+import { openFreeGameId, openFreeGameIds, openOwnGameIds, useGames } from '../../stores/index.js';
 import { useOpenChoices } from './FreePlayActions.js';
 
 /** The picked type, difficulty and size, which start at the game last left open. */
@@ -54,6 +54,7 @@ export function FreePlayTab({ choice, onChange, wide }) {
   const { t } = useTranslation();
   const open = useOpenChoices();
   const earlier = useGames(useShallow(earlierIds));
+  const ownCount = useGames(({ index }) => openOwnGameIds(index).length);
   return (
     <>
       {earlier.length > 0 && (
@@ -81,6 +82,12 @@ export function FreePlayTab({ choice, onChange, wide }) {
           label={t('free.howToPlay', { name: t(`${choice.type}:name`) })}
           detail={t(`${choice.type}:tagline`)}
           onPress={() => navigation.navigate('Guide', { type: choice.type })}
+        />
+        <LinkRow
+          icon="import"
+          label={t('import:own.title')}
+          detail={ownCount > 0 ? t('import:own.openCount', { count: ownCount }) : t('import:own.about')}
+          onPress={() => navigation.navigate('OwnPuzzle')}
         />
       </Section>
     </>

@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 import { announce } from '../../components/announce';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { SectionTitle } from '../../components/Section.js';
-import { Text } from '../../components/Text.js';
+import { TextField } from '../../components/TextField.js';
 import { showToast } from '../../components/Toast.js';
 import { useSync } from '../../stores/index.js';
-import { MAX_TEXT_SCALE, RADIUS, TEXT_STYLES, TOUCH_SIZE, createStyles, scaled, useTheme } from '../../theme/index.js';
-import { pageTextScale, typeface } from '../../theme/typeface';
+import { createStyles } from '../../theme/index.js';
 
 export function EnterCode() {
   const { t } = useTranslation('sync');
-  const { colors, dark } = useTheme();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState(null);
   const [busy, setBusy] = useState(false);
@@ -29,39 +26,24 @@ export function EnterCode() {
     showToast(t('devices.linked'));
   }
 
-  const look = {
-    ...typeface('medium'),
-    fontSize: scaled(TEXT_STYLES.heading.size) * Math.min(pageTextScale, MAX_TEXT_SCALE),
-    color: colors.text,
-    backgroundColor: colors.page,
-    borderColor: problem ? colors.error : colors.border,
-  };
   return (
     <>
       <SectionTitle>{t('devices.enterTitle')}</SectionTitle>
       <Card style={styles.card}>
-        <Text variant="label">{t('devices.codeLabel')}</Text>
-        <TextInput
-          aria-label={t('devices.codeLabel')}
-          aria-invalid={Boolean(problem)}
+        <TextField
+          label={t('devices.codeLabel')}
+          problem={problem && t(`problems.${problem}`)}
+          problemID="code-problem"
+          variant="heading"
+          weight="medium"
           value={text}
           onChangeText={setText}
           onSubmitEditing={join}
           autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
           keyboardType="ascii-capable"
-          keyboardAppearance={dark ? 'dark' : 'light'}
           enterKeyHint="go"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={[styles.field, look]}
+          style={styles.field}
         />
-        {problem && (
-          <Text testID="code-problem" variant="caption" tone="error">
-            {t(`problems.${problem}`)}
-          </Text>
-        )}
         <Button label={t('devices.link')} icon="link-variant" busy={busy} onPress={join} />
       </Card>
     </>
@@ -70,11 +52,5 @@ export function EnterCode() {
 
 const styles = createStyles({
   card: { gap: 10 },
-  field: {
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: 14,
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
-    letterSpacing: 1,
-  },
+  field: { letterSpacing: 1 },
 });

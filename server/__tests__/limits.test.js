@@ -6,6 +6,7 @@ import { caller, createSite, pullAll, rankedResult, register } from '../testing/
 
 const LEVEL = 'ladder-akari-1';
 const DAILY = 'daily-2027-01-06-1';
+const OWN = 'own-akari-2x2-0123456789ab';
 const gameOf = (id, bytes) => blankGame(id, { updatedAt: 1, device: 'aaaaaaaa', padding: 'x'.repeat(bytes) });
 
 let site, server, ann;
@@ -25,6 +26,7 @@ test.each([
   ['a Medium picture sent as Easy', rankedResult('pictures-nonogram-41', { difficulty: 'easy' })],
   ['a Daily sent as another type', rankedResult(DAILY, { type: 'other' })],
   ['a Daily sent as Extreme', rankedResult(DAILY, { difficulty: 'extreme' })],
+  ['a player’s own puzzle', { ...rankedResult(LEVEL), puzzleId: OWN }],
   ['a 1 ms solve', rankedResult(LEVEL, { timeMs: 1 })],
   ['a streak longer than the app has existed', rankedResult(DAILY, { streak: 99999 })],
 ])('%s is refused, and reaches no board', async (name, result) => {
@@ -44,6 +46,13 @@ test('a picture is synced, and counts on its Ladder’s board', async () => {
   expect((await pullAll(ann.call))[0].progress).toMatchObject(progress);
   expect((await ann.call('POST /results', rankedResult(id, { difficulty: 'extreme' }))).status).toBe(200);
   expect((await ann.call('GET /leaderboards/ladder-nonogram')).body.you.score).toBe(1);
+});
+
+test('a player’s own puzzle is synced, with its game', async () => {
+  const progress = { puzzles: { [OWN]: { hints: 1, aided: true } }, firsts: { [OWN]: { hintAt: 5 } } };
+  await ann.call('PUT /sync/progress', { progress });
+  await ann.call('PUT /sync/games', { games: [gameOf(OWN, 0)] });
+  expect((await pullAll(ann.call))[0]).toMatchObject({ progress, games: [{ id: OWN }] });
 });
 
 test('the longest streak that anyone can have is let through', () => {

@@ -273,3 +273,21 @@ test('any link is a puzzle or a refusal', () => {
     { seed: 1, numRuns: 400 },
   );
 });
+
+test.each([
+  ['rules of nine dashes', banded(dotted, '---|---|---')],
+  ['a separator after each row', `${fields(',').replace(/\r/g, ',')},`],
+  ['a full stop', `Try this one: ${SUDOKU}.`],
+  ['dots joined by a keyboard', `Try ${dotted.join('').replace(/\.{3}/g, '…')}`],
+  ['a code fence', `\`\`\`text\n${rows.join('\n')}\n\`\`\``],
+])('a Sudoku with %s is read, and nothing else is', (_, text) => {
+  const reader = createReader();
+  const entries = [...text.split('\n').flatMap(reader.take), ...reader.end()];
+  expect(entries.map(({ puzzle }) => puzzle)).toEqual([readPuzzle(SUDOKU)]);
+});
+
+test('a row of column numbers is not taken for the first row', () => {
+  expect(() => readPuzzle(['123456789', ...rows].join('\n'))).toThrow(
+    expect.objectContaining({ key: 'sudoku.rows', values: { count: 10 } }),
+  );
+});
