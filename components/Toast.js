@@ -8,6 +8,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 const SHOWN_MS = 5000;
+const TOP_MARGIN = 4;
 
 const useToast = create(() => ({ toast: null }));
 
@@ -17,9 +18,10 @@ export function showToast(message, { error = false } = {}) {
   announce(message);
 }
 
+/** Lies over the header, since the controls that a message may name are at the bottom. Touches pass through it. */
 export function ToastHost() {
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
 
   useEffect(() => {
@@ -30,7 +32,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, { bottom: bottom + PAGE_PADDING }]}>
+    <View testID="toast-host" style={[styles.host, { top: top + TOP_MARGIN }]}>
       <View testID="toast" style={[styles.toast, { backgroundColor: toast.error ? colors.error : colors.text }]}>
         <Icon name={toast.error ? 'alert-circle-outline' : 'check-circle-outline'} tone="page" />
         <Text variant="label" tone="page" style={styles.message}>
@@ -48,7 +50,8 @@ const styles = createStyles({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    padding: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
     borderRadius: RADIUS.card,
   },
   message: { flexShrink: 1, maxWidth: COLUMN_WIDTH },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../theme/index.js';
 import { isFocusVisible } from './focus';
-import { useGuardedPress } from './TapGuard.js';
+import { useGuardedPress, useTapGuard } from './TapGuard.js';
 import { usePressOnLift } from './usePressOnLift';
 
 /** Focus handlers, and the `ring` style to wear while keys or a remote hold the focus. */
@@ -27,6 +27,8 @@ export function Touchable({ style, disabled, ringInside, onFocus, onBlur, onPres
   const rest = { ...others, onPress: useGuardedPress(onPress) };
   const { ring, ...focusProps } = useFocusRing({ onFocus, onBlur, inside: ringInside });
   const pressing = usePressOnLift(rest, disabled);
+  // Work that ends between the taps of a double tap must not be started again.
+  useTapGuard(Boolean(others['aria-busy']));
   return (
     <Pressable
       role="button"

@@ -69,7 +69,7 @@ test('a solved Daily starts a streak, and one left open at the change of set can
   await launch(page);
   await expect(cards(page).first()).toHaveAccessibleName(/Solved/);
   await expect(page.getByTestId('streak')).toContainText('1-day streak');
-  await expect(page.getByTestId('streak')).toContainText('Today has counted');
+  await expect(page.getByTestId('streak')).toContainText('Safe for today');
   await openDaily(page, 2);
   const game = await gameOn(page);
   await playByTouch(page, game, movesToSolve(game).slice(0, 1));

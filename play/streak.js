@@ -2,10 +2,12 @@
 // dates with a first solve and the sets with one, and it lasts for as long as either has no gap.
 import { sum } from '../engine/lists.js';
 import { addDays, dayNumberOf } from './dates.js';
-import { dailyId, DAILY_SLOTS } from './puzzleIds.js';
 import { isSolved } from './records.js';
 
-/** @typedef {{current: number, best: number, lastDailyDate: string | null, hasCountedToday: boolean}} Streak */
+/**
+ * @typedef {{current: number, best: number, lastDailyDate: string | null, due: 'day' | 'set' | null}} Streak
+ * A Daily solved in this local day, or of this set, keeps a streak that is `due`. Any other lasts through today.
+ */
 
 // Only a journey over the date line moves a clock this far.
 const DATE_LINE_MIN = 12 * 60;
@@ -24,7 +26,7 @@ function runsOf(calendar, dates, today) {
     else runs.push({ calendar, first: day, last: day });
   }
   const now = dayNumberOf(today);
-  return runs.map((run) => ({ ...run, isAlive: run.first <= now + 1 && run.last >= now - 1 }));
+  return runs.map((run) => ({ ...run, isAlive: run.first <= now + 1 && run.last >= now - 1, isSafe: run.last >= now }));
 }
 
 /** Runs that share a date are one streak. */
@@ -46,15 +48,23 @@ function lengthOf(chain) {
 
 const longest = (chains) => Math.max(0, ...chains.map(lengthOf));
 
+function dueOf(chain = []) {
+  const alive = chain.filter(({ isAlive }) => isAlive);
+  if (alive.length === 0 || alive.some(({ isSafe }) => isSafe)) return null;
+  return alive.some(({ calendar }) => calendar === 'local') ? 'day' : 'set';
+}
+
 /** @returns {Streak} */
 export function streakOn({ streakDays, puzzles }, { localDate, utcDate }) {
   const days = Object.keys(streakDays).sort();
   const chains = chainsOf([...runsOf('local', days, localDate), ...runsOf('sets', solvedSets(puzzles), utcDate)]);
+  const running = chains.filter((chain) => chain.some(({ isAlive }) => isAlive));
+  const current = longest(running);
   return {
-    current: longest(chains.filter((chain) => chain.some(({ isAlive }) => isAlive))),
+    current,
     best: longest(chains),
     lastDailyDate: days[days.length - 1] ?? null,
-    hasCountedToday: localDate in streakDays || DAILY_SLOTS.every((slot) => isSolved(puzzles[dailyId(utcDate, slot)])),
+    due: dueOf(running.find((chain) => lengthOf(chain) === current)),
   };
 }
 

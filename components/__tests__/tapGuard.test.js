@@ -49,3 +49,10 @@ test('what comes up unasked shields the whole window for longer', () => {
   pass(100);
   expect(shield()).toBeUndefined();
 });
+
+test('a control whose work ends between two taps does not take the second', () => {
+  render(<Touchable testID="buy" aria-busy={false} />, { wrapper: TapGuard });
+  tap('buy');
+  for (const busy of [true, false]) screen.rerender(<Touchable testID="buy" aria-busy={busy} />);
+  expect(shield()).toMatchObject({ left: 56, top: 456 });
+});

@@ -46,8 +46,13 @@ describe('after ten days at noon in Los Angeles', () => {
 
   test('the next set, solved the evening before, counts for the day that has nothing left to solve', () => {
     const progress = solvedAt(early, [1, 2, 3, 4, 5]);
-    expect(streakOn(progress, at(11, 12, LOS_ANGELES))).toMatchObject({ current: 11, hasCountedToday: true });
-    expect(streakOn(progress, at(12, 12, LOS_ANGELES))).toMatchObject({ current: 11, hasCountedToday: false });
+    expect(streakOn(progress, at(11, 12, LOS_ANGELES))).toMatchObject({ current: 11, due: null });
+    expect(streakOn(progress, at(12, 12, LOS_ANGELES))).toMatchObject({ current: 11, due: 'set' });
+  });
+
+  test('a Daily is asked for only when today or this set has none', () => {
+    const dueAt = (solves, day, hour) => streakOn(solvedAt(solves), at(day, hour, LOS_ANGELES)).due;
+    expect([dueAt(tenDays, 10, 18), dueAt(tenDays, 11, 12), dueAt(early, 11, 12)]).toEqual([null, 'day', null]);
   });
 
   test('a missed day and, a week on, a missed set do not end it', () => {

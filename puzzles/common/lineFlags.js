@@ -4,7 +4,7 @@ import { cellsWhere, finished, leftToDo, nearlyFinished, placesOf } from './flag
 
 /** What the flags of the line types share. */
 
-// Lines are meant as the answer if there are this many, and they leave no more than this share of the clues unmet.
+// Lines with loose ends are meant as the answer if there are this many, and they leave no more than this share of the clues unmet.
 const SHORTEST_ANSWER = 7;
 const FEW_CLUES = 1 / 4;
 const CLUES_AT_A_GAP = 2;
@@ -37,18 +37,25 @@ export function blameClosedLoop(board, broken, edge) {
   const outside = range(board.answerCount).filter((other) => board.slots[other] === YES && !loop.includes(other));
   if (outside.length === 0) {
     const wanting = cellsWhere(board, (cell) => board.clues[cell] !== NO_CLUE && !board.isClueMet(cell, edge));
-    return { places: placesOf(board, wanting), context: placesOfEdges(board, loop) };
+    return {
+      ...(wanting.length > 1 && { key: 'clues' }),
+      places: placesOf(board, wanting),
+      context: placesOfEdges(board, loop),
+    };
   }
   return { places: placesOfEdges(board, outside.length < loop.length ? outside : loop), context: [] };
 }
 
-/** A loop looks finished once it is closed, and nearly so when the clues are met or only a gap of one line is left. */
+/** Whether a loose end is only a stub of one line, off a line that runs on. */
+const isStub = (board, end) => board.linesAt[board.across(board.edgesRound(end, YES)[0], end)] > 2;
+
+/** A loop looks finished once it is closed, stubs or not, and nearly so when the clues are met or only a gap of one line is left. */
 export function endingOfLoop(board, isMet) {
+  const ends = looseEndsOf(board).filter((end) => !isStub(board, end));
+  if (ends.length === 0) return board.lineCount() > 0 ? finished() : null;
   const clues = cellsWhere(board, (cell) => board.clues[cell] !== NO_CLUE);
   const unmet = clues.filter((cell) => !isMet(cell)).length;
   if (board.lineCount() < SHORTEST_ANSWER || unmet > Math.max(CLUES_AT_A_GAP, clues.length * FEW_CLUES)) return null;
-  const ends = looseEndsOf(board);
-  if (ends.length === 0) return finished();
   const facesAnEnd = (end) => board.lattice.nodes.neighboursOf(end).some((other) => ends.includes(other));
   const isNear = unmet === 0 || (ends.length <= MOST_ENDS && ends.every(facesAnEnd));
   return isNear ? nearlyFinished(leftToDo('open', linesEndingAt(board, ends))) : null;

@@ -8,6 +8,7 @@ import { digitOf } from '../../play/input/actions.js';
 import { usedUpDigits } from '../../play/input/styles/digits.js';
 import { styleOf } from '../../play/input/styles/index.js';
 import { useSettings } from '../../stores/index.js';
+import { DOUBLE_TAP_MS } from './strokes.js';
 import { Tool, ToolRow } from './Tool.js';
 import { ToolInHand } from './ToolInHand.js';
 
@@ -45,10 +46,19 @@ const PadKey = memo(function PadKey({ session, action, usedUp, on, span, t }) {
   const digit = digitOf(action);
   // With two thumbs, a key writes in the cell that was touched before it, whichever thumb lifts first.
   const aimed = useRef(undefined);
+  const last = useRef(null);
+  // A digit pressed again at once, with nothing done in between, is a bounce. It would undo the first press.
+  function onPress() {
+    const { view, hand } = session.getState();
+    const isRepeat = last.current?.view === view && last.current.hand === hand;
+    if (digit !== null && isRepeat && performance.now() - last.current.at < DOUBLE_TAP_MS) return;
+    session.press(action, { cursor: aimed.current, fromPad: true });
+    last.current = { ...session.getState(), at: performance.now() };
+  }
   const pressing = {
     onTouchStart: () => (aimed.current = session.aim()),
     onTouchEnd: () => (aimed.current = undefined),
-    onPress: () => session.press(action, { cursor: aimed.current, fromPad: true }),
+    onPress,
   };
   if (digit === null) {
     const { icon, text, label } = KEY_FACES[action];

@@ -5,7 +5,7 @@ import { withTryNoted } from '../../play/trial.js';
 
 // A swipe that Android takes from the board is over by then.
 const SWIPE_MS = 2000;
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 
 /**
  * The finger on a session's board, in cells. What it would write shows as the `draft`, and is played when it lifts.

@@ -17,17 +17,18 @@ import { FreePlayTab, useFreePlayChoice } from './FreePlayTab.js';
 import { LaddersTab } from './LaddersTab.js';
 
 const TABS = ['daily', 'ladders', 'free'];
+const STREAK_NOTES = { day: 'home.todayOpen', set: 'home.setOpen' };
 const STREAK_WIDTH = 160;
 const STANDING_WIDTH = 330;
 
 function Streak() {
   const { t } = useTranslation();
   const textScale = useTextScale();
-  const { current, best, hasCountedToday } = useProgress((progress) => progress.streak);
+  const { current, best, due } = useProgress((progress) => progress.streak);
   const isRunning = current > 0;
-  const isSafe = isRunning && hasCountedToday;
+  const isSafe = isRunning && !due;
   const notes = [
-    isRunning && t(isSafe ? 'home.todayCounted' : 'home.todayOpen'),
+    isRunning && t(STREAK_NOTES[due] ?? 'home.streakSafe'),
     best > current && t('home.bestStreak', { count: best }),
     best === 0 && t('home.startStreak'),
   ];

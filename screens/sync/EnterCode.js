@@ -14,15 +14,17 @@ export function EnterCode() {
   const [text, setText] = useState('');
   const [problem, setProblem] = useState(null);
   const [busy, setBusy] = useState(false);
+  const [hasLinked, setHasLinked] = useState(false);
 
   async function join() {
-    if (busy) return;
+    if (busy || (hasLinked && text === '')) return;
     setBusy(true);
     const answer = await useSync.getState().join(text);
     setBusy(false);
     setProblem(answer.problem);
     if (answer.problem) return announce(t(`problems.${answer.problem}`));
     setText('');
+    setHasLinked(true);
     showToast(t('devices.linked'));
   }
 

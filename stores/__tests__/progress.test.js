@@ -115,7 +115,7 @@ describe('the date', () => {
       current: 0,
       best: 2,
       lastDailyDate: '2027-01-07',
-      hasCountedToday: false,
+      due: null,
     });
   });
 

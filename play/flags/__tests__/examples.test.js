@@ -182,3 +182,41 @@ describe('a board that looks finished says why it is not won', () => {
     ]);
   });
 });
+
+test('Nonogram blames the whole of a block that is too long', () => {
+  const puzzle = ladderPuzzle('nonogram', 169);
+  const row = Array.from({ length: puzzle.width }, (cell, x) => [2, x + 1, YES]);
+  const flag = verdictOn(puzzle, marksAt(puzzle, ...row))
+    .mistakes()
+    .find(({ clues }) => clues[0] === 1);
+  expect(flag.key).toBe('tooLong');
+  expect(flag.places.filter(({ x }) => x >= 0)).toHaveLength(puzzle.width);
+});
+
+describe('a small closed loop', () => {
+  // prettier-ignore
+  const square = [[1, 1], [1, 2], [1, 3], [2, 3], [3, 3], [3, 2], [3, 1], [2, 1], [1, 1]];
+
+  test.each(['masyu', 'slitherlink'])('looks finished in %s, however many clues it leaves', (type) => {
+    const puzzle = ladderPuzzle(type, 200);
+    expect(verdictOn(puzzle, linesAlong(puzzle, square)).unfinished()).toMatchObject({ isFinished: true });
+  });
+
+  test.each(['masyu', 'slitherlink'])('looks finished in %s with a stub on it', (type) => {
+    const puzzle = ladderPuzzle(type, 200);
+    // prettier-ignore
+    const marks = linesAlong(puzzle, square, [[3, 3], [3, 4]]);
+    expect(verdictOn(puzzle, marks).unfinished()).toMatchObject({ isFinished: true });
+  });
+
+  test('speaks of as many clues as it outlines', () => {
+    const puzzle = ladderPuzzle('masyu', 1);
+    const [sentence, ...places] = mistakesOn(puzzle, linesAlong(puzzle, square)).find(([words]) =>
+      /closed/.test(words),
+    );
+    expect([sentence, places.length > 1]).toEqual([
+      'This loop is closed, but the outlined clues are not satisfied.',
+      true,
+    ]);
+  });
+});

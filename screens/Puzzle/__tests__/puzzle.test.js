@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { dispatchAction } from '../../../hooks/actions/stack.js';
-import { newGame } from '../../../play/game.js';
+import { MARKS, newGame, play } from '../../../play/game.js';
 import { ladderPuzzle } from '../../../play/bundled.js';
 import * as visits from '../../../play/visit.js';
 import { ladderId } from '../../../play/puzzleIds.js';
 import { TYPES, typeById } from '../../../puzzles/index.js';
-import { loadStores, useGames, useProgress } from '../../../stores/index.js';
+import { loadStores, useGames, useProgress, useSync } from '../../../stores/index.js';
 import { onSavedElsewhere } from '../../../stores/otherWindows';
 import { renderRoute } from '../../../testing/render.js';
 
@@ -124,6 +124,43 @@ test("a newer version of the game, as another device's would, replaces the board
   expect(cell(1, 1)).toHaveAccessibleName(/rising/);
   expect(screen.getByTestId('clock')).toHaveTextContent('2:05');
   expect(game().id).toBe(ladderId('slant', 6));
+});
+
+test('the device whose board wins is told of the other too, clear of the tools, and keeps its time', async () => {
+  await openLevel('slant', 7);
+  await pass(20000);
+  activate(cell(1, 1));
+  const other = play(newGame(ladderPuzzle('slant', 7)), [[MARKS, 1, 2]]);
+  const data = { ...other, elapsedMs: 1000, updatedAt: Date.now() - 5000, device: 'aaaaaaaa' };
+  await act(() => adopt(`game/${other.id}`, JSON.stringify({ version: 1, data })));
+  await pass(200);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Undo shows the other/);
+  expect(screen.getByTestId('toast-host')).toHaveStyle({ top: expect.any(Number) });
+  expect(screen.getByTestId('clock')).toHaveTextContent('0:20');
+});
+
+test('resuming looks for moves from another device', async () => {
+  const syncNow = jest.fn();
+  useSync.setState({ syncNow });
+  await openLevel('slant', 8);
+  for (const calls of [0, 1]) {
+    await act(() => dispatchAction('pause'));
+    expect(syncNow).toHaveBeenCalledTimes(calls);
+  }
+});
+
+test('a bounce on a pad digit writes it once, and a later tap erases it', async () => {
+  await openLevel('sudoku', 9);
+  activate(screen.getAllByLabelText(/^Row \d+, column \d+, empty/)[0]);
+  for (const [ms, count] of [
+    [0, 1],
+    [150, 1],
+    [600, 0],
+  ]) {
+    await pass(ms);
+    fireEvent.press(screen.getByTestId('key-1'));
+    expect(written()).toBe(count);
+  }
 });
 
 test('Free Play is generated in slices, and resumed unless a fresh one is asked for', async () => {

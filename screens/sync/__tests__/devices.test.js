@@ -37,6 +37,14 @@ test('a refused code is explained beside the field, and a good one links', async
   expect(await screen.findByText('2 devices are linked')).toBeOnTheScreen();
 });
 
+test('a second press after linking does not submit the emptied field', async () => {
+  await fireEventAsync.changeText(screen.getByLabelText('Code from your other device'), 'abcde 12345');
+  await press('Link this device');
+  await screen.findByText(/^Linked\./);
+  await press('Link this device');
+  expect(screen.queryByTestId('code-problem')).toBeNull();
+});
+
 const link = () => act(() => useSync.getState().join('ABCDE-12345').then(useSync.getState().syncNow));
 
 test('after unlinking, deleting says what stays with the other devices', async () => {
