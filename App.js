@@ -13,7 +13,7 @@ import { GestureRoot } from './components/GestureRoot';
 import { Message } from './components/Message.js';
 import { TapGuard } from './components/TapGuard.js';
 import { ToastHost } from './components/Toast.js';
-import { useLanguage } from './hooks/useLanguage.js';
+import { useLanguage } from './screens/useLanguage.js';
 import './i18n/index.js';
 import { Navigator } from './screens/Navigator.js';
 import { useLater } from './screens/useLater';

@@ -4,7 +4,9 @@ const globals = require('globals');
 // Top to bottom. A layer may import from those below it, never from those above.
 const layers = [
   ['App.js', 'screens'],
-  ['components', 'hooks', 'theme', 'i18n'],
+  ['components'],
+  ['hooks'],
+  ['theme', 'i18n'],
   ['stores'],
   ['services'],
   ['play'],
@@ -16,7 +18,7 @@ const paths = (names) => names.map((name) => `./${name}`);
 const zones = [
   ...layers.slice(1).map((layer, above) => ({ target: paths(layer), from: paths(layers.slice(0, above + 1).flat()) })),
   { target: paths(layers.flat()), from: paths(nodeOnly) },
-  { target: paths(['cli', 'server']), from: paths(layers.slice(0, 4).flat()) },
+  { target: paths(['cli', 'server']), from: paths(layers.slice(0, -3).flat()) },
 ];
 
 const reactRules = expo.flatMap(({ rules = {} }) => Object.keys(rules)).filter((name) => name.startsWith('react'));

@@ -25,6 +25,9 @@ export function cheapest(items, costOf) {
   return best;
 }
 
+/** The first item with the highest value. */
+export const greatest = (items, valueOf) => cheapest(items, (item) => -valueOf(item));
+
 /** Leaves out each item in turn that the rest can do without. */
 export function fewestOf(items, suffice) {
   return items.reduce((kept, item) => {

@@ -27,12 +27,12 @@ export const newTechniquesAt = (type, level, course) =>
   Object.entries(packOf(type, course).techniques).flatMap(([id, { firstLevel }]) => (firstLevel === level ? [id] : []));
 
 /** Dailies are packed in one block for each type and year, under their month and day. */
-export const shelfOf = (date) => ({ year: date.slice(0, 4), day: date.slice(5) });
+export const yearAndDayOf = (date) => ({ year: date.slice(0, 4), day: date.slice(5) });
 
 /** A Daily that was derived ahead, or null for a date that is not bundled. */
 export function bundledDaily(date, slot) {
   const identity = identityOfDaily(date, slot);
-  const { year, day } = shelfOf(date);
+  const { year, day } = yearAndDayOf(date);
   const block = DAILIES[year]?.[identity.type];
   return block ? puzzleOf(identity, unpackBlock(block)[day]) : null;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { recoverFocus } from '../components/focus';
 import { guardLastTap } from '../components/TapGuard.js';
-import { useAppActions } from '../hooks/useAppActions.js';
+import { useAppActions } from './useAppActions.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useTheme } from '../theme/index.js';
 import { ROUTES } from './routes.js';

@@ -7,7 +7,7 @@ import { Icon } from '../components/Icon.js';
 import { Screen } from '../components/Screen.js';
 import { Text } from '../components/Text.js';
 import { ThemeSwatch } from '../components/ThemeSwatch.js';
-import { usePurchases } from '../hooks/usePurchases.js';
+import { usePurchases } from './usePurchases.js';
 import { HINT_PACK, PREMIUM_THEMES } from '../play/wallet.js';
 import { useProgress, useShop } from '../stores/index.js';
 import { createStyles } from '../theme/index.js';

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Option, program } from 'commander';
 import { DIFFICULTIES } from '../engine/solve.js';
-import { shelfOf } from '../play/bundled.js';
+import { yearAndDayOf } from '../play/bundled.js';
 import { parsePuzzleId } from '../play/puzzleIds.js';
 import { entryOf, packBlock, puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
 import { TYPE_IDS, TYPES } from '../puzzles/index.js';
@@ -33,12 +33,12 @@ const types = TYPES.filter(({ id }) => isToBuild(LADDERS, id));
 const save = (file, name, packed) => savePacked(file, name, packed, 'packPuzzles.js');
 
 async function buildYear(year, run) {
-  const shelves = {};
+  const byType = {};
   for (const puzzle of (await Promise.all(datesOf(year).map((date) => run('dailiesOf', date)))).flat()) {
-    shelves[puzzle.type] ??= {};
-    shelves[puzzle.type][shelfOf(parsePuzzleId(puzzle.id).date).day] = entryOf(puzzle);
+    byType[puzzle.type] ??= {};
+    byType[puzzle.type][yearAndDayOf(parsePuzzleId(puzzle.id).date).day] = entryOf(puzzle);
   }
-  return Object.fromEntries(Object.entries(shelves).map(([type, shelf]) => [type, packBlock(shelf)]));
+  return Object.fromEntries(Object.entries(byType).map(([type, entries]) => [type, packBlock(entries)]));
 }
 
 const digestsOfDailies = (type) =>

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { useIncreasedContrast } from '../hooks/useIncreasedContrast';
+import { useIncreasedContrast } from './useIncreasedContrast';
 import { useProgress, useSettings } from '../stores/index.js';
 import { buildTheme, paletteNameFor } from './buildTheme.js';
 import { ThemeContext } from './index.js';

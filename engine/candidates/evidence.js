@@ -1,5 +1,5 @@
 import { bitCount, bitIndexes } from '../bits.js';
-import { cheapest, unique } from '../lists.js';
+import { greatest, unique } from '../lists.js';
 import { STRIDE } from './board.js';
 
 /**
@@ -76,7 +76,7 @@ export function reasonsAgainst(board, cells, digits) {
     let blockers = unique(left.flatMap(blockersOf));
     const seenBy = (blocker) => left.filter((cell) => board.sees(blocker, cell, digit));
     while (blockers.length > 0) {
-      const blocker = cheapest(blockers, (other) => -seenBy(other).length);
+      const blocker = greatest(blockers, (other) => seenBy(other).length);
       const seen = seenBy(blocker);
       cite([blocker, bit]);
       for (const cell of seen) reasons.beams.push([blocker, cell]);

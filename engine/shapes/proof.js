@@ -1,4 +1,4 @@
-import { cheapest, sum } from '../lists.js';
+import { cheapest, greatest, sum } from '../lists.js';
 import { agree, clash, follow, given, ruleOut, suppose } from '../walk.js';
 
 /**
@@ -39,7 +39,7 @@ export function casesFor(shapes, caseOf) {
 /** Chooses the bans that make a proof shorter, the most useful first. Showing a shape takes `costOf(shape)` stops. */
 export function chooseBans(shapes, offered, costOf) {
   const savedBy = (ban) => sum(shapes.filter(ban.rulesOut).map(costOf)) - ban.reasons.length;
-  const best = cheapest(offered, (ban) => -savedBy(ban));
+  const best = greatest(offered, (ban) => savedBy(ban));
   if (!best || savedBy(best) <= 0) return { bans: [], left: shapes };
   const rest = shapes.filter((shape) => !best.rulesOut(shape));
   const { bans, left } = chooseBans(rest, offered, costOf);

@@ -1,6 +1,6 @@
 import { YES } from '../../engine/board.js';
 import { Flood, rimOf } from '../../engine/connectivity/flood.js';
-import { cheapest, range } from '../../engine/lists.js';
+import { greatest, range } from '../../engine/lists.js';
 
 /** What the types' `flags` share. docs/adding-a-type.md describes that object. */
 
@@ -57,7 +57,7 @@ export function partsOf(grid, values, mask) {
 }
 
 export function withoutLargest(parts, sizeOf = (part) => part.length) {
-  const largest = cheapest(parts, (part) => -sizeOf(part));
+  const largest = greatest(parts, (part) => sizeOf(part));
   return parts.filter((part) => part !== largest);
 }
 

@@ -1,6 +1,6 @@
 import { bitCount, bitIndexes } from '../../engine/bits.js';
 import { drawingOf } from '../../engine/candidates/evidence.js';
-import { cheapest, sum, unique } from '../../engine/lists.js';
+import { greatest, sum, unique } from '../../engine/lists.js';
 import { given } from '../../engine/walk.js';
 import { ALL_DIGITS, asSum } from './combinations.js';
 
@@ -52,7 +52,7 @@ export function walkAbsences(board, absences) {
   const runs = unique([...left.keys()].flatMap((cell) => board.unitsOf[cell]));
   const stops = [];
   while (runs.some(worthOf)) {
-    const run = cheapest(runs, (each) => -worthOf(each));
+    const run = greatest(runs, (each) => worthOf(each));
     const lost = lostTo(run);
     const struck = lost.reduce((all, [, digits]) => all | digits, 0);
     const { key, values, ...evidence } = explainUnused(board, run, bitIndexes(struck));

@@ -11,6 +11,7 @@ import { clockText, dateText } from '../../play/dates.js';
 import { dailyId, parsePuzzleId } from '../../play/puzzleIds.js';
 import { typeById } from '../../puzzles/index.js';
 import { openGameIds, useGames, useProgress, useToday } from '../../stores/index.js';
+import { useLater } from '../useLater';
 import { useUnpackedAhead } from '../useUnpackedAhead.js';
 import { DailyProgress } from './DailyProgress.js';
 import { useDailySet } from './useDailySet.js';
@@ -81,7 +82,10 @@ export function DailyTab() {
   const set = useDailySet(date);
   const leftOver = useLeftOver(date);
   const next = set.find(({ state }) => state !== 'solved');
-  useUnpackedAhead(set.filter(({ state }) => state !== 'solved').map(({ slot }) => ({ source: 'daily', date, slot })));
+  useUnpackedAhead(
+    useLater().later?.SOURCES,
+    set.filter(({ state }) => state !== 'solved').map(({ slot }) => ({ source: 'daily', date, slot })),
+  );
 
   return (
     <>

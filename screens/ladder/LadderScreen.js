@@ -21,6 +21,7 @@ import { COURSES, coursesOf } from '../../play/courses.js';
 import { currentOf, isDone, leadingCourse, levelsOfCourse } from '../../play/ladder.js';
 import { typeById } from '../../puzzles/index.js';
 import { PAGE_PADDING, createStyles, scaled } from '../../theme/index.js';
+import { SOURCES } from '../Puzzle/opening.js';
 import { useUnpackedAhead } from '../useUnpackedAhead.js';
 import { LevelTile, NEW_TECHNIQUE_ICON, STATE_ICONS } from './LevelTile.js';
 import { pictureOf } from './reveal.js';
@@ -46,7 +47,7 @@ function useReturnCount() {
 
 function PlayButton({ type, course, current: { level, state }, accent, onOpen }) {
   const { t } = useTranslation();
-  useUnpackedAhead([{ source: 'ladder', type, level, course }]);
+  useUnpackedAhead(SOURCES, [{ source: 'ladder', type, level, course }]);
   return (
     <Button
       kind="primary"

@@ -4,7 +4,7 @@ import { LinkRow, Row, SwitchRow } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { Section, SectionTitle } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
-import { usePurchases } from '../../hooks/usePurchases.js';
+import { usePurchases } from '../usePurchases.js';
 import { minutesText } from '../../hooks/useTimeUntil.js';
 import { LANGUAGES } from '../../i18n/languages.js';
 import { COLOR_BLIND_MODES, DAILY_LIMITS } from '../../play/settings.js';

@@ -28,16 +28,16 @@ const COST = {
 
 const areaOf = ({ puzzle }) => puzzle.width * puzzle.height;
 
-/** Sorted by score and cut into one shelf a level, so that any choice of one from each shelf rises. Spares do not move the cuts. */
-function shelvesOf(candidates, mustKeep) {
+/** Sorted by score and cut into one band a level, so that any choice of one from each band rises. Spares do not move the cuts. */
+function bandsOf(candidates, mustKeep) {
   const sorted = candidates.filter(({ isSpare }) => !isSpare).sort((a, b) => a.score - b.score || a.number - b.number);
   const kept = sorted.filter((candidate, rank) => rank < sorted.length * KEPT_SHARE || mustKeep(candidate));
   const edge = (level) => Math.floor((kept.length * level) / LEVELS_PER_DIFFICULTY);
   const spares = candidates.filter(({ isSpare }) => isSpare);
   return times(LEVELS_PER_DIFFICULTY, (level) => {
-    const shelf = kept.slice(edge(level), edge(level + 1));
+    const band = kept.slice(edge(level), edge(level + 1));
     const lowest = level === 0 ? 0 : kept[edge(level) - 1].score;
-    return [...shelf, ...spares.filter(({ score }) => score > lowest && score <= shelf.at(-1).score)];
+    return [...band, ...spares.filter(({ score }) => score > lowest && score <= band.at(-1).score)];
   });
 }
 
@@ -74,20 +74,20 @@ export function chooseCourse(candidatesByTier) {
   const usesOf = (id) => candidatesByTier.flat().filter(({ needs }) => needs.includes(id)).length;
   const all = [...new Set(candidatesByTier.flat().flatMap(({ needs }) => needs))];
   const rare = all.filter((id) => usesOf(id) < 10);
-  const shelves = candidatesByTier.flatMap((candidates) =>
-    shelvesOf(candidates, ({ needs }) => rare.some((id) => needs.includes(id))),
+  const bands = candidatesByTier.flatMap((candidates) =>
+    bandsOf(candidates, ({ needs }) => rare.some((id) => needs.includes(id))),
   );
-  const shelvesWith = (id) =>
-    shelves.flatMap((shelf, level) => (shelf.some(({ needs }) => needs.includes(id)) ? [level] : []));
-  const spans = all.map((id) => ({ id, first: shelvesWith(id)[0], last: shelvesWith(id).pop() }));
+  const bandsWith = (id) =>
+    bands.flatMap((band, level) => (band.some(({ needs }) => needs.includes(id)) ? [level] : []));
+  const spans = all.map((id) => ({ id, first: bandsWith(id)[0], last: bandsWith(id).pop() }));
 
   let beam = [{ previous: null, last: null, known: [], newest: [], sinceNew: PRACTICE_LEVELS, cost: 0 }];
-  shelves.forEach((shelf, level) => {
+  bands.forEach((band, level) => {
     const due = spans.filter(({ first }) => level > first + LEVELS_PER_DIFFICULTY / 2).map(({ id }) => id);
     const lastChances = spans.filter(({ last }) => last === level);
     const bestByState = new Map();
     for (const course of beam) {
-      for (const candidate of shelf) {
+      for (const candidate of band) {
         const next = extend(course, candidate, due);
         next.cost += COST.neverUsed * lastChances.filter(({ id }) => !next.known.includes(id)).length;
         const state = `${next.known} ${next.sinceNew < PRACTICE_LEVELS && next.newest} ${next.sinceNew} ${areaOf(candidate)}`;

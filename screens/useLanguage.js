@@ -4,7 +4,7 @@ import { showToast } from '../components/Toast.js';
 import { i18n, switchLanguage } from '../i18n/index.js';
 import { LANGUAGES, closestLanguage } from '../i18n/languages.js';
 import { useSettings } from '../stores/index.js';
-import { useDeviceLanguages } from './useDeviceLanguages';
+import { useDeviceLanguages } from '../hooks/useDeviceLanguages';
 
 /** Keeps the app in the chosen language, or the device's. Returns false until the first one has loaded. */
 export function useLanguage() {

@@ -1,5 +1,5 @@
 import { steerFocus } from '../components/focus';
-import { useActions } from './useActions.js';
+import { useActions } from '../hooks/useActions.js';
 
 /** What keys, a controller and a remote do on any screen that does not take the action for itself. */
 export function useAppActions(navigation) {
