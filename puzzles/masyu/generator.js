@@ -107,7 +107,7 @@ class Necklace {
 
 export const generator = {
   freePlaySizes: {
-    small: squares(6, 7, 7, 7, 8),
+    small: squares(6, 7, 7, 8, 8),
     standard: squares(10, 10, 10, 10, 10),
     large: squares(15, 15, 15, 15, 15),
   },

@@ -5,7 +5,7 @@ import { refuseSidesOutside, squares } from '../common/puzzle.js';
 import { Paths } from './paths.js';
 
 // On big boards, the cells to a pair. Longer paths leave more to work out.
-const CELLS_A_PAIR = [7, 8, 8, 8, 10];
+const CELLS_A_PAIR = [7, 8, 8, 8, 9];
 
 // Most boards leave the basic techniques with little to do, and those are seldom solved at all. These are shares of the board that
 // the basics leave open: the one to steer for, and the most that is worth a full solve.
@@ -28,6 +28,7 @@ function draftOf(job, paths) {
     },
     revert: () => paths.state.set(kept),
     measure() {
+      if (tier === 1) return solve(board.start(draft.clues), tier) ? 0 : board.open + 1;
       solve(board.start(draft.clues), Math.min(tier - 1, 2));
       const openPercent = Math.floor((100 * board.open) / board.answerCount);
       if (openPercent <= MOST_OPEN_PERCENT && solve(board, tier) && neededTier(board, tier)) return shortfall(job);
@@ -72,6 +73,6 @@ export const generator = {
     const paths = new Paths(board.grid, wanted, size >= 7 * wanted ? 4 : 3);
     for (let round = 0; round < 400 && !paths.isSettled(); round++) paths.tryTakeOvers(random);
     if (!paths.isSettled()) return null;
-    return tier === 1 ? paths.clues() : yield* repair(job, draftOf(job, paths), { patience: 20, worsePercent: 20 });
+    return yield* repair(job, draftOf(job, paths), { patience: 20, worsePercent: 20 });
   },
 };
