@@ -12,7 +12,7 @@ import { ownId } from '../puzzleIds.js';
 import { Refusal, refusalSentence } from './refusal.js';
 
 const HIGHEST_KEY = 9;
-const LONGEST_CLUE = 3;
+const [LOWEST_LABEL, HIGHEST_LABEL] = [-9, 99];
 
 /** 60 bits of a seeded generator, which draws the same on every device and in every release. */
 function fingerprintOf(givens) {
@@ -24,7 +24,9 @@ function fingerprintOf(givens) {
 function refuseUnplayable({ input }, puzzle) {
   const digit = input.highestDigit?.(puzzle);
   if (digit > HIGHEST_KEY) throw new Refusal('check.highDigit', { digit, most: HIGHEST_KEY });
-  const clue = puzzle.givens.cells?.flat().find((cell) => Number.isInteger(cell) && `${cell}`.length > LONGEST_CLUE);
+  // A clue that counts cells may be as high as the board has them.
+  const highest = Math.max(HIGHEST_LABEL, puzzle.width * puzzle.height);
+  const clue = puzzle.givens.cells?.flat().find((cell) => cell < LOWEST_LABEL || cell > highest);
   if (clue) throw new Refusal('check.longClue', { clue });
 }
 

@@ -61,7 +61,7 @@ test.each([
     'odd labels',
     json(
       'numberlink',
-      [-3, 0, 999].map((label) => [label, null, label]),
+      [-3, 0, 99].map((label) => [label, null, label]),
     ),
   ],
 ])('hints play %s to the end', (_, text) => expectHintsToWin(check(text)));
@@ -76,7 +76,7 @@ test.each([
   [() => `5${SUDOKU.slice(1)}`, 'following them breaks a rule at row'],
   [solved, 'nothing to play'],
   [() => json('nurikabe', [[1]]), 'nothing to play'],
-  [() => json('hitori', [[1e15, 1e15, 1]]), 'The clue 1000000000000000 is too long'],
+  [() => json('hitori', [[999, 999, 1]]), 'The clue 999 is too long'],
   [() => json('hakyuu', [tenInARow], { regions: [tenInARow] }), 'numbers up to 10'],
   [() => 'https://puzz.link/p?numlin/3/3/1g1l', 'need not fill the board'],
 ])('refusal %# says why', (text, words) => expect(problemOf(text())).toContain(words));
