@@ -30,6 +30,8 @@ const SCREENS = {
   Practice: [{ type: 'slant', technique: 'diamond' }, 'Show me'],
   KeySteps: [{ puzzle: ladderPuzzle('slant', 1) }, 'Next key step'],
   Puzzle: [{ source: 'ladder', type: 'slant', level: 1 }, 'Undo'],
+  OwnPuzzle: [undefined, 'Check and play'],
+  TypeSudoku: [undefined, 'Check and play'],
   Settings: [undefined, 'Left-handed layout'],
   Store: [undefined, 'Buy for $0.99'],
   Devices: [undefined, 'Linked devices'],
