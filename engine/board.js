@@ -47,7 +47,8 @@ export class Board {
 
     this.stages = stagesOf(type.techniques);
     this.ruleStages = stagesOf(type.rules);
-    this.allStages = [...this.stages, ...this.ruleStages];
+    this.shortcutStages = stagesOf(type.shortcuts ?? []);
+    this.allStages = [...this.stages, ...this.shortcutStages, ...this.ruleStages];
     this.snapshots = [];
 
     // Every change in order: its slot (or ~clue) and the values that it removed.

@@ -10,13 +10,17 @@ export const LONGEST_WALK = { 4: 4, 5: 10 };
 const FOLLOWED_STEPS = 48;
 // Where every walk is too long, this many of the shortest are tried again in a thriftier order.
 const MOST_RETRIED = 6;
+// A walk of more steps than this is too long for pruning to help.
+const LONGEST_PRUNED = 14;
 // Bounds the search on huge boards, in the board's units of work.
 const SEARCH_BUDGET = 2e7;
 
 export const isOutOfWork = (board) => board.work() > SEARCH_BUDGET;
 
-function findSimpleStep(board) {
-  const { stages } = board;
+/** A thorough search takes the type's shortcuts, where it can. */
+const stagesFollowed = (board, isThorough) => (isThorough ? [...board.shortcutStages, ...board.stages] : board.stages);
+
+function findSimpleStep(board, stages = board.stages) {
   for (let i = 0; i < stages.length; i++) if (stages[i].simple && stages[i].next(board)) return true;
   return false;
 }
@@ -50,16 +54,17 @@ const clashAt = (board, slot) => ({
   area: [],
 });
 
-const easiestStep = (board) => (findSimpleStep(board) ? explainPending(board) : undefined);
+const easiestStep = (board, stages) => (findSimpleStep(board, stages) ? explainPending(board) : undefined);
+
+const simpleOffers = (board, stages) =>
+  offersOf(
+    board,
+    stages.filter(({ simple }) => simple),
+  );
 
 /** The simple step that rests on the fewest others. It is costly to find, and gives shorter walks. */
-function nearestStep(board, history) {
-  const offers = offersOf(
-    board,
-    board.stages.filter(({ simple }) => simple),
-  );
-  return cheapest(offers, (offer) => history.supportOf(offer).length);
-}
+const nearestStep = (board, stages, history) =>
+  cheapest(simpleOffers(board, stages), (offer) => history.supportOf(offer).length);
 
 /** Follows the supposition again, explaining as it goes, and keeps the steps that the contradiction rests on. */
 function walkToContradiction(board, slot, bit, isThorough = false, nextStep = easiestStep) {
@@ -68,7 +73,7 @@ function walkToContradiction(board, slot, bit, isThorough = false, nextStep = ea
   history.add(supposed);
   let last = supposed;
   while (board.clash < 0 && !breaksRule(board, isThorough)) {
-    const step = history.steps.length <= FOLLOWED_STEPS && nextStep(board, history);
+    const step = history.steps.length <= FOLLOWED_STEPS && nextStep(board, stagesFollowed(board, isThorough), history);
     if (!step) return null;
     last = applyStep(board, step);
     history.add(last);
@@ -125,13 +130,36 @@ export function refute(board, slot, bit) {
   return walk && stepOfWalk(board, walk);
 }
 
-/** The first of the shortest `walks` that comes within bounds when it is walked by the nearest steps, or null. */
-function* shortenOne(board, walks, isThorough) {
-  for (const { supposition } of walks.sort((a, b) => a.chain.length - b.chain.length).slice(0, MOST_RETRIED)) {
+const fits = (walk) => walk.chain.length <= LONGEST_WALK[5];
+
+/** Leaves out each step of a walk in turn, and keeps it out if the others can be reached for other reasons. */
+function* prune(board, walk) {
+  let best = walk;
+  for (let left = best.chain.length - 1; left >= 0 && !fits(best) && !isOutOfWork(board); left--) {
     yield;
-    const walk = walkToContradiction(board, ...supposition, isThorough, nearestStep);
+    const kept = best.chain.filter((step, index) => index !== left);
+    const slots = kept.flatMap(({ conclusions }) => conclusions.map(([slot]) => slot));
+    const isKept = ({ conclusions }) => conclusions.some(([slot]) => slots.includes(slot));
+    const other = walkToContradiction(board, ...best.supposition, true, (_, stages) =>
+      simpleOffers(board, stages).find(isKept),
+    );
     board.restore(0);
-    if (walk !== null && walk.chain.length <= LONGEST_WALK[5]) return walk;
+    if (other !== null && other.chain.length <= best.chain.length) best = other;
+  }
+  return best;
+}
+
+/** The first of the shortest `walks` that comes within bounds when it is walked by the nearest steps, or pruned, or else null. */
+function* shortenOne(board, walks, isThorough) {
+  for (const first of walks.sort((a, b) => a.chain.length - b.chain.length).slice(0, MOST_RETRIED)) {
+    yield;
+    const second = walkToContradiction(board, ...first.supposition, isThorough, nearestStep) ?? first;
+    board.restore(0);
+    if (fits(second)) return second;
+    for (const walk of isThorough ? unique([first, second]) : []) {
+      const pruned = walk.chain.length <= LONGEST_PRUNED ? yield* prune(board, walk) : walk;
+      if (fits(pruned)) return pruned;
+    }
   }
   return null;
 }
@@ -171,7 +199,8 @@ function* findWalk(board, isThorough) {
 /** A what-if, or null. Leaves the board as it was, and yields between suppositions. */
 export function* findWhatIf(board) {
   let walk = yield* findWalk(board, false);
-  if (walk === null && board.ruleStages.some(({ isLastResort }) => isLastResort)) walk = yield* findWalk(board, true);
+  const hasMore = board.shortcutStages.length > 0 || board.ruleStages.some(({ isLastResort }) => isLastResort);
+  if (walk === null && hasMore) walk = yield* findWalk(board, true);
   if (walk === null) return null;
   if (walk.chain.length > LONGEST_WALK[4]) board.hadLongWalk = true;
   board.nextProbe = walk.supposition[0];

@@ -1,7 +1,8 @@
 import { Board, EITHER, NO, YES } from '../board.js';
-import { cheapest, range } from '../lists.js';
+import { cheapest, range, unique } from '../lists.js';
 import { wholeBoard } from '../stage.js';
 import { Bottlenecks } from './bottlenecks.js';
+import { followCorridor } from './corridor.js';
 import { Flood, rimOf } from './flood.js';
 
 // What-ifs stop once a solve has done this much work, which only a huge, open board gets to.
@@ -144,6 +145,27 @@ export const onlyExit = {
   explain: (board, cell, exit) => focusOnRoom(explainRoom(board, roomAround(board, cell, exit))),
 };
 
+/** The corridor that a shaded group's only exit leads into. It is empty if there is no such exit. */
+function corridorFrom(board, cell) {
+  const { slots, flood } = board;
+  const exit = slots[cell] === YES ? soleExit(board, cell) : -1;
+  if (exit < 0 || flood.count === board.shadedCount()) return [];
+  const group = flood.list();
+  const joins = (next) => slots[next] === YES && !group.includes(next);
+  return followCorridor(flood, exit, Infinity, (next) => slots[next] === EITHER, joins);
+}
+
+/** The shortcut for `onlyExit`, cell after cell. */
+export const shadedCorridor = {
+  ...onlyExit,
+  find(board, cell) {
+    const corridor = corridorFrom(board, cell);
+    if (corridor.length > 1) for (const next of corridor) board.conclude(next, YES);
+    return board.step(corridor[corridor.length - 1]);
+  },
+  explain: (board, cell, end) => ({ ...onlyExit.explain(board, cell, end), key: 'corridor' }),
+};
+
 export const bottleneck = {
   sweeping: true,
   scope: wholeBoard,
@@ -159,6 +181,31 @@ export const bottleneck = {
     return false;
   },
   explain: (board, site, cell, beyond) => focusOnRoom(explainSmallerRoom(board, beyond, board.firstShaded(), cell)),
+};
+
+/** The shortcut for bottlenecks that lie side by side. */
+export const narrows = {
+  ...bottleneck,
+  find(board) {
+    if (board.shadedCount() < 2) return false;
+    const { slots, grid, flood } = board;
+    const { order, farSide } = board.shadingWays();
+    const isBottleneck = slots.map((mask, cell) => mask === EITHER && order[cell] > 0 && farSide[cell] >= 0);
+    return range(grid.size).some((start) => {
+      if (!isBottleneck[start] || flood.clear().add(start).spread(isBottleneck, 1) < 2) return false;
+      const cells = flood.list();
+      for (const cell of cells) {
+        isBottleneck[cell] = 0;
+        board.conclude(cell, YES);
+      }
+      return board.step(cells);
+    });
+  },
+  explain(board, site, cells) {
+    const { farSide } = board.shadingWays();
+    const each = cells.map((cell) => bottleneck.explain(board, site, cell, farSide[cell]));
+    return { key: 'narrows', premises: unique(each.flatMap(({ premises }) => premises)), isQuiet: true };
+  },
 };
 
 /** The first cell that holds `mask` and that the first shaded cell cannot reach, or -1. */

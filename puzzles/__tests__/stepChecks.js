@@ -37,7 +37,7 @@ function boardOfEvidence(type, puzzle, step) {
   return board.start(board.clues.map(keep)).assume(step.premises);
 }
 
-function sufficiencyFaults(type, puzzle, step, stagesName = 'stages') {
+function sufficiencyFaults(type, puzzle, step, stagesName = 'allStages') {
   const board = boardOfEvidence(type, puzzle, step);
   const stages = board[stagesName].filter((stage) => stage.techniques.some(({ id }) => id === step.technique));
   const reaches = (offer) =>

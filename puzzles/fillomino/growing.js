@@ -1,3 +1,5 @@
+import { allAtOnce } from '../../engine/allAtOnce.js';
+import { followCorridor, wallsOf } from '../../engine/connectivity/corridor.js';
 import { pointingOut } from '../common/arrangements.js';
 import { bitOf } from './numbers.js';
 import { barredRound, emptyAmong, evidenceFor, fits, isEliminated, measureRoom, noteGroup } from './room.js';
@@ -80,6 +82,29 @@ export const onlyExit = exitTechnique({ id: 'only-exit', tier: 1, scope: touched
 export const groupComplete = exitTechnique({ id: 'group-complete', tier: 2, scope: growingGroups }, avoidsFinished);
 export const mergeTooLarge = exitTechnique({ id: 'merge-too-large', tier: 2, scope: growingGroups }, fits);
 
+/** The shortcut for the only exit, cell after cell. */
+export const groupCorridor = {
+  ...onlyExit,
+  find(board, root) {
+    const { numbers, roots } = board;
+    const exit = board.isGrowingRoot(root) ? soleExit(board, root, isOpen) : -1;
+    if (exit < 0) return false;
+    const number = numbers[root];
+    const joins = (next) => numbers[next] === number && roots[next] !== root;
+    const corridor = followCorridor(board.room, exit, number - board.sizes[root], (next) => numbers[next] === 0, joins);
+    if (corridor.length > 1) for (const cell of corridor) board.concludeNumber(cell, number);
+    return board.step(corridor);
+  },
+  explain(board, root, corridor) {
+    const evidence = evidenceFor(board, () => {
+      noteGroup(board, root);
+      soleExit(board, root, isOpen);
+      board.seen.cells.push(...wallsOf(board.grid, corridor));
+    });
+    return { ...aboutGroup(board, root, evidence), key: 'corridor' };
+  },
+};
+
 function explainRoom(board, root, avoided) {
   const number = board.numbers[root];
   const evidence = evidenceFor(board, () => measureRoom(board, root, number, avoided, number + 1));
@@ -139,3 +164,5 @@ export const mustPass = {
   },
   explain: explainRoom,
 };
+
+export const mustPassEach = allAtOnce(mustPass, aboutGroup);

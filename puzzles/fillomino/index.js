@@ -4,7 +4,7 @@ import { numberInput } from '../common/inputs.js';
 import { FillominoBoard } from './board.js';
 import { flags } from './flags.js';
 import { generator } from './generator.js';
-import { exactRoom, groupComplete, mergeTooLarge, mustPass, onlyExit } from './growing.js';
+import { exactRoom, groupComplete, groupCorridor, mergeTooLarge, mustPass, mustPassEach, onlyExit } from './growing.js';
 import { look } from './look.js';
 import { knockOn, shapesAgree, wouldChoke, wouldStrand } from './lookahead.js';
 import { enclosedCell, enclosedPair, hiddenGroup, onlyNumber, onlyReach } from './pockets.js';
@@ -32,6 +32,7 @@ export const fillomino = {
     wouldStrand,
     knockOn,
   ],
+  shortcuts: [groupCorridor, mustPassEach],
   generator,
   look,
   schema: ({ z, rows, clue, width, height }) => z.object({ cells: rows(clue(1, width * height), width, height) }),

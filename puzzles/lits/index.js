@@ -1,5 +1,5 @@
 import { noBlock } from '../../engine/connectivity/blocks.js';
-import { bottleneck, onlyExit } from '../../engine/connectivity/connectedShade.js';
+import { bottleneck, narrows, onlyExit, shadedCorridor } from '../../engine/connectivity/connectedShade.js';
 import { unique } from '../../engine/lists.js';
 import { framingArea } from '../common/arrangements.js';
 import { writeClueRows, writeSlotRows } from '../common/format.js';
@@ -17,6 +17,7 @@ import {
   makesBlock,
   outOfReach,
   overlap,
+  overlapAndRest,
   regionChain,
   regionComplete,
   squeeze,
@@ -49,6 +50,11 @@ export const lits = {
     twoRegionsWithMany,
     squeeze,
     regionChain,
+  ].map(tintingAreaAlone),
+  shortcuts: [
+    overlapAndRest,
+    { ...shadedCorridor, id: 'only-exit', tier: 1 },
+    { ...narrows, id: 'bottleneck', tier: 3, simple: true },
   ].map(tintingAreaAlone),
   generator,
   look,

@@ -87,6 +87,26 @@ export const outOfReach = {
   }),
 };
 
+/** The shortcut for an overlap and the cells that it puts out of reach. */
+export const overlapAndRest = {
+  ...overlap,
+  find(board, region) {
+    const count = board.fitting[region];
+    if (board.openIn[region] === 0 || count === 0 || count > MOST_CASES) return false;
+    const covering = board.sieve.tally(region, 0);
+    const open = board.cellsIn(region).filter((cell) => board.slots[cell] === EITHER);
+    if (![count, 0].every((times) => open.some((cell) => covering[cell] === times))) return false;
+    concludeCovered(board, region, covering, count, YES);
+    concludeCovered(board, region, covering, 0, NO);
+    return board.step();
+  },
+  explain: (board, region) => ({
+    ...explainFitting(board, region),
+    key: 'both',
+    values: { count: board.fitting[region] },
+  }),
+};
+
 function piecesThrough(board, region, cell) {
   const first = board.firstPiece[region];
   let count = 0;

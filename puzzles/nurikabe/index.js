@@ -1,5 +1,5 @@
 import { noBlock } from '../../engine/connectivity/blocks.js';
-import { bottleneck, onlyExit, walledOff } from '../../engine/connectivity/connectedShade.js';
+import { bottleneck, narrows, onlyExit, shadedCorridor, walledOff } from '../../engine/connectivity/connectedShade.js';
 import { framingArea } from '../common/arrangements.js';
 import { readClueRows, writeClueRows, writeSlotRows } from '../common/format.js';
 import { shadeInput } from '../common/inputs.js';
@@ -11,15 +11,17 @@ import { generator } from './generator.js';
 import {
   betweenIslands,
   islandComplete,
+  islandCorridor,
   islandExit,
   lastCellCorner,
+  strayCorridor,
   strayExit,
   surrounded,
   tooBig,
 } from './islands.js';
 import { look } from './look.js';
 import { oneOwner, poolBreaker, spokenFor, twoTargets } from './reaching.js';
-import { exactRoom, needsRoom, outOfReach } from './room.js';
+import { exactRoom, needsRoom, needsRoomInEach, outOfReach } from './room.js';
 import { rules } from './rules.js';
 
 export const nurikabe = {
@@ -50,6 +52,13 @@ export const nurikabe = {
     twoTargets,
     shapesAgreeButForOneHarm,
     harmlessShapesAgree,
+  ].map(tintingAreaAlone),
+  shortcuts: [
+    islandCorridor,
+    strayCorridor,
+    { ...shadedCorridor, id: 'sea-exit', tier: 1 },
+    { ...narrows, id: 'sea-bottleneck', tier: 3, simple: true },
+    needsRoomInEach,
   ].map(tintingAreaAlone),
   generator,
   look,

@@ -1,4 +1,5 @@
 import { EITHER } from '../../engine/board.js';
+import { followCorridor, wallsOf } from '../../engine/connectivity/corridor.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { BARRED, LAND, SEA } from './terrain.js';
 
@@ -92,6 +93,47 @@ export const strayExit = {
   sweeping: true,
   find: (board, group) => board.isStray(group) && takeOnlyExit(board, group),
   explain: (board, group) => ({ premises: withRim(board, group), home: homeOf(board, group) }),
+};
+
+function corridorFrom(board, group, longest) {
+  const { slots, groupOf } = board;
+  const { cells, count } = board.exitsOf(group);
+  if (count !== 1) return [];
+  const joins = (next) => slots[next] === LAND && groupOf[next] !== group;
+  return followCorridor(board.way, cells[0], longest, (next) => slots[next] === EITHER, joins);
+}
+
+/** The shortcut for stray land's only exit, cell after cell. */
+export const strayCorridor = {
+  ...strayExit,
+  find(board, group) {
+    const corridor = board.isStray(group) ? corridorFrom(board, group, Infinity) : [];
+    if (corridor.length > 1) for (const cell of corridor) board.conclude(cell, LAND);
+    return board.step(corridor);
+  },
+  explain: (board, group, corridor) => ({
+    key: 'corridor',
+    premises: [...withRim(board, group), ...wallsOf(board.grid, corridor)],
+  }),
+};
+
+/** The same for an island. If that finishes it, the sea surrounds it too. */
+export const islandCorridor = {
+  ...islandExit,
+  find(board, island) {
+    const corridor = board.isGrowing(island) ? corridorFrom(board, island, board.needs(island)) : [];
+    const isFinished = corridor.length === board.needs(island);
+    const shore = isFinished ? rimOf(board.grid, corridor).filter((cell) => board.slots[cell] === EITHER) : [];
+    if (corridor.length + shore.length < 2) return false;
+    for (const cell of corridor) board.conclude(cell, LAND);
+    for (const cell of shore) board.conclude(cell, SEA);
+    return board.step(corridor, shore.length > 0);
+  },
+  explain: (board, island, corridor, hasShore) => ({
+    key: hasShore ? 'finishes' : 'corridor',
+    values: { clue: board.clues[island], needs: board.needs(island) },
+    premises: [...withRim(board, island), ...wallsOf(board.grid, corridor)],
+  }),
 };
 
 /** The size of the group that a cell would make if it were land. */

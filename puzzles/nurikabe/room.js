@@ -1,3 +1,4 @@
+import { allAtOnce } from '../../engine/allAtOnce.js';
 import { EITHER } from '../../engine/board.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { unique } from '../../engine/lists.js';
@@ -108,3 +109,7 @@ export const needsRoom = {
     };
   },
 };
+
+export const needsRoomInEach = allAtOnce(needsRoom, (board, site, { premises }) =>
+  aboutIsland(board, board.islands[site], premises),
+);

@@ -1,4 +1,4 @@
-import { blockRule } from '../../engine/connectivity/blocks.js';
+import { blockRule, couldFill } from '../../engine/connectivity/blocks.js';
 import { cutOffRule } from '../../engine/connectivity/connectedShade.js';
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { everyCell } from '../../engine/stage.js';
@@ -25,6 +25,11 @@ export function numbersInRoom(board, cell) {
   for (let i = 0; i < flood.count; i++) if (board.hasNumber(flood.cells[i])) numbers++;
   return numbers;
 }
+
+const explainUnreached = (board, target) => ({
+  premises: explainTarget(board, target, []),
+  area: cellsOfTarget(board, target).map(board.grid.placeOf),
+});
 
 export const rules = [
   blockRule,
@@ -74,9 +79,17 @@ export const rules = [
     hidden: true,
     scope: everyCell,
     find: (board, group) => board.isStray(group) && board.reachMap.update().count[group] === 0 && board.fail(),
-    explain: (board, group) => ({
-      premises: explainTarget(board, group, []),
-      area: cellsOfTarget(board, group).map(board.grid.placeOf),
-    }),
+    explain: explainUnreached,
+  },
+  {
+    id: 'pool-out-of-reach',
+    hidden: true,
+    lastResort: true,
+    scope: everyCell,
+    find: (board, block) =>
+      couldFill(board, block) &&
+      cellsOfTarget(board, block).every((cell) => board.reachMap.update().count[cell] === 0) &&
+      board.fail(),
+    explain: explainUnreached,
   },
 ];

@@ -30,6 +30,7 @@ describeType(nurikabe, oracle, {
     'cut-off': { ...puzzleOf(3, 1, { 1: 1 }), marks: [S, 0, S] },
     'no-number': { ...puzzleOf(3, 1, { 0: 1 }), marks: [0, S, L] },
     'no-room': { ...puzzleOf(4, 1, { 0: 3, 3: 1 }), marks: [0, 0, 0, 0] },
+    'pool-out-of-reach': { ...puzzleOf(4, 2, { 0: 2 }), marks: [0, 0, 0, 0, 0, 0, 0, S] },
     unreachable: { ...puzzleOf(4, 1, { 0: 2 }), marks: [0, 0, 0, L] },
   },
 });
