@@ -2,7 +2,8 @@ import { Flood } from '../../engine/connectivity/flood.js';
 
 /** Lays out the walls: the same after a half turn, with the white cells connected and every run two cells or longer. */
 
-const MOST_WALLED_AT_ONCE = 6;
+// A wall that drags others with it makes black masses, so those are tried last.
+const MOST_WALLED_AT_ONCE = [2, 6];
 
 function runLength(white, cell, stride) {
   let length = 1;
@@ -48,11 +49,11 @@ export function layWalls(grid, random, { longestRun, whitePercent }) {
   let count = (width - 1) * (grid.height - 1);
   const wanted = Math.floor((count * whitePercent) / 100);
 
-  function tryWall(cell) {
+  function tryWall(cell, mostWalled) {
     const walled = wallUp(white, width, cell);
     const left = count - walled.length;
     const isSound =
-      walled.length <= MOST_WALLED_AT_ONCE &&
+      walled.length <= mostWalled &&
       left > 0 &&
       walled.every((wall) => leavesLinesUsed(white, grid, wall)) &&
       flood.clear().add(white.indexOf(1)).spread(white, 1) === left;
@@ -61,8 +62,10 @@ export function layWalls(grid, random, { longestRun, whitePercent }) {
   }
 
   const cells = random.order(size);
-  for (const cell of cells) if (isTooLong(cell)) tryWall(cell);
-  for (const cell of cells) if (white[cell] === 1 && (count > wanted || isTooLong(cell))) tryWall(cell);
+  for (const most of MOST_WALLED_AT_ONCE) for (const cell of cells) if (isTooLong(cell)) tryWall(cell, most);
+  for (const most of MOST_WALLED_AT_ONCE) {
+    for (const cell of cells) if (white[cell] === 1 && (count > wanted || isTooLong(cell))) tryWall(cell, most);
+  }
   const isTooSparse = count * 100 < (width - 1) * (grid.height - 1) * (whitePercent - 16);
   return isTooSparse || cells.some(isTooLong) ? null : white;
 }

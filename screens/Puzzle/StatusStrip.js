@@ -18,6 +18,7 @@ import { digitSentence, mistakeSentence, tipSentence } from './commentary.js';
 
 const MESSAGE_LINES = 3;
 const MOST_TEXT_SCALE = 1.4;
+const LARGE_BOARD_CELLS = 14 * 14;
 
 function Clock({ session, onSetTimer }) {
   const { t } = useTranslation('puzzle');
@@ -60,6 +61,10 @@ function statusKey({ result, paused, reading, tip, hand, keyed, view }) {
   if (tip && !reading) return 'tip';
   return keyed ? 'keys' : view.type.input.style;
 }
+
+/** Until its first move, a large board says how to zoom. */
+const suggestsZoom = ({ game: { puzzle, undoStack }, keyed }) =>
+  !keyed && undoStack.length === 0 && puzzle.width * puzzle.height >= LARGE_BOARD_CELLS;
 
 /** What a tool, a held digit, a selection or a try has the board do, if any. */
 function toolSentence(t, { hand, view, reading }) {
@@ -132,6 +137,7 @@ function Message({ session, commands, notice }) {
   const key = useStore(session, statusKey);
   const mistakes = useStore(session, flagsToName);
   const ofTool = useStore(session, (state) => toolSentence(t, state));
+  const isLarge = useStore(session, suggestsZoom);
   if (key === 'tip' && !mistakes) return <Tip session={session} commands={commands} />;
   const isReminder = key === 'keys' || key === session.getState().view.type.input.style;
   if (ofTool && isReminder && !mistakes)
@@ -141,10 +147,11 @@ function Message({ session, commands, notice }) {
       </Line>
     );
   if (notice && isReminder && !mistakes) return <NoticeLine notice={notice} />;
+  const sentence = t(isReminder && isLarge ? 'controls.zoom' : `status.${key}`);
   const tone = mistakes?.[0].isCalm ? 'text' : 'error';
   return (
     <Line weight={mistakes ? 'medium' : 'regular'} tone={mistakes ? tone : 'muted'} style={styles.message}>
-      {mistakes ? mistakeSentence(t, session.getState(), mistakes) : t(`status.${key}`)}
+      {mistakes ? mistakeSentence(t, session.getState(), mistakes) : sentence}
     </Line>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { DifficultyPicker } from '../../components/DifficultyPicker.js';
 import { Footer } from '../../components/Screen.js';
 import { SegmentedButtons } from '../../components/SegmentedButtons.js';
@@ -62,16 +63,18 @@ export function FreePlayActions({ choice, onChange, wide }) {
   const main = { kind: 'primary', accent: typeById(type).look.accent, icon: 'play' };
   return (
     <Footer wide={wide}>
-      <DifficultyPicker
-        value={difficulty}
-        started={open.map((game) => game.difficulty)}
-        onChange={(picked) => onChange({ ...choice, difficulty: picked })}
-      />
-      <SizePicker
-        choice={choice}
-        started={open.filter((game) => game.difficulty === difficulty).map((game) => game.size)}
-        onChange={(size) => onChange({ ...choice, size })}
-      />
+      <ButtonRow>
+        <DifficultyPicker
+          value={difficulty}
+          started={open.map((game) => game.difficulty)}
+          onChange={(picked) => onChange({ ...choice, difficulty: picked })}
+        />
+        <SizePicker
+          choice={choice}
+          started={open.filter((game) => game.difficulty === difficulty).map((game) => game.size)}
+          onChange={(size) => onChange({ ...choice, size })}
+        />
+      </ButtonRow>
       {openId && <NewPuzzleButton openId={openId} onNew={() => play({ fresh: true })} />}
       <Button
         {...main}
