@@ -37,20 +37,16 @@ export function missingSteps(job) {
   return Math.max(0, missingPoints, needsSubstance(job) ? LEAST_EXPERT_STEPS - board.expertSteps : 0);
 }
 
-function isSubstantial(board) {
-  const step = explainPending(board);
-  const { walk, premises, clues } = step;
-  if (board.type.generator.isSubstantial) return board.type.generator.isSubstantial(step);
-  if (!walk) return premises.length + clues.length >= SUBSTANTIAL_EVIDENCE;
-  return walk.length >= (board.type.generator.substantialStops ?? SUBSTANTIAL_STOPS);
-}
+const hasLongProof = ({ walk, premises, clues }) =>
+  walk ? walk.length >= SUBSTANTIAL_STOPS : premises.length + clues.length >= SUBSTANTIAL_EVIDENCE;
 
 /** Solves on as far as the first substantial step of Expert or above, and tells whether there is one. */
 function reachesSubstance(board) {
+  const { isSubstantial = hasLongProof } = board.type.generator;
   while (board.open > 0 && board.clash < 0) {
     const tier = findNamedStep(board, TOP_TIER);
     if (tier === 0) return false;
-    const isFound = tier >= EXPERT_TIER && isSubstantial(board);
+    const isFound = tier >= EXPERT_TIER && isSubstantial(explainPending(board));
     takeStep(board, tier);
     if (isFound) return true;
   }

@@ -54,7 +54,7 @@ export const generator = {
     standard: squares(10, 10, 10, 10, 10),
     large: squares(14, 14, 14, 14, 14),
   },
-  substantialStops: 4,
+  isSubstantial: ({ walk }) => walk.length >= 4,
   dailySizes: squares(6, 7, 8, 9, 10),
   ladderSizes: [
     [[4, 3], [5, 4], ...squares(5, 6, 7)],
