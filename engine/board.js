@@ -148,15 +148,18 @@ export class Board {
   /** Takes facts as they are, even if they break rules. All are written before any running count hears of them. */
   assume(facts) {
     const changes = [];
-    for (const [slot, mask] of facts) {
+    // By index, since Hermes destructures an array through an iterator.
+    for (let i = 0; i < facts.length; i++) {
+      const slot = facts[i][0];
+      const mask = facts[i][1];
       if (this.isDecided(slot)) continue;
       const before = this.slots[slot];
       const after = before & mask || mask;
       if (after === before) continue;
       this.slots[slot] = after;
-      changes.push([slot, before, after]);
+      changes.push(slot, before, after);
     }
-    for (const [slot, before, after] of changes) this.noteChange(slot, before, after);
+    for (let i = 0; i < changes.length; i += 3) this.noteChange(changes[i], changes[i + 1], changes[i + 2]);
     return this;
   }
 
@@ -217,6 +220,11 @@ export class Board {
   }
 
   // A type overrides what follows. The defaults suit one two-valued slot and one clue a cell.
+
+  /** Begins the puzzle of a `model` that knows only its clues. The two may share tables, so neither is started again. */
+  startLike(model) {
+    return this.start(model.clues);
+  }
 
   /** Resets the running counts and narrows the slots that the clues fix outright. */
   setUp() {}

@@ -13,11 +13,22 @@ import { pencilFlagsOf } from './flags/pencils.js';
  * @property {boolean[]} locked The spots that the player cannot mark.
  */
 
+// What a puzzle's clues alone decide is worked out once, and not for every move.
+const blankBoards = new WeakMap();
+
+function blankOf(type, puzzle) {
+  if (!blankBoards.has(puzzle)) {
+    const model = boardOf(type, puzzle);
+    blankBoards.set(puzzle, { model, locked: times(type.input.spotCount(puzzle), (spot) => model.isLocked(spot)) });
+  }
+  return blankBoards.get(puzzle);
+}
+
 /** @returns {View} */
 export function viewOf(puzzle, cells) {
   const type = typeById(puzzle.type);
-  const board = boardOf(type, puzzle);
-  const locked = times(cells.marks.length, (spot) => board.isLocked(spot));
+  const { model, locked } = blankOf(type, puzzle);
+  const board = new type.Board(type, puzzle.width, puzzle.height).startLike(model);
   return { type, puzzle, ...cells, locked, board: board.loadMarks(cells.marks) };
 }
 

@@ -49,14 +49,15 @@ export function blameClosedLoop(board, broken, edge) {
 /** Whether a loose end is only a stub of one line, off a line that runs on. */
 const isStub = (board, end) => board.linesAt[board.across(board.edgesRound(end, YES)[0], end)] > 2;
 
-/** A loop looks finished once it is closed, stubs or not, and nearly so when the clues are met or only a gap of one line is left. */
+/** A loop looks finished once it is closed, stubs or not, and nearly so when the clues are met or only a tail or a gap of one line is left. */
 export function endingOfLoop(board, isMet) {
-  const ends = looseEndsOf(board).filter((end) => !isStub(board, end));
-  if (ends.length === 0) return board.lineCount() > 0 ? finished() : null;
+  const ends = looseEndsOf(board);
+  const openEnds = ends.filter((end) => !isStub(board, end));
+  if (openEnds.length === 0) return board.lineCount() > 0 ? finished() : null;
   const clues = cellsWhere(board, (cell) => board.clues[cell] !== NO_CLUE);
   const unmet = clues.filter((cell) => !isMet(cell)).length;
   if (board.lineCount() < SHORTEST_ANSWER || unmet > Math.max(CLUES_AT_A_GAP, clues.length * FEW_CLUES)) return null;
   const facesAnEnd = (end) => board.lattice.nodes.neighboursOf(end).some((other) => ends.includes(other));
-  const isNear = unmet === 0 || (ends.length <= MOST_ENDS && ends.every(facesAnEnd));
-  return isNear ? nearlyFinished(leftToDo('open', linesEndingAt(board, ends))) : null;
+  const isNear = unmet === 0 || openEnds.length === 1 || (ends.length <= MOST_ENDS && openEnds.every(facesAnEnd));
+  return isNear ? nearlyFinished(leftToDo('open', linesEndingAt(board, openEnds))) : null;
 }

@@ -6,6 +6,12 @@ export const NOBODY = -1;
 // Nobody tries out the rectangles of a large number that still has many.
 const MOST_CELLS_TRIED = 100;
 
+// What `setUp` works out and no mark changes.
+const FIXED_BY_CLUES = [
+  ...['numbers', 'numberCount', 'indexOfNumber', 'numbersBefore', 'clash'],
+  ...['left', 'top', 'right', 'bottom', 'numberOf', 'firstLink', 'nextLink', 'linked', 'linkCount'],
+];
+
 export const cellsIn = ({ cellAt }, { x, y, w, h }) => times(w * h, (i) => cellAt(x + (i % w), y + Math.floor(i / w)));
 
 /**
@@ -75,6 +81,14 @@ export class ShikakuBoard extends Board {
     else for (let i = 0; i < this.numberCount; i++) count = this.listRectangles(numbers[i], count);
     this.openSlots(count + clues.length, count);
     this.slots.fill(ANY_CODE, count);
+  }
+
+  startLike(model) {
+    for (const name of FIXED_BY_CLUES) this[name] = model[name];
+    this.openSlots(model.slotCount, model.answerCount);
+    this.slots.fill(ANY_CODE, model.answerCount);
+    for (const name of ['clues', 'choicesLeft', 'owner', 'drawn']) this[name].set(model[name]);
+    return this;
   }
 
   /** How many numbers lie in a block. */

@@ -3,6 +3,7 @@ import { Random } from '../../../engine/random.js';
 import { partFilledGame } from '../../../puzzles/__tests__/hintChecks.js';
 import { sentenceFaults, strictT } from '../../../puzzles/__tests__/stepChecks.js';
 import { isSamePlace } from '../../../puzzles/common/places.js';
+import { boardOf } from '../../../puzzles/common/puzzle.js';
 import { TYPES } from '../../../puzzles/index.js';
 import { ladderPuzzle } from '../../bundled.js';
 import { brokenRuleSentence } from '../../hints/words.js';
@@ -41,6 +42,13 @@ describe.each(TYPES)('$id', (type) => {
       expect(verdict.mistakes().length > 0 || unfinished !== null).toBe(true);
       if (type.flags.ending(verdict.view)) expect(unfinished).not.toBeNull();
       expectSound([...verdict.mistakes(), ...(unfinished ? [unfinished.reason] : [])]);
+    }));
+
+  test("a position's board is the one that its clues and marks give afresh, whatever was judged before", () =>
+    check((puzzle, random) => {
+      const stateOf = ({ tracked, open, clash, answerCount }) => ({ tracked, open, clash, answerCount });
+      for (const marks of [nearMiss(puzzle, random), solvedMarks(puzzle)])
+        expect(stateOf(verdictOn(puzzle, marks).view.board)).toEqual(stateOf(boardOf(type, puzzle).loadMarks(marks)));
     }));
 
   test('right marks are never flagged, and never look finished before they win', () =>
