@@ -23,6 +23,8 @@ const RETRIES = 4;
 /** Givens come in pairs that a half turn swaps. */
 const twinOf = (board, cell) => board.answerCount - 1 - cell;
 
+const candidatesOfPair = (board, cell) => bitCount(board.slots[cell]) + bitCount(board.slots[twinOf(board, cell)]);
+
 function give(board, digits, cell) {
   board.addClue(cell, digits[cell]);
   board.addClue(twinOf(board, cell), digits[twinOf(board, cell)]);
@@ -41,7 +43,7 @@ function giveFirstPairs({ board, random }, digits, swaps, clues) {
     pairs++;
   }
   solve(board.start(clues), 1);
-  const narrowness = (cell) => -bitCount(board.slots[cell]) - bitCount(board.slots[twinOf(board, cell)]);
+  const narrowness = (cell) => -candidatesOfPair(board, cell);
   const cells = random.order((board.answerCount + 1) >> 1);
   for (; pairs < FIRST_PAIRS[board.width]; pairs++) give(board, digits, cheapest(cells, narrowness));
   return staysOpen(board, 1);
@@ -70,7 +72,11 @@ function* giveUntilSolved(job, digits, level, budget) {
     board.save(level);
     if (solve(board, tier)) return isHardEnough(job, board.clues);
   }
-  for (const cell of unique((rivalled ?? openCells()).map((each) => Math.min(each, twinOf(board, each))))) {
+  const cells = unique((rivalled ?? openCells()).map((each) => Math.min(each, twinOf(board, each))));
+  // A pair with many candidates rules out most rivals.
+  const rank = (cell) => cells.indexOf(cell) - cells.length * candidatesOfPair(board, cell);
+  const ordered = rivalled ? [...cells].sort((a, b) => rank(a) - rank(b)) : cells;
+  for (const cell of ordered) {
     board.restore(level);
     if (!give(board, digits, cell) || !staysOpen(board, Math.min(tier - 1, 2))) continue;
     if (yield* giveUntilSolved(job, digits, level + 1, budget)) return true;
