@@ -3,21 +3,18 @@ import { ScrollView, View } from 'react-native';
 import { createStyles, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 
-// Less than this below the fold is only padding.
-const WORTH_SCROLLING = 24;
-
-/** A ScrollView that shows a chevron at its foot while more lies below, since a phone shows no scroll bar at rest. */
-export function ScrollingColumn(props) {
+/** A ScrollView that shows a chevron at its foot while more lies below, since a phone shows no scroll bar at rest. Its last `padding` points do not count. */
+export function ScrollingColumn({ as: Scroller = ScrollView, padding = 24, ...props }) {
   const { colors } = useTheme();
   const sizes = useRef({ window: Infinity, content: 0, scrolled: 0 });
   const [hasMore, setHasMore] = useState(false);
   function note(size) {
     const { window, content, scrolled } = Object.assign(sizes.current, size);
-    setHasMore(content - scrolled - window > WORTH_SCROLLING);
+    setHasMore(content - scrolled - window > padding);
   }
   return (
     <View style={styles.fill}>
-      <ScrollView
+      <Scroller
         onLayout={({ nativeEvent }) => note({ window: nativeEvent.layout.height })}
         onContentSizeChange={(width, content) => note({ content })}
         onScroll={({ nativeEvent }) => note({ scrolled: nativeEvent.contentOffset.y })}

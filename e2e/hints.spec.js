@@ -69,6 +69,14 @@ test('a chain is one hint of several pages, and Apply is one move', async ({ pag
   expect((await gameOn(page)).cells).toEqual(game.cells);
 });
 
+test('a walk can be passed over for the next page', async ({ page }) => {
+  const { game, hint } = positionWhere(playedByHints('sudoku'), ({ pages }) => pages.length > 1 && pages[0].walk);
+  await open(page, game);
+  await page.getByTestId('hint').tap();
+  await page.getByTestId('hint-skip').tap();
+  await expect(page.getByTestId('hint-text')).toHaveText(stepSentence(t, 'sudoku', hint.pages[1]));
+});
+
 test('the what-if behind a wrong mark is walked part by part, by keyboard', async ({ page }) => {
   const { game, hint } = positionWhere(withOneWrongDiagonal(), ({ pages }) => pages[0].walk?.length > 3);
   await open(page, game);

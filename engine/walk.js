@@ -8,7 +8,7 @@
  * @property {import('./grid.js').Place[]} [at] The places to outline. By default its facts, or the evidence of a clash.
  * @property {boolean} [partial] The case supposes more than its facts can say.
  * @property {import('./board.js').Fact[]} [known] Facts to draw faintly if they are not marked, with no tint or outline.
- * @property {(notes: number[]) => Stop[]} [forNotes] What to show in its place to a player with these notes.
+ * @property {(notes: number[]) => Stop[] | null} [forNotes] What to show in its place to a player with these notes, if anything else.
  */
 
 const stopOf = (kind) => (key, fields) => ({

@@ -11,6 +11,9 @@ const EVIDENCE = { layer: MARK, stroke: 'evidence', width: 0.03 };
 const TARGET_TINT = { layer: TINT, fill: 'hintTint' };
 const TARGET = { layer: MARK, stroke: 'hint', width: 0.06, dash: 0.13, square: true };
 
+const WRONG_TINT = { layer: TINT, fill: 'errorTint' };
+const WRONG = { ...TARGET, stroke: 'error' };
+
 const UNMARKED = { colour: 'evidence', opacity: 0.6, role: 'premise' };
 const CONCLUDED = { colour: 'hint', opacity: 0.85, role: 'conclusion' };
 const SUPPOSED = { colour: 'whatIf', opacity: 0.65, role: 'supposed' };
@@ -99,5 +102,6 @@ export function drawPage(sketch, view, page, part) {
     page.draw?.(sketch);
     drawFacts(sketch, view, page.conclusions, CONCLUDED);
   }
+  if (page.target) return drawOutlined(sketch, page.target, WRONG_TINT, WRONG);
   return drawTargets(sketch, targetsOf(view.board, page));
 }

@@ -64,6 +64,9 @@ export function walkAbsences(board, absences) {
         focus: [],
         at: lost.map(([cell]) => board.placeOfSlot(cell)),
         draw: drawingOf(board, { targets }),
+        // Notes that lack these digits say as much.
+        forNotes: (notes) =>
+          lost.every(([cell, digits]) => notes[cell] > 0 && (notes[cell] & digits) === 0) ? [] : null,
       }),
     );
     for (const [cell, digits] of lost) left.set(cell, left.get(cell) & ~digits);

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Button, IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Paragraph } from '../../components/Paragraph.js';
+import { ScrollingColumn } from '../../components/ScrollingColumn.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { NOTES } from '../../play/game.js';
@@ -68,6 +69,14 @@ function Buttons({ session, reading, applyLabel }) {
       )}
       {onward && <Action {...apply} />}
       <Action ref={main} kind="primary" {...(onward ?? apply)} />
+      {next?.page === page && hint.pages[page + 1] && (
+        <IconButton
+          testID="hint-skip"
+          icon="page-last"
+          label={t('hint.nextPage')}
+          onPress={() => session.turnTo({ page: page + 1 })}
+        />
+      )}
     </View>
   );
 }
@@ -80,6 +89,7 @@ export function HintPanel({ session, commands, applyLabel }) {
   if (!reading) return null;
   const { hint, page, part } = reading;
   const { name, position, text, where, isClash, others } = wordsOf(t, session.getState().view, reading);
+  const tone = hint.wrong && part === undefined ? 'error' : 'hint';
   return (
     <>
       <View style={styles.top}>
@@ -97,7 +107,9 @@ export function HintPanel({ session, commands, applyLabel }) {
           style={styles.close}
         />
       </View>
-      <ScrollView
+      <ScrollingColumn
+        as={ScrollView}
+        padding={14}
         key={`${page} ${part}`}
         tabIndex={0}
         persistentScrollbar
@@ -113,7 +125,7 @@ export function HintPanel({ session, commands, applyLabel }) {
         {others && <Text variant="label">{others}</Text>}
         <View style={styles.place}>
           {where && !isClash && (
-            <View style={[styles.sample, { borderColor: board.hint, backgroundColor: board.hintTint }]} />
+            <View style={[styles.sample, { borderColor: board[tone], backgroundColor: board[`${tone}Tint`] }]} />
           )}
           <Text testID="hint-place" variant="tag" weight="regular" tone="muted" style={styles.fill}>
             {where}
@@ -127,7 +139,7 @@ export function HintPanel({ session, commands, applyLabel }) {
             <Icon name="chevron-right" size={16} tone="primary" />
           </Touchable>
         )}
-      </ScrollView>
+      </ScrollingColumn>
       <Buttons {...{ session, reading, applyLabel }} />
     </>
   );
@@ -148,7 +160,14 @@ const styles = createStyles({
   close: { borderWidth: 0, marginRight: -10 },
   words: { gap: 6 },
   place: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  groundwork: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
+  // A thumb's room, without taking it from the paragraph.
+  groundwork: {
+    minHeight: TOUCH_SIZE,
+    marginVertical: -13,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+  },
   sample: { width: 16, height: 16, borderWidth: 2, borderRadius: 4, borderStyle: 'dashed' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 2 },
   mirrored: { flexDirection: 'row-reverse' },

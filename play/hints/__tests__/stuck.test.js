@@ -82,6 +82,13 @@ test("a page is shown over what the hint's earlier pages have struck", () => {
   expect(viewUnder(visit.view(), { hint, page: 0 })).toBe(visit.view());
 });
 
+test('a Kakuro walk does not prove again what the notes lack', () => {
+  const keysOf = (game) => findHint(game).pages.flatMap(({ walk = [] }) => walk.map(({ key }) => key));
+  const noted = [184, 220, 269, 285].map((level) => atHardestStep('kakuro', level));
+  expect(noted.flatMap(keysOf).length).toBeGreaterThan(0);
+  expect(noted.flatMap(keysOf).filter((key) => key.startsWith('run.'))).toEqual([]);
+});
+
 describe('in Sudoku 121', () => {
   const puzzle = ladderPuzzle('sudoku', 121);
   const solution = puzzle.solution.cells.flat();
