@@ -148,3 +148,36 @@ test.describe('a puzzle that both devices have played', () => {
     await expect.poll(async () => (await gameOn(phone)).cells).toEqual(boards[0]);
   });
 });
+
+test('moves that another device replaces stay one Undo away, and both devices say so', async ({
+  page: phone,
+  server,
+}) => {
+  const tablet = await server.newDevice();
+  await seed(phone, TUTORIALS_SEEN);
+  await linkDevices(phone, tablet);
+  const sent = (page) => page.waitForResponse((response) => response.url().endsWith('/sync/games') && response.ok());
+  for (const page of [tablet, phone]) {
+    await launch(page);
+    await Promise.all([sent(page), openLevel(page, 'slant')]);
+  }
+  const game = await gameOn(phone);
+  const moves = movesToSolve(game);
+  await playByTouch(phone, game, moves.slice(0, 3));
+  const { cells } = await gameOn(phone);
+  await syncNow(phone);
+
+  await playByTouch(tablet, game, moves.slice(3, 4));
+  await expect(tablet.getByTestId('toast')).toContainText('Undo shows the other', { timeout: 10000 });
+  const [toast, undo] = await Promise.all(['toast', 'undo'].map((id) => tablet.getByTestId(id).boundingBox()));
+  expect(toast.y + toast.height).toBeLessThan(undo.y);
+  await playByTouch(tablet, game, moves.slice(4, 6));
+  await syncNow(tablet);
+
+  await syncNow(phone);
+  await launch(phone);
+  await openLevel(phone, 'slant');
+  await expect(phone.getByTestId('toast')).toContainText('Undo shows the other');
+  await phone.getByTestId('undo').click();
+  await expect.poll(async () => (await gameOn(phone)).cells).toEqual(cells);
+});
