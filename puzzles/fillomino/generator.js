@@ -8,7 +8,7 @@ const SIZES = [
   [1, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 7, 8],
   [1, 2, 2, 3, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 7, 7, 8, 9],
   [1, 2, 2, 3, 3, 3, 4, 4, 4, 4, 5, 5, 5, 6, 6, 7, 8],
-  [2, 3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 6, 7, 7],
+  [2, 3, 3, 4, 4, 4, 4, 5, 5, 5, 5, 6, 6, 7],
 ];
 const LARGEST_ORDINARY = 9;
 // From this side up, a board has about one group above 9 for each so many cells.

@@ -6,7 +6,7 @@ import { flags } from './flags.js';
 import { generator } from './generator.js';
 import { exactRoom, groupComplete, groupCorridor, mergeTooLarge, mustPass, mustPassEach, onlyExit } from './growing.js';
 import { look } from './look.js';
-import { knockOn, shapesAgree, wouldChoke, wouldStrand } from './lookahead.js';
+import { knockOn, manyKnockOn, manyWouldChoke, shapesAgree, wouldChoke, wouldStrand } from './lookahead.js';
 import { enclosedCell, enclosedPair, hiddenGroup, onlyNumber, onlyReach } from './pockets.js';
 import { rules } from './rules.js';
 
@@ -31,6 +31,8 @@ export const fillomino = {
     wouldChoke,
     wouldStrand,
     knockOn,
+    manyWouldChoke,
+    manyKnockOn,
   ],
   shortcuts: [groupCorridor, mustPassEach],
   generator,

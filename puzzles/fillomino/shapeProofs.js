@@ -1,11 +1,11 @@
 import { rimOf } from '../../engine/connectivity/flood.js';
 import { range, unique } from '../../engine/lists.js';
-import { MOST_CASES } from '../../engine/shapes/list.js';
 import { casesFor, shortestCase, walkOfShapes } from '../../engine/shapes/proof.js';
 import { supposing, trialBoardOf } from '../../engine/shapes/trialBoard.js';
 import { framingShape, pointingOut } from '../common/arrangements.js';
 import { numbersTriedAt, tooLittleRoom } from './numberProofs.js';
 import { emptyAmong, hasRoom, isDeadCell } from './room.js';
+import { MOST_LISTED } from './shapes.js';
 
 /** The walks through a group's shapes. They are found on a trial board, where each shape is written in full. */
 
@@ -103,7 +103,7 @@ const walkOfWays = (key, takeTarget, caseOf) => (board, member, target, premises
   const { grid, numbers, roots, sizes } = trial;
   const root = roots[member];
   const number = numbers[root];
-  const ways = (waysToFinish(trial, root, MOST_CASES) ?? []).filter((cells) => cells.includes(target) === takeTarget);
+  const ways = (waysToFinish(trial, root, MOST_LISTED) ?? []).filter((cells) => cells.includes(target) === takeTarget);
   const cases = casesFor(ways, (cells) => caseOf(trial, number, cells, target));
   if (!cases?.length) return [];
   const values = { number, size: sizes[root], count: cases.length };

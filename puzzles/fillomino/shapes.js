@@ -1,8 +1,10 @@
 import { Flood } from '../../engine/connectivity/flood.js';
-import { MOST_CASES, SEEN, ShapeList } from '../../engine/shapes/list.js';
+import { SEEN, ShapeList } from '../../engine/shapes/list.js';
 import { bitOf } from './numbers.js';
 import { isEliminated, noteGroupsBeside } from './room.js';
 
+/** A proof goes through only the shapes that leave out its cell, so a group may have more than a proof has cases. */
+export const MOST_LISTED = 20;
 const MOST_MISSING = 6;
 const ANY_TRIES = 1e9;
 
@@ -10,7 +12,7 @@ const ANY_TRIES = 1e9;
 export class Shapes extends ShapeList {
   constructor(board) {
     const { grid, numbers, roots, sizes, nextMember } = board;
-    super(grid, { kinds: numbers, groupOf: roots, sizeOf: sizes, nextInGroup: nextMember }, MOST_CASES, MOST_MISSING);
+    super(grid, { kinds: numbers, groupOf: roots, sizeOf: sizes, nextInGroup: nextMember }, MOST_LISTED, MOST_MISSING);
     this.board = board;
     this.bit = 0;
     // The neighbours of a shape that have been checked for harm.

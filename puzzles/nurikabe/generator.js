@@ -11,10 +11,13 @@ import { LAND, SEA } from './terrain.js';
 
 const LONGEST_ISLAND = [8, 8, 9, 10, 11];
 // Of a hundred cells, at least this many are the fourth or a later one of their island.
-const LONG_PERCENT = [10, 12, 12, 12, 12];
+const LONG_PERCENT = 10;
+// How much smallness a board may have, which is about one 2.
+const SMALL_ALLOWANCE = 4;
 // By tier: how much of the board should still be open when each easier tier gets stuck, in percent.
 const OPEN_PERCENT = [[], [45], [55, 40], [55, 40, 24], [55, 45, 35, 24]];
-// A cell that is decided too early costs 1.
+// A cell that is decided too early costs 1. A chart that is hard enough may keep this much of that cost, for each cell.
+const TOLERANCE = 0.2;
 const FLAW_COST = 3;
 const MISSING_STEP_COST = 4;
 // Changes without gain before an attempt ends, for each cell.
@@ -101,8 +104,8 @@ class Chart {
   flaws() {
     const { clues } = this;
     const cellCount = this.grid.size;
-    let small = -2;
-    let short = Math.floor((cellCount * LONG_PERCENT[this.tier - 1]) / 100);
+    let small = -SMALL_ALLOWANCE;
+    let short = Math.floor((cellCount * LONG_PERCENT) / 100);
     for (let cell = 0; cell < cellCount; cell++) {
       const size = clues[cell];
       if (size !== NO_CLUE) small += smallnessOf(size);
@@ -137,8 +140,10 @@ class Chart {
     return joinsSea;
   }
 
+  /** Now and then several at once, since a solve costs far more than a change. */
   change() {
     const { random } = this;
+    if (random.chance(40) && !this.change()) return false;
     const cell = random.below(this.grid.size);
     this.changed = cell;
     if (this.cells[cell] === SEA || this.clues[cell] !== NO_CLUE || random.chance(60)) return this.flip(cell);
@@ -161,7 +166,8 @@ class Chart {
   measure(most) {
     const { board, tier, grid } = this;
     if (this.hasShift()) return Infinity;
-    let cost = this.flaws();
+    const flaws = this.flaws();
+    let cost = flaws;
     board.start(this.clues);
     for (let easier = 1; easier < tier; easier++) {
       solve(board, easier);
@@ -169,7 +175,8 @@ class Chart {
       if (cost > most) return cost;
     }
     if (!solve(board, tier)) return Infinity;
-    return cost + MISSING_STEP_COST * (cost === 0 ? shortfall(this.job) : missingSteps(this.job) + 1);
+    if (flaws === 0 && cost <= TOLERANCE * grid.size && shortfall(this.job) === 0) return 0;
+    return cost + MISSING_STEP_COST * (missingSteps(this.job) + 1);
   }
 }
 
