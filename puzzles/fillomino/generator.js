@@ -15,9 +15,6 @@ const LARGEST_ORDINARY = 9;
 const SIDE_FOR_LONG = 7;
 const CELLS_A_LONG_GROUP = 60;
 const LONGEST = 16;
-// How often a group grows from its newest cell, in percent.
-const COMPACT = 50;
-const WINDING = 90;
 const SMALLEST_PATCH = 8;
 const HARDEST_SHARED_TIER = 3;
 
@@ -31,13 +28,19 @@ function touches(beside, numbers, cells, count, number) {
   return false;
 }
 
-/** Grows a blob of up to `size` empty cells in `flood`. Every start of its list is connected too. */
-function growBlob(flood, numbers, first, size, random, fromTip) {
+function sidesIn(flood, cell) {
+  let count = 0;
+  for (let side = cell * 4; side < cell * 4 + 4; side++) if (flood.has(flood.beside[side])) count++;
+  return count;
+}
+
+/** Grows a blob of up to `size` empty cells in `flood`, or a thin, winding one. Every start of its list is connected too. */
+function growBlob(flood, numbers, first, size, random, isThin) {
   flood.clear().add(first);
   for (let tries = 0; flood.count < size && tries < 6 * size; tries++) {
-    const from = flood.cells[random.chance(fromTip) ? flood.count - 1 : random.below(flood.count)];
+    const from = flood.cells[random.chance(isThin ? 90 : 50) ? flood.count - 1 : random.below(flood.count)];
     const next = flood.beside[from * 4 + random.below(4)];
-    if (next >= 0 && numbers[next] === 0) flood.add(next);
+    if (next >= 0 && numbers[next] === 0 && (!isThin || sidesIn(flood, next) === 1)) flood.add(next);
   }
 }
 
@@ -65,7 +68,7 @@ function absorb(flood, numbers, cell) {
   return false;
 }
 
-/** These go first, while there is room for them. False if one did not fit. */
+/** These go first, while there is room for them, and are thin, since a thick one needs a heap of givens. False if one did not fit. */
 function plantLongGroups({ board, random }, numbers) {
   const { room: flood, beside, grid } = board;
   const side = Math.min(board.width, board.height);
@@ -74,7 +77,7 @@ function plantLongGroups({ board, random }, numbers) {
     const first = random.below(grid.size);
     const size = random.between(LARGEST_ORDINARY + 1, Math.min(LONGEST, side + 4));
     if (numbers[first] !== 0) continue;
-    growBlob(flood, numbers, first, size, random, WINDING);
+    growBlob(flood, numbers, first, size, random, true);
     if (flood.count < size || touches(beside, numbers, flood.cells, size, size)) continue;
     for (let i = 0; i < size; i++) numbers[flood.cells[i]] = size;
     left--;
@@ -93,7 +96,7 @@ export function plantGroups(job) {
     for (let tries = 0; numbers[cell] === 0; tries++) {
       if (tries === 6) return null;
       const wanted = Math.min(largest, random.pick(SIZES[tier - 1]));
-      growBlob(flood, numbers, cell, wanted, random, COMPACT);
+      growBlob(flood, numbers, cell, wanted, random, false);
       let size = flood.count;
       while (size > 0 && touches(beside, numbers, flood.cells, size, size)) size--;
       // Leftover cells would make far more 1s than were asked for.

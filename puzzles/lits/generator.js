@@ -9,15 +9,15 @@ import { HOLE, Layout } from './layout.js';
 
 // The most regions in a hundred that are a bare tetromino, by tier.
 const BARE_PERCENT = [35, 25, 20, 20, 20];
-// With fewer regions in a hundred cells, they are too roomy to solve.
-const FEWEST_REGIONS = 15;
+// With fewer regions in a hundred cells, they are too roomy to solve. A large board seldom packs as closely.
+const fewestRegions = (size) => (size > 100 ? 15 : 16);
 const LARGEST_REGION = 13;
 const REPLACE_PERCENT = 90;
 // A flaw weighs more than a missing hard step, and than each tenth of the board that the easier tiers decide too early.
 const FLAW_COST = 2;
 const OPEN_PERCENT = 25;
 // Where no change helps, a few are made regardless, which is far cheaper than planting again.
-const MOST_SHAKES = 12;
+const CELLS_A_SHAKE = 20;
 const CHANGES_A_SHAKE = 14;
 
 /**
@@ -54,7 +54,7 @@ class Draft {
     }
     for (let region = 0; region < layout.count; region++) this.touched.add(region);
     this.fillHoles();
-    return 100 * layout.count >= FEWEST_REGIONS * grid.size;
+    return 100 * layout.count >= fewestRegions(grid.size) * grid.size;
   }
 
   /** Gives a hole to a touched region beside it in which it makes no rival piece. Bare regions come first. */
@@ -224,7 +224,7 @@ export const generator = {
     const { size } = job.board.grid;
     // Most holes can be closed without asking the solver.
     yield* improve(draft, () => draft.flaws(), size);
-    for (let shakes = 0; shakes < MOST_SHAKES; shakes++) {
+    for (let shakes = 0; shakes < size / CELLS_A_SHAKE; shakes++) {
       if ((yield* improve(draft, (most) => draft.measure(most), size)) === 0) return draft.clues;
       for (let i = 0; i < CHANGES_A_SHAKE; i++) draft.change();
     }

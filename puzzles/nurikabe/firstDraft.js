@@ -2,7 +2,7 @@ import { EITHER, NO_CLUE } from '../../engine/board.js';
 import { blockRule } from '../../engine/connectivity/blocks.js';
 import { cellsOutwardFrom } from '../../engine/grid.js';
 import { solve } from '../../engine/solve.js';
-import { SEA, UNCLAIMED } from './terrain.js';
+import { LAND, SEA, UNCLAIMED } from './terrain.js';
 
 /**
  * Builds an Easy puzzle while solving it. Wherever the solver is stuck, a number is added or an island is declared finished.
@@ -15,6 +15,9 @@ const TRIES_A_DECISION = 12;
 const FIRST_RETREAT = 4;
 const NEARBY = 2;
 const MOST_SMALLNESS = 8;
+// A board may have one straight run of this much land for each so many cells.
+const STRIP = 5;
+const CELLS_A_STRIP = 40;
 // In percent: how often a new number is a 1, an island is cut short, and a number that forces nothing is kept.
 const ONES = 15;
 const CUT_SHORT = 30;
@@ -23,7 +26,22 @@ const IDLE_KEPT = 20;
 /** Summed over a board, this is above 0 if its longer islands do not make up for its 1s and 2s. */
 export const smallnessOf = (size) => (size === 1 ? 6 : size === 2 ? 4 : -3);
 
-/** Solves on and finishes each island that is walled in. False if a rule is broken, or too many islands are small. */
+/** How far a map is over its share of long, straight strips of land, which look dull. */
+export function excessStrips(cells, { size, width, columnOf }) {
+  let strips = -Math.ceil(size / CELLS_A_STRIP);
+  for (let cell = 0; cell < size; cell++) {
+    if (cells[cell] !== LAND) continue;
+    let across = 1;
+    let down = 1;
+    while (across < STRIP && columnOf[cell] + across < width && cells[cell + across] === LAND) across++;
+    while (down < STRIP && cell + down * width < size && cells[cell + down * width] === LAND) down++;
+    if (across === STRIP) strips++;
+    if (down === STRIP) strips++;
+  }
+  return Math.max(0, strips);
+}
+
+/** Solves on and finishes each island that is walled in. False if a rule is broken, or too many islands are small or straight. */
 function settle(board) {
   const { slots, islands, grid } = board;
   solve(board, 1);
@@ -34,7 +52,7 @@ function settle(board) {
     if (board.isGrowing(island) && board.exitsOf(island).count === 0) board.clues[island] = board.sizeOf[island];
     if (!board.isGrowing(island)) smallness += smallnessOf(board.clues[island]);
   }
-  if (smallness > MOST_SMALLNESS) return false;
+  if (smallness > MOST_SMALLNESS || excessStrips(slots, grid) > 0) return false;
   for (let cell = 0; cell < grid.size; cell++) {
     if (slots[cell] === SEA ? blockRule.find(board, cell) : board.isStray(cell) && board.exitsOf(cell).count === 0)
       return false;

@@ -5,7 +5,7 @@ import { improve } from '../../engine/improve.js';
 import { missingSteps, shortfall } from '../../engine/search.js';
 import { solve } from '../../engine/solve.js';
 import { refuseSidesOutside, squares } from '../common/puzzle.js';
-import { layFirstDraft, smallnessOf } from './firstDraft.js';
+import { excessStrips, layFirstDraft, smallnessOf } from './firstDraft.js';
 import { canShift } from './shifts.js';
 import { LAND, SEA } from './terrain.js';
 
@@ -100,7 +100,7 @@ class Chart {
     clues[chosen < 0 ? flood.cells[random.below(size)] : chosen] = size;
   }
 
-  /** Above 0 if too many of the islands are 1s and 2s, or if too little land lies in long ones. */
+  /** Above 0 if too many of the islands are 1s and 2s or straight strips, or if too little land lies in long ones. */
   flaws() {
     const { clues } = this;
     const cellCount = this.grid.size;
@@ -111,7 +111,7 @@ class Chart {
       if (size !== NO_CLUE) small += smallnessOf(size);
       if (size > 3) short -= size - 3;
     }
-    return FLAW_COST * (Math.max(0, small) + 2 * Math.max(0, short));
+    return FLAW_COST * (Math.max(0, small) + 2 * Math.max(0, short) + excessStrips(this.cells, this.grid));
   }
 
   flip(cell) {
