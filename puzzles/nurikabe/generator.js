@@ -105,7 +105,7 @@ class Chart {
     const { clues } = this;
     const cellCount = this.grid.size;
     let small = -SMALL_ALLOWANCE;
-    let short = Math.floor((cellCount * LONG_PERCENT) / 100);
+    let short = Math.ceil((cellCount * LONG_PERCENT) / 100);
     for (let cell = 0; cell < cellCount; cell++) {
       const size = clues[cell];
       if (size !== NO_CLUE) small += smallnessOf(size);
