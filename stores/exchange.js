@@ -5,6 +5,7 @@ import { MAX_ENTRIES_A_CALL, progressSchema } from '../play/schemas.js';
 import { withoutDetour } from '../play/versions.js';
 import { overdraftBetween } from '../play/wallet.js';
 import { isGone, isRefusal, statusOf } from '../services/syncApi.js';
+import { gameKey } from './games.js';
 
 const OFFER_AGAIN_MS = 60 * MINUTE_MS;
 
@@ -118,7 +119,8 @@ export function createExchange({ api, gameCenter, vault, ledger, outbox, games, 
     for (const item of dueIn('games')) {
       const game = await games.read(item.id);
       if (game) await deliver('games', item, api.push('games', [withoutDetour(game)]));
-      else if (!games.useGames.getState().index[item.id]) outbox.settle('games', [item]);
+      else if (!games.useGames.getState().index[item.id] && !vault.isUnread(gameKey(item.id)))
+        outbox.settle('games', [item]);
     }
   }
 

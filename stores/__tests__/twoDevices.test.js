@@ -144,6 +144,24 @@ describe('a game', () => {
     expect(shown(undo(await a.open(LEVEL)))).toBe(20);
   });
 
+  test('that is waiting to be sent still goes after a launch that could read neither it nor the index', async () => {
+    await link();
+    api.failWith = () => new Error('Network Error');
+    await a.move(LEVEL, 7);
+    await a.stores.suspend();
+    await sync(a);
+    const storage = a.storage.snapshot();
+    storage.unreadable = new Set(['games', `game/${LEVEL}`]);
+    a = await a.crash({ storage });
+    api.failWith = () => {};
+    await sync(a);
+    storage.unreadable.clear();
+    await a.saving.retry();
+    await pass(1);
+    await sync(a, b);
+    expect(shown(await b.open(LEVEL))).toBe(7);
+  });
+
   test('does not lose a move made by a slow clock to one that is only running', async () => {
     b = await launchDevice({ api, now: () => Date.now() - 2 * MINUTE_MS });
     await link();
