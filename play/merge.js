@@ -18,7 +18,10 @@ const byField = (rules) => byKey((field) => rules[field]);
 /** The newest `updatedAt` wins, ties by device id. Of two copies of one version of a game, the one whose clock ran on does. */
 export function isNewer(a, b) {
   if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt;
-  return a.device === b.device ? a.elapsedMs > b.elapsedMs : a.device > b.device;
+  if (a.device !== b.device) return a.device > b.device;
+  if (a.elapsedMs !== b.elapsedMs) return a.elapsedMs > b.elapsedMs;
+  // A launch whose last write was lost can be followed by one that gives the same stamp again.
+  return Boolean(a.seen && b.seen) && JSON.stringify(a.seen) > JSON.stringify(b.seen);
 }
 
 /** An edit always beats the version that it was made on, whatever the clock says. */
