@@ -1,3 +1,14 @@
+/** The formulas of the diagonals that lead from one point to another, if any do. */
+function wayBetween(drawn, from, to) {
+  const ways = new Map([[from, []]]);
+  for (const [point, way] of ways) {
+    for (const { formula, ends } of drawn.filter((diagonal) => diagonal.ends.includes(point))) {
+      for (const end of ends) if (!ways.has(end)) ways.set(end, [...way, formula]);
+    }
+  }
+  return ways.get(to);
+}
+
 /** Slant's rules for the independent counter. */
 export function encode({ width, height, givens }, { Logic, solver, oneOf, exactly }) {
   const cells = Array.from({ length: height }, () => Array.from({ length: width }, () => oneOf(['\\', '/'])));
@@ -14,15 +25,16 @@ export function encode({ width, height, givens }, { Logic, solver, oneOf, exactl
     }),
   );
 
-  // What is left after pulling off loose ends again and again holds a loop.
+  // The diagonals are drawn in turn. One whose ends are joined already closes a loop, which is forbidden by itself.
   function cuts(solution, model) {
-    let drawn = diagonals.filter(({ formula }) => model.evaluate(formula));
-    for (let count = -1; count !== drawn.length;) {
-      count = drawn.length;
-      const ends = drawn.flatMap((diagonal) => diagonal.ends);
-      drawn = drawn.filter((diagonal) => diagonal.ends.every((end) => ends.indexOf(end) !== ends.lastIndexOf(end)));
+    const drawn = [];
+    const loops = [];
+    for (const diagonal of diagonals.filter(({ formula }) => model.evaluate(formula))) {
+      const way = wayBetween(drawn, ...diagonal.ends);
+      if (way) loops.push([...way, diagonal.formula]);
+      else drawn.push(diagonal);
     }
-    return drawn.length > 0 ? [Logic.not(Logic.and(drawn.map(({ formula }) => formula)))] : [];
+    return loops.map((loop) => Logic.not(Logic.and(loop)));
   }
   return { solution: { cells }, cuts };
 }
