@@ -21,7 +21,7 @@ const TOLERANCE = 0.2;
 const FLAW_COST = 3;
 const MISSING_STEP_COST = 4;
 // Changes without gain before an attempt ends, for each cell.
-const PATIENCE = 7;
+const PATIENCE = 10;
 // How far beyond its number's reach a change may free an island to shift.
 const NEAR = 2;
 
