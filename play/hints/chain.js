@@ -5,6 +5,7 @@ import { isWritable, notedValues } from './writing.js';
  * @property {Step[]} pages What the player is told. The last is the point of the hint.
  * @property {Step[]} steps The pages and the bookkeeping between them: all that Apply writes.
  * @property {Step[]} proof All that the last page rests on, with the groundwork that the player's notes already show.
+ * @property {(page: Step) => Step[]} supportOf All that any page rests on.
  */
 
 export const MOST_PAGES = 4;
@@ -28,13 +29,14 @@ export const canEndHint = (view, step) =>
   (!step.routine || realMarksOf(view.board, step).length > 0) &&
   step.conclusions.some((fact) => isWritable(view, fact) && isNews(view, fact));
 
-/** Bookkeeping gets pages of its own only when they fit. Otherwise its marks are simply drawn faintly. */
+/** Bookkeeping gets pages of its own only when they fit. Otherwise its marks are drawn faintly. */
 export function chainTo(view, history, step) {
   const unseen = history.supportOf(step, (slot) => view.board.slots[slot] & notedValues(view, slot));
   const steps = [...unseen, step];
   return {
     pages: steps.length <= MOST_PAGES ? steps : [...unseen.filter((earlier) => !earlier.routine), step],
     steps,
+    supportOf: (page) => history.supportOf(page),
     get proof() {
       return [...history.supportOf(step), step];
     },

@@ -2,7 +2,8 @@ import { cheapest } from '../../engine/lists.js';
 import { LAYERS, withEdits } from '../game.js';
 import { viewOf } from '../judge.js';
 import { playWithNotes } from '../notes.js';
-import { isNews, realMarksOf } from './chain.js';
+import { withBookkeeping } from './bookkeeping.js';
+import { isNews, marksOfStep, realMarksOf } from './chain.js';
 import { knowledgeOf } from './knowledge.js';
 import { editsOfFacts } from './writing.js';
 import { mendingOf, movesBeforeWrong, wrongMarkPage } from './wrongMarks.js';
@@ -38,10 +39,12 @@ export function findHint(game) {
   const chain = knowledge.wayOn();
   if (!chain) return null;
   const { steps, proof } = chain;
-  const pages = chain.pages.map((step) => ({
-    ...inFull(step, view),
-    conclusions: step.conclusions.filter((fact) => isNews(view, fact)),
-  }));
+  const isUnseenMarking = (step) =>
+    steps.includes(step) && !chain.pages.includes(step) && marksOfStep(view.board, step).length > 0;
+  const pages = chain.pages.map((step) => {
+    const page = { ...inFull(step, view), conclusions: step.conclusions.filter((fact) => isNews(view, fact)) };
+    return withBookkeeping(view, page, chain.supportOf(step).filter(isUnseenMarking));
+  });
   const groundwork = proof.filter((step) => !steps.includes(step));
   const realSpots = realMarksOf(view.board, pages[pages.length - 1]).map(([spot]) => spot);
   const hint = { pages, steps, groundwork, realSpots, wrong: null, cells: game.cells };

@@ -89,6 +89,15 @@ test('a Kakuro walk does not prove again what the notes lack', () => {
   expect(noted.flatMap(keysOf).filter((key) => key.startsWith('run.'))).toEqual([]);
 });
 
+test.each(['slitherlink', 'masyu'])('a hard %s walk begins with the crosses that had no page', (id) => {
+  const visit = visitOf(newGame(ladderPuzzle(id, 250)));
+  const hasBookkeeping = ({ pages }) => pages.some(({ walk }) => walk?.[0].key === 'hints:bookkeeping');
+  let { hint } = visit.takeHint();
+  for (; !hasBookkeeping(hint); { hint } = visit.takeHint())
+    expect(visit.applyHint(hint) && !visit.result()).toBe(true);
+  expect(hintFaults(typeById(id), visit.game(), hint).faults).toEqual([]);
+});
+
 describe('in Sudoku 121', () => {
   const puzzle = ladderPuzzle('sudoku', 121);
   const solution = puzzle.solution.cells.flat();
