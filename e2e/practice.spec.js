@@ -3,8 +3,11 @@ import { MARKS } from '../play/game.js';
 import { tutorialOf } from '../play/lessons.js';
 import { exerciseOf } from '../play/practice/exercise.js';
 import { positionOf, techniquesOf } from '../play/practice/positions.js';
+import { typeById } from '../puzzles/index.js';
 import {
+  cellAt,
   connectGamepad,
+  fingerOn,
   openLevel,
   playByKeyboard,
   playByTouch,
@@ -133,11 +136,7 @@ test('a solved level offers its key steps again', async ({ page }) => {
 });
 
 test('a controller gets through the tutorial without making a move', async ({ page }) => {
-  await launch(page);
-  await page.getByRole('tab', { name: 'Ladders' }).tap();
-  await page.getByTestId('ladder-slant').tap();
-  await button(page, 'Play level 1').tap();
-  await button(page, 'Next').tap();
+  await openTutorial(page, 'slant');
   const press = await connectGamepad(page);
   for (const step of [2, 3, 4]) {
     await expect(page.getByText(`Step ${step} of 5`)).toBeVisible();
@@ -147,4 +146,64 @@ test('a controller gets through the tutorial without making a move', async ({ pa
     await press('select');
   }
   await expect(button(page, 'Done')).toBeFocused();
+});
+
+async function openTutorial(page, type) {
+  await launch(page);
+  await page.getByRole('tab', { name: 'Ladders' }).tap();
+  await page.getByTestId(`ladder-${type}`).tap();
+  await button(page, 'Play level 1').tap();
+  await button(page, 'Next').tap();
+  return fingerOn(page, tutorialOf(type).puzzle);
+}
+
+const middleOf = ({ puzzle: { width } }, cell) => [(cell % width) + 0.5, Math.floor(cell / width) + 0.5];
+
+test('the tutorial takes back a wrong move and no right one, and starts a step with its mark', async ({ page }) => {
+  const finger = await openTutorial(page, 'hitori');
+  await finger.drag([2.5, 1.5]);
+  await expect(prompt(page)).toContainText('Not that one');
+  for (const x of [0.5, 2.5]) await finger.drag([x, 0.5]);
+  await expect(cellAt(page, 2, 3)).toHaveAccessibleName(/empty/);
+  for (const column of [1, 3]) await expect(cellAt(page, 1, column)).toHaveAccessibleName(/shaded(?!.*mistake)/);
+  for (const step of [3, 4]) {
+    await button(page, 'Next').tap();
+    await expect(page.getByText(`Step ${step} of`)).toBeVisible();
+  }
+  await expect(page.getByRole('radio', { name: 'Circle' })).toBeChecked();
+  await expect(prompt(page)).toContainText('Tap a cell');
+});
+
+test('practice starts with the mark that answers, and removes only a wrong move', async ({ page }) => {
+  await openPractice(page, 'hitori', 'beside-shaded');
+  await expect(page.getByRole('radio', { name: 'Circle' })).toBeChecked();
+  const { game, moves } = exerciseAt('hitori', 'beside-shaded', 1);
+  const solution = typeById('hitori').input.solutionMarks(game.puzzle);
+  const shaded = solution.findIndex((mark, cell) => mark !== moves[0][2] && game.cells.marks[cell] === 0);
+  const finger = await fingerOn(page, game.puzzle);
+  for (const cell of [shaded, moves[0][1]]) await finger.drag(middleOf(game, cell));
+  await button(page, 'Remove').tap();
+  await expect(prompt(page)).toContainText('That is the move');
+});
+
+test('New here leads through the lessons that it names', async ({ page }) => {
+  await seed(page, TUTORIALS_SEEN);
+  await launch(page);
+  await openLevel(page, 'hitori');
+  await page.getByText('New here: Beside a shaded cell, Repeat, Sandwich').tap();
+  for (const name of ['Repeat', 'Sandwich', 'Triple']) {
+    await button(page, 'Next').tap();
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+  }
+});
+
+test('a hinted first solve claims no personal best', async ({ page }) => {
+  await seed(page, TUTORIALS_SEEN);
+  await launch(page);
+  await openLevel(page, 'slant');
+  await page.getByTestId('hint').tap();
+  await page.keyboard.press('Escape');
+  await solveByTouch(page);
+  await expect(page.getByTestId('result')).toContainText('a hint was used');
+  await expect(page.getByTestId('result')).not.toContainText(/best/i);
 });

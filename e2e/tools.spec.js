@@ -1,10 +1,11 @@
+import { ladderPuzzle } from '../play/bundled.js';
 import { applyHint, findHint } from '../play/hints/hint.js';
 import { copyByHand, inSight } from '../play/input/__tests__/byHand.js';
 import { Player } from '../play/input/__tests__/player.js';
 import { digitOf } from '../play/input/actions.js';
 import { styleOf } from '../play/input/styles/index.js';
 import { isWon } from '../play/judge.js';
-import { cellAt, chooseTool, fingerOn, gameOn, openAnyLevel, untilSettled } from './board.js';
+import { cellAt, chooseTool, connectGamepad, fingerOn, gameOn, openAnyLevel, untilSettled } from './board.js';
 import { expect, seed, settings, test } from './fixtures.js';
 
 const EXTREME_LEVEL = 285;
@@ -100,4 +101,55 @@ test('the tools answer to keys, and the clock can be hidden', async ({ page }) =
   await expect(cellAt(page, 1, 2)).toHaveAccessibleName(/dotted/);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('radio', { name: 'Line' })).toBeVisible();
+});
+
+/** Sudoku's first level with no givens in the way. */
+async function openBareSudoku(page) {
+  const puzzle = { ...ladderPuzzle('sudoku', 1), id: 'ladder-sudoku-1' };
+  const cells = puzzle.givens.cells.map((row, y) => row.map((digit) => (y < 2 ? null : digit)));
+  await openAnyLevel(page, 'sudoku', 1, { puzzle: { ...puzzle, givens: { ...puzzle.givens, cells } } });
+}
+
+test('Digit first picks a typed digit, and a keyboard is not told to tap', async ({ page }) => {
+  await openBareSudoku(page);
+  const status = page.getByTestId('status');
+  await page.keyboard.press('v');
+  await expect(status).toContainText('Digit first is on');
+  await page.keyboard.press('1');
+  await expect(status).toContainText('Select cells to write 1');
+  for (const key of ['ArrowRight', 'Space', 'c']) await page.keyboard.press(key);
+  await expect(cellAt(page, 1, 2)).toHaveAccessibleName(/column 2, 1/);
+  await expect(cellAt(page, 1, 1)).toHaveAccessibleName(/empty/);
+  await expect(status).toHaveText('Tint is on. Arrows move. Select, or Space, marks.');
+});
+
+test('a controller notes several cells, holds a digit, tints and tries', async ({ page }) => {
+  await openBareSudoku(page);
+  const press = await connectGamepad(page);
+  async function take(name) {
+    await press('tools');
+    await expect(page.getByTestId('tool-fillNotes')).toBeFocused();
+    const tool = page.getByTestId(`tool-${name}`);
+    while (!(await tool.evaluate((row) => row === document.activeElement))) await press('down');
+    await press('select');
+    await expect(page.getByRole('grid')).toBeFocused();
+  }
+  await press('select', 'down', 'down', 'down');
+  await expect(page.getByRole('button', { name: 'Select several' })).toBeFocused();
+  await press('select', 'right', 'down', 'select', 'right', 'select');
+  await expect(page.getByRole('gridcell', { name: /notes 2/ })).toHaveCount(4);
+
+  await take('digitFirst');
+  await press('select', 'select', 'right', 'select', 'back');
+  await expect(cellAt(page, 2, 3)).toHaveAccessibleName(/column 3, 2/);
+  await take('tints');
+  await press('select', 'back');
+  await expect(cellAt(page, 2, 3)).toHaveAccessibleName(/dotted/);
+  await take('try');
+  await press('right', 'select', 'select');
+  await expect(cellAt(page, 2, 4)).toHaveAccessibleName(/first mark of the try/);
+  await take('discard');
+  await expect(cellAt(page, 2, 4)).toHaveAccessibleName(/empty/);
+  await take('fillNotes');
+  await expect(cellAt(page, 2, 4)).toHaveAccessibleName(/notes/);
 });

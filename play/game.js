@@ -69,7 +69,7 @@ export function withEdits(cells, edits) {
 export const changesOf = (move) =>
   times(Math.ceil(move.length / CHANGE_LENGTH), (i) => move.slice(i * CHANGE_LENGTH, (i + 1) * CHANGE_LENGTH));
 
-const editsToRedo = (move) => changesOf(move).map(([layer, index, , after]) => [layer, index, after]);
+export const editsToRedo = (move) => changesOf(move).map(([layer, index, , after]) => [layer, index, after]);
 
 const editsToUndo = (move) =>
   changesOf(move)

@@ -1,3 +1,4 @@
+import { unique } from '../engine/lists.js';
 import { puzzleOf, unpackBlock } from '../puzzles/common/packing.js';
 import { typeById } from '../puzzles/index.js';
 import { LADDERS } from '../puzzles/packed/ladders.js';
@@ -16,8 +17,9 @@ import { positionCount, positionOf, techniquesOf } from './practice/positions.js
 
 const TUTORIAL_HINTS = 3;
 
-/** The techniques of a type that have an example, from easy to hard. */
-export const lessonIds = (type) => techniquesOf(type).flatMap(({ id }) => (positionCount(type, id) > 0 ? [id] : []));
+/** The techniques of a type that have an example, from easy to hard, after those that are to come `first`. */
+export const lessonIds = (type, first = []) =>
+  unique([...first, ...techniquesOf(type).map(({ id }) => id)]).filter((id) => positionCount(type, id) > 0);
 
 /** @returns {Lesson} On the technique's smallest position, which practice leaves out. */
 export function techniqueLesson(type, id) {

@@ -17,6 +17,7 @@ const EDGE = scaled(PADDING) + scaled(1);
 export const KEY_FACES = {
   erase: { icon: 'eraser', label: 'palette.erase' },
   tool: { icon: 'pencil-outline', label: 'palette.notes' },
+  several: { icon: 'select-drag', label: 'palette.several' },
   other: { text: '+10', label: 'palette.addTen' },
 };
 

@@ -3,6 +3,7 @@ import { DIRECTIONS, digitOf } from './actions.js';
 import { gridOfView } from './styles/common.js';
 import { styleOf } from './styles/index.js';
 import { hasSeveral } from './styles/pad.js';
+import { cellsBetween } from './styles/rectangles.js';
 import { TOOL_ACTIONS } from './tools.js';
 
 /**
@@ -11,9 +12,10 @@ import { TOOL_ACTIONS } from './tools.js';
  * @property {'tints' | 'walls' | 'claims' | null} tool It answers all input until it is put down.
  * @property {number[] | null} selection The selected cells, where they are none or several. Null for the cursor's.
  * @property {number | null} digit The digit that a tap on a cell writes.
+ * @property {boolean} isDigitFirst Digit first was asked for, so even a typed digit is held and not written.
  * @property {boolean} other The palette is on the helper mark, or on notes.
  * @property {{other: boolean} | null} pen While it is down, the cursor draws as it moves.
- * @property {number | null} anchor The first corner of a rectangle.
+ * @property {number | null} anchor The first corner of a rectangle, or of the cells being selected.
  * @property {{cell: number, index: number} | null} picker The keys shown in place for a D-pad, and the one in focus.
  * @property {{cell: number, at?: number, tens?: number} | null} typed The last digit typed, or the tens added, which the next digit may join.
  */
@@ -28,7 +30,7 @@ export const AT_REST = { pen: null, anchor: null, picker: null, typed: null, sel
 /** Only a pad that cannot hold a digit needs a cell selected from the start. */
 function emptyHand(view) {
   const { selects, holdsDigits } = styleOf(view);
-  return { ...AT_REST, tool: null, digit: null, selection: selects && !holdsDigits ? null : [] };
+  return { ...AT_REST, tool: null, digit: null, isDigitFirst: false, selection: selects && !holdsDigits ? null : [] };
 }
 
 /** @returns {Hand} */
@@ -69,15 +71,16 @@ const withTool = (view, hand, tool) => ({
 });
 
 function pressTool(view, hand, action) {
-  const { tool, ...outcome } = TOOL_ACTIONS[action](view);
-  return tool === undefined ? outcome : { hand: withTool(view, hand, tool === hand.tool ? null : tool) };
+  const { tool, ...outcome } = TOOL_ACTIONS[action](view, hand);
+  if (tool === undefined) return outcome;
+  return { hand: { ...withTool(view, hand, tool === hand.tool ? null : tool), ...outcome.hand } };
 }
 
 /** Gives up what is half done, or else what is held. Null if there is neither. */
 function goBack(view, hand) {
   if (hand.picker) return { hand: { picker: null, typed: null } };
   if (hand.pen || hand.anchor !== null || hasSeveral(hand)) return { hand: AT_REST };
-  return hand.tool || hand.digit !== null ? { hand: withTool(view, hand, null) } : null;
+  return hand.tool || hand.digit !== null || hand.isDigitFirst ? { hand: withTool(view, hand, null) } : null;
 }
 
 function move(view, hand, action, shift) {
@@ -89,15 +92,18 @@ function move(view, hand, action, shift) {
   if (!shift && !pen) return { hand: { ...moved, typed: null } };
   if (style.anchors) return { hand: { cursor, anchor: hand.anchor ?? from } };
   if (style.gathers?.(hand))
-    return { hand: { cursor, digit: null, selection: unique([...(hand.selection ?? []), from, cursor]) } };
+    return {
+      hand: { cursor, digit: null, isDigitFirst: false, selection: unique([...(hand.selection ?? []), from, cursor]) },
+    };
   return { edits: (style.carry ?? style.stroke)(view, [from, cursor], pen?.other ?? hand.other), hand: moved };
 }
 
-/** Presses a key of the open picker. A digit or an erasure closes it, and a note leaves it open for the next. */
+/** Presses a key of the open picker. A note leaves it open for the next. */
 export function choose(view, hand, index) {
   const { action, edits } = styleOf(view, hand).choices(view, hand.picker.cell)[index];
   const outcome = action ? press(view, { ...hand, picker: null }, action) : { edits };
-  const closes = action === 'erase' || (action !== undefined && digitOf(action) !== null && !hand.other);
+  const isDigit = action !== undefined && digitOf(action) !== null;
+  const closes = action === 'erase' || action === 'several' || (isDigit && (!hand.other || hand.isDigitFirst));
   return { ...outcome, hand: { ...outcome.hand, picker: closes ? null : { ...hand.picker, index } } };
 }
 
@@ -106,6 +112,13 @@ function moveInPicker(view, hand, action) {
   const count = styleOf(view, hand).choices(view, picker.cell).length;
   const index = picker.index + { up: -PICKER_COLUMNS, down: PICKER_COLUMNS, left: -1, right: 1 }[action];
   return index < 0 ? {} : { hand: { picker: { ...picker, index: Math.min(index, count - 1) } } };
+}
+
+/** The action ends a selection from corner to corner, and applies to its cells. */
+function pressOnSpan(view, hand, action, how) {
+  const selected = { anchor: null, selection: cellsBetween(view, hand.anchor, hand.cursor) };
+  const outcome = press(view, { ...hand, ...selected }, action, how);
+  return { ...outcome, hand: { ...selected, ...outcome.hand } };
 }
 
 /**
@@ -118,6 +131,9 @@ export function press(view, hand, action, how = {}) {
   if (action === 'back') return goBack(view, hand);
   if (DIRECTIONS.includes(action))
     return hand.picker ? moveInPicker(view, hand, action) : move(view, hand, action, how.shift);
+  if (action === 'several') return { hand: { anchor: hand.cursor, selection: null, isDigitFirst: false } };
+  const actsOnCells = action === 'select' || action === 'erase' || digitOf(action) !== null;
+  if (style.selects && hand.anchor !== null && actsOnCells) return pressOnSpan(view, hand, action, how);
   if (action === 'select') return hand.picker ? choose(view, hand, hand.picker.index) : style.select(view, hand);
   if (action === 'tool') return style.hasTools ? { hand: { other: !hand.other, pen: null } } : {};
   if (action === 'other' || action === 'erase') return style[action](view, hand, how);
@@ -132,6 +148,6 @@ export function activate(view, hand, cell) {
   const outcome =
     style.choices && !style.selects
       ? { hand: { picker: { cell, index: 0 } } }
-      : style.select(view, { ...hand, cursor, selection: null });
+      : press(view, { ...hand, cursor, picker: null, selection: null }, 'select');
   return { ...outcome, hand: { cursor, picker: null, selection: null, ...outcome.hand } };
 }

@@ -30,7 +30,8 @@ export const TOOL_ACTIONS = {
   fill: fillIn,
   tint: () => ({ tool: 'tints' }),
   pencil: (view) => ({ tool: pencilOf(view) }),
-  deselect: (view) => (styleOf(view).holdsDigits ? { tool: null } : {}),
+  deselect: (view, { isDigitFirst }) =>
+    styleOf(view).holdsDigits ? { tool: null, hand: { isDigitFirst: !isDigitFirst } } : {},
   putDown: () => ({ tool: null }),
   try: () => ({ change: beginTry, cause: 'try' }),
   keep: () => ({ change: keepTry, cause: 'keep' }),

@@ -2,7 +2,8 @@ import { bitIndexes } from '../../engine/bits.js';
 import { cheapest } from '../../engine/lists.js';
 import { applyStep, briefOffersOf, History } from '../../engine/steps.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
-import { newGame, NOTES } from '../game.js';
+import { typeById } from '../../puzzles/index.js';
+import { LAYERS, MARKS, newGame, NOTES } from '../game.js';
 import { isNews, realMarksOf } from '../hints/chain.js';
 import { assumeWritten } from '../hints/knowledge.js';
 import { easiestOffers } from '../hints/nextSteps.js';
@@ -143,4 +144,15 @@ export function exerciseOf(position) {
     moves,
     answers: () => (answers ??= [...plainest, ...answersAt(view, position.technique)]),
   };
+}
+
+/**
+ * What an exercise is begun with, if not the ordinary mark: 'notes', 'claims' or 'helper'. Where the step supposes a mark, the
+ * palette would give away which.
+ */
+export function firstToolOf({ game, moves, reading: { hint } }) {
+  const [[layer]] = moves;
+  if (layer !== MARKS) return LAYERS[layer];
+  const { helperMark } = typeById(game.puzzle.type).input;
+  return moves.every(([, , mark]) => mark === helperMark) && !hint.pages.at(-1).walk ? 'helper' : null;
 }

@@ -1,4 +1,4 @@
-import { CLAIMS, LAYERS, MARKS, NOTES } from '../game.js';
+import { CLAIMS, editsToRedo, LAYERS, MARKS, NOTES, play, undoTo } from '../game.js';
 import { findHint } from '../hints/hint.js';
 import { wrongMarksOf } from '../hints/wrongMarks.js';
 import { missingNotes } from '../notes.js';
@@ -39,4 +39,20 @@ export function verdictOn(exercise, game, board) {
   const answer = exercise.answers().find(({ edit }) => isMade(edit));
   if (!answer) return { kind: 'other' };
   return { kind: 'found', left: exercise.moves.filter((edit) => !isMade(edit)), reading: answer.reading };
+}
+
+/** The game as if its first `count` moves had written nothing wrong. Of a wrong move, the right marks stay. */
+export function withoutWrongMoves(game, board, count) {
+  const isRight = (position) => wrongMarksOf(position, board).length === 0;
+  if (isRight(game)) return game;
+  function replay(kept, edits, index) {
+    const next = play(kept, edits);
+    if (index >= count || isRight(next)) return next;
+    const marks = edits.filter(([layer, , value]) => layer === MARKS && value !== 0);
+    return play(
+      kept,
+      marks.filter((edit) => isRight(play(kept, [edit]))),
+    );
+  }
+  return game.undoStack.map(editsToRedo).reduce(replay, { ...undoTo(game, 0), redoStack: [] });
 }

@@ -20,7 +20,12 @@ function noticeOfLevel(t, { source, type, level, course }, commands) {
   if (techniques.length === 0) return null;
   const technique = techniques.map((id) => techniqueName(t, type, id)).join(t('hints:listSeparator'));
   const link = t('newTechnique', { technique });
-  return { testID: 'new-technique', icon: 'school-outline', link, onPress: () => commands.learn(techniques[0]) };
+  return {
+    testID: 'new-technique',
+    icon: 'school-outline',
+    link,
+    onPress: () => commands.learn(techniques[0], techniques),
+  };
 }
 
 const noticeOfReplay = (t, commands) => ({

@@ -25,18 +25,11 @@ const FIGURE_WIDTH = 88;
 // Figures grow less than other text, so that Next stays in view.
 const MOST_FIGURE_SCALE = 1.4;
 
-function Figure({ name, value, variant = 'title', tone }) {
+function Figure({ name, value, tone }) {
   const flexBasis = scaled(FIGURE_WIDTH) * Math.min(useTextScale(), MOST_FIGURE_SCALE);
   return (
     <Card accessible style={[styles.figure, { flexBasis }]}>
-      <Text
-        variant={variant}
-        tone={tone}
-        center
-        tabular
-        maxScale={MOST_FIGURE_SCALE}
-        style={variant === 'label' && styles.words}
-      >
+      <Text variant="title" tone={tone} center tabular maxScale={MOST_FIGURE_SCALE}>
         {value}
       </Text>
       <Text
@@ -82,12 +75,14 @@ function rankingKey({ source, firstSolve, ranked, sent }) {
   return sent ? 'result.ranked' : 'result.unsent';
 }
 
+const hasBest = ({ firstSolve, source, bestMs }) => firstSolve && source !== 'own' && bestMs !== null;
+
 /** A first solve is held against the best of its type and difficulty, and a replay against the puzzle's own. */
-function Best({ result: { source, firstSolve, bestMs, newBest, puzzleBestMs } }) {
+function Best({ result }) {
+  const { firstSolve, bestMs, newBest, puzzleBestMs } = result;
   const { t } = useTranslation('puzzle');
   if (!firstSolve) return <Figure name={t('result.puzzleBest')} value={clockText(puzzleBestMs)} />;
-  if (source === 'own') return null;
-  if (bestMs === null) return <Figure name={t('result.best')} value={t('result.noBest')} variant="label" />;
+  if (!hasBest(result)) return null;
   return (
     <Figure
       name={t(newBest ? 'result.newBest' : 'result.best')}
@@ -100,7 +95,7 @@ function Best({ result: { source, firstSolve, bestMs, newBest, puzzleBestMs } })
 export function ResultSheet({ session, commands, subtitle }) {
   const { t } = useTranslation('puzzle');
   const { result } = session.getState();
-  const { timeMs, hintsUsed, firstSolve } = result;
+  const { timeMs, hintsUsed } = result;
   const kind = { name: t(`${result.type}:name`), difficulty: t(`app:difficulty.${result.difficulty}`) };
   const size = sizeInId(result.puzzleId)?.replace('x', '×');
   const { margins } = useSideBySide(session.getState().game.puzzle);
@@ -132,7 +127,7 @@ export function ResultSheet({ session, commands, subtitle }) {
         <Figure name={t('result.hints')} value={hintsUsed} />
         <Best result={result} />
       </View>
-      {firstSolve && result.source !== 'own' && (
+      {hasBest(result) && (
         <Text variant="caption" tone="muted" center>
           {size ? t('result.bestOfSize', { ...kind, size }) : t('result.bestCovers', kind)}
         </Text>
@@ -160,7 +155,6 @@ export function ResultSheet({ session, commands, subtitle }) {
 const styles = createStyles({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  words: { paddingVertical: 4 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { flexGrow: 1, paddingVertical: 8, paddingHorizontal: 4 },
 });

@@ -14,7 +14,7 @@ import { isTrying } from '../../play/trial.js';
 import { useSettings } from '../../stores/index.js';
 import { RADIUS, TEXT_STYLES, TOUCH_SIZE, createStyles, scaled } from '../../theme/index.js';
 import { timeLeftText } from './clock.js';
-import { digitSentence, mistakeSentence, tipSentence } from './commentary.js';
+import { digitSentence, mistakeSentence, tipSentence, toolInHandSentence } from './commentary.js';
 
 const MESSAGE_LINES = 3;
 const MOST_TEXT_SCALE = 1.4;
@@ -67,10 +67,10 @@ const suggestsZoom = ({ game: { puzzle, undoStack }, keyed }) =>
   !keyed && undoStack.length === 0 && puzzle.width * puzzle.height >= LARGE_BOARD_CELLS;
 
 /** What a tool, a held digit, a selection or a try has the board do, if any. */
-function toolSentence(t, { hand, view, reading }) {
+function toolSentence(t, { hand, keyed, view, reading }) {
   if (reading) return null;
-  if (hand.tool) return t(`tools:status.${hand.tool}`);
-  if (hand.digit !== null) return digitSentence(t, hand);
+  if (hand.tool) return toolInHandSentence(t, { hand, keyed });
+  if (hand.digit !== null || hand.isDigitFirst) return digitSentence(t, hand);
   if (hasSeveral(hand)) return t('tools:status.several');
   return isTrying(view) ? t('tools:status.trying') : null;
 }

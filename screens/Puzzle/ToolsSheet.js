@@ -22,7 +22,8 @@ export function ToolsSheet({ session, commands }) {
   const close = () => session.showSheet(null);
   function use(action) {
     close();
-    if (session.getState().hand.tool) session.press('putDown');
+    const { tool, isDigitFirst } = session.getState().hand;
+    if (tool || (isDigitFirst && action === 'deselect')) session.press('putDown');
     if (action in commands) commands[action]();
     else session.press(action);
   }

@@ -9,6 +9,7 @@ import { brokenRuleSentence, placeName, techniqueName } from '../../play/hints/w
 import { cellOfCursor, placeOfCursor } from '../../play/input/hand.js';
 import { edgePhrases, phrasesOfCells, spoken } from '../../play/input/speech.js';
 import { edgesAtNode } from '../../play/input/styles/lines.js';
+import { hasSeveral } from '../../play/input/styles/pad.js';
 import { wallsAsLines } from '../../play/input/styles/walls.js';
 import { distanceBetween } from '../../puzzles/common/places.js';
 import { cue } from '../../services/feedback.js';
@@ -31,8 +32,15 @@ export function tipSentence(t, { view, nudge, tip }) {
 const toolSentence = (t, { tool }) =>
   tool ? t('tools:said.taken', { tool: t(`tools:names.${tool}`) }) : t('tools:said.putDown');
 
-export const digitSentence = (t, { digit, other }) =>
-  digit === null ? t('tools:said.putDown') : t(`tools:status.${other ? 'noteDigit' : 'digit'}`, { digit });
+/** Keys are used alike for every tool, and only a finger is told how to tap or drag with it. */
+export const toolInHandSentence = (t, { hand, keyed }) =>
+  keyed ? `${toolSentence(t, hand)} ${t('puzzle:status.keys')}` : t(`tools:status.${hand.tool}`);
+
+export function digitSentence(t, { digit, other, isDigitFirst }) {
+  if (digit !== null) return t(`tools:status.${other ? 'noteDigit' : 'digit'}`, { digit });
+  if (!isDigitFirst) return t('tools:said.putDown');
+  return `${toolSentence(t, { tool: 'digitFirst' })} ${t('tools:about.digitFirst')}`;
+}
 
 const isOnCorner = ({ view, hand }) => placeOfCursor(view, hand).w === 0;
 
@@ -72,7 +80,9 @@ function commentOn(t, now, before) {
   if (now.nudge && !before.nudge)
     return [null, t('puzzle:said.nudge', { place: placeName(t, now.view.puzzle, now.nudge.area) })];
   if (now.hand.tool !== before.hand.tool) return [null, toolSentence(t, now.hand)];
-  if (now.hand.digit !== before.hand.digit) return [null, digitSentence(t, now.hand)];
+  if (['digit', 'isDigitFirst'].some((field) => now.hand[field] !== before.hand[field]))
+    return [null, digitSentence(t, now.hand)];
+  if (hasSeveral(now.hand) && before.hand.anchor !== null) return [null, t('tools:status.several')];
   if (now.hand.pen && !before.hand.pen) return [null, t('puzzle:status.pen')];
   if (now.hand.anchor !== null && before.hand.anchor === null) return [null, t('puzzle:status.anchor')];
   // A browser reads the active cell by itself.

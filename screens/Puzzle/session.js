@@ -185,6 +185,8 @@ export function createSession(opened, keyed, stores = visitStores) {
     activate: input((cell) => carryOut(activate(get().view, get().hand, cell), { keyed: true })),
     undo: replay(undo, 'undone'),
     redo: replay(redo, 'redone'),
+    /** Takes moves back by a `change` of the game, and leaves the hand as it is. */
+    takeBack: (change) => show(visit.move(change), 'undone'),
     restart: input(() => show(visit.move(restart), 'restarted', { hand: { ...get().hand, ...AT_REST } })),
     openHint: input(openHint),
     turnTo: input((place) => set({ reading: { hint: get().reading.hint, ...place } })),

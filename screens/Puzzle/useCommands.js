@@ -38,7 +38,7 @@ export function useCommands(session, params) {
         navigation.goBack();
       },
       store: () => navigation.navigate('Store'),
-      learn: (technique) => navigation.navigate('Guide', { type, technique }),
+      learn: (technique, first) => navigation.navigate('Guide', { type, technique, first }),
       keySteps: () => navigation.navigate('KeySteps', { puzzle: session.getState().game.puzzle }),
       hasNext: () => nextParams() !== null,
       next: () => (nextParams() ? navigation.replace('Puzzle', nextParams()) : navigation.goBack()),

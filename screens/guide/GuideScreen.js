@@ -10,8 +10,8 @@ import { TypeGuide } from './TypeGuide.js';
 /** The list of types, one `type`'s guide, or one `technique` of it. */
 export function GuideScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { type, technique } = route.params ?? {};
-  if (technique) return <TechniqueLesson type={type} technique={technique} />;
+  const { type, technique, first } = route.params ?? {};
+  if (technique) return <TechniqueLesson {...{ type, technique, first }} />;
   if (type) return <TypeGuide type={type} />;
   return (
     <Screen testID="guide-index" title={t('guide.title')}>

@@ -65,13 +65,13 @@ function Example({ type, technique }) {
   );
 }
 
-/** One technique: what it is, a position where it runs, how to spot it, and the way to practise it. */
-export function TechniqueLesson({ type, technique }) {
+/** One technique: what it is, a position where it runs, how to spot it, and the way to practise it. Next goes through the lessons in `first` before the others. */
+export function TechniqueLesson({ type, technique, first }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useRoom();
   const isFound = useProgress(({ hasFound }) => hasFound(type, technique));
-  const ids = lessonIds(type);
+  const ids = lessonIds(type, first);
   const place = ids.indexOf(technique);
   const turn = (by) => navigation.setParams({ technique: ids.at((place + by) % ids.length) });
   return (

@@ -5,9 +5,8 @@ import { Button, IconButton } from '../../components/Button.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
 import { Text } from '../../components/Text.js';
 import { useTapGuard } from '../../components/TapGuard.js';
-import { CLAIMS, LAYERS, NOTES } from '../../play/game.js';
 import { placeName, techniqueName } from '../../play/hints/words.js';
-import { exerciseOf } from '../../play/practice/exercise.js';
+import { exerciseOf, firstToolOf } from '../../play/practice/exercise.js';
 import { areaOf, showArea, showEvidence, showPage } from '../../play/practice/pointers.js';
 import { positionCount, positionOf } from '../../play/practice/positions.js';
 import { placeRound } from '../../puzzles/common/places.js';
@@ -16,7 +15,7 @@ import { Palette } from '../Puzzle/Palette.js';
 import { Remarks } from '../Puzzle/Remarks.js';
 import { Tool, TOOL_ICONS, ToolRow } from '../Puzzle/Tool.js';
 import { useMainFocus } from '../Puzzle/useMainFocus.js';
-import { openReading, useOverlay, useScratchSession, useVerdict } from './scratch.js';
+import { openReading, useExerciseSession, useOverlay, useVerdict } from './scratch.js';
 import { Prompt, ScratchBoard } from './ScratchBoard.js';
 
 /** What Show me adds at each press, before it opens the whole walk. */
@@ -26,15 +25,15 @@ const HELP = [
   { label: 'showAll', prompt: 'evidence', overlay: showEvidence },
 ];
 
-/** The action that takes up the pencil with which a layer is written. */
-const PENCILS = { [NOTES]: 'tool', [CLAIMS]: 'pencil' };
-
 const pageOf = ({ hint, page }) => hint.pages[page];
 
-function taskOf(t, { input }, { reading, moves: [[layer]] }) {
+function taskOf(t, { input }, exercise) {
+  const { reading } = exercise;
+  const tool = firstToolOf(exercise);
   if (reading.page < reading.hint.pages.length - 1) return t('task.sequel');
-  if (layer in PENCILS || !input.helperMark) return t(`task.${LAYERS[layer]}`);
-  return t('task.helper', { helper: t(`puzzle:palette.${input.markNames[input.helperMark]}`) });
+  if (!input.helperMark) return t(`task.${tool ?? 'marks'}`);
+  const helper = t(`puzzle:palette.${input.markNames[input.helperMark]}`);
+  return t(tool ? 'task.helperOnly' : 'task.helper', { helper });
 }
 
 function Tools({ session, commands, toolsRef, helpLabel }) {
@@ -79,7 +78,7 @@ function Found({ session, commands, toolsRef, about, isLast }) {
 function Position({ type, technique, number, total, navigation }) {
   const { t } = useTranslation('practice');
   const exercise = useMemo(() => exerciseOf(positionOf(type, technique, number)), [type, technique, number]);
-  const session = useScratchSession(exercise.game);
+  const session = useExerciseSession(exercise);
   const latest = useVerdict(session, exercise);
   const [help, setHelp] = useState(0);
   const [isAided, setAided] = useState(false);
@@ -99,10 +98,6 @@ function Position({ type, technique, number, total, navigation }) {
   );
   useOverlay(session, overlay);
   useTapGuard(Boolean(found));
-  useEffect(() => {
-    const pencil = PENCILS[exercise.moves[0][0]];
-    if (pencil) session.press(pencil);
-  }, [session, exercise]);
   useEffect(() => void (wrongReading && openReading(session, wrongReading())), [session, wrongReading]);
   useEffect(() => {
     if (found && !found.isAided) useProgress.getState().markFound(type, technique);

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { cameByKeys } from '../../components/focus/cameByKeys.js';
+import { firstToolOf } from '../../play/practice/exercise.js';
 import { verdictOn } from '../../play/practice/verdict.js';
 import { createSession } from '../Puzzle/session.js';
 
@@ -12,6 +13,18 @@ const SAVING_NOTHING = { save: (game) => game, follow: () => () => {}, spendHint
 
 /** A session that is never saved, timed or won. It starts afresh when `game` changes. */
 export const useScratchSession = (game) => useMemo(() => createSession(game, cameByKeys(), SAVING_NOTHING), [game]);
+
+const TAKING_UP = { notes: 'tool', helper: 'tool', claims: 'pencil' };
+
+/** A scratch session on an exercise's board, with the tool that it needs in hand. */
+export function useExerciseSession(exercise) {
+  const session = useScratchSession(exercise.game);
+  useEffect(() => {
+    const tool = firstToolOf(exercise);
+    if (tool) session.press(TAKING_UP[tool]);
+  }, [session, exercise]);
+  return session;
+}
 
 /** Draws `overlay` (play/practice/pointers.js) on a session's board. */
 export function useOverlay(session, overlay) {

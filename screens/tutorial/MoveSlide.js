@@ -11,7 +11,8 @@ import { useTimeline } from '../../hooks/useTimeline.js';
 import { wordsOf } from '../../play/hints/reading.js';
 import { optionalMarksIn } from '../../play/lessons.js';
 import { showEvidence, showPage, showTargets } from '../../play/practice/pointers.js';
-import { useOverlay, useScratchSession, useVerdict } from '../practice/scratch.js';
+import { withoutWrongMoves } from '../../play/practice/verdict.js';
+import { useExerciseSession, useOverlay, useVerdict } from '../practice/scratch.js';
 import { Prompt, ScratchBoard } from '../practice/ScratchBoard.js';
 import { Palette } from '../Puzzle/Palette.js';
 import { gestureMs } from './gestureAnimation.js';
@@ -19,7 +20,7 @@ import { GestureCue } from './GestureCue.js';
 import { gesturePath } from './gesturePath.js';
 import { useLottieView } from './lottie';
 
-// A wrong move is taken back after this long, so that the board is ready for another try.
+// A wrong move is taken back after this long, or at the next move, so that the board is ready for another try.
 const WRONG_MS = 1500;
 
 /** The evidence, then the move with a finger making it, and last the places left for the player. */
@@ -37,8 +38,10 @@ function takeAllBack(session) {
   session.getState().game.undoStack.forEach(() => session.undo());
 }
 
-function gestureOf(t, { input }, [[, , mark]], keyed) {
-  if (mark !== input.helperMark) return t(keyed ? 'tutorial.byKeys' : `app:tutorial.gestures.${input.style}`);
+/** How to make the next move, with the palette as it stands. */
+function gestureOf(t, { input }, [[, , mark]], { keyed, other }) {
+  const isChosen = !input.helperMark || other === (mark === input.helperMark);
+  if (isChosen) return t(keyed ? 'tutorial.byKeys' : `app:tutorial.gestures.${input.style}`);
   const helper = t(`puzzle:palette.${input.markNames[mark]}`);
   return t(keyed ? 'tutorial.helperByKeys' : 'tutorial.helperGesture', { helper });
 }
@@ -48,9 +51,10 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
   const { t } = useTranslation('practice');
   const LottieView = useLottieView();
   const reducedMotion = useReducedMotion();
-  const session = useScratchSession(exercise.game);
+  const session = useExerciseSession(exercise);
   const verdict = useVerdict(session, exercise);
   const keyed = useStore(session, (state) => state.keyed);
+  const other = useStore(session, ({ hand }) => hand.other);
   const view = useMemo(() => session.getState().view, [session]);
   const frames = useMemo(() => framesOf(view.type, exercise), [view, exercise]);
   const [index, replay] = useTimeline(frames);
@@ -65,9 +69,14 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
   useEffect(() => void announce(spoken), [spoken]);
   useEffect(() => {
     if (kind !== 'wrong') return undefined;
-    const timer = setTimeout(() => takeAllBack(session), WRONG_MS);
-    return () => clearTimeout(timer);
-  }, [kind, session]);
+    const judged = session.getState().game.undoStack.length;
+    const takeBack = () => session.takeBack((game) => withoutWrongMoves(game, view.board, judged));
+    const timer = setTimeout(takeBack, WRONG_MS);
+    return () => {
+      clearTimeout(timer);
+      takeBack();
+    };
+  }, [kind, session, view]);
   useEffect(() => {
     if (!isWhole || !session.getState().keyed) return;
     session.setState({ inGrid: false });
@@ -79,7 +88,7 @@ export function MoveSlide({ exercise, header, buttons, onLeave }) {
     replay();
   }
 
-  const gesture = !isWhole && gestureOf(t, view.type, left, keyed);
+  const gesture = !isWhole && gestureOf(t, view.type, left, { keyed, other });
   const isShowing = !hasMoved && index < frames.length - 1;
   const said = { open: isShowing ? 'watch' : 'yourTurn', found: isWhole ? 'found' : 'foundPart' }[kind] ?? kind;
   const cue = (frame) =>

@@ -10,8 +10,8 @@ import { mistakesOf } from '../../judge.js';
 import { firstTried, isTrying } from '../../trial.js';
 import { frameOf } from '../frame.js';
 import { activate } from '../hand.js';
-import { beginStroke, outcomeOfStroke } from '../stroke.js';
-import { edgesAtNode } from '../styles/lines.js';
+import { beginStroke, extendStroke, outcomeOfStroke } from '../stroke.js';
+import { edgesAtNode, stepsAlong } from '../styles/lines.js';
 import { sketchOfTry } from '../tryPicture.js';
 import { bare, generated, Player, t } from './player.js';
 
@@ -55,6 +55,15 @@ describe('digits', () => {
     expect(holding.stroke(cells('80')).pad('digit2').hand.digit).toBe(2);
   });
 
+  test('Digit first has typed and picked digits held, until Back or its key ends it', () => {
+    expect(player().keys('deselect digit8').marks).toEqual({});
+    expect(player().keys('deselect right digit8 select down down digit4 select').marks).toEqual({ 1: 8, 19: 4 });
+    expect(player().keys('deselect select right select down select').marks).toEqual({ 9: 2 });
+    for (const end of ['back', 'deselect', 'digit8 back', 'digit8 digit8'])
+      expect(player().keys(`deselect ${end} digit3`).marks).toEqual({ 0: 3 });
+    expect(player().keys('deselect').stroke(cells('20')).pad('digit3').marks).toEqual({ 2: 3 });
+  });
+
   test('a double tap writes a lone note, and so does Select twice', () => {
     function doubleTap(one) {
       const stroke = beginStroke(one.view, { x: 0.5, y: 0.5 }, false, undefined, one.hand);
@@ -63,6 +72,23 @@ describe('digits', () => {
     expect(doubleTap(player().keys('^digit6'))).toEqual({ 0: 6 });
     expect(doubleTap(player().keys('^digit6 ^digit7'))).toEqual({});
     expect(player().keys('^digit6 select select').marks).toEqual({ 0: 6 });
+  });
+});
+
+describe.each(['sudoku', 'fillomino'])("the picker's last key selects several cells in %s", (type) => {
+  const anchored = () => new Player(bare(type)).keys('select down down down down select');
+  const noted = ({ view }) => Object.keys(written(view.notes)).map(Number);
+  const { width } = bare(type);
+
+  test('by a D-pad, by typing, and by a screen reader', () => {
+    const heard = anchored();
+    heard.carryOut(activate(heard.view, heard.hand, width + 1)).keys('select');
+    for (const one of [anchored().keys('right down select select'), anchored().keys('right down digit1'), heard])
+      expect([noted(one), one.marks, one.hand.anchor]).toEqual([[0, 1, width, width + 1], {}, null]);
+  });
+
+  test('unless Back gives it up', () => {
+    expect(anchored().keys('right back digit1').marks).toEqual({ 1: 1 });
   });
 });
 
@@ -145,7 +171,14 @@ describe('Numberlink', () => {
     ['so does one that first follows the path', ['00 30', '00 10 11'], ['00 10 11']],
     ['crossing a path cuts it', ['02 42', '00 20 23'], ['02 12', '00 20 23']],
     ["running into another pair's end cuts it", ['02 22', '00 20 22'], ['02 12', '00 20 22']],
-    ['a path that meets itself is taken back', ['00 20 21 11 10'], ['00 10']],
+    ['a stroke stops before its own line', ['00 20 21 11 10'], ['00 20 21 11']],
+    ['a detour replaces the part between', ['00 40', '10 11 21 20'], ['00 10 11 21 20 40']],
+    ['and so it does backwards', ['00 40', '30 31 21 20'], ['00 20 21 31 30 40']],
+    ['and from a number', ['00 40', '00 01 11 10'], ['00 01 11 10 40']],
+    ['and on a path with a loose end', ['00 30', '20 21 11 10'], ['00 10 11 21 20 30']],
+    ['and across another path', ['00 40', '02 01 11 12', '10 11 21 20'], ['02 01', '00 10 11 21 20 40']],
+    ['two detours fit in a stroke', ['02 42 44', '02 01 11 12 22 23 33 43'], ['02 01 11 12 22 23 43 44']],
+    ['crossing its own path keeps the way to the number', ['02 32', '32 31 21 23'], ['02 22 21 31 32']],
     ['a path ends at a number', ['00 40 42'], ['00 40']],
     ['the two ends of a pair join', ['00 20', '40 20'], ['00 40']],
     ['a loose piece stays, and is joined', ['11 31', '00 10 11'], ['00 10 11 31']],
@@ -159,9 +192,25 @@ describe('Numberlink', () => {
     expect(player().stroke([[0.8, 0.5]]).marks).toEqual({});
   });
 
+  const point = fc.tuple(fc.nat(4), fc.nat(4)).map((at) => at.map((along) => along + 0.5));
+  const strokes = fc.array(fc.array(point, { minLength: 2, maxLength: 4 }), { minLength: 6, maxLength: 12 });
+
+  test('a stroke that starts on a bare edge never erases it again', () => {
+    const keepsItsStart = fc.property(strokes, (all) => {
+      const one = player();
+      return all.every((points) => {
+        const { view } = one;
+        const [first, ...rest] = points.map(([x, y]) => ({ x, y }));
+        const { path } = rest.reduce((sofar, to) => extendStroke(view, sofar, to), beginStroke(view, first, false));
+        const edge = stepsAlong(view, path)[0]?.edge;
+        const { marks } = one.stroke(points).view;
+        return view.marks[edge] !== 0 || marks[edge] === YES;
+      });
+    });
+    fc.assert(keepsItsStart, { seed: 1, numRuns: 300 });
+  });
+
   test('no strokes ever make a branch, or a second line at a number', () => {
-    const point = fc.tuple(fc.nat(4), fc.nat(4)).map((at) => at.map((along) => along + 0.5));
-    const strokes = fc.array(fc.array(point, { minLength: 2, maxLength: 4 }), { minLength: 6, maxLength: 12 });
     const neverBranches = fc.property(strokes, (all) => {
       const { view } = all.reduce((one, points) => one.stroke(points), player());
       const linesAt = (cell) => edgesAtNode(view, cell).filter((edge) => view.marks[edge] === YES).length;

@@ -1,7 +1,5 @@
-import { contains } from '../../../puzzles/common/places.js';
 import { CLAIMS } from '../../game.js';
-import { gridOfView } from './common.js';
-import { cornerToCorner, placeBetween } from './rectangles.js';
+import { cellsBetween, cornerToCorner } from './rectangles.js';
 
 const remove = (view, cells) => cells.map((cell) => [CLAIMS, cell, 0]);
 
@@ -13,9 +11,9 @@ function draw(view, first, last) {
   const [from, to] = ownerOf(view, first) < 0 ? [last, first] : [first, last];
   const owner = ownerOf(view, from);
   if (owner < 0) return [];
-  const place = placeBetween(view, owner, to);
-  const isTaken = (cell) => !view.board.isNumber(cell) && contains(place, gridOfView(view).placeOf(cell));
-  return view.claims.flatMap((_, cell) => (isTaken(cell) ? [[CLAIMS, cell, owner + 1]] : []));
+  return cellsBetween(view, owner, to).flatMap((cell) =>
+    view.board.isNumber(cell) ? [] : [[CLAIMS, cell, owner + 1]],
+  );
 }
 
 /** The Claim tool. */

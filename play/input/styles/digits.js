@@ -25,7 +25,7 @@ function write(view, cells, digit, asNote) {
   return editsOfMark(view, cells[0], view.marks[cells[0]] === digit ? 0 : digit);
 }
 
-const NOTHING_SELECTED = { digit: null, selection: [] };
+const NOTHING_SELECTED = { digit: null, isDigitFirst: false, selection: [] };
 
 /** Keys act at the cursor, which they show, and the pad only on what is selected. */
 const hasNoCell = (hand, { fromPad }) => fromPad && (hand.digit !== null || selectedCells(hand).length === 0);
@@ -46,10 +46,14 @@ export const digits = {
     ...digitChoices(type.input.highestDigit(puzzle)),
     { action: 'erase' },
     { action: 'tool' },
+    { action: 'several' },
   ],
   touch(view, stroke) {
     const { hand, path, other, isRepeat } = stroke;
-    if (hand.digit === null) return selectByTouch(view, stroke);
+    if (hand.digit === null) {
+      const outcome = selectByTouch(view, stroke);
+      return { ...outcome, hand: { ...outcome.hand, isDigitFirst: false } };
+    }
     return { edits: isRepeat && path.length === 1 ? [] : write(view, path, hand.digit, other) };
   },
   tapMargin: () => ({ hand: NOTHING_SELECTED }),
@@ -62,8 +66,8 @@ export const digits = {
   digit(view, hand, digit, how) {
     if (digit === 0) return erase(view, hand, how);
     if (digit > view.type.input.highestDigit(view.puzzle)) return {};
-    if (hasNoCell(hand, how) || (view.locked[hand.cursor] && !hasSeveral(hand)))
-      return { hand: { digit: hand.digit === digit ? null : digit, selection: [] } };
+    if (hand.isDigitFirst || hasNoCell(hand, how) || (view.locked[hand.cursor] && !hasSeveral(hand)))
+      return { hand: hand.digit === digit ? NOTHING_SELECTED : { digit, selection: [] } };
     const selection = atCursor(hand);
     const edits = write(view, selection ?? [hand.cursor], digit, hand.other !== Boolean(how.shift));
     return { edits, hand: { digit: null, selection } };

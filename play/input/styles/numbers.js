@@ -20,7 +20,7 @@ export const numbers = {
     if (other !== hand.other) return { edits: writeAll(view, path, 0) };
     return hand.other || path.length === 1 ? selectByTouch(view, stroke) : { edits: carry(view, path) };
   },
-  choices: () => [...digitChoices(9), { action: 'other' }, { action: 'erase' }, { action: 'tool' }],
+  choices: () => [...digitChoices(9), ...['other', 'erase', 'tool', 'several'].map((action) => ({ action }))],
 
   /** Adds ten, and the next digit gives the units. Past the size of the board it starts again. */
   other(view, { cursor }) {

@@ -43,7 +43,7 @@ export const withPad = {
   /** Opens the picker on the cell's number, or on its lone note. */
   select(view, hand) {
     const { cursor } = hand;
-    if (view.locked[cursor] && !hasSeveral(hand)) return {};
+    if (view.locked[cursor] && !hasSeveral(hand) && !hand.isDigitFirst) return {};
     const digit = view.marks[cursor] || loneNote(view, cursor);
     const index = this.choices(view).findIndex(({ action }) => action === `digit${digit}`);
     return { hand: { picker: { cell: cursor, index: Math.max(index, 0) } } };

@@ -6,6 +6,8 @@ import { edgesAtNode, lines, stepsAlong, turnOffLine } from './lines.js';
 // A touch this near the middle of a number's cell is on its disc.
 const ON_NUMBER = 0.42;
 
+const NO_WAY = { edges: [], cells: [] };
+
 const isNumber = ({ board }, cell) => cell >= 0 && board.clues[cell] !== NO_CLUE;
 
 /** The lines of a board while a stroke redraws them. */
@@ -13,6 +15,9 @@ class Redrawing {
   constructor(view) {
     this.view = view;
     this.marks = [...view.marks];
+    // The part of its own path that the stroke has left, and may yet rejoin.
+    this.left = NO_WAY;
+    this.rejoined = [];
   }
 
   linesAt(cell, except) {
@@ -41,12 +46,36 @@ class Redrawing {
     for (const edge of edges) this.marks[edge] = 0;
   }
 
-  /** Frees a cell for a new line. It keeps the way that the stroke came by, or else the one to a number, or the longer. */
-  branchAt(cell, cameBy) {
-    const worth = ({ edges, pair }) =>
-      edges[0] === cameBy ? Infinity : edges.length + (pair === NO_CLUE ? 0 : this.marks.length);
-    const ways = this.waysFrom(cell).sort((a, b) => worth(b) - worth(a));
-    for (const { edges } of ways.slice(isNumber(this.view, cell) ? 0 : 1)) this.erase(edges);
+  leave(way) {
+    this.erase(way.edges);
+    this.left = way;
+  }
+
+  /**
+   * Frees a cell for a line through the cells `ahead`. The way that it will rejoin first gives way. Failing that, the cell keeps the
+   * way that the stroke came by, or else the one to a number, or the longer.
+   */
+  branchAt(cell, cameBy, ahead) {
+    const ways = this.waysFrom(cell);
+    const meeting = ahead.find((next) => ways.some(({ cells }) => cells.includes(next)));
+    const worth = ({ edges, cells, pair }) => {
+      if (cells.includes(meeting)) return 0;
+      return edges[0] === cameBy ? Infinity : edges.length + (pair === NO_CLUE ? 0 : this.marks.length);
+    };
+    const kept = isNumber(this.view, cell) || (ways.length === 1 && meeting !== undefined) ? 0 : 1;
+    for (const way of ways.sort((a, b) => worth(b) - worth(a)).slice(kept)) this.leave(way);
+  }
+
+  /** Turns off a line that the stroke has joined. False if that would part its own path from its only number. */
+  turnOffAt(cell, cameBy) {
+    const [onward] = this.waysFrom(cell, cameBy);
+    if (!onward || !this.rejoined.includes(onward.edges[0])) {
+      this.erase(this.linesAt(cell, cameBy));
+      return true;
+    }
+    if (onward.pair !== NO_CLUE && this.follow(cell, cameBy).pair === NO_CLUE) return false;
+    this.leave(onward);
+    return true;
   }
 
   /** Makes room in a cell for a line of `pair`. It joins a loose end or its own partner, and cuts whatever else is there. */
@@ -61,32 +90,34 @@ class Redrawing {
       this.erase(hadNumber && way.pair === NO_CLUE ? way.edges : way.edges.slice(0, 1));
   }
 
-  /** Draws from the end of a line to the next cell. Running into itself takes the line back to there. */
+  /** Draws from the end of a line to the next cell, where the path that it left goes on. False if the line is there already. */
   extend(cell, edge, next) {
     const [behind] = this.waysFrom(cell);
-    const looped = behind?.cells.indexOf(next) ?? -1;
-    if (looped >= 0) {
-      this.erase(behind.edges.slice(0, looped + 1));
-      return behind.edges[looped + 1];
-    }
+    if (behind?.cells.includes(next)) return false;
     this.enter(next, behind?.pair ?? this.view.board.clues[cell]);
     this.marks[edge] = YES;
-    return edge;
+    if (this.left.cells.includes(next)) {
+      this.rejoined = this.left.edges.slice(this.left.cells.indexOf(next) + 1);
+      for (const rest of this.rejoined) this.marks[rest] = YES;
+      this.left = NO_WAY;
+    }
+    return true;
   }
 
-  /** Draws `steps`, after the edge `cameBy`. A cross, or a number that the line has reached, stops it. */
+  /** Draws `steps`, after the edge `cameBy`. A cross, its own line, or a number that the line has reached, stops it. */
   draw(steps, cameBy) {
     const { beside } = gridOfView(this.view);
+    const ahead = steps.map(({ node, direction }) => beside[node * 4 + direction]);
     let last = cameBy;
-    for (const [index, { node, direction, edge }] of steps.entries()) {
+    for (const [index, { node, edge }] of steps.entries()) {
       const hasArrived = isNumber(this.view, node) && this.marks[last] === YES;
       if (hasArrived || (index > 0 && this.marks[edge] === NO)) return;
-      if (this.marks[edge] === YES) last = edge;
-      else {
-        if (index === 0) this.branchAt(node, last);
-        else this.erase(this.linesAt(node, last));
-        last = this.extend(node, edge, beside[node * 4 + direction]);
+      if (this.marks[edge] !== YES) {
+        if (index === 0) this.branchAt(node, last, ahead);
+        else if (!this.turnOffAt(node, last)) return;
+        if (!this.extend(node, edge, ahead[index])) return;
       }
+      last = edge;
     }
   }
 

@@ -11,6 +11,11 @@ export function placeBetween(view, a, b) {
   return { x, y, w: Math.abs(from.x - to.x) + 1, h: Math.abs(from.y - to.y) + 1 };
 }
 
+export function cellsBetween(view, a, b) {
+  const place = placeBetween(view, a, b);
+  return [...view.tints.keys()].filter((cell) => contains(place, gridOfView(view).placeOf(cell)));
+}
+
 /** The top left cell of the rectangle that covers a cell, or -1. */
 export function rectangleOver(view, cell) {
   const place = gridOfView(view).placeOf(cell);

@@ -9,10 +9,10 @@ import { wordsOf } from '../../hints/reading.js';
 import { wrongMarksOf } from '../../hints/wrongMarks.js';
 import { viewOf } from '../../judge.js';
 import { optionalMarksIn, tutorialOf } from '../../lessons.js';
-import { exerciseOf, gameAt } from '../exercise.js';
+import { exerciseOf, firstToolOf, gameAt } from '../exercise.js';
 import { keyStepsInSlices } from '../keySteps.js';
 import { positionOf, techniquesOf } from '../positions.js';
-import { verdictOn } from '../verdict.js';
+import { verdictOn, withoutWrongMoves } from '../verdict.js';
 
 const viewAt = ({ game }) => viewOf(game.puzzle, game.cells);
 const after = (exercise, ...edits) => verdictOn(exercise, play(exercise.game, edits), viewAt(exercise).board);
@@ -89,4 +89,26 @@ test('striking the true digit is wrong, and wiping the notes finds nothing', () 
 test("the key step of Sudoku's first Hard level is its Skyscraper, without easy steps to fill up", () => {
   const steps = finish(keyStepsInSlices(ladderPuzzle('sudoku', 121)));
   expect(steps.map(({ step }) => step.technique)).toEqual(['skyscraper']);
+});
+
+test('only wrong marks are taken back, also from a stroke that has right ones, and only from the moves judged', () => {
+  const [exercise] = tutorialOf('hitori').exercises;
+  const { type, puzzle, board } = viewAt(exercise);
+  const [a, b, c, d] = type.input.solutionMarks(puzzle).map((mark, spot) => [MARKS, spot, mark]);
+  const wrong = ([, spot, mark]) => [MARKS, spot, 3 - mark];
+  const played = (...moves) => moves.reduce(play, exercise.game);
+  expect(withoutWrongMoves(played([a], [wrong(b)], [c, wrong(a)], [wrong(d)]), board, 3)).toEqual(
+    played([a], [c], [wrong(d)]),
+  );
+  const right = played([a], [b]);
+  expect(withoutWrongMoves(right, board, 2)).toBe(right);
+});
+
+test.each([
+  ['hitori', 'beside-shaded', 'helper'],
+  ['hitori', 'repeat', null],
+  ['masyu', 'black-arms', 'helper'],
+  ['sudoku', 'pointing', 'notes'],
+])('%s: %s starts with the tool that it needs', (type, technique, tool) => {
+  expect(firstToolOf(exerciseOf(positionOf(type, technique, 1)))).toBe(tool);
 });
