@@ -1,4 +1,4 @@
-import { bitIndexes, highestBitIndex } from '../bits.js';
+import { bitIndexes } from '../bits.js';
 import { unique } from '../lists.js';
 import { agree, follow, suppose } from '../walk.js';
 import { maskOf } from './board.js';
@@ -95,15 +95,14 @@ export class Cases {
 
   forcingStop(make, key, { barred: [cell, digit], forced, unit }, from, values) {
     const [to, next] = forced;
-    const { left, beams, struck = [], drawn = 0, ...evidence } = this.whyForced(cell, digit, forced, unit);
+    const { left, beams, values: why, drawn = 0, ...evidence } = this.whyForced(cell, digit, forced, unit);
     const held = values.clash === 'cell' ? [[from, values.held]] : [];
     return this.stop(make, key, [from, cell, to], {
       ...evidence,
       values: {
         ...values,
-        highest: highestBitIndex(this.board.digitsOf(to)),
+        ...why,
         left,
-        struck,
         barred: this.letterOf(cell),
         digit,
         to: this.letterOf(to),

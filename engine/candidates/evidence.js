@@ -1,4 +1,4 @@
-import { bitCount, bitIndexes } from '../bits.js';
+import { bitCount, bitIndexes, highestBitIndex, lowestBitIndex } from '../bits.js';
 import { greatest, unique } from '../lists.js';
 import { STRIDE } from './board.js';
 
@@ -89,16 +89,32 @@ export function reasonsAgainst(board, cells, digits) {
   return reasons;
 }
 
+/** For a sentence: which of the written digits in `premises` share a unit with the cell, and which are only near it. */
+export function digitsSeenFrom(board, cell, premises) {
+  const written = premises.filter(([slot]) => slot !== cell);
+  const digitsIf = (isShared) =>
+    written
+      .filter(([slot]) => board.sharedUnit(cell, slot, -1) >= 0 === isShared)
+      .map(([, bit]) => lowestBitIndex(bit));
+  const [shared, near] = [true, false].map(digitsIf);
+  const seen = [
+    ['none', 'near'],
+    ['shared', 'both'],
+  ][Math.sign(shared.length)][Math.sign(near.length)];
+  return { shared, near, seen, highest: highestBitIndex(board.digitsOf(cell)) };
+}
+
 // More digits than this in one cell are too small to read.
 const MOST_DRAWN = 4;
 
-/** Why a cell holds one of `kept`: written digits (`premises`) and those `struck` before, which are `drawn` if there is room. */
+/** Why a cell holds one of `kept`: written digits (`premises`) and those struck before, which are `drawn` if there is room. */
 export function whyOnly(board, cell, kept) {
   const reasons = reasonsAgainst(board, [cell], board.digitsOf(cell) & ~kept).premises;
   const premises = reasons.filter(([slot]) => slot !== cell);
   const lost = reasons.reduce((digits, [slot, mask]) => (slot === cell ? digits | ~mask : digits), 0);
   const key = `cell${premises.length > 0 ? 'Seen' : ''}${lost !== 0 ? 'Struck' : ''}`;
-  return { premises, struck: bitIndexes(lost), drawn: bitCount(lost | kept) <= MOST_DRAWN ? lost : 0, key };
+  const values = { ...digitsSeenFrom(board, cell, premises), struck: bitIndexes(lost) };
+  return { premises, values, drawn: bitCount(lost | kept) <= MOST_DRAWN ? lost : 0, key };
 }
 
 /** The evidence that, in a unit, `digits` fit only in `kept`. */

@@ -1,4 +1,4 @@
-import { bitIndexes, highestBitIndex } from '../bits.js';
+import { bitIndexes } from '../bits.js';
 import { agree, asStop, given } from '../walk.js';
 import { drawingOf, explainPlaces, whyOnly } from './evidence.js';
 import { KIND_NAMES } from './layout.js';
@@ -63,11 +63,11 @@ export function placesStop(board, unit, digit) {
 /** The stop that shows which written digits leave a cell its candidates, if any do. */
 export function candidatesStops(board, cell) {
   const kept = board.candidatesAt(cell);
-  const { premises, struck, drawn, key } = whyOnly(board, cell, kept);
+  const { premises, values, drawn, key } = whyOnly(board, cell, kept);
   if (premises.length === 0) return [];
   const stop = given(`candidates.${key}`, {
     premises,
-    values: { struck, digits: bitIndexes(kept), highest: highestBitIndex(board.digitsOf(cell)) },
+    values: { ...values, digits: bitIndexes(kept) },
     at: [board.placeOfSlot(cell)],
     draw: drawingOf(board, { targets: [{ cell, kept, struck: drawn }] }),
   });

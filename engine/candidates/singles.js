@@ -1,6 +1,6 @@
-import { highestBitIndex, lowestBitIndex } from '../bits.js';
+import { lowestBitIndex } from '../bits.js';
 import { everyUnit, tightCells, UNWRITTEN } from './board.js';
-import { confinement, drawingOf, reasonsAgainst } from './evidence.js';
+import { confinement, digitsSeenFrom, drawingOf, reasonsAgainst } from './evidence.js';
 import { ANY_UNIT, KIND_NAMES } from './layout.js';
 
 /** The family's techniques are made by functions, so that each type picks the tier and any other field. */
@@ -79,7 +79,7 @@ export const nakedSingle = (fields) => ({
     const isSeen = struck.length < premises.length;
     return {
       key: !struckEarlier ? 'text' : isSeen ? 'struck' : 'allStruck',
-      values: { digit: lowestBitIndex(bit), struck, highest: highestBitIndex(board.digitsOf(cell)) },
+      values: { digit: lowestBitIndex(bit), struck, ...digitsSeenFrom(board, cell, premises) },
       premises,
       area: board.unitsOf[cell].flatMap((unit) => board.units[unit].area),
     };

@@ -57,7 +57,7 @@ function explain(board, first, second, firstCells, secondCells) {
   const bulbsOf = (wall) => bulbs.filter(([cell]) => board.whiteBeside(wall).includes(cell));
   const lastBulbs = clues.filter((wall) => bulbsOf(wall).length > 0);
   return {
-    key: ['numbers', 'mixed', 'dark'][rings.length],
+    key: `${['numbers', 'mixed', 'dark'][rings.length]}${bulbs.length > 0 ? '' : 'Dots'}`,
     values: { clue: board.clues[clues[0]] },
     clues,
     premises: needs.flatMap((stop) => stop.premises),

@@ -28,6 +28,7 @@ export const join = lineTechnique({
     if (line.first !== line.last || loose === 0) return false;
     return line.offer(span(lowestBitIndex(loose), highestBitIndex(loose)), 0, line.first, 0);
   },
+  tell: (line) => ({ outlined: line.loose }),
 });
 
 const isFocusAtStart = ({ run, first, focus, from }) => run === first && lowestBitIndex(focus) === from;
@@ -44,7 +45,11 @@ export const glue = lineTechnique({
     const start = to - runs[last];
     return line.offer(span(start, highestBitIndex(loose)), 0, last, span(start, to));
   },
-  tell: (line) => ({ lanes: [line.focus], fromStart: isFocusAtStart(line) }),
+  tell(line) {
+    const fromStart = isFocusAtStart(line);
+    const nearest = fromStart ? lowestBitIndex(line.loose) : highestBitIndex(line.loose);
+    return { lanes: [line.focus], outlined: 1 << nearest, fromStart };
+  },
 });
 
 export const outOfReach = lineTechnique({
@@ -57,7 +62,7 @@ export const outOfReach = lineTechnique({
     const reach = span(highestBitIndex(loose) - length + 1, lowestBitIndex(loose) + length);
     return line.offer(0, ~reach, line.first, reach & span(line.from, line.to));
   },
-  tell: (line) => ({ lanes: [line.focus] }),
+  tell: (line) => ({ lanes: [line.focus], outlined: line.loose }),
 });
 
 export const smallGap = lineTechnique({
@@ -115,8 +120,9 @@ export const outOfReachAtEnd = lineTechnique({
     const back = startOfStretch(loose, far);
     return far >= to - runs[last] && line.offer(0, span(back + runs[last], to), last, span(back, back + runs[last]));
   },
-  tell: ({ focus, cross }) => ({
+  tell: ({ focus, cross, loose }) => ({
     key: 'end',
+    outlined: focus & loose,
     lanes: [focus],
     fromStart: lowestBitIndex(cross) < lowestBitIndex(focus),
   }),

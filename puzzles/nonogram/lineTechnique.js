@@ -36,7 +36,8 @@ function marksNeeded(line, look, tell) {
 
 /**
  * A technique within one line. `look(line)` ends with `line.offer`. `tell(line)` may give the sentence's `key` and `values`,
- * the `runs` that it names, two `lanes` of bars, a `layout` of frames, `fromStart` if it counts from one end, and `walk(scene)`.
+ * the `runs` that it names, two `lanes` of bars, a `layout` of frames, the shading that it calls `outlined`,
+ * `fromStart` if it counts from one end, and `walk(scene)`.
  */
 export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
   ...traits,
@@ -50,7 +51,9 @@ export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
   },
   explain(board, index) {
     const line = board.lines[index];
-    const { key, values, runs = line.run < 0 ? [] : [line.run], lanes = [], layout = 0, fromStart, walk } = tell(line);
+    const told = tell(line);
+    const { key, values, runs = line.run < 0 ? [] : [line.run], lanes = [], layout = 0, fromStart, walk } = told;
+    const outlined = walk ? line.focus : told.outlined;
     const count = bitCount(line.shade | line.cross);
     const area = [board.placeOfLine(index)];
     return {
@@ -64,8 +67,8 @@ export const lineTechnique = ({ look, tell = () => ({}), ...traits }) => ({
       },
       clues: runs.length === 0 ? [index] : runs.map((run) => board.clueOfRun(index, run)),
       // A walk's layouts heed every mark, so that none of them lies across one that the player can see.
-      premises: board.cellsOf(index, walk ? line.yes | line.no : marksNeeded(line, look, tell)),
-      focus: walk && board.cellsOf(index, line.focus),
+      premises: board.cellsOf(index, walk ? line.yes | line.no : marksNeeded(line, look, tell) | (outlined ?? 0)),
+      focus: outlined === undefined ? undefined : board.cellsOf(index, outlined),
       area,
       home: area,
       walk: walk && (() => walk(sceneOf(board, index))),

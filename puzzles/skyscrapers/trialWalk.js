@@ -89,15 +89,17 @@ export function walkTrial(board, views, premises) {
   };
 
   const supposed = struck.length === 1 ? [[target, struck[0]]] : [];
+  const trial = trialOf(heights, clues);
+  const splitsTarget = trial.choice?.place === cells.indexOf(target);
   return [
     ...groundsOf(board, premises),
-    suppose('try', {
+    suppose(splitsTarget ? 'tryEach' : 'try', {
       ...evidence,
       values: { struck, count: struck.length },
       at: [board.placeOfSlot(target)],
       draw: pictureOf(heights, supposed),
     }),
-    ...stopsOf(trialOf(heights, clues), supposed),
+    ...stopsOf(trial, supposed).slice(splitsTarget ? 1 : 0),
     struckOut('failed', struck, evidence),
   ];
 }

@@ -47,6 +47,20 @@ test.each([220, 240])('in Kakuro %i, every combination that a walk lists is rule
   }
 });
 
+test('Hakyuu names the numbers of the region apart from those that are too close', () => {
+  const { regionOf } = boardOf(typeById('hakyuu'), ladderPuzzle('hakyuu', 285));
+  const singles = stepsOf('hakyuu', 285).filter(({ technique }) => technique === 'naked-single');
+  for (const { conclusions, premises, values } of singles) {
+    const [[cell]] = conclusions;
+    const digitsIf = (isInRegion) =>
+      premises
+        .filter(([slot]) => slot !== cell && (regionOf[slot] === regionOf[cell]) === isInRegion)
+        .map(([, bit]) => Math.log2(bit));
+    expect(values).toMatchObject({ shared: digitsIf(true), near: digitsIf(false) });
+  }
+  expect(singles.map(({ values }) => values.seen)).toContain('both');
+});
+
 test("a Kakuro cell's candidates come with the run that causes them", () => {
   const { walk } = stepsOf('kakuro', 121).find(({ technique }) => technique === 'partners');
   expect(walk[0]).toMatchObject({ kind: 'given', key: expect.stringMatching(/^run\./), clues: [expect.any(Number)] });

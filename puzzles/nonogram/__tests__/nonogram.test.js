@@ -84,7 +84,17 @@ test.each([
     step.draw(sketch);
     return sketch.base;
   };
-  expect([arrowAt(position), arrowAt(length - 1 - position)]).toEqual([0, length]);
+  expect([arrowAt(position), arrowAt(length - 1 - position)]).toEqual([-0.12, length + 0.12]);
+});
+
+test('out of reach outlines the whole block, and not the finished run before it', () => {
+  const puzzle = puzzleOf(
+    [[1, 6, 3]],
+    times(16, () => [1]),
+  );
+  const board = boardOf(nonogram, puzzle).assume([[1, NO], ...[0, 5, 6, 7, 8].map((cell) => [cell, YES])]);
+  const step = offersOf(board, board.allStages).find(({ technique }) => technique === 'out-of-reach');
+  expect(step.focus).toEqual([5, 6, 7, 8]);
 });
 
 test('packing by hand ends where a run can lie nearest to that end, or on a fault just when nothing fits', () => {
