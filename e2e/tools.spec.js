@@ -153,3 +153,14 @@ test('a controller notes several cells, holds a digit, tints and tries', async (
   await take('fillNotes');
   await expect(cellAt(page, 2, 4)).toHaveAccessibleName(/notes/);
 });
+
+test('the picker stays on a board that has no room for it above or below the cell', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await openAnyLevel(page, 'fillomino', 1);
+  await page.keyboard.press('Space');
+  const [picker, grid] = await Promise.all(
+    [page.getByTestId('picker'), page.getByRole('grid')].map((part) => part.boundingBox()),
+  );
+  expect(picker.y + picker.height).toBeLessThan(grid.y + grid.height + 8);
+  await expect(page.getByRole('button', { name: 'Select several' })).toBeInViewport({ ratio: 1 });
+});

@@ -58,6 +58,18 @@ function Key({ face: { icon, text, label, on }, focused, small, onPress }) {
   );
 }
 
+/** Below the cell or above it, or else to its roomier side, and always within the frame. */
+function cornerBeside(box, { width, height }, frame) {
+  const within = (start, room) => Math.max(0, Math.min(start, room));
+  const middle = box.left + box.width / 2;
+  const top = [box.top + box.height, box.top - height].find((each) => each >= 0 && each + height <= frame.height);
+  const aside = middle < frame.width / 2 ? box.left + box.width : box.left - width;
+  return {
+    left: within(top === undefined ? aside : middle - width / 2, frame.width - width),
+    top: within(top ?? box.top, frame.height - height),
+  };
+}
+
 /** The keys for one cell, shown beside it. `box` is the cell in the window, whose size is `frame`. */
 export function Picker({ view, hand, box, frame, onChoose }) {
   const { t } = useTranslation('puzzle');
@@ -65,12 +77,7 @@ export function Picker({ view, hand, box, frame, onChoose }) {
   const choices = styleOf(view, hand).choices(view, hand.picker.cell);
   const width = PICKER_COLUMNS * scaled(TOUCH_SIZE) + 2 * EDGE;
   const height = Math.ceil(choices.length / PICKER_COLUMNS) * scaled(TOUCH_SIZE) + 2 * EDGE;
-  const below = box.top + box.height;
-  const place = {
-    width,
-    left: Math.max(0, Math.min(box.left + box.width / 2 - width / 2, frame.width - width)),
-    top: below + height <= frame.height || box.top < height ? below : box.top - height,
-  };
+  const place = { width, ...cornerBeside(box, { width, height }, frame) };
   return (
     <View
       testID="picker"
