@@ -90,7 +90,7 @@ test('a Kakuro walk does not prove again what the notes lack', () => {
 });
 
 test.each(['slitherlink', 'masyu'])('a hard %s walk begins with the crosses that had no page', (id) => {
-  const visit = visitOf(newGame(ladderPuzzle(id, 250)));
+  const visit = visitOf(newGame(ladderPuzzle(id, 285)));
   const hasBookkeeping = ({ pages }) => pages.some(({ walk }) => walk?.[0].key === 'hints:bookkeeping');
   let { hint } = visit.takeHint();
   for (; !hasBookkeeping(hint); { hint } = visit.takeHint())
