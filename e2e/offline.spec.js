@@ -9,8 +9,8 @@ import { button, expect, launch, seed, test as base } from './fixtures.js';
 
 /** A copy of the export in a folder of its own static server, which can be stopped and deployed to. */
 const test = base.extend({
-  site: async ({}, provide) => {
-    const root = mkdtempSync(join(tmpdir(), 'puzzles-site-'));
+  site: async ({ browserName }, provide) => {
+    const root = mkdtempSync(join(tmpdir(), 'puzzles-site-' + browserName));
     const folder = join(root, 'games', 'logic');
     cpSync('dist', folder, { recursive: true, filter: (path) => !/^dist.(phones|tv)/.test(path) });
     const server = createServer(sirv(root, { dev: true }));

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { anyLinks, chainsOf, explainChain } from '../chains.js';
 
 /** A board's `edges` are `[from, to, kind]`, and a link's reason is its index there. */

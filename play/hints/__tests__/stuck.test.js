@@ -89,8 +89,11 @@ test('a Kakuro walk does not prove again what the notes lack', () => {
   expect(noted.flatMap(keysOf).filter((key) => key.startsWith('run.'))).toEqual([]);
 });
 
-test.each(['slitherlink', 'masyu'])('a hard %s walk begins with the crosses that had no page', (id) => {
-  const visit = visitOf(newGame(ladderPuzzle(id, 285)));
+test.each([
+  ['slitherlink', 285],
+  ['masyu', 250],
+])('a hard %s walk begins with the crosses that had no page', (id, level) => {
+  const visit = visitOf(newGame(ladderPuzzle(id, level)));
   const hasBookkeeping = ({ pages }) => pages.some(({ walk }) => walk?.[0].key === 'hints:bookkeeping');
   let { hint } = visit.takeHint();
   for (; !hasBookkeeping(hint); { hint } = visit.takeHint())
