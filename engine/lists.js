@@ -12,6 +12,9 @@ export const toRows = (width, height, valueAt) => times(height, (y) => times(wid
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
+/** The Hermes that the tests run has no `at`. */
+export const lastOf = (items) => items[items.length - 1];
+
 export const unique = (items) => [...new Set(items)];
 
 /** The first item with the lowest cost. */

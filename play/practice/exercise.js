@@ -1,5 +1,5 @@
 import { bitIndexes } from '../../engine/bits.js';
-import { cheapest } from '../../engine/lists.js';
+import { cheapest, lastOf } from '../../engine/lists.js';
 import { applyStep, briefOffersOf, History } from '../../engine/steps.js';
 import { boardOf } from '../../puzzles/common/puzzle.js';
 import { typeById } from '../../puzzles/index.js';
@@ -83,7 +83,7 @@ function sequelsOf(view, { board, history }, steps) {
 
 /** A hint of these steps, open at the page of `own`. Bookkeeping on the way gets no page. */
 export function readingOf(view, steps, own) {
-  const told = steps.filter((step) => !step.routine || step === own || step === steps.at(-1));
+  const told = steps.filter((step) => !step.routine || step === own || step === lastOf(steps));
   const pages = told.map((step) => ({
     ...(step.inFull?.() ?? step),
     conclusions: step.conclusions.filter((fact) => isNews(view, fact)),
@@ -105,7 +105,7 @@ function answersAt(view, technique) {
   const sequels = preparing.length > 0 ? sequelsOf(view, known, preparing) : [];
   return [...direct, ...sequels].flatMap((way) => {
     const own = way.find((step) => uses.includes(step));
-    return editsOfStep(view, way.at(-1)).map((edit) => ({ edit, reading: () => readingOf(view, way, own) }));
+    return editsOfStep(view, lastOf(way)).map((edit) => ({ edit, reading: () => readingOf(view, way, own) }));
   });
 }
 
@@ -122,7 +122,7 @@ export function plainestWayAt({ technique, puzzle, cells }) {
   const ways = direct.map((step) => [...known.history.supportOf(step), step]);
   const steps = cheapest(
     ways.length > 0 ? ways : sequelsOf(view, known, uses),
-    (way) => 100 * way.length + evidenceSize(way.at(-1)),
+    (way) => 100 * way.length + evidenceSize(lastOf(way)),
   );
   const rivals = known.offers.filter((step) => step.technique !== technique && canBeWritten(view, step));
   return steps ? { view, steps, own: steps.find((step) => uses.includes(step)), rivals } : null;
@@ -135,7 +135,7 @@ export function plainestWayAt({ technique, puzzle, cells }) {
 export function exerciseOf(position) {
   const { view, steps, own } = plainestWayAt(position);
   const reading = readingOf(view, steps, own);
-  const moves = editsOfStep(view, steps.at(-1));
+  const moves = editsOfStep(view, lastOf(steps));
   const plainest = moves.map((edit) => ({ edit, reading: () => reading }));
   let answers;
   return {
@@ -154,5 +154,5 @@ export function firstToolOf({ game, moves, reading: { hint } }) {
   const [[layer]] = moves;
   if (layer !== MARKS) return LAYERS[layer];
   const { helperMark } = typeById(game.puzzle.type).input;
-  return moves.every(([, , mark]) => mark === helperMark) && !hint.pages.at(-1).walk ? 'helper' : null;
+  return moves.every(([, , mark]) => mark === helperMark) && !lastOf(hint.pages).walk ? 'helper' : null;
 }
