@@ -9,9 +9,10 @@ import { ladderPuzzle } from '../../bundled.js';
 import { brokenRuleSentence } from '../../hints/words.js';
 import { freshAmong } from '../mistakes.js';
 import { nearMiss, solvedMarks, verdictOn } from './positions.js';
+import { byDepth } from '../../../testing/depth.js';
 
 // Set SAMPLES for a longer run.
-const RUNS = { seed: 1, numRuns: 8 * Number(process.env.SAMPLES ?? 2) };
+const RUNS = { seed: 1, numRuns: 8 * Number(process.env.SAMPLES ?? byDepth(1, 2)) };
 const level = fc.noShrink(fc.integer({ min: 1, max: 300 }));
 const random = fc.noShrink(fc.nat()).map((seed) => new Random(String(seed)));
 

@@ -17,8 +17,9 @@ import { marksOfStep } from '../chain.js';
 import { findHint } from '../hint.js';
 import { viewUnder } from '../reading.js';
 import { stepSentence } from '../words.js';
+import { byDepth } from '../../../testing/depth.js';
 
-const SAMPLES = Number(process.env.SAMPLES ?? 2);
+const SAMPLES = Number(process.env.SAMPLES ?? byDepth(1, 4));
 
 function visitOf(game, hints = Infinity) {
   const wallet = { spent: 0 };
