@@ -87,15 +87,18 @@ export class Cases {
   /** The evidence that `forced` is all that is left, and the key of the sentence that says so. */
   whyForced(cell, digit, [to, next], unit) {
     const { board } = this;
-    if (unit !== undefined)
-      return { ...confinement(board, unit, 1 << digit, [cell, to]), left: KIND_NAMES[board.units[unit].kind] };
+    if (unit !== undefined) {
+      const evidence = confinement(board, unit, 1 << digit, [cell, to]);
+      const kind = KIND_NAMES[board.units[unit].kind];
+      return { ...evidence, values: { kind }, left: evidence.beams.length > 0 ? 'crossed' : kind };
+    }
     const { key, ...why } = whyOnly(board, cell, maskOf([digit, next]));
     return { ...why, left: key };
   }
 
   forcingStop(make, key, { barred: [cell, digit], forced, unit }, from, values) {
     const [to, next] = forced;
-    const { left, beams, values: why, drawn = 0, ...evidence } = this.whyForced(cell, digit, forced, unit);
+    const { left, beams, sightLines, values: why, drawn = 0, ...evidence } = this.whyForced(cell, digit, forced, unit);
     const held = values.clash === 'cell' ? [[from, values.held]] : [];
     return this.stop(make, key, [from, cell, to], {
       ...evidence,
@@ -111,6 +114,7 @@ export class Cases {
       facts: [[to, 1 << next]],
       pattern: {
         beams,
+        sightLines,
         arrows: from === cell ? [] : [[from, cell]],
         struck: [[cell, (1 << digit) | drawn]],
         supposed: [forced, ...held],

@@ -15,6 +15,7 @@ import { STRIDE } from './board.js';
  * @property {number[][]} [frames] Groups of cells with a line round them.
  * @property {{from: number[], to: number[], strong: boolean}[]} [links] Between spots.
  * @property {[from: number, to: number][]} [beams] From a written digit to an empty cell that it rules out.
+ * @property {[from: number, to: number][]} [sightLines] From a written digit to a cell that is too near to repeat it.
  * @property {number[]} [crosses] Empty cells that are ruled out, where beams would bury the pattern.
  */
 
@@ -104,6 +105,10 @@ export function digitsSeenFrom(board, cell, premises) {
   return { shared, near, seen, highest: highestBitIndex(board.digitsOf(cell)) };
 }
 
+/** From each written digit in `premises` that is only near the cell. */
+export const sightLinesTo = (board, cell, premises) =>
+  premises.filter(([slot]) => slot !== cell && board.sharedUnit(cell, slot, -1) < 0).map(([slot]) => [slot, cell]);
+
 // More digits than this in one cell are too small to read.
 const MOST_DRAWN = 4;
 
@@ -114,7 +119,8 @@ export function whyOnly(board, cell, kept) {
   const lost = reasons.reduce((digits, [slot, mask]) => (slot === cell ? digits | ~mask : digits), 0);
   const key = `cell${premises.length > 0 ? 'Seen' : ''}${lost !== 0 ? 'Struck' : ''}`;
   const values = { ...digitsSeenFrom(board, cell, premises), struck: bitIndexes(lost) };
-  return { premises, values, drawn: bitCount(lost | kept) <= MOST_DRAWN ? lost : 0, key };
+  const sightLines = sightLinesTo(board, cell, premises);
+  return { premises, values, sightLines, drawn: bitCount(lost | kept) <= MOST_DRAWN ? lost : 0, key };
 }
 
 /** The evidence that, in a unit, `digits` fit only in `kept`. */

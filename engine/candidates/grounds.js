@@ -63,13 +63,13 @@ export function placesStop(board, unit, digit) {
 /** The stop that shows which written digits leave a cell its candidates, if any do. */
 export function candidatesStops(board, cell) {
   const kept = board.candidatesAt(cell);
-  const { premises, values, drawn, key } = whyOnly(board, cell, kept);
+  const { premises, values, sightLines, drawn, key } = whyOnly(board, cell, kept);
   if (premises.length === 0) return [];
   const stop = given(`candidates.${key}`, {
     premises,
     values: { ...values, digits: bitIndexes(kept) },
     at: [board.placeOfSlot(cell)],
-    draw: drawingOf(board, { targets: [{ cell, kept, struck: drawn }] }),
+    draw: drawingOf(board, { targets: [{ cell, kept, struck: drawn }], sightLines }),
   });
   return [stop];
 }

@@ -1,6 +1,6 @@
 import { lowestBitIndex } from '../bits.js';
 import { everyUnit, tightCells, UNWRITTEN } from './board.js';
-import { confinement, digitsSeenFrom, drawingOf, reasonsAgainst } from './evidence.js';
+import { confinement, digitsSeenFrom, drawingOf, reasonsAgainst, sightLinesTo } from './evidence.js';
 import { ANY_UNIT, KIND_NAMES } from './layout.js';
 
 /** The family's techniques are made by functions, so that each type picks the tier and any other field. */
@@ -82,6 +82,7 @@ export const nakedSingle = (fields) => ({
       values: { digit: lowestBitIndex(bit), struck, ...digitsSeenFrom(board, cell, premises) },
       premises,
       area: board.unitsOf[cell].flatMap((unit) => board.units[unit].area),
+      draw: drawingOf(board, { sightLines: sightLinesTo(board, cell, premises) }),
     };
   },
   ...fields,

@@ -135,7 +135,10 @@ export const pathRules = [
     id: 'branch',
     scope: brokenNodes,
     find: (board, node) => isBranch(board, node) && board.fail(),
-    explain: (board, node) => ({ premises: board.edgesRound(node, YES) }),
+    explain: (board, node) => ({
+      key: board.capacity[node] === 1 ? 'pastEnd' : 'text',
+      premises: board.edgesRound(node, YES),
+    }),
   },
   {
     id: 'loose-end',

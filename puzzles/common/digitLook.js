@@ -100,6 +100,14 @@ function drawCross(sketch, board, cell) {
   sketch.cross(...centreOf(board.grid.placeOf(cell)), 0.12, CROSS);
 }
 
+/** From the edge of one cell to the edge of another in its row or column. */
+function drawSightLine(sketch, grid, from, to) {
+  const [x1, y1] = centreOf(grid.placeOf(from));
+  const [x2, y2] = centreOf(grid.placeOf(to));
+  const [dx, dy] = [0.44 * Math.sign(x2 - x1), 0.44 * Math.sign(y2 - y1)];
+  sketch.line(x1 + dx, y1 + dy, x2 - dx, y2 - dy, BEAM);
+}
+
 /** A cross on a cell that a digit rules out, and a line to it if they share a row or column. */
 function drawBeam(sketch, board, from, to) {
   const [x1, y1] = centreOf(board.grid.placeOf(from));
@@ -128,7 +136,7 @@ function drawSpot(sketch, { x, y, size }, digit, isFilled) {
 /** @param {import('../../engine/candidates/evidence.js').Pattern} pattern */
 export function drawPattern(sketch, board, pattern) {
   const { beams = [], crosses = [], links = [], spots = [], ends = [], targets = [], letters = [] } = pattern;
-  const { arrows = [], frames = [], supposed = [] } = pattern;
+  const { arrows = [], frames = [], supposed = [], sightLines = [] } = pattern;
   const notes = [...(pattern.notes ?? []), ...targets.map(({ cell, kept }) => [cell, kept])];
   const struck = [...(pattern.struck ?? []), ...targets.map((target) => [target.cell, target.struck])];
   const shown = new Map();
@@ -138,6 +146,7 @@ export function drawPattern(sketch, board, pattern) {
   const bold = (fill) => ({ layer: OVERLAY, fill, weight: 'bold' });
 
   for (const [from, to] of beams) drawBeam(sketch, board, from, to);
+  for (const [from, to] of sightLines) drawSightLine(sketch, board.grid, from, to);
   for (const cell of crosses) drawCross(sketch, board, cell);
   for (const cell of shown.keys()) {
     cover(sketch, board, cell, targets.some((target) => target.cell === cell) ? 'hintTint' : 'evidenceTint', OVERLAY);

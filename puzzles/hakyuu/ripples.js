@@ -53,7 +53,7 @@ export const crossfire = {
         cases.agree('everyPlace', spots, { digit }),
       ];
     };
-    return { ...told, walk };
+    return { ...told, key: told.isCrossed ? 'crossed' : 'text', walk };
   },
 };
 
