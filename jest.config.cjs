@@ -14,7 +14,7 @@ const sweeps = {
   testMatch: [
     '<rootDir>/**/__tests__/**/*.sweep.js',
     '<rootDir>/puzzles/*/__tests__/*.test.js',
-    '<rootDir>/**/__tests__/{hermes,rule,randomPlay,positions}.test.js',
+    '<rootDir>/**/__tests__/{cli,hermes,loops,positions,properties,randomPlay,rule,stuck}.test.js',
   ],
 };
 
