@@ -9,7 +9,14 @@ test('settings take effect at once and are kept', async ({ page }) => {
   await expect(page.getByTestId('settings')).toHaveCSS('background-color', 'rgb(18, 18, 18)');
   await button(page, 'Colour-blind palette').tap();
   await page.getByRole('radio', { name: 'Tritanopia' }).tap();
-  for (const name of ['Show mistakes', 'Nudges', 'Left-handed layout', 'Daily play limit', 'Haptics']) {
+  for (const name of [
+    'Show mistakes',
+    'Nudges',
+    'Show the clock',
+    'Left-handed layout',
+    'Daily play limit',
+    'Haptics',
+  ]) {
     await page.getByRole('switch', { name }).tap();
   }
   await button(page, 'More time').tap();
