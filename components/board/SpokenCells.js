@@ -25,30 +25,30 @@ const SpokenCell = memo(function SpokenCell({ id, cell, phrases, onActivate, t }
   return <View id={id} aria-label={spoken(t, JSON.parse(phrases))} style={styles.cell} {...behaviour} />;
 });
 
-// A row of its own lets React pause between rows for a tap.
-function SpokenRow({ puzzle, row, phrasesOf, ...shared }) {
+// A move renders only the rows that it changed, and React can pause between them for a tap.
+const SpokenRow = memo(function SpokenRow({ puzzle, row, phrases, ...shared }) {
   return (
     <View role={IS_WEB ? 'row' : undefined} style={styles.row}>
-      {times(puzzle.width, (column) => row * puzzle.width + column).map((cell) => (
-        // As a string, the phrases of a cell that has not changed compare equal.
-        <SpokenCell
-          key={cell}
-          id={cellId(puzzle, cell)}
-          cell={cell}
-          phrases={JSON.stringify(phrasesOf(cell))}
-          {...shared}
-        />
-      ))}
+      {JSON.parse(phrases).map((ofCell, column) => {
+        const cell = row * puzzle.width + column;
+        return (
+          <SpokenCell key={cell} id={cellId(puzzle, cell)} cell={cell} phrases={JSON.stringify(ofCell)} {...shared} />
+        );
+      })}
     </View>
   );
-}
+});
 
 /** A labelled view over each cell, since shapes in an SVG can be neither described nor operated. */
 export const SpokenCells = memo(function SpokenCells({ view, mistakes, targets, onActivate }) {
   const { t } = useTranslation();
   const { puzzle } = view;
   const phrasesOf = phrasesOfCells(view, { mistakes, targets });
-  return times(puzzle.height, (row) => <SpokenRow key={row} {...{ puzzle, row, phrasesOf, onActivate, t }} />);
+  return times(puzzle.height, (row) => {
+    // As a string, phrases that have not changed compare equal.
+    const phrases = JSON.stringify(times(puzzle.width, (column) => phrasesOf(row * puzzle.width + column)));
+    return <SpokenRow key={row} {...{ puzzle, row, phrases, onActivate, t }} />;
+  });
 });
 
 const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, cell: { flex: 1 } });
