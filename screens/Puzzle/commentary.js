@@ -90,15 +90,13 @@ function commentOn(t, now, before) {
   return moved && (Platform.OS !== 'web' || isOnCorner(now)) ? [null, cursorLabel(t, now)] : [];
 }
 
-/** Gives a session its sounds, haptics and speech, each after the frame that shows the change. Returns the way to stop. */
+/** Gives a session its speech in the frame that shows a change, which spares a second frame, and then its sound and haptics. Returns the way to stop. */
 export const commentate = (session, t) =>
   session.subscribe((now, before) => {
     if (['view', 'mistakes', 'reading', 'nudge', 'tip', 'hand'].every((field) => now[field] === before[field])) return;
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        const [sound, ...sentences] = commentOn(t, now, before);
-        if (sound) cue(sound);
-        sentences.forEach((sentence) => announce(sentence));
-      }, AFTER_PAINT_MS),
-    );
+    requestAnimationFrame(() => {
+      const [sound, ...sentences] = commentOn(t, now, before);
+      if (sound) setTimeout(() => cue(sound), AFTER_PAINT_MS);
+      sentences.forEach((sentence) => announce(sentence));
+    });
   });
