@@ -137,6 +137,32 @@ const chainShape = {
   },
 };
 
+/** The index of the first link whose rectangle overlaps one that the chain has placed already, or -1. */
+const firstOverlap = (board, links) =>
+  links.findIndex(({ to }, i) => links.slice(0, i).some(({ from }) => from !== to && board.overlaps(from, to)));
+
+/** A chain's walk, and the cell that it leaves with no way. A chain that runs into itself ends there. */
+function tellChain(board, rect, { links }, squeezed) {
+  const overlap = firstOverlap(board, links);
+  const isCut = overlap >= 0;
+  const cell = isCut ? links[overlap].reason : squeezed;
+  const ways = isCut ? [links[overlap].to] : waysLeft(board, cell, rect);
+  const left = leftStop(board, cell, ways, false);
+  const blocked = clash(
+    `${isCut ? 'overlaps' : 'blocks'}${kindOf(board, cell)}`,
+    blockedFields(board, rect, cell, ways),
+  );
+  const { walk } = explainChain(
+    { links: isCut ? links.slice(0, overlap) : links },
+    {
+      opening: [suppose('takes', placing(board, rect)), ...(isCut ? [] : [left])],
+      tellLink: ({ to, reason }) => leftStop(board, reason, [to], true),
+      ending: isCut ? [left, blocked] : blocked,
+    },
+  );
+  return { walk, cell };
+}
+
 export const forcingChain = {
   id: 'forcing-chain',
   tier: 5,
@@ -144,17 +170,12 @@ export const forcingChain = {
   scope: { ...everyRectangle },
   find: (board, rect) =>
     board.slots[rect] === EITHER && chainsOf(board, rectangleGraph).search(board, rect, chainShape),
-  explain(board, rect, fallen, chain, cell) {
-    const ways = waysLeft(board, cell, rect);
-    const { walk } = explainChain(chain, {
-      opening: [suppose('takes', placing(board, rect)), leftStop(board, cell, ways, false)],
-      tellLink: ({ to, reason }) => leftStop(board, reason, [to], true),
-      ending: clash(`blocks${kindOf(board, cell)}`, blockedFields(board, rect, cell, ways)),
-    });
+  explain(board, rect, fallen, chain, squeezed) {
+    const { walk, cell } = tellChain(board, rect, chain, squeezed);
     const groundsOf = ({ from, reason }) => whySqueezed(board, reason, (way) => board.overlaps(from, way));
     return explainFall(board, fallen, {
       key: 'text',
-      premises: [...chain.links, { from: rect, reason: cell }].flatMap(groundsOf),
+      premises: [...chain.links, { from: rect, reason: squeezed }].flatMap(groundsOf),
       area: [board.grid.placeOf(cell)],
       draw: (sketch) => drawRing(sketch, board.grid.placeOf(cell), 0.36),
       stops: () => walk,

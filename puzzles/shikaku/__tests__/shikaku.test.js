@@ -88,3 +88,13 @@ test('rectangles that fall for one reason make one step, which goes on to a clai
     expect(refuted).toEqual(conclusions.map(([rect]) => rect));
   }
 });
+
+test('a forcing chain that runs into one of its own rectangles ends on that overlap', () => {
+  const board = boardOf(shikaku, ladderPuzzle('shikaku', 291));
+  const walks = grade(board).steps.flatMap(({ technique, walk }) => (technique === 'forcing-chain' ? [walk] : []));
+  expect(walks.map((walk) => walk.find(({ kind }) => kind === 'clash').key)).toContain('overlapsNumber');
+  for (const walk of walks) {
+    const placed = walk.filter(({ kind }) => kind !== 'given').flatMap(({ facts }) => facts.map(([rect]) => rect));
+    expect(placed.filter((rect, i) => placed.slice(0, i).some((other) => board.overlaps(rect, other)))).toEqual([]);
+  }
+});
