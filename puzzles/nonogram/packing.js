@@ -46,12 +46,12 @@ class Packing {
     return this.yes & (span(startOfStretch(this.yes, start), start) | span(end, endOfStretch(this.yes, end)));
   }
 
-  /** The shading that run `i` would join, and the `start` that frees it. */
+  /** The shading that run `i` would join, and the `start` that frees it of that shading. Other shading is another move. */
   joining(starts, i) {
     const length = this.lengths[i];
     const cells = this.touching(starts[i], length);
     let start = starts[i];
-    while (start + length <= this.to && this.touching(start, length) !== 0) start++;
+    while (start + length <= this.to && (this.touching(start, length) & cells) !== 0) start++;
     return cells === 0 ? null : { key: 'joins', i, cells, start };
   }
 

@@ -121,6 +121,12 @@ test('packing by hand ends where a run can lie nearest to that end, or on a faul
   fc.assert(property, { seed: 1, numRuns: byDepth(200, 3000) });
 });
 
+test('packing does not skip a place where a run would join other shading', () => {
+  const line = new Line(15).setClue([2, 2, 2], 0, 3).setMarks(0b1000, 0b1000000);
+  const layouts = pack(line, { yes: 0b101000, no: line.no }, true);
+  expect(layouts.slice(0, 2).map(({ cells }) => cells[1])).toEqual([0b011000, 0b110000]);
+});
+
 test.each(['hard', 'expert', 'extreme'])('a third of the lines of %s puzzles have three runs or more', (difficulty) => {
   const puzzles = times(byDepth(5, 30), (i) => generate(nonogram, { difficulty, seed: `runs-${i}` }));
   const lines = puzzles.flatMap(({ givens }) => [...givens.rows, ...givens.cols]);
