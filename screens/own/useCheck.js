@@ -17,6 +17,12 @@ function* checkWhileWanted(read, isWanted) {
   return null;
 }
 
+function problemOf(t, error) {
+  if (!(error instanceof Refusal)) return t('check.failed');
+  // The parser's own message is in English, and written for programmers.
+  return error.key === 'notJson' ? t('own.damagedJson') : whyRefused(t, error).join('\n');
+}
+
 /**
  * `check(read)` checks the puzzle that `read()` gives, saves its game, and hands `onReady` the Puzzle route's params. Otherwise
  * `problem` says why not. `stop` drops both the check and its problem, and so does leaving the screen.
@@ -40,8 +46,7 @@ export function useCheck(onReady) {
       if (puzzle) await useGames.getState().open(puzzle.id, () => newGame(puzzle));
       if (isWanted()) onReady({ source: 'own', type: puzzle.type, id: puzzle.id });
     } catch (error) {
-      const problem = error instanceof Refusal ? whyRefused(t, error).join('\n') : t('check.failed');
-      if (isWanted()) setState({ problem });
+      if (isWanted()) setState({ problem: problemOf(t, error) });
     }
   }
   return { ...state, check, stop };
