@@ -11,7 +11,6 @@ import { TypeIcon } from '../../components/TypeIcon.js';
 import { useTextScale } from '../../hooks/useTextScale.js';
 import { clockText } from '../../play/dates.js';
 import { parsePuzzleId } from '../../play/puzzleIds.js';
-import { sizeInId } from '../../play/records.js';
 import { typeById } from '../../puzzles/index.js';
 import { createStyles, scaled } from '../../theme/index.js';
 import { DailyProgress } from '../home/DailyProgress.js';
@@ -97,8 +96,9 @@ export function ResultSheet({ session, commands, subtitle }) {
   const { result } = session.getState();
   const { timeMs, hintsUsed } = result;
   const kind = { name: t(`${result.type}:name`), difficulty: t(`app:difficulty.${result.difficulty}`) };
-  const size = sizeInId(result.puzzleId)?.replace('x', '×');
-  const { margins } = useSideBySide(session.getState().game.puzzle);
+  const { puzzle } = session.getState().game;
+  const size = result.source === 'free' && `${puzzle.width}×${puzzle.height}`;
+  const { margins } = useSideBySide(puzzle);
   const picture = pictureOf(t, parsePuzzleId(result.puzzleId));
   const close = () => session.showSheet(null);
   return (
