@@ -192,3 +192,16 @@ test("Time's up outlasts taps that were meant for the board, and the shortcuts",
   await page.keyboard.press('q');
   await expect(page.getByTestId('puzzle')).toBeHidden();
 });
+
+test('a hint shows the whole board, and closing it brings the zoom back', async ({ page }) => {
+  await openAnyLevel(page, 'nonogram', 169);
+  const whole = await gridBox(page);
+  await zoomIn(page);
+  const zoomed = await gridBox(page);
+  expect(zoomed.width).toBeGreaterThan(whole.width);
+  await page.keyboard.press('h');
+  await expect(page.getByTestId('hint-text')).toBeVisible();
+  expect((await gridBox(page)).width).toBeLessThanOrEqual(whole.width);
+  await page.keyboard.press('Escape');
+  await expect.poll(() => gridBox(page)).toEqual(zoomed);
+});

@@ -1,11 +1,15 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { createStore } from 'zustand';
 import { placeOfCursor } from '../../play/input/hand.js';
 import { isInSight, pinched, pointInCells, showing, sightOf, UNZOOMED } from '../../play/input/zoom.js';
 import { grow } from '../../puzzles/common/places.js';
 
-function createWindow(session, frame) {
-  const store = createStore(() => ({ zoom: UNZOOMED, moving: null }));
+/** `kept` has the player's zoom by the size of the board, which may shrink under a hint and grow back after it. */
+function createWindow(session, frame, kept) {
+  const size = `${frame.width} ${frame.height}`;
+  const zoomAt = ({ reading, result }) => (!reading && !result && kept.get(size)) || UNZOOMED;
+  const store = createStore(() => ({ zoom: zoomAt(session.getState()), moving: null }));
+  store.subscribe(({ zoom }) => session.getState().reading || kept.set(size, zoom));
   const { getState: get, setState: set } = store;
   const inCells = (point) => pointInCells(frame, get().zoom, point);
   const sight = () => sightOf(frame, get().zoom);
@@ -21,11 +25,12 @@ function createWindow(session, frame) {
     endPinch: () => set(({ zoom, moving }) => ({ zoom: moving ?? zoom, moving: null })),
   };
 
-  /** A hint and a win show the whole board. A nudge out of sight, an undo and the keys' cursor only move the window. */
+  /** An open hint and a win show the whole board. A nudge out of sight, an undo and the keys' cursor only move the window. */
   function follow(now, before) {
     const isNew = (field) => now[field] && now[field] !== before[field];
-    if (isNew('reading') || isNew('result')) set({ zoom: UNZOOMED });
-    else if (isNew('nudge') && !isInSight(sight(), now.nudge.area)) show(now.nudge.area);
+    if (now.reading !== before.reading || isNew('result')) set({ zoom: zoomAt(now) });
+    if (isNew('reading') || isNew('result')) return;
+    if (isNew('nudge') && !isInSight(sight(), now.nudge.area)) show(now.nudge.area);
     else if (isNew('rewritten')) show(now.rewritten.place);
     else if (now.keyed && now.hand.cursor !== before.hand.cursor) show(placeOfCursor(now.view, now.hand));
   }
@@ -38,7 +43,8 @@ function createWindow(session, frame) {
  * pinch through it.
  */
 export function useZoom(session, frame) {
-  const { store, touches, follow } = useMemo(() => createWindow(session, frame), [session, frame]);
+  const [kept] = useState(() => new Map());
+  const { store, touches, follow } = useMemo(() => createWindow(session, frame, kept), [session, frame, kept]);
   useEffect(() => session.subscribe(follow), [session, follow]);
   return { store, touches };
 }
