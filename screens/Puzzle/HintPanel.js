@@ -82,7 +82,7 @@ function Buttons({ session, reading, applyLabel }) {
 }
 
 /** The open hint: its technique, why the move is forced, where, and what to do with it. */
-export function HintPanel({ session, commands, applyLabel }) {
+export function HintPanel({ session, commands, applyLabel, wordsRef }) {
   const { t } = useTranslation('puzzle');
   const { board } = useTheme();
   const reading = useStore(session, (state) => state.reading);
@@ -108,6 +108,7 @@ export function HintPanel({ session, commands, applyLabel }) {
         />
       </View>
       <ScrollingColumn
+        ref={wordsRef}
         as={ScrollView}
         padding={14}
         key={`${page} ${part}`}

@@ -64,7 +64,7 @@ export function Play({ session, params }) {
   useEffect(() => session.follow(), [session]);
   useEffect(() => commentate(session, t), [session, t]);
   useEffect(() => (isRunning ? session.clock.run() : undefined), [session, isRunning]);
-  useKeys(session, commands, toolsRef, isFocused);
+  const wordsRef = useKeys(session, commands, toolsRef, isFocused);
 
   const { puzzle } = session.getState().game;
   const subtitle = useSubtitle(session.getState().game, params);
@@ -76,7 +76,7 @@ export function Play({ session, params }) {
       status={<StatusStrip session={session} commands={commands} notice={notices.inStrip} />}
       board={(frame) => <Board session={session} frame={frame} />}
       controls={<Controls {...{ session, commands, toolsRef }} notice={notices.underTools} />}
-      hint={isReading && <HintPanel session={session} commands={commands} />}
+      hint={isReading && <HintPanel {...{ session, commands, wordsRef }} />}
       onCloseHint={session.closeHint}
       onTouch={session.clock.noteInput}
     >

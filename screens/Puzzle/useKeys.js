@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { takeFocus } from '../../components/board/takeFocus.js';
 import { useActions } from '../../hooks/useActions.js';
 import { stopAfter } from '../../play/hints/reading.js';
@@ -8,10 +9,11 @@ const AT_THE_BOARD = { keyed: true, inGrid: true };
 
 const steers = (action) => action === 'select' || DIRECTIONS.includes(action);
 
-/** A keyboard turns the pages. A D-pad moves between the panel's buttons, as everywhere else. */
-function inHint(session, action, source) {
+/** Up and Down scroll the words while there are more. A keyboard turns the pages, and a D-pad moves between the buttons. */
+function inHint(session, words, action, source) {
   const { reading } = session.getState();
-  if (source !== 'keyboard' || action === 'up' || action === 'down') return false;
+  if (action === 'up' || action === 'down') return Boolean(words?.scrollOn(action));
+  if (source !== 'keyboard') return false;
   const stop = stopAfter(reading, action === 'left' ? -1 : 1);
   if (stop) session.turnTo(stop);
   else if (action === 'select') session.applyHint();
@@ -23,8 +25,13 @@ export function staysInGrid({ view, hand }, direction) {
   return Boolean(hand.picker || hand.pen) || hand.anchor !== null || nodeToward(view, hand, direction) >= 0;
 }
 
-/** Routes the actions of the keyboard, the controller and the remote. `toolsRef` is where Back takes the focus. */
+/**
+ * Routes the actions of the keyboard, the controller and the remote. `toolsRef` is where Back takes the focus.
+ * Returns the ref for the hint's words.
+ */
 export function useKeys(session, commands, toolsRef, enabled) {
+  const wordsRef = useRef(null);
+
   function back(source) {
     const { reading, inGrid, keyed, paused, result } = session.getState();
     // Android takes a stroke from near the screen's edge for its back gesture.
@@ -48,10 +55,11 @@ export function useKeys(session, commands, toolsRef, enabled) {
     if (action === 'try' && !commands.tools) return false;
     // A key meant for the board must not skip the result.
     if (state.celebrating) return true;
-    if (state.reading && steers(action)) return inHint(session, action, source);
+    if (state.reading && steers(action)) return inHint(session, wordsRef.current, action, source);
     if (source !== 'keyboard' && steers(action)) {
       if (!state.inGrid || (action !== 'select' && !how.repeated && !staysInGrid(state, action))) return false;
     }
     return session.press(action, { ...how, typedAt: performance.now() }, state.reading ? {} : AT_THE_BOARD);
   }, enabled);
+  return wordsRef;
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Column, Page } from '../../components/Screen.js';
+import { ScrollingColumn } from '../../components/ScrollingColumn.js';
 import { SegmentedButtons } from '../../components/SegmentedButtons.js';
 import { Text } from '../../components/Text.js';
 import { useColumnWidth } from '../../hooks/useColumnWidth.js';
@@ -89,7 +90,8 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Page testID="home">
-      <ScrollView>
+      {/* Only Free Play has a footer, which makes the page look as if it ended there. */}
+      <ScrollingColumn overFooter padding={tab === 'free' ? PAGE_PADDING : Infinity}>
         <Column wide={isWide} style={styles.column}>
           <Masthead navigation={navigation} isWide={isWide} />
           <SegmentedButtons
@@ -103,7 +105,7 @@ export function HomeScreen({ navigation }) {
           {tab === 'ladders' && <LaddersTab />}
           {tab === 'free' && <FreePlayTab wide={isWide} choice={choice} onChange={setChoice} />}
         </Column>
-      </ScrollView>
+      </ScrollingColumn>
       {tab === 'free' && <FreePlayActions wide={isWide} choice={choice} onChange={setChoice} />}
     </Page>
   );

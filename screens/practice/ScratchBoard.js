@@ -48,7 +48,7 @@ export function ScratchBoard({ session, commands, header, prompt, onBoard, tools
   const isReading = useStore(session, ({ reading }) => reading !== null);
   useEffect(() => session.follow(), [session]);
   useEffect(() => commentate(session, t), [session, t]);
-  useKeys(session, commands, toolsRef, isFocused);
+  const wordsRef = useKeys(session, commands, toolsRef, isFocused);
   return (
     <Layout
       testID={testID}
@@ -57,7 +57,7 @@ export function ScratchBoard({ session, commands, header, prompt, onBoard, tools
       status={prompt}
       board={(frame) => <Board {...{ session, frame }}>{onBoard?.(frame)}</Board>}
       controls={children}
-      hint={isReading && <HintPanel {...{ session, commands, applyLabel }} />}
+      hint={isReading && <HintPanel {...{ session, commands, applyLabel, wordsRef }} />}
       onCloseHint={session.closeHint}
       onTouch={session.clock.noteInput}
     >
