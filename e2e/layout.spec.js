@@ -1,5 +1,5 @@
 import { viewOf } from '../play/judge.js';
-import { fingerOn, openAnyLevel } from './board.js';
+import { fingerOn, openAnyLevel, untilSettled } from './board.js';
 import { expect, launch, test } from './fixtures.js';
 import { tour } from './tour.js';
 
@@ -111,4 +111,31 @@ test("a tutorial's rules fit a small phone, and where they cannot, a sign says t
   await expect(page.getByTestId('more-below')).toBeVisible();
   await lastRule.evaluate((rule) => rule.scrollIntoView());
   await expect(page.getByTestId('more-below')).toBeHidden();
+});
+
+test('Free Play shows that more lies under its footer', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await launch(page);
+  await expect(page.getByTestId('more-below')).toBeHidden();
+  await page.getByRole('tab', { name: 'Free Play' }).tap();
+  await expect(page.getByTestId('more-below')).toBeVisible();
+});
+
+test('Up and Down scroll the words of a hint in large text, and the panel stays still', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.addInitScript(doubleTextSize);
+  await openAnyLevel(page, 'sudoku', 1);
+  await page.keyboard.press('h');
+  await expect(page.getByTestId('apply')).toBeInViewport({ ratio: 1 });
+  await untilSettled(page);
+  const boxes = () => Promise.all(['hint-text', 'apply'].map((id) => page.getByTestId(id).boundingBox()));
+  const atFirst = await boxes();
+  await expect(page.getByTestId('hint-place')).not.toBeInViewport();
+  for (let i = 0; i < 8; i++) await page.keyboard.press('ArrowDown');
+  await expect(page.getByTestId('hint-place')).toBeInViewport();
+  expect((await boxes())[1]).toEqual(atFirst[1]);
+  for (let i = 0; i < 8; i++) await page.keyboard.press('ArrowUp');
+  expect(await boxes()).toEqual(atFirst);
+  for (let i = 0; i < 10; i++) await page.keyboard.press('ArrowDown');
+  expect((await boxes())[1]).toEqual(atFirst[1]);
 });

@@ -44,9 +44,15 @@ function isInView(control) {
   return !window || (box.bottom > window.top && box.top < window.bottom);
 }
 
+function isInLongList(element) {
+  const scroller = scrollerOf(element);
+  return Boolean(scroller) && (scroller.scrollHeight > scroller.clientHeight || isInLongList(scroller));
+}
+
 function focus(control) {
   control?.focus({ preventScroll: true });
-  control?.scrollIntoView({ block: 'nearest' });
+  // A browser also scrolls boxes that only clip, which would shift a sheet.
+  if (control && isInLongList(control)) control.scrollIntoView({ block: 'nearest' });
 }
 
 /** Shows more of what lies past a list's first or last control. False when there is no more. */
