@@ -97,7 +97,7 @@ describe('solve', () => {
     const { status, lines } = puzzles('solve --json', [...bad, SOLVABLE].join('\n'));
     const causes = [
       /line 1: .*not JSON/,
-      /line 2: .*no puzzle/,
+      /line 2: .*cannot be read as a puzzle/,
       /type/,
       /givens.points, row 1, column 1: .* 0 to 4/,
       /givens.points/,

@@ -237,7 +237,7 @@ test.each([
   [`${SUDOKU}\n${SUDOKU}`, /2 puzzles/],
   ['{"type":"shikaku","width":2,"height":1,"givens":{"cells":[[null,"2"]]}}', /row 1, column 2: .*from 1 to 2/],
   ['{"type":"nonogram","width":1,"height":1,"givens":{"rows":[[0]],"cols":[[-1]]}}', /column 1: /],
-  ['hello', /no puzzle/],
+  ['hello', /cannot be read as a puzzle/],
 ])('%s is refused by its cause', (text, cause) => {
   expect(refusalOf(text)).toMatch(cause);
 });
