@@ -20,6 +20,7 @@ import { sentenceFaults, stepFaults, strictT } from './stepChecks.js';
 const SAMPLES = Number(process.env.SAMPLES ?? byDepth(1, 2));
 // The counter needs seconds for a large board with clues missing, and so do hints from an empty one.
 const IN_FULL = process.env.SAMPLES ? DIFFICULTIES : byDepth(['easy'], DIFFICULTIES);
+const TESTED = process.env.SAMPLES ? DIFFICULTIES : byDepth(['easy', 'hard'], DIFFICULTIES);
 
 /** Takes away about a tenth of the clues, and at least one. */
 function dropClues(type, puzzle, random) {
@@ -164,7 +165,7 @@ function describePlay(type, failingBoards) {
 /** What every type must show. `failingBoards` has a puzzle with `marks` for each rule's id. */
 export function describeType(type, oracle, { failingBoards }) {
   describe(type.id, () => {
-    describe.each(DIFFICULTIES)('%s', (difficulty) => describeDifficulty(type, oracle, difficulty));
+    describe.each(TESTED)('%s', (difficulty) => describeDifficulty(type, oracle, difficulty));
     describe('play', () => describePlay(type, failingBoards));
 
     test('its techniques are listed from easy to hard, and each has a name and a summary', () => {
