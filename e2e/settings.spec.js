@@ -28,7 +28,7 @@ test('settings take effect at once and are kept', async ({ page }) => {
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await expect(button(page, 'Colour-blind palette')).toContainText('Tritanopia');
   await expect(page.getByRole('switch', { checked: true })).toHaveText([/Left-handed/, /Daily play limit/, /Sounds/]);
-  await expect(page.getByText('45 min')).toBeVisible();
+  await expect(page.getByText('45 min', { exact: true })).toBeVisible();
   await expect(page.getByText('50%')).toBeVisible();
 });
 
